@@ -1,0 +1,52 @@
+import {maySee} from '../permissions';
+import {notFound} from '../refusal';
+import type {Order} from '../schemas/orderRecords';
+import type {Amendment, ChangeContext} from './change';
+import {addComment, editOrder, tickItem, verifyAsset} from './details';
+import {OrderDraft} from './draft';
+import {addLog, deleteLog, editLog} from './logs';
+import {attachPhoto} from './photos';
+import {changeStatus} from './status';
+import {addUsage, deleteUsage, editUsage} from './usages';
+
+function run(draft: OrderDraft, change: Amendment): void {
+  switch (change.type) {
+    case 'edit':
+      return editOrder(draft, change.body);
+    case 'status':
+      return changeStatus(draft, change.body);
+    case 'verify':
+      return verifyAsset(draft, change.body);
+    case 'addLog':
+      return addLog(draft, change.body);
+    case 'editLog':
+      return editLog(draft, change.entryId, change.body);
+    case 'deleteLog':
+      return deleteLog(draft, change.entryId);
+    case 'addPart':
+      return addUsage(draft, change.body);
+    case 'editPart':
+      return editUsage(draft, change.entryId, change.body);
+    case 'deletePart':
+      return deleteUsage(draft, change.entryId);
+    case 'comment':
+      return addComment(draft, change.body);
+    case 'tick':
+      return tickItem(draft, change.body);
+    case 'photo':
+      return attachPhoto(draft, change.body);
+  }
+}
+
+/**
+ * The order after a change, or a thrown Refusal. Whatever did not change keeps its identity: the
+ * order itself, its lists and their entries. `events` and `activity` only ever grow.
+ */
+export function amendOrder(order: Order, change: Amendment, context: ChangeContext): Order {
+  if (!maySee(order, context.actor)) {
+    throw notFound('work order');
+  }
+  const draft = new OrderDraft(order, context, change.body.occurredAt);
+  run(draft, change);
+  return draft.finish();
+}

@@ -1,0 +1,55 @@
+import type {
+  CommentInput,
+  LogInput,
+  LogPatch,
+  OrderPatch,
+  RaiseInput,
+  StatusInput,
+  TickInput,
+  UsageInput,
+  UsagePatch,
+  VerifyInput,
+} from '../schemas/orderInputs';
+import type {Actor} from '../permissions';
+import type {Asset, Member, Part, Person} from '../schemas/plantRecords';
+import type {PhotoKind} from '../vocabulary';
+
+interface Timed {
+  occurredAt?: string;
+}
+
+export interface PhotoInput extends Timed {
+  id: string;
+  kind: PhotoKind;
+  /** Known once the server has stored the bytes. A device's preview has none. */
+  stored?: {storageKey: string; width: number; height: number};
+}
+
+/** Everything that can be done to an order that exists. */
+export type Amendment =
+  | {type: 'edit'; body: OrderPatch}
+  | {type: 'status'; body: StatusInput}
+  | {type: 'verify'; body: VerifyInput}
+  | {type: 'addLog'; body: LogInput}
+  | {type: 'editLog'; entryId: string; body: LogPatch}
+  | {type: 'deleteLog'; entryId: string; body: Timed}
+  | {type: 'addPart'; body: UsageInput}
+  | {type: 'editPart'; entryId: string; body: UsagePatch}
+  | {type: 'deletePart'; entryId: string; body: Timed}
+  | {type: 'comment'; body: CommentInput}
+  | {type: 'tick'; body: TickInput}
+  | {type: 'photo'; body: PhotoInput};
+
+export type Change = {type: 'raise'; body: RaiseInput} | Amendment;
+
+/** What the rules need to know beyond the order. The server and each device supply their own. */
+export interface ChangeContext {
+  actor: Actor;
+  /** When the change arrives. */
+  now: string;
+  newId(): string;
+  /** A device that is not a manager's knows only names. */
+  person(id: string): Person | Member | undefined;
+  part(id: string): Part | undefined;
+  assetByTag(text: string): Pick<Asset, 'id' | 'name' | 'tag'> | undefined;
+}

@@ -1,0 +1,74 @@
+import {LIMITS} from '../limits';
+import {forbidden, unmet} from '../refusal';
+import type {LogInput, LogPatch} from '../schemas/orderInputs';
+import type {WorkLog} from '../schemas/orderRecords';
+import type {OrderDraft} from './draft';
+import {demandEditable, findEntry, replacing, withEntry} from './entries';
+
+function rateOf(draft: OrderDraft, userId: string): number {
+  const person = draft.context.person(userId);
+  return person && 'hourlyRate' in person ? person.hourlyRate : 0;
+}
+
+function save(
+  draft: OrderDraft,
+  logs: WorkLog[],
+  before: WorkLog | null,
+  after: WorkLog | null,
+): void {
+  const [from = null, to = null] = [before, after].map(
+    log => log && {technicianId: log.technicianId, minutes: log.minutes, rate: log.rateSnapshot},
+  );
+  draft.set({logs});
+  draft.record({kind: 'log', from, to});
+}
+
+function editableLog(draft: OrderDraft, id: string): WorkLog {
+  demandEditable(draft);
+  const log = findEntry(draft.order.logs, id, 'work log');
+  demandEditable(draft, log.technicianId);
+  return log;
+}
+
+export function addLog(draft: OrderDraft, input: LogInput): void {
+  const {order, context} = draft;
+  const {technicianId = context.actor.id} = input;
+  demandEditable(draft, technicianId);
+  if (technicianId !== context.actor.id && !order.assigneeIds.includes(technicianId)) {
+    throw unmet('technicianId', 'Time can be logged only for an assignee.');
+  }
+  const log: WorkLog = {
+    id: input.id ?? context.newId(),
+    workOrderId: order.id,
+    technicianId,
+    minutes: input.minutes,
+    rateSnapshot: rateOf(draft, technicianId),
+    note: input.note ?? null,
+    loggedAt: draft.at,
+  };
+  save(draft, withEntry(order.logs, log, LIMITS.logsPerOrder), null, log);
+}
+
+export function editLog(draft: OrderDraft, id: string, patch: LogPatch): void {
+  const log = editableLog(draft, id);
+  if (patch.rerate && draft.context.actor.role !== 'manager') {
+    throw forbidden('Only a manager can re-rate a work log.');
+  }
+  if (patch.rerate && log.rateSnapshot !== 0) {
+    throw unmet('rerate', 'Only a work log at rate 0 can be re-rated.');
+  }
+  const {minutes = log.minutes, note = log.note} = patch;
+  const rateSnapshot = patch.rerate ? rateOf(draft, log.technicianId) : log.rateSnapshot;
+  if (minutes !== log.minutes || note !== log.note || rateSnapshot !== log.rateSnapshot) {
+    const next = {...log, minutes, note, rateSnapshot};
+    save(draft, replacing(draft.order.logs, log, next), log, next);
+  }
+}
+
+export function deleteLog(draft: OrderDraft, id: string): void {
+  const log = editableLog(draft, id);
+  if (draft.order.status === 'resolved' && draft.order.logs.length === 1) {
+    throw unmet('logs', 'A resolved order keeps at least one work log. Add the right one first.');
+  }
+  save(draft, replacing(draft.order.logs, log, null), log, null);
+}

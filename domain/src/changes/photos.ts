@@ -1,0 +1,64 @@
+import {LIMITS} from '../limits';
+import {suppliesPhotos} from '../permissions';
+import {forbidden, taken, unmet} from '../refusal';
+import type {Order} from '../schemas/orderRecords';
+import {isFinal, type PhotoKind} from '../vocabulary';
+import type {PhotoInput} from './change';
+import type {OrderDraft} from './draft';
+
+export const photoRoom = (order: Pick<Order, 'attachments'>, kind: PhotoKind): number =>
+  LIMITS.photosPerKind - order.attachments.filter(photo => photo.kind === kind).length;
+
+/** Reserves a place for each photo whose bytes are still to come. */
+export function announcePhotos(draft: OrderDraft, kind: PhotoKind, ids: string[] = []): void {
+  for (const id of new Set(ids)) {
+    const {order} = draft;
+    if (order.attachments.some(photo => photo.id === id)) {
+      throw taken('photoIds', 'This photo is already on the order.');
+    }
+    if (photoRoom(order, kind) < 1) {
+      throw unmet('photoIds', `An order takes at most ${LIMITS.photosPerKind} ${kind} photos.`);
+    }
+    draft.set({
+      attachments: [
+        ...order.attachments,
+        {
+          id,
+          workOrderId: order.id,
+          kind,
+          storageKey: null,
+          width: null,
+          height: null,
+          uploadState: 'pending',
+          addedById: draft.context.actor.id,
+          createdAt: draft.at,
+        },
+      ],
+    });
+  }
+}
+
+/** The bytes of an announced photo may arrive at any time, and the first to arrive stay. */
+export function attachPhoto(draft: OrderDraft, {id, kind, stored}: PhotoInput): void {
+  const announced = draft.order.attachments.find(photo => photo.id === id);
+  if (!announced && isFinal(draft.order.status)) {
+    throw draft.overtaken();
+  }
+  if (announced && announced.kind !== kind) {
+    throw unmet('kind', `This photo was announced as an ${announced.kind} photo.`);
+  }
+  if (!suppliesPhotos(draft.order, draft.context.actor, kind)) {
+    const supplier = kind === 'issue' ? 'the requester' : 'an assignee';
+    throw forbidden(`Only ${supplier} or a manager can add ${kind} photos.`);
+  }
+  if (!announced) {
+    announcePhotos(draft, kind, [id]);
+  }
+  if (stored && announced?.uploadState !== 'uploaded') {
+    draft.set({
+      attachments: draft.order.attachments.map(photo =>
+        photo.id === id ? {...photo, ...stored, uploadState: 'uploaded'} : photo,
+      ),
+    });
+  }
+}

@@ -1,0 +1,42 @@
+import {canTakeWork} from '../permissions';
+import {unmet} from '../refusal';
+import type {OrderPatch} from '../schemas/orderInputs';
+import type {OrderDraft} from './draft';
+
+function checkAssignee(draft: OrderDraft, id: string): void {
+  const person = draft.context.person(id);
+  if (!person || !('role' in person)) {
+    throw unmet('assigneeIds', 'This person is not in your organization.');
+  }
+  if (!canTakeWork(person)) {
+    const why = person.active ? 'is a requester' : 'is deactivated';
+    throw unmet('assigneeIds', `${person.name} ${why} and cannot be assigned.`);
+  }
+}
+
+/** Sets who does the work, how urgently and by when. What is left out stays. */
+export function replan(
+  draft: OrderDraft,
+  {assigneeIds, priority, dueAt}: Pick<OrderPatch, 'assigneeIds' | 'priority' | 'dueAt'>,
+): void {
+  const before = draft.order;
+  if (assigneeIds) {
+    const ids = [...new Set(assigneeIds)];
+    if (ids.length === 0 && before.status !== 'open') {
+      throw unmet('assigneeIds', 'This order must keep at least one assignee.');
+    }
+    ids.forEach(id => checkAssignee(draft, id));
+    if ([...ids].sort().join() !== [...before.assigneeIds].sort().join()) {
+      draft.set({assigneeIds: ids});
+      draft.record({kind: 'assignees', ids});
+    }
+  }
+  if (priority && priority !== before.priority) {
+    draft.set({priority});
+    draft.record({kind: 'priority', from: before.priority, to: priority});
+  }
+  if (dueAt !== undefined && dueAt !== before.dueAt) {
+    draft.set({dueAt});
+    draft.record({kind: 'due', dueAt});
+  }
+}

@@ -1,0 +1,111 @@
+import {HOUR_MS, minutesBetween} from './calendar';
+import {LIMITS} from './limits';
+import {type Actor, type Standing, stands} from './permissions';
+import type {Order, OrderRow, StatusEvent} from './schemas/orderRecords';
+import {type Action, ACTIONS, isActive, type Priority, type Status} from './vocabulary';
+
+export type Need = 'assignee' | 'note' | 'resolutionNote' | 'workLog';
+
+export interface Transition {
+  label: string;
+  past: string;
+  from: readonly Status[];
+  to: Status;
+  who: readonly Standing[];
+  needs: readonly Need[];
+  /** It moves the order towards Closed, so it is offered as the next thing to do. */
+  forward: boolean;
+}
+
+const CREW: readonly Standing[] = ['assignee', 'manager'];
+const OWNERS: readonly Standing[] = ['manager', 'requester'];
+
+/** The buttons, the offline preview, the server and the manual all read this table. */
+// prettier-ignore
+export const LIFECYCLE: Record<Action, Transition> = {
+  assign:  {label: 'Assign',  past: 'assigned',    from: ['open'],             to: 'assigned',    who: ['manager'],             needs: ['assignee'],                  forward: true},
+  start:   {label: 'Start',   past: 'started',     from: ['assigned'],         to: 'in_progress', who: ['assignee'],            needs: [],                            forward: true},
+  hold:    {label: 'Hold',    past: 'put on hold', from: ['in_progress'],      to: 'on_hold',     who: CREW,                    needs: ['note'],                      forward: false},
+  resume:  {label: 'Resume',  past: 'resumed',     from: ['on_hold'],          to: 'in_progress', who: CREW,                    needs: [],                            forward: true},
+  resolve: {label: 'Resolve', past: 'resolved',    from: ['in_progress'],      to: 'resolved',    who: CREW,                    needs: ['resolutionNote', 'workLog'], forward: true},
+  reopen:  {label: 'Reopen',  past: 'reopened',    from: ['resolved'],         to: 'in_progress', who: [...OWNERS, 'assignee'], needs: ['note'],                      forward: false},
+  close:   {label: 'Close',   past: 'closed',      from: ['resolved'],         to: 'closed',      who: OWNERS,                  needs: [],                            forward: true},
+  cancel:  {label: 'Cancel',  past: 'cancelled',   from: ['open', 'assigned'], to: 'cancelled',   who: OWNERS,                  needs: [],                            forward: false},
+};
+
+export const STANDING_NAMES: Record<Standing, string> = {
+  manager: 'a manager',
+  requester: 'the requester',
+  assignee: 'an assignee',
+};
+
+/** The action that leads from one status to another, if there is one. */
+export const actionBetween = (from: Status | null, to: Status): Action | undefined =>
+  ACTIONS.find(
+    action => LIFECYCLE[action].to === to && LIFECYCLE[action].from.some(s => s === from),
+  );
+
+export const actionsFor = (
+  order: Pick<OrderRow, 'status' | 'requesterId' | 'assigneeIds'>,
+  actor: Actor,
+): Action[] =>
+  ACTIONS.filter(action => {
+    const {from, who} = LIFECYCLE[action];
+    return from.includes(order.status) && stands(order, actor, ...who);
+  });
+
+interface Offer {
+  note?: string | null;
+  assigneeIds?: readonly string[];
+}
+
+/** What an action still lacks, as a message for each field. Empty when it lacks nothing. */
+export function missingFor(
+  action: Action,
+  order: Pick<Order, 'logs' | 'assigneeIds'>,
+  offer: Offer,
+): Record<string, string> {
+  const noteLength = [...(offer.note ?? '').trim()].length;
+  const checks: Record<Need, [met: boolean, field: string, message: string]> = {
+    assignee: [
+      (offer.assigneeIds ?? order.assigneeIds).length > 0,
+      'assigneeIds',
+      'Choose at least one technician.',
+    ],
+    note: [noteLength > 0, 'note', 'Write a note that says why.'],
+    resolutionNote: [
+      noteLength >= LIMITS.resolutionNoteMin,
+      'note',
+      `Say what was done, in at least ${LIMITS.resolutionNoteMin} characters.`,
+    ],
+    workLog: [order.logs.length > 0, 'logs', 'Add at least one work log before resolving.'],
+  };
+  return Object.fromEntries(
+    LIFECYCLE[action].needs
+      .map(need => checks[need])
+      .filter(([met]) => !met)
+      .map(([, field, message]) => [field, message]),
+  );
+}
+
+export const defaultPriority = (machineDown: boolean): Priority =>
+  machineDown ? 'high' : 'medium';
+
+export const DUE_HOURS: Record<Priority, number> = {critical: 4, high: 24, medium: 72, low: 168};
+
+export const suggestedDue = (priority: Priority, now: string): string =>
+  new Date(Date.parse(now) + DUE_HOURS[priority] * HOUR_MS).toISOString();
+
+export const isOverdue = (order: Pick<OrderRow, 'status' | 'dueAt'>, now: string): boolean =>
+  order.dueAt !== null && order.dueAt < now && isActive(order.status);
+
+/** An asset is down exactly while one of its orders does this. */
+export const keepsAssetDown = (order: Pick<OrderRow, 'status' | 'machineDown'>): boolean =>
+  order.machineDown && isActive(order.status);
+
+export const minutesOnHold = (events: readonly StatusEvent[], now: string): number =>
+  events.reduce(
+    (all, event, index) =>
+      event.to === 'on_hold' ? all + minutesBetween(event.at, events[index + 1]?.at ?? now) : all,
+    0,
+  );

@@ -1,0 +1,80 @@
+export const STATUSES = [
+  'open',
+  'assigned',
+  'in_progress',
+  'on_hold',
+  'resolved',
+  'closed',
+  'cancelled',
+] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const STATUS_NAMES: Record<Status, string> = {
+  open: 'Open',
+  assigned: 'Assigned',
+  in_progress: 'In progress',
+  on_hold: 'On hold',
+  resolved: 'Resolved',
+  closed: 'Closed',
+  cancelled: 'Cancelled',
+};
+
+export const ACTIVE_STATUSES: readonly Status[] = ['open', 'assigned', 'in_progress', 'on_hold'];
+
+/** The statuses that something can still follow. */
+export const LIVE_STATUSES: readonly Status[] = [...ACTIVE_STATUSES, 'resolved'];
+
+export const isActive = (status: Status): boolean => ACTIVE_STATUSES.includes(status);
+
+export const isFinal = (status: Status): boolean => !LIVE_STATUSES.includes(status);
+
+/** From least to most urgent. */
+export const PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const CATEGORIES = ['mechanical', 'electrical', 'hydraulic', 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const ROLES = ['requester', 'technician', 'manager'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ASSET_STATUSES = ['running', 'down', 'archived'] as const;
+export type AssetStatus = (typeof ASSET_STATUSES)[number];
+
+export const PHOTO_KINDS = ['issue', 'after'] as const;
+export type PhotoKind = (typeof PHOTO_KINDS)[number];
+
+export const VERIFY_METHODS = ['scanned', 'typed'] as const;
+export type VerifyMethod = (typeof VERIFY_METHODS)[number];
+
+export const ACTIONS = [
+  'assign',
+  'start',
+  'hold',
+  'resume',
+  'resolve',
+  'reopen',
+  'close',
+  'cancel',
+] as const;
+export type Action = (typeof ACTIONS)[number];
+
+/** The kinds of notification that a person can switch off. */
+export const MUTABLE_NOTICES = [
+  'assigned',
+  'resolved',
+  'critical',
+  'preventive',
+  'machine_down',
+  'reopened',
+  'cancelled',
+  'comment',
+] as const;
+
+/** A late entry always arrives: the notification is its only copy on the server. */
+export const NOTICE_KINDS = [...MUTABLE_NOTICES, 'late_entry'] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+/** `urgency` is by priority, then due date. Orders with no due date sort last. */
+export const ORDER_SORTS = ['newest', 'oldest', 'urgency', 'due'] as const;
+export type OrderSort = (typeof ORDER_SORTS)[number];

@@ -1,0 +1,57 @@
+import reactNative from '@react-native/eslint-config/flat';
+import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
+import importX from 'eslint-plugin-import-x';
+
+const SOURCE = ['domain/src/**', 'server/src/**', 'app/src/**'].map(
+  folder => `${folder}/*.{ts,tsx}`,
+);
+
+/** The app's folders from the top down. Each may import only from those after it. */
+const APP_LAYERS = [
+  'navigation',
+  'screens',
+  'components/plant',
+  'data',
+  'sync',
+  'redux',
+  'api',
+  'components/ui',
+  'device',
+  'format',
+  'theme',
+].map(layer => `app/src/${layer}`);
+
+const zones = [
+  {target: 'domain/src', from: ['server', 'app']},
+  {target: 'server/src', from: 'app'},
+  {target: 'server/src/db', from: 'server/src/features'},
+  {target: 'app/src', from: 'server'},
+  {target: 'app/src/components/ui', from: 'domain'},
+  ...APP_LAYERS.slice(1).map((target, index) => ({target, from: APP_LAYERS.slice(0, index + 1)})),
+];
+
+export default [
+  {ignores: ['**/dist/', '**/build/', 'app/android/', 'app/ios/', 'data/', 'test-results/']},
+  // The Flow block is for JavaScript with Flow types, of which there is none.
+  ...reactNative.filter(block => !block.plugins?.['ft-flow']),
+  {
+    languageOptions: {ecmaVersion: 'latest', globals: {URL: 'readonly', Buffer: 'readonly'}},
+    rules: {'no-void': ['error', {allowAsStatement: true}]},
+  },
+  {
+    files: SOURCE,
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', {ignoreExternal: true}],
+      'import-x/no-restricted-paths': ['error', {basePath: import.meta.dirname, zones}],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+];
