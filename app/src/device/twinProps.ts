@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import type {StyleProp, TextStyle, ViewStyle} from 'react-native';
+
+export interface DateInputProps {
+  /** The accessible name. */
+  label: string;
+  value: Date | null;
+  mode: 'date' | 'datetime';
+  /** In `date` mode the time of day stays as it was in `value`, or is midnight without one. */
+  onChange: (date: Date) => void;
+  style?: StyleProp<ViewStyle>;
+  textStyle?: StyleProp<TextStyle>;
+}
+
+export interface PhotoPagerProps {
+  count: number;
+  index: number;
+  onIndex: (index: number) => void;
+  /** Should fill its parent. */
+  renderPhoto: (index: number) => ReactNode;
+}
