@@ -3,12 +3,14 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
+  useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
 import {NO_SHOT, type CameraProps, type CameraState, type Shutter} from './camera/contract';
 import {useBrowserCamera} from './camera/useBrowserCamera';
 import {useForeground} from './camera/useForeground';
+import {watchForCodes} from './camera/watchForCodes';
 import {chooseFiles} from './photos/chooseFiles';
 import {blankSheet, toJpeg} from './photos/drawUpright';
 
@@ -21,9 +23,18 @@ export const openCameraSettings: (() => void) | null = null;
 export const takeWithSystemCamera = (): Promise<Blob[]> =>
   chooseFiles({multiple: false, capture: 'environment'});
 
-export function CameraView({active, torch, onState, ref}: CameraProps<Blob>): ReactElement {
+export function CameraView({
+  active,
+  torch,
+  onState,
+  onCodes,
+  ref,
+}: CameraProps<Blob>): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const {state, track} = useBrowserCamera(video, useForeground() && active);
+  const [readerBroken, setReaderBroken] = useState(false);
+  const camera = useBrowserCamera(video, useForeground() && active && !readerBroken);
+  const {track} = camera;
+  const state = readerBroken ? 'silent' : camera.state;
 
   const abilities = track?.getCapabilities();
   const hasTorch = abilities !== undefined && 'torch' in abilities && Boolean(abilities.torch);
@@ -36,6 +47,14 @@ export function CameraView({active, torch, onState, ref}: CameraProps<Blob>): Re
       track?.applyConstraints({advanced: [{torch} as MediaTrackConstraintSet]}).catch(() => {});
     }
   }, [track, hasTorch, torch]);
+
+  const scanning = onCodes !== undefined && state === 'live';
+  const found = useEffectEvent((texts: string[]) => onCodes?.(texts));
+  useEffect(() => {
+    if (scanning && video.current) {
+      return watchForCodes(video.current, found, () => setReaderBroken(true));
+    }
+  }, [scanning]);
 
   useImperativeHandle(ref, () => ({
     async capture() {

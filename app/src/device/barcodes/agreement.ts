@@ -4,6 +4,7 @@ export interface Reading {
   linear: boolean;
 }
 
+export const AGREEING_READS = 2;
 const REMEMBERED_MS = 1500;
 
 /**
@@ -14,10 +15,11 @@ export function startAgreement(): (readings: Reading[], now: number) => string[]
   let recent: {text: string; at: number}[] = [];
   return (readings, now) => {
     recent = recent.filter(({at}) => now - at <= REMEMBERED_MS);
+    recent.push(...[...new Set(readings.map(({text}) => text))].map(text => ({text, at: now})));
     const agreed = readings.filter(
-      ({text, linear}) => !linear || recent.some(seen => seen.text === text),
+      ({text, linear}) =>
+        !linear || recent.filter(seen => seen.text === text).length >= AGREEING_READS,
     );
-    recent.push(...readings.map(({text}) => ({text, at: now})));
     return [...new Set(agreed.map(({text}) => text))];
   };
 }

@@ -1,0 +1,40 @@
+import {startAgreement} from '../barcodes/agreement';
+import {readFrame} from '../barcodes/decoderLink';
+import {FRAME_EDGE} from '../barcodes/greyPicture';
+import {blankSheet} from '../photos/drawUpright';
+
+/** Browser only: decodes the newest frame whenever the decoder is free, until undone. */
+export function watchForCodes(
+  video: HTMLVideoElement,
+  onCodes: (texts: string[]) => void,
+  onBroken: () => void,
+): () => void {
+  const agree = startAgreement();
+  const sheet = blankSheet(1, 1);
+  let frameNumber = 0;
+  let watching = true;
+
+  const look = async (): Promise<void> => {
+    // The picture changes shape when the phone is turned.
+    const scale = Math.min(1, FRAME_EDGE / Math.max(video.videoWidth, video.videoHeight));
+    sheet.canvas.width = video.videoWidth * scale;
+    sheet.canvas.height = video.videoHeight * scale;
+    sheet.drawImage(video, 0, 0, sheet.canvas.width, sheet.canvas.height);
+    const texts = agree(await readFrame(sheet, frameNumber++), Date.now());
+    if (watching && texts.length > 0) {
+      onCodes(texts);
+    }
+  };
+  const awaitFrame = (): void => {
+    video.requestVideoFrameCallback(() => {
+      if (watching) {
+        look().then(awaitFrame, () => watching && onBroken());
+      }
+    });
+  };
+
+  awaitFrame();
+  return () => {
+    watching = false;
+  };
+}
