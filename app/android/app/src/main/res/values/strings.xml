@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MachineMaintenance</string>
+    <string name="app_name">Maintenance</string>
 </resources>
