@@ -12,6 +12,8 @@ export * from './orderFilter';
 export * from './permissions';
 export * from './protocol';
 export * from './refusal';
+export * from './reporting';
+export * from './schedule';
 export * from './schemas/fields';
 export * from './schemas/live';
 export * from './schemas/orderInputs';

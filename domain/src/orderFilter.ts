@@ -7,10 +7,11 @@ import {isActive, type OrderSort, PRIORITIES} from './vocabulary';
 /** The words of a text as search sees them: no letter case, accents or punctuation. */
 export const searchWords = (text: string): string[] =>
   text
-    .toLowerCase()
     .normalize('NFKD')
+    .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss')
+    .replace(/ς/g, 'σ')
     .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 
 /** Every word of the search must begin a word of the text. */

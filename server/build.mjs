@@ -1,0 +1,21 @@
+import {readFileSync, rmSync} from 'node:fs';
+import {fileURLToPath} from 'node:url';
+import {build} from 'esbuild';
+
+process.chdir(fileURLToPath(new URL('..', import.meta.url)));
+const {dependencies} = JSON.parse(readFileSync('package.json', 'utf8'));
+
+rmSync('dist/server', {recursive: true, force: true});
+await build({
+  entryPoints: {
+    cli: 'server/src/cli.ts',
+    reportWorker: 'server/src/features/analytics/reportWorker.ts',
+  },
+  outdir: 'dist/server',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20.19',
+  external: Object.keys(dependencies),
+  logLevel: 'warning',
+});

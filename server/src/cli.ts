@@ -1,0 +1,37 @@
+#!/usr/bin/env node
+import {Command} from 'commander';
+import {version} from '../../package.json';
+import {launch} from './launch';
+import {StartupError} from './settings';
+
+const SETTINGS_HELP = `
+Settings, as environment variables:
+  PORT, HOST           where to listen (8080, 127.0.0.1)
+  DATA_DIR             the embedded database and the photos (./data)
+  DATABASE_URL         PostgreSQL in place of the embedded database
+  SMTP_URL, MAIL_FROM  the plant's mail server; without it, sign-in codes are printed
+  TLS_CERT, TLS_KEY    PEM files, to serve HTTPS
+  LOG_LEVEL            debug, info, warn, error or silent (info)
+  RATE_LIMIT           requests a minute for each person (200000)`;
+
+const program = new Command('machine-maintenance')
+  .description('Raise, assign and resolve machine maintenance work')
+  .version(version)
+  .addHelpText('afterAll', SETTINGS_HELP);
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .action(() => launch({demo: false}));
+
+program
+  .command('demo')
+  .description('serve a sample plant from memory, to this computer only')
+  .action(() => launch({demo: true}));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

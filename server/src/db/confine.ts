@@ -1,0 +1,127 @@
+import {
+  AliasNode,
+  AndNode,
+  BinaryOperationNode,
+  ColumnNode,
+  type DeleteQueryNode,
+  IdentifierNode,
+  type InsertQueryNode,
+  type JoinNode,
+  type KyselyPlugin,
+  OnNode,
+  type OperationNode,
+  OperationNodeTransformer,
+  OperatorNode,
+  ParensNode,
+  PrimitiveValueListNode,
+  ReferenceNode,
+  type SelectQueryNode,
+  TableNode,
+  type UpdateQueryNode,
+  ValueListNode,
+  ValueNode,
+  ValuesNode,
+  WhereNode,
+} from 'kysely';
+import type {PlantDb, WholeDb} from './tables';
+
+/** A full-text index has no columns to filter on. It yields only keys of the confined `orders`. */
+const UNOWNED = 'orderSearch';
+
+const OWNER = ColumnNode.create('orgId');
+const EQUALS = OperatorNode.create('=');
+
+/** The name by which a query refers to an owned table. Subqueries are confined on their own. */
+function ownedName(source: OperationNode | undefined): string | undefined {
+  if (source && AliasNode.is(source) && IdentifierNode.is(source.alias)) {
+    return ownedName(source.node) && source.alias.name;
+  }
+  const name = source && TableNode.is(source) ? source.table.identifier.name : undefined;
+  return name === UNOWNED ? undefined : name;
+}
+
+class Confiner extends OperationNodeTransformer {
+  private readonly orgId: string;
+
+  constructor(orgId: string) {
+    super();
+    this.orgId = orgId;
+  }
+
+  protected override transformSelectQuery(node: SelectQueryNode): SelectQueryNode {
+    return this.filtered(super.transformSelectQuery(node), []);
+  }
+
+  protected override transformUpdateQuery(node: UpdateQueryNode): UpdateQueryNode {
+    return this.filtered(super.transformUpdateQuery(node), node.table ? [node.table] : []);
+  }
+
+  protected override transformDeleteQuery(node: DeleteQueryNode): DeleteQueryNode {
+    return this.filtered(super.transformDeleteQuery(node), node.using?.tables ?? []);
+  }
+
+  protected override transformJoin(node: JoinNode): JoinNode {
+    const join = super.transformJoin(node);
+    const on = join.on && this.narrowed(join.on.on, [join.table]);
+    return on ? {...join, on: OnNode.create(on)} : join;
+  }
+
+  protected override transformInsertQuery(node: InsertQueryNode): InsertQueryNode {
+    const insert = super.transformInsertQuery(node);
+    const {into, columns = [], values} = insert;
+    if (!ownedName(into)) {
+      return insert;
+    }
+    if (!values || !ValuesNode.is(values)) {
+      throw new Error('A confined insert takes a list of values.');
+    }
+    const given = columns.findIndex(({column}) => column.name === OWNER.column.name);
+    const place = given < 0 ? columns.length : given;
+    const rows = values.values.map(row =>
+      PrimitiveValueListNode.is(row)
+        ? PrimitiveValueListNode.create(row.values.toSpliced(place, 1, this.orgId))
+        : ValueListNode.create(row.values.toSpliced(place, 1, ValueNode.create(this.orgId))),
+    );
+    return {
+      ...insert,
+      columns: columns.toSpliced(place, 1, OWNER),
+      values: ValuesNode.create(rows),
+    };
+  }
+
+  private filtered<Query extends SelectQueryNode | UpdateQueryNode | DeleteQueryNode>(
+    query: Query,
+    targets: readonly OperationNode[],
+  ): Query {
+    const crossed = query.joins?.filter(join => !join.on).map(join => join.table) ?? [];
+    const sources = [...targets, ...(query.from?.froms ?? []), ...crossed];
+    const where = this.narrowed(query.where?.where, sources);
+    return where ? {...query, where: WhereNode.create(where)} : query;
+  }
+
+  private narrowed(
+    condition: OperationNode | undefined,
+    sources: readonly OperationNode[],
+  ): OperationNode | undefined {
+    let all: OperationNode | undefined = condition && ParensNode.create(condition);
+    for (const name of sources.flatMap(source => ownedName(source) ?? [])) {
+      const owner = ReferenceNode.create(OWNER, TableNode.create(name));
+      const own = BinaryOperationNode.create(owner, EQUALS, ValueNode.create(this.orgId));
+      all = all ? AndNode.create(own, all) : own;
+    }
+    return all;
+  }
+}
+
+/**
+ * A handle on which every table of every query, joins and subqueries included, holds only one
+ * organization's rows, and every inserted row becomes that organization's.
+ */
+export function confine(db: WholeDb, orgId: string): PlantDb {
+  const confiner = new Confiner(orgId);
+  const plugin: KyselyPlugin = {
+    transformQuery: ({node}) => confiner.transformNode(node),
+    transformResult: async ({result}) => result,
+  };
+  return db.withPlugin(plugin) as unknown as PlantDb;
+}

@@ -1,0 +1,75 @@
+import {type Page, Refusal, searchWords} from '@mmt/domain';
+import {
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import * as z from 'zod';
+
+export interface PageRequest {
+  limit: number;
+  cursor?: string;
+}
+
+export function readCursor<T>(cursor: string, shape: z.ZodType<T>): T {
+  try {
+    return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    const message = 'This cursor did not come from this list. Start again without it.';
+    throw new Refusal(400, 'bad_input', message, {fields: {cursor: message}});
+  }
+}
+
+/** `rows` holds one more than the limit when there is a next page. */
+export function pageOf<T>(rows: T[], limit: number, placeOf: (last: T) => unknown): Page<T> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? Buffer.from(JSON.stringify(placeOf(last))).toString('base64url') : null,
+  };
+}
+
+const storable = z.string().refine(text => !text.includes('\0'));
+const sortedPlace = z.tuple([storable, storable]);
+
+/** One page of a table that has a `sortKey`. */
+export async function sortedPage<
+  Db,
+  Table extends keyof Db,
+  T extends {sortKey: string; id: string},
+  Item,
+>(
+  query: SelectQueryBuilder<Db, Table, T>,
+  {limit, cursor}: PageRequest,
+  toItem: (row: T) => Item,
+): Promise<Page<Item>> {
+  const rest = cursor
+    ? query.where(sql<SqlBool>`("sortKey", id) > (${sql.join(readCursor(cursor, sortedPlace))})`)
+    : query;
+  const rows = await rest
+    .orderBy(sql`"sortKey", id`)
+    .limit(limit + 1)
+    .execute();
+  const {items, nextCursor} = pageOf(rows, limit, last => [last.sortKey, last.id]);
+  return {items: items.map(toItem), nextCursor};
+}
+
+/** Sorts names as people do: without case or accents, and "Press 2" before "Press 10". */
+export function sortKeyOf(name: string): string {
+  const padded = searchWords(name)
+    .join(' ')
+    .replace(/\d+/g, digits => digits.padStart(8, '0'));
+  return [...padded].slice(0, 120).join('');
+}
+
+/** The value for a `words` column. */
+export const wordsOf = (...texts: (string | null)[]): string =>
+  ` ${searchWords(texts.join(' ')).join(' ')}`;
+
+/** Every word of the search begins a word of the row's `words`. */
+export const hasWords = (search = ''): Expression<SqlBool> =>
+  expressionBuilder().and(
+    searchWords(search).map(start => sql<SqlBool>`words like ${`% ${start}%`}`),
+  );

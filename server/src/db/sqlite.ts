@@ -1,0 +1,93 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  sql,
+  type SqliteDatabase,
+  SqliteDialect,
+  SqliteDriver,
+  type TransactionSettings,
+} from 'kysely';
+import type {Engine} from './engine';
+import type {Signal, SignalListener} from './signals';
+import type {Tables} from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+const CACHED_STATEMENTS = 500;
+
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    prepare(text) {
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.delete(text);
+      statements.set(text, statement);
+      if (statements.size > CACHED_STATEMENTS) {
+        const [leastRecent = ''] = statements.keys();
+        statements.delete(leastRecent);
+      }
+      return statement;
+    },
+  };
+}
+
+/** A writer takes the write lock at once, so what it has read cannot change under it. */
+class LockingDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+    settings?: TransactionSettings,
+  ): Promise<void> {
+    const mode = settings?.accessMode === 'read only' ? 'deferred' : 'immediate';
+    await connection.executeQuery(CompiledQuery.raw(`begin ${mode}`));
+  }
+}
+
+export function openSqlite(file: string, {readonly = false} = {}): Engine {
+  const connection = new Sqlite(file, {readonly});
+  if (!readonly) {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('synchronous = FULL');
+  }
+  const database = withStatementCache(connection);
+  const dialect = new SqliteDialect({database});
+  dialect.createDriver = () => new LockingDriver({database});
+  const db = new Kysely<Tables>({dialect});
+  let listener: SignalListener | undefined;
+
+  return {
+    db,
+    file: file === IN_MEMORY ? null : file,
+    ddl: {
+      text: 'text',
+      tableOptions: 'without rowid',
+      // The words arrive normalized, so the tokenizer only has to split them at spaces.
+      searchTable: [
+        `create virtual table "orderSearch" using fts5(words, content='', contentless_delete=1,
+           detail=none, tokenize='ascii', prefix='1 2 3')`,
+      ],
+    },
+    search: {
+      stored: words => sql.val(words.join(' ')),
+      matching: starts => sql`"orderSearch" match ${starts.map(start => `"${start}"*`).join(' ')}`,
+    },
+    rowLock: sql``,
+    lockAccounts: async () => {},
+    async write(work) {
+      const signals: Signal[] = [];
+      const result = await db.transaction().execute(transaction => work(transaction, signals));
+      signals.forEach(signal => listener?.hear(signal));
+      return result;
+    },
+    announce: async signal => listener?.hear(signal),
+    async listen(next) {
+      listener = next;
+    },
+    close: () => db.destroy(),
+  };
+}

@@ -1,0 +1,61 @@
+import {randomUUID} from 'node:crypto';
+import type {Profile} from '@mmt/domain';
+import {sortKeyOf} from '../../db/paging';
+import type {AccountWrite} from '../../db/plant';
+import type {Row, WholeDb} from '../../db/tables';
+import {toSelf} from '../people/members';
+
+export const accountById = (db: WholeDb, id: string): Promise<Row<'users'>> =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+
+/** The account of an address, which its first sign-in creates. */
+export async function accountFor({db}: AccountWrite, email: string): Promise<Row<'users'>> {
+  const known = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return (
+    known ??
+    db
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        authId: randomUUID(),
+        email,
+        name: email,
+        named: 0,
+        sortKey: sortKeyOf(email),
+        role: 'requester',
+        hourlyRate: 0,
+        active: 1,
+        hasHistory: 0,
+        mutedNotices: '[]',
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  );
+}
+
+export const invitesFor = (db: WholeDb, email: string): Promise<Profile['invites']> =>
+  db
+    .selectFrom('invites')
+    .innerJoin('organizations', 'organizations.orgId', 'invites.orgId')
+    .select(['invites.id', 'organizations.name as orgName', 'role'])
+    .where('email', '=', email)
+    .where('acceptedAt', 'is', null)
+    .orderBy('invites.createdAt')
+    .execute();
+
+export async function profileOf(db: WholeDb, userId: string): Promise<Profile> {
+  const user = toSelf(await accountById(db, userId));
+  if (!user.orgId) {
+    return {user, organization: null, invites: await invitesFor(db, user.email)};
+  }
+  const organization = await db
+    .selectFrom('organizations')
+    .select(['orgId as id', 'name', 'currency', 'timeZone', 'createdAt'])
+    .where('orgId', '=', user.orgId)
+    .executeTakeFirstOrThrow();
+  return {user, organization, invites: []};
+}

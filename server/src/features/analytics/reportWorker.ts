@@ -1,0 +1,12 @@
+import {parentPort, workerData} from 'node:worker_threads';
+import {readPlant} from '../../db/plant';
+import {openSqlite} from '../../db/sqlite';
+import {buildReport} from './report';
+import type {ReportJob} from './reportThread';
+
+const engine = openSqlite(workerData, {readonly: true});
+
+// A failure ends the thread, which is how the server hears of it.
+parentPort?.on('message', async ({facts, query}: ReportJob) => {
+  parentPort?.postMessage(await readPlant(engine, facts, plant => buildReport(plant, query)));
+});

@@ -1,0 +1,130 @@
+import {
+  ACTIVE_STATUSES,
+  type Asset,
+  type AssetChanges,
+  matchTag,
+  notFound,
+  tagCandidates,
+  tagKey,
+} from '@mmt/domain';
+import {sortKeyOf, wordsOf} from '../../db/paging';
+import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
+import {flag, type Row} from '../../db/tables';
+
+const CHANGES_A_PAGE = 2000;
+
+export const toAsset = (row: Row<'assets'>): Asset => ({
+  id: row.id,
+  orgId: row.orgId,
+  name: row.name,
+  tag: row.tag,
+  location: row.location,
+  model: row.model,
+  serial: row.serial,
+  status: row.status,
+  hasActiveOrder: row.hasActiveOrder === 1,
+  meterHours: row.meterHours,
+  revision: row.revision,
+  createdAt: row.createdAt,
+});
+
+export async function findAsset({db}: Plant, id: string): Promise<Asset | undefined> {
+  const row = await db.selectFrom('assets').selectAll().where('id', '=', id).executeTakeFirst();
+  return row && toAsset(row);
+}
+
+export async function loadAsset(plant: Plant, id: string): Promise<Asset> {
+  const asset = await findAsset(plant, id);
+  if (!asset) {
+    throw notFound('asset');
+  }
+  return asset;
+}
+
+/** The asset that scanned or typed text stands for. */
+export async function assetByTag({db}: Plant, text: string): Promise<Asset | undefined> {
+  const rows = await db
+    .selectFrom('assets')
+    .selectAll()
+    .where('tagKey', 'in', tagCandidates(text))
+    .execute();
+  const row = matchTag(text, key => rows.find(each => each.tagKey === key));
+  return row && toAsset(row);
+}
+
+/** Every change to an asset goes through here, so that its revision moves and devices hear of it. */
+export async function saveAsset(
+  plant: PlantWrite,
+  before: Asset | null,
+  changed: Asset,
+): Promise<Asset> {
+  if (JSON.stringify(before) === JSON.stringify(changed)) {
+    return changed;
+  }
+  const asset = {...changed, revision: await nextCount(plant, 'assetRevision')};
+  const {id, orgId, ...fields} = asset;
+  const row = {
+    ...fields,
+    hasActiveOrder: flag(asset.hasActiveOrder),
+    tagKey: tagKey(asset.tag),
+    sortKey: sortKeyOf(asset.name),
+    words: wordsOf(asset.name, asset.tag, asset.location, asset.model, asset.serial),
+  };
+  await (before
+    ? plant.db.updateTable('assets').set(row).where('id', '=', id).execute()
+    : plant.db
+        .insertInto('assets')
+        .values({id, ...row})
+        .execute());
+  plant.signals.push({kind: 'asset', orgId, id});
+  return asset;
+}
+
+/** The asset with the status that its orders give it. Archived overrides them. */
+export async function withOrderState({db}: Plant, asset: Asset): Promise<Asset> {
+  const {down} = await db
+    .selectFrom('orders')
+    .select(eb => eb.fn.max<number | null>('machineDown').as('down'))
+    .where('assetId', '=', asset.id)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .executeTakeFirstOrThrow();
+  const working = down ? 'down' : 'running';
+  return {
+    ...asset,
+    status: asset.status === 'archived' ? 'archived' : working,
+    hasActiveOrder: down !== null,
+  };
+}
+
+export async function assetChanges({db}: Plant, asked: number): Promise<AssetChanges> {
+  const {assetRevision} = await db
+    .selectFrom('organizations')
+    .select('assetRevision')
+    .executeTakeFirstOrThrow();
+  const reset = asked > assetRevision;
+  const since = reset ? 0 : asked;
+  const changed = await db
+    .selectFrom('assets')
+    .selectAll()
+    .where('revision', '>', since)
+    .orderBy('revision')
+    .limit(CHANGES_A_PAGE + 1)
+    .execute();
+  const deleted = await db
+    .selectFrom('deletedAssets')
+    .selectAll()
+    .where('revision', '>', since)
+    .orderBy('revision')
+    .limit(CHANGES_A_PAGE + 1)
+    .execute();
+  const revisions = [...changed, ...deleted].map(row => row.revision).sort((a, b) => a - b);
+  const more = revisions.length > CHANGES_A_PAGE;
+  const revision = (more && revisions[CHANGES_A_PAGE - 1]) || assetRevision;
+  return {
+    items: changed.filter(row => row.revision <= revision).map(toAsset),
+    deletedIds: deleted.filter(row => row.revision <= revision).map(row => row.id),
+    revision,
+    more,
+    reset,
+  };
+}

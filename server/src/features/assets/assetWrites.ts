@@ -1,0 +1,109 @@
+import {randomUUID} from 'node:crypto';
+import {
+  type Actor,
+  type Asset,
+  type AssetInput,
+  type AssetPatch,
+  forbidden,
+  mayReadMeter,
+  type MeterInput,
+  tagKey,
+  taken,
+  unmet,
+} from '@mmt/domain';
+import {nextCount, type PlantWrite} from '../../db/plant';
+import {reindexAsset} from '../orders/searchIndex';
+import {generateMeterPlans} from '../plans/generate';
+import {loadAsset, saveAsset, withOrderState} from './assetRows';
+
+async function demandFreeTag({db}: PlantWrite, {id, tag}: Asset): Promise<void> {
+  const holder = await db
+    .selectFrom('assets')
+    .select(['name', 'status'])
+    .where('tagKey', '=', tagKey(tag))
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (holder) {
+    const archived = holder.status === 'archived' ? ', which is archived' : '';
+    throw taken('tag', `This tag is already on ${holder.name}${archived}.`);
+  }
+}
+
+export async function createAsset(plant: PlantWrite, input: AssetInput): Promise<Asset> {
+  const asset: Asset = {
+    id: randomUUID(),
+    orgId: plant.orgId,
+    model: null,
+    serial: null,
+    ...input,
+    status: 'running',
+    hasActiveOrder: false,
+    meterHours: null,
+    revision: 0,
+    createdAt: plant.now,
+  };
+  await demandFreeTag(plant, asset);
+  return saveAsset(plant, null, asset);
+}
+
+export async function changeAsset(
+  plant: PlantWrite,
+  id: string,
+  patch: AssetPatch,
+): Promise<Asset> {
+  const before = await loadAsset(plant, id);
+  const {archived = before.status === 'archived', ...fields} = patch;
+  const after = await withOrderState(plant, {
+    ...before,
+    ...fields,
+    status: archived ? 'archived' : 'running',
+  });
+  await demandFreeTag(plant, after);
+  if (after.name !== before.name || after.tag !== before.tag) {
+    await reindexAsset(plant, after);
+  }
+  return saveAsset(plant, before, after);
+}
+
+/** Deletes an asset with its plans. One that has orders is archived instead, and given back. */
+export async function removeAsset(plant: PlantWrite, id: string): Promise<Asset | undefined> {
+  const {db, orgId, signals} = plant;
+  await loadAsset(plant, id);
+  if (
+    await db
+      .selectFrom('orders')
+      .select('number')
+      .where('assetId', '=', id)
+      .limit(1)
+      .executeTakeFirst()
+  ) {
+    return changeAsset(plant, id, {archived: true});
+  }
+  await db.deleteFrom('assets').where('id', '=', id).execute();
+  await db
+    .insertInto('deletedAssets')
+    .values({id, revision: await nextCount(plant, 'assetRevision')})
+    .execute();
+  signals.push({kind: 'stale', orgId, topic: 'assets'}, {kind: 'stale', orgId, topic: 'plans'});
+  return undefined;
+}
+
+export async function recordMeter(
+  plant: PlantWrite,
+  actor: Actor,
+  id: string,
+  {hours, correction}: MeterInput,
+): Promise<Asset> {
+  if (!mayReadMeter(actor)) {
+    throw forbidden('Only a technician or a manager can enter a meter reading.');
+  }
+  const asset = await loadAsset(plant, id);
+  if (hours < (asset.meterHours ?? 0) && !(correction && actor.role === 'manager')) {
+    throw unmet(
+      'hours',
+      `The last reading was ${asset.meterHours} h. Only a manager's correction can go below it.`,
+    );
+  }
+  await generateMeterPlans(plant, await saveAsset(plant, asset, {...asset, meterHours: hours}));
+  return loadAsset(plant, id);
+}

@@ -1,0 +1,86 @@
+import {randomUUID} from 'node:crypto';
+import {type LateEntryInput, maySee, type NoticeDue, noticesFor, type Order} from '@mmt/domain';
+import type {PlantWrite} from '../../db/plant';
+import {activeManagerIds, peopleById} from '../people/members';
+
+type Subject = Pick<Order, 'id' | 'number' | 'title'>;
+
+/** Stores each notice for those who want it, and queues it for the push gateway. */
+async function deliver(
+  plant: PlantWrite,
+  due: NoticeDue[],
+  order: Subject | undefined,
+  byUserId: string | null,
+  entitled: Parameters<typeof maySee>[0] | null,
+): Promise<void> {
+  const {db, orgId, now: at} = plant;
+  const people = await peopleById(
+    plant,
+    due.map(each => each.userId),
+  );
+  for (const {userId, kind, text} of due) {
+    const person = people.get(userId);
+    if (
+      !person?.active ||
+      JSON.parse(person.mutedNotices).includes(kind) ||
+      (entitled && !maySee(entitled, person))
+    ) {
+      continue;
+    }
+    const facts = {id: randomUUID(), kind, at, byUserId, text};
+    const {position} = await db
+      .insertInto('notices')
+      .values(eb => ({
+        ...facts,
+        userId,
+        number: order?.number ?? null,
+        read: 0,
+        position: eb
+          .selectFrom('notices')
+          .select(last =>
+            last(last.fn.coalesce(last.fn.max('position'), last.lit(0)), '+', 1).as('next'),
+          )
+          .where('userId', '=', userId),
+      }))
+      .returning('position')
+      .executeTakeFirstOrThrow();
+    const about = {
+      workOrderId: order?.id ?? null,
+      orderNumber: order?.number ?? null,
+      orderTitle: order?.title ?? null,
+    };
+    const notice = {...facts, ...about, read: false};
+    plant.pushes.push({orgId, userId, pushToken: person.pushToken, position, notice});
+  }
+}
+
+export async function notifyOfChange(
+  plant: PlantWrite,
+  before: Order | null,
+  after: Order,
+  actorId: string | null,
+): Promise<void> {
+  const due = noticesFor(before, after, actorId, await activeManagerIds(plant));
+  await deliver(plant, due, after, actorId, after);
+}
+
+/** It works the same whether or not the order exists, so the sender learns nothing from it. */
+export async function sendLateEntry(
+  plant: PlantWrite,
+  senderId: string,
+  {workOrderId, text}: LateEntryInput,
+): Promise<void> {
+  const order = await plant.db
+    .selectFrom('orders')
+    .select(['id', 'number', 'title'])
+    .where('id', '=', workOrderId)
+    .executeTakeFirst();
+  const managerIds = await activeManagerIds(plant);
+  await deliver(
+    plant,
+    managerIds.map(userId => ({kind: 'late_entry', userId, text})),
+    order,
+    senderId,
+    null,
+  );
+}

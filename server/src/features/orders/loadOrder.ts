@@ -1,0 +1,18 @@
+import {type Actor, maySee, notFound, type Order} from '@mmt/domain';
+import type {Plant} from '../../db/plant';
+import {withEntries} from './orderEntries';
+import {storedOrders} from './orderRows';
+
+export async function findOrder(plant: Plant, id: string): Promise<Order | undefined> {
+  const rows = await storedOrders(plant).where('orders.id', '=', id).execute();
+  return (await withEntries(plant, rows))[0];
+}
+
+/** An order that someone may not see is, to them, one that does not exist. */
+export async function visibleOrder(plant: Plant, actor: Actor, id: string): Promise<Order> {
+  const order = await findOrder(plant, id);
+  if (!order || !maySee(order, actor)) {
+    throw notFound('work order');
+  }
+  return order;
+}

@@ -1,0 +1,95 @@
+import type {Order} from '@mmt/domain';
+import type {Plant, PlantWrite} from '../../db/plant';
+import type {Row} from '../../db/tables';
+import {type StoredOrder, toOrderRow} from './orderRows';
+
+/** The table behind each of an order's lists. */
+const TABLES = {
+  events: 'statusEvents',
+  activity: 'activity',
+  logs: 'workLogs',
+  parts: 'partUsages',
+  attachments: 'attachments',
+} as const;
+
+type List = keyof typeof TABLES;
+type Entry = Order[List][number];
+type EntryRow = {[Name in List]: Row<(typeof TABLES)[Name]>}[List];
+
+const LISTS = Object.keys(TABLES) as List[];
+
+function toEntry(row: EntryRow, workOrderId: string): Entry {
+  const {orgId: _orgId, number: _number, position: _position, ...fields} = row;
+  return 'detail' in fields
+    ? {...fields, workOrderId, detail: JSON.parse(fields.detail)}
+    : {...fields, workOrderId};
+}
+
+function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
+  const {workOrderId: _workOrderId, ...fields} = entry;
+  const place = {orgId, number, position};
+  return 'detail' in fields
+    ? {...fields, ...place, detail: JSON.stringify(fields.detail)}
+    : {...fields, ...place};
+}
+
+/** Whole orders, with one query for each list however many orders there are. */
+export async function withEntries({db}: Plant, rows: StoredOrder[]): Promise<Order[]> {
+  const orders = new Map<number, Order>(
+    rows.map(row => [
+      row.number,
+      {
+        ...toOrderRow(row),
+        checklist: JSON.parse(row.checklist),
+        events: [],
+        activity: [],
+        logs: [],
+        parts: [],
+        attachments: [],
+      },
+    ]),
+  );
+  for (const list of orders.size > 0 ? LISTS : []) {
+    const found = await db
+      .selectFrom(TABLES[list])
+      .selectAll()
+      .where('number', 'in', [...orders.keys()])
+      .orderBy('number')
+      .orderBy('position')
+      .execute();
+    for (const row of found as EntryRow[]) {
+      const order = orders.get(row.number);
+      if (order) {
+        (order[list] as Entry[]).push(toEntry(row, order.id));
+      }
+    }
+  }
+  return [...orders.values()];
+}
+
+/** Rewrites each list from its first changed entry on, which for a timeline is only an append. */
+export async function saveEntries(
+  {db}: PlantWrite,
+  before: Order | null,
+  after: Order,
+): Promise<void> {
+  for (const list of LISTS) {
+    const old: Entry[] = before?.[list] ?? [];
+    const entries: Entry[] = after[list];
+    const changed = old.findIndex((entry, position) => entry !== entries[position]);
+    if (changed >= 0) {
+      await db
+        .deleteFrom(TABLES[list])
+        .where('number', '=', after.number)
+        .where('position', '>=', changed)
+        .execute();
+    }
+    const kept = changed >= 0 ? changed : old.length;
+    const rows = entries
+      .slice(kept)
+      .map((entry, offset) => toEntryRow(entry, after, kept + offset));
+    if (rows.length > 0) {
+      await db.insertInto(TABLES[list]).values(rows).execute();
+    }
+  }
+}

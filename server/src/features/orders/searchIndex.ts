@@ -1,0 +1,56 @@
+import {type Asset, orderSearchText, searchWords} from '@mmt/domain';
+import type {Plant, PlantWrite} from '../../db/plant';
+
+/** An order's key in the search index is its organization's first key plus its number. */
+export const KEYS_PER_PLANT = 2 ** 32;
+export const firstSearchKey = ({slot}: Plant): number => slot * KEYS_PER_PLANT;
+
+/** PostgreSQL takes words of up to 2 kB, and a search has at most 200 characters. */
+const LONGEST_WORD = 400;
+const BATCH = 200;
+
+export const indexWords = (text: string): string[] => [
+  ...new Set(
+    searchWords(text).map(word =>
+      word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word,
+    ),
+  ),
+];
+
+type Searchable = Parameters<typeof orderSearchText>[0];
+
+export async function indexOrders(plant: PlantWrite, orders: Searchable[]): Promise<void> {
+  const rows = orders.map(order => ({
+    rowid: firstSearchKey(plant) + order.number,
+    words: plant.search.stored(indexWords(orderSearchText(order))),
+  }));
+  await plant.db.insertInto('orderSearch').values(rows).execute();
+}
+
+export async function reindexOrders(plant: PlantWrite, orders: Searchable[]): Promise<void> {
+  const keys = orders.map(order => firstSearchKey(plant) + order.number);
+  await plant.db.deleteFrom('orderSearch').where('rowid', 'in', keys).execute();
+  await indexOrders(plant, orders);
+}
+
+/** Orders are found by their asset's name and tag, so those follow a change. */
+export async function reindexAsset(plant: PlantWrite, asset: Asset): Promise<void> {
+  const numbers = await plant.db
+    .selectFrom('orders')
+    .select('number')
+    .where('assetId', '=', asset.id)
+    .execute();
+  const all = numbers.map(row => row.number).sort((a, b) => a - b);
+  for (let start = 0; start < all.length; start += BATCH) {
+    const rows = await plant.db
+      .selectFrom('orders')
+      .select(['number', 'title', 'description'])
+      .where('number', 'in', all.slice(start, start + BATCH))
+      .orderBy('number')
+      .execute();
+    await reindexOrders(
+      plant,
+      rows.map(row => ({...row, asset})),
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import type {Member, Self} from '@mmt/domain';
+import {sortKeyOf} from '../../db/paging';
+import type {Plant} from '../../db/plant';
+import type {Row} from '../../db/tables';
+
+export const toMember = (row: Row<'users'>): Member => ({
+  id: row.id,
+  orgId: row.orgId,
+  authId: row.authId,
+  name: row.name,
+  email: row.email,
+  role: row.role,
+  hourlyRate: row.hourlyRate,
+  active: row.active === 1,
+});
+
+export const toSelf = (row: Row<'users'>): Self => ({
+  ...toMember(row),
+  named: row.named === 1,
+  pushToken: row.pushToken,
+  mutedNotices: JSON.parse(row.mutedNotices),
+});
+
+/** The columns that change with a name, when one is given. */
+export const namedAs = (name: string | undefined): Partial<Row<'users'>> =>
+  name === undefined ? {} : {name, named: 1, sortKey: sortKeyOf(name)};
+
+export async function peopleById(
+  {db}: Plant,
+  ids: Iterable<string>,
+): Promise<Map<string, Row<'users'>>> {
+  const wanted = [...new Set(ids)];
+  const rows =
+    wanted.length > 0
+      ? await db.selectFrom('users').selectAll().where('id', 'in', wanted).execute()
+      : [];
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+export async function activeManagerIds({db}: Pick<Plant, 'db'>): Promise<string[]> {
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'manager')
+    .where('active', '=', 1)
+    .execute();
+  return rows.map(row => row.id);
+}

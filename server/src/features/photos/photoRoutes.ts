@@ -1,0 +1,130 @@
+import {randomUUID} from 'node:crypto';
+import {readFile, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import multipart from '@fastify/multipart';
+import {
+  type Amendment,
+  amendOrder,
+  type Attachment,
+  attachmentSchema,
+  idField,
+  notFound,
+  type Order,
+  type PhotoInput,
+  Refusal,
+} from '@mmt/domain';
+import type {FastifyReply} from 'fastify';
+import * as z from 'zod';
+import {plantOf} from '../../http/access';
+import {Answered} from '../../http/answers';
+import {type Api, byId} from '../../http/shapes';
+import {amend} from '../orders/amending';
+import {visibleOrder} from '../orders/loadOrder';
+import {bareContext, contextFor} from '../orders/orderWrites';
+import {normalizePhoto} from './normalize';
+import {photoPath, removePhoto, storePhoto} from './photoFiles';
+import {receiveUpload, UPLOAD_LIMITS, uploadFields} from './receive';
+
+const photoOn = (order: Order, id: string): Attachment | undefined =>
+  order.attachments.find(photo => photo.id === id);
+
+export async function photoRoutes(
+  app: Api,
+  {root, clock}: {root: string; clock(): Date},
+): Promise<void> {
+  await app.register(multipart, {limits: UPLOAD_LIMITS});
+
+  async function attach(
+    reply: FastifyReply,
+    orderId: string,
+    body: PhotoInput,
+    upload: string,
+  ): Promise<Attachment> {
+    const {request} = reply;
+    const commit = (stored?: PhotoInput['stored']): Promise<Attachment> =>
+      amend(reply, orderId, {type: 'photo', body: {...body, stored}}, order =>
+        photoOn(order, body.id),
+      );
+
+    // The rules get a first look before the costly decoding.
+    const foreseen = await request.read(async plant => {
+      const order = await visibleOrder(plant, request.caller, orderId);
+      const change: Amendment = {type: 'photo', body};
+      const base = bareContext(request.caller, clock().toISOString());
+      return photoOn(
+        amendOrder(order, change, await contextFor(plant, base, order, change)),
+        body.id,
+      );
+    });
+    if (foreseen?.uploadState === 'uploaded') {
+      return commit();
+    }
+    const photo = await normalizePhoto(upload);
+    const storageKey = await storePhoto(root, plantOf(request).orgId, photo);
+    const attachment = await commit({storageKey, width: photo.width, height: photo.height}).catch(
+      async error => {
+        // After any other failure the commit may have gone through, so the files stay.
+        if (error instanceof Refusal || error instanceof Answered) {
+          await removePhoto(root, storageKey);
+        }
+        throw error;
+      },
+    );
+    if (attachment.storageKey !== storageKey) {
+      await removePhoto(root, storageKey);
+    }
+    return attachment;
+  }
+
+  app.post(
+    '/workorders/:id/attachments',
+    {
+      config: {
+        describedAs: {
+          consumes: ['multipart/form-data'],
+          body: uploadFields.extend({file: z.file()}),
+        },
+      },
+      schema: {summary: 'Upload a photo', params: byId, response: {201: attachmentSchema}},
+    },
+    async (request, reply) => {
+      const orderId = request.params.id;
+      await request.read(plant => visibleOrder(plant, request.caller, orderId));
+      const upload = join(tmpdir(), `machine-maintenance-${randomUUID()}`);
+      try {
+        const {id = randomUUID(), ...fields} = await receiveUpload(request, upload);
+        return await attach(reply.code(201), orderId, {id, ...fields}, upload);
+      } finally {
+        await rm(upload, {force: true});
+      }
+    },
+  );
+
+  app.get(
+    '/workorders/:id/attachments/:attachmentId',
+    {
+      schema: {
+        summary: 'A photo or its thumbnail',
+        params: byId.extend({attachmentId: idField}),
+        querystring: z.object({size: z.enum(['full', 'thumb']).default('full')}),
+        produces: ['image/jpeg'],
+        response: {200: z.unknown().describe('The JPEG')},
+      },
+    },
+    async (request, reply) => {
+      const {id, attachmentId} = request.params;
+      const order = await request.read(plant => visibleOrder(plant, request.caller, id));
+      const storageKey = photoOn(order, attachmentId)?.storageKey;
+      if (!storageKey) {
+        throw notFound('photo');
+      }
+      const bytes = await readFile(photoPath(root, storageKey, request.query.size));
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=31536000, immutable')
+        .header('vary', 'authorization')
+        .send(bytes);
+    },
+  );
+}

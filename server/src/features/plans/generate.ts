@@ -1,0 +1,96 @@
+import {
+  ACTIVE_STATUSES,
+  advanceSchedule,
+  type Amendment,
+  amendOrder,
+  type Asset,
+  canTakeWork,
+  meterReached,
+  notAllowed,
+  occurrenceDue,
+  type Order,
+  type Plan,
+  raiseOrder,
+} from '@mmt/domain';
+import {nextCount, type PlantWrite} from '../../db/plant';
+import {loadAsset} from '../assets/assetRows';
+import {bareContext, contextFor} from '../orders/orderWrites';
+import {saveOrder} from '../orders/saveOrder';
+import {savePlan, toPlan} from './planRows';
+
+/** Why a plan generates nothing at present, or null when it can. */
+export async function reasonToSkip(
+  {db}: PlantWrite,
+  plan: Plan,
+  asset: Asset,
+): Promise<string | null> {
+  if (!plan.active) {
+    return 'This plan is switched off.';
+  }
+  if (asset.status === 'archived') {
+    return `${asset.name} is archived.`;
+  }
+  const unfinished = await db
+    .selectFrom('orders')
+    .select('number')
+    .where('planId', '=', plan.id)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .limit(1)
+    .executeTakeFirst();
+  return unfinished ? `Order #${unfinished.number} from this plan is not finished yet.` : null;
+}
+
+/** Makes the plan's next order and advances it. `actorId` is null unless a manager asked. */
+export async function generateOrder(
+  plant: PlantWrite,
+  plan: Plan,
+  actorId: string | null,
+): Promise<Order> {
+  const {now, timeZone} = plant;
+  const asset = await loadAsset(plant, plan.assetId);
+  const reason = await reasonToSkip(plant, plan, asset);
+  if (reason) {
+    throw notAllowed(reason);
+  }
+  // The plan acts with the authority of the manager who made it, whatever became of them.
+  const base = bareContext({id: plan.createdById, role: 'manager'}, now);
+  let order = raiseOrder(
+    {assetId: asset.id, title: plan.title, category: 'other', machineDown: false},
+    asset,
+    await nextCount(plant, 'lastNumber'),
+    base,
+    {
+      source: 'preventive',
+      planId: plan.id,
+      priority: plan.priority,
+      dueAt: occurrenceDue(plan, now),
+      checklist: plan.checklist.map(text => ({text, done: false})),
+    },
+  );
+  if (plan.technicianId) {
+    const assign: Amendment = {
+      type: 'status',
+      body: {to: 'assigned', assigneeIds: [plan.technicianId]},
+    };
+    const context = await contextFor(plant, base, order, assign);
+    const technician = context.person(plan.technicianId);
+    if (technician && 'role' in technician && canTakeWork(technician)) {
+      order = amendOrder(order, assign, context);
+    }
+  }
+  await savePlan(plant, {...advanceSchedule(plan, timeZone), lastGeneratedAt: now});
+  return saveOrder(plant, null, order, actorId);
+}
+
+export async function generateMeterPlans(plant: PlantWrite, asset: Asset): Promise<void> {
+  const rows = await plant.db
+    .selectFrom('plans')
+    .selectAll()
+    .where('assetId', '=', asset.id)
+    .execute();
+  for (const plan of rows.map(toPlan)) {
+    if (meterReached(plan, asset.meterHours) && !(await reasonToSkip(plant, plan, asset))) {
+      await generateOrder(plant, plan, null);
+    }
+  }
+}

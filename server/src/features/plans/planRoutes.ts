@@ -1,0 +1,81 @@
+import {idField, orderSchema, pageQuery, planInput, planPatch, planSchema} from '@mmt/domain';
+import {sortedPage} from '../../db/paging';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/shapes';
+import {generateOrder} from './generate';
+import {loadPlan, toPlan} from './planRows';
+import {changePlan, createPlan} from './planWrites';
+
+const config = MANAGERS;
+const ONE_PLAN = {params: byId, response: {200: planSchema}};
+
+export async function planRoutes(app: Api): Promise<void> {
+  app.get(
+    '/plans',
+    {
+      config,
+      schema: {
+        summary: 'Plans, soonest due first',
+        querystring: pageQuery.extend({assetId: idField.optional()}),
+        response: {200: pageSchema(planSchema)},
+      },
+    },
+    request =>
+      request.read(({db}) => {
+        const {assetId} = request.query;
+        const plans = db.selectFrom('plans').selectAll();
+        return sortedPage(
+          assetId ? plans.where('assetId', '=', assetId) : plans,
+          request.query,
+          toPlan,
+        );
+      }),
+  );
+
+  app.get('/plans/:id', {config, schema: {summary: 'One plan', ...ONE_PLAN}}, request =>
+    request.read(plant => loadPlan(plant, request.params.id)),
+  );
+
+  app.post(
+    '/plans',
+    {config, schema: {summary: 'Add a plan', body: planInput, response: {201: planSchema}}},
+    ({body}, reply) => reply.code(201).commit((plant, actor) => createPlan(plant, actor.id, body)),
+  );
+
+  app.patch(
+    '/plans/:id',
+    {config, schema: {summary: 'Change a plan', body: planPatch, ...ONE_PLAN}},
+    ({params, body}, reply) => reply.commit(plant => changePlan(plant, params.id, body)),
+  );
+
+  app.delete(
+    '/plans/:id',
+    {
+      config,
+      schema: {summary: 'Delete a plan. Its orders stay', params: byId, response: NO_CONTENT},
+    },
+    ({params}, reply) =>
+      reply.code(204).commit(async plant => {
+        const {id, orgId} = await loadPlan(plant, params.id);
+        await plant.db.deleteFrom('plans').where('id', '=', id).execute();
+        plant.signals.push({kind: 'stale', orgId, topic: 'plans'});
+      }),
+  );
+
+  app.post(
+    '/plans/:id/generate',
+    {
+      config,
+      schema: {
+        summary: "Generate the plan's next order now",
+        params: byId,
+        response: {201: orderSchema},
+      },
+    },
+    ({params}, reply) =>
+      reply
+        .code(201)
+        .commit(async (plant, actor) =>
+          generateOrder(plant, await loadPlan(plant, params.id), actor.id),
+        ),
+  );
+}

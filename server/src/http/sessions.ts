@@ -1,0 +1,62 @@
+import {createHash, randomBytes} from 'node:crypto';
+import {type Actor, DAY_MS, HOUR_MS, Refusal} from '@mmt/domain';
+import type {AccountWrite, Backend, PlantFacts} from '../db/plant';
+import type {WholeDb} from '../db/tables';
+
+const IDLE_MS = 30 * DAY_MS;
+
+export interface Caller extends Actor {
+  tokenHash: string;
+  plant: PlantFacts | null;
+}
+
+export const digestOf = (secret: string): string =>
+  createHash('sha256').update(secret).digest('base64url');
+
+export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.');
+
+export const deactivated = (): Refusal =>
+  new Refusal(403, 'deactivated', 'Your account is deactivated. Ask a manager to reactivate it.');
+
+export async function openSession({db, now}: AccountWrite, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({tokenHash: digestOf(token), userId, usedAt: now})
+    .execute();
+  return token;
+}
+
+/** Who holds a token. It is read afresh each time, so a change of role or access applies at once. */
+export async function identify({engine: {db}, clock}: Backend, tokenHash: string): Promise<Caller> {
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('organizations', 'organizations.orgId', 'users.orgId')
+    .select(['usedAt', 'id', 'role', 'active', 'users.orgId', 'slot', 'timeZone'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  const now = clock();
+  const idle = row ? now.getTime() - Date.parse(row.usedAt) : Infinity;
+  if (!row || idle > IDLE_MS) {
+    throw signedOut();
+  }
+  if (!row.active) {
+    throw deactivated();
+  }
+  // Noting every use would make each read a durable write.
+  if (idle > HOUR_MS) {
+    await db
+      .updateTable('sessions')
+      .set({usedAt: now.toISOString()})
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  const {id, role, orgId, slot, timeZone} = row;
+  return {id, role, tokenHash, plant: orgId && slot && timeZone ? {orgId, slot, timeZone} : null};
+}
+
+export async function forgetIdleSessions(db: WholeDb, now: Date): Promise<void> {
+  const oldest = new Date(now.getTime() - IDLE_MS).toISOString();
+  await db.deleteFrom('sessions').where('usedAt', '<', oldest).execute();
+}
