@@ -1,4 +1,4 @@
-import {readBarcodes, type ReaderOptions} from 'zxing-wasm/reader';
+import {readBarcodes, type ReaderOptions, type ReadResult} from 'zxing-wasm/reader';
 import {AGREEING_READS, type Reading} from './agreement';
 import {
   blur,
@@ -23,7 +23,7 @@ const ANY: ReaderOptions = {
   formats: ['QRCode', 'DataMatrix', 'Code128', 'Code39Std', 'EAN13', 'EAN8', 'UPCA', 'UPCE'],
 };
 /** Retouching can invent a bar code on a line or two of pixels, so more lines must agree. */
-const ANY_RETOUCHED: ReaderOptions = {...ANY, minLineCount: 4};
+const ANY_RETOUCHED: ReaderOptions = {...ANY, minLineCount: 3};
 
 type Remedy = readonly [retouch: (grey: Grey) => Grey, options: ReaderOptions];
 
@@ -37,7 +37,11 @@ const REMEDIES: Remedy[] = [
   [grey => sharpen(grey, 2, 1.5), ANY_RETOUCHED],
   [grey => evenLight(grey, part(grey, 28)), ANY_RETOUCHED],
   [grey => evenLight(sharpen(grey, 2, 1), part(grey, 12)), ANY_RETOUCHED],
-  ...[45, 22, -22].map((degrees): Remedy => [grey => turn(grey, degrees), ANY_RETOUCHED]),
+  ...[14, 24].map((parts): Remedy => [
+    grey => evenLight(resize(grey, 0.5), part(grey, parts * 2)),
+    ANY_RETOUCHED,
+  ]),
+  ...[45, -45, 22, -22].map((degrees): Remedy => [grey => turn(grey, degrees), ANY_RETOUCHED]),
   [grey => sharpen(grey, 3, 4), SQUARE],
   [grey => resize(blur(grey, 1), 0.5), SQUARE],
   ...[0.12, -0.12, 0.25, -0.25].flatMap((by): Remedy[] => [
@@ -46,11 +50,18 @@ const REMEDIES: Remedy[] = [
   ]),
 ];
 
+/** The library expands a UPC-E to 13 digits, where the label and a phone's scanner give 8. */
+const printedText = ({format, text, extra}: ReadResult): string =>
+  format === 'UPCE' ? JSON.parse(extra).UPCE : text;
+
 async function read(pixels: Pixels, options: ReaderOptions): Promise<Reading[]> {
   const codes = await readBarcodes(pixels as ImageData, {...options, textMode: 'Plain'});
   return codes
     .filter(code => code.text.trim() !== '')
-    .map(({text, symbology}) => ({text, linear: !['QRCode', 'DataMatrix'].includes(symbology)}));
+    .map(code => ({
+      text: printedText(code),
+      linear: !['QRCode', 'DataMatrix'].includes(code.symbology),
+    }));
 }
 
 const readWith = ([retouch, options]: Remedy, grey: Grey): Promise<Reading[]> =>
