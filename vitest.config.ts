@@ -1,5 +1,25 @@
 import {defineConfig} from 'vitest/config';
+import {postgresIsAvailable} from './testing/tempPostgres.ts';
+
+/** The API tests run once on each database, along with those that only that database has. */
+const onDatabase = (name: string, ownFolder: string, ...globalSetup: string[]) => ({
+  test: {
+    name,
+    include: [`server/test/{api,${ownFolder}}/*.test.ts`],
+    globalSetup: ['server/test/support/buildFirst.ts', ...globalSetup],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
 
 export default defineConfig({
-  test: {projects: [{test: {name: 'domain', include: ['domain/test/**/*.test.ts']}}]},
+  test: {
+    projects: [
+      {test: {name: 'domain', include: ['domain/test/**/*.test.ts']}},
+      onDatabase('sqlite', 'embedded'),
+      ...(postgresIsAvailable()
+        ? [onDatabase('postgres', 'postgres', 'server/test/support/postgresRun.ts')]
+        : []),
+    ],
+  },
 });

@@ -1,0 +1,188 @@
+import {problemSchema} from '@mmt/domain';
+import {expect, test} from 'vitest';
+import {type Answer, createPlant} from '../../../testing/harness';
+import {openBed, sharedBed} from '../support/bed';
+import {dice} from '../support/dice';
+import {smallJpeg} from '../support/pictures';
+import {furnishedPlant, operationsOf} from '../support/routeWalk';
+
+const bed = sharedBed();
+
+const cursorOf = (value: unknown) => Buffer.from(JSON.stringify(value)).toString('base64url');
+const TEXTS = [
+  ...[
+    '',
+    ' ',
+    '\0',
+    'a\0b',
+    '\ud800',
+    'x'.repeat(3000),
+    '漏'.repeat(200),
+    '\ufdfa'.repeat(200),
+    '__proto__',
+    '../..',
+    '%',
+    '\\',
+    '\u0301',
+  ],
+  ...["' or 1=1 --", '"a" OR b*', 'NEAR(a b)', 'a:* & !b', '<script>'],
+  ...['-1', '1e400', '2147483648', '9007199254740991', '0x10', 'NaN'],
+  ...[
+    '2027-02-30',
+    '0000-01-01',
+    '1970-01-01',
+    '2199-12-31',
+    '9999-12-31T23:59:59Z',
+    '1970-01-01T00:00:00+14:00',
+    '2199-12-31T23:59:59-12:00',
+  ],
+  ...[
+    [2 ** 53 - 1, 2 ** 31 - 1],
+    [-(2 ** 53) + 1, -(2 ** 31)],
+    [0, 2 ** 40],
+    ['\0', '\0'],
+    ['\ud800', ''],
+    -5,
+    1e99,
+    null,
+  ].map(cursorOf),
+];
+const VALUES = [
+  ...TEXTS,
+  null,
+  true,
+  0,
+  -0.5,
+  1e-9,
+  2 ** 31,
+  2 ** 53 - 1,
+  1e308,
+  [],
+  [null],
+  ['\0'],
+  [[]],
+  ['a', 'a'],
+  {},
+  {length: 1},
+  Array(200).fill('a'),
+];
+const BODIES = [
+  '{',
+  'null',
+  '[]',
+  '"text"',
+  '{"__proto__": {"a": 1}}',
+  '{"minutes": 1e999}',
+  '['.repeat(50_000) + ']'.repeat(50_000),
+  '\xff\xfe',
+];
+
+const encode = (text: string) => new URLSearchParams({text}).toString().slice('text='.length);
+
+test('no malformed value on any route gets a server error', async () => {
+  const {pick} = dice(7);
+  const jpeg = await smallJpeg();
+  let calls = 0;
+  const check = ({status, body}: Answer, what: unknown) => {
+    calls += 1;
+    expect(status, JSON.stringify(what).slice(0, 300)).toBeLessThan(500);
+    expect(
+      status < 400 || problemSchema.safeParse(body).success,
+      JSON.stringify(what).slice(0, 300),
+    ).toBe(true);
+  };
+  const some = <T>(values: T[], count: number) => Array.from({length: count}, () => pick(values));
+
+  for (const operation of (await operationsOf(bed.stranger)).filter(
+    ({template}) => template !== '/live',
+  )) {
+    const {method, template} = operation;
+    const plant = await furnishedPlant(bed);
+    const {path, query, body} = plant.callOf(operation);
+    const send = async (target: string, sent: unknown = body, headers = {}) =>
+      check(await plant.manager.send(method, target, sent, headers), [
+        method,
+        target,
+        headers,
+        Buffer.isBuffer(sent) ? `${sent}` : sent,
+      ]);
+
+    for (const name of operation.queryNames) {
+      for (const text of TEXTS) {
+        await send(`${path}?${new URLSearchParams({...query, [name]: text})}`);
+      }
+      await send(`${path}?${name}=1&${name}=2`);
+    }
+    for (const name of operation.bodyNames) {
+      for (const value of some(VALUES, 25)) {
+        if (operation.multipart) {
+          check(
+            await plant.manager.upload(
+              plant.order.id,
+              {kind: 'issue', [name]: String(value)},
+              jpeg,
+            ),
+            [name, value],
+          );
+        } else {
+          await send(path, {...body, [name]: value});
+        }
+      }
+    }
+    for (const text of template.includes('{')
+      ? [...some(TEXTS, 8).map(encode), '%zz', '%00']
+      : []) {
+      await send(template.replace(/\{\w+\}/g, text));
+    }
+    for (const raw of method === 'GET' ? [] : BODIES) {
+      await send(path, Buffer.from(raw, 'latin1'), {
+        'content-type': pick([
+          'application/json',
+          'application/json',
+          'text/plain',
+          'multipart/form-data',
+          ';',
+        ]),
+      });
+    }
+    for (const header of ['idempotency-key', 'x-device-time', 'authorization']) {
+      await send(path, body && {...body, occurredAt: bed.now()}, {
+        [header]: pick(['', 'x y', 'x'.repeat(500), 'Bearer']),
+      });
+    }
+  }
+  expect(calls).toBeGreaterThan(4000);
+}, 300_000);
+
+test('a 400 names its cause, and a body past the limit gets 413', async () => {
+  const {requester, press} = await createPlant(bed);
+  const {body} = await requester.send('POST', '/workorders', {
+    assetId: press.id,
+    title: 'ab',
+    category: 'other',
+    machineDown: 'yes',
+  });
+  expect(Object.keys(body.fields)).toEqual(['title', 'machineDown']);
+  expect(body.message).toMatch(/^Title needs at least 3 characters\. machineDown: .*boolean/);
+  expect(await requester.send('POST', '/workorders', {title: 'x'.repeat(270_000)})).toMatchObject({
+    status: 413,
+    body: {code: 'too_large'},
+  });
+});
+
+test('past the rate limit one person gets 429, and the others go on', async () => {
+  const limited = await openBed({requestsPerMinute: 20});
+  const {requester, technician} = await createPlant(limited);
+  const answers = await Promise.all(
+    Array.from({length: 25}, () => requester.send('GET', '/assets')),
+  );
+  const others = await technician.send('GET', '/assets');
+  await limited.close();
+  const refused = answers.filter(answer => answer.status === 429);
+  expect(refused).toHaveLength(6);
+  expect(refused[0]).toMatchObject({
+    body: {code: 'too_often'},
+    headers: {'retry-after': expect.any(String)},
+  });
+  expect(others.status).toBe(200);
+});

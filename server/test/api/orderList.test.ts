@@ -1,0 +1,157 @@
+import {
+  canTakeWork,
+  isOverdue,
+  matchesFilter,
+  maySee,
+  type Member,
+  ORDER_COMPARISONS,
+  ORDER_SORTS,
+  orderQuery,
+  type OrderRow,
+  orderRowSchema,
+  PRIORITIES,
+  STATUSES,
+} from '@mmt/domain';
+import {beforeAll, beforeEach, expect, test} from 'vitest';
+import {createPlant} from '../../../testing/harness';
+import {sharedBed} from '../support/bed';
+import {busyPlant} from '../support/busyPlant';
+import {dice} from '../support/dice';
+
+const bed = sharedBed();
+let plant: Awaited<ReturnType<typeof busyPlant>>;
+let orders: OrderRow[];
+let members: Member[];
+
+beforeAll(async () => {
+  await (await createPlant(bed)).raise({title: 'Oil leak elsewhere'});
+  plant = await busyPlant(bed, 11, 80);
+  await plant.manager.patch(`/users/${plant.technicians[2]!.id}`, {role: 'requester'});
+  await plant.manager.patch(`/assets/${plant.otherPress.id}`, {name: 'Stamper', tag: 'ST-9'});
+  orders = await plant.manager.all('/workorders');
+  members = await plant.manager.all('/users');
+});
+beforeEach(() => bed.setTime(plant.end));
+
+test("every mix of person, filter, search, sort and page size agrees with a device's own filter", async () => {
+  expect(orders).toHaveLength(80);
+  const {below, chance, pick} = dice(5);
+  const searches = [
+    ...plant.words,
+    'oi',
+    'OL',
+    'strasse',
+    'oil leak',
+    'p3-001',
+    'press',
+    'stamp',
+    'st 9',
+    '1',
+    '#42',
+    '"',
+    'oil*',
+    'NOT oil',
+    'eak',
+    '漏',
+    'οδος',
+    'c',
+  ];
+  const bound = () => pick([pick(orders).createdAt, pick(orders).createdAt.slice(0, 10)]);
+  const options: Record<string, () => string> = {
+    status: () => [pick(STATUSES), pick(STATUSES), pick(STATUSES)].join(),
+    priority: () => [pick(PRIORITIES), pick(PRIORITIES)].join(),
+    assetId: () => pick(plant.assets).id,
+    assigneeId: () => pick(plant.technicians).id,
+    requesterId: () => pick(plant.people).id,
+    from: bound,
+    to: bound,
+    overdue: () => pick(['true', 'false']),
+    stranded: () => pick(['true', 'false']),
+  };
+  const setting = {
+    now: plant.end,
+    timeZone: 'Europe/Berlin',
+    canTakeWork: (id: string) => canTakeWork(members.find(member => member.id === id)!),
+  };
+  let withHits = 0;
+  for (let round = 0; round < 400; round++) {
+    const person = chance(40) ? plant.manager : pick(plant.people);
+    const chosen = Object.entries(options)
+      .filter(() => chance(15))
+      .map(([name, make]) => [name, make()]);
+    const params = {
+      ...Object.fromEntries(chosen),
+      ...(chance(35) && {q: pick(searches)}),
+      sort: pick(ORDER_SORTS),
+      limit: String(3 + below(20)),
+    };
+    const path = `/workorders?${new URLSearchParams(params)}`;
+    const {data: filter} = orderQuery.safeParse(params);
+    if (!filter) {
+      expect((await person.send('GET', path)).body.fields).toEqual({
+        to: 'The range ends before it starts.',
+      });
+      continue;
+    }
+    const actor = members.find(member => member.id === person.id)!;
+    const expected = orders
+      .filter(order => maySee(order, actor) && matchesFilter(order, filter, setting))
+      .sort(ORDER_COMPARISONS[filter.sort]);
+    expect(
+      (await person.all(path)).map(order => order.number),
+      `${actor.role} ${path}`,
+    ).toEqual(expected.map(order => order.number));
+    withHits += Number(expected.length > 0);
+  }
+  expect(withHits).toBeGreaterThan(200);
+});
+
+test('a requester sees only their own orders, newest first', async () => {
+  const own = orders.filter(order => order.requesterId === plant.requester.id);
+  expect(own.length).toBeGreaterThan(1);
+  expect(await plant.requester.all('/workorders')).toEqual(own);
+  expect(orders.map(order => order.number)).toEqual(orders.map((_, index) => 80 - index));
+});
+
+test('a page has 50 rows, and full=true gives the orders as their own route does', async () => {
+  const {items} = await plant.manager.get('/workorders');
+  expect(items).toEqual(orders.slice(0, 50).map(order => orderRowSchema.parse(order)));
+  const whole = (await plant.manager.get('/workorders?full=true&limit=10')).items;
+  expect(whole).toEqual(
+    await Promise.all(
+      orders.slice(0, 10).map(order => plant.manager.get(`/workorders/${order.id}`)),
+    ),
+  );
+});
+
+test('the overview counts what its lists hold', async () => {
+  const count = async (query: string) => (await plant.manager.all(`/workorders?${query}`)).length;
+  const overview = await plant.manager.get('/overview');
+  for (const status of STATUSES) {
+    expect(overview.byStatus[status]).toBe(await count(`status=${status}`));
+  }
+  for (const {id} of plant.technicians) {
+    expect(overview.load[id]).toBe(
+      await count(`assigneeId=${id}&status=open,assigned,in_progress,on_hold`),
+    );
+  }
+  expect(overview.overdue).toBe(orders.filter(order => isOverdue(order, plant.end)).length);
+  expect(overview.stranded).toBe(await count('stranded=true'));
+});
+
+test('search follows an edit, and takes the longest word that a description can hold', async () => {
+  const other = await createPlant(bed);
+  const order = await other.raise({title: 'Grinding noise', description: '漏'.repeat(2000)});
+  await other.requester.patch(`/workorders/${order.id}`, {title: 'Humming'});
+  const hits = async (q: string) =>
+    (await other.manager.all(`/workorders?${new URLSearchParams({q})}`)).length;
+  expect([await hits('grind'), await hits('HUM'), await hits('漏'.repeat(200))]).toEqual([0, 1, 1]);
+});
+
+test.each(['cursor=nonsense', 'limit=201', 'limit=0', 'status=done', 'from=2027-02-30'])(
+  '%s is refused at its field',
+  async query => {
+    const answer = await plant.manager.send('GET', `/workorders?${query}`);
+    expect([answer.status, Object.keys(answer.body.fields)]).toEqual([400, [query.split('=')[0]]]);
+  },
+);

@@ -1,0 +1,177 @@
+import {randomBytes} from 'node:crypto';
+import {readdirSync} from 'node:fs';
+import {join} from 'node:path';
+import sharp from 'sharp';
+import {beforeEach, expect, test} from 'vitest';
+import {createPlant, multipartBody, type TestPlant} from '../../../testing/harness';
+import {sharedBed} from '../support/bed';
+import {colourAt, plainImage, smallJpeg} from '../support/pictures';
+
+const bed = sharedBed();
+let plant: TestPlant;
+beforeEach(async () => {
+  plant = await createPlant(bed);
+});
+
+const fetchPhoto = (photo: {workOrderId: string; id: string}, query = '', by = plant.requester) =>
+  by.send('GET', `/workorders/${photo.workOrderId}/attachments/${photo.id}${query}`);
+const sendOne = async (file: Buffer) =>
+  plant.requester.upload((await plant.raise()).id, {kind: 'issue'}, file);
+const storedFiles = () =>
+  readdirSync(join(bed.photoDir, plant.organization.id), {recursive: true}).filter(name =>
+    String(name).endsWith('.jpg'),
+  );
+
+/** Where the stored picture's top left corner ends up once it stands upright. */
+test.each([
+  [1, 0.1, 0.1],
+  [2, 0.9, 0.1],
+  [3, 0.9, 0.9],
+  [4, 0.1, 0.9],
+  [5, 0.1, 0.1],
+  [6, 0.9, 0.1],
+  [7, 0.9, 0.9],
+  [8, 0.1, 0.9],
+])('4032 × 3024 with orientation %i is stored upright and bare', async (orientation, x, y) => {
+  const corner = {
+    input: {create: {width: 1000, height: 1000, channels: 3, background: 'red'}},
+    left: 0,
+    top: 0,
+  } as const;
+  const file = await plainImage(4032, 3024, 'blue')
+    .composite([corner])
+    .withExif({IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1'}})
+    .withMetadata({orientation})
+    .jpeg()
+    .toBuffer();
+  const size = orientation < 5 ? {width: 1600, height: 1200} : {width: 1200, height: 1600};
+  const {body: photo} = await sendOne(file);
+  expect(photo).toMatchObject({...size, uploadState: 'uploaded', storageKey: expect.any(String)});
+
+  const {bytes, headers} = await fetchPhoto(photo);
+  const {format, width, height, exif, icc, xmp} = await sharp(bytes).metadata();
+  expect({format, width, height, exif, icc, xmp}).toEqual({format: 'jpeg', ...size});
+  expect(headers['content-type']).toBe('image/jpeg');
+  expect([await colourAt(bytes, x, y), await colourAt(bytes)]).toEqual(['r', 'b']);
+  const thumb = await sharp((await fetchPhoto(photo, '?size=thumb')).bytes).metadata();
+  expect(Math.max(thumb.width, thumb.height)).toBe(400);
+});
+
+test('a small transparent PNG keeps its size and gets a white ground', async () => {
+  const clear = sharp({
+    create: {width: 30, height: 20, channels: 4, background: {r: 0, g: 0, b: 0, alpha: 0}},
+  });
+  const {body: photo} = await sendOne(await clear.png().toBuffer());
+  expect(photo).toMatchObject({width: 30, height: 20});
+  expect(await colourAt((await fetchPhoto(photo)).bytes)).toBe('rgb');
+});
+
+test('what is not a usable photo is refused with its cause, and leaves no trace', async () => {
+  const noisy = await sharp(randomBytes(300 * 300 * 3), {
+    raw: {width: 300, height: 300, channels: 3},
+  })
+    .jpeg()
+    .toBuffer();
+  const vast = await smallJpeg();
+  const frameHeader = vast.indexOf(Buffer.from([0xff, 0xc0]));
+  vast.writeUInt16BE(10_001, frameHeader + 5);
+  vast.writeUInt16BE(10_000, frameHeader + 7);
+  const order = await plant.raise();
+  const cases = [
+    [Buffer.from('Just text'), 400, /not a photo/],
+    [Buffer.alloc(0), 400, /not a photo/],
+    [
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+      400,
+      /not a photo/,
+    ],
+    [noisy.subarray(0, noisy.length / 2), 400, /cut off/],
+    [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic'), 422, /HEIC/],
+    [vast, 413, /100 megapixels/],
+    [Buffer.concat([noisy, Buffer.alloc(26 * 1024 * 1024)]), 413, /25 MB/],
+  ] as const;
+  for (const [file, status, cause] of cases) {
+    const answer = await plant.requester.upload(order.id, {kind: 'issue'}, file);
+    expect(answer).toMatchObject({status, body: {message: expect.stringMatching(cause)}});
+  }
+  const path = `/workorders/${order.id}/attachments`;
+  const form = multipartBody({kind: 'issue'}, noisy);
+  for (const bytes of [form.bytes.subarray(0, 5000), multipartBody({kind: 'issue'}).bytes]) {
+    expect((await plant.requester.send('POST', path, bytes, form.headers)).status).toBe(400);
+  }
+  expect((await plant.requester.send('POST', path, {kind: 'issue'})).status).toBe(400);
+  expect(await plant.requester.get(`/workorders/${order.id}`)).toEqual(order);
+});
+
+test('of seven photos sent at once five are kept, with no stray files', async () => {
+  const {id} = await plant.raise();
+  const file = await smallJpeg();
+  const answers = await Promise.all(
+    Array.from({length: 7}, () => plant.requester.upload(id, {kind: 'issue'}, file)),
+  );
+  expect(answers.map(answer => answer.status).sort()).toEqual([201, 201, 201, 201, 201, 422, 422]);
+  expect(storedFiles()).toHaveLength(10);
+});
+
+test('three photos all named image.jpg stay three, when the second comes late and twice', async () => {
+  const order = await plant.raise({photoIds: ['a', 'b', 'c']});
+  const send = async (id: string, colour: string) =>
+    (await plant.requester.upload(order.id, {id, kind: 'issue'}, await smallJpeg(colour))).body;
+  const photos = async () => (await plant.manager.get(`/workorders/${order.id}`)).attachments;
+  await send('a', 'red');
+  await send('c', 'blue');
+  expect((await photos()).map((photo: any) => photo.uploadState)).toEqual([
+    'uploaded',
+    'pending',
+    'uploaded',
+  ]);
+  expect((await fetchPhoto(order.attachments[1]!)).status).toBe(404);
+  expect(await send('b', 'lime')).toEqual(await send('b', 'black'));
+  const colours = await Promise.all(
+    (await photos()).map(async (photo: any) => colourAt((await fetchPhoto(photo)).bytes)),
+  );
+  expect(colours).toEqual(['r', 'g', 'b']);
+  expect(storedFiles()).toHaveLength(6);
+});
+
+test('announced photos arrive even after a cancel, and no others do', async () => {
+  const order = await plant.orderIn('cancelled', {photoIds: ['a', 'b']});
+  const statuses = [];
+  for (const id of ['a', 'b', 'c']) {
+    statuses.push(
+      (await plant.requester.upload(order.id, {id, kind: 'issue'}, await smallJpeg())).status,
+    );
+  }
+  expect(statuses).toEqual([201, 201, 409]);
+});
+
+test('issue photos come from the requester, and after photos from an assignee', async () => {
+  const {id} = await plant.orderIn('in_progress');
+  const file = await smallJpeg();
+  expect((await plant.requester.upload(id, {kind: 'after'}, file)).status).toBe(403);
+  expect((await plant.technician.upload(id, {kind: 'issue'}, file)).status).toBe(403);
+  expect((await plant.technician.upload(id, {kind: 'after'}, file)).status).toBe(201);
+});
+
+test('2,000 characters and two photos are there at every step, for both people', async () => {
+  const description = 'Öl <b>"läuft"</b>\n💧'.repeat(100);
+  const order = await plant.raise({description, photoIds: ['a', 'b']});
+  for (const id of ['a', 'b']) {
+    await plant.requester.upload(order.id, {id, kind: 'issue'}, await smallJpeg());
+  }
+  for (const status of ['assigned', 'in_progress', 'resolved', 'in_progress', 'closed'] as const) {
+    await plant.advance(order, status);
+    for (const person of [plant.requester, plant.technician]) {
+      const seen = await person.get(`/workorders/${order.id}`);
+      const answers = await Promise.all(
+        seen.attachments.map((photo: any) => fetchPhoto(photo, '', person)),
+      );
+      expect([seen.description, ...answers.map(answer => answer.status)]).toEqual([
+        description,
+        200,
+        200,
+      ]);
+    }
+  }
+  expect(description).toHaveLength(2000);
+});

@@ -1,0 +1,96 @@
+import {randomUUID} from 'node:crypto';
+import {expect, onTestFinished, test} from 'vitest';
+import {openDatabase} from '../../src/dataFolder';
+import {ApiCaller, createPlant, startServer} from '../../../testing/harness';
+import {listenLive} from '../../../testing/liveListener';
+import {databaseEnv} from '../support/bed';
+import {smallJpeg} from '../support/pictures';
+
+async function serve(extra = {}) {
+  const env = {...(await databaseEnv()), ...extra};
+  const server = await startServer({env});
+  onTestFinished(async () => {
+    await server.stop();
+  });
+  return {server, env};
+}
+
+test('after kill -9 everything is still there, and the preventive job runs at start-up', async () => {
+  const {server} = await serve();
+  const plant = await createPlant(server);
+  const {manager, technician} = plant;
+  const {id} = await plant.orderIn('in_progress', {machineDown: true});
+  const key = {'idempotency-key': randomUUID()};
+  const log = await technician.post(`/workorders/${id}/logs`, {minutes: 90}, key);
+  const {body: photo} = await technician.upload(id, {kind: 'after'}, await smallJpeg());
+  await manager.post('/plans', {
+    assetId: plant.otherPress.id,
+    title: 'Missed',
+    checklist: [],
+    priority: 'low',
+    intervalDays: 7,
+    nextDueAt: '2020-01-04T08:00:00Z',
+  });
+  const paths = [
+    `/workorders/${id}`,
+    `/workorders/${id}/attachments/${photo.id}`,
+    `/assets/${plant.press.id}`,
+    '/workorders?q=leak',
+    '/users',
+  ];
+  const state = () => Promise.all(paths.map(async path => (await manager.send('GET', path)).bytes));
+  const before = await state();
+
+  await server.kill();
+  await server.restart();
+  expect(await technician.post(`/workorders/${id}/logs`, {minutes: 90}, key)).toEqual(log);
+  expect(await state()).toEqual(before);
+  expect(await manager.all('/workorders?q=missed')).toMatchObject([
+    {number: 2, dueAt: '2020-01-04T08:00:00.000Z'},
+  ]);
+  expect((await manager.get('/analytics?from=2020-01-01&to=2199-01-01')).totalCost).toBe(60);
+});
+
+test('SIGTERM closes sockets and ends cleanly, and the logs hold no secret', async () => {
+  const {server} = await serve({LOG_LEVEL: 'debug'});
+  const plant = await createPlant(server);
+  await plant.technician.patch('/me', {pushToken: 'push-secret'});
+  await plant.orderIn('assigned');
+  const listener = await listenLive(plant.manager);
+  expect(await server.stop()).toBe(0);
+  await listener.closed;
+
+  const {stdout, stderr} = server.output();
+  const codes = [...stdout.matchAll(/^Sign-in code for \S+: (\d{6})$/gm)].map(
+    match => `"${match[1]}"`,
+  );
+  expect(codes).toHaveLength(3);
+  expect(
+    stderr
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line)),
+  ).toContainEqual(expect.objectContaining({req: {method: 'POST', url: '/auth/verify'}}));
+  const secrets = [...codes, 'push-secret', plant.manager.token, plant.technician.token];
+  expect(secrets.filter(secret => (stdout + stderr).includes(secret))).toEqual([]);
+});
+
+test('a real server has none of the demo', async () => {
+  const {server} = await serve();
+  const stranger = new ApiCaller(server.url);
+  expect(await stranger.get('/health')).toEqual({status: 'ok', demo: false});
+  expect((await stranger.send('POST', '/demo/signin', {role: 'manager'})).status).toBe(404);
+  expect((await stranger.send('PUT', '/demo/faults', {offline: true})).status).toBe(404);
+  expect(Object.keys((await stranger.get('/openapi.json')).paths).join()).not.toContain('demo');
+});
+
+test('a database from a newer release is refused', async () => {
+  const {server, env} = await serve();
+  await server.kill();
+  const engine = await openDatabase({DATA_DIR: server.dataDir, ...env});
+  await engine.db.insertInto('schemaVersions').values({version: 999}).execute();
+  await engine.close();
+  await expect(server.restart()).rejects.toThrow(
+    /code 1: Cannot open the database .*newer release.*\n$/,
+  );
+});
