@@ -13,8 +13,8 @@ const APP_LAYERS = [
   'components/plant',
   'data',
   'sync',
-  'redux',
   'api',
+  'redux',
   'components/ui',
   'device',
   'format',
@@ -36,7 +36,11 @@ export default [
   ...reactNative.filter(block => !block.plugins?.['ft-flow']),
   {
     languageOptions: {ecmaVersion: 'latest', globals: {URL: 'readonly', Buffer: 'readonly'}},
-    rules: {'no-void': ['error', {allowAsStatement: true}]},
+    rules: {
+      // `void` marks a result that is left unused on purpose.
+      'no-void': 'off',
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+    },
   },
   {
     files: SOURCE,

@@ -14,11 +14,17 @@ export const searchWords = (text: string): string[] =>
     .replace(/ς/g, 'σ')
     .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 
-/** Every word of the search must begin a word of the text. */
-export function matchesSearch(text: string, search: string): boolean {
-  const words = searchWords(text);
-  return searchWords(search).every(start => words.some(word => word.startsWith(start)));
+/** A text made ready for many searches. */
+export const searchKey = (text: string): string => ` ${searchWords(text).join(' ')}`;
+
+/** Tests search keys: every word of the search must begin a word of the text. */
+export function searcher(search: string): (key: string) => boolean {
+  const starts = searchWords(search).map(word => ` ${word}`);
+  return key => starts.every(start => key.includes(start));
 }
+
+export const matchesSearch = (text: string, search: string): boolean =>
+  searcher(search)(searchKey(text));
 
 /** What a search for an order looks through. */
 export const orderSearchText = (

@@ -1,0 +1,16 @@
+import type {NoticePage} from '@mmt/domain';
+import {plantApi} from '../plantApi';
+
+/** The device keeps the first page. These are the ones after it, from that page's cursor. */
+export const {useOlderNoticesInfiniteQuery} = plantApi.injectEndpoints({
+  endpoints: build => ({
+    olderNotices: build.infiniteQuery<NoticePage, string, string | null>({
+      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      providesTags: ['notices'],
+      query: ({queryArg, pageParam}) => ({
+        url: '/notifications',
+        params: {cursor: pageParam ?? queryArg},
+      }),
+    }),
+  }),
+});

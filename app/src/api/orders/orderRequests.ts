@@ -1,0 +1,34 @@
+import type {Change, OrderFilter} from '@mmt/domain';
+import type {AxiosRequestConfig} from 'axios';
+
+/** A filter as text, for a query string. Lists are joined by commas. */
+export const filterParams = (filter: OrderFilter): Record<string, string | undefined> =>
+  Object.fromEntries(Object.entries(filter).map(([name, value]) => [name, value?.toString()]));
+
+const ROUTES: Record<Exclude<Change['type'], 'raise'>, [method: string, path: string]> = {
+  edit: ['PATCH', ''],
+  status: ['POST', '/status'],
+  verify: ['POST', '/verify'],
+  addLog: ['POST', '/logs'],
+  editLog: ['PATCH', '/logs'],
+  deleteLog: ['DELETE', '/logs'],
+  addPart: ['POST', '/parts'],
+  editPart: ['PATCH', '/parts'],
+  deletePart: ['DELETE', '/parts'],
+  comment: ['POST', '/comments'],
+  tick: ['POST', '/checklist'],
+  photo: ['POST', '/attachments'],
+};
+
+/** The call that carries a change. A photo's caller puts the form in place of `data`. */
+export function callFor(orderId: string, change: Change): AxiosRequestConfig {
+  if (change.type === 'raise') {
+    return {method: 'POST', url: '/workorders', data: change.body};
+  }
+  const [method, path] = ROUTES[change.type];
+  const entry = 'entryId' in change ? `/${change.entryId}` : '';
+  const url = `/workorders/${orderId}${path}${entry}`;
+  return method === 'DELETE'
+    ? {method, url, params: change.body}
+    : {method, url, data: change.body};
+}

@@ -1,0 +1,74 @@
+import type {Asset} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {useAssets} from '../../data/assetHooks';
+import {Blank, LoadFailed} from '../ui/Blank';
+import {Column} from '../ui/Flex';
+import {Factory, Search} from '../ui/glyphs';
+import {OptionRow} from '../ui/OptionRow';
+import {Placeholders} from '../ui/Placeholders';
+import {Sheet} from '../ui/Sheet';
+import {SearchBox} from '../ui/TextBox';
+import {Txt} from '../ui/Txt';
+import {AssetMark} from './Marks';
+
+const MOST_SHOWN = 40;
+
+interface AssetChooserProps {
+  /** A filter looks back over history, and so needs archived machines too. */
+  withArchived?: boolean;
+  onChoose(asset: Asset): void;
+  onClose(): void;
+}
+
+export const assetLine = (asset: Pick<Asset, 'tag' | 'location'>): string =>
+  [asset.tag, asset.location].filter(Boolean).join(' · ');
+
+/** Searches the machines on this device, so it works offline. */
+export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const {assets, loading, error, refresh} = useAssets(search);
+  const found = withArchived ? assets : assets.filter(asset => asset.status !== 'archived');
+  const nothing = search ? (
+    <Blank glyph={Search} title="No match" message="Try a part of its name, tag or location." />
+  ) : (
+    <Blank glyph={Factory} title="No machines yet" message="A manager adds them under Assets." />
+  );
+  return (
+    <Sheet
+      title="Choose a machine"
+      onClose={onClose}
+      header={
+        <SearchBox
+          solid
+          autoFocus
+          label="Search by name, tag or location"
+          value={search}
+          onChange={setSearch}
+        />
+      }
+    >
+      <Column gap="xs">
+        {found.slice(0, MOST_SHOWN).map(asset => (
+          <OptionRow
+            key={asset.id}
+            label={asset.name}
+            detail={assetLine(asset)}
+            trailing={asset.status !== 'running' && <AssetMark status={asset.status} />}
+            onPress={() => {
+              onClose();
+              onChoose(asset);
+            }}
+          />
+        ))}
+      </Column>
+      {found.length > MOST_SHOWN && (
+        <Txt kind="meta" quiet centred>
+          Type to search {(found.length - MOST_SHOWN).toLocaleString()} more.
+        </Txt>
+      )}
+      {loading && <Placeholders count={1} />}
+      {error && <LoadFailed message={error} onRetry={refresh} />}
+      {!loading && !error && found.length === 0 && nothing}
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import {RANGE_BACKWARDS, runsForward} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {dateText, dayOf, daysAgo, noonOn} from '../../format/dates';
+import {Chip} from '../ui/Chips';
+import {DateBox} from '../ui/DateBox';
+import {Row} from '../ui/Flex';
+import {Sheet} from '../ui/Sheet';
+
+/** Days as YYYY-MM-DD, both included. Either end may be open. */
+export interface DaySpan {
+  from?: string;
+  to?: string;
+}
+
+const RECENT: [label: string, days: number][] = [
+  ['Today', 1],
+  ['Last 7 days', 7],
+  ['Last 30 days', 30],
+  ['Last 365 days', 365],
+];
+
+export function spanText({from, to}: DaySpan): string | undefined {
+  const [first, last] = [from, to].map(day => day && dateText(noonOn(day)));
+  if (first && last) {
+    return first === last ? first : `${first} – ${last}`;
+  }
+  return first ? `From ${first}` : last && `Until ${last}`;
+}
+
+interface DaySpanSheetProps {
+  title: string;
+  span: DaySpan;
+  onChoose(span: DaySpan): void;
+  onClose(): void;
+}
+
+export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps): ReactElement {
+  const [from, setFrom] = useState(span.from);
+  const [to, setTo] = useState(span.to);
+  const forward = runsForward({from, to});
+  const choose = (chosen: DaySpan): void => {
+    onClose();
+    onChoose(chosen);
+  };
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      confirm={{label: 'Apply', onPress: () => forward && choose({from, to})}}
+    >
+      <Row wrap>
+        {RECENT.map(([label, days]) => (
+          <Chip
+            key={label}
+            label={label}
+            onPress={() => choose({from: daysAgo(days - 1), to: daysAgo(0)})}
+          />
+        ))}
+      </Row>
+      <DateBox
+        label="From"
+        mode="date"
+        value={from ? noonOn(from) : null}
+        onChange={date => setFrom(dayOf(date))}
+      />
+      <DateBox
+        label="To"
+        mode="date"
+        value={to ? noonOn(to) : null}
+        onChange={date => setTo(dayOf(date))}
+        error={forward ? undefined : RANGE_BACKWARDS.error}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {Button, type ButtonLook} from '../ui/Buttons';
+import {AskSheet, Sheet, type SheetProps} from '../ui/Sheet';
+import {FormProblem} from './FormFields';
+import {PlantPage, type PlantPageProps} from './PlantPage';
+import type {Form} from './useForm';
+
+interface Submitting {
+  form: Pick<Form<unknown>, 'problem' | 'busy' | 'dirty' | 'submit'>;
+  submitLabel: string;
+  submitLook?: ButtonLook;
+}
+
+interface FormPageProps extends Submitting, Omit<PlantPageProps, 'form'> {
+  /** What is typed is kept as a draft, so leaving loses nothing and asks nothing. */
+  keepsDraft?: boolean;
+}
+
+/** A form that fills the screen, with its submit button pinned at the foot. */
+export function FormPage({
+  form,
+  submitLabel,
+  submitLook,
+  keepsDraft,
+  children,
+  ...page
+}: FormPageProps): ReactElement {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(form.dirty && !form.busy && !keepsDraft, ({data}) => setLeaving(data.action));
+  return (
+    <PlantPage
+      {...page}
+      form
+      footer={
+        <>
+          <FormProblem form={form} />
+          <Button
+            large
+            look={submitLook}
+            label={submitLabel}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      {children}
+      {leaving && (
+        <AskSheet
+          title="Discard your changes?"
+          message="What you entered here has not been saved."
+          onClose={() => setLeaving(undefined)}
+          dismiss={{label: 'Keep editing', onPress: () => setLeaving(undefined)}}
+          confirm={{label: 'Discard', look: 'danger', onPress: () => navigation.dispatch(leaving)}}
+        />
+      )}
+    </PlantPage>
+  );
+}
+
+/** A short form in a sheet. */
+export function FormSheet({
+  form,
+  submitLabel,
+  submitLook,
+  children,
+  ...sheet
+}: Submitting & SheetProps): ReactElement {
+  return (
+    <Sheet
+      {...sheet}
+      guarded={form.dirty}
+      confirm={{label: submitLabel, look: submitLook, busy: form.busy, onPress: form.submit}}
+    >
+      <FormProblem form={form} />
+      {children}
+    </Sheet>
+  );
+}

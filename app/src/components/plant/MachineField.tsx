@@ -1,0 +1,99 @@
+import {ACTIVE_STATUSES, type Asset} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, type Ref, useState} from 'react';
+import type {View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {useAsset} from '../../data/assetHooks';
+import {useOrderList} from '../../data/orderHooks';
+import {usePersonal} from '../../data/workspaceHooks';
+import {subjectOf} from '../../format/words';
+import {shelvedAsset} from '../../redux/assetsSlice';
+import {Banner} from '../ui/Banner';
+import {Button} from '../ui/Buttons';
+import {Chip, ChipStrip} from '../ui/Chips';
+import {Column} from '../ui/Flex';
+import {ScanLine, TriangleAlert} from '../ui/glyphs';
+import {OpenerBox} from '../ui/OpenerBox';
+import {AssetChooser} from './AssetChooser';
+
+function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {
+  const navigation = useNavigation();
+  const {orders} = useOrderList({assetId: asset.id, status: [...ACTIVE_STATUSES]}, 10);
+  if (orders.length === 0 && !asset.hasActiveOrder) {
+    return null;
+  }
+  return (
+    <Banner tone="amber" glyph={TriangleAlert} title="A problem is already reported here">
+      {orders.length > 0 && (
+        <ChipStrip inset="md">
+          {orders.map(order => (
+            <Chip
+              key={order.id}
+              label={subjectOf(order)}
+              onPress={() => navigation.navigate('Order', {id: order.id})}
+            />
+          ))}
+        </ChipStrip>
+      )}
+    </Banner>
+  );
+}
+
+function RecentMachines({onChoose}: {onChoose(id: string): void}): ReactElement | null {
+  const recent = usePersonal(
+    state =>
+      (state.drafts.recentAssetIds ?? [])
+        .flatMap(id => shelvedAsset(state.assets, id) ?? [])
+        .filter(asset => asset.status !== 'archived'),
+    shallowEqual,
+  );
+  return recent.length === 0 ? null : (
+    <ChipStrip>
+      {recent.map(({id, name}) => (
+        <Chip key={id} label={name} onPress={() => onChoose(id)} />
+      ))}
+    </ChipStrip>
+  );
+}
+
+interface MachineFieldProps {
+  assetId: string;
+  error?: string;
+  onChange(assetId: string): void;
+  onScan?(): void;
+  ref?: Ref<View>;
+}
+
+/** The machine of a request: by scan, by search, or one that this person reported lately. */
+export function MachineField({
+  assetId,
+  error,
+  onChange,
+  onScan,
+  ref,
+}: MachineFieldProps): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const {asset} = useAsset(assetId);
+  const archived =
+    asset?.status === 'archived'
+      ? `${asset.name} is archived and takes no new requests.`
+      : undefined;
+  return (
+    <Column gap={asset ? 'sm' : 'xs'}>
+      <OpenerBox
+        ref={ref}
+        label="Machine"
+        required
+        placeholder="Choose a machine"
+        value={asset && `${asset.name} · ${asset.tag}`}
+        error={error ?? archived}
+        onPress={() => setChoosing(true)}
+        beside={onScan && <Button look="tinted" label="Scan" glyph={ScanLine} onPress={onScan} />}
+      />
+      {asset ? <AlreadyReported asset={asset} /> : <RecentMachines onChoose={onChange} />}
+      {choosing && (
+        <AssetChooser onChoose={chosen => onChange(chosen.id)} onClose={() => setChoosing(false)} />
+      )}
+    </Column>
+  );
+}

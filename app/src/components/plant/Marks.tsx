@@ -1,0 +1,43 @@
+import {type AssetStatus, type Priority, type Status, STATUS_NAMES} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {capitalized} from '../../format/words';
+import {ASSET_TONES, PRIORITY_TONES, STATUS_TONES} from '../../theme/statusTones';
+import {colors} from '../../theme/tokens';
+import {Row} from '../ui/Flex';
+import {CloudOff} from '../ui/glyphs';
+import {Avatar, GlyphLine, Pill} from '../ui/Pill';
+import {Txt} from '../ui/Txt';
+
+export function StatusMark({status}: {status: Status}): ReactElement {
+  return <Pill label={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />;
+}
+
+export function PriorityMark({priority}: {priority: Priority}): ReactElement {
+  return <Pill label={capitalized(priority)} tone={PRIORITY_TONES[priority]} />;
+}
+
+export function AssetMark({status}: {status: AssetStatus}): ReactElement {
+  return <Pill label={capitalized(status)} tone={ASSET_TONES[status]} />;
+}
+
+export function PendingMark(): ReactElement {
+  return (
+    <GlyphLine glyph={CloudOff} color={colors.pending}>
+      Pending sync
+    </GlyphLine>
+  );
+}
+
+/** The first of some people, and how many more there are. */
+export function PeopleMark({names}: {names: string[]}): ReactElement {
+  const [first] = names;
+  return (
+    <Row gap="xs">
+      {first !== undefined && <Avatar name={first} size={22} />}
+      <Txt kind="small" quiet={first === undefined} numberOfLines={1}>
+        {first ?? 'Unassigned'}
+      </Txt>
+      {names.length > 1 && <Txt kind="pill">+{names.length - 1}</Txt>}
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {useNameOf} from '../../data/directoryHooks';
+import type {OrderList} from '../../data/orderHooks';
+import {useNow} from '../../data/useNow';
+import {LoadFailed} from '../ui/Blank';
+import {TableHead, TableRow} from '../ui/DataTable';
+import {Column, useWide} from '../ui/Flex';
+import {Placeholders} from '../ui/Placeholders';
+import {OrderCard} from './OrderCard';
+import {orderColumns} from './orderColumns';
+
+interface OrderStackProps {
+  list: OrderList;
+  most: number;
+  empty?: ReactNode;
+}
+
+/** The first few orders of a list, inside a page that scrolls. */
+export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
+  const navigation = useNavigation();
+  const nameOf = useNameOf();
+  const now = useNow();
+  const wide = useWide();
+  const orders = list.orders.slice(0, most);
+  if (orders.length === 0) {
+    if (list.error) {
+      return <LoadFailed message={list.error} onRetry={list.refresh} />;
+    }
+    return list.loading ? <Placeholders count={2} /> : <>{empty}</>;
+  }
+  if (!wide) {
+    return (
+      <Column>
+        {orders.map(order => (
+          <OrderCard key={order.id} order={order} now={now} />
+        ))}
+      </Column>
+    );
+  }
+  const columns = orderColumns(nameOf, now);
+  return (
+    <Column gap="xs">
+      <TableHead columns={columns} />
+      {orders.map(order => (
+        <TableRow
+          key={order.id}
+          testID="order-card"
+          item={order}
+          columns={columns}
+          onPress={() => navigation.navigate('Order', {id: order.id})}
+        />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import {LIMITS, type LogInput, logInput} from '@mmt/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {fieldText, typedValue} from '../../../format/numbers';
+import {Button} from '../../ui/Buttons';
+import {Chip, ChipStrip} from '../../ui/Chips';
+import type {Choice} from '../../ui/ChoiceSheet';
+import type {SheetAction} from '../../ui/Sheet';
+import {FormNumber, FormPicker, FormText} from '../FormFields';
+import {FormSheet} from '../FormFrames';
+import {useForm} from '../useForm';
+
+const COMMON_MINUTES = [15, 30, 45, 60, 90, 120];
+
+interface LogSheetProps {
+  title: string;
+  initial?: Partial<LogInput>;
+  /** Given, the sheet asks whose time it is. */
+  workers?: Choice<string>[];
+  onSave(log: LogInput): Promise<unknown>;
+  /** Given, a time that is too long for one log can be saved as several. */
+  onSplit?(logs: LogInput[]): void;
+  onClose(): void;
+  dismiss?: SheetAction;
+  children?: ReactNode;
+}
+
+const splitMinutes = (minutes: number): number[] =>
+  Array.from({length: Math.ceil(minutes / LIMITS.logMinutes)}, (_, index) =>
+    Math.min(LIMITS.logMinutes, minutes - index * LIMITS.logMinutes),
+  );
+
+export function LogSheet({
+  initial,
+  workers,
+  onSave,
+  onSplit,
+  children,
+  ...sheet
+}: LogSheetProps): ReactElement {
+  const form = useForm({
+    initial: {
+      minutes: fieldText(initial?.minutes),
+      note: initial?.note ?? '',
+      technicianId: initial?.technicianId ?? workers?.[0]?.value ?? '',
+    },
+    schema: logInput,
+    toInput: values => ({
+      ...values,
+      minutes: typedValue(values.minutes),
+      technicianId: values.technicianId || undefined,
+    }),
+    onSubmit: onSave,
+  });
+  const typed = typedValue(form.values.minutes) ?? 0;
+  const pieces =
+    Number.isInteger(typed) && typed <= (initial?.minutes ?? 0) ? splitMinutes(typed) : [];
+  return (
+    <FormSheet {...sheet} form={form} submitLabel="Save time">
+      {workers && (
+        <FormPicker form={form} name="technicianId" label="Whose time" choices={workers} />
+      )}
+      <FormNumber
+        whole
+        form={form}
+        name="minutes"
+        label="Minutes"
+        required
+        hint={`From 1 to ${LIMITS.logMinutes}.`}
+      />
+      {onSplit && pieces.length > 1 ? (
+        <Button
+          look="tinted"
+          label={`Split into ${pieces.length} logs`}
+          onPress={() =>
+            onSplit(
+              pieces.map(minutes => ({
+                minutes,
+                note: form.values.note.trim().slice(0, LIMITS.longText) || null,
+              })),
+            )
+          }
+        />
+      ) : (
+        <ChipStrip>
+          {COMMON_MINUTES.map(minutes => (
+            <Chip
+              key={minutes}
+              label={`${minutes} min`}
+              onPress={() => form.set('minutes', String(minutes))}
+            />
+          ))}
+        </ChipStrip>
+      )}
+      <FormText form={form} name="note" label="Note" multiline />
+      {children}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,176 @@
+import {LIMITS} from '@mmt/domain';
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {failureText} from '../../../api/Http';
+import {openCameraSettings, takeWithSystemCamera} from '../../../device/CameraView';
+import {pickFromGallery, useDroppedPhotos} from '../../../device/gallery';
+import {newId} from '../../../device/ids';
+import {keepPhoto, type PhotoSource} from '../../../device/photoFiles';
+import {colors, radii, space} from '../../../theme/tokens';
+import {Banner} from '../../ui/Banner';
+import {Button} from '../../ui/Buttons';
+import {FieldNote} from '../../ui/FieldFrame';
+import {Column, Row} from '../../ui/Flex';
+import {Glyph, type GlyphShape} from '../../ui/Glyph';
+import {Camera, Image} from '../../ui/glyphs';
+import {Tap} from '../../ui/Tap';
+import {Txt} from '../../ui/Txt';
+import {type CameraTrouble, CaptureStage} from './CaptureStage';
+import {THUMB} from './PhotoThumb';
+
+const TROUBLES: Record<CameraTrouble | 'gallery', string> = {
+  denied: 'The camera is not allowed for this app.',
+  missing: 'This device has no camera.',
+  silent: 'The camera sends no picture. Another app may be using it.',
+  insecure: 'A browser shows a live camera only over HTTPS.',
+  gallery: 'The gallery is not allowed for this app.',
+};
+
+interface PhotoSourcesProps {
+  /** How many more photos fit. */
+  room: number;
+  /** Called with the ids of photos that are compressed and safe on the device. */
+  onKept(ids: string[]): unknown;
+  /** Tells a form to wait, so that it is not submitted without a photo just taken. */
+  onBusy?(busy: boolean): void;
+  /** The thumbnails, which share its row. */
+  children?: ReactNode;
+}
+
+function SourceTile({
+  label,
+  glyph,
+  onPress,
+}: {
+  label: string;
+  glyph: GlyphShape;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <Tap onPress={onPress} style={styles.tile}>
+      <Glyph shape={glyph} size={22} color={colors.primary} />
+      <Txt kind="pill" color={colors.primary}>
+        {label}
+      </Txt>
+    </Tap>
+  );
+}
+
+/** Camera and gallery, and drop and paste on the web. When one fails, it offers the other. */
+export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps): ReactElement {
+  const [capturing, setCapturing] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [trouble, setTrouble] = useState<keyof typeof TROUBLES>();
+  const [problem, setProblem] = useState<string>();
+
+  function markBusy(now: boolean): void {
+    setBusy(now);
+    onBusy?.(now);
+  }
+
+  async function take(coming: Promise<PhotoSource[] | 'denied'>): Promise<void> {
+    const problems = new Set<string>();
+    const note = (error: unknown): [] => {
+      problems.add(failureText(error));
+      return [];
+    };
+    const sources = await coming.catch(note);
+    setTrouble(sources === 'denied' ? 'gallery' : undefined);
+    if (sources === 'denied') {
+      return;
+    }
+    markBusy(true);
+    const ids: string[] = [];
+    for (const source of sources) {
+      if (ids.length >= room) {
+        problems.add(`At most ${LIMITS.photosPerKind} photos can be added.`);
+        break;
+      }
+      const id = newId();
+      await keepPhoto(id, source).then(() => ids.push(id), note);
+    }
+    if (ids.length > 0) {
+      await Promise.resolve(onKept(ids)).catch(note);
+    }
+    setProblem([...problems].join(' '));
+    markBusy(false);
+  }
+
+  const gallery = (): Promise<void> => take(pickFromGallery(room));
+  useDroppedPhotos(sources => take(Promise.resolve(sources)), useIsFocused() && !busy);
+
+  return (
+    <Column gap="sm">
+      <Row wrap top>
+        {children}
+        {busy && (
+          <ActivityIndicator
+            aria-label="Preparing the photo"
+            color={colors.primary}
+            style={styles.tile}
+          />
+        )}
+        {room > 0 && !busy && (
+          <>
+            <SourceTile label="Camera" glyph={Camera} onPress={() => setCapturing(true)} />
+            <SourceTile label="Gallery" glyph={Image} onPress={gallery} />
+          </>
+        )}
+      </Row>
+      <FieldNote error={problem} />
+      {trouble && (
+        <Banner tone="amber" title={TROUBLES[trouble]}>
+          <Row wrap>
+            {trouble === 'insecure' && (
+              <Button
+                look="white"
+                label="Use the camera app"
+                onPress={() => take(takeWithSystemCamera())}
+              />
+            )}
+            {trouble === 'gallery' ? (
+              <Button
+                look="white"
+                label="Take a photo instead"
+                onPress={() => setCapturing(true)}
+              />
+            ) : (
+              <Button look="white" label="Choose a photo instead" onPress={gallery} />
+            )}
+            {openCameraSettings && (
+              <Button look="link" label="Open settings" onPress={openCameraSettings} />
+            )}
+          </Row>
+        </Banner>
+      )}
+      {capturing && (
+        <CaptureStage
+          onShot={shot => take(shot.then(photo => [photo]))}
+          onClose={() => setCapturing(false)}
+          onTrouble={found => {
+            setCapturing(false);
+            setTrouble(found);
+          }}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: THUMB,
+    maxWidth: 200,
+    minHeight: THUMB,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radii.zone,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.tintBorder,
+    backgroundColor: colors.paleBlue,
+  },
+});

@@ -1,0 +1,73 @@
+import type {Attachment} from '@mmt/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
+import {useWorkspace} from '../../../data/workspaceHooks';
+import {useKeptPhoto, useRemotePhoto} from '../../../device/photoFiles';
+import {colors, radii} from '../../../theme/tokens';
+import {Glyph} from '../../ui/Glyph';
+import {Image as ImageGlyph} from '../../ui/glyphs';
+
+export const THUMB = 72;
+
+interface PictureProps {
+  label: string;
+  /** Shows all of it at full size, in place of a square cut from its thumbnail. */
+  whole?: boolean;
+}
+
+function Picture({
+  source,
+  label,
+  whole,
+}: PictureProps & {source?: ImageSourcePropType}): ReactElement {
+  return source ? (
+    <Image
+      accessible
+      aria-label={label}
+      source={source}
+      resizeMode={whole ? 'contain' : 'cover'}
+      style={styles.picture}
+    />
+  ) : (
+    <NoPicture />
+  );
+}
+
+export function NoPicture(): ReactElement {
+  return (
+    <View style={styles.none}>
+      <Glyph shape={ImageGlyph} size={24} color={colors.label} />
+    </View>
+  );
+}
+
+/** A photo that is still on this device. */
+export function KeptPicture({id, ...picture}: PictureProps & {id: string}): ReactElement {
+  const uri = useKeptPhoto(id);
+  return <Picture {...picture} source={uri ? {uri} : undefined} />;
+}
+
+export function StoredPicture({
+  photo,
+  ...picture
+}: PictureProps & {photo: Attachment}): ReactElement {
+  const {address, token = ''} = useWorkspace().http;
+  const url = `${address}/workorders/${photo.workOrderId}/attachments/${photo.id}${picture.whole ? '' : '?size=thumb'}`;
+  return <Picture {...picture} source={useRemotePhoto(url, token)} />;
+}
+
+export function ThumbFrame({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.frame}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: THUMB,
+    height: THUMB,
+    overflow: 'hidden',
+    borderRadius: radii.zone,
+    backgroundColor: colors.placeholder,
+  },
+  picture: {width: '100%', height: '100%'},
+  none: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+});

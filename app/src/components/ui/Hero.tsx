@@ -1,0 +1,65 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {colors, radii, ramps, shadows, space, type Tone} from '../../theme/tokens';
+import {Column} from './Flex';
+import {type GlyphShape, GlyphTile} from './Glyph';
+import {RampFill} from './Gradients';
+import {Tap} from './Tap';
+import {Txt} from './Txt';
+
+/** The blue card at the top of a page. Text on it is white. */
+export function Hero({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Column style={styles.hero}>
+      <RampFill ramp={ramps.hero} diagonal />
+      {children}
+    </Column>
+  );
+}
+
+interface ActionTileProps {
+  label: string;
+  glyph: GlyphShape;
+  tone?: Tone;
+  /** A figure beside the icon. */
+  figure?: number;
+  onPress(): void;
+}
+
+export function ActionTile({label, glyph, tone, figure, onPress}: ActionTileProps): ReactElement {
+  return (
+    <Tap
+      onPress={onPress}
+      aria-label={figure === undefined ? label : `${figure} ${label}`}
+      style={styles.tile}
+    >
+      <Column style={styles.tileTop}>
+        <GlyphTile shape={glyph} tone={tone} size={36} />
+        {figure !== undefined && <Txt kind="greeting">{figure}</Txt>}
+      </Column>
+      <Txt kind="small">{label}</Txt>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    padding: space.lg,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.hero,
+  },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: 100,
+    gap: space.sm,
+    justifyContent: 'flex-start',
+    padding: space.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.white,
+    boxShadow: shadows.glass,
+  },
+  tileTop: {flexDirection: 'row', alignItems: 'center'},
+});

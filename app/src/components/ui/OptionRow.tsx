@@ -1,0 +1,81 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, space} from '../../theme/tokens';
+import {Column} from './Flex';
+import {Glyph} from './Glyph';
+import {Check, ChevronRight} from './glyphs';
+import {Tap} from './Tap';
+import {Txt} from './Txt';
+
+interface OptionRowProps {
+  label: string;
+  detail?: string | null;
+  onPress(): void;
+  /** An avatar or icon tile before the words. */
+  leading?: ReactNode;
+  /** A pill or figure after them. */
+  trailing?: ReactNode;
+  /** Given, the row is a tick that is on or off. Otherwise it leads somewhere. */
+  checked?: boolean;
+  disabled?: boolean;
+  /** Lines its content up with the text around it. */
+  flush?: boolean;
+}
+
+export function OptionRow({
+  label,
+  detail,
+  leading,
+  trailing,
+  checked,
+  flush,
+  ...tap
+}: OptionRowProps): ReactElement {
+  return (
+    <Tap
+      {...tap}
+      {...(checked !== undefined && {role: 'checkbox', 'aria-checked': checked})}
+      style={[styles.row, checked && styles.on, flush && styles.flush]}
+    >
+      {leading}
+      <Column gap="none" fill>
+        <Txt>{label}</Txt>
+        {detail ? (
+          <Txt kind="meta" quiet>
+            {detail}
+          </Txt>
+        ) : null}
+      </Column>
+      {trailing}
+      {checked === undefined ? (
+        <Glyph shape={ChevronRight} color={colors.secondary} />
+      ) : (
+        <View style={[styles.box, checked && styles.ticked]}>
+          {checked && <Glyph shape={Check} size={16} color={colors.white} />}
+        </View>
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    borderRadius: radii.field,
+  },
+  flush: {marginHorizontal: -space.sm, paddingVertical: space.xs},
+  on: {backgroundColor: colors.tint},
+  box: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 7,
+    borderWidth: 1.5,
+    borderColor: colors.fieldBorder,
+  },
+  ticked: {borderColor: colors.primary, backgroundColor: colors.primary},
+});

@@ -1,0 +1,127 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, shadows, sizes, space} from '../../theme/tokens';
+import {FLOATING_CLEARANCE, GlyphButton} from './Buttons';
+import {Column, Row, useWide} from './Flex';
+import {ChevronLeft, X} from './glyphs';
+import {Backdrop} from './Gradients';
+import {Txt} from './Txt';
+
+export interface PageFrameProps {
+  title: string;
+  subtitle?: string;
+  /** Given, the page is a pushed one: it has a back button and a smaller title. */
+  onBack?(): void;
+  /** A form: at most 640 wide, with a cross in place of the back arrow. */
+  form?: boolean;
+  /** At most as wide as a form. */
+  narrow?: boolean;
+  /** Takes the place of the title's line. */
+  masthead?: ReactNode;
+  /** Buttons at the end of the title's line. */
+  actions?: ReactNode;
+  /** A slim line under the title. */
+  strip?: ReactNode;
+  /** Pinned at the foot, above the keyboard. */
+  footer?: ReactNode;
+  floating?: ReactNode;
+  /** False when the child is a list that scrolls by itself. */
+  scroll?: boolean;
+  onRefresh?(): void;
+  children: ReactNode;
+}
+
+export function PageFrame(props: PageFrameProps): ReactElement {
+  const {
+    title,
+    subtitle,
+    onBack,
+    form,
+    footer,
+    floating,
+    scroll = true,
+    onRefresh,
+    children,
+  } = props;
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const lane = [styles.lane, (form || props.narrow) && styles.formLane];
+  const homeBar = onBack || wide ? insets.bottom : 0;
+  const clearance = floating ? FLOATING_CLEARANCE : space.lg + (footer ? 0 : homeBar);
+  return (
+    <View
+      role="main"
+      style={[
+        styles.page,
+        {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right},
+        wide && styles.widePage,
+      ]}
+    >
+      <Backdrop />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Column gap="sm" style={[lane, styles.top]}>
+          {props.masthead ?? (
+            <Row gap="md" style={styles.bar}>
+              {onBack && (
+                <GlyphButton label="Back" glyph={form ? X : ChevronLeft} onPress={onBack} />
+              )}
+              <Column gap="none" fill>
+                <Txt kind={onBack ? 'bar' : 'title'} heading={1} numberOfLines={2}>
+                  {title}
+                </Txt>
+                {subtitle ? (
+                  <Txt kind="meta" quiet numberOfLines={1}>
+                    {subtitle}
+                  </Txt>
+                ) : null}
+              </Column>
+              {props.actions ? <Row>{props.actions}</Row> : null}
+            </Row>
+          )}
+          {props.strip}
+        </Column>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && <RefreshControl refreshing={false} onRefresh={onRefresh} />
+            }
+            contentContainerStyle={[
+              lane,
+              form ? styles.formBody : styles.body,
+              {paddingBottom: clearance},
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Column gap="sm" fill style={[lane, {paddingBottom: homeBar}]}>
+            {children}
+          </Column>
+        )}
+        {footer ? (
+          <View style={[styles.footer, {paddingBottom: homeBar + space.md}]}>
+            <Column gap="sm" style={lane}>
+              {footer}
+            </Column>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+      {floating}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, backgroundColor: colors.page},
+  widePage: {paddingTop: space.lg},
+  fill: {flex: 1},
+  lane: {width: '100%', maxWidth: sizes.page, alignSelf: 'center', paddingHorizontal: space.lg},
+  formLane: {maxWidth: sizes.form},
+  top: {paddingVertical: space.sm},
+  bar: {minHeight: sizes.touch},
+  body: {gap: space.xl, paddingTop: space.sm},
+  formBody: {gap: space.md, paddingTop: space.xs},
+  footer: {paddingTop: space.md, backgroundColor: colors.glassStrong, boxShadow: shadows.upward},
+});

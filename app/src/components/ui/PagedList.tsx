@@ -1,0 +1,105 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../theme/tokens';
+import {Blank, LoadFailed} from './Blank';
+import {Button, FLOATING_CLEARANCE} from './Buttons';
+import {type TableColumn, TableHead, TableRow} from './DataTable';
+import {useWide} from './Flex';
+import {Search} from './glyphs';
+import {Placeholders} from './Placeholders';
+
+export interface ListProgress {
+  loading?: boolean;
+  /** Why the list, or its next page, could not be loaded. */
+  error?: string;
+  refresh?(): void;
+  /** Given while there are more pages. */
+  loadMore?(): void;
+}
+
+interface PagedListProps<T> extends ListProgress {
+  items: readonly T[];
+  /** An item on a narrow screen. */
+  card(item: T): ReactElement;
+  /** Given, a wide screen shows a table whose rows open with `onOpen`. */
+  table?: {columns: readonly TableColumn<T>[]; onOpen(item: T): void; rowTestID?: string};
+  /** Shown when there is nothing at all. */
+  empty: ReactElement;
+  /** Given while a search or filter is on: it tells "no match" from "empty". */
+  onClearFilters?(): void;
+}
+
+function Vacancy<T>({
+  loading,
+  error,
+  refresh,
+  empty,
+  onClearFilters,
+}: PagedListProps<T>): ReactElement {
+  if (loading) {
+    return <Placeholders />;
+  }
+  if (error) {
+    return <LoadFailed message={error} onRetry={() => refresh?.()} />;
+  }
+  return onClearFilters ? (
+    <Blank glyph={Search} title="No match" message="Try other words or fewer filters.">
+      <Button label="Clear search and filters" look="tinted" onPress={onClearFilters} />
+    </Blank>
+  ) : (
+    empty
+  );
+}
+
+/** A list that pages as it scrolls, and tells loading, error, no match and empty apart. */
+export function PagedList<T extends {id: string}>(props: PagedListProps<T>): ReactElement {
+  const {items, card, error, refresh, loadMore} = props;
+  const table = useWide() ? props.table : undefined;
+  if (items.length === 0) {
+    return <Vacancy {...props} />;
+  }
+  const more =
+    loadMore &&
+    (error ? <LoadFailed message={error} onRetry={loadMore} /> : <Placeholders count={1} />);
+  return (
+    <>
+      {table && <TableHead columns={table.columns} />}
+      <View style={styles.bleed}>
+        <FlashList
+          data={items}
+          keyExtractor={item => item.id}
+          renderItem={({item}) =>
+            table ? (
+              <View style={styles.row}>
+                <TableRow
+                  item={item}
+                  columns={table.columns}
+                  testID={table.rowTestID}
+                  onPress={() => table.onOpen(item)}
+                />
+              </View>
+            ) : (
+              <View style={styles.card}>{card(item)}</View>
+            )
+          }
+          ListFooterComponent={<View style={styles.foot}>{more}</View>}
+          onEndReached={loadMore}
+          onEndReachedThreshold={2}
+          onRefresh={refresh}
+          refreshing={false}
+          maintainVisibleContentPosition={{disabled: true}}
+          keyboardShouldPersistTaps="handled"
+        />
+      </View>
+    </>
+  );
+}
+
+// The list reaches into the page's gutter, so that it does not clip its cards' shadows.
+const styles = StyleSheet.create({
+  bleed: {flex: 1, marginHorizontal: -space.lg},
+  card: {paddingHorizontal: space.lg, paddingBottom: space.md},
+  row: {paddingHorizontal: space.lg, paddingBottom: 6},
+  foot: {paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE},
+});

@@ -1,0 +1,70 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {colors, space} from '../../theme/tokens';
+import {Column, Row} from './Flex';
+import {Txt} from './Txt';
+
+interface SectionProps {
+  title: string;
+  /** A link or button at the end of the title's line. */
+  action?: ReactNode;
+  /** Under a hairline, as on a detail screen. */
+  ruled?: boolean;
+  children: ReactNode;
+}
+
+export function Section({title, action, ruled, children}: SectionProps): ReactElement {
+  return (
+    <Column style={ruled && styles.ruled}>
+      <Row wrap spread>
+        <Txt kind="section" heading={2}>
+          {title}
+        </Txt>
+        {action ? <Row style={styles.action}>{action}</Row> : null}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+export interface Fact {
+  label: string;
+  value: ReactNode;
+}
+
+const WIDTHS = {1: '100%', 2: '44%', 3: '27%'} as const;
+
+/** A grid of labels over values. A fact with no value is left out. */
+export function Facts({
+  facts,
+  columns = 2,
+}: {
+  facts: readonly Fact[];
+  columns?: keyof typeof WIDTHS;
+}): ReactElement {
+  return (
+    <Row wrap top gap="md">
+      {facts.map(({label, value}) =>
+        value ? (
+          <Column key={label} gap="xs" style={[styles.fact, {flexBasis: WIDTHS[columns]}]}>
+            <Txt kind="meta" quiet>
+              {label}
+            </Txt>
+            {typeof value === 'string' ? (
+              <Txt kind={columns === 3 ? 'small' : 'body'}>{value}</Txt>
+            ) : (
+              value
+            )}
+          </Column>
+        ) : null,
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruled: {paddingTop: space.lg, borderTopWidth: 1, borderTopColor: colors.hairline},
+  // A tall touch target must not make a title with an action taller than one without.
+  action: {marginVertical: -space.md},
+  fact: {flexGrow: 1, minWidth: 0},
+});

@@ -1,0 +1,137 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, shadows, sizes, space} from '../../theme/tokens';
+import {Button, type ButtonLook, GlyphButton} from './Buttons';
+import {Column, Row, useWide} from './Flex';
+import {X} from './glyphs';
+import {slideFrom, useEntrance} from './motion';
+import {Txt} from './Txt';
+
+export interface SheetAction {
+  label: string;
+  onPress(): void;
+  look?: ButtonLook;
+  busy?: boolean;
+}
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** The blue button. */
+  confirm?: SheetAction;
+  /** The grey button beside it. Without one, it reads "Back" and closes. */
+  dismiss?: SheetAction;
+  /** Stays in view above the part that scrolls. */
+  header?: ReactNode;
+  /** Holds typed text, so a stray tap outside must not close it. */
+  guarded?: boolean;
+  children?: ReactNode;
+}
+
+/** Slides up on a phone and is a centred dialog on a wide screen. It is open while mounted. */
+export function Sheet({
+  title,
+  onClose,
+  confirm,
+  dismiss,
+  header,
+  guarded,
+  children,
+}: SheetProps): ReactElement {
+  const wide = useWide();
+  const {bottom} = useSafeAreaInsets();
+  const entrance = useEntrance();
+  const shape = wide ? styles.dialog : [styles.sheet, {paddingBottom: bottom + space.lg}];
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
+        <Animated.View
+          aria-hidden
+          style={[styles.scrim, {opacity: entrance}]}
+          onStartShouldSetResponder={() => !guarded}
+          onResponderRelease={onClose}
+        />
+        <Animated.View style={[styles.panel, shape, slideFrom(entrance, wide ? 16 : 400)]}>
+          {!wide && <View style={styles.handle} />}
+          <Row style={styles.titleRow}>
+            <Txt kind="section" heading={2} centred fill>
+              {title}
+            </Txt>
+            <GlyphButton
+              bare
+              label="Dismiss"
+              glyph={X}
+              color={colors.secondary}
+              onPress={onClose}
+            />
+          </Row>
+          {header ? <Column style={styles.header}>{header}</Column> : null}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {confirm && (
+            <Row wrap gap="md" style={styles.buttons}>
+              <Button grow large look="grey" {...(dismiss ?? {label: 'Back', onPress: onClose})} />
+              <Button grow large {...confirm} />
+            </Row>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface AskProps extends SheetProps {
+  message: string;
+  confirm: SheetAction;
+}
+
+/** Asks before something that cannot be undone. */
+export function AskSheet({message, children, ...sheet}: AskProps): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      <Txt quiet centred>
+        {message}
+      </Txt>
+      {children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {flex: 1, justifyContent: 'flex-end'},
+  centred: {justifyContent: 'center', alignItems: 'center'},
+  scrim: {position: 'absolute', inset: 0, backgroundColor: colors.scrim},
+  panel: {
+    maxHeight: '80%',
+    flexShrink: 1,
+    backgroundColor: colors.white,
+    boxShadow: shadows.raised,
+  },
+  sheet: {borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
+  dialog: {
+    width: sizes.dialog,
+    borderRadius: radii.sheet,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: space.sm,
+    borderRadius: radii.round,
+    backgroundColor: colors.hairline,
+  },
+  titleRow: {paddingLeft: sizes.touch + space.lg, paddingRight: space.sm},
+  header: {paddingHorizontal: space.lg, paddingBottom: space.sm},
+  body: {gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs},
+  buttons: {paddingHorizontal: space.lg, paddingTop: space.md},
+});

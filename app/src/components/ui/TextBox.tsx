@@ -1,0 +1,114 @@
+import {type ReactElement, type Ref, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {colors, radii, sizes, space} from '../../theme/tokens';
+import {GlyphButton} from './Buttons';
+import {FieldFrame, fieldLook, type FieldProps} from './FieldFrame';
+import {Row} from './Flex';
+import {glass} from './Glass';
+import {Glyph} from './Glyph';
+import {Search, X} from './glyphs';
+
+export interface TextBoxProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextBox({
+  label,
+  required,
+  error,
+  hint,
+  style,
+  ...input
+}: TextBoxProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame label={label} required={required} error={error} hint={hint}>
+      <TextInput
+        aria-label={label}
+        aria-required={required}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.secondary}
+        {...input}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          fieldLook.box,
+          fieldLook.text,
+          input.multiline && styles.tall,
+          focused && fieldLook.focused,
+          Boolean(error) && fieldLook.invalid,
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}
+
+interface SearchBoxProps {
+  /** Names the field and stands in it while it is empty. */
+  label: string;
+  value: string;
+  onChange(text: string): void;
+  autoFocus?: boolean;
+  /** For a white sheet, on which glass would not show. */
+  solid?: boolean;
+}
+
+export function SearchBox({
+  label,
+  value,
+  onChange,
+  autoFocus,
+  solid,
+}: SearchBoxProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <Row
+      style={[solid ? fieldLook.box : glass.surface, styles.search, focused && fieldLook.focused]}
+    >
+      <Glyph shape={Search} color={colors.secondary} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondary}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={200}
+        enterKeyHint="search"
+        style={[fieldLook.text, styles.searchInput]}
+      />
+      {value !== '' && (
+        <GlyphButton
+          bare
+          label="Clear search"
+          glyph={X}
+          color={colors.secondary}
+          onPress={() => onChange('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tall: {minHeight: 88, paddingVertical: space.md, textAlignVertical: 'top'},
+  search: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingLeft: space.md,
+    paddingRight: 0,
+    borderRadius: radii.control,
+  },
+  searchInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touch,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

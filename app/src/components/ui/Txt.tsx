@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {colors, type} from '../../theme/tokens';
+
+export interface TxtProps extends TextProps {
+  kind?: keyof typeof type;
+  color?: string;
+  /** Secondary text. */
+  quiet?: boolean;
+  centred?: boolean;
+  /** Takes the spare width of its row. */
+  fill?: boolean;
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+}
+
+const faces = StyleSheet.create(type);
+
+export function Txt({
+  kind = 'body',
+  color,
+  quiet,
+  centred,
+  fill,
+  heading,
+  style,
+  ...rest
+}: TxtProps): ReactElement {
+  return (
+    <Text
+      {...(heading && {role: 'heading', 'aria-level': heading})}
+      {...rest}
+      style={[
+        faces[kind],
+        quiet ? styles.quiet : styles.ink,
+        color !== undefined && {color},
+        centred && styles.centred,
+        fill && styles.fill,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ink: {color: colors.ink, flexShrink: 1},
+  quiet: {color: colors.secondary, flexShrink: 1},
+  centred: {textAlign: 'center'},
+  fill: {flex: 1, minWidth: 0},
+});

@@ -1,0 +1,63 @@
+import {type ComponentType, type ReactElement, useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {LoadFailed} from './Blank';
+import {Backdrop} from './Gradients';
+
+type Loader<Props> = () => Promise<ComponentType<Props>> | ComponentType<Props>;
+
+export type LazyComponent<Props> = ComponentType<Props> & {preload(): Promise<void>};
+
+/** Unlike `React.lazy`, it can try again after a failure, and shows preloaded code at once. */
+export function lazily<Props extends object>(
+  load: Loader<Props>,
+  {inline = false} = {},
+): LazyComponent<Props> {
+  let Loaded: ComponentType<Props> | undefined;
+  let loading: Promise<void> | undefined;
+
+  function preload(): Promise<void> {
+    if (!Loaded && !loading) {
+      const result = load();
+      if (result instanceof Promise) {
+        loading = result
+          .then(component => void (Loaded = component))
+          .finally(() => (loading = undefined));
+      } else {
+        Loaded = result;
+      }
+    }
+    return loading ?? Promise.resolve();
+  }
+
+  function Lazy(props: Props): ReactElement | null {
+    const [wait, setWait] = useState(preload);
+    const [outcome, setOutcome] = useState<'done' | 'failed'>();
+    const [late] = useState(!Loaded);
+    useEffect(() => {
+      if (late) {
+        wait.then(
+          () => setOutcome('done'),
+          () => setOutcome('failed'),
+        );
+      }
+    }, [late, wait]);
+    if (Loaded) {
+      return <Loaded {...props} />;
+    }
+    return inline && outcome !== 'failed' ? null : (
+      <View style={styles.waiting}>
+        <Backdrop />
+        {outcome === 'failed' && (
+          <LoadFailed
+            message="This screen needs a connection the first time."
+            onRetry={() => setWait(preload())}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return Object.assign(Lazy, {preload});
+}
+
+const styles = StyleSheet.create({waiting: {flex: 1, justifyContent: 'center'}});

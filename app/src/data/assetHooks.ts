@@ -1,0 +1,61 @@
+import {type Asset, type Page, searcher, searchKey} from '@mmt/domain';
+import {useCallback, useDeferredValue, useMemo} from 'react';
+import {assetsSeen, shelvedAsset} from '../redux/assetsSlice';
+import {assetsOf, assetWithTag} from '../sync/lookups';
+import {byName} from './directoryHooks';
+import {type Fetching, useMirrored} from './useMirrored';
+import {usePersonal, useWorkspace} from './workspaceHooks';
+
+const useAssetFetching = (): Fetching =>
+  useMirrored(
+    'assets',
+    usePersonal(state => state.assets.complete === true),
+  );
+
+const keys = new WeakMap<Asset, string>();
+
+function keyOf(asset: Asset): string {
+  const key =
+    keys.get(asset) ??
+    searchKey([asset.name, asset.tag, asset.location, asset.model, asset.serial].join(' '));
+  keys.set(asset, key);
+  return key;
+}
+
+/** The assets on this device that match a search, by name, archived ones included. */
+export function useAssets(search = ''): Fetching & {assets: Asset[]} {
+  const all = usePersonal(assetsOf);
+  const words = useDeferredValue(search.trim());
+  const sorted = useMemo(() => [...all].sort(byName), [all]);
+  const assets = useMemo(() => {
+    const matches = searcher(words);
+    return words ? sorted.filter(asset => matches(keyOf(asset))) : sorted;
+  }, [sorted, words]);
+  return {...useAssetFetching(), assets};
+}
+
+export function useAsset(id: string | undefined): Fetching & {asset?: Asset} {
+  const asset = usePersonal(state => (id ? shelvedAsset(state.assets, id) : undefined));
+  const fetching = useAssetFetching();
+  return asset ? {asset, loading: false, refresh: fetching.refresh} : fetching;
+}
+
+/**
+ * Finds the asset that scanned or typed text stands for: on the device first, then on the server.
+ * Undefined means that the tag is unknown. It rejects when the server could not be asked.
+ */
+export function useTagLookup(): (text: string) => Promise<Asset | undefined> {
+  const {store, http} = useWorkspace();
+  return useCallback(
+    async text => {
+      const local = assetWithTag(store.getState(), text);
+      if (local) {
+        return local;
+      }
+      const {items} = await http.call<Page<Asset>>({url: '/assets', params: {tag: text}});
+      store.dispatch(assetsSeen(items));
+      return items[0];
+    },
+    [store, http],
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  canTakeWork,
+  LIMITS,
+  matchesFilter,
+  ORDER_COMPARISONS,
+  type OrderFilter,
+  UNNUMBERED,
+} from '@mmt/domain';
+import {useEffect, useMemo} from 'react';
+import {failureOf, failureText} from '../api/Http';
+import {useOrderPagesInfiniteQuery, useWholeOrderQuery} from '../api/orders/orderCalls';
+import {peopleOf} from '../sync/lookups';
+import type {ShownOrder} from '../sync/replay';
+import type {Fetching} from './useMirrored';
+import {useNow} from './useNow';
+import {useOnline, useOrganization, usePersonal, useWorkspace} from './workspaceHooks';
+
+export interface OrderList extends Fetching {
+  orders: ShownOrder[];
+  /** Given while the server has more pages. */
+  loadMore?(): void;
+  /** The server could not be asked, so these are only the orders on this device. */
+  local: boolean;
+}
+
+/** With fewer than this left of the pages in hand, the next is fetched unasked. */
+const RUNNING_LOW = 5;
+
+/**
+ * The server's list, kept current without asking again: an order that changed since, here or
+ * elsewhere, joins or leaves it by the same filter. Without the server it is the device's copy.
+ */
+export function useOrderList(
+  filter: OrderFilter,
+  pageSize: number = LIMITS.pageDefault,
+): OrderList {
+  const {replayer} = useWorkspace();
+  const {timeZone} = useOrganization();
+  const shown = usePersonal(replayer.orders);
+  const held = usePersonal(state => state.orders);
+  const people = usePersonal(peopleOf);
+  const online = useOnline();
+  const now = useNow();
+  const query = useOrderPagesInfiniteQuery({filter, pageSize});
+  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  const pages = query.currentData?.pages;
+  const filterKey = JSON.stringify(filter);
+
+  const orders = useMemo(() => {
+    const wanted = JSON.parse(filterKey) as OrderFilter;
+    const compare = ORDER_COMPARISONS[wanted.sort ?? 'newest'];
+    const listed = new Set(pages?.flatMap(page => page.ids));
+    const [first, last] = [pages?.[0], pages?.at(-1)];
+    const edge = last?.nextCursor ? last.last : undefined;
+    const belongs = (order: ShownOrder): boolean =>
+      !first ||
+      !online ||
+      listed.has(order.id) ||
+      ((order.pending || (held[order.id]?.seenAt ?? 0) >= first.askedAt) &&
+        (!edge || compare(order, edge) < 0));
+    const setting = {
+      now,
+      timeZone,
+      canTakeWork(id: string): boolean {
+        const person = people.get(id);
+        return !person || !('role' in person) || canTakeWork(person);
+      },
+    };
+    return [...shown.values()]
+      .filter(order => belongs(order) && matchesFilter(order, wanted, setting))
+      .sort(compare);
+  }, [shown, held, people, pages, online, filterKey, now, timeZone]);
+
+  const more = online && hasNextPage && pages !== undefined;
+  const low = more && orders.length < RUNNING_LOW && !isFetching && !isError;
+  useEffect(() => {
+    if (low) {
+      void fetchNextPage();
+    }
+  }, [low, fetchNextPage]);
+
+  return {
+    orders,
+    loading: online && !pages && (isFetching || !isError),
+    error: online && isError && !isFetching ? failureText(query.error) : undefined,
+    local: !online || (isError && !pages),
+    refresh: () => void query.refetch(),
+    loadMore: more ? () => void (isFetching || fetchNextPage()) : undefined,
+  };
+}
+
+/** One order as the device has it, without asking the server. */
+export function useHeldOrder(id: string | undefined): ShownOrder | undefined {
+  const {replayer} = useWorkspace();
+  return usePersonal(state => (id ? replayer.orders(state).get(id) : undefined));
+}
+
+/** One order: at once from the device, and again from the server. `missing` is final. */
+export function useOrder(id: string): Fetching & {order?: ShownOrder; missing: boolean} {
+  const order = useHeldOrder(id);
+  const skip = order?.number === UNNUMBERED;
+  const query = useWholeOrderQuery(id, {skip});
+  const {refetch, isFetching, isSuccess} = query;
+  const failed = query.isError && !isFetching;
+  // The order can leave the device while it is open; only the server can say why.
+  const vanished = !order && isSuccess && !isFetching;
+  useEffect(() => {
+    if (vanished) {
+      void refetch();
+    }
+  }, [vanished, refetch]);
+  return {
+    order,
+    loading: !order?.whole && !failed,
+    missing: !order && failed && [400, 404].includes(failureOf(query.error).status),
+    error: failed && !order?.whole ? failureText(query.error) : undefined,
+    refresh: () => void (skip || refetch()),
+  };
+}

@@ -1,0 +1,24 @@
+import {shallowEqual} from 'react-redux';
+import type {QueueEntry} from '../redux/queueSlice';
+import {queueOf} from '../sync/lookups';
+import {usePersonal} from './workspaceHooks';
+
+/** The queue's entries for one order, or all of them. */
+export const useQueued = (orderId?: string): QueueEntry[] =>
+  usePersonal(
+    state => queueOf(state).filter(entry => !orderId || entry.orderId === orderId),
+    shallowEqual,
+  );
+
+/** A refused entry that only followed another is not counted again. */
+export const needsAttention = (entry: QueueEntry): boolean =>
+  entry.state !== 'waiting' && !entry.blockedBy;
+
+export const useQueueCounts = (): {waiting: number; notSent: number} =>
+  usePersonal(state => {
+    const queue = queueOf(state);
+    return {
+      waiting: queue.filter(entry => entry.state === 'waiting').length,
+      notSent: queue.filter(needsAttention).length,
+    };
+  }, shallowEqual);

@@ -1,0 +1,14 @@
+import {type Action, type Change, LIFECYCLE, type OrderRow, type StatusInput} from '@mmt/domain';
+
+/**
+ * A status change names its action and the reopens that its author knew of, so that one which
+ * arrives late is never taken for another.
+ */
+export const statusChange = (
+  order: Pick<OrderRow, 'reopens'>,
+  action: Action,
+  more: Partial<StatusInput> = {},
+): Change => ({
+  type: 'status',
+  body: {...more, to: LIFECYCLE[action].to, action, reopens: order.reopens},
+});

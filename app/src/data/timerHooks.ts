@@ -1,0 +1,25 @@
+import type {OrderRow} from '@mmt/domain';
+import {subjectOf} from '../format/words';
+import {draftsChanged, type RunningTimer} from '../redux/draftsSlice';
+import {usePersonal, useWorkspace} from './workspaceHooks';
+
+interface TimerControls {
+  timer?: RunningTimer;
+  start(order: OrderRow): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A timer is only its start time, on disk, so sleep, a restart or a lost network cannot stop it. */
+export function useTimer(): TimerControls {
+  const workspace = useWorkspace();
+  const keep = (timer?: RunningTimer): Promise<void> => {
+    workspace.store.dispatch(draftsChanged({timer}));
+    return workspace.flush();
+  };
+  return {
+    timer: usePersonal(state => state.drafts.timer),
+    start: order =>
+      keep({orderId: order.id, subject: subjectOf(order), startedAt: new Date().toISOString()}),
+    clear: () => keep(undefined),
+  };
+}

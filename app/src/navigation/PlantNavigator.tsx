@@ -1,0 +1,101 @@
+import {
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {AnyRoute} from '../components/plant/routing';
+import {useWide} from '../components/ui/Flex';
+import {useOpenNotice} from '../screens/inbox/useOpenNotice';
+import {useMe, useWorkspace} from '../data/workspaceHooks';
+import {type LazyComponent, lazily} from '../components/ui/lazily';
+import {linksFor} from './links';
+import {routesFor} from './routeTable';
+import {SectionTabsNavigator as Tabs} from './SectionNavigator';
+import {Sidebar} from './Sidebar';
+
+const Stack = createNativeStackNavigator();
+
+/** Long enough for the first screen and its data to have the connection to themselves. */
+const PRELOAD_AFTER_MS = 1500;
+
+const components = new Map<AnyRoute, LazyComponent<object>>();
+
+function componentOf(route: AnyRoute): LazyComponent<object> {
+  const component = components.get(route) ?? lazily(route.load as () => ComponentType<object>);
+  components.set(route, component);
+  return component;
+}
+
+const screenOf = (
+  route: AnyRoute,
+): {name: string; component: ComponentType<object>; options: {title: string}} => ({
+  name: route.name,
+  component: componentOf(route),
+  options: {title: route.title},
+});
+
+function Sections(): ReactElement {
+  return (
+    <Tabs.Navigator>
+      {routesFor(useMe().role, 'sections').map(route => (
+        <Tabs.Screen key={route.name} {...screenOf(route)} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** Around the whole stack, so that the sidebar stays while screens are pushed. */
+function Shell({state, children}: {state: NavigationState; children: ReactNode}): ReactElement {
+  const {push} = useWorkspace();
+  const openNotice = useOpenNotice();
+  useEffect(() => push.onOpen(openNotice), [push, openNotice]);
+  const [sections] = state.routes;
+  const scanning = state.routes[state.index]?.name === 'Scan';
+  const section = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
+  return (
+    <View style={styles.shell}>
+      {useWide() && <Sidebar current={scanning ? 'Scan' : section} />}
+      <View style={styles.stack}>{children}</View>
+    </View>
+  );
+}
+
+const shell = ({state, children}: Parameters<typeof Shell>[0]): ReactElement => (
+  <Shell state={state}>{children}</Shell>
+);
+
+export function PlantNavigator(): ReactElement {
+  const {role} = useMe();
+  const links = useMemo(() => linksFor(role), [role]);
+  // Where there is no service worker, this is what lets every screen open after the Wi-Fi drops.
+  useEffect(() => {
+    const routes = [...routesFor(role, 'pushed'), ...routesFor(role, 'sections')];
+    const timer = setTimeout(
+      () => void Promise.allSettled(routes.map(route => componentOf(route).preload())),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [role]);
+  return (
+    <NavigationContainer
+      key={role}
+      linking={links}
+      documentTitle={{formatter: options => `${options?.title ?? 'Home'} · Machine Maintenance`}}
+    >
+      <Stack.Navigator layout={shell} screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Sections" component={Sections} />
+        {routesFor(role, 'pushed').map(route => (
+          <Stack.Screen key={route.name} {...screenOf(route)} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: {flex: 1, flexDirection: 'row'},
+  stack: {flex: 1, minWidth: 0},
+});

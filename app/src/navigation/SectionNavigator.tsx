@@ -1,0 +1,49 @@
+import {
+  createNavigatorFactory,
+  type DefaultNavigatorOptions,
+  type ParamListBase,
+  type TabNavigationState,
+  TabRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useWide} from '../components/ui/Flex';
+import {TabStrip} from './TabStrip';
+
+type Props = DefaultNavigatorOptions<
+  ParamListBase,
+  undefined,
+  TabNavigationState<ParamListBase>,
+  object,
+  Record<string, never>,
+  unknown
+>;
+
+/** Tabs on the core's tab router. A section mounts when first shown, and then keeps its place. */
+function Tabs(props: Props): ReactElement {
+  const {state, descriptors, NavigationContent} = useNavigationBuilder(TabRouter, {
+    ...props,
+    backBehavior: 'fullHistory',
+  });
+  const wide = useWide();
+  const current = state.routes[state.index];
+  const [visited, setVisited] = useState<string[]>([]);
+  if (current && !visited.includes(current.key)) {
+    setVisited([...visited, current.key]);
+  }
+  return (
+    <NavigationContent>
+      {visited.map(key => (
+        <View key={key} style={key === current?.key ? styles.shown : styles.hidden}>
+          {descriptors[key]?.render()}
+        </View>
+      ))}
+      {!wide && <TabStrip current={current?.name ?? ''} />}
+    </NavigationContent>
+  );
+}
+
+export const SectionTabsNavigator = createNavigatorFactory(Tabs)();
+
+const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});

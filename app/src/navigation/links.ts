@@ -1,0 +1,38 @@
+import type {Role} from '@mmt/domain';
+import type {LinkingOptions} from '@react-navigation/native';
+import {Linking, Platform} from 'react-native';
+import type {ModuleRoutes, PushedParams} from '../components/plant/routing';
+import {routesFor} from './routeTable';
+
+/** The link that opened the app, or that came while no one was signed in. */
+let waitingLink: Promise<string | null> | string | null = Linking.getInitialURL();
+let onLink: ((url: string) => void) | undefined;
+
+Linking.addEventListener('url', ({url}) => (onLink ? onLink(url) : (waitingLink = url)));
+
+const PHONE: Partial<LinkingOptions<PushedParams>> = {
+  getInitialURL() {
+    const link = waitingLink;
+    waitingLink = null;
+    return link;
+  },
+  subscribe(listener) {
+    onLink = listener;
+    return () => (onLink = undefined);
+  },
+};
+
+export function linksFor(role: Role): LinkingOptions<PushedParams> {
+  const paths = (kind: keyof ModuleRoutes): object =>
+    Object.fromEntries(routesFor(role, kind).map(({name, path}) => [name, path]));
+  const web = Platform.OS === 'web';
+  return {
+    ...(!web && PHONE),
+    prefixes: ['machinemaintenance://'],
+    config: {
+      ...(web && {path: 'app'}),
+      initialRouteName: 'Sections',
+      screens: {Sections: {screens: paths('sections')}, ...paths('pushed')},
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type {Category} from '@mmt/domain';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+export interface RequestDraft {
+  /** The id that the order will have, so that a draft can never be raised twice. */
+  id: string;
+  assetId: string;
+  title: string;
+  description: string;
+  category: Category;
+  machineDown: boolean;
+  photoIds: string[];
+}
+
+export interface ResolveDraft {
+  note: string;
+  minutes: string;
+  photoIds: string[];
+}
+
+export interface RunningTimer {
+  orderId: string;
+  subject: string;
+  startedAt: string;
+}
+
+/** What a person has begun on this device and not yet handed to the queue. */
+export interface Drafts {
+  request?: RequestDraft;
+  timer?: RunningTimer;
+  recentAssetIds?: string[];
+  [key: `resolve:${string}`]: ResolveDraft | undefined;
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {} as Drafts,
+  reducers: {
+    /** Undefined removes a draft. */
+    draftsChanged: (state, {payload}: PayloadAction<Drafts>) => ({...state, ...payload}),
+  },
+});
+
+export const {draftsChanged} = draftsSlice.actions;

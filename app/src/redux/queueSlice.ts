@@ -1,0 +1,37 @@
+import type {Change} from '@mmt/domain';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+/** One change on its way to the server. */
+export interface QueueEntry {
+  /** Its idempotency key. */
+  id: string;
+  orderId: string;
+  /** Names the order even when the device no longer holds it. */
+  subject: string;
+  change: Change;
+  /** Its place in the queue. */
+  place: number;
+  /** Only a photo can be `failed`; `refused` is the "Not sent" list. */
+  state: 'waiting' | 'failed' | 'refused';
+  /** Uploads of a photo that went wrong while the server could be reached. */
+  attempts: number;
+  reason?: string;
+  /** The refused entry that this one cannot go without. */
+  blockedBy?: string;
+  /** The idempotency key of "Send to a manager", as the entry's own is spent on its refusal. */
+  forwardKey?: string;
+}
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState: {} as Record<string, QueueEntry>,
+  reducers: {
+    /** Takes some entries out and puts others in, in one step. */
+    queueChanged: (state, {payload}: PayloadAction<{drop?: string[]; put?: QueueEntry[]}>) => {
+      payload.drop?.forEach(id => delete state[id]);
+      payload.put?.forEach(entry => (state[entry.id] = entry));
+    },
+  },
+});
+
+export const {queueChanged} = queueSlice.actions;

@@ -1,0 +1,6 @@
+import type {ReactElement} from 'react';
+import {PlantPage} from '../../components/plant/PlantPage';
+
+export function AssetFormScreen(): ReactElement {
+  return <PlantPage title="Asset">{null}</PlantPage>;
+}

@@ -1,0 +1,40 @@
+import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
+import type {AssetStatus} from '@mmt/domain';
+
+declare global {
+  interface SectionParams {
+    Assets: {status?: AssetStatus} | undefined;
+  }
+  namespace ReactNavigation {
+    interface RootParamList {
+      AssetForm: {id?: string; scannedTag?: string} | undefined;
+      Asset: {id: string};
+    }
+  }
+}
+
+export const assetRoutes: ModuleRoutes = {
+  sections: [
+    {
+      name: 'Assets',
+      path: 'assets',
+      title: 'Assets',
+      load: async () => (await import('./AssetListScreen')).AssetListScreen,
+    },
+  ],
+  pushed: [
+    {
+      name: 'AssetForm',
+      path: 'asset-form/:id?',
+      title: 'Asset',
+      roles: MANAGERS,
+      load: async () => (await import('./AssetFormScreen')).AssetFormScreen,
+    },
+    {
+      name: 'Asset',
+      path: 'assets/:id',
+      title: 'Asset',
+      load: async () => (await import('./AssetScreen')).AssetScreen,
+    },
+  ],
+};

@@ -1,0 +1,97 @@
+import {organizationInput, type Profile} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {acceptInvite, createOrganization} from '../../api/account/profileCalls';
+import {FormText} from '../../components/plant/FormFields';
+import {useForm} from '../../components/plant/useForm';
+import {Button} from '../../components/ui/Buttons';
+import {GlassPanel} from '../../components/ui/Glass';
+import {GlyphTile} from '../../components/ui/Glyph';
+import {Factory, Mail} from '../../components/ui/glyphs';
+import {OptionRow} from '../../components/ui/OptionRow';
+import {showToast} from '../../components/ui/toasts';
+import {useAttempt} from '../../data/useAttempt';
+import {useSignedIn} from '../../data/workspaceHooks';
+import {EntryFrame} from './EntryFrame';
+import {EntryPanel} from './EntryPanel';
+
+/** For someone with no organization: accept an invite, or found one. */
+export function JoinScreen({profile: {invites, user}}: {profile: Profile}): ReactElement {
+  const {workspace, signOut} = useSignedIn();
+  const {http, mirror, store} = workspace;
+  const attempt = useAttempt();
+  const form = useForm({
+    initial: {
+      name: '',
+      currency: 'USD',
+      timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    },
+    schema: organizationInput,
+    async onSubmit(input) {
+      await createOrganization(http, input);
+      await mirror.refresh('profile');
+    },
+  });
+  const lookForInvite = (): Promise<void> =>
+    attempt.run('Could not check', async () => {
+      await mirror.refresh('profile');
+      if (store.getState().profile.current?.invites.length === 0) {
+        showToast({
+          tone: 'info',
+          title: 'No invite yet',
+          message: `Ask your manager to invite ${user.email}.`,
+        });
+      }
+    });
+  const invited = invites.length > 0;
+  return (
+    <EntryFrame
+      glyph={Factory}
+      title={invited ? 'Choose your plant' : 'Set up your plant'}
+      message={
+        invited
+          ? 'Accept an invite, or set up a plant of your own.'
+          : 'You become its first manager. To join one that exists, ask its manager for an invite.'
+      }
+    >
+      {invited && (
+        <GlassPanel gap="xs">
+          {invites.map(({id, orgName, role}) => (
+            <OptionRow
+              key={id}
+              label={`Join ${orgName}`}
+              detail={`As a ${role}`}
+              leading={<GlyphTile shape={Mail} />}
+              onPress={() =>
+                attempt.run('Could not join', async () =>
+                  mirror.takeProfile(await acceptInvite(http, id)),
+                )
+              }
+            />
+          ))}
+        </GlassPanel>
+      )}
+      <EntryPanel form={form} submitLabel="Create organization">
+        <FormText form={form} name="name" label="Organization name" required />
+        <FormText
+          form={form}
+          name="currency"
+          label="Currency"
+          required
+          hint="A three-letter code, such as USD, EUR or INR."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <FormText
+          form={form}
+          name="timeZone"
+          label="Time zone"
+          required
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </EntryPanel>
+      <Button look="link" label="Check for an invite" busy={attempt.busy} onPress={lookForInvite} />
+      <Button look="link" label="Sign out" onPress={signOut} />
+    </EntryFrame>
+  );
+}

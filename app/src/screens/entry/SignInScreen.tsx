@@ -1,0 +1,71 @@
+import {codeRequestInput, type SignedIn} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {askForCode} from '../../api/account/signInCalls';
+import {FormText} from '../../components/plant/FormFields';
+import {useForm} from '../../components/plant/useForm';
+import {Banner} from '../../components/ui/Banner';
+import {Button} from '../../components/ui/Buttons';
+import {addressIsAsked} from '../../device/serverAddress';
+import {CodeStep} from './CodeStep';
+import {DemoEntrance} from './DemoEntrance';
+import {EntryFrame} from './EntryFrame';
+import {EntryPanel} from './EntryPanel';
+
+interface SignInScreenProps {
+  address: string;
+  /** Why the last sign-in ended, if not by choice. */
+  why?: string;
+  onSignedIn(signedIn: SignedIn): Promise<void>;
+  onChangeAddress(): void;
+}
+
+export function SignInScreen({
+  address,
+  why,
+  onSignedIn,
+  onChangeAddress,
+}: SignInScreenProps): ReactElement {
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useForm({
+    initial: {email: ''},
+    schema: codeRequestInput,
+    async onSubmit({email}) {
+      await askForCode(address, email);
+      setSentTo(email);
+    },
+  });
+  if (sentTo) {
+    return (
+      <CodeStep
+        address={address}
+        email={sentTo}
+        onSignedIn={onSignedIn}
+        onBack={() => setSentTo(undefined)}
+      />
+    );
+  }
+  return (
+    <EntryFrame
+      title="Sign in"
+      message="Report a machine, fix it, and follow the work. We send you a code, so there is no password."
+    >
+      {why && <Banner tone="amber" title={why} />}
+      <DemoEntrance address={address} onSignedIn={onSignedIn} />
+      <EntryPanel form={form} submitLabel="Send code">
+        <FormText
+          form={form}
+          name="email"
+          label="E-mail"
+          placeholder="name@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </EntryPanel>
+      {addressIsAsked && (
+        <Button look="link" label={`Change server (${address})`} onPress={onChangeAddress} />
+      )}
+    </EntryFrame>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {Column, Row, useWide} from '../../../components/ui/Flex';
+import {Txt} from '../../../components/ui/Txt';
+import {colors} from '../../../theme/tokens';
+
+interface HeroWordsProps {
+  eyebrow?: string;
+  title: ReactNode;
+  message: string;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+export function HeroWords({eyebrow, title, message, children}: HeroWordsProps): ReactElement {
+  const wide = useWide();
+  return (
+    <Column gap="lg" style={wide && styles.across}>
+      <Column gap="xs" fill={wide}>
+        {eyebrow && (
+          <Txt kind="strong" color={colors.white}>
+            {eyebrow}
+          </Txt>
+        )}
+        {typeof title === 'string' ? (
+          <Txt kind="bar" color={colors.white} numberOfLines={3}>
+            {title}
+          </Txt>
+        ) : (
+          title
+        )}
+        <Txt kind="small" color={colors.white}>
+          {message}
+        </Txt>
+      </Column>
+      <Row wrap>{children}</Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({across: {flexDirection: 'row', alignItems: 'center'}});

@@ -1,0 +1,106 @@
+import type {OrderFilter} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {NoRequests} from '../../../components/plant/NoRequests';
+import {useGoToSection} from '../../../components/plant/routing';
+import {Banner} from '../../../components/ui/Banner';
+import {Button} from '../../../components/ui/Buttons';
+import {Row} from '../../../components/ui/Flex';
+import {ClipboardList, Clock, TriangleAlert, Users} from '../../../components/ui/glyphs';
+import {ActionTile} from '../../../components/ui/Hero';
+import {Txt} from '../../../components/ui/Txt';
+import {useOverview} from '../../../data/directoryHooks';
+import {useTimer} from '../../../data/timerHooks';
+import {useMe, usePersonal} from '../../../data/workspaceHooks';
+import {counted} from '../../../format/words';
+import {assetsOf} from '../../../sync/lookups';
+import {DuePlans} from '../../plans/DuePlans';
+import {FirstSteps} from './FirstSteps';
+import {OrdersSection, useOpenList} from './OrdersSection';
+import {StatusCounts} from './StatusCounts';
+import {SyncPanel} from './SyncPanel';
+import {jobsOf} from './TechnicianHome';
+import {TimerHero} from './TimerHero';
+
+const UNASSIGNED: OrderFilter = {status: ['open'], sort: 'urgency'};
+const OVERDUE: OrderFilter = {overdue: true, sort: 'due'};
+
+export function ManagerHome(): ReactElement {
+  const goToSection = useGoToSection();
+  const openList = useOpenList();
+  const {id} = useMe();
+  const {timer} = useTimer();
+  const overview = useOverview();
+  const down = usePersonal(
+    state => assetsOf(state).filter(asset => asset.status === 'down').length,
+  );
+  const {stranded = 0, strandedPlans = 0} = overview ?? {};
+  const anyOrder = Object.values(overview?.byStatus ?? {}).some(count => count > 0);
+
+  return (
+    <>
+      <FirstSteps />
+      {timer && <TimerHero timer={timer} />}
+      <StatusCounts counts={overview?.byStatus} />
+      <SyncPanel />
+      <Row wrap style={styles.tiles}>
+        <ActionTile
+          label="Machines down"
+          figure={down}
+          glyph={TriangleAlert}
+          tone="red"
+          onPress={() => goToSection('Assets', {status: 'down'})}
+        />
+        <ActionTile
+          label="Unassigned"
+          figure={overview?.byStatus.open ?? 0}
+          glyph={ClipboardList}
+          onPress={() => openList(UNASSIGNED)}
+        />
+        <ActionTile
+          label="Overdue"
+          figure={overview?.overdue ?? 0}
+          glyph={Clock}
+          tone="amber"
+          onPress={() => openList(OVERDUE)}
+        />
+      </Row>
+      {stranded + strandedPlans > 0 && (
+        <Banner
+          tone="amber"
+          glyph={Users}
+          title="Work needs reassigning"
+          message="It is with someone who can no longer take it."
+        >
+          <Row wrap>
+            {stranded > 0 && (
+              <Button
+                look="white"
+                label={counted(stranded, 'order')}
+                onPress={() => openList({stranded: true})}
+              />
+            )}
+            {strandedPlans > 0 && (
+              <Button
+                look="white"
+                label={counted(strandedPlans, 'plan')}
+                onPress={() => goToSection('Plans')}
+              />
+            )}
+          </Row>
+        </Banner>
+      )}
+      <OrdersSection
+        title="Waiting to be assigned"
+        filter={UNASSIGNED}
+        most={5}
+        empty={anyOrder ? <Txt quiet>Every request has a technician.</Txt> : <NoRequests />}
+      />
+      <OrdersSection title="Overdue jobs" filter={OVERDUE} most={3} />
+      {overview?.load[id] ? <OrdersSection title="My jobs" filter={jobsOf(id)} most={3} /> : null}
+      <DuePlans />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({tiles: {alignItems: 'stretch'}});

@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useSyncNews} from '../../../components/plant/SyncStrip';
+import {GlassPanel} from '../../../components/ui/Glass';
+import {GlyphTile} from '../../../components/ui/Glyph';
+import {OptionRow} from '../../../components/ui/OptionRow';
+
+/** Home's fuller form of the strip that other screens show. */
+export function SyncPanel(): ReactElement | null {
+  const navigation = useNavigation();
+  const news = useSyncNews();
+  return news ? (
+    <GlassPanel>
+      <OptionRow
+        flush
+        label={news.title}
+        detail={news.message}
+        leading={<GlyphTile shape={news.glyph} tone={news.tone} />}
+        onPress={() => navigation.navigate('Sync')}
+      />
+    </GlassPanel>
+  ) : null;
+}

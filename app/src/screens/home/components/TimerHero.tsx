@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {Stopwatch} from '../../../components/plant/Stopwatch';
+import {Button} from '../../../components/ui/Buttons';
+import {Square} from '../../../components/ui/glyphs';
+import {Hero} from '../../../components/ui/Hero';
+import {lazily} from '../../../components/ui/lazily';
+import type {RunningTimer} from '../../../redux/draftsSlice';
+import {colors} from '../../../theme/tokens';
+import {HeroWords} from './HeroWords';
+
+const StopTimerSheet = lazily(
+  async () => (await import('../../../components/plant/entries/StopTimerSheet')).StopTimerSheet,
+  {inline: true},
+);
+
+export function TimerHero({timer}: {timer: RunningTimer}): ReactElement {
+  const navigation = useNavigation();
+  const [stopping, setStopping] = useState(false);
+  const close = (): void => setStopping(false);
+  return (
+    <Hero>
+      <HeroWords
+        eyebrow="Timer running"
+        title={<Stopwatch since={timer.startedAt} color={colors.white} />}
+        message={timer.subject}
+      >
+        <Button
+          grow
+          look="onHero"
+          label="Open job"
+          onPress={() => navigation.navigate('Order', {id: timer.orderId})}
+        />
+        <Button
+          grow
+          look="white"
+          label="Stop timer"
+          glyph={Square}
+          onPress={() => setStopping(true)}
+        />
+      </HeroWords>
+      {stopping && (
+        <StopTimerSheet timer={timer} onStopped={close} onKeepRunning={close} onClose={close} />
+      )}
+    </Hero>
+  );
+}

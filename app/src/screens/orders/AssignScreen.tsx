@@ -1,0 +1,105 @@
+import {
+  canTakeWork,
+  DUE_HOURS,
+  missingFor,
+  orderPatch,
+  PRIORITIES,
+  type Priority,
+  suggestedDue,
+} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {FormPicker} from '../../components/plant/FormFields';
+import {FormPage} from '../../components/plant/FormFrames';
+import type {PushedProps} from '../../components/plant/routing';
+import {useForm} from '../../components/plant/useForm';
+import {DateBox} from '../../components/ui/DateBox';
+import {GlassPanel} from '../../components/ui/Glass';
+import {useMembers} from '../../data/directoryHooks';
+import {statusChange} from '../../data/statusChange';
+import {useNow} from '../../data/useNow';
+import {useWorkspace} from '../../data/workspaceHooks';
+import {capitalized, choicesOf, counted, subjectOf} from '../../format/words';
+import type {ShownOrder} from '../../sync/replay';
+import {changedFields} from './changedFields';
+import {CrewField} from './components/CrewField';
+import {WithOrder} from './components/WithOrder';
+
+function suggestionHint(priority: Priority): string {
+  const hours = DUE_HOURS[priority];
+  return `Suggested for ${capitalized(priority)}: ${hours > 24 ? counted(hours / 24, 'day') : counted(hours, 'hour')} from now.`;
+}
+
+function AssignForm({order}: {order: ShownOrder}): ReactElement {
+  const navigation = useNavigation();
+  const {queue} = useWorkspace();
+  const {members} = useMembers();
+  const now = useNow();
+  // Someone else may assign it while this form is open; that must not turn this into a reassignment.
+  const [opened] = useState(order);
+  const first = opened.status === 'open';
+  const unable = members.filter(member => !canTakeWork(member)).map(member => member.id);
+  const form = useForm({
+    initial: {
+      assigneeIds: opened.assigneeIds.filter(id => !unable.includes(id)),
+      priority: opened.priority,
+      dueAt: opened.dueAt,
+    },
+    schema: orderPatch,
+    check: ({assigneeIds}) => missingFor('assign', opened, {assigneeIds}),
+    async onSubmit(plan) {
+      const changed = changedFields(plan, opened);
+      if (first) {
+        await queue.submit(
+          order.id,
+          statusChange(opened, 'assign', {...changed, assigneeIds: plan.assigneeIds}),
+        );
+      } else if (Object.keys(changed).length > 0) {
+        await queue.submit(order.id, {type: 'edit', body: changed});
+      }
+      navigation.goBack();
+    },
+  });
+  const {assigneeIds, priority, dueAt} = form.values;
+  const shownDue = dueAt ?? (first ? suggestedDue(priority, now) : null);
+  const past =
+    dueAt !== null && dueAt < now
+      ? 'This is in the past, so the order will be overdue.'
+      : undefined;
+
+  return (
+    <FormPage
+      title={first ? 'Assign' : 'Reassign'}
+      subtitle={subjectOf(order)}
+      form={form}
+      submitLabel={first ? 'Assign' : 'Save changes'}
+    >
+      <GlassPanel>
+        <FormPicker form={form} name="priority" label="Priority" choices={choicesOf(PRIORITIES)} />
+        <DateBox
+          label="Due"
+          mode="datetime"
+          value={shownDue ? new Date(shownDue) : null}
+          hint={!dueAt && first ? suggestionHint(priority) : past}
+          error={form.errors.dueAt}
+          onChange={date => form.set('dueAt', date.toISOString())}
+        />
+      </GlassPanel>
+      <GlassPanel>
+        <CrewField
+          chosen={assigneeIds}
+          error={form.errors.assigneeIds}
+          onChange={ids => form.set('assigneeIds', ids)}
+        />
+      </GlassPanel>
+    </FormPage>
+  );
+}
+
+export function AssignScreen({route}: PushedProps<'Assign'>): ReactElement {
+  return (
+    <WithOrder early id={route.params.id} title="Assign">
+      {order => <AssignForm order={order} />}
+    </WithOrder>
+  );
+}

@@ -1,0 +1,101 @@
+import {mayEditRequest} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {PlantPage} from '../../components/plant/PlantPage';
+import type {PushedProps} from '../../components/plant/routing';
+import {Button} from '../../components/ui/Buttons';
+import {Column, Row, useWide} from '../../components/ui/Flex';
+import {Pencil} from '../../components/ui/glyphs';
+import type {Fetching} from '../../data/useMirrored';
+import {useMe} from '../../data/workspaceHooks';
+import type {ShownOrder} from '../../sync/replay';
+import {ActionBar} from './components/ActionBar';
+import {ActionSheets} from './components/ActionSheets';
+import {ChecklistSection} from './components/ChecklistSection';
+import {LogsSection} from './components/LogsSection';
+import {MachineSection} from './components/MachineSection';
+import {OrderHeading} from './components/OrderHeading';
+import {OrderNews} from './components/OrderNews';
+import {PartsSection} from './components/PartsSection';
+import {PhotosSection} from './components/PhotosSection';
+import {RequestSection} from './components/RequestSection';
+import {TimelineSection} from './components/TimelineSection';
+import {TotalsSection} from './components/TotalsSection';
+import {NotYetHere, WithOrder} from './components/WithOrder';
+import {useOrderActions} from './useOrderActions';
+
+function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const wide = useWide();
+  const actions = useOrderActions(order);
+  const {whole} = order;
+  const worked = whole && order.startedAt !== null;
+
+  const about = (
+    <>
+      <OrderHeading order={order} />
+      <OrderNews order={order} />
+      <MachineSection order={order} />
+      <RequestSection order={order} />
+      {whole && <PhotosSection order={order} />}
+      <ChecklistSection order={order} />
+      {worked && <LogsSection order={order} />}
+      {worked && <PartsSection order={order} />}
+    </>
+  );
+  const record = whole ? (
+    <>
+      <TotalsSection order={order} ruled={!wide} />
+      <TimelineSection order={order} />
+    </>
+  ) : (
+    <NotYetHere {...fetching} />
+  );
+
+  return (
+    <PlantPage
+      title="Work order"
+      onRefresh={fetching.refresh}
+      actions={
+        mayEditRequest(order, me) && (
+          <Button
+            look="white"
+            label="Edit"
+            glyph={Pencil}
+            onPress={() => navigation.navigate('EditOrder', {id: order.id})}
+          />
+        )
+      }
+      footer={actions.offered.length > 0 && <ActionBar order={order} actions={actions} />}
+    >
+      <Row top style={styles.columns}>
+        <Column gap="xl" style={styles.main}>
+          {about}
+          {!wide && record}
+        </Column>
+        {wide && (
+          <Column gap="xl" style={styles.side}>
+            {record}
+          </Column>
+        )}
+      </Row>
+      <ActionSheets order={order} actions={actions} />
+    </PlantPage>
+  );
+}
+
+export function OrderScreen({route}: PushedProps<'Order'>): ReactElement {
+  return (
+    <WithOrder early key={route.params.id} id={route.params.id} title="Work order">
+      {(order, fetching) => <OrderPage order={order} fetching={fetching} />}
+    </WithOrder>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {gap: 48},
+  main: {flex: 3, minWidth: 0},
+  side: {flex: 2, minWidth: 0},
+});

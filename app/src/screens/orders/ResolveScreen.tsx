@@ -1,0 +1,144 @@
+import {
+  type Change,
+  durationText,
+  LIMITS,
+  logInput,
+  missingFor,
+  photoRoom,
+  stands,
+  statusInput,
+} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useEffect, useState} from 'react';
+import {FormNumber, FormPicker, FormText} from '../../components/plant/FormFields';
+import {FormPage} from '../../components/plant/FormFrames';
+import {PhotoField, STILL_PREPARING} from '../../components/plant/photos/PhotoField';
+import type {PushedProps} from '../../components/plant/routing';
+import {useForm} from '../../components/plant/useForm';
+import {Banner} from '../../components/ui/Banner';
+import {GlassPanel} from '../../components/ui/Glass';
+import {Timer} from '../../components/ui/glyphs';
+import {useNameOf} from '../../data/directoryHooks';
+import {statusChange} from '../../data/statusChange';
+import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {newId} from '../../device/ids';
+import {dropPhoto} from '../../device/photoFiles';
+import {typedValue} from '../../format/numbers';
+import {subjectOf} from '../../format/words';
+import {draftsChanged} from '../../redux/draftsSlice';
+import type {ShownOrder} from '../../sync/replay';
+import {PartsSection} from './components/PartsSection';
+import {WithOrder} from './components/WithOrder';
+
+const resolveInput = statusInput
+  .pick({note: true, photoIds: true})
+  .extend({minutes: logInput.shape.minutes.optional()});
+
+function ResolveForm({order}: {order: ShownOrder}): ReactElement {
+  const navigation = useNavigation();
+  const {queue, store} = useWorkspace();
+  const me = useMe();
+  const nameOf = useNameOf();
+  const [opened] = useState(order);
+  const [preparing, setPreparing] = useState(false);
+  const draftKey = `resolve:${order.id}` as const;
+  const [draft] = useState(() => store.getState().drafts[draftKey]);
+  const working = stands(order, me, 'assignee');
+  const workers = [...new Set([...(working ? [] : order.assigneeIds), me.id])];
+  const noLog = missingFor('resolve', order, {}).logs;
+
+  const form = useForm({
+    initial: {
+      note: '',
+      minutes: '',
+      photoIds: [] as string[],
+      ...draft,
+      technicianId: workers[0] ?? me.id,
+    },
+    schema: resolveInput,
+    toInput: values => ({...values, minutes: typedValue(values.minutes)}),
+    check: ({note, minutes}) => ({
+      ...missingFor('resolve', order, {note}),
+      logs: undefined,
+      ...(noLog && minutes.trim() === '' && {minutes: 'Enter the minutes worked.'}),
+      ...(preparing && {photoIds: STILL_PREPARING}),
+    }),
+    async onSubmit({note, photoIds, minutes}, {technicianId}) {
+      const log: Change[] = minutes
+        ? [{type: 'addLog', body: {id: newId(), minutes, technicianId}}]
+        : [];
+      await queue.submit(order.id, ...log, statusChange(opened, 'resolve', {note, photoIds}));
+      store.dispatch(draftsChanged({[draftKey]: undefined}));
+      navigation.goBack();
+    },
+  });
+
+  const {note, minutes, photoIds} = form.values;
+  useEffect(() => {
+    store.dispatch(
+      draftsChanged({
+        [draftKey]: note || minutes || photoIds.length > 0 ? {note, minutes, photoIds} : undefined,
+      }),
+    );
+  }, [store, draftKey, note, minutes, photoIds]);
+
+  return (
+    <FormPage
+      keepsDraft
+      title="Resolve"
+      subtitle={subjectOf(order)}
+      form={form}
+      submitLabel="Resolve"
+      submitLook="success"
+    >
+      <GlassPanel>
+        <FormText
+          form={form}
+          name="note"
+          label="Resolution note"
+          required
+          multiline
+          placeholder="What was wrong, and what did you do?"
+          hint={`At least ${LIMITS.resolutionNoteMin} characters.`}
+        />
+        {noLog && minutes === '' && (
+          <Banner tone={form.errors.minutes ? 'red' : 'amber'} glyph={Timer} title={noLog} />
+        )}
+        <FormNumber
+          whole
+          form={form}
+          name="minutes"
+          label={noLog ? 'Minutes worked' : 'More minutes worked'}
+          required={Boolean(noLog)}
+          hint={noLog ? undefined : `${durationText(order.totals.minutes)} is already logged.`}
+        />
+        {workers.length > 1 && minutes !== '' && (
+          <FormPicker
+            form={form}
+            name="technicianId"
+            label="Whose time"
+            choices={workers.map(id => ({value: id, label: nameOf(id)}))}
+          />
+        )}
+        <PartsSection order={order} />
+        <PhotoField
+          label="After photos"
+          ids={photoIds}
+          most={photoRoom(opened, 'after')}
+          error={form.errors.photoIds}
+          onChange={ids => form.set('photoIds', ids)}
+          onBusy={setPreparing}
+          onRemoved={id => void dropPhoto(id).catch(() => undefined)}
+        />
+      </GlassPanel>
+    </FormPage>
+  );
+}
+
+export function ResolveScreen({route}: PushedProps<'Resolve'>): ReactElement {
+  return (
+    <WithOrder id={route.params.id} title="Resolve">
+      {order => <ResolveForm order={order} />}
+    </WithOrder>
+  );
+}

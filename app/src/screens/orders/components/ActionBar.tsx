@@ -1,0 +1,63 @@
+import {LIFECYCLE, stands} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/ui/Buttons';
+import {Row, useWide} from '../../../components/ui/Flex';
+import {Txt} from '../../../components/ui/Txt';
+import {useMe} from '../../../data/workspaceHooks';
+import type {ShownOrder} from '../../../sync/replay';
+import type {Offer, OrderActions} from '../useOrderActions';
+
+const ANSWERS: Partial<Record<Offer, string>> = {close: 'Yes, close', reopen: 'No, reopen'};
+
+const isForward = (offer: Offer): boolean => offer !== 'reassign' && LIFECYCLE[offer].forward;
+
+/** The one next thing for this person, large and last, with the other actions beside it. */
+export function ActionBar({
+  order,
+  actions,
+}: {
+  order: ShownOrder;
+  actions: OrderActions;
+}): ReactElement {
+  const me = useMe();
+  const wide = useWide();
+  const asked = order.status === 'resolved' && stands(order, me, 'requester');
+  const offers = [...actions.offered].sort((a, b) => Number(isForward(a)) - Number(isForward(b)));
+  const labelOf = (offer: Offer): string =>
+    (asked && ANSWERS[offer]) || (offer === 'reassign' ? 'Reassign' : LIFECYCLE[offer].label);
+  return (
+    <Row wrap style={styles.bar}>
+      {asked && (
+        <Txt kind="lead" style={wide ? styles.beside : styles.above}>
+          Is it fixed?
+        </Txt>
+      )}
+      {offers.map(offer => (
+        <Button
+          key={offer}
+          large
+          label={labelOf(offer)}
+          look={isForward(offer) ? (offer === 'close' ? 'success' : 'primary') : 'grey'}
+          onPress={() => actions.begin(offer)}
+          style={
+            wide
+              ? isForward(offer) && styles.wideNext
+              : isForward(offer)
+                ? styles.next
+                : styles.other
+          }
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {justifyContent: 'flex-end'},
+  above: {width: '100%', textAlign: 'center'},
+  beside: {marginRight: 12},
+  next: {flexGrow: 6},
+  other: {flexGrow: 1},
+  wideNext: {minWidth: 240},
+});

@@ -1,0 +1,84 @@
+import {type Change, durationText, logCost, mayEditEntry, type WorkLog} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {LogSheet} from '../../../components/plant/entries/LogSheet';
+import {Button} from '../../../components/ui/Buttons';
+import {Plus} from '../../../components/ui/glyphs';
+import {Section} from '../../../components/ui/Section';
+import {Txt} from '../../../components/ui/Txt';
+import {useNameOf} from '../../../data/directoryHooks';
+import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
+import {newId} from '../../../device/ids';
+import {whenText} from '../../../format/dates';
+import type {ShownOrder} from '../../../sync/replay';
+import {DeleteEntry, EntryRow} from './EntryRow';
+import {TimerControl} from './TimerControl';
+import {ZeroRate} from './ZeroRate';
+
+export function LogsSection({order}: {order: ShownOrder}): ReactElement {
+  const {queue} = useWorkspace();
+  const me = useMe();
+  const nameOf = useNameOf();
+  const money = useMoney();
+  const [editing, setEditing] = useState<WorkLog | 'new'>();
+  const close = (): void => setEditing(undefined);
+  const save = (change: Change): Promise<void> => queue.submit(order.id, change).then(close);
+  const manager = me.role === 'manager';
+  const workers = [...new Set([...order.assigneeIds, me.id])].map(id => ({
+    value: id,
+    label: nameOf(id),
+  }));
+
+  return (
+    <Section
+      ruled
+      title="Time"
+      action={
+        mayEditEntry(order, me) && (
+          <Button look="link" label="Log time" glyph={Plus} onPress={() => setEditing('new')} />
+        )
+      }
+    >
+      <TimerControl order={order} />
+      {order.logs.map(log => (
+        <EntryRow
+          key={log.id}
+          title={`${durationText(log.minutes)} · ${nameOf(log.technicianId)}`}
+          detail={`${whenText(log.loggedAt)} · ${money(log.rateSnapshot)} an hour`}
+          cost={money(logCost(log))}
+          onEdit={mayEditEntry(order, me, log.technicianId) ? () => setEditing(log) : undefined}
+        >
+          {log.note ? <Txt kind="small">{log.note}</Txt> : null}
+          {manager && log.rateSnapshot === 0 && <ZeroRate order={order} log={log} />}
+        </EntryRow>
+      ))}
+      {order.logs.length === 0 && (
+        <Txt kind="small" quiet>
+          No time logged yet.
+        </Txt>
+      )}
+      {editing === 'new' && (
+        <LogSheet
+          title="Log time"
+          workers={manager && workers.length > 1 ? workers : undefined}
+          onSave={log => save({type: 'addLog', body: {...log, id: newId()}})}
+          onClose={close}
+        />
+      )}
+      {editing && editing !== 'new' && (
+        <LogSheet
+          title="Edit time"
+          initial={editing}
+          onSave={({minutes, note}) =>
+            save({type: 'editLog', entryId: editing.id, body: {minutes, note}})
+          }
+          onClose={close}
+        >
+          <DeleteEntry
+            what="log"
+            onDelete={() => save({type: 'deleteLog', entryId: editing.id, body: {}})}
+          />
+        </LogSheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import {mayAttend} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {assetLine} from '../../../components/plant/AssetChooser';
+import {AssetMark} from '../../../components/plant/Marks';
+import {Button} from '../../../components/ui/Buttons';
+import {GlyphTile} from '../../../components/ui/Glyph';
+import {Factory, ScanLine, ShieldCheck} from '../../../components/ui/glyphs';
+import {OptionRow} from '../../../components/ui/OptionRow';
+import {GlyphLine} from '../../../components/ui/Pill';
+import {Section} from '../../../components/ui/Section';
+import {useAsset} from '../../../data/assetHooks';
+import {useNameOf} from '../../../data/directoryHooks';
+import {useMe} from '../../../data/workspaceHooks';
+import {whenText} from '../../../format/dates';
+import type {ShownOrder} from '../../../sync/replay';
+import {tones} from '../../../theme/tokens';
+
+export function MachineSection({order}: {order: ShownOrder}): ReactElement {
+  const navigation = useNavigation();
+  const nameOf = useNameOf();
+  const {asset} = useAsset(order.assetId);
+  const {assetVerifiedAt, assetVerifiedById, assetVerifiedMethod} = order;
+  const verify = (): void => navigation.navigate('Scan', {use: 'verify', orderId: order.id});
+  return (
+    <Section
+      ruled
+      title="Machine"
+      action={
+        mayAttend(order, useMe()) &&
+        order.whole && <Button look="link" label="Verify asset" glyph={ScanLine} onPress={verify} />
+      }
+    >
+      <OptionRow
+        flush
+        label={(asset ?? order.asset).name}
+        detail={assetLine(asset ?? order.asset)}
+        leading={<GlyphTile shape={Factory} />}
+        trailing={asset && <AssetMark status={asset.status} />}
+        onPress={() => navigation.navigate('Asset', {id: order.assetId})}
+      />
+      {assetVerifiedAt && (
+        <GlyphLine glyph={ShieldCheck} color={tones.green.text}>
+          Verified by {nameOf(assetVerifiedById ?? '')}, {whenText(assetVerifiedAt)} (tag{' '}
+          {assetVerifiedMethod})
+        </GlyphLine>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,82 @@
+import {canTakeWork, isActive, UNNUMBERED} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Banner} from '../../../components/ui/Banner';
+import {Button} from '../../../components/ui/Buttons';
+import {CircleCheck, CirclePause, CloudOff, Users} from '../../../components/ui/glyphs';
+import {useMembers} from '../../../data/directoryHooks';
+import {useQueued} from '../../../data/queueHooks';
+import {useSettled} from '../../../data/useSettled';
+import {useOnline} from '../../../data/workspaceHooks';
+import {whenText} from '../../../format/dates';
+import {listed} from '../../../format/words';
+import {changeTitle} from '../../../sync/changeWords';
+import type {ShownOrder} from '../../../sync/replay';
+
+/** On a good connection a request has its number before this, and the notice never flashes up. */
+const UNSENT_AFTER_MS = 1000;
+
+function Unsent({machineDown}: {machineDown: boolean}): ReactElement {
+  return (
+    <Banner
+      tone="amber"
+      glyph={CloudOff}
+      title={machineDown ? 'Maintenance has not been told yet' : 'Saved on this device'}
+      message={`It is sent as soon as there is a connection.${machineDown ? ' If it can’t wait, call them now.' : ''}`}
+    />
+  );
+}
+
+/** What stays pinned at the top of an order. */
+export function OrderNews({order}: {order: ShownOrder}): ReactElement {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const waited = useSettled(true, UNSENT_AFTER_MS, false);
+  const refused = useQueued(order.id).filter(
+    entry => entry.state === 'refused' && !entry.blockedBy,
+  );
+  const gone = useMembers().members.filter(
+    member => order.assigneeIds.includes(member.id) && !canTakeWork(member),
+  );
+  const latest = refused.at(-1);
+  return (
+    <>
+      {order.number === UNNUMBERED && (waited || !online) && (
+        <Unsent machineDown={order.machineDown} />
+      )}
+      {latest && (
+        <Banner
+          tone="red"
+          title={`Not sent: ${listed(refused.map(entry => changeTitle(entry.change)))}`}
+          message={latest.reason}
+        >
+          <Button look="white" label="Review" onPress={() => navigation.navigate('Sync')} />
+        </Banner>
+      )}
+      {order.status === 'on_hold' && (
+        <Banner
+          tone="amber"
+          glyph={CirclePause}
+          title={`On hold since ${whenText(order.statusAt)}`}
+          message={order.holdNote}
+        />
+      )}
+      {order.resolvedAt && (
+        <Banner
+          tone="green"
+          glyph={CircleCheck}
+          title={`Resolved ${whenText(order.resolvedAt)}`}
+          message={order.resolutionNote}
+        />
+      )}
+      {gone.length > 0 && isActive(order.status) && (
+        <Banner
+          tone="amber"
+          glyph={Users}
+          title="Needs reassigning"
+          message={`${listed(gone.map(member => member.name))} can no longer take work.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import {type Change, mayEditEntry, type PartUsage, usageCost} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {PartSheet} from '../../../components/plant/entries/PartSheet';
+import {Button} from '../../../components/ui/Buttons';
+import {Plus} from '../../../components/ui/glyphs';
+import {Section} from '../../../components/ui/Section';
+import {Txt} from '../../../components/ui/Txt';
+import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
+import {newId} from '../../../device/ids';
+import {figureText} from '../../../format/numbers';
+import type {ShownOrder} from '../../../sync/replay';
+import {DeleteEntry, EntryRow} from './EntryRow';
+
+export function PartsSection({order}: {order: ShownOrder}): ReactElement {
+  const {queue} = useWorkspace();
+  const me = useMe();
+  const money = useMoney();
+  const [editing, setEditing] = useState<PartUsage | 'new'>();
+  const close = (): void => setEditing(undefined);
+  const save = (change: Change): Promise<void> => queue.submit(order.id, change).then(close);
+
+  return (
+    <Section
+      ruled
+      title="Parts used"
+      action={
+        mayEditEntry(order, me) && (
+          <Button look="link" label="Add part" glyph={Plus} onPress={() => setEditing('new')} />
+        )
+      }
+    >
+      {order.parts.map(used => (
+        <EntryRow
+          key={used.id}
+          title={used.nameSnapshot}
+          detail={[figureText(used.quantity), used.unitSnapshot, '×', money(used.unitCostSnapshot)]
+            .filter(Boolean)
+            .join(' ')}
+          cost={money(usageCost(used))}
+          onEdit={mayEditEntry(order, me, used.addedById) ? () => setEditing(used) : undefined}
+        />
+      ))}
+      {order.parts.length === 0 && (
+        <Txt kind="small" quiet>
+          No parts used.
+        </Txt>
+      )}
+      {editing === 'new' && (
+        <PartSheet
+          title="Add part"
+          onSave={usage => save({type: 'addPart', body: {...usage, id: newId()}})}
+          onClose={close}
+        />
+      )}
+      {editing && editing !== 'new' && (
+        <PartSheet
+          title="Edit part"
+          initial={{
+            name: editing.nameSnapshot,
+            quantity: editing.quantity,
+            unitCost: editing.unitCostSnapshot,
+          }}
+          onSave={({name, quantity, unitCost}) =>
+            save({type: 'editPart', entryId: editing.id, body: {name, quantity, unitCost}})
+          }
+          onClose={close}
+        >
+          <DeleteEntry
+            what="part"
+            onDelete={() => save({type: 'deletePart', entryId: editing.id, body: {}})}
+          />
+        </PartSheet>
+      )}
+    </Section>
+  );
+}

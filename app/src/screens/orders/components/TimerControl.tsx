@@ -1,0 +1,59 @@
+import {stands} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {StopTimerSheet} from '../../../components/plant/entries/StopTimerSheet';
+import {Stopwatch} from '../../../components/plant/Stopwatch';
+import {Button} from '../../../components/ui/Buttons';
+import {Row} from '../../../components/ui/Flex';
+import {Play, Square} from '../../../components/ui/glyphs';
+import {useTimer} from '../../../data/timerHooks';
+import {useAttempt} from '../../../data/useAttempt';
+import {useMe} from '../../../data/workspaceHooks';
+import type {RunningTimer} from '../../../redux/draftsSlice';
+import type {ShownOrder} from '../../../sync/replay';
+
+/** A person has one timer, so starting it here first asks to save one that runs elsewhere. */
+export function TimerControl({order}: {order: ShownOrder}): ReactElement {
+  const {timer, start} = useTimer();
+  const {run} = useAttempt();
+  const working = stands(order, useMe(), 'assignee') && order.status === 'in_progress';
+  const [stopping, setStopping] = useState<RunningTimer>();
+  const close = (): void => setStopping(undefined);
+  const begin = (): Promise<void> => run('The timer did not start', () => start(order));
+  return (
+    <>
+      {timer?.orderId === order.id ? (
+        <Row wrap spread>
+          <Stopwatch since={timer.startedAt} />
+          <Button
+            look="tinted"
+            label="Stop timer"
+            glyph={Square}
+            onPress={() => setStopping(timer)}
+          />
+        </Row>
+      ) : (
+        working && (
+          <Button
+            look="tinted"
+            label="Start timer"
+            glyph={Play}
+            onPress={() => (timer ? setStopping(timer) : begin())}
+          />
+        )
+      )}
+      {stopping && (
+        <StopTimerSheet
+          timer={stopping}
+          onClose={close}
+          onKeepRunning={close}
+          onStopped={() => {
+            close();
+            if (stopping.orderId !== order.id) {
+              void begin();
+            }
+          }}
+        />
+      )}
+    </>
+  );
+}

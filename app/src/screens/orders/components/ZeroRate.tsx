@@ -1,0 +1,61 @@
+import {mayEditEntry, memberPatch, type WorkLog} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {FormNumber} from '../../../components/plant/FormFields';
+import {FormSheet} from '../../../components/plant/FormFrames';
+import {useForm} from '../../../components/plant/useForm';
+import {Button} from '../../../components/ui/Buttons';
+import {Row} from '../../../components/ui/Flex';
+import {TriangleAlert} from '../../../components/ui/glyphs';
+import {Pill} from '../../../components/ui/Pill';
+import {useMembers} from '../../../data/directoryHooks';
+import {useMe, useWorkspace} from '../../../data/workspaceHooks';
+import {fieldText, typedValue} from '../../../format/numbers';
+import type {ShownOrder} from '../../../sync/replay';
+
+interface ZeroRateProps {
+  order: ShownOrder;
+  log: WorkLog;
+}
+
+function RerateSheet({order, log, onClose}: ZeroRateProps & {onClose(): void}): ReactElement {
+  const {queue, http, mirror} = useWorkspace();
+  const worker = useMembers().members.find(member => member.id === log.technicianId);
+  const form = useForm({
+    initial: {hourlyRate: fieldText(worker?.hourlyRate || undefined)},
+    schema: memberPatch,
+    toInput: ({hourlyRate}) => ({hourlyRate: typedValue(hourlyRate) ?? NaN}),
+    async onSubmit(data) {
+      if (data.hourlyRate !== worker?.hourlyRate) {
+        await http.call({method: 'PATCH', url: `/users/${log.technicianId}`, data});
+        await mirror.refreshQuietly('people', 'profile');
+      }
+      await queue.submit(order.id, {type: 'editLog', entryId: log.id, body: {rerate: true}});
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title="Re-rate this log" form={form} submitLabel="Apply rate" onClose={onClose}>
+      <FormNumber
+        form={form}
+        name="hourlyRate"
+        label="Hourly rate"
+        required
+        hint={`It is also ${worker?.name ?? 'this person'}’s rate from now on.`}
+      />
+    </FormSheet>
+  );
+}
+
+/** Tells a manager that a log costs nothing, most likely because no rate had been set. */
+export function ZeroRate({order, log}: ZeroRateProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <Row wrap>
+      <Pill label="No hourly rate" tone="amber" glyph={TriangleAlert} />
+      {mayEditEntry(order, useMe(), log.technicianId) && (
+        <Button look="link" label="Re-rate" onPress={() => setOpen(true)} />
+      )}
+      {open && <RerateSheet order={order} log={log} onClose={() => setOpen(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
+import type {ListParams} from './listParams';
+
+declare global {
+  interface SectionParams {
+    Orders: ListParams | undefined;
+  }
+  namespace ReactNavigation {
+    interface RootParamList {
+      NewRequest: {assetId?: string} | undefined;
+      Order: {id: string};
+      Assign: {id: string};
+      Resolve: {id: string};
+      EditOrder: {id: string};
+    }
+  }
+}
+
+export const orderRoutes: ModuleRoutes = {
+  sections: [
+    {
+      name: 'Orders',
+      path: 'orders',
+      title: 'Work orders',
+      load: async () => (await import('./OrderListScreen')).OrderListScreen,
+    },
+  ],
+  pushed: [
+    {
+      name: 'NewRequest',
+      path: 'request',
+      title: 'New request',
+      load: async () => (await import('./NewRequestScreen')).NewRequestScreen,
+    },
+    {
+      name: 'Order',
+      path: 'orders/:id',
+      title: 'Work order',
+      load: async () => (await import('./OrderScreen')).OrderScreen,
+    },
+    {
+      name: 'Assign',
+      path: 'orders/:id/assign',
+      title: 'Assign',
+      roles: MANAGERS,
+      load: async () => (await import('./AssignScreen')).AssignScreen,
+    },
+    {
+      name: 'Resolve',
+      path: 'orders/:id/resolve',
+      title: 'Resolve',
+      load: async () => (await import('./ResolveScreen')).ResolveScreen,
+    },
+    {
+      name: 'EditOrder',
+      path: 'orders/:id/edit',
+      title: 'Edit request',
+      load: async () => (await import('./EditOrderScreen')).EditOrderScreen,
+    },
+  ],
+};

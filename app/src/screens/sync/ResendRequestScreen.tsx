@@ -1,0 +1,47 @@
+import type {RaiseInput} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {FormPage} from '../../components/plant/FormFrames';
+import {PlantPage} from '../../components/plant/PlantPage';
+import {RequestSections, useRequestForm} from '../../components/plant/RequestForm';
+import type {PushedProps} from '../../components/plant/routing';
+import {Banner} from '../../components/ui/Banner';
+import {Blank} from '../../components/ui/Blank';
+import {CircleCheck} from '../../components/ui/glyphs';
+import {useWorkspace} from '../../data/workspaceHooks';
+import type {QueueEntry} from '../../redux/queueSlice';
+
+function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}): ReactElement {
+  const navigation = useNavigation();
+  const {queue} = useWorkspace();
+  const {description, photoIds = []} = request;
+  const form = useRequestForm(
+    {...request, id: entry.orderId, description: description ?? '', photoIds},
+    async body => {
+      await queue.resubmit(entry, {type: 'raise', body});
+      navigation.goBack();
+    },
+  );
+  return (
+    <FormPage title="Edit request" form={form} submitLabel="Send again">
+      <Banner tone="amber" title="This request was not sent" message={entry.reason} />
+      <RequestSections form={form} />
+    </FormPage>
+  );
+}
+
+export function ResendRequestScreen({route}: PushedProps<'ResendRequest'>): ReactElement {
+  const {store} = useWorkspace();
+  const [entry] = useState(() => store.getState().queue[route.params.entryId]);
+  return entry?.change?.type === 'raise' && entry.state === 'refused' ? (
+    <ResendForm entry={entry} request={entry.change.body} />
+  ) : (
+    <PlantPage title="Edit request">
+      <Blank
+        glyph={CircleCheck}
+        title="Nothing to edit"
+        message="This request has been sent or discarded."
+      />
+    </PlantPage>
+  );
+}

@@ -1,0 +1,150 @@
+import {endsSignIn, type Failure, failureOf, failureText} from '../api/Http';
+import {queueChanged, type QueueEntry} from '../redux/queueSlice';
+import {changeTitle} from './changeWords';
+import type {Courier} from './Courier';
+import {dependentsOf, sendable} from './dependence';
+import {type DevicePorts, retryDelay} from './devicePorts';
+import {queueOf} from './lookups';
+import type {PersonalStore} from './personalStore';
+import type {Reachability} from './Reachability';
+
+/** The first try and three retries. */
+const PHOTO_ATTEMPTS = 4;
+
+/** Photos have slots of their own, so that a slow upload never holds up a change. */
+const SLOTS = {change: 3, photo: 2};
+
+const isPhoto = (entry: QueueEntry): boolean => entry.change.type === 'photo';
+
+const isVerdict = ({status}: Failure): boolean =>
+  status >= 400 && status < 500 && status !== 408 && status !== 429;
+
+/** Empties the queue: in order within one work order, and side by side across them. */
+export class Sender {
+  private readonly inFlight = new Map<string, QueueEntry>();
+  private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly failures = new Map<string, number>();
+  /** Entries that are still on their way to disk. */
+  readonly withheld = new Set<string>();
+  private stopped = false;
+
+  constructor(
+    private readonly store: PersonalStore,
+    private readonly courier: Courier,
+    private readonly reachability: Reachability,
+    private readonly ports: DevicePorts,
+  ) {}
+
+  wake(): void {
+    const state = this.store.getState();
+    if (this.stopped || !state.connection.online) {
+      return;
+    }
+    for (const entry of sendable(queueOf(state))) {
+      const sameKind = [...this.inFlight.values()].filter(
+        other => isPhoto(other) === isPhoto(entry),
+      );
+      const busy = [this.inFlight, this.resting, this.withheld].some(ids => ids.has(entry.id));
+      if (!busy && sameKind.length < SLOTS[isPhoto(entry) ? 'photo' : 'change']) {
+        this.inFlight.set(entry.id, entry);
+        void this.send(entry).finally(() => {
+          this.inFlight.delete(entry.id);
+          this.wake();
+        });
+      }
+    }
+  }
+
+  /** Skips every wait, as when the connection is back. */
+  hurry(): void {
+    this.resting.forEach(clearTimeout);
+    this.resting.clear();
+    this.wake();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.resting.forEach(clearTimeout);
+  }
+
+  private async send(entry: QueueEntry): Promise<void> {
+    try {
+      await this.courier.deliver(entry);
+    } catch (error) {
+      const failure = failureOf(error);
+      if (this.stopped || endsSignIn(failure)) {
+        return;
+      }
+      return isVerdict(failure) ? this.refuse(entry, failure) : this.postpone(entry, failure);
+    }
+    try {
+      await this.courier.refresh(entry.orderId);
+    } catch {
+      return this.rest(entry);
+    }
+    if (!this.stopped) {
+      this.failures.delete(entry.id);
+      this.store.dispatch(queueChanged({drop: [entry.id]}));
+      if (entry.change.type === 'photo') {
+        await this.ports.dropPhoto(entry.change.body.id).catch(() => undefined);
+      }
+    }
+  }
+
+  /** Reverts the change, and keeps it with those that depend on it under "Not sent". */
+  private async refuse(entry: QueueEntry, failure: Failure): Promise<void> {
+    const reason = failureText(failure);
+    const waiting = queueOf(this.store.getState()).filter(each => each.state !== 'refused');
+    const blocked = dependentsOf(entry, waiting).map((each): QueueEntry => ({
+      ...each,
+      state: 'refused',
+      blockedBy: entry.id,
+    }));
+    this.store.dispatch(queueChanged({put: [{...entry, state: 'refused', reason}, ...blocked]}));
+    this.ports.toast({
+      tone: 'error',
+      title: `Not sent: ${changeTitle(entry.change)}`,
+      message: `${entry.subject}. ${reason}`,
+    });
+    await this.courier.refresh(entry.orderId).catch(() => undefined);
+  }
+
+  private async postpone(entry: QueueEntry, failure: Failure): Promise<void> {
+    // Time spent offline uses none of a photo's attempts.
+    if (isPhoto(entry) && (failure.status !== 0 || (await this.reachability.check()))) {
+      if (this.stopped || !this.store.getState().queue[entry.id]) {
+        return;
+      }
+      const attempts = entry.attempts + 1;
+      if (attempts >= PHOTO_ATTEMPTS) {
+        this.failures.delete(entry.id);
+        this.store.dispatch(
+          queueChanged({put: [{...entry, attempts, state: 'failed', reason: failure.message}]}),
+        );
+        return this.ports.toast({
+          tone: 'error',
+          title: 'A photo failed to upload',
+          message: `${entry.subject}. It is kept, and you can retry.`,
+        });
+      }
+      this.store.dispatch(queueChanged({put: [{...entry, attempts}]}));
+    }
+    this.rest(entry);
+  }
+
+  private rest({id}: QueueEntry): void {
+    if (this.stopped) {
+      return;
+    }
+    const failures = (this.failures.get(id) ?? 0) + 1;
+    this.failures.set(id, failures);
+    const timer = setTimeout(
+      () => {
+        this.resting.delete(id);
+        this.wake();
+      },
+      retryDelay(this.ports, failures),
+    );
+    this.resting.set(id, timer);
+  }
+}

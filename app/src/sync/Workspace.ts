@@ -1,0 +1,178 @@
+import type {Profile} from '@mmt/domain';
+import {endsSignIn, type Failure, Http} from '../api/Http';
+import {plantApi} from '../api/plantApi';
+import {Keeper} from '../redux/Keeper';
+import {copiesDropped} from '../redux/profileSlice';
+import {ChangeQueue} from './ChangeQueue';
+import {Courier} from './Courier';
+import type {DevicePorts} from './devicePorts';
+import {type LiveEvent, LiveLink} from './LiveLink';
+import {Mirror} from './Mirror';
+import {createPersonalStore, type PersonalStore} from './personalStore';
+import {localPush, type PushGateway, socketPush} from './pushGateways';
+import {PROBE_URL, Reachability} from './Reachability';
+import {Replayer} from './replay';
+import {Sender} from './Sender';
+
+export interface SignInKeys {
+  address: string;
+  token: string;
+  userId: string;
+}
+
+/** Everything that belongs to one person's sign-in on this device. */
+export class Workspace {
+  readonly http: Http;
+  readonly store: PersonalStore;
+  readonly replayer = new Replayer();
+  readonly queue: ChangeQueue;
+  readonly mirror: Mirror;
+  readonly push: PushGateway;
+  private readonly keeper: Keeper;
+  private readonly reachability: Reachability;
+  private readonly sender: Sender;
+  private readonly live: LiveLink;
+  private readonly undo: (() => void)[] = [];
+  private membership?: string;
+  private closed = false;
+
+  constructor(
+    private readonly keys: SignInKeys,
+    private readonly ports: DevicePorts,
+    private readonly onEnded: (failure: Failure) => void,
+  ) {
+    const http = new Http(keys.address, keys.token, (failure, call) =>
+      this.failed(failure, call.url),
+    );
+    const keeper = new Keeper(ports.diskOf(keys.userId), () => ports.tellOtherTabs(keys.userId));
+    const store = createPersonalStore(http, keeper);
+    this.http = http;
+    this.keeper = keeper;
+    this.store = store;
+    this.reachability = new Reachability(http, store, ports, () => this.connect());
+    this.sender = new Sender(store, new Courier(http, store, ports), this.reachability, ports);
+    this.queue = new ChangeQueue({
+      store,
+      keeper,
+      http,
+      ports,
+      replayer: this.replayer,
+      sender: this.sender,
+    });
+    this.mirror = new Mirror(http, store);
+    this.live = new LiveLink(http, ports);
+    this.push = localPush(socketPush(this.live, keys.userId), ports.toast);
+  }
+
+  /** Resolves once the disk has been read. It never waits for the network. */
+  async open(profile?: Profile): Promise<void> {
+    await this.keeper.load(this.store);
+    if (this.closed) {
+      return;
+    }
+    if (profile) {
+      this.mirror.takeProfile(profile);
+    }
+    this.undo.push(
+      this.store.subscribe(() => this.followMembership()),
+      this.live.listen(event => this.hear(event)),
+      this.ports.watchNetwork(() => void this.syncNow()),
+      this.ports.watchOtherTabs(
+        this.keys.userId,
+        () => void this.keeper.reload().then(() => this.sender.wake()),
+      ),
+    );
+    void this.mirror.refreshQuietly('profile');
+    this.followMembership();
+  }
+
+  /** Tries the server at once, whatever waits are running. */
+  async syncNow(): Promise<void> {
+    if (!this.closed && (await this.reachability.checkAfresh())) {
+      this.connect();
+    }
+  }
+
+  /** Puts drafts on disk now, for those that must survive the app being killed. */
+  flush(): Promise<void> {
+    return this.keeper.flush();
+  }
+
+  /** `forget` also wipes the copies of the server's data. The queue always stays. */
+  async close(forget: boolean): Promise<void> {
+    this.closed = true;
+    this.undo.splice(0).forEach(undo => undo());
+    this.sender.stop();
+    this.reachability.stop();
+    this.live.close();
+    if (forget) {
+      this.store.dispatch(copiesDropped());
+    }
+    await this.keeper.close();
+  }
+
+  private followMembership(): void {
+    const user = this.store.getState().profile.current?.user;
+    const membership = user?.orgId ? `${user.orgId} ${user.role}` : undefined;
+    if (membership === this.membership) {
+      return;
+    }
+    const first = this.membership === undefined;
+    this.membership = membership;
+    if (!first) {
+      this.store.dispatch(plantApi.util.resetApiState());
+    }
+    this.connect();
+    if (membership) {
+      void this.mirror.refreshQuietly('people', 'overview');
+      void this.registerPush();
+    }
+  }
+
+  private connect(): void {
+    const {connection, profile} = this.store.getState();
+    this.live.close();
+    if (this.closed || !connection.online) {
+      return;
+    }
+    if (profile.current?.user.orgId) {
+      this.live.open();
+      this.sender.hurry();
+    } else {
+      void this.mirror.refreshQuietly('profile');
+    }
+  }
+
+  private hear(event: LiveEvent): void {
+    if (event.type === 'lost') {
+      // The same calls tell a dead network or an ended sign-in from a proxy that drops sockets.
+      void this.reachability
+        .check()
+        .then(online => (online && !this.closed ? this.mirror.catchUp() : undefined));
+    }
+    this.mirror.hear(event);
+  }
+
+  private async registerPush(): Promise<void> {
+    try {
+      const pushToken = await this.push.register();
+      if (pushToken !== this.store.getState().profile.current?.user.pushToken) {
+        await this.http.call({method: 'PATCH', url: '/me', data: {pushToken}});
+      }
+    } catch {
+      // The inbox and live updates need no push token.
+    }
+  }
+
+  private failed(failure: Failure, url?: string): void {
+    if (this.closed || url === PROBE_URL) {
+      return;
+    }
+    if (endsSignIn(failure)) {
+      this.sender.stop();
+      this.onEnded(failure);
+    } else if (failure.status === 0) {
+      void this.reachability.check();
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import {type Change, durationText, LIFECYCLE} from '@mmt/domain';
+import {figureText} from '../format/numbers';
+
+/** A queued change in a few words. */
+export function changeTitle(change: Change): string {
+  switch (change.type) {
+    case 'raise':
+      return 'New request';
+    case 'edit':
+      return 'Edit to the order';
+    case 'status':
+      return change.body.action ? LIFECYCLE[change.body.action].label : 'Change of status';
+    case 'verify':
+      return `Verification of ${change.body.tag}`;
+    case 'addLog':
+      return `Work log of ${durationText(change.body.minutes)}`;
+    case 'editLog':
+      return `Change to a work log${change.body.minutes ? `, to ${durationText(change.body.minutes)}` : ''}`;
+    case 'deleteLog':
+      return 'Deletion of a work log';
+    case 'addPart':
+    case 'editPart': {
+      const {quantity = 1, name = 'part', unitCost} = change.body;
+      const price = unitCost === undefined ? '' : ` at ${figureText(unitCost)}`;
+      return `${change.type === 'addPart' ? 'Part' : 'Change to a part'}: ${figureText(quantity)} × ${name}${price}`;
+    }
+    case 'deletePart':
+      return 'Deletion of a part';
+    case 'comment':
+      return 'Comment';
+    case 'tick':
+      return 'Checklist tick';
+    case 'photo':
+      return 'Photo';
+  }
+}
+
+/** The words that its author typed. */
+export function changeText({body}: Change): string {
+  const {title, description, note, text} = body as Record<string, string | null | undefined>;
+  return [title, description, note, text].filter(Boolean).join('\n');
+}

@@ -1,0 +1,40 @@
+import {type Asset, matchTag, type Member, type Person, tagKey} from '@mmt/domain';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {allShelved} from '../redux/assetsSlice';
+import {keptValues} from '../redux/Keeper';
+import type {QueueEntry} from '../redux/queueSlice';
+import type {PersonalState} from './personalStore';
+
+type Lookup<T> = (state: PersonalState) => T;
+
+const LATEST_ONLY = {memoize: lruMemoize, argsMemoize: lruMemoize};
+
+/** Every entry, in the order in which it was made. */
+export const queueOf: Lookup<QueueEntry[]> = createSelector(
+  (state: PersonalState) => state.queue,
+  queue => keptValues(queue).sort((a, b) => a.place - b.place),
+  LATEST_ONLY,
+);
+
+export const assetsOf: Lookup<Asset[]> = createSelector(
+  (state: PersonalState) => state.assets,
+  allShelved,
+  LATEST_ONLY,
+);
+
+const assetsByTag = createSelector(
+  assetsOf,
+  assets => new Map(assets.map(asset => [tagKey(asset.tag), asset])),
+  LATEST_ONLY,
+);
+
+/** The asset on this device that scanned or typed text stands for. */
+export const assetWithTag = (state: PersonalState, text: string): Asset | undefined =>
+  matchTag(text, key => assetsByTag(state).get(key));
+
+export const peopleOf: Lookup<Map<string, Person | Member>> = createSelector(
+  (state: PersonalState) => state.directory.people,
+  (state: PersonalState) => state.profile.current?.user,
+  (people = [], me) => new Map([...people, ...(me ? [me] : [])].map(person => [person.id, person])),
+  LATEST_ONLY,
+);

@@ -1,0 +1,45 @@
+import type {Notice} from '@mmt/domain';
+import type {DevicePorts} from './devicePorts';
+import type {LiveLink} from './LiveLink';
+import {noticeHeadline, noticeSubject} from './noticeWords';
+
+export type NoticeHandler = (notice: Notice) => void;
+
+/** How notifications reach a device. Each `on…` answers with a function that stops listening. */
+export interface PushGateway {
+  register(): Promise<string>;
+  onMessage(handler: NoticeHandler): () => void;
+  onOpen(handler: NoticeHandler): () => void;
+}
+
+/** Push over our own WebSocket. It shows nothing outside the app, so nothing is opened from it. */
+export function socketPush(live: LiveLink, userId: string): PushGateway {
+  return {
+    register: async () => `live:${userId}`,
+    onMessage: handler => live.listen(event => event.type === 'notice' && handler(event.notice)),
+    onOpen: () => () => undefined,
+  };
+}
+
+/** Logs what another gateway receives and shows it as a toast, whose button opens it. */
+export function localPush(source: PushGateway, toast: DevicePorts['toast']): PushGateway {
+  const openers = new Set<NoticeHandler>();
+  const open: NoticeHandler = notice => openers.forEach(opener => opener(notice));
+  source.onOpen(open);
+  source.onMessage(notice => {
+    console.debug(`Notification: ${notice.kind}`);
+    toast({
+      tone: 'info',
+      title: noticeHeadline(notice),
+      message: noticeSubject(notice),
+      action: {label: 'View', onPress: () => open(notice)},
+    });
+  });
+  return {
+    ...source,
+    onOpen(handler) {
+      openers.add(handler);
+      return () => openers.delete(handler);
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import react from '@vitejs/plugin-react';
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {createRequire} from 'node:module';
+import {dirname, join} from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {brotliCompressSync, gzipSync} from 'node:zlib';
+import {defineConfig, type Plugin} from 'vite';
+import {VitePWA} from 'vite-plugin-pwa';
+
+const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+const outDir = here('../dist/web');
+const reactNativeWeb = dirname(
+  createRequire(import.meta.url).resolve('react-native-web/package.json'),
+);
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+/** The server sends these copies as they are, so no request pays for compression. */
+const precompress: Plugin = {
+  name: 'precompress',
+  apply: 'build',
+  closeBundle: {
+    order: 'post',
+    sequential: true,
+    handler() {
+      for (const name of readdirSync(outDir, {recursive: true, encoding: 'utf8'})) {
+        if (/\.(js|css|html|wasm|svg)$/.test(name)) {
+          const bytes = readFileSync(join(outDir, name));
+          writeFileSync(join(outDir, `${name}.br`), brotliCompressSync(bytes));
+          writeFileSync(join(outDir, `${name}.gz`), gzipSync(bytes, {level: 9}));
+        }
+      }
+    },
+  },
+};
+
+export default defineConfig(({mode}) => ({
+  root: here('web'),
+  base: '/app/',
+  define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
+  resolve: {extensions, alias: [{find: /^react-native$/, replacement: reactNativeWeb}]},
+  optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}}},
+  server: {proxy: {'^/(?!app/)': {target: 'http://127.0.0.1:8080', ws: true}}},
+  worker: {format: 'es'},
+  build: {
+    outDir,
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: {
+      // react-native-qrcode-svg ships JSX in .js files.
+      moduleTypes: {'.js': 'jsx'},
+      output: {codeSplitting: {groups: [{name: 'start', tags: ['$initial']}]}},
+    },
+  },
+  plugins: [
+    react(),
+    VitePWA({
+      injectRegister: false,
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,wasm,woff2,svg,png}'],
+        navigateFallback: '/app/index.html',
+        clientsClaim: true,
+      },
+      manifest: {
+        name: 'Machine Maintenance',
+        short_name: 'Maintenance',
+        description: 'Report a machine, fix it, and follow the work.',
+        theme_color: '#E2E9F2',
+        background_color: '#F5F6F8',
+        icons: [192, 512].map(size => ({
+          src: `icon-${size}.png`,
+          sizes: `${size}x${size}`,
+          type: 'image/png',
+        })),
+      },
+    }),
+    precompress,
+  ],
+}));

@@ -1,0 +1,60 @@
+@font-face {
+  font-family: Lato-Bold;
+  font-display: swap;
+  src: url('@fontsource/lato/files/lato-latin-ext-700-normal.woff2');
+  unicode-range: U+0100-02FF, U+1E00-1EFF, U+20A0-20C0;
+}
+
+@font-face {
+  font-family: Lato-Bold;
+  font-display: swap;
+  src: url('@fontsource/lato/files/lato-latin-700-normal.woff2');
+  unicode-range: U+0000-00FF, U+0131, U+0152-0153, U+2000-206F, U+20AC, U+2122, U+2212;
+}
+
+@font-face {
+  font-family: Lato-Black;
+  font-display: swap;
+  src: url('@fontsource/lato/files/lato-latin-ext-900-normal.woff2');
+  unicode-range: U+0100-02FF, U+1E00-1EFF, U+20A0-20C0;
+}
+
+@font-face {
+  font-family: Lato-Black;
+  font-display: swap;
+  src: url('@fontsource/lato/files/lato-latin-900-normal.woff2');
+  unicode-range: U+0000-00FF, U+0131, U+0152-0153, U+2000-206F, U+20AC, U+2122, U+2212;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: #f5f6f8;
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+/* React Native has no style for these. */
+select {
+  appearance: none;
+}
+
+:focus-visible {
+  outline: 2px solid #0066b2;
+  outline-offset: 2px;
+}
+
+button:hover,
+[role='checkbox']:hover,
+[role='radio']:hover {
+  filter: brightness(0.97);
+}
