@@ -19,3 +19,9 @@ export interface PhotoPagerProps {
   /** Should fill its parent. */
   renderPhoto: (index: number) => ReactNode;
 }
+
+export interface PrintOutProps {
+  widthMm: number;
+  heightMm: number;
+  pages: ReactNode[];
+}

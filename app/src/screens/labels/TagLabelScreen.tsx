@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
+import type {PushedProps} from '../../components/plant/routing';
+import {ManyLabels} from './ManyLabels';
+import {OneLabel} from './OneLabel';
 
-export function TagLabelScreen(): ReactElement {
-  return <PlantPage title="Print tag">{null}</PlantPage>;
+export function TagLabelScreen({route: {params}}: PushedProps<'TagLabel'>): ReactElement {
+  return params?.assetId ? <OneLabel assetId={params.assetId} /> : <ManyLabels />;
 }

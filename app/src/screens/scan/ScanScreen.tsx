@@ -1,6 +1,16 @@
 import type {ReactElement} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
+import type {PushedProps} from '../../components/plant/routing';
+import {FindMachine} from './FindMachine';
+import {TakeSticker} from './TakeSticker';
+import {VerifyMachine} from './VerifyMachine';
 
-export function ScanScreen(): ReactElement {
-  return <PlantPage title="Scan">{null}</PlantPage>;
+export function ScanScreen({route: {params}}: PushedProps<'Scan'>): ReactElement {
+  switch (params?.use) {
+    case 'verify':
+      return <VerifyMachine orderId={params.orderId} thenStart={params.then === 'start'} />;
+    case 'tag':
+      return <TakeSticker />;
+    default:
+      return <FindMachine forRequest={params?.use === 'request'} />;
+  }
 }

@@ -1,0 +1,9 @@
+import type {ReactElement} from 'react';
+import type {PrintOutProps} from './twinProps';
+
+/** Null on a phone: printing is done from the web app. */
+export const openPrintDialog: (() => void) | null = null;
+
+export function PrintOut(_props: PrintOutProps): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {PlantPage} from '../../components/plant/PlantPage';
+import {Blank, LoadFailed} from '../../components/ui/Blank';
+import {Column} from '../../components/ui/Flex';
+import {Factory} from '../../components/ui/glyphs';
+import {Placeholders} from '../../components/ui/Placeholders';
+import {Txt} from '../../components/ui/Txt';
+import {useAsset} from '../../data/assetHooks';
+import {colors, radii, shadows, space} from '../../theme/tokens';
+import {PrintControls} from './PrintControls';
+import {TagCode} from './TagCode';
+
+export function OneLabel({assetId}: {assetId: string}): ReactElement {
+  const {asset, loading, error, refresh} = useAsset(assetId);
+  const {width} = useWindowDimensions();
+  return (
+    <PlantPage form title="Print tag" footer={asset && <PrintControls large assets={[asset]} />}>
+      {asset ? (
+        <Column gap="xs" style={styles.label}>
+          <TagCode tag={asset.tag} size={Math.min(320, width - 4 * space.lg)} />
+          <Txt kind="title" centred style={styles.words}>
+            {asset.name}
+          </Txt>
+          <Txt kind="section" quiet centred selectable style={styles.words}>
+            {asset.tag}
+          </Txt>
+        </Column>
+      ) : loading ? (
+        <Placeholders count={1} />
+      ) : error ? (
+        <LoadFailed message={error} onRetry={refresh} />
+      ) : (
+        <Blank glyph={Factory} title="No such asset" message="It may have been deleted." />
+      )}
+    </PlantPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    alignItems: 'center',
+    padding: space.lg,
+    paddingBottom: space.xxl,
+    borderRadius: radii.card,
+    backgroundColor: colors.white,
+    boxShadow: shadows.glass,
+  },
+  words: {maxWidth: '100%'},
+});

@@ -1,0 +1,91 @@
+import type {Asset} from '@mmt/domain';
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {PrintOut} from '../../device/PrintOut';
+import {colors, fonts} from '../../theme/tokens';
+import {inSheets, labelCorner, type Paper} from './papers';
+import {TagCode} from './TagCode';
+
+/** Millimetres in CSS pixels. Print keeps its own sizes, whatever the screen's text size. */
+const mm = (length: number): number => (length * 96) / 25.4;
+
+const LONG_NAME = 36;
+
+function Sticker({asset, paper, place}: {asset: Asset; paper: Paper; place: number}): ReactElement {
+  const {left, top} = labelCorner(paper, place);
+  const {width, height} = paper.label;
+  const box = {left: mm(left), top: mm(top), width: mm(width), height: mm(height)};
+  const small = asset.name.length > LONG_NAME;
+  return (
+    <View style={[styles.sticker, box]}>
+      <TagCode tag={asset.tag} size={mm(height - 1)} />
+      <View style={styles.words}>
+        <Text numberOfLines={small ? 4 : 3} style={[styles.name, small && styles.smallName]}>
+          {asset.name}
+        </Text>
+        <Text numberOfLines={2} style={styles.tag}>
+          {asset.tag}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Placard({asset}: {asset: Asset}): ReactElement {
+  return (
+    <View style={styles.placard}>
+      <TagCode tag={asset.tag} size={mm(80)} />
+      <Text style={[styles.name, styles.placardName]}>{asset.name}</Text>
+      <Text style={[styles.tag, styles.placardTag]}>{asset.tag}</Text>
+    </View>
+  );
+}
+
+interface PrintedLabelsProps {
+  assets: Asset[];
+  paper: Paper;
+  /** One large label to a page, in place of sheets of stickers. */
+  large?: boolean;
+}
+
+/** What the printer gets. Nothing of it shows on the screen. */
+export function PrintedLabels({assets, paper, large}: PrintedLabelsProps): ReactElement | null {
+  const pages = large
+    ? assets.map(asset => <Placard asset={asset} />)
+    : inSheets(assets).map(sheet =>
+        sheet.map((asset, place) => (
+          <Sticker key={asset.id} asset={asset} paper={paper} place={place} />
+        )),
+      );
+  return useIsFocused() ? (
+    <PrintOut widthMm={paper.width} heightMm={paper.height} pages={pages} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  sticker: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: mm(2),
+    overflow: 'hidden',
+  },
+  words: {flex: 1, gap: mm(0.6)},
+  name: {fontFamily: fonts.black, fontSize: 13, lineHeight: 15, color: colors.black},
+  smallName: {fontSize: 9, lineHeight: 11},
+  tag: {fontFamily: fonts.bold, fontSize: 12, lineHeight: 14, color: colors.black},
+  placard: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: mm(100),
+    margin: mm(20),
+    padding: mm(6),
+    paddingTop: 0,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.fieldBorder,
+  },
+  placardName: {maxWidth: '100%', fontSize: 30, lineHeight: 36, textAlign: 'center'},
+  placardTag: {maxWidth: '100%', fontSize: 22, lineHeight: 30, textAlign: 'center'},
+});

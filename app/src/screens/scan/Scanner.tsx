@@ -1,0 +1,88 @@
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {failureText} from '../../api/Http';
+import {PlantPage} from '../../components/plant/PlantPage';
+import {Button} from '../../components/ui/Buttons';
+import {Column, Row} from '../../components/ui/Flex';
+import {Image} from '../../components/ui/glyphs';
+import {Txt} from '../../components/ui/Txt';
+import {readLabelPhoto} from '../../device/labelPhoto';
+import {colors} from '../../theme/tokens';
+import {startSightings} from './sightings';
+import {TagEntry} from './TagEntry';
+import type {Scanning} from './useScanning';
+import {Viewfinder} from './Viewfinder';
+
+interface ScannerProps {
+  title: string;
+  subtitle?: string;
+  instruction: string;
+  /** The button beside the tag field. */
+  submitLabel: string;
+  scanning: Scanning;
+  /** A sheet is open over it. */
+  paused?: boolean;
+  children?: ReactNode;
+}
+
+async function takePhoto({take, say}: Scanning): Promise<void> {
+  try {
+    const texts = await readLabelPhoto?.(() => say({tone: 'waiting', title: 'Reading the photo…'}));
+    if (texts?.length === 0) {
+      const message = 'Fill the picture with the label and hold still, or type the tag.';
+      say({tone: 'unsure', title: 'No code in this photo', message});
+    } else if (Array.isArray(texts)) {
+      take(texts, 'scanned');
+    }
+  } catch (error) {
+    say({tone: 'unsure', title: 'Couldn’t read the photo', message: failureText(error)});
+  }
+}
+
+/** The three ways to give a tag: the live camera, a photo, and typing. */
+export function Scanner(props: ScannerProps): ReactElement {
+  const {scanning} = props;
+  const listening = useIsFocused() && !props.paused && !scanning.accepted;
+  const [arrived] = useState(startSightings);
+  return (
+    <PlantPage form title={props.title} subtitle={props.subtitle}>
+      <Column style={styles.lane}>
+        <Txt kind="lead" centred>
+          {props.instruction}
+        </Txt>
+        <Viewfinder
+          active={listening}
+          verdict={scanning.verdict}
+          onCodes={texts => arrived(texts, Date.now()) && scanning.take(texts, 'scanned')}
+        />
+        <Row aria-hidden gap="md">
+          <View style={styles.rule} />
+          <Txt kind="meta" quiet>
+            or
+          </Txt>
+          <View style={styles.rule} />
+        </Row>
+        <TagEntry
+          submitLabel={props.submitLabel}
+          listening={listening}
+          onTag={tag => scanning.take([tag], 'typed')}
+        />
+        {readLabelPhoto && (
+          <Button
+            look="white"
+            glyph={Image}
+            label="Use a photo of the label"
+            onPress={() => takePhoto(scanning)}
+          />
+        )}
+      </Column>
+      {props.children}
+    </PlantPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  lane: {width: '100%', maxWidth: 460, alignSelf: 'center'},
+  rule: {flex: 1, height: 1, backgroundColor: colors.hairline},
+});

@@ -1,0 +1,57 @@
+import {type ReactElement, useRef, useState} from 'react';
+import {Keyboard, Platform, StyleSheet, type TextInput} from 'react-native';
+import {Button} from '../../components/ui/Buttons';
+import {FieldNote} from '../../components/ui/FieldFrame';
+import {Column, Row} from '../../components/ui/Flex';
+import {TextBox} from '../../components/ui/TextBox';
+import {useStrayKeys} from '../../device/useStrayKeys';
+
+interface TagEntryProps {
+  submitLabel: string;
+  /** Whether a handheld scanner's keys should land here. */
+  listening: boolean;
+  onTag(tag: string): void;
+}
+
+export function TagEntry({submitLabel, listening, onTag}: TagEntryProps): ReactElement {
+  const field = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  useStrayKeys(field, listening);
+
+  function submit(): void {
+    const blank = text.trim() === '';
+    setError(blank ? 'Type the tag that is printed on the label.' : undefined);
+    if (!blank) {
+      Keyboard.dismiss();
+      onTag(text);
+    }
+  }
+
+  return (
+    <Column gap="xs">
+      <Row style={styles.row}>
+        <Column fill>
+          <TextBox
+            ref={field}
+            label="Tag"
+            placeholder="As printed on the label"
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={submit}
+            // On the web this selects a moment late, and would swallow a scanner's first keys.
+            selectTextOnFocus={Platform.OS !== 'web'}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="go"
+          />
+        </Column>
+        <Button label={submitLabel} onPress={submit} style={styles.submit} />
+      </Row>
+      <FieldNote error={error} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({row: {alignItems: 'flex-end'}, submit: {minWidth: 88}});

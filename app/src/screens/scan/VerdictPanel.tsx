@@ -1,0 +1,62 @@
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, ActivityIndicator, StyleSheet} from 'react-native';
+import {Button} from '../../components/ui/Buttons';
+import {Column, Row} from '../../components/ui/Flex';
+import {Glyph} from '../../components/ui/Glyph';
+import {CircleAlert, CircleCheck, TriangleAlert} from '../../components/ui/glyphs';
+import {Txt} from '../../components/ui/Txt';
+import {colors, space, tones} from '../../theme/tokens';
+import type {Verdict} from './verdicts';
+
+const LOOKS = {
+  right: {fill: colors.success, text: colors.white, glyph: CircleCheck},
+  wrong: {fill: colors.error, text: colors.white, glyph: TriangleAlert},
+  unsure: {fill: tones.amber.fill, text: colors.ink, glyph: CircleAlert},
+  waiting: {fill: colors.tint, text: colors.ink, glyph: undefined},
+};
+
+/** Large and in solid colour, to be read at arm's length. */
+export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
+  const {tone, title, message = '', actions = []} = verdict;
+  const {fill, text, glyph} = LOOKS[tone];
+  const right = tone === 'right';
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  const Heading = right ? Column : Row;
+  return (
+    <Column gap="sm" style={[styles.panel, right && styles.whole, {backgroundColor: fill}]}>
+      <Column role="alert" gap="xs">
+        <Heading gap="md" style={styles.heading}>
+          {glyph ? (
+            <Glyph shape={glyph} size={right ? 88 : 36} color={text} />
+          ) : (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          )}
+          <Txt kind={right ? 'display' : glyph ? 'title' : 'lead'} centred={right} color={text}>
+            {title}
+          </Txt>
+        </Heading>
+        {message ? (
+          <Txt kind={right ? 'section' : 'input'} centred={right} color={text}>
+            {message}
+          </Txt>
+        ) : null}
+      </Column>
+      {actions.length > 0 && (
+        <Row wrap>
+          {actions.map(action => (
+            <Button key={action.label} grow {...action} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {padding: space.lg},
+  whole: {flexGrow: 1, justifyContent: 'center'},
+  heading: {alignItems: 'center'},
+});
