@@ -16,6 +16,7 @@ export default defineConfig({
   test: {
     projects: [
       {test: {name: 'domain', include: ['domain/test/**/*.test.ts']}},
+      {test: {name: 'app', include: ['app/test/**/*.test.ts'], testTimeout: 60_000}},
       onDatabase('sqlite', 'embedded'),
       ...(postgresIsAvailable()
         ? [onDatabase('postgres', 'postgres', 'server/test/support/postgresRun.ts')]

@@ -16,4 +16,6 @@ module.exports = {
     inlineChartScript,
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself, and Jest does not.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -1,0 +1,32 @@
+const fake = name => `<rootDir>/test/support/fakes/${name}`;
+
+// The phone's screens, against a real server. Tests without a screen end in .ts and run in Vitest.
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.tsx'],
+  testTimeout: 120_000,
+  // The query cache keeps timers for a minute after its last screen has gone.
+  forceExit: true,
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: {'\\.m?[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@shopify|lucide-react-native|@reduxjs|react-redux|immer|uuid|standard-navigation)',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/aroundTests.ts'],
+  moduleNameMapper: {
+    '^@bam.tech/react-native-image-resizer$': fake('resizer'),
+    '^@dr.pogodin/react-native-fs$': fake('fileSystem'),
+    '^@react-native-async-storage/async-storage$': fake('asyncStorage'),
+    '^@react-native-community/datetimepicker$': fake('datePicker'),
+    '^@react-native-community/netinfo$': fake('netInfo'),
+    '^react-native-image-picker$': fake('imagePicker'),
+    '^react-native-keychain$': fake('keychain'),
+    '^react-native-vision-camera$': fake('visionCamera'),
+    '^react-native-webview$': fake('webView'),
+    // Their builds for React Native need a phone's networking.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
+  },
+};
