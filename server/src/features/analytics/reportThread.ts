@@ -22,7 +22,10 @@ export function reportThread(script: URL, databaseFile: string): ReportThread {
   let lastInLine: Promise<unknown> = Promise.resolve();
 
   async function ask(job: ReportJob): Promise<Analytics> {
-    worker ??= new Worker(script, {workerData: databaseFile});
+    worker ??= new Worker(script, {
+      workerData: databaseFile,
+      resourceLimits: {maxYoungGenerationSizeMb: 3},
+    });
     worker.postMessage(job);
     try {
       const [report] = await once(worker, 'message');

@@ -75,9 +75,9 @@ const stranded = (statuses: Status[]): Expression<SqlBool> =>
   );
 
 /**
- * Starts from whatever narrows the list most: the search index, one person's orders, or the orders
- * themselves. The last two take one walk for each status, since each index is in order only within
- * a status. A cross join makes SQLite keep to that start.
+ * Starts from whatever narrows the list most: the search index, one asset's orders, one person's,
+ * or all of them. The last three take one walk for each status, since their indexes are in order
+ * only within a status. A cross join makes SQLite keep to that start.
  */
 function walks(plant: Plant, query: OrderQuery, statuses: Status[], ties: Tie[]): Walk[] {
   const words = indexWords(query.q ?? '');
@@ -95,10 +95,18 @@ function walks(plant: Plant, query: OrderQuery, statuses: Status[], ties: Tie[])
     return [{rows: rows as Walk['rows'], by: 'orderSearch.rowid', offset}];
   }
   return statuses.map(status => {
-    if (!tie || query.assetId) {
+    if (query.assetId) {
       const rows = subquery
-        .selectFrom('orders')
-        .where(eb.and([eb('orders.status', '=', status), ...ties.map(hasTie)]));
+        .selectFrom('orders as ofAsset')
+        .crossJoin('orders')
+        .whereRef('orders.number', '=', 'ofAsset.number')
+        .where('ofAsset.assetId', '=', query.assetId)
+        .where('ofAsset.status', '=', status)
+        .where(eb.and(ties.map(hasTie)));
+      return {rows: rows as Walk['rows'], by: 'ofAsset.number', offset: 0};
+    }
+    if (!tie) {
+      const rows = subquery.selectFrom('orders').where('orders.status', '=', status);
       return {rows, by: 'orders.number', offset: 0};
     }
     const rows = subquery
