@@ -69,7 +69,7 @@ describe('a photo of a label', {timeout: 60_000}, () => {
       sharp({create: {width: 64, height: 1, channels: 3, background: 'grey'}}),
     );
     expect(await decodePhoto(blank)).toEqual([]);
-    for (let frame = 0; frame < 24; frame++) {
+    for (let frame = 0; frame < 48; frame++) {
       expect(await decodeFrame(blank, frame)).toEqual([]);
     }
   });

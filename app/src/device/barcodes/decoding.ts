@@ -4,7 +4,6 @@ import {
   blur,
   bow,
   evenLight,
-  middle,
   resize,
   sharpen,
   toGrey,
@@ -68,13 +67,13 @@ const readWith = ([retouch, options]: Remedy, grey: Grey): Promise<Reading[]> =>
   read(toPixels(retouch(grey)), options);
 
 /**
- * One camera frame. When it holds nothing as it is, the part aimed at gets a single remedy,
- * another for each frame, so that the next frame never waits long.
+ * One camera frame. While frames hold nothing as they are, every second one gets a single remedy
+ * on the part aimed at, each in turn, so that a clear label never waits long.
  */
 export async function decodeFrame(frame: Pixels, frameNumber: number): Promise<Reading[]> {
   const plain = await read(frame, ANY);
-  const remedy = REMEDIES[frameNumber % REMEDIES.length];
-  return plain.length > 0 || !remedy ? plain : readWith(remedy, middle(toGrey(frame), AIMED_EDGE));
+  const remedy = frameNumber % 2 === 0 && REMEDIES[(frameNumber / 2) % REMEDIES.length];
+  return plain.length > 0 || !remedy ? plain : readWith(remedy, toGrey(frame, AIMED_EDGE));
 }
 
 /** Texts that enough reads agree on, less those that another text outvotes by two to one. */

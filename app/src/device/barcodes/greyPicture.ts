@@ -42,9 +42,12 @@ function between(grey: Grey, x: number, y: number): number {
   return upper + (lower - upper) * (y - top);
 }
 
-export function toGrey({data, width, height}: Pixels): Grey {
-  return paint(width, height, (x, y) => {
-    const red = (y * width + x) * 4;
+/** The middle of a picture, at most `edge` pixels each way. */
+export function toGrey({data, width, height}: Pixels, edge = Infinity): Grey {
+  const left = Math.max(0, Math.floor((width - edge) / 2));
+  const top = Math.max(0, Math.floor((height - edge) / 2));
+  return paint(Math.min(edge, width), Math.min(edge, height), (x, y) => {
+    const red = ((top + y) * width + left + x) * 4;
     return 0.3 * (data[red] ?? 0) + 0.59 * (data[red + 1] ?? 0) + 0.11 * (data[red + 2] ?? 0);
   });
 }
@@ -139,13 +142,4 @@ export function bow(grey: Grey, columns: number, rows: number): Grey {
       y + (rows * (x - width / 2) ** 2) / edge,
     ),
   );
-}
-
-/** The middle of the picture, at most `edge` pixels each way. */
-export function middle(grey: Grey, edge: number): Grey {
-  const width = Math.min(edge, grey.width);
-  const height = Math.min(edge, grey.height);
-  const left = Math.floor((grey.width - width) / 2);
-  const top = Math.floor((grey.height - height) / 2);
-  return paint(width, height, (x, y) => at(grey, left + x, top + y));
 }

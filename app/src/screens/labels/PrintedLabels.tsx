@@ -76,10 +76,10 @@ const styles = StyleSheet.create({
   smallName: {fontSize: 9, lineHeight: 11},
   tag: {fontFamily: fonts.bold, fontSize: 12, lineHeight: 14, color: colors.black},
   placard: {
-    alignSelf: 'center',
     alignItems: 'center',
     width: mm(100),
-    margin: mm(20),
+    marginTop: mm(20),
+    marginHorizontal: 'auto',
     padding: mm(6),
     paddingTop: 0,
     borderWidth: 1,

@@ -78,5 +78,5 @@ export function useScanning(judge: Judge): Scanning {
     }
   }
 
-  return {verdict, accepted, say, take};
+  return {verdict, accepted, take, say: next => gate.shut || say(next)};
 }

@@ -1,0 +1,55 @@
+import {rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import type {Page} from '@playwright/test';
+import sharp from 'sharp';
+import {chromiumPath} from '../../testing/chromium';
+
+const [WIDTH, HEIGHT, LABEL] = [640, 480, 260];
+
+/** Chromium opens this file anew each time that a page starts the camera. */
+const FILM = join(tmpdir(), `mmt-camera-${process.pid}.y4m`);
+process.once('exit', () => rmSync(FILM, {force: true}));
+
+/** For `test.use`: a browser whose camera shows what `holdToCamera` was last given. */
+export const WITH_FILM_CAMERA = {
+  launchOptions: {
+    executablePath: chromiumPath(),
+    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${FILM}`],
+  },
+};
+
+export const CAMERA_ALLOWED = {permissions: ['camera']};
+
+/** Puts pictures side by side on a grey machine. */
+export async function holdToCamera(...pictures: Buffer[]) {
+  const labels = pictures.map(async (picture, index) => ({
+    input: await sharp(picture).resize(LABEL, LABEL, {fit: 'inside'}).toBuffer(),
+    left: Math.round((WIDTH * (index + 0.5)) / pictures.length - LABEL / 2),
+    top: (HEIGHT - LABEL) / 2,
+  }));
+  const scene = await sharp({
+    create: {width: WIDTH, height: HEIGHT, channels: 3, background: '#555'},
+  })
+    .composite(await Promise.all(labels))
+    .png()
+    .toBuffer();
+  const brightness = await sharp(scene).removeAlpha().greyscale().raw().toBuffer();
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F30:1 Ip A1:1 C420jpeg\nFRAME\n`;
+  const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+  writeFileSync(FILM, Buffer.concat([Buffer.from(header), brightness, noColour]));
+}
+
+/** A picture of the QR that the app draws for an asset. `page` is a manager's. */
+export async function labelOf(page: Page, asset: {id: string}) {
+  await page.goto(`labels?assetId=${asset.id}`);
+  return page.getByRole('img', {name: /^QR code for/}).screenshot();
+}
+
+/** Waits until the page's camera has shown some more frames. */
+export const afterFrames = (page: Page, count: number) =>
+  page.locator('video').evaluate(async (video: HTMLVideoElement, frames) => {
+    for (let frame = 0; frame < frames; frame++) {
+      await new Promise(shown => video.requestVideoFrameCallback(shown));
+    }
+  }, count);
