@@ -22,6 +22,9 @@ export function readingHint(text: string): string | undefined {
 export const figureText = (value: number): string =>
   value.toLocaleString(undefined, {maximumFractionDigits: 4});
 
+export const meterText = (hours: number | null): string =>
+  hours === null ? 'No reading yet' : `${figureText(hours)} h`;
+
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
 /** Two decimals in every currency, and up to four where a rate or unit cost has them. */

@@ -9,3 +9,6 @@ export const acceptInvite = (http: Http, id: string): Promise<Profile> =>
 
 export const createOrganization = (http: Http, data: OrganizationInput): Promise<unknown> =>
   http.call({method: 'POST', url: '/orgs', data});
+
+export const leavePlant = (http: Http): Promise<Profile> =>
+  http.call({method: 'POST', url: '/me/leave'});

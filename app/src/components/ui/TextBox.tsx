@@ -1,4 +1,4 @@
-import {type ReactElement, type Ref, useState} from 'react';
+import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
 import {colors, radii, sizes, space} from '../../theme/tokens';
 import {GlyphButton} from './Buttons';
@@ -10,6 +10,8 @@ import {Search, X} from './glyphs';
 
 export interface TextBoxProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** A button beside the field. */
+  beside?: ReactNode;
 }
 
 export function TextBox({
@@ -18,28 +20,33 @@ export function TextBox({
   error,
   hint,
   style,
+  beside,
   ...input
 }: TextBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} required={required} error={error} hint={hint}>
-      <TextInput
-        aria-label={label}
-        aria-required={required}
-        aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.secondary}
-        {...input}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={[
-          fieldLook.box,
-          fieldLook.text,
-          input.multiline && styles.tall,
-          focused && fieldLook.focused,
-          Boolean(error) && fieldLook.invalid,
-          style,
-        ]}
-      />
+      <Row>
+        <TextInput
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.secondary}
+          {...input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[
+            fieldLook.box,
+            fieldLook.text,
+            styles.input,
+            input.multiline && styles.tall,
+            focused && fieldLook.focused,
+            Boolean(error) && fieldLook.invalid,
+            style,
+          ]}
+        />
+        {beside}
+      </Row>
     </FieldFrame>
   );
 }
@@ -96,6 +103,7 @@ export function SearchBox({
 }
 
 const styles = StyleSheet.create({
+  input: {flex: 1, minWidth: 0},
   tall: {minHeight: 88, paddingVertical: space.md, textAlignVertical: 'top'},
   search: {
     flexGrow: 1,

@@ -24,6 +24,7 @@ export {default as Ellipsis} from 'lucide-react-native/icons/ellipsis';
 export {default as Factory} from 'lucide-react-native/icons/factory';
 export {default as Flashlight} from 'lucide-react-native/icons/flashlight';
 export {default as FlaskConical} from 'lucide-react-native/icons/flask-conical';
+export {default as Gauge} from 'lucide-react-native/icons/gauge';
 export {default as House} from 'lucide-react-native/icons/house';
 export {default as Image} from 'lucide-react-native/icons/image';
 export {default as Info} from 'lucide-react-native/icons/info';

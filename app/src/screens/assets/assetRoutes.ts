@@ -1,5 +1,5 @@
+import type {AssetStatus, VerifyMethod} from '@mmt/domain';
 import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
-import type {AssetStatus} from '@mmt/domain';
 
 declare global {
   interface SectionParams {
@@ -8,7 +8,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       AssetForm: {id?: string; scannedTag?: string} | undefined;
-      Asset: {id: string};
+      /** `tag` and `method` come from the scan that opened it. */
+      Asset: {id: string; tag?: string; method?: VerifyMethod};
     }
   }
 }

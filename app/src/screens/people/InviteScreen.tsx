@@ -1,6 +1,50 @@
-import type {ReactElement} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
+import {inviteInput, type Role} from '@mmt/domain';
+import {type ReactElement, useRef} from 'react';
+import {sendInvite} from '../../api/people/peopleCalls';
+import {FormText} from '../../components/plant/FormFields';
+import {FormPage} from '../../components/plant/FormFrames';
+import type {PushedProps} from '../../components/plant/routing';
+import {useForm} from '../../components/plant/useForm';
+import {GlassPanel} from '../../components/ui/Glass';
+import {showToast} from '../../components/ui/toasts';
+import {useWorkspace} from '../../data/workspaceHooks';
+import {newId} from '../../device/ids';
+import {RoleFields, withRate} from './components/RoleFields';
 
-export function InviteScreen(): ReactElement {
-  return <PlantPage title="Invite">{null}</PlantPage>;
+export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement {
+  const {http, mirror} = useWorkspace();
+  const lastTry = useRef({sent: '', key: ''});
+  const form = useForm({
+    initial: {email: '', role: 'technician' as Role, hourlyRate: ''},
+    schema: inviteInput,
+    toInput: withRate,
+    async onSubmit(input) {
+      // The same invite keeps its key, so a retry sends no second mail.
+      const sent = JSON.stringify(input);
+      if (sent !== lastTry.current.sent) {
+        lastTry.current = {sent, key: newId()};
+      }
+      const {email} = await sendInvite(http, input, lastTry.current.key);
+      void mirror.refreshQuietly('people');
+      navigation.goBack();
+      showToast({tone: 'success', title: 'Invited', message: `${email} can sign in now.`});
+    },
+  });
+  return (
+    <FormPage needsConnection title="Invite someone" form={form} submitLabel="Send invite">
+      <GlassPanel>
+        <FormText
+          required
+          form={form}
+          name="email"
+          label="E-mail"
+          hint="They join by signing in with this address."
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <RoleFields form={form} />
+      </GlassPanel>
+    </FormPage>
+  );
 }

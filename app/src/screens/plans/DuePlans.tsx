@@ -1,6 +1,47 @@
 import type {ReactElement} from 'react';
+import {useGoToSection} from '../../components/plant/routing';
+import {Button} from '../../components/ui/Buttons';
+import {Section} from '../../components/ui/Section';
+import {Txt} from '../../components/ui/Txt';
+import {useOnline} from '../../data/workspaceHooks';
+import {PlanStack} from './components/PlanRows';
+import {generates, usePlans} from './planHooks';
+
+const TITLE = 'Plans due in the next 7 days';
+const MOST_SHOWN = 5;
 
 /** The plans that fall due in the next 7 days, as a section of a manager's Home. */
-export function DuePlans(): ReactElement | null {
-  return null;
+export function DuePlans(): ReactElement {
+  const goToSection = useGoToSection();
+  const online = useOnline();
+  const {plans, ...fetching} = usePlans({withinDays: 7});
+  const due = plans.filter(generates);
+  return (
+    <Section
+      title={TITLE}
+      action={
+        <Button
+          look="link"
+          label="See all"
+          aria-label="See all: plans"
+          onPress={() => goToSection('Plans')}
+        />
+      }
+    >
+      {online || due.length > 0 ? (
+        <PlanStack
+          {...fetching}
+          plans={due.slice(0, MOST_SHOWN)}
+          empty={<Txt quiet>No preventive work falls due.</Txt>}
+        />
+      ) : (
+        <Txt quiet>Plans need a connection.</Txt>
+      )}
+      {due.length > MOST_SHOWN && (
+        <Txt kind="meta" quiet>
+          And {(due.length - MOST_SHOWN).toLocaleString()} more.
+        </Txt>
+      )}
+    </Section>
+  );
 }

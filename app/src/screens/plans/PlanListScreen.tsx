@@ -1,6 +1,80 @@
-import type {ReactElement} from 'react';
+import {searcher, searchKey} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useMemo, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
+import {Blank} from '../../components/ui/Blank';
+import {Button} from '../../components/ui/Buttons';
+import {Chip} from '../../components/ui/Chips';
+import {Row} from '../../components/ui/Flex';
+import {CalendarClock, TriangleAlert} from '../../components/ui/glyphs';
+import {PagedList} from '../../components/ui/PagedList';
+import {SearchBox} from '../../components/ui/TextBox';
+import {Txt} from '../../components/ui/Txt';
+import {counted} from '../../format/words';
+import {PLAN_COLUMNS, PlanTile} from './components/PlanRows';
+import {type ShownPlan, usePlans} from './planHooks';
+
+const wordsOf = ({title, asset, technicianName}: ShownPlan): string =>
+  searchKey([title, asset?.name, asset?.tag, technicianName].join(' '));
 
 export function PlanListScreen(): ReactElement {
-  return <PlantPage title="Preventive plans">{null}</PlantPage>;
+  const navigation = useNavigation();
+  const {plans, ...progress} = usePlans();
+  const [search, setSearch] = useState('');
+  const [strandedWanted, setStrandedWanted] = useState(false);
+  const stranded = plans.filter(plan => plan.stranded).length;
+  const onlyStranded = strandedWanted && stranded > 0;
+  const shown = useMemo(() => {
+    const matches = searcher(search);
+    return plans.filter(plan => (plan.stranded || !onlyStranded) && matches(wordsOf(plan)));
+  }, [plans, search, onlyStranded]);
+  const add = (): void => navigation.navigate('PlanForm');
+
+  return (
+    <PlantPage
+      needsConnection
+      title="Preventive plans"
+      scroll={false}
+      add={{label: 'Add plan', onPress: add}}
+    >
+      <Row>
+        <SearchBox label="Search plan, machine or technician" value={search} onChange={setSearch} />
+      </Row>
+      {stranded > 0 && (
+        <Row>
+          <Chip
+            label={`${counted(stranded, 'plan')} to reassign`}
+            glyph={TriangleAlert}
+            checked={onlyStranded}
+            onPress={() => setStrandedWanted(!onlyStranded)}
+          />
+        </Row>
+      )}
+      {shown.length > 0 && (
+        <Txt kind="meta" quiet>
+          {counted(shown.length, 'plan')} · Soonest first
+        </Txt>
+      )}
+      <PagedList
+        {...progress}
+        items={shown}
+        card={plan => <PlanTile plan={plan} />}
+        table={{
+          columns: PLAN_COLUMNS,
+          onOpen: ({id}) => navigation.navigate('Plan', {id}),
+          rowTestID: 'plan-row',
+        }}
+        onClearFilters={search ? () => setSearch('') : undefined}
+        empty={
+          <Blank
+            glyph={CalendarClock}
+            title="No plans yet"
+            message="A plan raises a work order for a machine every so many days or running hours."
+          >
+            <Button look="tinted" label="Add a plan" onPress={add} />
+          </Blank>
+        }
+      />
+    </PlantPage>
+  );
 }

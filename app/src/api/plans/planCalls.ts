@@ -1,0 +1,49 @@
+import {DAY_MS, LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
+import type {Http} from '../Http';
+import {plantApi} from '../plantApi';
+import {RecordWriter} from '../RecordWriter';
+
+export interface PlanScope {
+  assetId?: string;
+  /** Only plans with a date, and that at most so many days ahead. */
+  withinDays?: number;
+}
+
+export const {usePlanListQuery, useOnePlanQuery} = plantApi.injectEndpoints({
+  endpoints: build => ({
+    planList: build.query<Plan[], PlanScope>({
+      providesTags: ['plans'],
+      async queryFn({assetId, withinDays}, _api, _options, call) {
+        const wanted = ({nextDueAt}: Plan): boolean =>
+          withinDays === undefined ||
+          (nextDueAt !== null && Date.parse(nextDueAt) <= Date.now() + withinDays * DAY_MS);
+        const plans: Plan[] = [];
+        let cursor: string | null = null;
+        do {
+          const params = {assetId, cursor, limit: LIMITS.pageMax};
+          const {data, error} = await call({url: '/plans', params});
+          if (error) {
+            return {error};
+          }
+          const {items, nextCursor} = data as Page<Plan>;
+          plans.push(...items.filter(wanted));
+          // They come soonest first, so the first that is too late ends the search.
+          cursor = items.every(wanted) ? nextCursor : null;
+        } while (cursor);
+        return {data: plans};
+      },
+    }),
+    onePlan: build.query<Plan, string>({
+      providesTags: ['plans'],
+      keepUnusedDataFor: 0,
+      query: id => ({url: `/plans/${encodeURIComponent(id)}`}),
+    }),
+  }),
+});
+
+export const planWriter = (http: Http): RecordWriter<Plan, PlanPatch> =>
+  new RecordWriter(http, '/plans');
+
+/** A second try cannot double the order: the plan is skipped while the first is unfinished. */
+export const generateNow = (http: Http, id: string): Promise<Order> =>
+  http.call({method: 'POST', url: `/plans/${id}/generate`});

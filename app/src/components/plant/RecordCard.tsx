@@ -1,0 +1,56 @@
+import type {ReactElement, ReactNode} from 'react';
+import {colors} from '../../theme/tokens';
+import {Column, Row} from '../ui/Flex';
+import {GlassTap} from '../ui/Glass';
+import {Txt} from '../ui/Txt';
+
+interface NamedProps {
+  name: string;
+  detail?: string | null;
+}
+
+/** A record's name over one quiet line, as in a table's first cell. */
+export function RecordName({name, detail}: NamedProps): ReactElement {
+  return (
+    <Column gap="none">
+      <Txt numberOfLines={2}>{name}</Txt>
+      {detail ? (
+        <Txt kind="meta" color={colors.label} numberOfLines={2}>
+          {detail}
+        </Txt>
+      ) : null}
+    </Column>
+  );
+}
+
+interface RecordCardProps extends NamedProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress(): void;
+  testID: string;
+  /** More lines under the name. */
+  children?: ReactNode;
+}
+
+/** An asset, plan, part or person in a list on a narrow screen. */
+export function RecordCard({
+  name,
+  detail,
+  leading,
+  trailing,
+  children,
+  ...tap
+}: RecordCardProps): ReactElement {
+  return (
+    <GlassTap {...tap}>
+      <Row gap="md">
+        {leading}
+        <Column fill>
+          <RecordName name={name} detail={detail} />
+        </Column>
+        {trailing}
+      </Row>
+      {children}
+    </GlassTap>
+  );
+}

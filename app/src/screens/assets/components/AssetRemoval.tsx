@@ -1,0 +1,51 @@
+import type {Asset} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {AskThenCall} from '../../../components/plant/AskThenCall';
+import {Button} from '../../../components/ui/Buttons';
+import {Row} from '../../../components/ui/Flex';
+import {Archive, Trash} from '../../../components/ui/glyphs';
+import {showToast} from '../../../components/ui/toasts';
+import {useAssetWrites} from '../useAssetWrites';
+
+const ARCHIVING =
+  'It has work orders, so it is archived rather than deleted. It keeps its history and tag, takes no new requests, and its plans stop. You can restore it.';
+const DELETING =
+  'It is deleted for good, with its preventive plans. If it turns out to have work orders, it is archived instead.';
+
+export function AssetRemoval({asset, hasOrders}: {asset: Asset; hasOrders: boolean}): ReactElement {
+  const navigation = useNavigation();
+  const writes = useAssetWrites();
+  const [asking, setAsking] = useState(false);
+  const verb = hasOrders ? 'Archive' : 'Delete';
+
+  async function remove(): Promise<void> {
+    const archived = await (hasOrders
+      ? writes.change(asset.id, {archived: true})
+      : writes.remove(asset.id));
+    showToast({tone: 'success', title: archived ? 'Asset archived' : 'Asset deleted'});
+    if (!archived) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Row>
+      <Button
+        look="caution"
+        label={`${verb} asset`}
+        glyph={hasOrders ? Archive : Trash}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <AskThenCall
+          title={`${verb} ${asset.name}?`}
+          message={hasOrders ? ARCHIVING : DELETING}
+          label={verb}
+          call={remove}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Row>
+  );
+}
