@@ -9,6 +9,7 @@ const formatter = (options: Intl.DateTimeFormatOptions): ((at: Instant) => strin
 
 export const clockText = formatter({hour: 'numeric', minute: '2-digit'});
 export const dateText = formatter({day: 'numeric', month: 'short', year: 'numeric'});
+export const monthText = formatter({month: 'short', year: 'numeric'});
 const shortDateText = formatter({day: 'numeric', month: 'short'});
 
 export const dateTimeText = (at: Instant): string => `${shortDateText(at)}, ${clockText(at)}`;

@@ -1,4 +1,4 @@
-import {RANGE_BACKWARDS, runsForward} from '@mmt/domain';
+import {dayField, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {dateText, dayOf, daysAgo, noonOn} from '../../format/dates';
 import {Chip} from '../ui/Chips';
@@ -27,6 +27,9 @@ export function spanText({from, to}: DaySpan): string | undefined {
   return first ? `From ${first}` : last && `Until ${last}`;
 }
 
+const faultOf = (day?: string): string | undefined =>
+  day && dayField.safeParse(day).error?.issues[0]?.message;
+
 interface DaySpanSheetProps {
   title: string;
   span: DaySpan;
@@ -37,7 +40,8 @@ interface DaySpanSheetProps {
 export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps): ReactElement {
   const [from, setFrom] = useState(span.from);
   const [to, setTo] = useState(span.to);
-  const forward = runsForward({from, to});
+  const fromError = faultOf(from);
+  const toError = faultOf(to) ?? (runsForward({from, to}) ? undefined : RANGE_BACKWARDS.error);
   const choose = (chosen: DaySpan): void => {
     onClose();
     onChoose(chosen);
@@ -46,7 +50,7 @@ export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps
     <Sheet
       title={title}
       onClose={onClose}
-      confirm={{label: 'Apply', onPress: () => forward && choose({from, to})}}
+      confirm={{label: 'Apply', onPress: () => !fromError && !toError && choose({from, to})}}
     >
       <Row wrap>
         {RECENT.map(([label, days]) => (
@@ -62,13 +66,14 @@ export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps
         mode="date"
         value={from ? noonOn(from) : null}
         onChange={date => setFrom(dayOf(date))}
+        error={fromError}
       />
       <DateBox
         label="To"
         mode="date"
         value={to ? noonOn(to) : null}
         onChange={date => setTo(dayOf(date))}
-        error={forward ? undefined : RANGE_BACKWARDS.error}
+        error={toError}
       />
     </Sheet>
   );

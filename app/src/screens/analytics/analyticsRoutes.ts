@@ -2,7 +2,7 @@ import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
 
 declare global {
   interface SectionParams {
-    Analytics: undefined;
+    Analytics: {from?: string; to?: string; assetId?: string} | undefined;
   }
 }
 

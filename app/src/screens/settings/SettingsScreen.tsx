@@ -1,6 +1,67 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
+import {GlassPanel} from '../../components/ui/Glass';
+import {GlyphTile} from '../../components/ui/Glyph';
+import {CloudUpload} from '../../components/ui/glyphs';
+import {OptionRow} from '../../components/ui/OptionRow';
+import {Avatar} from '../../components/ui/Pill';
+import {Facts, Section} from '../../components/ui/Section';
+import {useQueued} from '../../data/queueHooks';
+import {useIsDemo} from '../../data/useIsDemo';
+import {useMe, useMoney, useOrganization, useWorkspace} from '../../data/workspaceHooks';
+import {capitalized, counted} from '../../format/words';
+import {FaultSwitch} from './components/FaultSwitch';
+import {NameSheet} from './components/NameSheet';
+import {NoticeToggles} from './components/NoticeToggles';
+import {WaysOut} from './components/WaysOut';
 
 export function SettingsScreen(): ReactElement {
-  return <PlantPage title="Settings">{null}</PlantPage>;
+  const navigation = useNavigation();
+  const {address} = useWorkspace().http;
+  const me = useMe();
+  const money = useMoney();
+  const {name, currency, timeZone} = useOrganization();
+  const demo = useIsDemo(address);
+  const unsent = useQueued().length;
+  const [renaming, setRenaming] = useState(false);
+
+  return (
+    <PlantPage narrow needsConnection title="Settings">
+      <GlassPanel>
+        <OptionRow
+          flush
+          label={me.name}
+          detail={me.email}
+          leading={<Avatar name={me.name} size={48} />}
+          onPress={() => setRenaming(true)}
+        />
+        <OptionRow
+          flush
+          label="Sync"
+          detail={unsent > 0 ? `${counted(unsent, 'change')} not sent yet` : 'Everything is sent'}
+          leading={<GlyphTile shape={CloudUpload} size={48} tone={unsent > 0 ? 'amber' : 'blue'} />}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      </GlassPanel>
+      {demo && <FaultSwitch />}
+      <NoticeToggles />
+      <Section title="Organization">
+        <GlassPanel>
+          <Facts
+            facts={[
+              {label: 'Name', value: name},
+              {label: 'Your role', value: capitalized(me.role)},
+              {label: 'Currency', value: currency},
+              {label: 'Time zone', value: timeZone},
+              {label: 'Your hourly rate', value: me.role !== 'requester' && money(me.hourlyRate)},
+              {label: 'Server', value: address},
+            ]}
+          />
+        </GlassPanel>
+      </Section>
+      <WaysOut unsent={unsent} />
+      {renaming && <NameSheet onClose={() => setRenaming(false)} />}
+    </PlantPage>
+  );
 }

@@ -1,0 +1,61 @@
+import {type Analytics, durationText} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {Row, useWide} from '../../../components/ui/Flex';
+import {GlassPanel} from '../../../components/ui/Glass';
+import {Txt} from '../../../components/ui/Txt';
+import {useMoney} from '../../../data/workspaceHooks';
+import {figureText} from '../../../format/numbers';
+import {colors} from '../../../theme/tokens';
+
+const NONE = '—';
+
+export function KeyFigures({figures}: {figures: Analytics}): ReactElement {
+  const money = useMoney();
+  const wide = useWide();
+  const {meanResolutionMinutes: mean, compliance, preventiveDue, preventiveOnTime} = figures;
+  const tiles = [
+    ['orders', 'Work orders', figureText(figures.orderCount), 'Raised in this range'],
+    ['cost', 'Total cost', money(figures.totalCost), 'Labour and parts'],
+    [
+      'mean',
+      'Mean resolution time',
+      mean === null ? NONE : durationText(mean),
+      'Raised to resolved',
+    ],
+    [
+      'compliance',
+      'Preventive compliance',
+      compliance === null ? NONE : `${figureText(compliance)}%`,
+      compliance === null ? 'None were due' : `${preventiveOnTime} of ${preventiveDue} on time`,
+    ],
+  ];
+  return (
+    <Row wrap gap="md" style={styles.grid}>
+      {tiles.map(([id, label, value, note]) => (
+        <GlassPanel
+          key={id}
+          testID={`figure-${id}`}
+          gap="xs"
+          style={wide ? styles.quarter : styles.half}
+        >
+          <Txt kind="meta" color={colors.label}>
+            {label}
+          </Txt>
+          <Txt kind={wide ? 'title' : 'bar'} selectable>
+            {value}
+          </Txt>
+          <Txt kind="meta" quiet>
+            {note}
+          </Txt>
+        </GlassPanel>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {alignItems: 'stretch'},
+  half: {flexGrow: 1, flexBasis: '45%'},
+  quarter: {flexGrow: 1, flexBasis: '20%', minWidth: 200},
+});

@@ -1,0 +1,87 @@
+import {type Part, partInput} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {partWriter} from '../../../api/parts/partCalls';
+import {AskThenCall} from '../../../components/plant/AskThenCall';
+import {FormNumber, FormText} from '../../../components/plant/FormFields';
+import {FormSheet} from '../../../components/plant/FormFrames';
+import {useForm} from '../../../components/plant/useForm';
+import {Button} from '../../../components/ui/Buttons';
+import {Trash} from '../../../components/ui/glyphs';
+import {showToast} from '../../../components/ui/toasts';
+import {useOrganization, useWorkspace} from '../../../data/workspaceHooks';
+import {fieldText, typedValue} from '../../../format/numbers';
+import {changedFields} from '../../orders/changedFields';
+
+/** Adds a part to the catalogue, or edits the one that is given. */
+export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}): ReactElement {
+  const {http, mirror} = useWorkspace();
+  const {currency} = useOrganization();
+  const [writer] = useState(() => partWriter(http));
+  const [deleting, setDeleting] = useState(false);
+
+  async function finish(write: Promise<unknown>, title: string): Promise<void> {
+    await write;
+    await mirror.refreshQuietly('parts');
+    onClose();
+    showToast({tone: 'success', title});
+  }
+
+  const form = useForm({
+    initial: {
+      name: part?.name ?? '',
+      partNumber: part?.partNumber ?? '',
+      unit: part?.unit ?? 'piece',
+      unitCost: fieldText(part?.unitCost),
+    },
+    schema: partInput,
+    toInput: values => ({...values, unitCost: typedValue(values.unitCost)}),
+    onSubmit: input =>
+      part
+        ? finish(writer.change(part.id, changedFields(input, part)), 'Part saved')
+        : finish(writer.create(input), 'Part added'),
+  });
+
+  return (
+    <FormSheet
+      title={part ? 'Edit part' : 'New part'}
+      form={form}
+      submitLabel="Save part"
+      onClose={onClose}
+    >
+      <FormText required form={form} name="name" label="Name" autoFocus={!part} />
+      <FormText form={form} name="partNumber" label="Part number" autoCorrect={false} />
+      <FormText
+        required
+        form={form}
+        name="unit"
+        label="Unit"
+        hint="Such as piece, litre or metre."
+        autoCapitalize="none"
+      />
+      <FormNumber
+        required
+        form={form}
+        name="unitCost"
+        label="Unit cost"
+        hint={`In ${currency}. Past orders keep the cost that they were given.`}
+      />
+      {part && (
+        <Button
+          look="caution"
+          label="Delete part"
+          glyph={Trash}
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {part && deleting && (
+        <AskThenCall
+          title={`Delete ${part.name}?`}
+          message="It leaves the catalogue. Work orders that used it keep its name and cost."
+          label="Delete"
+          call={() => finish(writer.remove(part.id), 'Part deleted')}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}
