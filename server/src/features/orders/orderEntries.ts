@@ -4,7 +4,7 @@ import type {Row} from '../../db/tables';
 import {type StoredOrder, toOrderRow} from './orderRows';
 
 /** The table behind each of an order's lists. */
-const TABLES = {
+export const TABLES = {
   events: 'statusEvents',
   activity: 'activity',
   logs: 'workLogs',
@@ -16,7 +16,7 @@ type List = keyof typeof TABLES;
 type Entry = Order[List][number];
 type EntryRow = {[Name in List]: Row<(typeof TABLES)[Name]>}[List];
 
-const LISTS = Object.keys(TABLES) as List[];
+export const LISTS = Object.keys(TABLES) as List[];
 
 function toEntry(row: EntryRow, workOrderId: string): Entry {
   const {orgId: _orgId, number: _number, position: _position, ...fields} = row;
@@ -25,7 +25,7 @@ function toEntry(row: EntryRow, workOrderId: string): Entry {
     : {...fields, workOrderId};
 }
 
-function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
+export function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
   const {workOrderId: _workOrderId, ...fields} = entry;
   const place = {orgId, number, position};
   return 'detail' in fields
