@@ -7,7 +7,7 @@ const formatter = (options: Intl.DateTimeFormatOptions): ((at: Instant) => strin
   return at => (format ??= new Intl.DateTimeFormat(undefined, options)).format(new Date(at));
 };
 
-export const clockText = formatter({hour: 'numeric', minute: '2-digit'});
+export const clockText = formatter({hour: '2-digit', minute: '2-digit'});
 export const dateText = formatter({day: 'numeric', month: 'short', year: 'numeric'});
 export const monthText = formatter({month: 'short', year: 'numeric'});
 const shortDateText = formatter({day: 'numeric', month: 'short'});

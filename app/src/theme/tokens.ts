@@ -63,7 +63,7 @@ export const ramps = {
   ],
   hero: [
     [0, '#1F9DFF'],
-    [0.2, colors.primary],
+    [0.32, colors.primary],
     [1, '#014A82'],
   ],
   button: [

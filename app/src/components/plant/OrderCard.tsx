@@ -46,8 +46,8 @@ export const OrderCard = memo(({order, now}: {order: ShownOrder; now: string}): 
       <Facts
         columns={3}
         facts={[
-          {label: 'Priority', value: <PriorityMark priority={order.priority} />},
-          {label: 'Age', value: ageText(order.createdAt, now)},
+          {snug: true, label: 'Priority', value: <PriorityMark priority={order.priority} />},
+          {snug: true, label: 'Age', value: ageText(order.createdAt, now)},
           {label: 'Assignee', value: <PeopleMark names={order.assigneeIds.map(nameOf)} />},
         ]}
       />

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useNameOf} from '../../data/directoryHooks';
 import type {OrderList} from '../../data/orderHooks';
 import {useNow} from '../../data/useNow';
 import {LoadFailed} from '../ui/Blank';
@@ -8,7 +7,7 @@ import {TableHead, TableRow} from '../ui/DataTable';
 import {Column, useWide} from '../ui/Flex';
 import {Placeholders} from '../ui/Placeholders';
 import {OrderCard} from './OrderCard';
-import {orderColumns} from './orderColumns';
+import {useOrderColumns} from './orderColumns';
 
 interface OrderStackProps {
   list: OrderList;
@@ -19,8 +18,8 @@ interface OrderStackProps {
 /** The first few orders of a list, inside a page that scrolls. */
 export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
   const navigation = useNavigation();
-  const nameOf = useNameOf();
   const now = useNow();
+  const columns = useOrderColumns(now);
   const wide = useWide();
   const orders = list.orders.slice(0, most);
   if (orders.length === 0) {
@@ -38,7 +37,7 @@ export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
       </Column>
     );
   }
-  const columns = orderColumns(nameOf, now);
+
   return (
     <Column gap="xs">
       <TableHead columns={columns} />

@@ -14,11 +14,11 @@ export function Pill({
   tone: Tone;
   glyph?: GlyphShape;
 }): ReactElement {
-  const {text, fill} = tones[tone];
+  const {text, fill, border} = tones[tone];
   // The outer row keeps the pill as narrow as its words inside a column.
   return (
     <Row style={styles.fit}>
-      <Row gap="xs" style={[styles.pill, styles.fit, {backgroundColor: fill}]}>
+      <Row gap="xs" style={[styles.pill, styles.fit, {backgroundColor: fill, borderColor: border}]}>
         {glyph && <Glyph shape={glyph} size={14} color={text} />}
         <Txt kind="pill" color={text}>
           {label}
@@ -58,7 +58,12 @@ export function Avatar({name, size = 36}: {name: string; size?: number}): ReactE
 
 const styles = StyleSheet.create({
   fit: {flexShrink: 1, maxWidth: '100%'},
-  pill: {paddingHorizontal: 10, paddingVertical: space.xs, borderRadius: radii.round},
+  pill: {
+    paddingHorizontal: 10,
+    paddingVertical: space.xs - 1,
+    borderWidth: 1,
+    borderRadius: radii.round,
+  },
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',

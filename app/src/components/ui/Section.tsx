@@ -30,6 +30,8 @@ export function Section({title, action, ruled, children}: SectionProps): ReactEl
 export interface Fact {
   label: string;
   value: ReactNode;
+  /** Takes only the width that it needs, and leaves the rest to the others. */
+  snug?: boolean;
 }
 
 const WIDTHS = {1: '100%', 2: '44%', 3: '27%'} as const;
@@ -44,9 +46,13 @@ export function Facts({
 }): ReactElement {
   return (
     <Row wrap top gap="md">
-      {facts.map(({label, value}) =>
+      {facts.map(({label, value, snug}) =>
         value ? (
-          <Column key={label} gap="xs" style={[styles.fact, {flexBasis: WIDTHS[columns]}]}>
+          <Column
+            key={label}
+            gap="xs"
+            style={snug ? styles.snug : [styles.fact, {flexBasis: WIDTHS[columns]}]}
+          >
             <Txt kind="meta" quiet>
               {label}
             </Txt>
@@ -67,4 +73,5 @@ const styles = StyleSheet.create({
   // A tall touch target must not make a title with an action taller than one without.
   action: {marginVertical: -space.md},
   fact: {flexGrow: 1, minWidth: 0},
+  snug: {minWidth: '22%'},
 });

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {NoRequests} from '../../components/plant/NoRequests';
 import {OrderCard} from '../../components/plant/OrderCard';
-import {orderColumns} from '../../components/plant/orderColumns';
+import {useOrderColumns} from '../../components/plant/orderColumns';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {SectionProps} from '../../components/plant/routing';
 import {GlyphButton} from '../../components/ui/Buttons';
@@ -13,7 +13,6 @@ import {ArrowDownUp} from '../../components/ui/glyphs';
 import {PagedList} from '../../components/ui/PagedList';
 import {SearchBox} from '../../components/ui/TextBox';
 import {Txt} from '../../components/ui/Txt';
-import {useNameOf} from '../../data/directoryHooks';
 import {useOrderList} from '../../data/orderHooks';
 import {useNow} from '../../data/useNow';
 import {useSettled} from '../../data/useSettled';
@@ -41,8 +40,8 @@ export function OrderListScreen({
 }: SectionProps<'Orders'>): ReactElement {
   const navigation = useNavigation();
   const {role} = useMe();
-  const nameOf = useNameOf();
   const now = useNow();
+  const columns = useOrderColumns(now);
   const {q = ''} = route.params ?? {};
   const filter = filterOf(route.params ?? {});
   const {orders, local, ...progress} = useOrderList(filter);
@@ -83,7 +82,7 @@ export function OrderListScreen({
         items={orders}
         card={order => <OrderCard order={order} now={now} />}
         table={{
-          columns: orderColumns(nameOf, now),
+          columns,
           onOpen: ({id}) => navigation.navigate('Order', {id}),
           rowTestID: 'order-card',
         }}

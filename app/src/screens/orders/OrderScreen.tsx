@@ -1,6 +1,6 @@
-import {mayEditRequest} from '@mmt/domain';
+import {mayEditRequest, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {PushedProps} from '../../components/plant/routing';
@@ -33,16 +33,27 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
   const {whole} = order;
   const worked = whole && order.startedAt !== null;
 
+  const request = (
+    <Fragment key="request">
+      <RequestSection order={order} />
+      {whole && <PhotosSection order={order} />}
+    </Fragment>
+  );
+  const work = (
+    <Fragment key="work">
+      <ChecklistSection order={order} />
+      {worked && <LogsSection order={order} />}
+      {worked && <PartsSection order={order} />}
+    </Fragment>
+  );
+  // Whoever is doing the job has read the request, and needs the timer and the parts to hand.
+  const atWork = order.status === 'in_progress' && stands(order, me, 'assignee');
   const about = (
     <>
       <OrderHeading order={order} />
       <OrderNews order={order} />
       <MachineSection order={order} />
-      <RequestSection order={order} />
-      {whole && <PhotosSection order={order} />}
-      <ChecklistSection order={order} />
-      {worked && <LogsSection order={order} />}
-      {worked && <PartsSection order={order} />}
+      {atWork ? [work, request] : [request, work]}
     </>
   );
   const record = whole ? (

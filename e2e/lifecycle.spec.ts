@@ -1,0 +1,319 @@
+import {DESKTOP, expect, test} from './support/fixtures';
+import {button, field, part, sheet, text} from './support/screen';
+import {addPart, expectTotals, heading, logTime, synced} from './support/steps';
+
+const HOUR = 3_600_000;
+
+test('Acceptance check 4: assigning as Critical is due in 4 h and tells the technician', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.raise();
+  const technician = await visit(plant.technician);
+  await expect(text(technician, 'Nothing is waiting for you')).toBeVisible();
+  const manager = await visit(plant.manager, `orders/${id}`, DESKTOP);
+
+  await button(manager, 'Assign').click();
+  await field(manager, 'Priority').selectOption('Critical');
+  await expect(text(manager, 'Suggested for Critical: 4 hours from now.')).toBeVisible();
+  await manager.getByRole('checkbox', {name: 'Sample Technician 1'}).click();
+  const before = Date.now();
+  await button(manager, 'Assign').click();
+  await expect(heading(manager)).toContainText('AssignedCritical');
+  await synced(manager);
+
+  const order = await plant.manager.get(`/workorders/${id}`);
+  const assignedAt = Date.parse(order.events[1].at);
+  expect(order).toMatchObject({status: 'assigned', assigneeIds: [plant.technician.id]});
+  expect(Date.parse(order.dueAt)).toBe(assignedAt + 4 * HOUR);
+  expect(assignedAt).toBeGreaterThanOrEqual(before);
+
+  await expect(part(technician, 'order-card')).toContainText('Oil leak');
+  await button(technician, 'Notifications, 1 unread').click();
+  await button(technician, /^Assigned to you/).click();
+  await expect(heading(technician)).toContainText('#1');
+  await expect.poll(async () => (await plant.technician.get('/notifications')).unread).toBe(0);
+});
+
+test('Acceptance check 5: Resolve with no work log is blocked with a message', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  await button(page, 'Resolve').click();
+  await field(page, 'Resolution note').fill('Replaced the rod seal.');
+  await button(page, 'Resolve').click();
+
+  await expect(page.getByRole('alert').first()).toHaveText(
+    'Add at least one work log before resolving.',
+  );
+  await expect(field(page, 'Minutes worked')).toBeFocused();
+  expect((await plant.manager.get(`/workorders/${id}`)).status).toBe('in_progress');
+
+  await field(page, 'Minutes worked').fill('20');
+  await button(page, 'Resolve').click();
+  await expect(heading(page)).toContainText('Resolved');
+  await synced(page);
+  expect(await plant.manager.get(`/workorders/${id}`)).toMatchObject({
+    status: 'resolved',
+    totals: {minutes: 20},
+  });
+});
+
+test('Acceptance check 6: 90 min at 40 and 2 × 12.50 total 85.00', async ({plant, visit}) => {
+  const seal = await plant.manager.post('/parts', {name: 'Rod seal', unit: 'pcs', unitCost: 12.5});
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  await logTime(page, '90');
+  await button(page, 'Add part').click();
+  await field(page, 'Part').fill('SEAL');
+  await button(sheet(page), /^Rod seal/).click();
+  await expect(field(page, 'Unit cost')).toHaveValue('12.5');
+  await field(page, 'Quantity').fill('2');
+  await button(page, 'Save part').click();
+
+  await expectTotals(page, {Labour: '€60.00', Parts: '€25.00', Total: '€85.00'});
+  await synced(page);
+  expect(await plant.manager.get(`/workorders/${id}`)).toMatchObject({
+    totals: {labour: 60, parts: 25, total: 85},
+    parts: [{partId: seal.id}],
+  });
+});
+
+test('Acceptance check 11: a closed order offers no action and takes no change', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('closed');
+  for (const person of [plant.manager, plant.technician, plant.requester]) {
+    const page = await visit(person, `orders/${id}`);
+    await expect(part(page, 'timeline')).toContainText('closed it');
+    await expect(page.getByRole('main').getByRole('button')).toHaveText(['', /^Press 3/]);
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+    const crafted = await person.send('POST', `/workorders/${id}/status`, {
+      to: 'in_progress',
+      note: 'Again',
+    });
+    expect([crafted.status, crafted.body.message]).toEqual([
+      409,
+      'Action not allowed in this state.',
+    ]);
+  }
+});
+
+test('a manager gets from Home to assigned in four taps, and can reassign', async ({
+  plant,
+  visit,
+}) => {
+  const second = await plant.addPerson('technician');
+  await plant.orderIn('assigned', {title: 'Earlier job'});
+  const {id} = await plant.raise();
+  const page = await visit(plant.manager);
+  await part(page, 'order-card').filter({hasText: 'Oil leak'}).click();
+  await button(page, 'Assign').click();
+  await page.getByRole('checkbox', {name: 'Sample Technician 1 1 active job'}).click();
+  await button(page, 'Assign').click();
+  await expect(heading(page)).toContainText('Assigned');
+
+  await button(page, 'Reassign').click();
+  await page.getByRole('checkbox', {name: 'Sample Technician 1'}).click();
+  await button(page, 'Save changes').click();
+  await expect(text(page, 'Choose at least one technician.')).toBeVisible();
+  await page.getByRole('checkbox', {name: 'Sample Technician 2'}).click();
+  await field(page, 'Due').fill('2031-03-01T08:30');
+  await button(page, 'Save changes').click();
+  await expect(part(page, 'timeline')).toContainText(
+    'Sample Manager assigned it to Sample Technician 2 and set it due 1 Mar, 08:30.',
+  );
+  await synced(page);
+  expect(await plant.manager.get(`/workorders/${id}`)).toMatchObject({
+    status: 'assigned',
+    assigneeIds: [second.id],
+    dueAt: '2031-03-01T08:30:00.000Z',
+  });
+});
+
+test('a hold stays pinned until Resume, and the requester follows it live', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const requester = await visit(plant.requester);
+  const technician = await visit(plant.technician, `orders/${id}`);
+  await button(technician, 'Hold').click();
+  await field(technician, 'Reason').fill('   ');
+  await button(technician, 'Put on hold').click();
+  await expect(text(technician, 'A note is required.')).toBeVisible();
+  await button(technician, 'Waiting for parts').click();
+
+  await expect(text(technician, /^On hold since/)).toBeVisible();
+  await expect(part(requester, 'order-card')).toContainText(
+    /On hold: Waiting for parts, since \d\d:\d\d/,
+  );
+  await button(technician, 'Resume').click();
+  await expect(technician.getByText(/^On hold since/)).toHaveCount(0);
+  await expectTotals(technician, {'Time on hold': '0 m'});
+  await expect(part(requester, 'order-card')).toContainText('Sample Technician 1 is on it');
+});
+
+test('"Is it fixed?": No reopens with a note, and Yes shows the totals and closes', async ({
+  plant,
+  visit,
+}) => {
+  const order = await plant.orderIn('resolved');
+  const page = await visit(plant.requester, `orders/${order.id}`);
+  await expect(text(page, 'Is it fixed?')).toBeVisible();
+  await button(page, 'No, reopen').click();
+  await field(page, 'What is still wrong?').fill('It still drips.');
+  await button(page, 'Reopen order').click();
+  await expect(heading(page)).toContainText('In progress');
+  await synced(page);
+  await expect(part(page, 'timeline')).toContainText('Replaced the seal.');
+
+  await plant.advance(order, 'resolved');
+  await button(page, 'Yes, close').click();
+  await expect(sheet(page)).toContainText('Total€20.00');
+  await button(page, 'Close order').click();
+  await expect(heading(page)).toContainText('Closed');
+});
+
+test('whoever loses a race is told what happened and sees the fresh state', async ({
+  plant,
+  visit,
+}) => {
+  const order = await plant.orderIn('assigned');
+  const page = await visit(plant.requester, `orders/${order.id}`);
+  await button(page, 'Cancel').click();
+  await page.route('**/status', async route => {
+    await plant.advance(order, 'in_progress');
+    await route.continue();
+  });
+  await button(page, 'Cancel order').click();
+  await expect(page.getByRole('status')).toContainText('Already started by Sample Technician 1.');
+  await expect(heading(page)).toContainText('In progress');
+});
+
+test('bad minutes, quantities and costs get a message at the field and stay as typed', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  const refuses = async (label: string, typed: string, save: string, message: string) => {
+    await field(page, label).fill(typed);
+    await button(page, save).click();
+    await expect(sheet(page).getByRole('alert')).toHaveText(message);
+    await expect(field(page, label)).toHaveValue(typed);
+  };
+  await button(page, 'Log time').click();
+  await refuses('Minutes', '0', 'Save time', 'Minutes must be from 1 to 720.');
+  await refuses('Minutes', '721', 'Save time', 'Minutes must be from 1 to 720.');
+  await refuses('Minutes', '1.5', 'Save time', 'Minutes must be a whole number.');
+  await refuses('Minutes', '12abc', 'Save time', 'Minutes must be a number.');
+  await button(sheet(page), 'Back').click();
+
+  await button(page, 'Add part').click();
+  await field(page, 'Part').fill('Hose');
+  await field(page, 'Unit cost').fill('3');
+  await refuses('Quantity', '0', 'Save part', 'Quantity must be from 0.01 to 9,999.');
+  await refuses('Quantity', '10,000', 'Save part', 'Quantity must be from 0.01 to 9,999.');
+  await field(page, 'Quantity').fill('1');
+  await refuses('Unit cost', '-3', 'Save part', 'Unit cost must be from 0 to 9,999,999.');
+  expect((await plant.manager.get(`/workorders/${id}`)).totals.total).toBe(0);
+});
+
+for (const [locale, typed, cost] of [
+  ['de-DE', '27,83', 27.83],
+  ['de-DE', '1.234,56', 1234.56],
+  ['en-GB', '1,234.56', 1234.56],
+] as const) {
+  test(`${typed} typed in ${locale} is ${cost} after three more saves`, async ({plant, visit}) => {
+    const {id} = await plant.orderIn('in_progress');
+    const page = await visit(plant.technician, `orders/${id}`, {locale});
+    await addPart(page, 'Pump', '1', typed);
+    for (let save = 0; save < 3; save++) {
+      await button(page, 'Edit Pump').click();
+      await button(page, 'Save part').click();
+      await expect(sheet(page)).toHaveCount(0);
+    }
+    await synced(page);
+    expect((await plant.manager.get(`/workorders/${id}`)).parts).toMatchObject([
+      {unitCostSnapshot: cost},
+    ]);
+  });
+}
+
+test('logs and parts can be edited and deleted, and a manager re-rates a log at 0', async ({
+  plant,
+  visit,
+}) => {
+  const unpaid = await plant.addPerson('technician', {hourlyRate: 0});
+  const {id} = await plant.advance(await plant.raise(), 'in_progress', unpaid);
+  const page = await visit(unpaid, `orders/${id}`);
+  await logTime(page, '45');
+  await button(page, /^Edit 45 m/).click();
+  await field(page, 'Minutes').fill('60');
+  await button(page, 'Save time').click();
+  await addPart(page, 'Hose', '0,5', '2.01');
+  await expectTotals(page, {'Time worked': '1 h 0 m', Parts: '€1.01'});
+  await button(page, 'Edit Hose').click();
+  await button(page, 'Delete this part').click();
+  await button(page, 'Yes, delete it').click();
+  await expect(part(page, 'timeline')).toContainText('deleted a part entry of 0.5 × Hose at €2.01');
+  await synced(page);
+
+  const manager = await visit(plant.manager, `orders/${id}`, DESKTOP);
+  await button(manager, 'Re-rate').click();
+  await field(manager, 'Hourly rate').fill('50');
+  await button(manager, 'Apply rate').click();
+  await expectTotals(page, {Labour: '€50.00', Total: '€50.00'});
+});
+
+test('a timer survives a restart: 95 minutes later Home shows 1:35 and logs 95', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  const start = Date.now();
+  await page.clock.setFixedTime(start);
+  await button(page, 'Start timer').click();
+  await expect(page.getByRole('timer')).toHaveText('0:00:00');
+
+  await page.clock.setFixedTime(start + 95 * 60_000);
+  await page.goto('');
+  await expect(page.getByRole('timer')).toHaveText('1:35:00');
+  await button(page, 'Stop timer').click();
+  await expect(field(page, 'Minutes')).toHaveValue('95');
+  await button(page, 'Save time').click();
+  await expect(page.getByRole('timer')).toHaveCount(0);
+  await expect
+    .poll(async () => (await plant.manager.get(`/workorders/${id}`)).totals.minutes)
+    .toBe(95);
+});
+
+test('Hold first offers to save the timer, and one over 720 minutes must be split', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  const start = Date.now();
+  await page.clock.setFixedTime(start);
+  await button(page, 'Start timer').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await page.clock.setFixedTime(start + 13 * HOUR);
+
+  await button(page, 'Hold').click();
+  await button(page, 'Save time').click();
+  await expect(text(page, 'Minutes must be from 1 to 720.')).toBeVisible();
+  await button(page, 'Split into 2 logs').click();
+  await button(page, 'Shift handover').click();
+  await expect(heading(page)).toContainText('On hold');
+  await synced(page);
+  expect(await plant.manager.get(`/workorders/${id}`)).toMatchObject({
+    status: 'on_hold',
+    logs: [{minutes: 720}, {minutes: 60}],
+  });
+});

@@ -1,0 +1,262 @@
+import {DESKTOP, expect, test} from './support/fixtures';
+import {pictureFile} from './support/pictures';
+import {button, field, part, sheet, text} from './support/screen';
+import {addFromGallery, chooseMachine, heading, raiseRequest, synced} from './support/steps';
+
+test('Acceptance check 3: machine down with 2 photos makes an Open, High order and a down asset', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.requester);
+  await button(page, 'New request').click();
+  await chooseMachine(page, 'Press 3');
+  await field(page, 'Title').fill('Ram is stuck');
+  await page.getByRole('switch', {name: 'Machine is down'}).click();
+  await addFromGallery(page, [await pictureFile('red'), await pictureFile('blue', 900, 1200)]);
+  await expect(text(page, 'Photos (2 of 5)')).toBeVisible();
+  await button(page, 'Submit request').click();
+
+  await expect(heading(page)).toContainText('#1');
+  await expect(heading(page)).toContainText('OpenHighMachine down');
+  await expect(button(page, /^Press 3/)).toContainText('Down');
+  await synced(page);
+  const [order] = (await plant.manager.get('/workorders?full=true')).items;
+  expect(order.attachments).toMatchObject([
+    {uploadState: 'uploaded', width: 1600, height: 1200},
+    {uploadState: 'uploaded', width: 900, height: 1200},
+  ]);
+  expect((await plant.manager.get(`/assets/${plant.press.id}`)).status).toBe('down');
+
+  const manager = await visit(plant.manager, `orders/${order.id}`);
+  await expect(manager.getByRole('img', {name: /^Photo \d/})).toHaveCount(2);
+  await button(manager, 'View photo 1').click();
+  await button(manager, 'Next photo').click();
+  await expect(text(manager, 'Photo 2 of 2')).toBeVisible();
+});
+
+test('Acceptance check 10: a requester’s list holds only their own orders', async ({
+  plant,
+  visit,
+}) => {
+  const colleague = await plant.addPerson('requester');
+  await plant.raise({title: 'My own leak'});
+  const other = await plant.raise({title: 'Not my business'}, colleague);
+  const page = await visit(plant.requester, 'orders');
+  await expect(part(page, 'order-card')).toHaveText([/My own leak/]);
+  await plant.raise({title: 'Another of theirs'}, colleague);
+  await plant.raise({title: 'My second leak'});
+  await expect(part(page, 'order-card')).toHaveCount(2);
+  await expect(page.getByRole('main')).not.toContainText(/business|theirs/);
+
+  await page.goto(`orders/${other.id}`);
+  await expect(text(page, 'This order isn’t available')).toBeVisible();
+});
+
+test('from Home, a request with a photo takes four taps and no scrolling', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.requester, '', {permissions: ['camera']});
+  await raiseRequest(page, 'An earlier request');
+  await button(page, 'Back').click();
+
+  const tapInView = async (name: string) => {
+    await expect(button(page, name)).toBeInViewport({ratio: 1});
+    await button(page, name).click();
+  };
+  await tapInView('New request');
+  await tapInView('Press 3');
+  await expect(text(page, 'A problem is already reported here')).toBeVisible();
+  await expect(button(page, '#1 An earlier request')).toBeVisible();
+  await field(page, 'Title').fill('Guard is loose');
+  await tapInView('Camera');
+  await button(page, 'Shutter').click();
+  await expect(text(page, 'Photos (1 of 5)')).toBeVisible();
+  await tapInView('Submit request');
+
+  await expect(heading(page)).toContainText('#2');
+  await synced(page);
+  const [order] = (await plant.manager.get('/workorders?full=true')).items;
+  expect(order.attachments).toMatchObject([{uploadState: 'uploaded'}]);
+});
+
+test('the warning about someone else’s order says only that one exists', async ({plant, visit}) => {
+  await plant.raise({title: 'Private words'}, await plant.addPerson('requester'));
+  const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  await expect(text(page, 'A problem is already reported here')).toBeVisible();
+  await expect(page.getByText('Private words')).toHaveCount(0);
+});
+
+test('Submit points at what is missing, and a draft survives Back and a restart', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.requester);
+  await button(page, 'New request').click();
+  await field(page, 'Title').fill('ab');
+  await button(page, 'Submit request').click();
+  await expect(page.getByRole('alert')).toHaveText([
+    'Choose the machine.',
+    'Title needs at least 3 characters.',
+  ]);
+
+  await chooseMachine(page, 'Press 4');
+  await button(page, 'Leaking').click();
+  await addFromGallery(page, await pictureFile('green'));
+  await expect(text(page, 'Photos (1 of 5)')).toBeVisible();
+  await field(page, 'Description').fill('Under the <b>guard</b>');
+  await button(page, 'Back').click();
+  await expect(text(page, 'My requests')).toBeVisible();
+  await page.reload();
+
+  await button(page, 'New request').click();
+  await expect(field(page, 'Title')).toHaveValue('Leaking');
+  await expect(field(page, 'Category')).toHaveValue('hydraulic');
+  await expect(page.getByRole('img', {name: 'Photo 1'})).toHaveCount(1);
+  await button(page, 'Submit request').click();
+  await expect(text(page, 'Under the <b>guard</b>')).toBeVisible();
+  await synced(page);
+  await button(page, 'Back').click();
+  await button(page, 'New request').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+});
+
+test('a non-image, a cut-off file and a sixth photo are refused by name', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.requester, 'request');
+  const picture = await pictureFile('grey', 800, 600);
+  await addFromGallery(page, {...picture, buffer: Buffer.from('Only words')});
+  await expect(page.getByRole('alert')).toContainText(/not a (photo|picture|image)/);
+  await addFromGallery(page, {...picture, buffer: picture.buffer.subarray(0, 1500)});
+  await expect(page.getByRole('alert')).toContainText(/cut off/);
+  await addFromGallery(page, Array(6).fill(picture));
+  await expect(page.getByRole('alert')).toHaveText('At most 5 photos can be added.');
+  await expect(text(page, 'Photos (5 of 5)')).toBeVisible();
+});
+
+test('a denied camera offers the gallery, and a dropped file is taken', async ({plant, visit}) => {
+  const page = await visit(plant.requester, 'request');
+  await button(page, 'Camera').click();
+  await expect(button(page, 'Choose a photo instead')).toBeVisible();
+
+  const bytes = [...(await pictureFile('red', 64, 48)).buffer];
+  await page.evaluate(content => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([new Uint8Array(content)], 'image.jpg', {type: 'image/jpeg'}));
+    document.dispatchEvent(new DragEvent('drop', {dataTransfer}));
+  }, bytes);
+  await expect(text(page, 'Photos (1 of 5)')).toBeVisible();
+});
+
+test('a comment reaches the order’s people live, and its toast opens the order', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('assigned');
+  const technician = await visit(plant.technician);
+  await expect(button(technician, 'Notifications, 1 unread')).toBeVisible();
+  const requester = await visit(plant.requester, `orders/${id}`);
+  await field(requester, 'Comment').fill('The key is at the gate.');
+  await button(requester, 'Send comment').click();
+  await expect(field(requester, 'Comment')).toHaveValue('');
+
+  await button(technician.getByRole('status'), 'View').click();
+  await expect(part(technician, 'timeline')).toContainText(
+    'Sample Requester 1 commented.The key is at the gate.',
+  );
+});
+
+test('an edit sends only the fields that were touched', async ({plant, visit}) => {
+  const {id} = await plant.raise();
+  const page = await visit(plant.requester, `orders/${id}/edit`);
+  await field(page, 'Title').fill('Oil leak at the ram');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await plant.manager.patch(`/workorders/${id}`, {description: 'Seen on the night shift'});
+  await button(page, 'Save changes').click();
+  await expect
+    .poll(() => plant.manager.get(`/workorders/${id}`))
+    .toMatchObject({title: 'Oil leak at the ram', description: 'Seen on the night shift'});
+});
+
+test('the list filters, searches and sorts, and keeps it all in the URL', async ({
+  plant,
+  visit,
+}) => {
+  await plant.raise({title: 'Belt slips', assetId: plant.otherPress.id});
+  await plant.orderIn('assigned', {title: 'Motor hums', machineDown: true});
+  await plant.raise({title: 'Belt torn'});
+  const page = await visit(plant.manager, '', DESKTOP);
+  const rows = part(page, 'order-card');
+
+  await button(page, '2 Open').click();
+  await expect(page).toHaveURL(/\/app\/orders\?status=open$/);
+  await expect(rows).toHaveText([/Belt torn/, /Belt slips/]);
+  await field(page, 'Search number, words or machine').fill('p3-002');
+  await expect(rows).toHaveText([/Belt slips/]);
+  await page.reload();
+  await expect(rows).toHaveText([/Belt slips/]);
+
+  await button(page, 'Priority').click();
+  await sheet(page).getByRole('checkbox', {name: 'High'}).click();
+  await button(page, 'Apply').click();
+  await button(page, 'Clear search and filters').click();
+  await expect(rows).toHaveCount(3);
+  await expect(field(page, 'Search number, words or machine')).toHaveValue('');
+
+  await button(page, 'Assignee').click();
+  await sheet(page).getByRole('checkbox', {name: 'Sample Technician 1'}).click();
+  await expect(rows).toHaveText([/Motor hums/]);
+  await button(page, 'Clear Assignee').click();
+  await button(page, 'Date').click();
+  await field(page, 'To').fill('2020-01-01');
+  await button(page, 'Apply').click();
+  await expect(text(page, 'No match')).toBeVisible();
+  await button(page, 'Clear Date').click();
+  await button(page, 'Sort').click();
+  await sheet(page).getByRole('checkbox', {name: 'Priority, then due date'}).click();
+  await expect(rows).toHaveText([/Motor hums/, /Belt slips/, /Belt torn/]);
+
+  await rows.first().click();
+  await expect(heading(page)).toContainText('Motor hums');
+  await page.goBack();
+  await expect(page).toHaveURL(/sort=urgency/);
+  await expect(rows).toHaveCount(3);
+});
+
+test('the list pages as it scrolls', async ({plant, visit}) => {
+  for (let count = 1; count <= 130; count++) {
+    await plant.advance(await plant.raise({title: `Job ${count}.`}), 'cancelled');
+  }
+  const page = await visit(plant.requester, 'orders');
+  await part(page, 'order-card').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(text(page, 'Job 1.')).toBeInViewport({timeout: 200});
+  }).toPass();
+  await expect(text(page, /^130 orders/)).toBeVisible();
+});
+
+test('"My jobs" is sorted by priority and then by due date', async ({plant, visit}) => {
+  for (const [title, priority, dueAt] of [
+    ['Low and soon', 'low', '2030-01-01T00:00:00Z'],
+    ['High and later', 'high', '2030-06-01T00:00:00Z'],
+    ['High and sooner', 'high', '2030-02-01T00:00:00Z'],
+  ]) {
+    const {id} = await plant.raise({title});
+    await plant.manager.post(`/workorders/${id}/status`, {
+      to: 'assigned',
+      assigneeIds: [plant.technician.id],
+      priority,
+      dueAt,
+    });
+  }
+  const page = await visit(plant.technician);
+  await expect(part(page, 'order-card')).toHaveText([
+    /High and sooner/,
+    /High and later/,
+    /Low and soon/,
+  ]);
+});

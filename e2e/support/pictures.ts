@@ -1,0 +1,10 @@
+import sharp from 'sharp';
+
+/** A plain JPEG, as a file for the browser's file chooser. */
+export const pictureFile = async (background: string, width = 2000, height = 1500) => ({
+  name: 'image.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await sharp({create: {width, height, channels: 3, background}})
+    .jpeg()
+    .toBuffer(),
+});

@@ -1,0 +1,70 @@
+import {expect, type Page} from '@playwright/test';
+import type {RunningServer} from '../../testing/harness';
+import {button, field, part, sheet} from './screen';
+
+export async function signInByCode(page: Page, server: RunningServer, email: string) {
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await field(page, 'Sign-in code').fill(await server.codeFor(email));
+}
+
+export async function chooseMachine(page: Page, name: string) {
+  await button(page, /^Machine:/).click();
+  await button(sheet(page), new RegExp(`^${name}`)).click();
+}
+
+export async function addFromGallery(page: Page, files: Parameters<Page['setInputFiles']>[1]) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Gallery').click();
+  await (await chooser).setFiles(files);
+}
+
+export async function raiseRequest(page: Page, title: string) {
+  await button(page, 'New request').click();
+  await chooseMachine(page, 'Press 3');
+  await field(page, 'Title').fill(title);
+  await button(page, 'Submit request').click();
+  await expect(heading(page)).toContainText(title);
+}
+
+export async function logTime(page: Page, minutes: string) {
+  await button(page, 'Log time').click();
+  await field(page, 'Minutes').fill(minutes);
+  await button(page, 'Save time').click();
+  await expect(sheet(page)).toHaveCount(0);
+}
+
+export async function addPart(page: Page, name: string, quantity: string, unitCost: string) {
+  await button(page, 'Add part').click();
+  await field(page, 'Part').fill(name);
+  await field(page, 'Quantity').fill(quantity);
+  await field(page, 'Unit cost').fill(unitCost);
+  await button(page, 'Save part').click();
+  await expect(sheet(page)).toHaveCount(0);
+}
+
+/** The top of the order in front: its number, title, status and priority. */
+export const heading = (page: Page) => part(page, 'order-heading');
+
+export async function expectTotals(page: Page, totals: Record<string, string>) {
+  for (const [label, value] of Object.entries(totals)) {
+    await expect(part(page, `total-${label}`).last()).toHaveText(`${label}${value}`);
+  }
+}
+
+export const synced = (page: Page) =>
+  expect(page.getByText('Pending sync').filter({visible: true})).toHaveCount(0);
+
+/** Waits until the device has what it needs, and then cuts its network. */
+export async function goOffline(page: Page) {
+  await page.waitForFunction(() => {
+    const loaded = performance.getEntriesByType('resource').map(entry => entry.name);
+    return ['full=true', '/assets/changes', '/parts', 'SyncScreen', 'SettingsScreen'].every(name =>
+      loaded.some(url => url.includes(name)),
+    );
+  });
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page: Page) => page.context().setOffline(false);
