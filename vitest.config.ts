@@ -16,7 +16,15 @@ export default defineConfig({
   test: {
     projects: [
       {test: {name: 'domain', include: ['domain/test/**/*.test.ts']}},
-      {test: {name: 'app', include: ['app/test/**/*.test.ts'], testTimeout: 60_000}},
+      {
+        test: {
+          name: 'app',
+          include: ['app/test/**/*.test.ts'],
+          globalSetup: ['server/test/support/buildFirst.ts'],
+          silent: 'passed-only',
+          testTimeout: 60_000,
+        },
+      },
       onDatabase('sqlite', 'embedded'),
       ...(postgresIsAvailable()
         ? [onDatabase('postgres', 'postgres', 'server/test/support/postgresRun.ts')]

@@ -58,3 +58,9 @@ button:hover,
 [role='radio']:hover {
   filter: brightness(0.97);
 }
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation: none !important;
+  }
+}

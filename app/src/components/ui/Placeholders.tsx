@@ -1,23 +1,14 @@
-import {type ReactElement, useEffect, useState} from 'react';
-import {Animated, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Moving} from '../../device/Moving';
 import {colors, radii, space} from '../../theme/tokens';
 import {Row} from './Flex';
 import {GlassPanel} from './Glass';
-import {useNativeDriver} from './motion';
 
 /** Card-shaped stand-ins for content on its way, with one shimmer between them. */
 export function Placeholders({count = 3}: {count?: number}): ReactElement {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fades = [0.45, 1].map(toValue =>
-      Animated.timing(opacity, {toValue, duration: 700, useNativeDriver}),
-    );
-    const shimmer = Animated.loop(Animated.sequence(fades));
-    shimmer.start();
-    return () => shimmer.stop();
-  }, [opacity]);
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={[styles.list, {opacity}]}>
+    <Moving role="progressbar" aria-label="Loading" style={styles.list} motion="shimmer">
       {Array.from({length: count}, (_, index) => (
         <GlassPanel key={index}>
           <Row spread>
@@ -28,7 +19,7 @@ export function Placeholders({count = 3}: {count?: number}): ReactElement {
           <View style={[styles.bar, styles.long]} />
         </GlassPanel>
       ))}
-    </Animated.View>
+    </Moving>
   );
 }
 

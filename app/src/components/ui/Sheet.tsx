@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Moving} from '../../device/Moving';
 import {colors, radii, shadows, sizes, space} from '../../theme/tokens';
 import {Button, type ButtonLook, GlyphButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
 import {X} from './glyphs';
-import {slideFrom, useEntrance} from './motion';
 import {Txt} from './Txt';
 
 export interface SheetAction {
@@ -41,7 +41,6 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const wide = useWide();
   const {bottom} = useSafeAreaInsets();
-  const entrance = useEntrance();
   const shape = wide ? styles.dialog : [styles.sheet, {paddingBottom: bottom + space.lg}];
   return (
     <Modal
@@ -52,13 +51,14 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
-        <Animated.View
+        <Moving
           aria-hidden
-          style={[styles.scrim, {opacity: entrance}]}
+          style={styles.scrim}
+          motion="fade"
           onStartShouldSetResponder={() => !guarded}
           onResponderRelease={onClose}
         />
-        <Animated.View style={[styles.panel, shape, slideFrom(entrance, wide ? 16 : 400)]}>
+        <Moving style={[styles.panel, shape]} motion={wide ? 'settle' : 'rise'}>
           {!wide && <View style={styles.handle} />}
           <Row style={styles.titleRow}>
             <Txt kind="section" heading={2} centred fill>
@@ -82,7 +82,7 @@ export function Sheet({
               <Button grow large {...confirm} />
             </Row>
           )}
-        </Animated.View>
+        </Moving>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,12 +1,12 @@
 import {type ReactElement, useEffect, useSyncExternalStore} from 'react';
-import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Moving} from '../../device/Moving';
 import {colors, radii, shadows, sizes, space, tones} from '../../theme/tokens';
 import {Button, GlyphButton} from './Buttons';
 import {Column} from './Flex';
 import {GlyphTile} from './Glyph';
 import {Bell, CircleAlert, CircleCheck, CloudOff, X} from './glyphs';
-import {slideFrom, useEntrance} from './motion';
 import {hideToast, type ShownToast, shownToasts, watchToasts} from './toasts';
 import {Txt} from './Txt';
 
@@ -22,16 +22,13 @@ const LOOKS = {
 function ToastPanel({toast}: {toast: ShownToast}): ReactElement {
   const {key, title, message, action} = toast;
   const look = LOOKS[toast.tone];
-  const entrance = useEntrance();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility([title, message].join('. '));
     const timer = setTimeout(() => hideToast(key), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [key, title, message]);
   return (
-    <Animated.View
-      style={[styles.toast, {borderColor: tones[look.tone].border}, slideFrom(entrance, -120)]}
-    >
+    <Moving style={[styles.toast, {borderColor: tones[look.tone].border}]} motion="drop">
       <GlyphTile {...look} size={36} />
       <Column gap="none" fill>
         <Txt kind="strong">{title}</Txt>
@@ -58,7 +55,7 @@ function ToastPanel({toast}: {toast: ShownToast}): ReactElement {
         color={colors.secondary}
         onPress={() => hideToast(key)}
       />
-    </Animated.View>
+    </Moving>
   );
 }
 

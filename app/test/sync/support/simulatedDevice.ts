@@ -1,0 +1,100 @@
+import {randomUUID} from 'node:crypto';
+import WebSocket from 'ws';
+import {eventually} from '../../../../testing/harness';
+import type {DevicePorts} from '../../../src/sync/devicePorts';
+import {queueOf} from '../../../src/sync/lookups';
+import {Workspace} from '../../../src/sync/Workspace';
+
+/** A phone's hardware in memory, under the app's real queue, store and sender. */
+export class SimulatedDevice {
+  readonly disks = new Map<string, Map<string, string>>();
+  readonly photos = new Map<string, Buffer>();
+  readonly toasts = [];
+  workspace: Workspace;
+  person;
+  /** The server ended the sign-in. */
+  signedOut = false;
+  diskIsFull = false;
+  private run = 0;
+
+  /** Calls go to `address`, which may be a faulty link. Live updates come from `liveAddress`. */
+  constructor(
+    private readonly address: string,
+    private readonly liveAddress = address,
+  ) {}
+
+  /** Kills the app if it runs, losing whatever it had not written, and starts it for a person. */
+  async start(person) {
+    await this.kill();
+    this.person = person;
+    this.signedOut = false;
+    const keys = {address: this.address, token: person.token, userId: person.id};
+    const workspace = new Workspace(keys, this.ports(this.run), () => {
+      this.signedOut ||= workspace === this.workspace;
+    });
+    this.workspace = workspace;
+    await workspace.open();
+    return this;
+  }
+
+  async kill() {
+    this.run += 1;
+    await this.workspace?.close(false);
+  }
+
+  get state() {
+    return this.workspace.store.getState();
+  }
+
+  get entries() {
+    return queueOf(this.state);
+  }
+
+  get orders() {
+    return [...this.workspace.replayer.orders(this.state).values()];
+  }
+
+  caughtUp() {
+    return eventually('the device to catch up', async () => {
+      await this.workspace.mirror.catchUp();
+      return this.state.assets.complete;
+    });
+  }
+
+  drained() {
+    return eventually('the queue to empty', () =>
+      this.entries.every(entry => entry.state !== 'waiting'),
+    );
+  }
+
+  private ports(run: number): DevicePorts {
+    const alive = () => run === this.run;
+    return {
+      diskOf: userId => {
+        const disk = this.disks.get(userId) ?? new Map();
+        this.disks.set(userId, disk);
+        return {
+          getAllKeys: async () => [...disk.keys()],
+          getMany: async keys => Object.fromEntries(keys.map(key => [key, disk.get(key) ?? null])),
+          setMany: async entries => {
+            if (this.diskIsFull) {
+              throw new Error('ENOSPC');
+            }
+            Object.entries(entries).forEach(([key, text]) => alive() && disk.set(key, text));
+          },
+          removeMany: async keys => keys.forEach(key => alive() && disk.delete(key)),
+        };
+      },
+      newId: randomUUID,
+      photoPart: async id =>
+        this.photos.has(id) ? new File([this.photos.get(id)], 'image.jpg') : null,
+      dropPhoto: async id => void (alive() && this.photos.delete(id)),
+      toast: toast => this.toasts.push(toast),
+      openSocket: () => new WebSocket(`${this.liveAddress.replace('http', 'ws')}/live`),
+      watchNetwork: () => () => undefined,
+      tellOtherTabs: () => undefined,
+      watchOtherTabs: () => () => undefined,
+      firstRetryMs: 5,
+    };
+  }
+}
