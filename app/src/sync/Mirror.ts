@@ -68,15 +68,9 @@ export class Mirror {
   /** After a time without live updates, anything may have changed. */
   async catchUp(): Promise<void> {
     this.store.dispatch(plantApi.util.invalidateTags([...TOPICS]));
-    await this.refreshQuietly(
-      'profile',
-      'people',
-      'overview',
-      'notices',
-      'assets',
-      'parts',
-      'orders',
-    );
+    // The profile comes first, since the role decides what the rest holds.
+    await this.refreshQuietly('profile');
+    await this.refreshQuietly('people', 'overview', 'notices', 'assets', 'parts', 'orders');
   }
 
   hear(event: LiveEvent): void {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {actionsFor, isFinal, mayEditEntry, mayEditRequest, photoRoom} from '@mmt/domain';
-import fc from 'fast-check';
 import {afterAll, expect, test} from 'vitest';
+import {dice} from '../../../testing/dice';
 import {createPlant, startServer} from '../../../testing/harness';
 import {statusChange} from '../../src/data/statusChange';
 import {keepPhotos} from './support/changes';
@@ -14,20 +14,13 @@ const FAULTS = ['dropRequest', 'dropReply', 'cutReply', 'portal', 429, 503];
 const server = await startServer();
 afterAll(() => server.stop());
 
-function dice(seed: number) {
-  const rolls = fc.sample(fc.noBias(fc.nat(999_999)), {seed, numRuns: 100_000});
-  let next = 0;
-  const roll = () => rolls[next++ % rolls.length] / 1_000_000;
-  return {chance: share => roll() < share, pick: list => list[Math.floor(roll() * list.length)]};
-}
-
 /** Something that the device's person may do, carrying a mark that is found nowhere else. */
 function randomChange(device, plant, technicians, {pick, chance}) {
   const me = device.state.profile.current.user;
   const mark = `mark ${randomUUID()}`;
   const id = randomUUID();
   const order = pick(device.orders.filter(each => each.whole && !isFinal(each.status)));
-  if (!order || chance(0.08)) {
+  if (!order || chance(8)) {
     const photoIds = keepPhotos(device, pick([0, 0, 1, 2]));
     return [
       id,
@@ -38,7 +31,7 @@ function randomChange(device, plant, technicians, {pick, chance}) {
           assetId: plant.press.id,
           title: mark,
           category: 'other',
-          machineDown: chance(0.3),
+          machineDown: chance(30),
           photoIds,
         },
       },
@@ -58,7 +51,7 @@ function randomChange(device, plant, technicians, {pick, chance}) {
     ...actionsFor(order, me)
       .filter(
         action =>
-          (action !== 'resolve' || order.logs.length > 0) && (action !== 'cancel' || chance(0.2)),
+          (action !== 'resolve' || order.logs.length > 0) && (action !== 'cancel' || chance(20)),
       )
       .flatMap(action => [status(action), status(action)]),
     ...(mayEditRequest(order, me) ? [() => ({type: 'edit', body: {title: mark}})] : []),
@@ -108,9 +101,9 @@ test(
         link.choose = () =>
           phone.outOfRange
             ? 'dropRequest'
-            : weather.chance(0.004)
+            : weather.chance(1)
               ? 401
-              : weather.chance(0.15)
+              : weather.chance(15)
                 ? weather.pick(FAULTS)
                 : undefined;
         return phone;
@@ -122,13 +115,13 @@ test(
     for (let step = 0; made.size < CHANGES && step < 20 * CHANGES; step++) {
       const phone = choices.pick(phones);
       const {device} = phone;
-      if (choices.chance(phone.outOfRange ? 0.15 : 0.04)) {
+      if (choices.chance(phone.outOfRange ? 15 : 4)) {
         phone.outOfRange = !phone.outOfRange;
       }
-      if (choices.chance(0.02)) {
+      if (choices.chance(2)) {
         counts.handovers += 1;
         await device.start(device.person === phone.owner ? choices.pick(people) : phone.owner);
-      } else if (device.signedOut || choices.chance(0.03)) {
+      } else if (device.signedOut || choices.chance(3)) {
         counts.restarts += 1;
         await device.start(device.person);
       }

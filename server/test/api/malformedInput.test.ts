@@ -2,7 +2,7 @@ import {problemSchema} from '@mmt/domain';
 import {expect, test} from 'vitest';
 import {type Answer, createPlant} from '../../../testing/harness';
 import {openBed, sharedBed} from '../support/bed';
-import {dice} from '../support/dice';
+import {dice} from '../../../testing/dice';
 import {smallJpeg} from '../support/pictures';
 import {furnishedPlant, operationsOf} from '../support/routeWalk';
 

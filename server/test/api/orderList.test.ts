@@ -16,7 +16,7 @@ import {beforeAll, beforeEach, expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
 import {sharedBed} from '../support/bed';
 import {busyPlant} from '../support/busyPlant';
-import {dice} from '../support/dice';
+import {dice} from '../../../testing/dice';
 
 const bed = sharedBed();
 let plant: Awaited<ReturnType<typeof busyPlant>>;

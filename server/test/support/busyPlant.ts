@@ -1,7 +1,7 @@
 import {CATEGORIES, HOUR_MS, PRIORITIES, STATUSES} from '@mmt/domain';
 import {createPlant} from '../../../testing/harness';
 import type {Bed} from './bed';
-import {dice} from './dice';
+import {dice} from '../../../testing/dice';
 
 const WORDS = [
   'Oil',

@@ -4,10 +4,10 @@ import fc from 'fast-check';
 export function dice(seed: number) {
   const rolls = fc.sample(fc.noBias(fc.nat()), {seed, numRuns: 50_000});
   let next = 0;
-  const below = (limit: number) => rolls[next++ % rolls.length]! % limit;
+  const below = (limit: number) => (rolls[next++ % rolls.length] as number) % limit;
   return {
     below,
     chance: (percent: number) => below(100) < percent,
-    pick: <T>(choices: readonly T[]) => choices[below(choices.length)]!,
+    pick: <T>(choices: readonly T[]) => choices[below(choices.length)] as T,
   };
 }
