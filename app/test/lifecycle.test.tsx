@@ -1,5 +1,5 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
-import {fill, launchApp, openApp, press, serverForTests} from './support/openApp';
+import {screen, waitFor, within} from '@testing-library/react-native';
+import {fill, launchApp, openApp, pick, press, serverForTests} from './support/openApp';
 
 const {newPlant} = serverForTests();
 
@@ -15,7 +15,7 @@ test('a manager assigns as Critical, due in 4 hours', async () => {
   await openApp(plant.manager, `orders/${id}`);
   await press('Assign');
   await press(/Sample Technician 1/, 'checkbox');
-  await act(async () => fireEvent(screen.getByLabelText('Priority'), 'valueChange', 'critical'));
+  await pick('Priority', 'critical');
   await screen.findByText('Suggested for Critical: 4 hours from now.');
   await press('Assign');
 

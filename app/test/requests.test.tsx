@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {freshEmail} from '../../testing/harness';
 import {
   fill,
@@ -6,6 +6,7 @@ import {
   launchApp,
   openApp,
   phone,
+  pick,
   plainPhoto,
   press,
   serverForTests,
@@ -73,7 +74,7 @@ test('a request with a camera photo and a gallery photo reaches the server', asy
   phone.gallery = [await plainPhoto()];
   await press('Gallery');
   await screen.findByText('Photos (2 of 5)');
-  await act(async () => fireEvent(screen.getByLabelText('Category'), 'valueChange', 'hydraulic'));
+  await pick('Category', 'hydraulic');
   await press('Submit request');
 
   await waitFor(async () =>

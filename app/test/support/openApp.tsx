@@ -1,4 +1,4 @@
-import {act, render, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import type {CodeType} from 'react-native-vision-camera';
 import {
@@ -37,7 +37,7 @@ export const followLink = (path: string) =>
 
 /** Starts the app with whatever the phone holds. Called again, it is a restart. */
 export async function launchApp() {
-  if (screen.isDetached === false) {
+  if (!screen.isDetached) {
     screen.unmount();
   }
   render(<MaintenanceApp />);
@@ -62,7 +62,13 @@ export const press = async (name: string | RegExp, role = 'button') =>
 
 /** Replaces a field's text. */
 export const fill = async (label: string, text: string) =>
-  user.paste(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Unfolds a picker's wheel and turns it to a value. */
+export async function pick(label: string, value: string) {
+  await press(new RegExp(`^${label}:`));
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+}
 
 /** Holds codes in front of the camera for some frames, or until the app releases it. */
 export async function showCodes(texts: string[], {frames = 1, type = 'qr' as CodeType} = {}) {

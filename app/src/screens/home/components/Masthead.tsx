@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useGoToSection} from '../../../components/plant/routing';
 import {GlyphButton} from '../../../components/ui/Buttons';
 import {Row} from '../../../components/ui/Flex';
@@ -25,9 +26,14 @@ export function Masthead(): ReactElement {
         count={unread}
         onPress={() => navigation.navigate('Inbox')}
       />
-      <Tap aria-label="Your profile" onPress={() => goToSection('Settings')}>
+      <View>
         <Avatar name={useMe().name} size={48} />
-      </Tap>
+        <Tap
+          aria-label="Your profile"
+          onPress={() => goToSection('Settings')}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
     </Row>
   );
 }

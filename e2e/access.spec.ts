@@ -1,0 +1,128 @@
+import type {Page} from '@playwright/test';
+import axe from 'axe-core';
+import {freshEmail} from '../testing/harness';
+import {DESKTOP, expect, test} from './support/fixtures';
+import {button, field, sheet} from './support/screen';
+import {expectTotals, heading} from './support/steps';
+import {settled, tourOf, walk} from './support/tour';
+
+const pagesOf = async (plant, visit, options = {}) => ({
+  manager: await visit(plant.manager, '', options),
+  technician: await visit(plant.technician, '', options),
+  requester: await visit(plant.requester, '', options),
+});
+
+async function expectNoViolation(page: Page, place: string) {
+  await page.evaluate(axe.source);
+  const {violations} = await page.evaluate(() =>
+    (globalThis as unknown as {axe: typeof axe}).axe.run({resultTypes: ['violations']}),
+  );
+  const found = violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 80)} ${node.failureSummary}`),
+  );
+  expect.soft(found, place).toEqual([]);
+}
+
+/** Text that sticks out of the window, outside the strips that scroll sideways. */
+const textOutsideWindow = () =>
+  [...document.querySelectorAll('[dir=auto]')]
+    .filter(element => {
+      const {left, right, width} = element.getBoundingClientRect();
+      let scrolls = false;
+      for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+        scrolls ||= getComputedStyle(parent).overflowX === 'auto';
+      }
+      return width > 0 && !scrolls && (left < -1 || right > innerWidth + 1);
+    })
+    .map(element => element.textContent);
+
+test('on a phone, axe finds no violation on any screen, and at 200% text nothing leaves it', async ({
+  plant,
+  visit,
+}) => {
+  test.slow();
+  await walk(await tourOf(plant), await pagesOf(plant, visit), async (page, place) => {
+    await expectNoViolation(page, place);
+    const textSize = (size: string) =>
+      page.evaluate(chosen => (document.documentElement.style.fontSize = chosen), size);
+    await textSize('200%');
+    expect.soft(await page.evaluate(textOutsideWindow), place).toEqual([]);
+    await textSize('');
+  });
+});
+
+test('on a desktop, axe finds no violation on any screen', async ({plant, visit}) => {
+  test.slow();
+  await walk(await tourOf(plant), await pagesOf(plant, visit, DESKTOP), expectNoViolation);
+});
+
+test('axe finds no violation on the way in', async ({server, visit}) => {
+  const page = await visit(null);
+  const email = freshEmail();
+  const check = async (label: string) => {
+    await expect(field(page, label)).toBeVisible();
+    await expectNoViolation(page, label);
+  };
+  await check('E-mail');
+  await field(page, 'E-mail').fill(email);
+  await button(page, 'Send code').click();
+  await check('Sign-in code');
+  await field(page, 'Sign-in code').fill(await server.codeFor(email));
+  await check('Your name');
+  await field(page, 'Your name').fill('Sample Founder');
+  await button(page, 'Continue').click();
+  await check('Organization name');
+});
+
+test('a job goes from raised to closed by keyboard alone', async ({plant, visit}) => {
+  const page = await visit(plant.manager, '', DESKTOP);
+  await plant.manager.patch(`/users/${plant.manager.id}`, {hourlyRate: 40});
+  const tabTo = async target => {
+    await expect(target).toBeVisible();
+    for (
+      let presses = 0;
+      presses < 80 && !(await target.evaluate(element => element === document.activeElement));
+      presses++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+  };
+  const enter = async target => {
+    await tabTo(target);
+    await page.keyboard.press('Enter');
+  };
+  const type = async (label: string, words: string) => {
+    await tabTo(field(page, label));
+    await page.keyboard.type(words);
+  };
+
+  await enter(button(page, 'Report a problem'));
+  await enter(button(page, /^Machine:/));
+  await type('Search by name, tag or location', 'p3-001');
+  await enter(button(sheet(page), /^Press 3/));
+  await type('Title', 'Oil leak');
+  await enter(button(page, 'Submit request'));
+  await expect(heading(page)).toContainText('#1');
+
+  await enter(button(page, 'Cancel'));
+  await settled(page);
+  await page.keyboard.press('Escape');
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(button(page, 'Cancel')).toBeFocused();
+
+  await enter(button(page, 'Assign'));
+  await tabTo(page.getByRole('checkbox', {name: 'Sample Manager'}));
+  await page.keyboard.press('Space');
+  await enter(button(page, 'Assign'));
+  await enter(button(page, 'Start'));
+  await enter(button(page, 'Skip and start'));
+  await enter(button(page, 'Resolve'));
+  await type('Resolution note', 'Replaced the rod seal.');
+  await type('Minutes worked', '90');
+  await page.keyboard.press('Enter');
+  await enter(button(page, 'Yes, close'));
+  await enter(button(page, 'Close order'));
+  await expect(heading(page)).toContainText('Closed');
+  await expectTotals(page, {Total: '€60.00'});
+});
