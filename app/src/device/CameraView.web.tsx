@@ -3,7 +3,6 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
-  useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
@@ -28,13 +27,11 @@ export function CameraView({
   torch,
   onState,
   onCodes,
+  onReaderFailed,
   ref,
 }: CameraProps<Blob>): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const [readerBroken, setReaderBroken] = useState(false);
-  const camera = useBrowserCamera(video, useForeground() && active && !readerBroken);
-  const {track} = camera;
-  const state = readerBroken ? 'silent' : camera.state;
+  const {state, track} = useBrowserCamera(video, useForeground() && active);
 
   const abilities = track?.getCapabilities();
   const hasTorch = abilities !== undefined && 'torch' in abilities && Boolean(abilities.torch);
@@ -50,9 +47,10 @@ export function CameraView({
 
   const scanning = onCodes !== undefined && state === 'live';
   const found = useEffectEvent((texts: string[]) => onCodes?.(texts));
+  const failed = useEffectEvent((error: Error) => onReaderFailed?.(error));
   useEffect(() => {
     if (scanning && video.current) {
-      return watchForCodes(video.current, found, () => setReaderBroken(true));
+      return watchForCodes(video.current, found, failed);
     }
   }, [scanning]);
 

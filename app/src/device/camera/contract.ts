@@ -13,6 +13,8 @@ export interface CameraProps<Photo> {
   onState: (state: CameraState, hasTorch: boolean) => void;
   /** Called for every frame that holds a code, with all the codes in it. */
   onCodes?: (texts: string[]) => void;
+  /** A browser could not fetch its decoder. It goes on trying. */
+  onReaderFailed?: (error: Error) => void;
   ref?: Ref<Shutter<Photo>>;
 }
 

@@ -3,16 +3,19 @@ import {readFrame} from '../barcodes/decoderLink';
 import {FRAME_EDGE} from '../barcodes/greyPicture';
 import {blankSheet} from '../photos/drawUpright';
 
+const RETRY_MS = 3000;
+
 /** Browser only: decodes the newest frame whenever the decoder is free, until undone. */
 export function watchForCodes(
   video: HTMLVideoElement,
   onCodes: (texts: string[]) => void,
-  onBroken: () => void,
+  onFailed: (error: Error) => void,
 ): () => void {
   const agree = startAgreement();
   const sheet = blankSheet(1, 1);
   let frameNumber = 0;
   let watching = true;
+  let told = false;
 
   const look = async (): Promise<void> => {
     // The picture changes shape when the phone is turned.
@@ -25,10 +28,17 @@ export function watchForCodes(
       onCodes(texts);
     }
   };
+  const retry = (error: Error): void => {
+    if (watching && !told) {
+      told = true;
+      onFailed(error);
+    }
+    setTimeout(awaitFrame, RETRY_MS);
+  };
   const awaitFrame = (): void => {
     video.requestVideoFrameCallback(() => {
       if (watching) {
-        look().then(awaitFrame, () => watching && onBroken());
+        look().then(awaitFrame, retry);
       }
     });
   };

@@ -54,6 +54,9 @@ export function Scanner(props: ScannerProps): ReactElement {
         <Viewfinder
           active={listening}
           verdict={scanning.verdict}
+          onReaderFailed={({message}) =>
+            scanning.say({tone: 'unsure', title: 'Can’t scan yet', message})
+          }
           onCodes={texts => arrived(texts, Date.now()) && scanning.take(texts, 'scanned')}
         />
         <Row aria-hidden gap="md">

@@ -14,6 +14,7 @@ interface ViewfinderProps {
   active: boolean;
   verdict?: Verdict;
   onCodes(texts: string[]): void;
+  onReaderFailed(error: Error): void;
 }
 
 const TROUBLES: Partial<Record<CameraState, {title: string; advice: string}>> = {
@@ -64,7 +65,7 @@ const CORNERS = [
 ];
 
 /** The live picture, or why there is none, with the verdict over its foot. */
-export function Viewfinder({active, verdict, onCodes}: ViewfinderProps): ReactElement {
+export function Viewfinder({active, verdict, ...listeners}: ViewfinderProps): ReactElement {
   const [camera, setCamera] = useState({state: 'starting' as CameraState, hasTorch: false});
   const [torch, setTorch] = useState(false);
   const [attempt, setAttempt] = useState(0);
@@ -80,7 +81,7 @@ export function Viewfinder({active, verdict, onCodes}: ViewfinderProps): ReactEl
         active={active}
         torch={torch}
         onState={(state, hasTorch) => setCamera({state, hasTorch})}
-        onCodes={onCodes}
+        {...listeners}
       />
       {troubled ? (
         <Trouble state={camera.state} onRetry={() => setAttempt(attempt + 1)} />
