@@ -13,6 +13,7 @@ await build({
   },
   outdir: 'dist/server',
   bundle: true,
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20.19',

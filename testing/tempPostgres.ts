@@ -10,7 +10,9 @@ import pg from 'pg';
 export interface TempPostgres {
   /** Its maintenance database, for `createDatabase`. */
   url: string;
-  restart(): void;
+  /** Stops it and keeps its data: `fast` is an orderly stop, and `immediate` as good as a crash. */
+  halt(mode: 'fast' | 'immediate'): void;
+  resume(): void;
   stop(): void;
 }
 
@@ -81,7 +83,8 @@ export async function startPostgres(): Promise<TempPostgres> {
   control('start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    restart: () => control('-m', 'fast', 'restart'),
+    halt: mode => control('-m', mode, 'stop'),
+    resume: () => control('start'),
     stop() {
       control('-m', 'immediate', 'stop');
       rmSync(folder, {recursive: true, force: true});

@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import {fileURLToPath} from 'node:url';
 import {setFlagsFromString} from 'node:v8';
 import {Command} from 'commander';
 import {version} from '../../package.json';
@@ -16,11 +17,20 @@ Settings, as environment variables:
   SMTP_URL, MAIL_FROM  the plant's mail server; without it, sign-in codes are printed
   TLS_CERT, TLS_KEY    PEM files, to serve HTTPS
   LOG_LEVEL            debug, info, warn, error or silent (info)
-  RATE_LIMIT           requests a minute for each person (200000)`;
+  RATE_LIMIT           requests a minute for each person (200000)
+
+Examples:
+  machine-maintenance demo
+  HOST=0.0.0.0 DATA_DIR=/var/lib/maintenance machine-maintenance serve
+  DATA_DIR=/var/lib/maintenance machine-maintenance backup monday.tar.gz
+
+The first person to sign in creates the organization and invites the rest.
+The manual is in ${fileURLToPath(new URL('../../docs', import.meta.url))}`;
 
 const program = new Command('machine-maintenance')
   .description('Raise, assign and resolve machine maintenance work')
   .version(version)
+  .showHelpAfterError('Add --help to see the commands and settings.')
   .addHelpText('afterAll', SETTINGS_HELP);
 
 program
@@ -32,6 +42,21 @@ program
   .command('demo')
   .description('serve a sample plant from memory, to this computer only')
   .action(() => launch({demo: true}));
+
+// Loaded when asked for, so that a running server does not hold the archiver in memory.
+const backups = () => import('./backup/backupCommands');
+
+program
+  .command('backup')
+  .description('save the embedded database and the photos as one file, even while serving')
+  .argument('<file>', 'the new file, such as maintenance-2027-03-01.tar.gz')
+  .action(async (file: string) => (await backups()).backUp(file));
+
+program
+  .command('restore')
+  .description('fill an empty DATA_DIR from a backup')
+  .argument('<file>', 'a file that backup wrote')
+  .action(async (file: string) => (await backups()).restore(file));
 
 try {
   await program.parseAsync();

@@ -50,7 +50,9 @@ export async function identify({engine: {db}, clock}: Backend, tokenHash: string
       .updateTable('sessions')
       .set({usedAt: now.toISOString()})
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      // A full disk must not stop reads, and the next use tries again.
+      .catch(() => {});
   }
   const {id, role, orgId, slot, timeZone} = row;
   return {id, role, tokenHash, plant: orgId && slot && timeZone ? {orgId, slot, timeZone} : null};
