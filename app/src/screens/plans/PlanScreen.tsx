@@ -133,7 +133,7 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
         <Facts facts={factsOf(plan)} />
         <Toggle
           label="Active"
-          hint="Switched off, it generates no orders."
+          hint="A plan generates orders only while this is on."
           value={plan.active}
           onChange={setActive}
         />

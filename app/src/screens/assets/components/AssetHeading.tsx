@@ -17,7 +17,7 @@ import {useAssetWrites} from '../useAssetWrites';
 
 const STATES: Record<AssetStatus, {glyph: GlyphShape; meaning: string}> = {
   running: {glyph: CircleCheck, meaning: 'No one has reported it as stopped.'},
-  down: {glyph: TriangleAlert, meaning: 'It is reported as stopped, and maintenance knows.'},
+  down: {glyph: TriangleAlert, meaning: 'It has been reported as stopped.'},
   archived: {glyph: Archive, meaning: 'It is out of use and takes no new requests.'},
 };
 

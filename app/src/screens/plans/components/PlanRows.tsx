@@ -4,7 +4,7 @@ import {PeopleMark, PriorityMark} from '../../../components/plant/Marks';
 import {RecordCard, RecordName} from '../../../components/plant/RecordCard';
 import {LoadFailed} from '../../../components/ui/Blank';
 import {type TableColumn, TableHead, TableRow} from '../../../components/ui/DataTable';
-import {Column, useWide} from '../../../components/ui/Flex';
+import {Column, Row, useWide} from '../../../components/ui/Flex';
 import {TriangleAlert} from '../../../components/ui/glyphs';
 import {Pill} from '../../../components/ui/Pill';
 import {Placeholders} from '../../../components/ui/Placeholders';
@@ -27,10 +27,10 @@ export function PlanMark({plan}: {plan: ShownPlan}): ReactElement {
 
 export function PlanTechnician({plan}: {plan: ShownPlan}): ReactElement {
   return (
-    <Column gap="xs">
+    <Row wrap>
       <PeopleMark names={plan.technicianName ? [plan.technicianName] : []} />
       {plan.stranded && <Pill label="Reassign" tone="amber" glyph={TriangleAlert} />}
-    </Column>
+    </Row>
   );
 }
 
@@ -61,9 +61,10 @@ export function PlanTile({plan}: {plan: ShownPlan}): ReactElement {
         facts={[
           {label: 'Next due', value: nextDueText(plan)},
           {label: 'Interval', value: intervalText(plan)},
-          {label: 'Technician', value: <PlanTechnician plan={plan} />},
+          {label: 'Priority', value: <PriorityMark priority={plan.priority} />},
         ]}
       />
+      <PlanTechnician plan={plan} />
     </RecordCard>
   );
 }

@@ -1,0 +1,198 @@
+import type {Page} from '@playwright/test';
+import {DESKTOP, expect, test} from './support/fixtures';
+import {button, field, part, sheet, text} from './support/screen';
+
+const heading = (page: Page) => part(page, 'asset-heading');
+
+async function typeTag(page: Page, tag: string) {
+  await page.getByRole('textbox').filter({visible: true}).fill(tag);
+  await page.keyboard.press('Enter');
+}
+
+test('a manager adds an asset, edits it and deletes it', async ({plant, visit}) => {
+  const page = await visit(plant.manager, 'assets', DESKTOP);
+  await button(page, 'Add asset').click();
+  await field(page, 'Name').fill('  Lathe 1 ');
+  await button(page.getByRole('main'), 'Scan').click();
+  await expect(text(page, 'Scan a sticker')).toBeVisible();
+  await typeTag(page, 'L-007');
+  await expect(field(page, 'Tag')).toHaveValue('L-007');
+  await button(page, 'Save asset').click();
+  await expect(heading(page)).toContainText(/Lathe 1.*L-007.*Running/);
+
+  await button(page, 'Edit').click();
+  const [lathe] = await plant.manager.all('/assets?q=lathe');
+  await field(page, 'Location').fill('Hall C');
+  await plant.manager.patch(`/assets/${lathe.id}`, {model: 'TL-20'});
+  await button(page, 'Save asset').click();
+  await expect(heading(page)).toContainText('Hall C');
+  await expect(text(page, 'TL-20')).toBeVisible();
+
+  await button(page, 'Delete asset').click();
+  await button(sheet(page), 'Delete').click();
+  await expect(part(page, 'asset-row')).toHaveText([/Press 3/, /Press 4/]);
+  expect(await plant.manager.all('/assets')).toHaveLength(2);
+  await page.goto(`assets/${lathe.id}`);
+  await expect(text(page, 'Asset not found')).toBeVisible();
+});
+
+test('a tag that is in use is refused at its field, and nothing typed is lost', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.manager, 'asset-form');
+  await field(page, 'Name').fill('Lathe 1');
+  await field(page, 'Tag').fill(' p3-001 ');
+  await button(page, 'Save asset').click();
+  await expect(text(page, 'This tag is already on Press 3.')).toBeVisible();
+  await expect(field(page, 'Tag')).toBeFocused();
+  await expect(field(page, 'Name')).toHaveValue('Lathe 1');
+  await button(page, 'Back').click();
+  await button(sheet(page), 'Keep editing').click();
+  await field(page, 'Tag').fill('L-001');
+  await button(page, 'Save asset').click();
+  await expect(heading(page)).toContainText('Lathe 1');
+});
+
+test('saving again after a lost reply makes one asset, with the latest values', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.manager, 'asset-form');
+  await field(page, 'Name').fill('Lathe');
+  await field(page, 'Tag').fill('L-001');
+  await page.route(
+    url => url.pathname === '/assets',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+  await button(page, 'Save asset').click();
+  await expect(text(page, /can’t be reached/)).toBeVisible();
+  await field(page, 'Tag').fill('L-002');
+  await button(page, 'Save asset').click();
+  await expect(heading(page)).toContainText('L-002');
+  expect(await plant.manager.all('/assets?q=lathe')).toMatchObject([{tag: 'L-002'}]);
+});
+
+test('an asset with orders is archived, leaves the list, and can be restored', async ({
+  plant,
+  visit,
+}) => {
+  await plant.orderIn('closed');
+  const page = await visit(plant.manager, 'assets');
+  await part(page, 'asset-row').filter({hasText: 'Press 3'}).click();
+  await expect(part(page, 'order-card')).toContainText('Oil leak');
+  await button(page, 'Archive asset').click();
+  await button(sheet(page), 'Archive').click();
+  await expect(heading(page)).toContainText('Archived');
+  await expect(button(page, 'Report a problem')).toHaveCount(0);
+
+  await page.goBack();
+  await expect(part(page, 'asset-row')).toHaveText([/Press 4/]);
+  await page.getByRole('checkbox', {name: 'Archived'}).click();
+  await expect(part(page, 'asset-row')).toHaveText([/Press 3/]);
+  await part(page, 'asset-row').click();
+  await button(page, 'Restore').click();
+  await expect(heading(page)).toContainText('Running');
+});
+
+test('a requester searches assets, and sees only their own orders and no controls', async ({
+  plant,
+  visit,
+}) => {
+  await plant.raise({title: 'Mine'});
+  await plant.raise({title: 'Not mine', machineDown: true}, plant.manager);
+  const page = await visit(plant.requester, 'assets?status=down');
+  await expect(part(page, 'asset-row')).toHaveText([/Press 3.*Down/]);
+  await expect(button(page, 'Add asset')).toHaveCount(0);
+  await field(page, 'Search by name, tag or location').fill('lathe');
+  await button(page, 'Clear search and filters').click();
+  await expect(part(page, 'asset-row')).toHaveCount(2);
+  await field(page, 'Search by name, tag or location').fill('p3-001');
+  await expect(part(page, 'asset-row')).toHaveCount(1);
+
+  await part(page, 'asset-row').click();
+  await expect(heading(page)).toContainText('Down');
+  await expect(part(page, 'order-card')).toHaveText([/Mine/]);
+  await expect(
+    button(page, /Edit|Print tag|Update meter|Add plan|(Archive|Delete) asset/),
+  ).toHaveCount(0);
+  await button(page, 'Report a problem').click();
+  await expect(button(page, 'Machine: Press 3 · P3-001')).toBeVisible();
+});
+
+test('a meter reading below the last is refused, unless a manager corrects it', async ({
+  plant,
+  visit,
+}) => {
+  const path = `assets/${plant.press.id}`;
+  const page = await visit(plant.technician, path);
+  const enter = async (on: Page, hours: string) => {
+    await field(on, 'Reading in hours').fill(hours);
+    await button(on, 'Save reading').click();
+  };
+  await button(page, 'Update meter').click();
+  await enter(page, '12abc');
+  await expect(text(page, 'The reading must be a number.')).toBeVisible();
+  await enter(page, '500,5');
+  await expect(sheet(page)).toHaveCount(0);
+  await button(page, 'Update meter').click();
+  await enter(page, '400');
+  await expect(text(sheet(page), /The last reading was 500.5 h/)).toBeVisible();
+  await expect(sheet(page).getByRole('switch')).toHaveCount(0);
+
+  const desk = await visit(plant.manager, path);
+  await button(desk, 'Update meter').click();
+  await sheet(desk).getByRole('switch').click();
+  await enter(desk, '400');
+  await expect(sheet(desk)).toHaveCount(0);
+  expect(await plant.manager.get(`/${path}`)).toMatchObject({meterHours: 400});
+});
+
+test('after a scan, one tap verifies and starts the job, offline too', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('assigned');
+  const page = await visit(plant.technician, `assets/${plant.press.id}`);
+  await part(page, 'order-card').click();
+  await expect(text(page, 'Verify asset')).toBeVisible();
+  await page.goBack();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', {name: 'Scan'}).or(button(page, 'Scan')).first().click();
+  await expect(button(page, 'Find')).toBeVisible();
+  await page.context().setOffline(true);
+  await typeTag(page, 'p3-001');
+  await button(page, 'Verify and start').click();
+  await expect(part(page, 'order-heading')).toContainText(/Pending sync.*In progress/);
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => plant.manager.get(`/workorders/${id}`))
+    .toMatchObject({status: 'in_progress', assetVerifiedMethod: 'typed'});
+});
+
+test('a reload or a link never counts as a scan', async ({plant, visit}) => {
+  await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, 'scan');
+  const offersNothing = async () => {
+    await expect(part(page, 'order-card')).toHaveCount(1);
+    await expect(part(page, 'scanned-job')).toHaveCount(0);
+  };
+  await typeTag(page, 'P3-001');
+  await expect(button(part(page, 'scanned-job'), 'Verify')).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`assets/${plant.press.id}$`));
+  await page.reload();
+  await offersNothing();
+  await page.goto(`assets/${plant.press.id}?tag=P3-001&method=scanned`);
+  await offersNothing();
+});
+
+test('a scan stops counting after five minutes', async ({plant, visit}) => {
+  await plant.orderIn('assigned');
+  const page = await visit(plant.technician, 'scan');
+  await typeTag(page, 'P3-001');
+  await expect(button(page, 'Verify and start')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + 6 * 60_000);
+  await expect(button(page, 'Verify and start')).toHaveCount(0);
+});
