@@ -4,6 +4,17 @@ import {button, field, part, sheet, text} from './support/screen';
 
 const heading = (page: Page) => part(page, 'asset-heading');
 
+/** The next new asset reaches the server, but its reply never comes back. */
+const loseNextReply = (page: Page) =>
+  page.route(
+    url => url.pathname === '/assets',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+
 async function typeTag(page: Page, tag: string) {
   await page.getByRole('textbox').filter({visible: true}).fill(tag);
   await page.keyboard.press('Enter');
@@ -54,28 +65,26 @@ test('a tag that is in use is refused at its field, and nothing typed is lost', 
   await expect(heading(page)).toContainText('Lathe 1');
 });
 
-test('saving again after a lost reply makes one asset, with the latest values', async ({
-  plant,
-  visit,
-}) => {
-  const page = await visit(plant.manager, 'asset-form');
-  await field(page, 'Name').fill('Lathe');
-  await field(page, 'Tag').fill('L-001');
-  await page.route(
-    url => url.pathname === '/assets',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
-  await button(page, 'Save asset').click();
-  await expect(text(page, /can’t be reached/)).toBeVisible();
-  await field(page, 'Tag').fill('L-002');
-  await button(page, 'Save asset').click();
-  await expect(heading(page)).toContainText('L-002');
-  expect(await plant.manager.all('/assets?q=lathe')).toMatchObject([{tag: 'L-002'}]);
-});
+for (const [firstTry, tag] of [
+  ['was taken', 'L-001'],
+  ['was refused', 'P3-001'],
+] as const) {
+  test(`after a try that ${firstTry} but not answered, saving makes one asset with the latest values`, async ({
+    plant,
+    visit,
+  }) => {
+    const page = await visit(plant.manager, 'asset-form');
+    await field(page, 'Name').fill('Lathe');
+    await field(page, 'Tag').fill(tag);
+    await loseNextReply(page);
+    await button(page, 'Save asset').click();
+    await expect(text(page, /can’t be reached/)).toBeVisible();
+    await field(page, 'Tag').fill('L-002');
+    await button(page, 'Save asset').click();
+    await expect(heading(page)).toContainText('L-002');
+    expect(await plant.manager.all('/assets?q=lathe')).toMatchObject([{tag: 'L-002'}]);
+  });
+}
 
 test('an asset with orders is archived, leaves the list, and can be restored', async ({
   plant,

@@ -44,9 +44,12 @@ test('Acceptance check 8: the daily job generates one order and moves the plan o
   await server.restart();
   expect(await plant.manager.all('/plans')).toMatchObject([{nextDueAt: next.toISOString()}]);
   await page.goto('plans');
-  await expect(part(page, 'plan-row')).toContainText(
-    new RegExp(`(?<!\\d)${next.getUTCDate()} \\w+ ${next.getUTCFullYear()}`),
-  );
+  await expect(
+    text(
+      part(page, 'plan-row'),
+      new RegExp(`^${next.getUTCDate()} \\w+ ${next.getUTCFullYear()}$`),
+    ),
+  ).toBeVisible();
   await page.goto('orders');
   await expect(part(page, 'order-card')).toHaveText([/Monthly check/]);
 

@@ -1,9 +1,13 @@
 import {newId} from '../device/ids';
 import {failureOf, type Http} from './Http';
 
+/** The server repeats such a refusal for as long as the key is the same, so it ends the key's use. */
+export const isKeptRefusal = (error: unknown): boolean =>
+  [404, 409, 422].includes(failureOf(error).status);
+
 /** Writes one kind of record. A form keeps one of these for as long as it is open. */
 export class RecordWriter<Saved extends {id: string}, Patch extends object> {
-  private readonly key = newId();
+  private key = newId();
   private inDoubt = false;
 
   constructor(
@@ -13,16 +17,26 @@ export class RecordWriter<Saved extends {id: string}, Patch extends object> {
 
   /** Makes one record however often it is retried, and with the values of the last try. */
   async create(data: Patch): Promise<Saved> {
-    const headers = {'Idempotency-Key': this.key};
+    // After a try whose reply was lost, the answer may be that try's, and about its values.
+    const {key, inDoubt} = this;
+    const headers = {'Idempotency-Key': key};
+    let saved: Saved;
     try {
-      const saved = await this.http.call<Saved>({method: 'POST', url: this.url, headers, data});
-      // The answer may be that of an earlier try, which arrived although its reply did not.
-      return this.inDoubt ? await this.change(saved.id, data) : saved;
+      saved = await this.http.call({method: 'POST', url: this.url, headers, data});
     } catch (error) {
       const {status} = failureOf(error);
-      this.inDoubt ||= status === 0 || status >= 500;
+      if (!isKeptRefusal(error)) {
+        this.inDoubt ||= status === 0 || status >= 500;
+        throw error;
+      }
+      this.key = newId();
+      this.inDoubt = false;
+      if (inDoubt) {
+        return this.create(data);
+      }
       throw error;
     }
+    return inDoubt ? this.change(saved.id, data) : saved;
   }
 
   change(id: string, data: Patch): Promise<Saved> {

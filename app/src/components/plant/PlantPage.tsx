@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {FloatingButton} from '../ui/Buttons';
+import {Button, FloatingButton} from '../ui/Buttons';
+import {useWide} from '../ui/Flex';
+import {Plus} from '../ui/glyphs';
 import {PageFrame, type PageFrameProps} from '../ui/PageFrame';
 import {SyncStrip} from './SyncStrip';
 
@@ -9,17 +11,36 @@ export interface PlantPageProps extends Omit<PageFrameProps, 'floating' | 'onBac
   needsConnection?: boolean;
   /** The floating plus button. */
   add?: {label: string; onPress(): void};
+  /** On a wide screen `add` is a button with words, beside the title. */
+  addInHeader?: boolean;
 }
 
 /** Every signed-in screen: the frame, a back button if it was pushed, and the offline notice. */
-export function PlantPage({needsConnection, add, ...frame}: PlantPageProps): ReactElement {
+export function PlantPage({
+  needsConnection,
+  add,
+  addInHeader,
+  actions,
+  ...frame
+}: PlantPageProps): ReactElement {
   const navigation = useNavigation();
   const pushed = navigation.getState()?.type === 'stack';
+  const headed = useWide() && addInHeader && add;
   return (
     <PageFrame
       onBack={pushed ? navigation.goBack : undefined}
       strip={<SyncStrip needsConnection={needsConnection} />}
-      floating={add && <FloatingButton {...add} />}
+      floating={add && !headed && <FloatingButton {...add} />}
+      actions={
+        headed ? (
+          <>
+            {actions}
+            <Button glyph={Plus} {...add} />
+          </>
+        ) : (
+          actions
+        )
+      }
       {...frame}
     />
   );

@@ -4,7 +4,7 @@ import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {assetLine} from '../../components/plant/AssetChooser';
 import {AssetMark} from '../../components/plant/Marks';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {RecordCard} from '../../components/plant/RecordCard';
+import {RecordTile} from '../../components/plant/RecordTile';
 import type {SectionProps} from '../../components/plant/routing';
 import {Blank} from '../../components/ui/Blank';
 import {Button} from '../../components/ui/Buttons';
@@ -57,6 +57,7 @@ export function AssetListScreen({
     <PlantPage
       title="Assets"
       scroll={false}
+      addInHeader
       needsConnection={manager}
       add={manager ? add : undefined}
       actions={
@@ -94,7 +95,7 @@ export function AssetListScreen({
         {...progress}
         items={shown}
         card={asset => (
-          <RecordCard
+          <RecordTile
             testID="asset-row"
             name={asset.name}
             detail={assetLine(asset)}

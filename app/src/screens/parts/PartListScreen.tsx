@@ -1,7 +1,7 @@
 import {type Part, searcher, searchKey} from '@mmt/domain';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {RecordCard} from '../../components/plant/RecordCard';
+import {RecordTile} from '../../components/plant/RecordTile';
 import {Blank} from '../../components/ui/Blank';
 import {Button} from '../../components/ui/Buttons';
 import type {TableColumn} from '../../components/ui/DataTable';
@@ -36,7 +36,13 @@ export function PartListScreen(): ReactElement {
   const add = (): void => setOpened({});
 
   return (
-    <PlantPage needsConnection title="Parts" scroll={false} add={{label: 'Add part', onPress: add}}>
+    <PlantPage
+      needsConnection
+      title="Parts"
+      scroll={false}
+      addInHeader
+      add={{label: 'Add part', onPress: add}}
+    >
       <Row>
         <SearchBox label="Search name or part number" value={search} onChange={setSearch} />
       </Row>
@@ -50,7 +56,7 @@ export function PartListScreen(): ReactElement {
         {...progress}
         items={shown}
         card={part => (
-          <RecordCard
+          <RecordTile
             testID="part-row"
             name={part.name}
             detail={[part.partNumber, `per ${part.unit}`].filter(Boolean).join(' · ')}

@@ -1,6 +1,7 @@
 import {inviteInput, type Role} from '@mmt/domain';
 import {type ReactElement, useRef} from 'react';
 import {sendInvite} from '../../api/people/peopleCalls';
+import {isKeptRefusal} from '../../api/RecordWriter';
 import {FormText} from '../../components/plant/FormFields';
 import {FormPage} from '../../components/plant/FormFrames';
 import type {PushedProps} from '../../components/plant/routing';
@@ -24,7 +25,12 @@ export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement 
       if (sent !== lastTry.current.sent) {
         lastTry.current = {sent, key: newId()};
       }
-      const {email} = await sendInvite(http, input, lastTry.current.key);
+      const {email} = await sendInvite(http, input, lastTry.current.key).catch(error => {
+        if (isKeptRefusal(error)) {
+          lastTry.current.sent = '';
+        }
+        throw error;
+      });
       void mirror.refreshQuietly('people');
       navigation.goBack();
       showToast({tone: 'success', title: 'Invited', message: `${email} can sign in now.`});

@@ -4,7 +4,7 @@ import {type ReactElement, useState} from 'react';
 import {usePendingInvitesQuery, withdrawInvite} from '../../api/people/peopleCalls';
 import {AskThenCall} from '../../components/plant/AskThenCall';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {RecordCard, RecordName} from '../../components/plant/RecordCard';
+import {RecordTile, RecordName} from '../../components/plant/RecordTile';
 import {Banner} from '../../components/ui/Banner';
 import {Blank} from '../../components/ui/Blank';
 import {Button} from '../../components/ui/Buttons';
@@ -97,6 +97,7 @@ export function PeopleScreen(): ReactElement {
       needsConnection
       title="Users"
       scroll={false}
+      addInHeader
       add={{label: 'Invite', onPress: () => navigation.navigate('Invite')}}
     >
       <Row>
@@ -115,7 +116,7 @@ export function PeopleScreen(): ReactElement {
         {...progress}
         items={progress.loading || progress.error ? [] : seats}
         card={seat => (
-          <RecordCard
+          <RecordTile
             testID="person-row"
             {...namesOf(seat)}
             leading={faceOf(seat)}
@@ -127,7 +128,7 @@ export function PeopleScreen(): ReactElement {
               </Txt>
               {markOf(seat)}
             </Row>
-          </RecordCard>
+          </RecordTile>
         )}
         table={{columns: columnsWith(rateOf), onOpen: setOpened, rowTestID: 'person-row'}}
         onClearFilters={search ? () => setSearch('') : undefined}

@@ -35,6 +35,7 @@ export function PlanListScreen(): ReactElement {
       needsConnection
       title="Preventive plans"
       scroll={false}
+      addInHeader
       add={{label: 'Add plan', onPress: add}}
     >
       <Row>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {PeopleMark, PriorityMark} from '../../../components/plant/Marks';
-import {RecordCard, RecordName} from '../../../components/plant/RecordCard';
+import {RecordTile, RecordName} from '../../../components/plant/RecordTile';
 import {LoadFailed} from '../../../components/ui/Blank';
 import {type TableColumn, TableHead, TableRow} from '../../../components/ui/DataTable';
 import {Column, Row, useWide} from '../../../components/ui/Flex';
@@ -49,7 +49,7 @@ export const PLAN_COLUMNS: TableColumn<ShownPlan>[] = [
 export function PlanTile({plan}: {plan: ShownPlan}): ReactElement {
   const navigation = useNavigation();
   return (
-    <RecordCard
+    <RecordTile
       testID="plan-row"
       name={plan.title}
       detail={machineOf(plan)}
@@ -65,7 +65,7 @@ export function PlanTile({plan}: {plan: ShownPlan}): ReactElement {
         ]}
       />
       <PlanTechnician plan={plan} />
-    </RecordCard>
+    </RecordTile>
   );
 }
 

@@ -23,7 +23,7 @@ export function RecordName({name, detail}: NamedProps): ReactElement {
   );
 }
 
-interface RecordCardProps extends NamedProps {
+interface RecordTileProps extends NamedProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress(): void;
@@ -33,14 +33,14 @@ interface RecordCardProps extends NamedProps {
 }
 
 /** An asset, plan, part or person in a list on a narrow screen. */
-export function RecordCard({
+export function RecordTile({
   name,
   detail,
   leading,
   trailing,
   children,
   ...tap
-}: RecordCardProps): ReactElement {
+}: RecordTileProps): ReactElement {
   return (
     <GlassTap {...tap}>
       <Row gap="md">
