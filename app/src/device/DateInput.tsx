@@ -4,14 +4,8 @@ import {Keyboard, Platform, Pressable, StyleSheet, Text, View} from 'react-nativ
 import {colors} from '../theme/tokens';
 import type {DateInputProps} from './twinProps';
 
-export function DateInput({
-  label,
-  value,
-  mode,
-  onChange,
-  style,
-  textStyle,
-}: DateInputProps): ReactElement {
+export function DateInput(props: DateInputProps): ReactElement {
+  const {label, value, mode, onChange, style, textStyle} = props;
   const [open, setOpen] = useState(false);
   const start = value ?? new Date(new Date().setHours(0, 0, 0, 0));
   const shown =

@@ -10,14 +10,8 @@ const {unstable_createElement: createElement} = ReactNativeWeb as unknown as {
 const localText = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
 
-export function DateInput({
-  label,
-  value,
-  mode,
-  onChange,
-  style,
-  textStyle,
-}: DateInputProps): ReactElement {
+export function DateInput(props: DateInputProps): ReactElement {
+  const {label, value, mode, onChange, style, textStyle} = props;
   // Half-typed text is not a date yet, and must not be overwritten while the person types.
   const [typing, setTyping] = useState<string>();
   const whole = value ? localText(value) : '';
