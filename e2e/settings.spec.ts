@@ -83,7 +83,6 @@ test('someone who is on an order is told why they cannot leave', async ({plant, 
 
 const demoTest = test.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from this pattern
     async ({}, provide) => {
       const server = await startServer({demo: true});
       await provide(server);

@@ -7,10 +7,10 @@ import {PlantPage} from '../../components/plant/PlantPage';
 import {RecordTile} from '../../components/plant/RecordTile';
 import type {SectionProps} from '../../components/plant/routing';
 import {Blank} from '../../components/ui/Blank';
-import {Button} from '../../components/ui/Buttons';
+import {Button, GlyphButton} from '../../components/ui/Buttons';
 import {Chip, ChipStrip} from '../../components/ui/Chips';
 import type {TableColumn} from '../../components/ui/DataTable';
-import {Row} from '../../components/ui/Flex';
+import {Row, useWide} from '../../components/ui/Flex';
 import {GlyphTile} from '../../components/ui/Glyph';
 import {Factory, Printer} from '../../components/ui/glyphs';
 import {PagedList} from '../../components/ui/PagedList';
@@ -34,6 +34,7 @@ export function AssetListScreen({
   route,
 }: SectionProps<'Assets'>): ReactElement {
   const navigation = useNavigation();
+  const wide = useWide();
   const manager = useMe().role === 'manager';
   const [search, setSearch] = useState('');
   const words = useDeferredValue(search.trim());
@@ -48,6 +49,11 @@ export function AssetListScreen({
   const narrowTo = (wanted?: AssetStatus): void => section.setParams({status: wanted});
   const open = ({id}: Asset): void => navigation.navigate('Asset', {id});
   const add = {label: 'Add asset', onPress: () => navigation.navigate('AssetForm')};
+  const labels = {
+    label: 'Print labels',
+    glyph: Printer,
+    onPress: () => navigation.navigate('TagLabel'),
+  };
   function clear(): void {
     setSearch('');
     narrowTo(undefined);
@@ -61,14 +67,7 @@ export function AssetListScreen({
       needsConnection={manager}
       add={manager ? add : undefined}
       actions={
-        manager && (
-          <Button
-            look="white"
-            label="Print labels"
-            glyph={Printer}
-            onPress={() => navigation.navigate('TagLabel')}
-          />
-        )
+        manager && (wide ? <Button look="white" {...labels} /> : <GlyphButton {...labels} />)
       }
     >
       <Row>

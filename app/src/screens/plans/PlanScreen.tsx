@@ -80,7 +80,7 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
     <PlantPage
       narrow
       needsConnection
-      title="Preventive plan"
+      title="Plan"
       onRefresh={refresh}
       actions={
         <Button

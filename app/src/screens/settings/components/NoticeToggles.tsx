@@ -44,7 +44,7 @@ export function NoticeToggles(): ReactElement {
 
   return (
     <Section title="Notify me when">
-      <GlassPanel gap="none">
+      <GlassPanel gap="xs">
         {MUTABLE_NOTICES.filter(kind => KINDS[kind].roles.includes(me.role)).map(kind => (
           <Toggle
             key={kind}
