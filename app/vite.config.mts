@@ -37,7 +37,17 @@ export default defineConfig(({mode}) => ({
   root: here('web'),
   base: '/app/',
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
-  resolve: {extensions, alias: [{find: /^react-native$/, replacement: reactNativeWeb}]},
+  resolve: {
+    extensions,
+    alias: [
+      {find: /^react-native$/, replacement: reactNativeWeb},
+      // The same icons as plain SVG, which keeps react-native-svg out of the first download.
+      {
+        find: /^lucide-react-native\/icons\/(.+)$/,
+        replacement: 'lucide-react/dist/esm/icons/$1.mjs',
+      },
+    ],
+  },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}}},
   server: {proxy: {'^/(?!app/)': {target: 'http://127.0.0.1:8080', ws: true}}},
   worker: {format: 'es'},
@@ -46,8 +56,8 @@ export default defineConfig(({mode}) => ({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 1200,
+    // react-native-qrcode-svg ships JSX in .js files.
     rolldownOptions: {
-      // react-native-qrcode-svg ships JSX in .js files.
       moduleTypes: {'.js': 'jsx'},
       output: {codeSplitting: {groups: [{name: 'start', tags: ['$initial']}]}},
     },

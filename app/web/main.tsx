@@ -1,10 +1,12 @@
 import './jitless';
 import {createRoot} from 'react-dom/client';
 import {MaintenanceApp} from '../src/MaintenanceApp';
+import {preloadScreenAt} from '../src/navigation/routeTable';
 
 /** The service worker fetches the whole app, so it waits until the first screen has loaded. */
 const INSTALL_AFTER_MS = 3000;
 
+preloadScreenAt(location.pathname.slice(import.meta.env.BASE_URL.length));
 createRoot(document.getElementById('root') as HTMLElement).render(<MaintenanceApp />);
 
 // Browsers offer service workers and lasting storage only on HTTPS and localhost.

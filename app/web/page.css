@@ -48,7 +48,7 @@ select {
   appearance: none;
 }
 
-:focus-visible {
+:focus-visible:not([dir='auto']) {
   outline: 2px solid #0066b2;
   outline-offset: 2px;
 }

@@ -1,5 +1,6 @@
-import {type Asset, type Page, searcher, searchKey} from '@mmt/domain';
+import {type Asset, searcher, searchKey} from '@mmt/domain';
 import {useCallback, useDeferredValue, useMemo} from 'react';
+import {askForTag} from '../api/assets/assetCalls';
 import {assetsSeen, shelvedAsset} from '../redux/assetsSlice';
 import {assetsOf, assetWithTag} from '../sync/lookups';
 import {byName} from './directoryHooks';
@@ -52,7 +53,7 @@ export function useTagLookup(): (text: string) => Promise<Asset | undefined> {
       if (local) {
         return local;
       }
-      const {items} = await http.call<Page<Asset>>({url: '/assets', params: {tag: text}});
+      const {items} = await askForTag(http, text);
       store.dispatch(assetsSeen(items));
       return items[0];
     },

@@ -1,5 +1,18 @@
 import type {ReactNode} from 'react';
 import type {StyleProp, TextStyle, ViewStyle} from 'react-native';
+import type {Ramp} from '../theme/tokens';
+
+export interface RampProps {
+  ramp: Ramp;
+  diagonal?: boolean;
+}
+
+export interface GlowProps {
+  color: string;
+  /** Its centre, as shares of the parent such as "40%". */
+  x: string;
+  y: string;
+}
 
 export interface DateInputProps {
   /** The accessible name. */

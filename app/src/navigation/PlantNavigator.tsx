@@ -3,31 +3,21 @@ import {
   NavigationContainer,
   type NavigationState,
 } from '@react-navigation/native';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
 import {type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {AnyRoute} from '../components/plant/routing';
 import {useWide} from '../components/ui/Flex';
 import {useOpenNotice} from '../screens/inbox/useOpenNotice';
 import {useMe, useWorkspace} from '../data/workspaceHooks';
-import {type LazyComponent, lazily} from '../components/ui/lazily';
+import {Stack} from '../device/pushStack';
 import {linksFor} from './links';
-import {routesFor} from './routeTable';
+import {componentOf, routesFor} from './routeTable';
 import {SectionTabsNavigator as Tabs} from './SectionNavigator';
 import {Sidebar} from './Sidebar';
 
-const Stack = createNativeStackNavigator();
-
 /** Long enough for the first screen and its data to have the connection to themselves. */
 const PRELOAD_AFTER_MS = 1500;
-
-const components = new Map<AnyRoute, LazyComponent<object>>();
-
-function componentOf(route: AnyRoute): LazyComponent<object> {
-  const component = components.get(route) ?? lazily(route.load as () => ComponentType<object>);
-  components.set(route, component);
-  return component;
-}
 
 const screenOf = (
   route: AnyRoute,

@@ -1,5 +1,7 @@
 import type {Role} from '@mmt/domain';
+import type {ComponentType} from 'react';
 import type {AnyRoute, ModuleRoutes} from '../components/plant/routing';
+import {type LazyComponent, lazily} from '../components/ui/lazily';
 import {analyticsRoutes} from '../screens/analytics/analyticsRoutes';
 import {assetRoutes} from '../screens/assets/assetRoutes';
 import {homeRoutes} from '../screens/home/homeRoutes';
@@ -31,5 +33,30 @@ const MODULES: ModuleRoutes[] = [
 export function routesFor(role: Role, kind: keyof ModuleRoutes): AnyRoute[] {
   return MODULES.flatMap((module): AnyRoute[] => module[kind] ?? []).filter(
     route => route.roles?.includes(role) ?? true,
+  );
+}
+
+const components = new Map<AnyRoute, LazyComponent<object>>();
+
+export function componentOf(route: AnyRoute): LazyComponent<object> {
+  const component = components.get(route) ?? lazily(route.load as () => ComponentType<object>);
+  components.set(route, component);
+  return component;
+}
+
+/** Starts fetching the code of the screen at a path, before it is known who will see it. */
+export function preloadScreenAt(path: string): void {
+  const pattern = (route: AnyRoute): RegExp =>
+    new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`);
+  const route = MODULES.flatMap(({sections = [], pushed = []}): AnyRoute[] => [
+    ...sections,
+    ...pushed,
+  ]).find(each => pattern(each).test(path));
+  // The screen itself shows a failure, and tries again.
+  void (
+    route &&
+    componentOf(route)
+      .preload()
+      .catch(() => undefined)
   );
 }

@@ -1,4 +1,4 @@
-import {Platform, type TextStyle} from 'react-native';
+import {PixelRatio, Platform, type TextStyle} from 'react-native';
 
 export const colors = {
   primary: '#0066B2',
@@ -74,6 +74,8 @@ export const ramps = {
 
 export const glows = {blue: '#D2E0F0', green: '#E8F4E4'} as const;
 
+export const GLOW_OPACITY = 0.55;
+
 export const shadows = {
   glass: '0px 1px 2px rgba(16,24,40,0.05), 0px 6px 18px rgba(16,24,40,0.05)',
   raised: '0px 2px 6px rgba(16,24,40,0.08), 0px 10px 30px rgba(16,24,40,0.14)',
@@ -90,6 +92,16 @@ export const fonts = {bold: family('Lato-Bold'), black: family('Lato-Black')} as
 /** On the web sizes are in rem, so that they follow the browser's text size as a phone's do. */
 export const fontSize = (points: number): number =>
   Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+
+/** A width that grows with the text size, so that what would be squeezed wraps instead. */
+export const textWidth = (points: number): number =>
+  Platform.OS === 'web' ? fontSize(points) : points * PixelRatio.getFontScale();
+
+/** Text inside a fixed shape, which repeats what larger text nearby says. It does not grow. */
+export const fixedType = {
+  small: {fontSize: 12.5, lineHeight: 16},
+  large: {fontSize: 16.5, lineHeight: 21},
+} as const;
 
 const face = (
   fontFamily: string,

@@ -1,4 +1,4 @@
-import type {Asset, AssetPatch, MeterInput} from '@mmt/domain';
+import type {Asset, AssetPatch, MeterInput, Page} from '@mmt/domain';
 import type {Http} from '../Http';
 import {RecordWriter} from '../RecordWriter';
 
@@ -7,3 +7,6 @@ export const assetWriter = (http: Http): RecordWriter<Asset, AssetPatch> =>
 
 export const sendMeterReading = (http: Http, id: string, data: MeterInput): Promise<Asset> =>
   http.call({method: 'POST', url: `/assets/${id}/meter`, data});
+
+export const askForTag = (http: Http, tag: string): Promise<Page<Asset>> =>
+  http.call({url: '/assets', params: {tag}});

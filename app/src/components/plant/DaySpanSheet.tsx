@@ -1,9 +1,8 @@
 import {dayField, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {dateText, dayOf, daysAgo, noonOn} from '../../format/dates';
-import {Chip} from '../ui/Chips';
+import {Chip, ChipCloud} from '../ui/Chips';
 import {DateBox} from '../ui/DateBox';
-import {Row} from '../ui/Flex';
 import {Sheet} from '../ui/Sheet';
 
 /** Days as YYYY-MM-DD, both included. Either end may be open. */
@@ -52,7 +51,7 @@ export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps
       onClose={onClose}
       confirm={{label: 'Apply', onPress: () => !fromError && !toError && choose({from, to})}}
     >
-      <Row wrap>
+      <ChipCloud>
         {RECENT.map(([label, days]) => (
           <Chip
             key={label}
@@ -60,7 +59,7 @@ export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps
             onPress={() => choose({from: daysAgo(days - 1), to: daysAgo(0)})}
           />
         ))}
-      </Row>
+      </ChipCloud>
       <DateBox
         label="From"
         mode="date"

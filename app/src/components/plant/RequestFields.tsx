@@ -28,6 +28,13 @@ const SYMPTOMS: [title: string, category: Category][] = [
   ['Low pressure', 'hydraulic'],
 ];
 
+/** A symptom takes the place of another, and is added to words that the person typed. */
+function withSymptom(values: RequestText, title: string, category: Category): Partial<RequestText> {
+  const typed = values.title.trim();
+  const own = typed !== '' && !SYMPTOMS.some(([symptom]) => symptom === typed);
+  return own ? {title: `${typed}, ${title.toLowerCase()}`} : {title, category};
+}
+
 /** What is wrong and how badly. */
 export function ProblemFields({form}: Part): ReactElement {
   return (
@@ -42,7 +49,11 @@ export function ProblemFields({form}: Part): ReactElement {
       />
       <ChipStrip>
         {SYMPTOMS.map(([title, category]) => (
-          <Chip key={title} label={title} onPress={() => form.setMany({title, category})} />
+          <Chip
+            key={title}
+            label={title}
+            onPress={() => form.setMany(withSymptom(form.values, title, category))}
+          />
         ))}
       </ChipStrip>
       <Toggle

@@ -96,7 +96,7 @@ export function GlyphButton({
       <Glyph shape={glyph} color={color} />
       {count > 0 && (
         <View style={styles.count}>
-          <Txt kind="pill" color={colors.white}>
+          <Txt kind="pill" fixed="small" color={colors.white}>
             {count > 99 ? '99+' : count}
           </Txt>
         </View>

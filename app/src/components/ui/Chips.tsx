@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, space} from '../../theme/tokens';
 import {GlyphButton} from './Buttons';
-import {Row} from './Flex';
+import {Row, useWide} from './Flex';
 import {glass} from './Glass';
 import {Glyph, type GlyphShape} from './Glyph';
 import {Check, ChevronDown, X} from './glyphs';
@@ -71,7 +71,19 @@ export function FilterChip({label, value, onOpen, onClear}: FilterChipProps): Re
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of a parent padded by `inset`. */
+/** Chips on as many lines as they need. */
+export function ChipCloud({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Row wrap style={styles.cloud}>
+      {children}
+    </Row>
+  );
+}
+
+/**
+ * Where there may be no finger to swipe with, a cloud. Otherwise one line that scrolls sideways,
+ * out to the edges of a parent padded by `inset`.
+ */
 export function ChipStrip({
   inset = 'lg',
   children,
@@ -79,7 +91,9 @@ export function ChipStrip({
   inset?: keyof typeof space;
   children: ReactNode;
 }): ReactElement {
-  return (
+  return useWide() ? (
+    <ChipCloud>{children}</ChipCloud>
+  ) : (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -94,6 +108,7 @@ export function ChipStrip({
 
 const styles = StyleSheet.create({
   fit: {maxWidth: '100%'},
+  cloud: {rowGap: 0},
   chip: {
     minHeight: 38,
     paddingHorizontal: space.md,

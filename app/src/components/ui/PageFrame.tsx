@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, shadows, sizes, space} from '../../theme/tokens';
+import {colors, shadows, sizes, space, textWidth} from '../../theme/tokens';
 import {FLOATING_CLEARANCE, GlyphButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
 import {ChevronLeft, X} from './glyphs';
@@ -62,11 +62,11 @@ export function PageFrame(props: PageFrameProps): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Column gap="sm" style={[lane, styles.top]}>
           {props.masthead ?? (
-            <Row gap="md" style={styles.bar}>
+            <Row wrap gap="md" style={styles.bar}>
               {onBack && (
                 <GlyphButton label="Back" glyph={form ? X : ChevronLeft} onPress={onBack} />
               )}
-              <Column gap="none" fill>
+              <Column gap="none" fill style={styles.titles}>
                 <Txt kind={onBack ? 'bar' : 'title'} heading={1} numberOfLines={2}>
                   {title}
                 </Txt>
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
   formLane: {maxWidth: sizes.form},
   top: {paddingVertical: space.sm},
   bar: {minHeight: sizes.touch},
+  titles: {minWidth: textWidth(120)},
   body: {gap: space.xl, paddingTop: space.sm},
   formBody: {gap: space.md, paddingTop: space.xs},
   footer: {paddingTop: space.md, backgroundColor: colors.glassStrong, boxShadow: shadows.upward},

@@ -49,7 +49,7 @@ export function Avatar({name, size = 36}: {name: string; size?: number}): ReactE
     .map(word => [...word][0] ?? '');
   return (
     <View aria-hidden style={[styles.avatar, {minWidth: size, minHeight: size}]}>
-      <Txt kind={size > 40 ? 'lead' : 'pill'} color={colors.white}>
+      <Txt kind="pill" fixed={size > 40 ? 'large' : 'small'} color={colors.white}>
         {letters.join('').toUpperCase()}
       </Txt>
     </View>

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, space} from '../../theme/tokens';
+import {colors, space, textWidth} from '../../theme/tokens';
 import {Column, Row} from './Flex';
 import {Txt} from './Txt';
 
@@ -34,7 +34,11 @@ export interface Fact {
   snug?: boolean;
 }
 
-const WIDTHS = {1: '100%', 2: '44%', 3: '27%'} as const;
+const WIDTHS = {
+  1: {flexBasis: '100%'},
+  2: {flexBasis: '44%', minWidth: textWidth(120)},
+  3: {flexBasis: '27%', minWidth: textWidth(76)},
+} as const;
 
 /** A grid of labels over values. A fact with no value is left out. */
 export function Facts({
@@ -48,11 +52,7 @@ export function Facts({
     <Row wrap top gap="md">
       {facts.map(({label, value, snug}) =>
         value ? (
-          <Column
-            key={label}
-            gap="xs"
-            style={snug ? styles.snug : [styles.fact, {flexBasis: WIDTHS[columns]}]}
-          >
+          <Column key={label} gap="xs" style={snug ? styles.snug : [styles.fact, WIDTHS[columns]]}>
             <Txt kind="meta" quiet>
               {label}
             </Txt>

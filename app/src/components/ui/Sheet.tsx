@@ -22,7 +22,7 @@ export interface SheetProps {
   confirm?: SheetAction;
   /** The grey button beside it. Without one, it reads "Back" and closes. */
   dismiss?: SheetAction;
-  /** Stays in view above the part that scrolls. */
+  /** A search field above the part that scrolls. The sheet then keeps its height as results change. */
   header?: ReactNode;
   /** Holds typed text, so a stray tap outside must not close it. */
   guarded?: boolean;
@@ -58,7 +58,10 @@ export function Sheet({
           onStartShouldSetResponder={() => !guarded}
           onResponderRelease={onClose}
         />
-        <Moving style={[styles.panel, shape]} motion={wide ? 'settle' : 'rise'}>
+        <Moving
+          style={[styles.panel, shape, Boolean(header) && styles.steady]}
+          motion={wide ? 'settle' : 'rise'}
+        >
           {!wide && <View style={styles.handle} />}
           <Row style={styles.titleRow}>
             <Txt kind="section" heading={2} centred fill>
@@ -115,6 +118,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     boxShadow: shadows.raised,
   },
+  steady: {height: '80%'},
   sheet: {borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet},
   dialog: {
     width: sizes.dialog,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {colors, type} from '../../theme/tokens';
+import {colors, fixedType, type} from '../../theme/tokens';
 
 export interface TxtProps extends TextProps {
   kind?: keyof typeof type;
@@ -10,6 +10,8 @@ export interface TxtProps extends TextProps {
   centred?: boolean;
   /** Takes the spare width of its row. */
   fill?: boolean;
+  /** Keeps this size whatever the person's text size. */
+  fixed?: keyof typeof fixedType;
   /** Makes it a heading of this level for screen readers. */
   heading?: 1 | 2 | 3;
 }
@@ -22,6 +24,7 @@ export function Txt({
   quiet,
   centred,
   fill,
+  fixed,
   heading,
   style,
   ...rest
@@ -29,9 +32,11 @@ export function Txt({
   return (
     <Text
       {...(heading && {role: 'heading', 'aria-level': heading})}
+      allowFontScaling={!fixed}
       {...rest}
       style={[
         faces[kind],
+        fixed && fixedType[fixed],
         quiet ? styles.quiet : styles.ink,
         color !== undefined && {color},
         centred && styles.centred,

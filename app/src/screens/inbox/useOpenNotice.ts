@@ -1,12 +1,13 @@
 import type {Notice} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
+import {markNoticesRead} from '../../api/account/noticeCalls';
 import {useWorkspace} from '../../data/workspaceHooks';
 import type {Workspace} from '../../sync/Workspace';
 
 /** With no ids, all of them. */
 export async function markRead({http, mirror}: Workspace, ids?: string[]): Promise<void> {
-  await http.call({method: 'POST', url: '/notifications/read', data: {ids}});
+  await markNoticesRead(http, ids);
   await mirror.refreshQuietly('notices');
 }
 

@@ -1,8 +1,7 @@
 import {LIMITS, textField} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import * as z from 'zod';
-import {Chip} from '../../ui/Chips';
-import {Row} from '../../ui/Flex';
+import {Chip, ChipCloud} from '../../ui/Chips';
 import {FormText} from '../FormFields';
 import {FormSheet} from '../FormFrames';
 import {useForm} from '../useForm';
@@ -35,7 +34,7 @@ export function NoteSheet({
   return (
     <FormSheet {...sheet} form={form}>
       {quickNotes && (
-        <Row wrap>
+        <ChipCloud>
           {quickNotes.map(note => (
             <Chip
               key={note}
@@ -45,7 +44,7 @@ export function NoteSheet({
               }
             />
           ))}
-        </Row>
+        </ChipCloud>
       )}
       <FormText form={form} name="note" label={label} required multiline />
     </FormSheet>

@@ -78,7 +78,7 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
             <OptionRow
               key={part.id}
               label={part.name}
-              detail={[part.partNumber, `${money(part.unitCost)} per ${part.unit}`]
+              detail={[part.partNumber, `${money(part.unitCost)} / ${part.unit}`]
                 .filter(Boolean)
                 .join(' · ')}
               onPress={() => choose(part)}

@@ -6,7 +6,7 @@ import {GlassPanel} from '../../../components/ui/Glass';
 import {Txt} from '../../../components/ui/Txt';
 import {useMoney} from '../../../data/workspaceHooks';
 import {figureText} from '../../../format/numbers';
-import {colors} from '../../../theme/tokens';
+import {colors, textWidth} from '../../../theme/tokens';
 
 const NONE = '—';
 
@@ -56,6 +56,6 @@ export function KeyFigures({figures}: {figures: Analytics}): ReactElement {
 
 const styles = StyleSheet.create({
   grid: {alignItems: 'stretch'},
-  half: {flexGrow: 1, flexBasis: '45%'},
+  half: {flexGrow: 1, flexBasis: '45%', minWidth: textWidth(140)},
   quarter: {flexGrow: 1, flexBasis: '20%', minWidth: 200},
 });

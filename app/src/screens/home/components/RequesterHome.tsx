@@ -1,15 +1,22 @@
+import {isFinal, LIVE_STATUSES, STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoRequests} from '../../../components/plant/NoRequests';
 import {Button} from '../../../components/ui/Buttons';
 import {ScanLine} from '../../../components/ui/glyphs';
 import {Hero} from '../../../components/ui/Hero';
+import {useOrderList} from '../../../data/orderHooks';
 import {HeroWords} from './HeroWords';
-import {OrdersSection} from './OrdersSection';
+import {HOME_PAGE_SIZE, ListedSection} from './OrdersSection';
 import {SyncPanel} from './SyncPanel';
+
+const FINISHED_SHOWN = 5;
 
 export function RequesterHome(): ReactElement {
   const navigation = useNavigation();
+  // Finished requests come last, so that they never push one that needs an answer out of sight.
+  const live = useOrderList({status: [...LIVE_STATUSES]}, HOME_PAGE_SIZE);
+  const finished = useOrderList({status: STATUSES.filter(isFinal)}, FINISHED_SHOWN);
   return (
     <>
       <Hero>
@@ -28,7 +35,17 @@ export function RequesterHome(): ReactElement {
         </HeroWords>
       </Hero>
       <SyncPanel />
-      <OrdersSection title="My requests" filter={{}} most={10} empty={<NoRequests />} />
+      <ListedSection
+        title="My requests"
+        filter={{}}
+        list={{
+          ...live,
+          orders: [...live.orders, ...finished.orders.slice(0, FINISHED_SHOWN)],
+          loading: live.loading || finished.loading,
+        }}
+        most={HOME_PAGE_SIZE}
+        empty={<NoRequests />}
+      />
     </>
   );
 }

@@ -50,7 +50,7 @@ export function ProgressTrack({status}: {status: Status}): ReactElement {
                 ]}
               />
             </Row>
-            <Txt kind={here ? 'pill' : 'meta'} quiet={!here} centred numberOfLines={2}>
+            <Txt kind={here ? 'pill' : 'meta'} quiet={!here} centred fixed="small">
               {STATUS_NAMES[here ? status : stop]}
             </Txt>
           </Column>

@@ -1,5 +1,6 @@
 import {mayEditEntry, memberPatch, type WorkLog} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
+import {changeMember} from '../../../api/people/peopleCalls';
 import {FormNumber} from '../../../components/plant/FormFields';
 import {FormSheet} from '../../../components/plant/FormFrames';
 import {useForm} from '../../../components/plant/useForm';
@@ -26,7 +27,7 @@ function RerateSheet({order, log, onClose}: ZeroRateProps & {onClose(): void}): 
     toInput: ({hourlyRate}) => ({hourlyRate: typedValue(hourlyRate) ?? NaN}),
     async onSubmit(data) {
       if (data.hourlyRate !== worker?.hourlyRate) {
-        await http.call({method: 'PATCH', url: `/users/${log.technicianId}`, data});
+        await changeMember(http, log.technicianId, data);
         await mirror.refreshQuietly('people', 'profile');
       }
       await queue.submit(order.id, {type: 'editLog', entryId: log.id, body: {rerate: true}});

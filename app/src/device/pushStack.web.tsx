@@ -1,0 +1,24 @@
+import {createNavigatorFactory, StackRouter, useNavigationBuilder} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+/**
+ * What native-stack does in a browser, which is to show the top screen and hide the rest, without
+ * the headers and animation code that it would add to the first download.
+ */
+function WebStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactElement {
+  const {state, descriptors, NavigationContent} = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      {state.routes.map(({key}, index) => (
+        <View key={key} style={index === state.index ? styles.shown : styles.hidden}>
+          {descriptors[key]?.render()}
+        </View>
+      ))}
+    </NavigationContent>
+  );
+}
+
+export const Stack = createNavigatorFactory(WebStack)();
+
+const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});
