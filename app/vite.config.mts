@@ -59,7 +59,6 @@ export default defineConfig(({mode}) => ({
     // react-native-qrcode-svg ships JSX in .js files.
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
-      output: {codeSplitting: {groups: [{name: 'start', tags: ['$initial']}]}},
     },
   },
   plugins: [

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 import type {OrderList} from '../../data/orderHooks';
 import {useNow} from '../../data/useNow';
 import {LoadFailed} from '../ui/Blank';
@@ -8,6 +8,8 @@ import {Column, useWide} from '../ui/Flex';
 import {Placeholders} from '../ui/Placeholders';
 import {OrderCard} from './OrderCard';
 import {useOrderColumns} from './orderColumns';
+
+const FIRST_PAINTED = 2;
 
 interface OrderStackProps {
   list: OrderList;
@@ -21,7 +23,9 @@ export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
   const now = useNow();
   const columns = useOrderColumns(now);
   const wide = useWide();
-  const orders = list.orders.slice(0, most);
+  // A phone shows about two cards, so the rest are drawn after those have been painted.
+  const drawn = useDeferredValue(list.orders.length > 0 && most, false) || FIRST_PAINTED;
+  const orders = list.orders.slice(0, wide ? most : Math.min(most, drawn));
   if (orders.length === 0) {
     if (list.error) {
       return <LoadFailed message={list.error} onRetry={list.refresh} />;
