@@ -97,7 +97,7 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
     await page.keyboard.type(words);
   };
 
-  await enter(button(page, 'Report a problem'));
+  await enter(button(page, 'Raise a request'));
   await enter(button(page, /^Machine:/));
   await type('Search by name, tag or location', 'p3-001');
   await enter(button(sheet(page), /^Press 3/));

@@ -19,7 +19,6 @@ export const test = base.extend<
   {server: RunningServer}
 >({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures from this pattern
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

@@ -12,7 +12,7 @@ import {useOpenNotice} from '../screens/inbox/useOpenNotice';
 import {useMe, useWorkspace} from '../data/workspaceHooks';
 import {Stack} from '../device/pushStack';
 import {linksFor} from './links';
-import {componentOf, routesFor} from './routeTable';
+import {componentOf, routesFor, sectionOver} from './routeTable';
 import {SectionTabsNavigator as Tabs} from './SectionNavigator';
 import {Sidebar} from './Sidebar';
 
@@ -43,11 +43,11 @@ function Shell({state, children}: {state: NavigationState; children: ReactNode})
   const openNotice = useOpenNotice();
   useEffect(() => push.onOpen(openNotice), [push, openNotice]);
   const [sections] = state.routes;
-  const scanning = state.routes[state.index]?.name === 'Scan';
-  const section = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
+  const beneath = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
+  const section = sectionOver(state.routes[state.index]?.name) ?? beneath;
   return (
     <View style={styles.shell}>
-      {useWide() && <Sidebar current={scanning ? 'Scan' : section} />}
+      {useWide() && <Sidebar current={section} />}
       <View style={styles.stack}>{children}</View>
     </View>
   );

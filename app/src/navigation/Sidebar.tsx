@@ -34,7 +34,7 @@ export function Sidebar({current}: {current: string}): ReactElement {
           </Column>
         </Row>
         <Button
-          label="Report a problem"
+          label="Raise a request"
           glyph={Plus}
           onPress={() => navigation.navigate('NewRequest')}
         />

@@ -30,6 +30,17 @@ const MODULES: ModuleRoutes[] = [
   settingsRoutes,
 ];
 
+const ROUTES = MODULES.flatMap(({sections = [], pushed = []}): AnyRoute[] => [
+  ...sections,
+  ...pushed,
+]);
+
+/** The screen whose path begins that of another: Orders for an order, Assets for an asset. */
+export function sectionOver(name: string | undefined): string | undefined {
+  const top = ROUTES.find(route => route.name === name)?.path.split('/')[0];
+  return ROUTES.find(route => route.path === top)?.name;
+}
+
 export function routesFor(role: Role, kind: keyof ModuleRoutes): AnyRoute[] {
   return MODULES.flatMap((module): AnyRoute[] => module[kind] ?? []).filter(
     route => route.roles?.includes(role) ?? true,
@@ -48,10 +59,7 @@ export function componentOf(route: AnyRoute): LazyComponent<object> {
 export function preloadScreenAt(path: string): void {
   const pattern = (route: AnyRoute): RegExp =>
     new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`);
-  const route = MODULES.flatMap(({sections = [], pushed = []}): AnyRoute[] => [
-    ...sections,
-    ...pushed,
-  ]).find(each => pattern(each).test(path));
+  const route = ROUTES.find(each => pattern(each).test(path));
   // The screen itself shows a failure, and tries again.
   void (
     route &&

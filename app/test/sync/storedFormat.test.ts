@@ -1,0 +1,76 @@
+// The fixtures are what released versions left on a technician's device. Never edit one: when
+// STORED_FORMAT goes up, add a migration, and a new fixture beside them.
+import {readdirSync, readFileSync} from 'node:fs';
+import {afterAll, describe, expect, test} from 'vitest';
+import {createPlant, startServer} from '../../../testing/harness';
+import {STORED_FORMAT} from '../../src/redux/Keeper';
+import {JPEG} from './support/changes';
+import {startFaultyLink} from './support/faultyLink';
+import {SimulatedDevice} from './support/simulatedDevice';
+
+const FOLDER = new URL('fixtures/', import.meta.url);
+const server = await startServer();
+afterAll(() => server.stop());
+
+test('the present format has a fixture', () => {
+  expect(readdirSync(FOLDER)).toContain(`device-format-${STORED_FORMAT}.json`);
+});
+
+const RESOLVED = {
+  status: 'resolved',
+  assetVerifiedMethod: 'scanned',
+  totals: {minutes: 90, total: 85},
+};
+const RAISED = {title: 'Guard is loose', description: 'On the left side', priority: 'high'};
+
+function deviceHolding(stored: string, address: string) {
+  const {ids, disk} = JSON.parse(stored);
+  const device = new SimulatedDevice(address);
+  device.disks.set(ids.technician, new Map(Object.entries(disk)));
+  return device;
+}
+
+describe.each(readdirSync(FOLDER))('%s', name => {
+  const stored = readFileSync(new URL(name, FOLDER), 'utf8');
+  const {ids} = JSON.parse(stored);
+
+  test('opens whole with no network', async () => {
+    const link = await startFaultyLink(server.url);
+    link.choose = () => 'dropRequest';
+    const device = await deviceHolding(stored, link.url).start({id: ids.technician, token: 'none'});
+    expect(device.entries).toHaveLength(17);
+    expect(device.state.drafts).toMatchObject({
+      timer: {orderId: ids.job},
+      request: {title: 'Half-written'},
+    });
+    expect(device.orders.find(order => order.id === ids.job)).toMatchObject(RESOLVED);
+    expect(device.orders.find(order => order.number === 0)).toMatchObject(RAISED);
+    await device.kill();
+    link.close();
+  });
+
+  test('has a queue that the server accepts', async () => {
+    const plant = await createPlant(server);
+    const job = await plant.orderIn('assigned');
+    // The same records exist on this server under other ids.
+    const here = {...plant, job};
+    const moved = Object.keys(ids).reduce(
+      (text, what) => text.replaceAll(ids[what], here[what].id),
+      stored,
+    );
+    const device = deviceHolding(moved, server.url);
+    device.photos.has = () => true;
+    device.photos.get = () => JPEG;
+    await (await device.start(plant.technician)).drained();
+
+    const photo = {attachments: [{uploadState: 'uploaded'}]};
+    expect(await plant.manager.all('/workorders?full=true')).toMatchObject([
+      {...RAISED, ...photo},
+      {...RESOLVED, ...photo},
+    ]);
+    expect(device.entries).toMatchObject([
+      {state: 'refused', reason: expect.stringContaining('Already cancelled')},
+    ]);
+    await device.kill();
+  });
+});
