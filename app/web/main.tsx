@@ -6,6 +6,10 @@ import {preloadScreenAt} from '../src/navigation/routeTable';
 /** The service worker fetches the whole app, so it waits until the first screen has loaded. */
 const INSTALL_AFTER_MS = 3000;
 
+// Asked for now, the fonts are there for the first layout, which is then not done twice.
+for (const font of ['Lato-Bold', 'Lato-Black']) {
+  document.fonts.load(`1em ${font}`).catch(() => undefined);
+}
 preloadScreenAt(location.pathname.slice(import.meta.env.BASE_URL.length));
 createRoot(document.getElementById('root') as HTMLElement).render(<MaintenanceApp />);
 

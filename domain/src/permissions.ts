@@ -52,3 +52,9 @@ export const suppliesPhotos = (order: People, actor: Actor, kind: PhotoKind): bo
   stands(order, actor, 'manager', kind === 'issue' ? 'requester' : 'assignee');
 
 export const mayReadMeter = (actor: Actor): boolean => actor.role !== 'requester';
+
+/** Whose time a person may log, the likeliest first: their own if the job is theirs. */
+export function loggableFor(order: People, actor: Actor): string[] {
+  const others = actor.role === 'manager' ? order.assigneeIds.filter(id => id !== actor.id) : [];
+  return stands(order, actor, 'assignee') ? [actor.id, ...others] : [...others, actor.id];
+}

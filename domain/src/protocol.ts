@@ -16,3 +16,6 @@ export function correctClock(occurredAt: string, deviceNow: string, serverNow: s
   const age = Date.parse(deviceNow) - Date.parse(occurredAt);
   return new Date(Math.max(0, Date.parse(serverNow) - Math.max(0, age))).toISOString();
 }
+
+/** A rule's refusal is an answer like any other: the same idempotency key gets it again. */
+export const KEPT_REFUSALS: readonly number[] = [404, 409, 422];

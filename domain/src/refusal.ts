@@ -1,4 +1,4 @@
-export const NOT_ALLOWED = 'Action not allowed in this state.';
+const NOT_ALLOWED = 'Action not allowed in this state.';
 
 export interface RefusalDetail {
   reason?: string;

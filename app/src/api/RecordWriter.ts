@@ -1,9 +1,10 @@
+import {KEPT_REFUSALS} from '@mmt/domain';
 import {newId} from '../device/ids';
 import {failureOf, type Http} from './Http';
 
 /** The server repeats such a refusal for as long as the key is the same, so it ends the key's use. */
 export const isKeptRefusal = (error: unknown): boolean =>
-  [404, 409, 422].includes(failureOf(error).status);
+  KEPT_REFUSALS.includes(failureOf(error).status);
 
 /** Writes one kind of record. A form keeps one of these for as long as it is open. */
 export class RecordWriter<Saved extends {id: string}, Patch extends object> {

@@ -13,7 +13,6 @@ export type GateState =
   | {stage: 'inside'; workspace: Workspace};
 
 const SIGN_IN_TOPIC = 'sign-in';
-const SIGN_OUT_TIMEOUT_MS = 4000;
 
 /** Decides who is using the device, and opens and closes their workspace. */
 export class Gatekeeper {
@@ -51,16 +50,15 @@ export class Gatekeeper {
   readonly signOut = async (): Promise<void> => {
     const {workspace} = this;
     this.workspace = undefined;
-    // Without a connection the token cannot be revoked, but no one holds it any more.
-    await workspace?.http
-      .call({method: 'POST', url: '/auth/signout', timeout: SIGN_OUT_TIMEOUT_MS})
-      .catch(() => undefined);
+    // It does not wait for the server. Offline the token is not revoked, but no one holds it any more.
+    workspace?.http.call({method: 'POST', url: '/auth/signout'}).catch(() => undefined);
     await this.leave(workspace);
   };
 
   /** Follows the stored sign-in, which another browser tab may have changed. */
   private async resume(): Promise<void> {
-    const [address, secret] = await Promise.all([readAddress(), readSecret()]);
+    // Android can lose the key to its keychain entry. Signing in again replaces the entry.
+    const [address, secret] = await Promise.all([readAddress(), readSecret().catch(() => null)]);
     const keys = secret ? (JSON.parse(secret) as SignInKeys) : undefined;
     // The keychain outlives the app on iOS: a token with no address is from an earlier install.
     if (address && keys?.address === address) {
@@ -95,8 +93,7 @@ export class Gatekeeper {
   private async leave(workspace: Workspace | undefined, why?: string): Promise<void> {
     if (workspace) {
       hideAllToasts();
-      const closed = workspace.close(true);
-      await Promise.all([closed, writeSecret(null)]);
+      await Promise.allSettled([writeSecret(null), workspace.close(true)]);
       this.show({stage: 'signIn', address: workspace.http.address, why});
       thisDevice.tellOtherTabs(SIGN_IN_TOPIC);
     }

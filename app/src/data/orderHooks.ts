@@ -90,7 +90,7 @@ export function useOrderList(
 }
 
 /** One order as the device has it, without asking the server. */
-export function useHeldOrder(id: string | undefined): ShownOrder | undefined {
+function useHeldOrder(id: string | undefined): ShownOrder | undefined {
   const {replayer} = useWorkspace();
   return usePersonal(state => (id ? replayer.orders(state).get(id) : undefined));
 }

@@ -1,11 +1,8 @@
-import {useState, type ChangeEvent, type ComponentType, type ReactElement} from 'react';
-import * as ReactNativeWeb from 'react-native';
+import {useState, type ChangeEvent, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+// @ts-expect-error react-native-web has no types. This makes a DOM element that takes its styles.
+import {unstable_createElement as createElement} from 'react-native-web';
 import type {DateInputProps} from './twinProps';
-
-/** Makes a DOM element that takes React Native styles. The phone's types don't know of it. */
-const {unstable_createElement: createElement} = ReactNativeWeb as unknown as {
-  unstable_createElement: (tag: string | ComponentType, props: object) => ReactElement;
-};
 
 const localText = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
@@ -34,6 +31,6 @@ export function DateInput(props: DateInputProps): ReactElement {
   });
 }
 
-const styles = ReactNativeWeb.StyleSheet.create({
+const styles = StyleSheet.create({
   input: {boxSizing: 'border-box', width: '100%', borderStyle: 'solid', borderWidth: 0},
 });

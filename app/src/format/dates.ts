@@ -50,3 +50,17 @@ export function stopwatchText(since: string, now: string): string {
   const seconds = Math.max(0, Math.floor((Date.parse(now) - Date.parse(since)) / 1000));
   return `${Math.floor(seconds / 3600)}:${two(Math.floor(seconds / 60) % 60)}:${two(seconds % 60)}`;
 }
+
+/** Days as YYYY-MM-DD, both included. Either end may be open. */
+export interface DaySpan {
+  from?: string;
+  to?: string;
+}
+
+export function spanText({from, to}: DaySpan): string | undefined {
+  const [first, last] = [from, to].map(day => day && dateText(noonOn(day)));
+  if (first && last) {
+    return first === last ? first : `${first} – ${last}`;
+  }
+  return first ? `From ${first}` : last && `Until ${last}`;
+}

@@ -8,6 +8,7 @@ import {type ComponentType, type ReactElement, type ReactNode, useEffect, useMem
 import {StyleSheet, View} from 'react-native';
 import type {AnyRoute} from '../components/plant/routing';
 import {useWide} from '../components/ui/Flex';
+import {preloadEverything} from '../components/ui/lazily';
 import {useOpenNotice} from '../screens/inbox/useOpenNotice';
 import {useMe, useWorkspace} from '../data/workspaceHooks';
 import {Stack} from '../device/pushStack';
@@ -62,11 +63,7 @@ export function PlantNavigator(): ReactElement {
   const links = useMemo(() => linksFor(role), [role]);
   // Where there is no service worker, this is what lets every screen open after the Wi-Fi drops.
   useEffect(() => {
-    const routes = [...routesFor(role, 'pushed'), ...routesFor(role, 'sections')];
-    const timer = setTimeout(
-      () => void Promise.allSettled(routes.map(route => componentOf(route).preload())),
-      PRELOAD_AFTER_MS,
-    );
+    const timer = setTimeout(preloadEverything, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, [role]);
   return (

@@ -15,6 +15,8 @@ export interface RequestDraft {
 export interface ResolveDraft {
   note: string;
   minutes: string;
+  /** How many logs the order had when the minutes were typed. */
+  logCount?: number;
   photoIds: string[];
 }
 

@@ -16,6 +16,8 @@ export interface QueueEntry {
   /** Uploads of a photo that went wrong while the server could be reached. */
   attempts: number;
   reason?: string;
+  /** A photo that the server does not expect, and so would not take once the order is final. */
+  unannounced?: boolean;
   /** The refused entry that this one cannot go without. */
   blockedBy?: string;
   /** The idempotency key of "Send to a manager", as the entry's own is spent on its refusal. */

@@ -1,15 +1,17 @@
-import type {Change, Order} from '@mmt/domain';
-import type {Http} from '../api/Http';
+import {type Change, isFinal, type Order, Refusal} from '@mmt/domain';
+import {failureText, type Http} from '../api/Http';
 import {subjectOf} from '../format/words';
 import type {Keeper} from '../redux/Keeper';
 import {queueChanged, type QueueEntry} from '../redux/queueSlice';
 import {changeText, changeTitle} from './changeWords';
-import {announcedPhotos} from './dependence';
+import {announcedPhotos, yieldingTo} from './dependence';
 import type {DevicePorts} from './devicePorts';
 import {queueOf} from './lookups';
 import type {PersonalStore} from './personalStore';
 import {previewChange, type Replayer} from './replay';
 import type {Sender} from './Sender';
+
+type About = Pick<QueueEntry, 'orderId' | 'subject'>;
 
 const photosOf = (entries: QueueEntry[]): string[] =>
   entries.flatMap(({change}) => (change.type === 'photo' ? change.body.id : []));
@@ -35,32 +37,74 @@ export class ChangeQueue {
     await this.commit([], this.entriesFor(orderId, changes));
   }
 
-  /** Sends a corrected change in the place of a refused one, followed by what waited on it. */
-  async resubmit(refused: QueueEntry, change: Change): Promise<void> {
+  /**
+   * Submits time or parts. They were really spent, so if the order has moved on they are kept
+   * under "Not sent", from where they can reach a manager.
+   */
+  async submitSpent(about: About, ...changes: Change[]): Promise<void> {
+    try {
+      await this.submit(about.orderId, ...changes);
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.fields) {
+        throw error;
+      }
+      const reason = failureText(error);
+      const place = this.nextPlace();
+      await this.commit(
+        [],
+        changes.map((change, index) => ({
+          ...this.entry(about, change, place + index),
+          state: 'refused',
+          reason,
+        })),
+      );
+      this.parts.ports.toast({
+        tone: 'error',
+        title: 'Kept under “Not sent”',
+        message: `${reason} You can send it to a manager from there.`,
+      });
+    }
+  }
+
+  /** Sends a refused change again with corrections, followed by what waited on it. */
+  async resubmit(refused: QueueEntry, edits: object = {}): Promise<void> {
+    const {orderId, change} = refused;
+    // Whoever sends a status change again does so knowing the order as it is now.
+    const known = change.type === 'status' && {reopens: this.orderOf(orderId)?.reopens};
+    const entries = this.entriesFor(orderId, [
+      {...change, body: {...change.body, ...known, ...edits}} as Change,
+    ]);
     const family = this.familyOf(refused);
-    const announced = announcedPhotos(refused.change);
-    const followers = family
-      .slice(1)
-      .filter(each => each.change.type !== 'photo' || !announced.includes(each.change.body.id));
-    const timed = {
-      ...change,
-      body: {occurredAt: refused.change.body.occurredAt, ...change.body},
-    } as Change;
-    const entries = this.entriesFor(refused.orderId, [timed]);
     const last = entries.at(-1)?.place ?? 0;
-    const again = followers.map((each, index) => this.entry(each, each.change, last + 1 + index));
+    const again = family
+      .slice(1)
+      .filter(
+        each =>
+          each.change.type !== 'photo' || !announcedPhotos(change).includes(each.change.body.id),
+      )
+      .map((each, index) => ({
+        ...this.entry(each, yieldingTo(edits, change, each.change), last + 1 + index),
+        unannounced: each.unannounced,
+      }));
     await this.commit(family, [...entries, ...again]);
   }
 
-  /** Keeps a change that the device already knows to be too late under "Not sent". */
-  setAside(
-    about: Pick<QueueEntry, 'orderId' | 'subject'>,
-    change: Change,
-    reason: string,
-  ): Promise<void> {
-    return this.commit(
-      [],
-      [{...this.entry(about, change, this.nextPlace()), state: 'refused', reason}],
+  /** Adds the photos of a refused Resolve to the order as it is. The note stays under "Not sent". */
+  async salvagePhotos(refused: QueueEntry): Promise<void> {
+    const [, ...photos] = this.familyOf(refused);
+    const rest = {
+      ...refused,
+      change: {...refused.change, body: {...refused.change.body, photoIds: []}} as Change,
+    };
+    await this.commit(
+      [refused, ...photos],
+      [
+        rest,
+        ...this.entriesFor(
+          refused.orderId,
+          photos.map(each => each.change),
+        ),
+      ],
     );
   }
 
@@ -72,8 +116,22 @@ export class ChangeQueue {
     this.parts.sender.hurry();
   }
 
+  /** The server is told of a photo that it expects, so that no one waits for it. */
   discard(entry: QueueEntry): Promise<void> {
-    return this.commit(this.familyOf(entry), []);
+    const {orderId, change} = entry;
+    const order = this.orderOf(orderId);
+    const expected =
+      change.type === 'photo' && !entry.unannounced && order && !isFinal(order.status);
+    const notice = expected
+      ? [
+          this.entry(
+            entry,
+            {type: 'abandonPhoto', entryId: change.body.id, body: {}},
+            this.nextPlace(),
+          ),
+        ]
+      : [];
+    return this.commit(this.familyOf(entry), notice);
   }
 
   /** Delivers a log or part that came too late as a notification to the managers. */
@@ -94,6 +152,10 @@ export class ChangeQueue {
     await this.commit(family, []);
   }
 
+  private orderOf(id: string): Order | undefined {
+    return this.parts.replayer.orders(this.parts.store.getState()).get(id);
+  }
+
   private familyOf(root: QueueEntry): QueueEntry[] {
     return [
       root,
@@ -104,7 +166,7 @@ export class ChangeQueue {
   private entriesFor(orderId: string, changes: Change[]): QueueEntry[] {
     const state = this.parts.store.getState();
     const occurredAt = new Date().toISOString();
-    let order: Order | undefined = this.parts.replayer.orders(state).get(orderId);
+    let order: Order | undefined = this.orderOf(orderId);
     let place = this.nextPlace();
     return changes.flatMap(given => {
       const change = {...given, body: {occurredAt, ...given.body}} as Change;
@@ -115,7 +177,11 @@ export class ChangeQueue {
         type: 'photo',
         body: {id, kind, occurredAt},
       }));
-      return [change, ...photos].map(each => this.entry(about, each, place++));
+      const own = {
+        ...this.entry(about, change, place++),
+        ...(change.type === 'photo' && {unannounced: true}),
+      };
+      return [own, ...photos.map(photo => this.entry(about, photo, place++))];
     });
   }
 
@@ -123,11 +189,7 @@ export class ChangeQueue {
     return Math.max(Date.now(), (queueOf(this.parts.store.getState()).at(-1)?.place ?? 0) + 1);
   }
 
-  private entry(
-    {orderId, subject}: Pick<QueueEntry, 'orderId' | 'subject'>,
-    change: Change,
-    place: number,
-  ): QueueEntry {
+  private entry({orderId, subject}: About, change: Change, place: number): QueueEntry {
     return {
       id: this.parts.ports.newId(),
       orderId,

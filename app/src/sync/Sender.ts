@@ -2,7 +2,7 @@ import {endsSignIn, type Failure, failureOf, failureText} from '../api/Http';
 import {queueChanged, type QueueEntry} from '../redux/queueSlice';
 import {changeTitle} from './changeWords';
 import type {Courier} from './Courier';
-import {dependentsOf, sendable} from './dependence';
+import {refusedWith, sendable} from './dependence';
 import {type DevicePorts, retryDelay} from './devicePorts';
 import {queueOf} from './lookups';
 import type {PersonalStore} from './personalStore';
@@ -95,12 +95,7 @@ export class Sender {
   private async refuse(entry: QueueEntry, failure: Failure): Promise<void> {
     const reason = failureText(failure);
     const waiting = queueOf(this.store.getState()).filter(each => each.state !== 'refused');
-    const blocked = dependentsOf(entry, waiting).map((each): QueueEntry => ({
-      ...each,
-      state: 'refused',
-      blockedBy: entry.id,
-    }));
-    this.store.dispatch(queueChanged({put: [{...entry, state: 'refused', reason}, ...blocked]}));
+    this.store.dispatch(queueChanged({put: refusedWith(entry, reason, waiting)}));
     this.ports.toast({
       tone: 'error',
       title: `Not sent: ${changeTitle(entry.change)}`,

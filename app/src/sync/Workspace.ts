@@ -66,6 +66,7 @@ export class Workspace {
 
   /** Resolves once the disk has been read. It never waits for the network. */
   async open(profile?: Profile): Promise<void> {
+    const asked = this.http.call<Profile>({url: '/me'}).catch(() => undefined);
     await this.keeper.load(this.store);
     if (this.closed) {
       return;
@@ -82,7 +83,7 @@ export class Workspace {
         () => void this.keeper.reload().then(() => this.sender.wake()),
       ),
     );
-    void this.mirror.refreshQuietly('profile');
+    void asked.then(fresh => fresh && !this.closed && this.mirror.takeProfile(fresh));
     this.followMembership();
   }
 

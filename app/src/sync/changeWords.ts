@@ -32,6 +32,8 @@ export function changeTitle(change: Change): string {
       return 'Checklist tick';
     case 'photo':
       return 'Photo';
+    case 'abandonPhoto':
+      return 'Withdrawal of a photo';
   }
 }
 

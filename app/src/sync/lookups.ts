@@ -1,4 +1,4 @@
-import {type Asset, matchTag, type Member, type Person, tagKey} from '@mmt/domain';
+import {type Asset, matchTag, type Member, type OrderRow, type Person, tagKey} from '@mmt/domain';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {allShelved} from '../redux/assetsSlice';
 import {keptValues} from '../redux/Keeper';
@@ -38,3 +38,14 @@ export const peopleOf: Lookup<Map<string, Person | Member>> = createSelector(
   (people = [], me) => new Map([...people, ...(me ? [me] : [])].map(person => [person.id, person])),
   LATEST_ONLY,
 );
+
+/** The same for an order, whose own copy of its tag serves until the device has all the assets. */
+export const assetScannedFor = (
+  state: PersonalState,
+  order: OrderRow | undefined,
+  text: string,
+): Pick<Asset, 'id' | 'name' | 'tag'> | undefined =>
+  assetWithTag(state, text) ??
+  matchTag(text, key =>
+    order && key === tagKey(order.asset.tag) ? {id: order.assetId, ...order.asset} : undefined,
+  );

@@ -6,15 +6,13 @@ import {
   type Order,
   raiseOrder,
   Refusal,
-  tagKey,
-  matchTag,
   UNNUMBERED,
 } from '@mmt/domain';
 import {shallowEqual} from 'react-redux';
 import {shelvedAsset} from '../redux/assetsSlice';
 import {keptValues} from '../redux/Keeper';
 import type {QueueEntry} from '../redux/queueSlice';
-import {assetWithTag, peopleOf, queueOf} from './lookups';
+import {assetScannedFor, peopleOf, queueOf} from './lookups';
 import type {PersonalState} from './personalStore';
 
 /** An order as the screens show it: the server's last word with the queue replayed over it. */
@@ -32,16 +30,13 @@ function contextFor(
   now: string,
 ): ChangeContext {
   let made = 0;
-  const ownAsset = order && {id: order.assetId, ...order.asset};
   return {
     actor: state.profile.current?.user ?? {id: '', role: 'requester'},
     now,
     newId: () => `${id}-${made++}`,
     person: personId => peopleOf(state).get(personId),
     part: partId => state.directory.parts?.find(part => part.id === partId),
-    assetByTag: text =>
-      assetWithTag(state, text) ??
-      matchTag(text, key => (ownAsset && key === tagKey(ownAsset.tag) ? ownAsset : undefined)),
+    assetByTag: text => assetScannedFor(state, order, text),
   };
 }
 

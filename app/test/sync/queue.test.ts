@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {afterAll, afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {createPlant, eventually, signInAs, startServer} from '../../../testing/harness';
 import {statusChange} from '../../src/data/statusChange';
-import {keepPhotos, raiseOn} from './support/changes';
+import {JPEG, keepPhotos, raiseOn} from './support/changes';
 import {startFaultyLink} from './support/faultyLink';
 import {SimulatedDevice} from './support/simulatedDevice';
 
@@ -166,6 +166,97 @@ test('an old Resolve never lands on a reopened order, and its photo is kept', as
   expect(device.photos.size).toBe(1);
   await device.workspace.queue.discard(device.entries[0]);
   expect([device.entries.length, device.photos.size]).toEqual([0, 0]);
+});
+
+test('a Resolve behind a refused Reopen stands by itself, and can be sent again', async () => {
+  const order = await plant.orderIn('resolved');
+  await offlineAs(plant.technician);
+  await act(order.id, 'reopen', {note: 'Forgot the guard.'});
+  await act(order.id, 'resolve', {note: 'Refitted the guard.', photoIds: keepPhotos(device, 2)});
+  await plant.advance(order, 'in_progress');
+  await reconnect();
+  await eventually('the fresh order', () => device.orders[0].status === 'in_progress');
+  await device.workspace.queue.discard(device.entries[0]);
+  await device.workspace.queue.resubmit(device.entries[0]);
+  await device.drained();
+  expect(await onServer(order.id)).toMatchObject({
+    resolutionNote: 'Refitted the guard.',
+    attachments: [{uploadState: 'uploaded'}, {uploadState: 'uploaded'}],
+  });
+});
+
+test('the photos of a Resolve that came second can be sent alone', async () => {
+  const order = await plant.orderIn('in_progress');
+  await plant.technician.post(`/workorders/${order.id}/logs`, {minutes: 5});
+  await offlineAs(plant.technician);
+  await act(order.id, 'resolve', {note: 'Refitted the guard.', photoIds: keepPhotos(device, 1)});
+  await plant.advance(order, 'resolved');
+  await reconnect();
+  await device.workspace.queue.salvagePhotos(device.entries[0]);
+  await device.drained();
+  expect((await onServer(order.id)).attachments).toMatchObject([
+    {kind: 'after', uploadState: 'uploaded'},
+  ]);
+  expect(device.entries).toMatchObject([{change: {body: {note: 'Refitted the guard.'}}}]);
+});
+
+test('a photo added before a Cancel arrives before it', async () => {
+  const {id} = await plant.raise();
+  await offlineAs(plant.requester);
+  await submit(id, {type: 'photo', body: {id: keepPhotos(device, 1)[0], kind: 'issue'}});
+  await act(id, 'cancel');
+  await reconnect();
+  expect(await onServer(id)).toMatchObject({
+    status: 'cancelled',
+    attachments: [{uploadState: 'uploaded'}],
+  });
+});
+
+test('a failed photo that is discarded is marked failed, and frees its place', async () => {
+  await offlineAs(plant.requester);
+  const photoIds = keepPhotos(device, 5);
+  const id = await raiseOn(device, plant.press.id, {photoIds});
+  link.choose = (method, path) =>
+    method === 'POST' && path.endsWith('/attachments') ? 503 : undefined;
+  await device.drained();
+  expect(device.entries.map(entry => [entry.state, entry.attempts])).toEqual(
+    Array(5).fill(['failed', 4]),
+  );
+  await device.workspace.queue.discard(device.entries[0]);
+  await reconnect();
+  expect((await onServer(id)).attachments[0]).toMatchObject({
+    id: photoIds[0],
+    uploadState: 'failed',
+  });
+  expect((await plant.requester.upload(id, {kind: 'issue'}, JPEG)).status).toBe(201);
+});
+
+test('a correction to a refused request is not undone by an edit that waited behind it', async () => {
+  await plant.orderIn('closed');
+  await offlineAs(plant.requester);
+  const id = await raiseOn(device, plant.press.id, {title: 'First'});
+  await submit(id, {type: 'edit', body: {title: 'Second', description: 'Added later'}});
+  await plant.manager.delete(`/assets/${plant.press.id}`);
+  await reconnect();
+  await device.workspace.queue.resubmit(device.entries[0], {
+    assetId: plant.otherPress.id,
+    title: 'Third',
+    description: null,
+  });
+  await device.drained();
+  expect(await onServer(id)).toMatchObject({title: 'Third', description: 'Added later'});
+});
+
+test('time that the device already knows to be too late is kept under "Not sent"', async () => {
+  const {id} = await plant.orderIn('resolved');
+  await offlineAs(plant.technician);
+  await device.workspace.queue.submitSpent(
+    {orderId: id, subject: '#1'},
+    {type: 'addLog', body: {id: randomUUID(), minutes: 45}},
+  );
+  expect(device.entries).toMatchObject([
+    {state: 'refused', reason: expect.stringContaining('Already resolved')},
+  ]);
 });
 
 test('a stuck order holds up no other', async () => {

@@ -5,7 +5,7 @@ import type {Amendment, ChangeContext} from './change';
 import {addComment, editOrder, tickItem, verifyAsset} from './details';
 import {OrderDraft} from './draft';
 import {addLog, deleteLog, editLog} from './logs';
-import {attachPhoto} from './photos';
+import {abandonPhoto, attachPhoto} from './photos';
 import {changeStatus} from './status';
 import {addUsage, deleteUsage, editUsage} from './usages';
 
@@ -35,6 +35,8 @@ function run(draft: OrderDraft, change: Amendment): void {
       return tickItem(draft, change.body);
     case 'photo':
       return attachPhoto(draft, change.body);
+    case 'abandonPhoto':
+      return abandonPhoto(draft, change.entryId);
   }
 }
 

@@ -38,7 +38,8 @@ export type Amendment =
   | {type: 'deletePart'; entryId: string; body: Timed}
   | {type: 'comment'; body: CommentInput}
   | {type: 'tick'; body: TickInput}
-  | {type: 'photo'; body: PhotoInput};
+  | {type: 'photo'; body: PhotoInput}
+  | {type: 'abandonPhoto'; entryId: string; body: Timed};
 
 export type Change = {type: 'raise'; body: RaiseInput} | Amendment;
 

@@ -1,13 +1,15 @@
 import {LIMITS} from '../limits';
 import {suppliesPhotos} from '../permissions';
-import {forbidden, taken, unmet} from '../refusal';
+import {forbidden, notAllowed, taken, unmet} from '../refusal';
 import type {Order} from '../schemas/orderRecords';
 import {isFinal, type PhotoKind} from '../vocabulary';
 import type {PhotoInput} from './change';
 import type {OrderDraft} from './draft';
+import {findEntry, replacing} from './entries';
 
 export const photoRoom = (order: Pick<Order, 'attachments'>, kind: PhotoKind): number =>
-  LIMITS.photosPerKind - order.attachments.filter(photo => photo.kind === kind).length;
+  LIMITS.photosPerKind -
+  order.attachments.filter(photo => photo.kind === kind && photo.uploadState !== 'failed').length;
 
 /** Reserves a place for each photo whose bytes are still to come. */
 export function announcePhotos(draft: OrderDraft, kind: PhotoKind, ids: string[] = []): void {
@@ -44,6 +46,9 @@ export function attachPhoto(draft: OrderDraft, {id, kind, stored}: PhotoInput): 
   if (!announced && isFinal(draft.order.status)) {
     throw draft.overtaken();
   }
+  if (announced?.uploadState === 'failed') {
+    throw notAllowed('This photo was given up.');
+  }
   if (announced && announced.kind !== kind) {
     throw unmet('kind', `This photo was announced as an ${announced.kind} photo.`);
   }
@@ -59,6 +64,23 @@ export function attachPhoto(draft: OrderDraft, {id, kind, stored}: PhotoInput): 
       attachments: draft.order.attachments.map(photo =>
         photo.id === id ? {...photo, ...stored, uploadState: 'uploaded'} : photo,
       ),
+    });
+  }
+}
+
+/** Says that an announced photo will never come, which frees its place. */
+export function abandonPhoto(draft: OrderDraft, id: string): void {
+  const {order, context} = draft;
+  if (isFinal(order.status)) {
+    throw draft.overtaken();
+  }
+  const photo = findEntry(order.attachments, id, 'photo');
+  if (photo.addedById !== context.actor.id && context.actor.role !== 'manager') {
+    throw forbidden('Only whoever announced a photo, or a manager, can give it up.');
+  }
+  if (photo.uploadState === 'pending') {
+    draft.set({
+      attachments: replacing(order.attachments, photo, {...photo, uploadState: 'failed'}),
     });
   }
 }

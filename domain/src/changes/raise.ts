@@ -9,6 +9,10 @@ import {announcePhotos} from './photos';
 
 export type RaisedOn = Pick<Asset, 'id' | 'orgId' | 'name' | 'tag' | 'location' | 'status'>;
 
+/** Why an asset takes no new request, if it does not. */
+export const requestBar = (asset: Pick<Asset, 'name' | 'status'>): string | undefined =>
+  asset.status === 'archived' ? `${asset.name} is archived and takes no new requests.` : undefined;
+
 /** A new, open order. `preset` holds what a preventive plan decides for it. */
 export function raiseOrder(
   input: RaiseInput,
@@ -17,8 +21,9 @@ export function raiseOrder(
   context: ChangeContext,
   preset: Partial<Pick<Order, 'source' | 'planId' | 'priority' | 'dueAt' | 'checklist'>> = {},
 ): Order {
-  if (asset.status === 'archived') {
-    throw notAllowed(`${asset.name} is archived and takes no new requests.`);
+  const barred = requestBar(asset);
+  if (barred) {
+    throw notAllowed(barred);
   }
   const {occurredAt = context.now} = input;
   const createdAt = occurredAt < context.now ? occurredAt : context.now;

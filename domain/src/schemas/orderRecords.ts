@@ -7,7 +7,7 @@ const time = z.iso.datetime();
 /** `at` is when it was done, `receivedAt` when it reached the server, `step` the version it made. */
 const happening = {id, workOrderId: id, byUserId: id, at: time, receivedAt: time, step: z.int()};
 
-export const statusEventSchema = z.object({
+const statusEventSchema = z.object({
   ...happening,
   from: z.enum(STATUSES).nullable(),
   to: z.enum(STATUSES),

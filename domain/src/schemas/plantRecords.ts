@@ -36,7 +36,7 @@ export const memberSchema = personSchema.extend({
 export type Member = z.infer<typeof memberSchema>;
 
 /** The User record, as its owner sees it. Until they give a name, it is their address. */
-export const selfSchema = memberSchema.extend({
+const selfSchema = memberSchema.extend({
   named: z.boolean(),
   pushToken: z.string().nullable(),
   mutedNotices: z.array(z.enum(MUTABLE_NOTICES)),

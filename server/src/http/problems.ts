@@ -1,4 +1,4 @@
-import {messagesByField, type Problem, Refusal} from '@mmt/domain';
+import {KEPT_REFUSALS, messagesByField, type Problem, Refusal} from '@mmt/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type * as z from 'zod';
 import {type Backend, writeAccounts, writePlant} from '../db/plant';
@@ -6,9 +6,6 @@ import type {WholeDb} from '../db/tables';
 import {Answered, answerOnce} from './answers';
 
 export const BODY_BYTES = 256 * 1024;
-
-/** Refusals by a rule are answers like any other. The rest are worth another try. */
-const FINAL_STATUSES = [404, 409, 422];
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const DATABASE_AWAY = /^(ECONN\w+|EPIPE|ETIMEDOUT|SQLITE_(BUSY|IOERR)\w*|08\w{3}|57P0\d|53300)$/;
@@ -73,7 +70,7 @@ export function sendProblem(error: Error, request: FastifyRequest, reply: Fastif
 export function answerErrors(app: FastifyInstance, backend: Backend): void {
   /** Makes a refusal its key's answer, unless a twin request has been answered in the meantime. */
   async function keep(refusal: Refusal, {answerKey, caller}: FastifyRequest): Promise<void> {
-    if (!answerKey || !FINAL_STATUSES.includes(refusal.status)) {
+    if (!answerKey || !KEPT_REFUSALS.includes(refusal.status)) {
       return;
     }
     const store = (db: WholeDb, now: string): Promise<Problem> =>

@@ -18,6 +18,7 @@ const ROUTES: Record<Exclude<Change['type'], 'raise'>, [method: string, path: st
   comment: ['POST', '/comments'],
   tick: ['POST', '/checklist'],
   photo: ['POST', '/attachments'],
+  abandonPhoto: ['DELETE', '/attachments'],
 };
 
 /** The call that carries a change. A photo's caller puts the form in place of `data`. */

@@ -1,15 +1,9 @@
 import {dayField, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {dateText, dayOf, daysAgo, noonOn} from '../../format/dates';
+import {dayOf, type DaySpan, daysAgo, noonOn} from '../../format/dates';
 import {Chip, ChipCloud} from '../ui/Chips';
 import {DateBox} from '../ui/DateBox';
 import {Sheet} from '../ui/Sheet';
-
-/** Days as YYYY-MM-DD, both included. Either end may be open. */
-export interface DaySpan {
-  from?: string;
-  to?: string;
-}
 
 const RECENT: [label: string, days: number][] = [
   ['Today', 1],
@@ -17,14 +11,6 @@ const RECENT: [label: string, days: number][] = [
   ['Last 30 days', 30],
   ['Last 365 days', 365],
 ];
-
-export function spanText({from, to}: DaySpan): string | undefined {
-  const [first, last] = [from, to].map(day => day && dateText(noonOn(day)));
-  if (first && last) {
-    return first === last ? first : `${first} – ${last}`;
-  }
-  return first ? `From ${first}` : last && `Until ${last}`;
-}
 
 const faultOf = (day?: string): string | undefined =>
   day && dayField.safeParse(day).error?.issues[0]?.message;

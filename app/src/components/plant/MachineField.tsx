@@ -1,4 +1,4 @@
-import {ACTIVE_STATUSES, type Asset} from '@mmt/domain';
+import {ACTIVE_STATUSES, type Asset, requestBar} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type Ref, useState} from 'react';
 import type {View} from 'react-native';
@@ -74,10 +74,6 @@ export function MachineField({
 }: MachineFieldProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const {asset} = useAsset(assetId);
-  const archived =
-    asset?.status === 'archived'
-      ? `${asset.name} is archived and takes no new requests.`
-      : undefined;
   return (
     <Column gap={asset ? 'sm' : 'xs'}>
       <OpenerBox
@@ -86,7 +82,7 @@ export function MachineField({
         required
         placeholder="Choose a machine"
         value={asset && `${asset.name} · ${asset.tag}`}
-        error={error ?? archived}
+        error={error ?? (asset && requestBar(asset))}
         onPress={() => setChoosing(true)}
         beside={onScan && <Button look="tinted" label="Scan" glyph={ScanLine} onPress={onScan} />}
       />

@@ -7,6 +7,7 @@ import {Button, type ButtonLook, GlyphButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
 import {X} from './glyphs';
 import {Txt} from './Txt';
+import {useModalTurn} from './useModalTurn';
 
 export interface SheetAction {
   label: string;
@@ -29,7 +30,10 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** Slides up on a phone and is a centred dialog on a wide screen. It is open while mounted. */
+/**
+ * Slides up on a phone and is a centred dialog on a wide screen. It is open while
+ * mounted. Show one in the place of another, never inside it: iOS cannot dismiss two at once.
+ */
 export function Sheet({
   title,
   onClose,
@@ -44,6 +48,7 @@ export function Sheet({
   const shape = wide ? styles.dialog : [styles.sheet, {paddingBottom: bottom + space.lg}];
   return (
     <Modal
+      visible={useModalTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

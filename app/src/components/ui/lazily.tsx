@@ -7,6 +7,17 @@ type Loader<Props> = () => Promise<ComponentType<Props>> | ComponentType<Props>;
 
 export type LazyComponent<Props> = ComponentType<Props> & {preload(): Promise<void>};
 
+const preloaders: (() => Promise<void>)[] = [];
+
+/** Also fetches what the fetched code makes lazy in its turn. */
+export async function preloadEverything(): Promise<void> {
+  for (let done = 0; done < preloaders.length;) {
+    const batch = preloaders.slice(done);
+    done += batch.length;
+    await Promise.allSettled(batch.map(preload => preload()));
+  }
+}
+
 /** Unlike `React.lazy`, it can try again after a failure, and shows preloaded code at once. */
 export function lazily<Props extends object>(
   load: Loader<Props>,
@@ -57,6 +68,7 @@ export function lazily<Props extends object>(
     );
   }
 
+  preloaders.push(preload);
   return Object.assign(Lazy, {preload});
 }
 

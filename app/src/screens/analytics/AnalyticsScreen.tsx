@@ -3,7 +3,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {type ReactElement, useCallback, useState} from 'react';
 import {usePlantFiguresQuery} from '../../api/analytics/analyticsCalls';
 import {AssetChooser} from '../../components/plant/AssetChooser';
-import {DaySpanSheet, spanText} from '../../components/plant/DaySpanSheet';
+import {DaySpanSheet} from '../../components/plant/DaySpanSheet';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {SectionProps} from '../../components/plant/routing';
 import {LoadFailed} from '../../components/ui/Blank';
@@ -15,6 +15,7 @@ import {useAsset} from '../../data/assetHooks';
 import {fetchingOf} from '../../data/fetchingOf';
 import {useNow} from '../../data/useNow';
 import {useOrganization} from '../../data/workspaceHooks';
+import {spanText} from '../../format/dates';
 import {Breakdowns} from './components/Breakdowns';
 import {KeyFigures} from './components/KeyFigures';
 

@@ -2,10 +2,10 @@ import {
   type Change,
   durationText,
   LIMITS,
+  loggableFor,
   logInput,
   missingFor,
   photoRoom,
-  stands,
   statusInput,
 } from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
@@ -43,16 +43,15 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const [preparing, setPreparing] = useState(false);
   const draftKey = `resolve:${order.id}` as const;
   const [draft] = useState(() => store.getState().drafts[draftKey]);
-  const working = stands(order, me, 'assignee');
-  const workers = [...new Set([...(working ? [] : order.assigneeIds), me.id])];
+  const workers = loggableFor(order, me);
   const noLog = missingFor('resolve', order, {}).logs;
 
   const form = useForm({
     initial: {
-      note: '',
-      minutes: '',
-      photoIds: [] as string[],
-      ...draft,
+      note: draft?.note ?? '',
+      // Time that has been logged since may well be the same time.
+      minutes: draft?.logCount === opened.logs.length ? draft.minutes : '',
+      photoIds: draft?.photoIds ?? [],
       technicianId: workers[0] ?? me.id,
     },
     schema: resolveInput,
@@ -74,13 +73,15 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   });
 
   const {note, minutes, photoIds} = form.values;
+  const logCount = opened.logs.length;
   useEffect(() => {
     store.dispatch(
       draftsChanged({
-        [draftKey]: note || minutes || photoIds.length > 0 ? {note, minutes, photoIds} : undefined,
+        [draftKey]:
+          note || minutes || photoIds.length > 0 ? {note, minutes, photoIds, logCount} : undefined,
       }),
     );
-  }, [store, draftKey, note, minutes, photoIds]);
+  }, [store, draftKey, note, minutes, photoIds, logCount]);
 
   return (
     <FormPage

@@ -1,4 +1,4 @@
-import {actionsFor, type Change, matchTag, mayAttend, type Order, tagKey} from '@mmt/domain';
+import {actionsFor, type Change, mayAttend, type Order} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
@@ -8,8 +8,10 @@ import {ShieldCheck} from '../../components/ui/glyphs';
 import {Placeholders} from '../../components/ui/Placeholders';
 import {useTagLookup} from '../../data/assetHooks';
 import {useOrder} from '../../data/orderHooks';
+import {statusChange} from '../../data/statusChange';
 import {useMe, useWorkspace} from '../../data/workspaceHooks';
 import {orderName} from '../../format/words';
+import {assetScannedFor} from '../../sync/lookups';
 import {Scanner} from './Scanner';
 import {type Scan, useScanning} from './useScanning';
 import {withTag, wrongMachine} from './verdicts';
@@ -19,17 +21,9 @@ const TITLE = 'Verify asset';
 /** Long enough to read the verdict before the order comes back. */
 const VERDICT_STAYS_MS = 1400;
 
-/** The order's own copy of the tag serves until the device has all the assets. */
-function standsFor(scan: Scan, text: string, order: Order): boolean {
-  const held = scan.held(text);
-  return held
-    ? held.id === order.assetId
-    : matchTag(text, key => key === tagKey(order.asset.tag) || undefined) === true;
-}
-
 function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): ReactElement {
   const navigation = useNavigation<PushedProps<'Scan'>['navigation']>();
-  const {queue} = useWorkspace();
+  const {queue, store} = useWorkspace();
   const me = useMe();
   const lookUp = useTagLookup();
 
@@ -38,8 +32,7 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
     const changes: Change[] = [{type: 'verify', body: {tag, method: scan.method}}];
     const starting = thenStart && actionsFor(order, me).includes('start');
     if (starting) {
-      const {reopens} = order;
-      changes.push({type: 'status', body: {to: 'in_progress', action: 'start', reopens}});
+      changes.push(statusChange(order, 'start'));
     }
     await queue.submit(order.id, ...changes);
     const title = starting ? 'Verified and started' : 'Verified';
@@ -47,7 +40,9 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
   }
 
   async function judge(scan: Scan, serverAsked = false): Promise<void> {
-    const right = scan.texts.find(text => standsFor(scan, text, order));
+    const right = scan.texts.find(
+      text => assetScannedFor(store.getState(), order, text)?.id === order.assetId,
+    );
     if (right !== undefined) {
       return verify(scan, right);
     }

@@ -18,7 +18,7 @@ function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}):
   const form = useRequestForm(
     {...request, id: entry.orderId, description: description ?? '', photoIds},
     async body => {
-      await queue.resubmit(entry, {type: 'raise', body});
+      await queue.resubmit(entry, body);
       navigation.goBack();
     },
   );

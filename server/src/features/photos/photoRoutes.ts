@@ -13,18 +13,21 @@ import {
   type Order,
   type PhotoInput,
   Refusal,
+  timedInput,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
 import {plantOf} from '../../http/access';
 import {Answered} from '../../http/answers';
-import {type Api, byId} from '../../http/shapes';
+import {type Api, byId, NO_CONTENT} from '../../http/shapes';
 import {amend} from '../orders/amending';
 import {visibleOrder} from '../orders/loadOrder';
 import {bareContext, contextFor} from '../orders/orderWrites';
 import {normalizePhoto} from './normalize';
 import {photoPath, removePhoto, storePhoto} from './photoFiles';
 import {receiveUpload, UPLOAD_LIMITS, uploadFields} from './receive';
+
+const byPhoto = byId.extend({attachmentId: idField});
 
 const photoOn = (order: Order, id: string): Attachment | undefined =>
   order.attachments.find(photo => photo.id === id);
@@ -101,12 +104,31 @@ export async function photoRoutes(
     },
   );
 
+  app.delete(
+    '/workorders/:id/attachments/:attachmentId',
+    {
+      schema: {
+        summary: 'Give up on an announced photo that has not arrived',
+        params: byPhoto,
+        querystring: timedInput,
+        response: NO_CONTENT,
+      },
+    },
+    ({params: {id, attachmentId}, query}, reply) =>
+      amend(
+        reply.code(204),
+        id,
+        {type: 'abandonPhoto', entryId: attachmentId, body: query},
+        () => undefined,
+      ),
+  );
+
   app.get(
     '/workorders/:id/attachments/:attachmentId',
     {
       schema: {
         summary: 'A photo or its thumbnail',
-        params: byId.extend({attachmentId: idField}),
+        params: byPhoto,
         querystring: z.object({size: z.enum(['full', 'thumb']).default('full')}),
         produces: ['image/jpeg'],
         response: {200: z.unknown().describe('The JPEG')},

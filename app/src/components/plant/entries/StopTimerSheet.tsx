@@ -1,6 +1,5 @@
-import {type Change, type LogInput, Refusal, timerMinutes} from '@mmt/domain';
+import {type Change, type LogInput, timerMinutes} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {failureText} from '../../../api/Http';
 import {useTimer} from '../../../data/timerHooks';
 import {useAttempt} from '../../../data/useAttempt';
 import {useWorkspace} from '../../../data/workspaceHooks';
@@ -8,7 +7,6 @@ import {newId} from '../../../device/ids';
 import {whenText} from '../../../format/dates';
 import type {RunningTimer} from '../../../redux/draftsSlice';
 import {Button} from '../../ui/Buttons';
-import {showToast} from '../../ui/toasts';
 import {Txt} from '../../ui/Txt';
 import {LogSheet} from './LogSheet';
 
@@ -39,22 +37,7 @@ export function StopTimerSheet({
 
   async function save(logs: LogInput[]): Promise<void> {
     const changes = logs.map((log): Change => ({type: 'addLog', body: {...log, id: newId()}}));
-    try {
-      await queue.submit(timer.orderId, ...changes);
-    } catch (error) {
-      if (!(error instanceof Refusal)) {
-        throw error;
-      }
-      // The order moved on while the timer ran. The time was still worked, so it is kept.
-      for (const change of changes) {
-        await queue.setAside(timer, change, failureText(error));
-      }
-      showToast({
-        tone: 'error',
-        title: 'Kept under “Not sent”',
-        message: `${failureText(error)} You can send the time to a manager from there.`,
-      });
-    }
+    await queue.submitSpent(timer, ...changes);
     await stop();
   }
 

@@ -1,4 +1,11 @@
-import {type Change, durationText, logCost, mayEditEntry, type WorkLog} from '@mmt/domain';
+import {
+  type Change,
+  durationText,
+  logCost,
+  loggableFor,
+  mayEditEntry,
+  type WorkLog,
+} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {LogSheet} from '../../../components/plant/entries/LogSheet';
 import {Button} from '../../../components/ui/Buttons';
@@ -9,6 +16,7 @@ import {useNameOf} from '../../../data/directoryHooks';
 import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
 import {newId} from '../../../device/ids';
 import {whenText} from '../../../format/dates';
+import {subjectOf} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
 import {DeleteEntry, EntryRow} from './EntryRow';
 import {TimerControl} from './TimerControl';
@@ -22,8 +30,10 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
   const [editing, setEditing] = useState<WorkLog | 'new'>();
   const close = (): void => setEditing(undefined);
   const save = (change: Change): Promise<void> => queue.submit(order.id, change).then(close);
+  const add = (change: Change): Promise<void> =>
+    queue.submitSpent({orderId: order.id, subject: subjectOf(order)}, change).then(close);
   const manager = me.role === 'manager';
-  const workers = [...new Set([...order.assigneeIds, me.id])].map(id => ({
+  const workers = loggableFor(order, me).map(id => ({
     value: id,
     label: nameOf(id),
   }));
@@ -59,8 +69,8 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
       {editing === 'new' && (
         <LogSheet
           title="Log time"
-          workers={manager && workers.length > 1 ? workers : undefined}
-          onSave={log => save({type: 'addLog', body: {...log, id: newId()}})}
+          workers={workers.length > 1 ? workers : undefined}
+          onSave={log => add({type: 'addLog', body: {...log, id: newId()}})}
           onClose={close}
         />
       )}

@@ -1,13 +1,23 @@
 import {ACTIVE_STATUSES, type OrderFilter, PRIORITIES, STATUS_NAMES, STATUSES} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {AssetChooser} from '../../../components/plant/AssetChooser';
-import {DaySpanSheet, spanText} from '../../../components/plant/DaySpanSheet';
+
 import {Chip, ChipStrip, FilterChip} from '../../../components/ui/Chips';
 import {ChoiceSheet} from '../../../components/ui/ChoiceSheet';
+import {lazily} from '../../../components/ui/lazily';
 import {useAsset} from '../../../data/assetHooks';
 import {useNameOf, usePossibleAssignees} from '../../../data/directoryHooks';
+import {spanText} from '../../../format/dates';
 import {capitalized, choicesOf} from '../../../format/words';
 import type {ListParams} from '../listParams';
+
+const AssetChooser = lazily(
+  async () => (await import('../../../components/plant/AssetChooser')).AssetChooser,
+  {inline: true},
+);
+const DaySpanSheet = lazily(
+  async () => (await import('../../../components/plant/DaySpanSheet')).DaySpanSheet,
+  {inline: true},
+);
 
 type Opened = 'status' | 'priority' | 'asset' | 'assignee' | 'date';
 

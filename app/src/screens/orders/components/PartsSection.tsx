@@ -8,6 +8,7 @@ import {Txt} from '../../../components/ui/Txt';
 import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
 import {newId} from '../../../device/ids';
 import {figureText} from '../../../format/numbers';
+import {subjectOf} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
 import {DeleteEntry, EntryRow} from './EntryRow';
 
@@ -18,6 +19,8 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
   const [editing, setEditing] = useState<PartUsage | 'new'>();
   const close = (): void => setEditing(undefined);
   const save = (change: Change): Promise<void> => queue.submit(order.id, change).then(close);
+  const add = (change: Change): Promise<void> =>
+    queue.submitSpent({orderId: order.id, subject: subjectOf(order)}, change).then(close);
 
   return (
     <Section
@@ -48,7 +51,7 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
       {editing === 'new' && (
         <PartSheet
           title="Add part"
-          onSave={usage => save({type: 'addPart', body: {...usage, id: newId()}})}
+          onSave={usage => add({type: 'addPart', body: {...usage, id: newId()}})}
           onClose={close}
         />
       )}

@@ -71,7 +71,7 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
   const [viewing, setViewing] = useState<number>();
   const [adding, setAdding] = useState(false);
   const all = PHOTO_KINDS.flatMap(kind =>
-    order.attachments.filter(photo => photo.kind === kind),
+    order.attachments.filter(photo => photo.kind === kind && photo.uploadState !== 'failed'),
   ).map((photo, index): Shown => ({
     photo,
     label: `Photo ${index + 1}`,

@@ -41,6 +41,17 @@ export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}):
         : finish(writer.create(input), 'Part added'),
   });
 
+  if (part && deleting) {
+    return (
+      <AskThenCall
+        title={`Delete ${part.name}?`}
+        message="It leaves the catalogue. Work orders that used it keep its name and cost."
+        label="Delete"
+        call={() => finish(writer.remove(part.id), 'Part deleted')}
+        onClose={() => setDeleting(false)}
+      />
+    );
+  }
   return (
     <FormSheet
       title={part ? 'Edit part' : 'New part'}
@@ -71,15 +82,6 @@ export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}):
           label="Delete part"
           glyph={Trash}
           onPress={() => setDeleting(true)}
-        />
-      )}
-      {part && deleting && (
-        <AskThenCall
-          title={`Delete ${part.name}?`}
-          message="It leaves the catalogue. Work orders that used it keep its name and cost."
-          label="Delete"
-          call={() => finish(writer.remove(part.id), 'Part deleted')}
-          onClose={() => setDeleting(false)}
         />
       )}
     </FormSheet>

@@ -39,6 +39,17 @@ export function MemberSheet({member, onClose}: {member: Member; onClose(): void}
   });
 
   const flagged = load > 0 ? ` ${counted(load, 'active order')} will need reassigning.` : '';
+  if (deactivating) {
+    return (
+      <AskThenCall
+        title={`Deactivate ${name}?`}
+        message={`${myself ? 'You' : 'They'} lose access at once, and stay visible in the history.${flagged}`}
+        label="Deactivate"
+        call={() => save({active: false}, 'Deactivated')}
+        onClose={() => setDeactivating(false)}
+      />
+    );
+  }
   return (
     <FormSheet title="Edit user" form={form} submitLabel="Save user" onClose={onClose}>
       <FormText required form={form} name="name" label="Name" hint={member.email} />
@@ -54,15 +65,6 @@ export function MemberSheet({member, onClose}: {member: Member; onClose(): void}
         <Button look="caution" label="Deactivate" onPress={() => setDeactivating(true)} />
       ) : (
         <Button look="tinted" label="Reactivate" onPress={() => form.submitWith({active: true})} />
-      )}
-      {deactivating && (
-        <AskThenCall
-          title={`Deactivate ${name}?`}
-          message={`${myself ? 'You' : 'They'} lose access at once, and stay visible in the history.${flagged}`}
-          label="Deactivate"
-          call={() => save({active: false}, 'Deactivated')}
-          onClose={() => setDeactivating(false)}
-        />
       )}
     </FormSheet>
   );

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {LogSheet} from '../../../components/plant/entries/LogSheet';
 import {NoteSheet} from '../../../components/plant/entries/NoteSheet';
 import {PartSheet} from '../../../components/plant/entries/PartSheet';
-import {useHeldOrder} from '../../../data/orderHooks';
 import {useWorkspace} from '../../../data/workspaceHooks';
 import type {QueueEntry} from '../../../redux/queueSlice';
 import {changeTitle} from '../../../sync/changeWords';
@@ -25,13 +24,9 @@ export function CorrectionSheet({
   onClose(): void;
 }): ReactElement {
   const {queue} = useWorkspace();
-  const reopens = useHeldOrder(entry.orderId)?.reopens;
   const {change} = entry;
   const sheet = {title: changeTitle(change), onClose};
-  // Whoever edits a status change does so knowing the order as it is now.
-  const known = change.type === 'status' && {reopens};
-  const resend = (edits: object): Promise<void> =>
-    queue.resubmit(entry, {...change, body: {...change.body, ...known, ...edits}} as Change);
+  const resend = (edits: object): Promise<void> => queue.resubmit(entry, edits);
 
   if (change.type === 'addLog' || change.type === 'editLog') {
     return (

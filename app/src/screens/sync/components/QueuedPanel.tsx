@@ -15,6 +15,7 @@ import {whenText} from '../../../format/dates';
 import {listed} from '../../../format/words';
 import type {QueueEntry} from '../../../redux/queueSlice';
 import {changeText, changeTitle} from '../../../sync/changeWords';
+import {announcedPhotos} from '../../../sync/dependence';
 import {colors} from '../../../theme/tokens';
 import {CorrectionSheet, isCorrectable} from './CorrectionSheet';
 
@@ -38,7 +39,7 @@ function Remedies({entry}: {entry: QueueEntry}): ReactElement {
       ? navigation.navigate('ResendRequest', {entryId: entry.id})
       : setOpen('edit');
   const retry = async (): Promise<void> =>
-    entry.state === 'failed' ? queue.retry(entry) : queue.resubmit(entry, change);
+    entry.state === 'failed' ? queue.retry(entry) : queue.resubmit(entry);
   const forward = async (): Promise<void> => {
     await queue.forward(entry);
     showToast({tone: 'success', title: 'Sent to a manager'});
@@ -51,6 +52,13 @@ function Remedies({entry}: {entry: QueueEntry}): ReactElement {
           label="Send to a manager"
           busy={busy}
           onPress={() => run('It did not reach a manager', forward)}
+        />
+      )}
+      {change.type === 'status' && announcedPhotos(change).length > 0 && (
+        <Button
+          grow
+          label="Send the photos only"
+          onPress={() => run('The photos were not sent', () => queue.salvagePhotos(entry))}
         />
       )}
       {isCorrectable(change) ? (
