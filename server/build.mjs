@@ -9,6 +9,7 @@ rmSync('dist/server', {recursive: true, force: true});
 await build({
   entryPoints: {
     cli: 'server/src/cli.ts',
+    photoWorker: 'server/src/features/photos/photoWorker.ts',
     reportWorker: 'server/src/features/analytics/reportWorker.ts',
   },
   outdir: 'dist/server',

@@ -38,8 +38,8 @@ export interface AppOptions {
   clock?: () => Date;
   push?: PushGateway;
   webDir?: string;
-  /** The built report worker. Without it, reports run on the main connection. */
-  reportScript?: URL;
+  /** The folder of the built workers, for reports and photos. */
+  workerDir: URL;
   tls?: {cert: Buffer; key: Buffer};
   demo?: boolean;
 }
@@ -71,7 +71,7 @@ function createFastify({logLevel, tls}: AppOptions): Api {
 
 /** The whole server, ready to listen. */
 export async function buildApp(options: AppOptions): Promise<{app: Api; backend: Backend}> {
-  const {engine, mailer, reportScript, clock = () => new Date(), demo = false} = options;
+  const {engine, mailer, workerDir, clock = () => new Date(), demo = false} = options;
   const app = createFastify(options);
   const backend = {engine, clock, push: options.push ?? socketPush(engine, app.log)};
 
@@ -97,10 +97,16 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await app.register(planRoutes);
   await app.register(orderRoutes, {clock});
   await app.register(entryRoutes);
-  await app.register(photoRoutes, {root: options.photoDir, clock});
+  await app.register(photoRoutes, {
+    root: options.photoDir,
+    clock,
+    script: new URL('photoWorker.js', workerDir),
+  });
   await app.register(noticeRoutes);
   await app.register(analyticsRoutes, {
-    thread: reportScript && engine.file ? reportThread(reportScript, engine.file) : undefined,
+    thread: engine.file
+      ? reportThread(new URL('reportWorker.js', workerDir), engine.file)
+      : undefined,
   });
   if (options.webDir) {
     await app.register(webApp, {root: options.webDir});

@@ -83,7 +83,7 @@ export async function launch({demo}: {demo: boolean}): Promise<void> {
     requestsPerMinute: settings.RATE_LIMIT,
     logLevel: settings.LOG_LEVEL,
     webDir: fileURLToPath(new URL('../web', import.meta.url)),
-    reportScript: new URL('reportWorker.js', import.meta.url),
+    workerDir: new URL('.', import.meta.url),
   });
   if (demo) {
     await fillSamplePlant(backend);

@@ -7,6 +7,7 @@ import {
   IdentifierNode,
   type InsertQueryNode,
   type JoinNode,
+  type Kysely,
   type KyselyPlugin,
   OnNode,
   type OperationNode,
@@ -28,6 +29,17 @@ import type {PlantDb, WholeDb} from './tables';
 /** A full-text index has no columns to filter on. It yields only keys of the confined `orders`. */
 const UNOWNED = 'orderSearch';
 
+/** Nodes that can hold no query, and so need no copying. */
+const LEAVES = new Set<OperationNode['kind']>([
+  'ColumnNode',
+  'IdentifierNode',
+  'OperatorNode',
+  'PrimitiveValueListNode',
+  'ReferenceNode',
+  'TableNode',
+  'ValueNode',
+]);
+
 const OWNER = ColumnNode.create('orgId');
 const EQUALS = OperatorNode.create('=');
 
@@ -41,11 +53,16 @@ function ownedName(source: OperationNode | undefined): string | undefined {
 }
 
 class Confiner extends OperationNodeTransformer {
-  private readonly orgId: string;
+  private orgId = '';
 
-  constructor(orgId: string) {
-    super();
+  /** It runs to its end at once, so one instance, which is costly to make, serves every query. */
+  confined<T extends OperationNode>(query: T, orgId: string): T {
     this.orgId = orgId;
+    return this.transformNode(query);
+  }
+
+  override transformNode<T extends OperationNode | undefined>(node: T): T {
+    return !node || LEAVES.has(node.kind) ? node : this.transformNodeImpl(node);
   }
 
   protected override transformSelectQuery(node: SelectQueryNode): SelectQueryNode {
@@ -113,15 +130,28 @@ class Confiner extends OperationNodeTransformer {
   }
 }
 
+const confiner = new Confiner();
+
+class Confinement implements KyselyPlugin {
+  readonly orgId: string;
+
+  constructor(orgId: string) {
+    this.orgId = orgId;
+  }
+
+  transformQuery: KyselyPlugin['transformQuery'] = ({node}) => confiner.confined(node, this.orgId);
+
+  transformResult: KyselyPlugin['transformResult'] = async ({result}) => result;
+}
+
+/** The organization to which a handle is confined, if it is. */
+export const ownerOf = <Tables>(db: Kysely<Tables>): string | undefined =>
+  db.getExecutor().plugins.find(plugin => plugin instanceof Confinement)?.orgId;
+
 /**
  * A handle on which every table of every query, joins and subqueries included, holds only one
  * organization's rows, and every inserted row becomes that organization's.
  */
 export function confine(db: WholeDb, orgId: string): PlantDb {
-  const confiner = new Confiner(orgId);
-  const plugin: KyselyPlugin = {
-    transformQuery: ({node}) => confiner.transformNode(node),
-    transformResult: async ({result}) => result,
-  };
-  return db.withPlugin(plugin) as unknown as PlantDb;
+  return db.withPlugin(new Confinement(orgId)) as unknown as PlantDb;
 }

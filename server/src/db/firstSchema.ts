@@ -99,14 +99,21 @@ export function firstSchema({ddl}: Engine): string[] {
     index('orders', 'due', 'orgId, status, dueKey, number'),
     index('orders', 'urgency', 'orgId, status, urgencyKey, number'),
     index('orders', 'asset', 'orgId, assetId, status, number, machineDown'),
-    index('orders', 'assetCost', 'orgId, assetId, createdAt, status, priority, totalCents, resolutionMinutes'),
-    index('orders', 'cost', 'orgId, createdAt, totalCents'),
+    index('orders', 'assetCost', 'orgId, assetId, createdAt, totalCents'),
     index('orders', 'preventive', 'orgId, dueAt, resolvedAt, assetId, planId', 'where "planId" is not null'),
     index('orders', 'plan', 'orgId, planId, status', 'where "planId" is not null'),
     table('orderPeople', 'orgId, status, userId, number', {
       orgId: text, status: text, userId: text, number: int, assigned: flag, requested: flag,
+      dueKey: big, urgencyKey: big,
     }, ofOrder),
     owned('orderCounts', 'status', {status: text, count: int}),
+    owned('workloads', 'userId', {userId: text, count: int}),
+    owned('periodTallies', 'period, status, priority', {
+      period: text, status: text, priority: text, count: int, cents: big, resolved: int,
+      resolutionMinutes: big,
+    }),
+    owned('assetTallies', 'assetId, month', {assetId: text, month: text, count: int, cents: big}),
+    owned('orderDays', 'day', {day: text, first: int, last: int}),
     ...ddl.searchTable,
 
     entries('statusEvents', {...happening, from: maybeText, to: text, note: maybeText}),

@@ -1,4 +1,4 @@
-import {Kysely, PostgresDialect, sql} from 'kysely';
+import {Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql} from 'kysely';
 import pg from 'pg';
 import type {Engine} from './engine';
 import type {Signal, SignalListener} from './signals';
@@ -7,6 +7,9 @@ import type {Tables, WholeDb} from './tables';
 const CHANNEL = 'machine_maintenance';
 const ACCOUNTS_LOCK = 0x6d6d74;
 const RELINK_MS = 1000;
+const NAMED_STATEMENTS = 300;
+/** Longer statements are lists, whose best plan depends on their values. */
+const NAMED_LENGTH = 800;
 
 async function notify(db: WholeDb, signals: Signal[]): Promise<void> {
   if (signals.length > 0) {
@@ -47,6 +50,29 @@ async function keepListening(
   };
 }
 
+/** Gives statements names, so that each connection parses and plans them once and not every time. */
+function withNamedStatements(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  const nameOf = (text: string): string | undefined => {
+    if (!names.has(text) && names.size < NAMED_STATEMENTS && text.length < NAMED_LENGTH) {
+      names.set(text, `s${names.size}`);
+    }
+    return names.get(text);
+  };
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<unknown> =>
+        client.query({text, values, name: values.length > 0 ? nameOf(text) : undefined});
+      return {
+        query,
+        release: (broken?: Error | boolean) => client.release(broken),
+      } as PostgresPoolClient;
+    },
+  };
+}
+
 export function openPostgres(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -63,7 +89,8 @@ export function openPostgres(connectionString: string): Engine {
   // would end the process as well.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool})});
+  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool: withNamedStatements(pool)})});
+  const announcing = new Set<Promise<void>>();
   let stopListening: (() => Promise<void>) | undefined;
 
   return {
@@ -94,11 +121,16 @@ export function openPostgres(connectionString: string): Engine {
         await notify(transaction, signals);
         return result;
       }),
-    announce: signal => notify(db, [signal]),
+    announce(signal) {
+      const sending = notify(db, [signal]).finally(() => announcing.delete(sending));
+      announcing.add(sending);
+      return sending;
+    },
     async listen(listener) {
       stopListening = await keepListening(config, listener);
     },
     async close() {
+      await Promise.allSettled(announcing);
       await stopListening?.();
       await db.destroy();
     },

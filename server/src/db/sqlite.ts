@@ -17,15 +17,40 @@ export const IN_MEMORY = ':memory:';
 
 const CACHED_STATEMENTS = 500;
 
+type Statement = ReturnType<SqliteDatabase['prepare']>;
+
+/** The driver makes rows as slow dictionaries. Copies of one blank row share a fast layout. */
+function withQuickRows(statement: Sqlite.Statement): Statement {
+  if (!statement.reader) {
+    return statement;
+  }
+  const names = statement
+    .raw()
+    .columns()
+    .map(column => column.name);
+  const blank = {...Object.fromEntries<unknown>(names.map(name => [name, null]))};
+  const toRow = (values: unknown): unknown => {
+    const row = {...blank};
+    names.forEach((name, place) => (row[name] = (values as unknown[])[place]));
+    return row;
+  };
+  return {
+    reader: true,
+    all: parameters => statement.all(parameters).map(toRow),
+    run: parameters => statement.run(parameters),
+    iterate: parameters => statement.all(parameters).map(toRow).values(),
+  };
+}
+
 function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, Statement>();
   return {
     close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
     },
     prepare(text) {
-      const statement = statements.get(text) ?? connection.prepare(text);
+      const statement = statements.get(text) ?? withQuickRows(connection.prepare(text));
       statements.delete(text);
       statements.set(text, statement);
       if (statements.size > CACHED_STATEMENTS) {
@@ -54,6 +79,8 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
     connection.pragma('journal_mode = WAL');
     connection.pragma('synchronous = FULL');
   }
+  // The system's own file cache stands behind this one.
+  connection.pragma('cache_size = -4000');
   const database = withStatementCache(connection);
   const dialect = new SqliteDialect({database});
   dialect.createDriver = () => new LockingDriver({database});

@@ -8,6 +8,7 @@ import type {
   Part,
   PartUsage,
   Plan,
+  Priority,
   Role,
   Status,
   StatusEvent,
@@ -105,8 +106,25 @@ export interface PlantTables {
     number: number;
     assigned: Flag;
     requested: Flag;
+    dueKey: number;
+    urgencyKey: number;
   }>;
   orderCounts: Owned<{status: Status; count: number}>;
+  /** How many active orders each person is assigned to. */
+  workloads: Owned<{userId: string; count: number}>;
+  /** Sums over the orders raised on each day and in each month of the organization's time zone. */
+  periodTallies: Owned<{
+    period: string;
+    status: Status;
+    priority: Priority;
+    count: number;
+    cents: number;
+    resolved: number;
+    resolutionMinutes: number;
+  }>;
+  assetTallies: Owned<{assetId: string; month: string; count: number; cents: number}>;
+  /** The lowest and highest number among the orders raised on each day, in UTC. */
+  orderDays: Owned<{day: string; first: number; last: number}>;
   orderSearch: {rowid: number; words: string};
   statusEvents: Entry<StatusEvent>;
   activity: Entry<Omit<Activity, 'detail'> & {detail: Json}>;

@@ -8,6 +8,8 @@ import {
   readPlant,
   writePlant,
 } from '../db/plant';
+import {prepared} from '../db/prepared';
+import type {PlantDb} from '../db/tables';
 import {type AnswerKey, answerKeyOf, answerOnce, replayAnswer} from './answers';
 import {type Caller, deactivated, digestOf, identify, signedOut} from './sessions';
 
@@ -51,13 +53,13 @@ function demandRole(request: FastifyRequest, {role}: Actor): void {
   }
 }
 
+const standingOf = prepared((db: PlantDb, id: string) =>
+  db.selectFrom('users').select(['id', 'role', 'active']).where('id', '=', id),
+);
+
 /** The caller as they are now that the write has its turn, which may be after losing a role. */
 async function actorNow(request: FastifyRequest, {db}: Plant): Promise<Actor> {
-  const actor = await db
-    .selectFrom('users')
-    .select(['id', 'role', 'active'])
-    .where('id', '=', request.caller.id)
-    .executeTakeFirst();
+  const [actor] = await standingOf(db, request.caller.id);
   if (!actor?.active) {
     throw actor ? deactivated() : noOrganization();
   }

@@ -1,6 +1,7 @@
 import {idField, Refusal} from '@mmt/domain';
 import type {FastifyRequest} from 'fastify';
-import type {WholeDb} from '../db/tables';
+import {prepared} from '../db/prepared';
+import type {Row, WholeDb} from '../db/tables';
 
 /** Whose write this is, and the key that they gave it. */
 export interface AnswerKey {
@@ -33,15 +34,20 @@ export function answerKeyOf(request: FastifyRequest, userId: string): AnswerKey 
   return {userId, key: key.toLowerCase()};
 }
 
+const answersTo = prepared((db: WholeDb, {userId, key}: AnswerKey) =>
+  db
+    .selectFrom('answers')
+    .select(['status', 'body'])
+    .where('userId', '=', userId)
+    .where('key', '=', key),
+);
+
+const keepAnswer = prepared((db: WholeDb, row: Row<'answers'>) =>
+  db.insertInto('answers').values(row),
+);
+
 export async function replayAnswer(db: WholeDb, given: AnswerKey | null): Promise<void> {
-  const first =
-    given &&
-    (await db
-      .selectFrom('answers')
-      .select(['status', 'body'])
-      .where('userId', '=', given.userId)
-      .where('key', '=', given.key)
-      .executeTakeFirst());
+  const [first] = given ? await answersTo(db, given) : [];
   if (first) {
     throw new Answered(first.status, first.body);
   }
@@ -58,10 +64,7 @@ export async function answerOnce<T>(
   const result = await work();
   if (given) {
     const body = result === undefined ? null : JSON.stringify(result);
-    await db
-      .insertInto('answers')
-      .values({...given, status: status(), body, at: now})
-      .execute();
+    await keepAnswer(db, {status: status(), body, at: now, ...given});
   }
   return result;
 }

@@ -1,6 +1,7 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {type Actor, DAY_MS, HOUR_MS, Refusal} from '@mmt/domain';
 import type {AccountWrite, Backend, PlantFacts} from '../db/plant';
+import {prepared} from '../db/prepared';
 import type {WholeDb} from '../db/tables';
 
 const IDLE_MS = 30 * DAY_MS;
@@ -27,15 +28,18 @@ export async function openSession({db, now}: AccountWrite, userId: string): Prom
   return token;
 }
 
-/** Who holds a token. It is read afresh each time, so a change of role or access applies at once. */
-export async function identify({engine: {db}, clock}: Backend, tokenHash: string): Promise<Caller> {
-  const row = await db
+const holdersOf = prepared((db: WholeDb, tokenHash: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('organizations', 'organizations.orgId', 'users.orgId')
     .select(['usedAt', 'id', 'role', 'active', 'users.orgId', 'slot', 'timeZone'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Who holds a token. It is read afresh each time, so a change of role or access applies at once. */
+export async function identify({engine: {db}, clock}: Backend, tokenHash: string): Promise<Caller> {
+  const [row] = await holdersOf(db, tokenHash);
   const now = clock();
   const idle = row ? now.getTime() - Date.parse(row.usedAt) : Infinity;
   if (!row || idle > IDLE_MS) {

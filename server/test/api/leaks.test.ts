@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {confine} from '../../src/db/confine';
+import {prepared} from '../../src/db/prepared';
 import {type ApiCaller, createPlant, freshEmail, signInAs} from '../../../testing/harness';
 import {listenLive} from '../../../testing/liveListener';
 import {sharedBed} from '../support/bed';
@@ -182,6 +183,11 @@ test('a query that forgets the organization still reaches only its own', async (
     .selectFrom('organizations')
     .select(eb => eb.selectFrom('users').select(eb.fn.countAll().as('all')).as('people'));
   expect(await nested.execute()).toEqual([{people: 3}]);
+
+  const owners = prepared((handle: typeof db) => handle.selectFrom('orders').select('orgId'));
+  for (const {id} of [ours.organization, theirs.organization]) {
+    expect(await owners(confine(bed.engine.db, id))).toEqual([{orgId: id}]);
+  }
 
   await db.updateTable('parts').set({name: 'Renamed'}).execute();
   await db.deleteFrom('plans').execute();

@@ -35,7 +35,7 @@ export async function openBed(options: Partial<AppOptions> = {}) {
     },
     requestsPerMinute: 1e9,
     logLevel: 'error',
-    reportScript: pathToFileURL(join(repositoryRoot(), 'dist/server/reportWorker.js')),
+    workerDir: pathToFileURL(join(repositoryRoot(), 'dist/server/')),
     ...options,
   });
   const url = await app.listen({host: '127.0.0.1', port: 0});

@@ -2,89 +2,138 @@ import {
   type Analytics,
   type AnalyticsQuery,
   complianceOf,
-  dayIn,
   fromCents,
   monthsOf,
   PRIORITIES,
-  type Priority,
   rankAssets,
   type Span,
   spanOfDays,
-  type Status,
   STATUSES,
 } from '@mmt/domain';
-import {sql} from 'kysely';
+import {type Expression, sql, type SqlBool} from 'kysely';
 import type {Plant} from '../../db/plant';
+import {type PeriodTally, dayTallyOf} from '../orders/orderTallies';
 
-type Tally = Status | Priority | 'orderCount' | 'cents' | 'resolvedCount' | 'resolutionMinutes';
-type AssetTallies = Record<Tally, number> & {assetId: string; name: string};
+const AMOUNTS = ['count', 'cents', 'resolved', 'resolutionMinutes'] as const;
+type Amount = (typeof AMOUNTS)[number];
 
-/** One pass over each asset's stretch of a covering index, with nothing to sort. */
-async function talliesByAsset(
-  {db}: Plant,
-  {start, end}: Span,
-  assetId?: string,
-): Promise<AssetTallies[]> {
-  const countOf = (column: string, value: Status | Priority) =>
-    sql<number>`count(*) filter (where ${sql.ref(column)} = ${sql.lit(value)})`.as(value);
-  const tallies = db
-    .selectFrom('assets')
-    .crossJoin('orders')
-    .whereRef('orders.assetId', '=', 'assets.id')
-    .where('orders.createdAt', '>=', start)
-    .where('orders.createdAt', '<', end)
-    .select([
-      'assets.id as assetId',
-      sql<string>`min(assets.name)`.as('name'),
-      sql<number>`count(*)`.as('orderCount'),
-      sql<number>`sum("totalCents")`.as('cents'),
-      sql<number>`count("resolutionMinutes")`.as('resolvedCount'),
-      sql<number>`coalesce(sum("resolutionMinutes"), 0)`.as('resolutionMinutes'),
-      ...STATUSES.map(status => countOf('orders.status', status)),
-      ...PRIORITIES.map(priority => countOf('orders.priority', priority)),
-    ])
-    .groupBy('assets.id');
-  return (assetId ? tallies.where('assets.id', '=', assetId) : tallies).execute();
+const raisedIn = ({start, end}: Span): Expression<SqlBool> =>
+  sql`orders."createdAt" >= ${start} and orders."createdAt" < ${end}`;
+
+/** A range as its first and last month, of which it may hold only some days, and those between. */
+interface Months {
+  edges: {from: string; to: string}[];
+  after: string;
+  before: string;
 }
 
-export async function buildReport(
-  plant: Plant,
-  {from, to, assetId}: AnalyticsQuery,
-): Promise<Analytics> {
-  const {db, timeZone} = plant;
-  const range = spanOfDays(from, to, timeZone);
-  const orders = assetId
-    ? db.selectFrom('orders').where('assetId', '=', assetId)
-    : db.selectFrom('orders');
-  const raisedIn = ({start, end}: Span): typeof orders =>
-    orders.where('createdAt', '>=', start).where('createdAt', '<', end);
+function splitRange({from, to}: AnalyticsQuery): Months {
+  const edges = monthsOf(from, to).filter(days => days.from === from || days.to === to);
+  return {edges, after: from.slice(0, 7), before: to.slice(0, 7)};
+}
 
-  const assets = await talliesByAsset(plant, range, assetId);
-  const total = (tally: Tally): number => assets.reduce((sum, asset) => sum + asset[tally], 0);
-  const totals = <Key extends Tally>(keys: readonly Key[]): Record<Key, number> =>
-    Object.fromEntries(keys.map(key => [key, total(key)])) as Record<Key, number>;
-
-  const edgeDay = async (direction: 'asc' | 'desc'): Promise<string> => {
-    const order = await raisedIn(range)
-      .select('createdAt')
-      .orderBy('createdAt', direction)
-      .limit(1)
-      .executeTakeFirst();
-    return order ? dayIn(order.createdAt, timeZone) : '';
-  };
-  const [firstDay, lastDay] = [await edgeDay('asc'), await edgeDay('desc')];
-  const monthly = [];
-  for (const days of monthsOf(from, to)) {
-    const sum =
-      days.to >= firstDay && days.from <= lastDay
-        ? await raisedIn(spanOfDays(days.from, days.to, timeZone))
-            .select(eb => eb.fn.sum<number | null>('totalCents').as('cents'))
-            .executeTakeFirst()
-        : undefined;
-    monthly.push({month: days.month, cost: fromCents(sum?.cents ?? 0)});
+/** The plant's figures come from its kept sums. One asset's orders are few enough to read. */
+async function talliesOf(
+  {db, timeZone}: Plant,
+  query: AnalyticsQuery,
+  range: Span,
+): Promise<PeriodTally[]> {
+  const {from, to, assetId} = query;
+  if (assetId) {
+    const numbers = db
+      .selectFrom('orders')
+      .select('number')
+      .where('assetId', '=', assetId)
+      .where(raisedIn(range));
+    const orders = await db
+      .selectFrom('orders')
+      .select(['createdAt', 'status', 'priority', 'totalCents', 'resolutionMinutes'])
+      .where('number', 'in', numbers)
+      .execute();
+    return orders.map(order => dayTallyOf(order, timeZone));
   }
+  const {edges, after, before} = splitRange(query);
+  return db
+    .selectFrom('periodTallies')
+    .select([sql<string>`min(period)`.as('period'), 'status', 'priority'])
+    .select(AMOUNTS.map(amount => db.fn.sum<number>(amount).as(amount)))
+    .where(eb => eb.between('period', from, to))
+    .where(eb =>
+      eb.or([
+        sql<SqlBool>`(length(period) = 7 and period > ${after} and period < ${before})`,
+        ...edges.map(days => eb.between('period', days.from, days.to)),
+      ]),
+    )
+    .groupBy([sql`substr(period, 1, 7)`, 'status', 'priority'])
+    .execute();
+}
 
-  const preventive = await orders
+/** Whole months come from the kept sums, and the two at the edges from a covering index. */
+async function costsByAsset(
+  {db, timeZone}: Plant,
+  query: AnalyticsQuery,
+): Promise<Analytics['byAsset']> {
+  const {edges, after, before} = splitRange(query);
+  const assets = query.assetId
+    ? db.selectFrom('assets').where('assets.id', '=', query.assetId)
+    : db.selectFrom('assets');
+  const each = assets.select(['assets.id', 'assets.name']).groupBy(['assets.orgId', 'assets.id']);
+  const parts = [
+    each
+      .crossJoin('assetTallies')
+      .whereRef('assetTallies.assetId', '=', 'assets.id')
+      .where('month', '>', after)
+      .where('month', '<', before)
+      .select([sql<number>`sum(count)`.as('count'), sql<number>`sum(cents)`.as('cents')]),
+    ...edges.map(({from, to}) =>
+      each
+        .crossJoin('orders')
+        .whereRef('orders.assetId', '=', 'assets.id')
+        .where(raisedIn(spanOfDays(from, to, timeZone)))
+        .select([sql<number>`count(*)`.as('count'), sql<number>`sum("totalCents")`.as('cents')]),
+    ),
+  ];
+  const sums = new Map<string, {name: string; count: number; cents: number}>();
+  for (const part of parts) {
+    for (const {id, name, count, cents} of await part.execute()) {
+      const sum = sums.get(id);
+      sums.set(id, {name, count: count + (sum?.count ?? 0), cents: cents + (sum?.cents ?? 0)});
+    }
+  }
+  return [...sums].map(([assetId, {name, count, cents}]) => ({
+    assetId,
+    name,
+    orderCount: count,
+    cost: fromCents(cents),
+  }));
+}
+
+function sumsBy(
+  tallies: PeriodTally[],
+  amount: Amount,
+  keyOf: (tally: PeriodTally) => string,
+): Map<string, number> {
+  const sums = new Map<string, number>();
+  tallies.forEach(tally => sums.set(keyOf(tally), (sums.get(keyOf(tally)) ?? 0) + tally[amount]));
+  return sums;
+}
+
+export async function buildReport(plant: Plant, query: AnalyticsQuery): Promise<Analytics> {
+  const {from, to, assetId} = query;
+  const range = spanOfDays(from, to, plant.timeZone);
+  const tallies = await talliesOf(plant, query, range);
+  const total = (amount: Amount): number => tallies.reduce((sum, tally) => sum + tally[amount], 0);
+  const countsOf = <Key extends string>(
+    keys: readonly Key[],
+    field: 'status' | 'priority',
+  ): Record<Key, number> => {
+    const counts = sumsBy(tallies, 'count', tally => tally[field]);
+    return Object.fromEntries(keys.map(key => [key, counts.get(key) ?? 0])) as Record<Key, number>;
+  };
+  const centsByMonth = sumsBy(tallies, 'cents', tally => tally.period.slice(0, 7));
+
+  const orders = plant.db.selectFrom('orders');
+  const preventive = await (assetId ? orders.where('assetId', '=', assetId) : orders)
     .select([
       sql<number>`count(*)`.as('due'),
       sql<number>`count(*) filter (where "resolvedAt" <= "dueAt")`.as('onTime'),
@@ -94,24 +143,20 @@ export async function buildReport(
     .where('dueAt', '<', range.end)
     .executeTakeFirstOrThrow();
 
-  const resolved = total('resolvedCount');
+  const resolved = total('resolved');
   return {
-    orderCount: total('orderCount'),
-    byStatus: totals(STATUSES),
-    byPriority: totals(PRIORITIES),
+    orderCount: total('count'),
+    byStatus: countsOf(STATUSES, 'status'),
+    byPriority: countsOf(PRIORITIES, 'priority'),
     meanResolutionMinutes: resolved > 0 ? Math.round(total('resolutionMinutes') / resolved) : null,
     totalCost: fromCents(total('cents')),
-    ...rankAssets(
-      assets.map(each => ({
-        assetId: each.assetId,
-        name: each.name,
-        orderCount: each.orderCount,
-        cost: fromCents(each.cents),
-      })),
-    ),
+    ...rankAssets(await costsByAsset(plant, query)),
     compliance: complianceOf(preventive.onTime, preventive.due),
     preventiveDue: preventive.due,
     preventiveOnTime: preventive.onTime,
-    monthly,
+    monthly: monthsOf(from, to).map(({month}) => ({
+      month,
+      cost: fromCents(centsByMonth.get(month) ?? 0),
+    })),
   };
 }

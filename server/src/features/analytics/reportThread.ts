@@ -1,50 +1,23 @@
-import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
-import type {Analytics, AnalyticsQuery} from '@mmt/domain';
+import {type Analytics, type AnalyticsQuery, MINUTE_MS} from '@mmt/domain';
 import type {PlantFacts} from '../../db/plant';
+import {type SideWorker, sideWorker} from '../../sideWorker';
+import {keepHeapSmall} from '../../smallHeap';
 
 export interface ReportJob {
   facts: PlantFacts;
   query: AnalyticsQuery;
 }
 
-export interface ReportThread {
-  run(job: ReportJob): Promise<Analytics>;
-  close(): Promise<void>;
-}
+export type ReportThread = SideWorker<ReportJob, Analytics>;
 
-/**
- * SQLite answers on the thread that asks, so reports get their own, with a read-only connection.
- * It starts on first use, and afresh after a failure.
- */
-export function reportThread(script: URL, databaseFile: string): ReportThread {
-  let worker: Worker | undefined;
-  let lastInLine: Promise<unknown> = Promise.resolve();
-
-  async function ask(job: ReportJob): Promise<Analytics> {
-    worker ??= new Worker(script, {
+/** SQLite answers on the thread that asks, so reports get their own, with a read-only connection. */
+export const reportThread = (script: URL, databaseFile: string): ReportThread =>
+  sideWorker(() => {
+    const thread = new Worker(script, {
       workerData: databaseFile,
       resourceLimits: {maxYoungGenerationSizeMb: 3},
     });
-    worker.postMessage(job);
-    try {
-      const [report] = await once(worker, 'message');
-      return report;
-    } catch (error) {
-      worker = undefined;
-      throw error;
-    }
-  }
-
-  return {
-    run(job) {
-      const turn = lastInLine.then(() => ask(job));
-      lastInLine = turn.catch(() => {});
-      return turn;
-    },
-    async close() {
-      await lastInLine;
-      await worker?.terminate();
-    },
-  };
-}
+    thread.once('online', keepHeapSmall);
+    return {events: thread, send: job => thread.postMessage(job), end: () => thread.terminate()};
+  }, 10 * MINUTE_MS);

@@ -9,7 +9,8 @@ import {
 } from '@mmt/domain';
 import {sortKeyOf, wordsOf} from '../../db/paging';
 import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
-import {flag, type Row} from '../../db/tables';
+import {prepared} from '../../db/prepared';
+import {flag, type PlantDb, type Row} from '../../db/tables';
 
 const CHANGES_A_PAGE = 2000;
 
@@ -28,8 +29,25 @@ export const toAsset = (row: Row<'assets'>): Asset => ({
   createdAt: row.createdAt,
 });
 
+const rowsById = prepared((db: PlantDb, id: string) =>
+  db.selectFrom('assets').selectAll().where('id', '=', id),
+);
+
+const rowsByTag = prepared((db: PlantDb, keys: string[]) =>
+  db.selectFrom('assets').selectAll().where('tagKey', 'in', keys),
+);
+
+/** Null when the asset has no active order. */
+const worstActiveOrder = prepared((db: PlantDb, assetId: string) =>
+  db
+    .selectFrom('orders')
+    .select(eb => eb.fn.max<number | null>('machineDown').as('down'))
+    .where('assetId', '=', assetId)
+    .where('status', 'in', ACTIVE_STATUSES),
+);
+
 export async function findAsset({db}: Plant, id: string): Promise<Asset | undefined> {
-  const row = await db.selectFrom('assets').selectAll().where('id', '=', id).executeTakeFirst();
+  const [row] = await rowsById(db, id);
   return row && toAsset(row);
 }
 
@@ -43,11 +61,7 @@ export async function loadAsset(plant: Plant, id: string): Promise<Asset> {
 
 /** The asset that scanned or typed text stands for. */
 export async function assetByTag({db}: Plant, text: string): Promise<Asset | undefined> {
-  const rows = await db
-    .selectFrom('assets')
-    .selectAll()
-    .where('tagKey', 'in', tagCandidates(text))
-    .execute();
+  const rows = await rowsByTag(db, tagCandidates(text));
   const row = matchTag(text, key => rows.find(each => each.tagKey === key));
   return row && toAsset(row);
 }
@@ -82,12 +96,7 @@ export async function saveAsset(
 
 /** The asset with the status that its orders give it. Archived overrides them. */
 export async function withOrderState({db}: Plant, asset: Asset): Promise<Asset> {
-  const {down} = await db
-    .selectFrom('orders')
-    .select(eb => eb.fn.max<number | null>('machineDown').as('down'))
-    .where('assetId', '=', asset.id)
-    .where('status', 'in', ACTIVE_STATUSES)
-    .executeTakeFirstOrThrow();
+  const down = (await worstActiveOrder(db, asset.id))[0]?.down ?? null;
   const working = down ? 'down' : 'running';
   return {
     ...asset,

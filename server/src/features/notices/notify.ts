@@ -1,9 +1,28 @@
 import {randomUUID} from 'node:crypto';
 import {type LateEntryInput, maySee, type NoticeDue, noticesFor, type Order} from '@mmt/domain';
 import type {PlantWrite} from '../../db/plant';
+import {prepared} from '../../db/prepared';
+import type {PlantDb, Row} from '../../db/tables';
 import {activeManagerIds, peopleById} from '../people/members';
 
 type Subject = Pick<Order, 'id' | 'number' | 'title'>;
+
+const appendNotice = prepared(
+  (db: PlantDb, row: Omit<Row<'notices'>, 'orgId' | 'position' | 'read'>) =>
+    db
+      .insertInto('notices')
+      .values(eb => ({
+        ...row,
+        read: 0,
+        position: eb
+          .selectFrom('notices')
+          .select(last =>
+            last(last.fn.coalesce(last.fn.max('position'), last.lit(0)), '+', 1).as('next'),
+          )
+          .where('userId', '=', row.userId),
+      }))
+      .returning('position'),
+);
 
 /** Stores each notice for those who want it, and queues it for the push gateway. */
 async function deliver(
@@ -28,29 +47,17 @@ async function deliver(
       continue;
     }
     const facts = {id: randomUUID(), kind, at, byUserId, text};
-    const {position} = await db
-      .insertInto('notices')
-      .values(eb => ({
-        ...facts,
-        userId,
-        number: order?.number ?? null,
-        read: 0,
-        position: eb
-          .selectFrom('notices')
-          .select(last =>
-            last(last.fn.coalesce(last.fn.max('position'), last.lit(0)), '+', 1).as('next'),
-          )
-          .where('userId', '=', userId),
-      }))
-      .returning('position')
-      .executeTakeFirstOrThrow();
+    const stored = await appendNotice(db, {userId, number: order?.number ?? null, ...facts});
     const about = {
       workOrderId: order?.id ?? null,
       orderNumber: order?.number ?? null,
       orderTitle: order?.title ?? null,
     };
     const notice = {...facts, ...about, read: false};
-    plant.pushes.push({orgId, userId, pushToken: person.pushToken, position, notice});
+    const {pushToken} = person;
+    plant.pushes.push(
+      ...stored.map(({position}) => ({orgId, userId, pushToken, position, notice})),
+    );
   }
 }
 

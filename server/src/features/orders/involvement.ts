@@ -8,25 +8,31 @@ export interface Tie {
   as?: 'assigned' | 'requested';
 }
 
-const eb = expressionBuilder<PlantTables, 'orders' | 'orderPeople'>();
+const eb = expressionBuilder<
+  PlantTables & {tied: PlantTables['orderPeople']},
+  'orders' | 'orderPeople' | 'tied'
+>();
 
 /** The domain's `maySee` as ties: a manager needs none. */
 export const tiesToSee = ({id, role}: Actor): Tie[] =>
   role === 'manager' ? [] : [{userId: id, as: role === 'requester' ? 'requested' : undefined}];
 
 /** True of an `orderPeople` row that is this tie. */
-export const isTie = ({userId, as}: Tie): Expression<SqlBool> =>
-  eb.and([eb('orderPeople.userId', '=', userId), ...(as ? [eb(`orderPeople.${as}`, '=', 1)] : [])]);
+export const isTie = (
+  {userId, as}: Tie,
+  table: 'orderPeople' | 'tied' = 'orderPeople',
+): Expression<SqlBool> =>
+  eb.and([eb(`${table}.userId`, '=', userId), ...(as ? [eb(`${table}.${as}`, '=', 1)] : [])]);
 
-/** True of an `orders` row that has this tie. */
-export const hasTie = (tie: Tie): Expression<SqlBool> =>
+/** True of a row of `table` whose order has this tie. */
+export const hasTie = (tie: Tie, table: 'orders' | 'orderPeople' = 'orders'): Expression<SqlBool> =>
   eb.exists(
-    expressionBuilder<PlantTables, 'orders'>()
-      .selectFrom('orderPeople')
-      .select('orderPeople.number')
-      .whereRef('orderPeople.status', '=', 'orders.status')
-      .whereRef('orderPeople.number', '=', 'orders.number')
-      .where(isTie(tie)),
+    eb
+      .selectFrom('orderPeople as tied')
+      .select('tied.number')
+      .whereRef('tied.status', '=', `${table}.status`)
+      .whereRef('tied.number', '=', `${table}.number`)
+      .where(isTie(tie, 'tied')),
   );
 
 /** The people of whom the domain's `canTakeWork` is false. */
@@ -35,3 +41,14 @@ export const unableToWork = (): SelectQueryBuilder<PlantTables, 'users', {id: st
     .selectFrom('users')
     .select('users.id')
     .where(user => user.or([user('users.active', '=', 0), user('users.role', '=', 'requester')]));
+
+/** Those of them who still have active orders. */
+export const strandedPeople = (): SelectQueryBuilder<PlantTables, 'users', {id: string}> =>
+  unableToWork().where(
+    'users.id',
+    'in',
+    expressionBuilder<PlantTables, never>()
+      .selectFrom('workloads')
+      .select('workloads.userId')
+      .where('workloads.count', '>', 0),
+  );

@@ -1,6 +1,7 @@
 import type {Order} from '@mmt/domain';
 import type {Plant, PlantWrite} from '../../db/plant';
-import type {Row} from '../../db/tables';
+import {prepared} from '../../db/prepared';
+import type {PlantDb, Row} from '../../db/tables';
 import {type StoredOrder, toOrderRow} from './orderRows';
 
 /** The table behind each of an order's lists. */
@@ -18,19 +19,30 @@ type EntryRow = {[Name in List]: Row<(typeof TABLES)[Name]>}[List];
 
 export const LISTS = Object.keys(TABLES) as List[];
 
+const QUERIES = LISTS.map(list => ({
+  list,
+  select: prepared((db: PlantDb, numbers: number[]) =>
+    db
+      .selectFrom(TABLES[list])
+      .selectAll()
+      .where('number', 'in', numbers)
+      .orderBy('number')
+      .orderBy('position'),
+  ),
+  insert: prepared((db: PlantDb, rows: EntryRow[]) => db.insertInto(TABLES[list]).values(rows)),
+}));
+
+// Adding to the rest is many times quicker than spreading it into a second copy.
 function toEntry(row: EntryRow, workOrderId: string): Entry {
   const {orgId: _orgId, number: _number, position: _position, ...fields} = row;
-  return 'detail' in fields
-    ? {...fields, workOrderId, detail: JSON.parse(fields.detail)}
-    : {...fields, workOrderId};
+  const detail = 'detail' in fields && {detail: JSON.parse(fields.detail)};
+  return Object.assign(fields, {workOrderId}, detail) as Entry;
 }
 
 export function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
   const {workOrderId: _workOrderId, ...fields} = entry;
-  const place = {orgId, number, position};
-  return 'detail' in fields
-    ? {...fields, ...place, detail: JSON.stringify(fields.detail)}
-    : {...fields, ...place};
+  const detail = 'detail' in fields && {detail: JSON.stringify(fields.detail)};
+  return Object.assign(fields, {orgId, number, position}, detail) as EntryRow;
 }
 
 /** Whole orders, with one query for each list however many orders there are. */
@@ -38,25 +50,18 @@ export async function withEntries({db}: Plant, rows: StoredOrder[]): Promise<Ord
   const orders = new Map<number, Order>(
     rows.map(row => [
       row.number,
-      {
-        ...toOrderRow(row),
+      Object.assign(toOrderRow(row), {
         checklist: JSON.parse(row.checklist),
         events: [],
         activity: [],
         logs: [],
         parts: [],
         attachments: [],
-      },
+      }),
     ]),
   );
-  for (const list of orders.size > 0 ? LISTS : []) {
-    const found = await db
-      .selectFrom(TABLES[list])
-      .selectAll()
-      .where('number', 'in', [...orders.keys()])
-      .orderBy('number')
-      .orderBy('position')
-      .execute();
+  for (const {list, select} of orders.size > 0 ? QUERIES : []) {
+    const found = await select(db, [...orders.keys()]);
     for (const row of found as EntryRow[]) {
       const order = orders.get(row.number);
       if (order) {
@@ -73,7 +78,7 @@ export async function saveEntries(
   before: Order | null,
   after: Order,
 ): Promise<void> {
-  for (const list of LISTS) {
+  for (const {list, insert} of QUERIES) {
     const old: Entry[] = before?.[list] ?? [];
     const entries: Entry[] = after[list];
     const changed = old.findIndex((entry, position) => entry !== entries[position]);
@@ -89,7 +94,7 @@ export async function saveEntries(
       .slice(kept)
       .map((entry, offset) => toEntryRow(entry, after, kept + offset));
     if (rows.length > 0) {
-      await db.insertInto(TABLES[list]).values(rows).execute();
+      await insert(db, rows);
     }
   }
 }

@@ -15,7 +15,7 @@ export type StoredOrder = Row<'orders'> & {
 /** Orders with their assets. A cross join makes SQLite start from the orders. */
 export const storedOrders = ({
   db,
-}: Plant): SelectQueryBuilder<PlantTables, 'orders' | 'assets', StoredOrder> =>
+}: Pick<Plant, 'db'>): SelectQueryBuilder<PlantTables, 'orders' | 'assets', StoredOrder> =>
   db
     .selectFrom('orders')
     .crossJoin('assets')
@@ -66,6 +66,12 @@ export const toOrderRow = (row: StoredOrder): OrderRow => ({
   },
 });
 
+function sortKeysOf({dueAt, priority}: OrderRow): {dueKey: number; urgencyKey: number} {
+  const dueKey = dueAt ? Date.parse(dueAt) : NEVER_DUE;
+  const stepsBelowCritical = PRIORITIES.length - 1 - PRIORITIES.indexOf(priority);
+  return {dueKey, urgencyKey: stepsBelowCritical * (NEVER_DUE + 1) + dueKey};
+}
+
 export function orderColumns(order: Order): Row<'orders'> {
   const {
     asset: _asset,
@@ -77,10 +83,9 @@ export function orderColumns(order: Order): Row<'orders'> {
     totals,
     ...own
   } = order;
-  const dueKey = order.dueAt ? Date.parse(order.dueAt) : NEVER_DUE;
-  const stepsBelowCritical = PRIORITIES.length - 1 - PRIORITIES.indexOf(order.priority);
   return {
     ...own,
+    ...sortKeysOf(order),
     machineDown: flag(order.machineDown),
     assigneeIds: JSON.stringify(order.assigneeIds),
     checklist: JSON.stringify(order.checklist),
@@ -89,8 +94,6 @@ export function orderColumns(order: Order): Row<'orders'> {
     partsCents: toCents(totals.parts),
     totalCents: toCents(totals.total),
     resolutionMinutes: totals.resolutionMinutes,
-    dueKey,
-    urgencyKey: stepsBelowCritical * (NEVER_DUE + 1) + dueKey,
   };
 }
 
@@ -102,4 +105,5 @@ export const peopleRows = (order: OrderRow): Row<'orderPeople'>[] =>
     number: order.number,
     assigned: flag(order.assigneeIds.includes(userId)),
     requested: flag(order.requesterId === userId),
+    ...sortKeysOf(order),
   }));

@@ -1,55 +1,61 @@
 import {isActive, keepsAssetDown, type Order, orderSearchText} from '@mmt/domain';
 import type {PlantWrite} from '../../db/plant';
+import {prepared} from '../../db/prepared';
+import type {PlantDb, Row} from '../../db/tables';
 import {loadAsset, saveAsset, withOrderState} from '../assets/assetRows';
 import {notifyOfChange} from '../notices/notify';
+import {noteDay} from './orderDays';
 import {saveEntries} from './orderEntries';
 import {orderColumns, peopleRows} from './orderRows';
+import {recount} from './orderTallies';
 import {indexOrders, reindexOrders} from './searchIndex';
+
+/** What the `orderPeople` rows are made from. */
+const PEOPLE_FIELDS = ['status', 'assigneeIds', 'priority', 'dueAt'] as const;
+
+const insertOrder = prepared((db: PlantDb, row: Row<'orders'>) =>
+  db.insertInto('orders').values(row),
+);
+
+const updateOrder = prepared((db: PlantDb, number: number, changed: Partial<Row<'orders'>>) =>
+  db.updateTable('orders').set(changed).where('number', '=', number),
+);
+
+const deletePeople = prepared(
+  (db: PlantDb, status: Order['status'], userIds: string[], number: number) =>
+    db
+      .deleteFrom('orderPeople')
+      .where('status', '=', status)
+      .where('userId', 'in', userIds)
+      .where('number', '=', number),
+);
+
+const insertPeople = prepared((db: PlantDb, rows: Row<'orderPeople'>[]) =>
+  db.insertInto('orderPeople').values(rows),
+);
+
+const giveHistory = prepared((db: PlantDb, userIds: string[]) =>
+  db
+    .updateTable('users')
+    .set({hasHistory: 1})
+    .where('id', 'in', userIds)
+    .where('hasHistory', '=', 0),
+);
 
 async function saveRow(plant: PlantWrite, before: Order | null, after: Order): Promise<void> {
   const columns = orderColumns(after);
   if (!before) {
-    await plant.db.insertInto('orders').values(columns).execute();
+    await insertOrder(plant.db, columns);
+    await noteDay(plant, after);
     return indexOrders(plant, [after]);
   }
   // Naming only what changed spares the indexes on the rest.
   const old: Record<string, unknown> = orderColumns(before);
   const changed = Object.entries(columns).filter(([column, value]) => value !== old[column]);
-  await plant.db
-    .updateTable('orders')
-    .set(Object.fromEntries(changed))
-    .where('number', '=', after.number)
-    .execute();
+  await updateOrder(plant.db, after.number, Object.fromEntries(changed));
   if (orderSearchText(before) !== orderSearchText(after)) {
     await reindexOrders(plant, [after]);
   }
-}
-
-async function savePeople({db}: PlantWrite, before: Order | null, after: Order): Promise<void> {
-  if (before) {
-    await db
-      .deleteFrom('orderPeople')
-      .where('status', '=', before.status)
-      .where('userId', 'in', [before.requesterId, ...before.assigneeIds])
-      .where('number', '=', before.number)
-      .execute();
-  }
-  await db.insertInto('orderPeople').values(peopleRows(after)).execute();
-}
-
-async function recount({db}: PlantWrite, before: Order | null, after: Order): Promise<void> {
-  await db
-    .insertInto('orderCounts')
-    .values([
-      {status: after.status, count: 1},
-      ...(before ? [{status: before.status, count: -1}] : []),
-    ])
-    .onConflict(conflict =>
-      conflict
-        .columns(['orgId', 'status'])
-        .doUpdateSet(eb => ({count: eb('orderCounts.count', '+', eb.ref('excluded.count'))})),
-    )
-    .execute();
 }
 
 const bearingOnAsset = (order: Order | null): number =>
@@ -68,20 +74,22 @@ export async function saveOrder(
   if (before === after) {
     return after;
   }
+  const {db} = plant;
   await saveRow(plant, before, after);
   await saveEntries(plant, before, after);
-  if (before?.status !== after.status) {
-    await recount(plant, before, after);
+  await recount(plant, before ? [before] : [], [after]);
+  if (PEOPLE_FIELDS.some(field => before?.[field] !== after[field])) {
+    if (before) {
+      await deletePeople(
+        db,
+        before.status,
+        [before.requesterId, ...before.assigneeIds],
+        before.number,
+      );
+    }
+    await insertPeople(db, peopleRows(after));
   }
-  if (before?.status !== after.status || before.assigneeIds !== after.assigneeIds) {
-    await savePeople(plant, before, after);
-  }
-  await plant.db
-    .updateTable('users')
-    .set({hasHistory: 1})
-    .where('id', 'in', [actorId ?? after.requesterId, after.requesterId, ...after.assigneeIds])
-    .where('hasHistory', '=', 0)
-    .execute();
+  await giveHistory(db, [actorId ?? after.requesterId, after.requesterId, ...after.assigneeIds]);
   const formerAssigneeIds = before?.assigneeIds.filter(id => !after.assigneeIds.includes(id)) ?? [];
   plant.signals.push({kind: 'order', orgId: plant.orgId, id: after.id, formerAssigneeIds});
   if (bearingOnAsset(before) !== bearingOnAsset(after)) {

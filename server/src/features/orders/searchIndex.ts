@@ -2,7 +2,7 @@ import {type Asset, orderSearchText, searchWords} from '@mmt/domain';
 import type {Plant, PlantWrite} from '../../db/plant';
 
 /** An order's key in the search index is its organization's first key plus its number. */
-export const KEYS_PER_PLANT = 2 ** 32;
+const KEYS_PER_PLANT = 2 ** 32;
 export const firstSearchKey = ({slot}: Plant): number => slot * KEYS_PER_PLANT;
 
 /** PostgreSQL takes words of up to 2 kB, and a search has at most 200 characters. */

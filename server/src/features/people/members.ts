@@ -1,7 +1,8 @@
 import type {Member, Self} from '@mmt/domain';
 import {sortKeyOf} from '../../db/paging';
 import type {Plant} from '../../db/plant';
-import type {Row} from '../../db/tables';
+import {prepared} from '../../db/prepared';
+import type {PlantDb, Row} from '../../db/tables';
 
 export const toMember = (row: Row<'users'>): Member => ({
   id: row.id,
@@ -25,24 +26,23 @@ export const toSelf = (row: Row<'users'>): Self => ({
 export const namedAs = (name: string | undefined): Partial<Row<'users'>> =>
   name === undefined ? {} : {name, named: 1, sortKey: sortKeyOf(name)};
 
+const rowsById = prepared((db: PlantDb, ids: string[]) =>
+  db.selectFrom('users').selectAll().where('id', 'in', ids),
+);
+
+const activeManagers = prepared((db: PlantDb) =>
+  db.selectFrom('users').select('id').where('role', '=', 'manager').where('active', '=', 1),
+);
+
 export async function peopleById(
   {db}: Plant,
   ids: Iterable<string>,
 ): Promise<Map<string, Row<'users'>>> {
   const wanted = [...new Set(ids)];
-  const rows =
-    wanted.length > 0
-      ? await db.selectFrom('users').selectAll().where('id', 'in', wanted).execute()
-      : [];
+  const rows = wanted.length > 0 ? await rowsById(db, wanted) : [];
   return new Map(rows.map(row => [row.id, row]));
 }
 
 export async function activeManagerIds({db}: Pick<Plant, 'db'>): Promise<string[]> {
-  const rows = await db
-    .selectFrom('users')
-    .select('id')
-    .where('role', '=', 'manager')
-    .where('active', '=', 1)
-    .execute();
-  return rows.map(row => row.id);
+  return (await activeManagers(db)).map(row => row.id);
 }

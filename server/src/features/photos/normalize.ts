@@ -1,69 +1,55 @@
-import {open} from 'node:fs/promises';
+import {fork} from 'node:child_process';
 import {LIMITS, Refusal} from '@mmt/domain';
+import {sideWorker} from '../../sideWorker';
+import type {NormalPhoto, PhotoFault, PhotoJob} from './photoWorker';
 
-const THUMB_EDGE = 400;
-const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-
-export interface NormalPhoto {
-  full: Buffer;
-  thumb: Buffer;
-  width: number;
-  height: number;
-}
+/** Long enough for the photos of one request to share a process. */
+const IDLE_MS = 3000;
 
 export const badPhoto = (status: 400 | 413 | 422, message: string): Refusal =>
   new Refusal(status, status === 413 ? 'too_large' : 'bad_photo', message, {
     fields: {file: message},
   });
 
-async function isHeic(path: string): Promise<boolean> {
-  const file = await open(path);
-  const {buffer} = await file.read(Buffer.alloc(32), 0, 32, 0).finally(() => file.close());
-  return /^.{4}ftyp(.{4})*?he[iv][cxms]/s.test(buffer.toString('latin1'));
-}
+const FAULTS: Record<PhotoFault, Parameters<typeof badPhoto>> = {
+  heic: [422, 'This is a HEIC photo, which the server cannot read. Send it as JPEG.'],
+  notPhoto: [400, 'This file is not a photo. Send a JPEG, PNG or WebP image.'],
+  tooLarge: [413, `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`],
+  damaged: [400, 'This photo is damaged or cut off. Take or choose it again.'],
+};
 
-async function convert(path: string): Promise<NormalPhoto> {
-  if (await isHeic(path)) {
-    throw badPhoto(422, 'This is a HEIC photo, which the server cannot read. Send it as JPEG.');
-  }
-  // Loaded on first use, since it takes tens of megabytes.
-  const {default: sharp} = await import('sharp');
-  sharp.cache(false);
-  const facts = await sharp(path, {limitInputPixels: false})
-    .metadata()
-    .catch(() => null);
-  if (!facts || !FORMATS.includes(facts.format)) {
-    throw badPhoto(400, 'This file is not a photo. Send a JPEG, PNG or WebP image.');
-  }
-  if (facts.width * facts.height > LIMITS.photoPixels) {
-    throw badPhoto(413, `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`);
-  }
-  const within = (edge: number) =>
-    ({width: edge, height: edge, fit: 'inside', withoutEnlargement: true}) as const;
-  const {data: full, info} = await sharp(path, {failOn: 'truncated'})
-    .autoOrient()
-    .resize(within(LIMITS.photoEdge))
-    .flatten({background: 'white'})
-    .jpeg({quality: 82})
-    .toBuffer({resolveWithObject: true})
-    .catch(() => {
-      throw badPhoto(400, 'This photo is damaged or cut off. Take or choose it again.');
-    });
-  const thumb = await sharp(full).resize(within(THUMB_EDGE)).jpeg({quality: 75}).toBuffer();
-  return {full, thumb, width: info.width, height: info.height};
+export interface Darkroom {
+  /** An upright JPEG within the size limit, with no metadata, and its thumbnail. */
+  normalize(path: string): Promise<NormalPhoto>;
+  close(): Promise<void>;
 }
-
-let lastInLine: Promise<unknown> = Promise.resolve();
 
 /**
- * An upright JPEG within the size limit, with no metadata, and its thumbnail. Photos take turns,
- * which bounds memory and leaves Node's other pool threads to the files and the network.
+ * Photos are decoded in a process of their own. The memory that takes comes back only when a process
+ * ends, and a file that crashes the decoder then costs one upload and not the server.
  */
-export function normalizePhoto(path: string): Promise<NormalPhoto> {
-  const turn = lastInLine.then(() => convert(path));
-  lastInLine = turn.then(
-    () => {},
-    () => {},
-  );
-  return turn;
+export function openDarkroom(script: URL): Darkroom {
+  const worker = sideWorker<PhotoJob, NormalPhoto | PhotoFault>(() => {
+    const child = fork(script, {
+      serialization: 'advanced',
+      execArgv: [],
+      // glibc otherwise keeps a heap for each of the decoder's threads.
+      env: {...process.env, MALLOC_ARENA_MAX: '1'},
+    });
+    return {events: child, send: job => child.send(job), end: () => child.kill('SIGKILL')};
+  }, IDLE_MS);
+  return {
+    async normalize(path) {
+      const photo = await worker.run({
+        path,
+        mostPixels: LIMITS.photoPixels,
+        edge: LIMITS.photoEdge,
+      });
+      if (typeof photo === 'string') {
+        throw badPhoto(...FAULTS[photo]);
+      }
+      return photo;
+    },
+    close: worker.close,
+  };
 }

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {mkdir, rm} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {flushFile, flushFolder} from '../../flush';
-import type {NormalPhoto} from './normalize';
+import type {NormalPhoto} from './photoWorker';
 
 export type PhotoSize = 'full' | 'thumb';
 

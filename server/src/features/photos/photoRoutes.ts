@@ -23,7 +23,7 @@ import {type Api, byId, NO_CONTENT} from '../../http/shapes';
 import {amend} from '../orders/amending';
 import {visibleOrder} from '../orders/loadOrder';
 import {bareContext, contextFor} from '../orders/orderWrites';
-import {normalizePhoto} from './normalize';
+import {openDarkroom} from './normalize';
 import {photoPath, removePhoto, storePhoto} from './photoFiles';
 import {receiveUpload, UPLOAD_LIMITS, uploadFields} from './receive';
 
@@ -34,9 +34,11 @@ const photoOn = (order: Order, id: string): Attachment | undefined =>
 
 export async function photoRoutes(
   app: Api,
-  {root, clock}: {root: string; clock(): Date},
+  {root, clock, script}: {root: string; clock(): Date; script: URL},
 ): Promise<void> {
   await app.register(multipart, {limits: UPLOAD_LIMITS});
+  const darkroom = openDarkroom(script);
+  app.addHook('onClose', darkroom.close);
 
   async function attach(
     reply: FastifyReply,
@@ -63,7 +65,7 @@ export async function photoRoutes(
     if (foreseen?.uploadState === 'uploaded') {
       return commit();
     }
-    const photo = await normalizePhoto(upload);
+    const photo = await darkroom.normalize(upload);
     const storageKey = await storePhoto(root, plantOf(request).orgId, photo);
     const attachment = await commit({storageKey, width: photo.width, height: photo.height}).catch(
       async error => {

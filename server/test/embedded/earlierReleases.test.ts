@@ -1,0 +1,39 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {expect, test} from 'vitest';
+import {repositoryRoot, signInAs} from '../../../testing/harness';
+import {runCommand, scratchFolder, serveForTest} from '../support/command';
+import {colourAt} from '../support/pictures';
+
+const FOLDER = join(repositoryRoot(), 'server/test/releases');
+const releases = readdirSync(FOLDER).flatMap(name => /(.*)\.json$/.exec(name)?.[1] ?? []);
+
+test.each(releases)(
+  'the data that release %s wrote opens whole, and takes new work',
+  async name => {
+    const record = JSON.parse(readFileSync(join(FOLDER, `${name}.json`), 'utf8'));
+    const dataDir = scratchFolder();
+    expect(
+      await runCommand({DATA_DIR: dataDir}, 'restore', join(FOLDER, `${name}.tar.gz`)),
+    ).toMatchObject({code: 0});
+    const server = await serveForTest({dataDir});
+    const manager = await signInAs(server, record.people.manager);
+    const technician = await signInAs(server, record.people.technician);
+    for (const [path, answer] of Object.entries<object>(record.answers)) {
+      expect(await manager.get(path), path).toMatchObject(answer);
+    }
+
+    const path = `/workorders/${record.orderId}`;
+    for (const size of ['full', 'thumb']) {
+      const photo = await manager.send('GET', `${path}/attachments/${record.photoId}?size=${size}`);
+      expect(await colourAt(photo.bytes)).toBe('r');
+    }
+    const again = {'idempotency-key': record.key};
+    expect(await technician.post(`${path}/logs`, {minutes: 90}, again)).toEqual(record.log);
+    const order = await technician.post(`${path}/status`, {to: 'resolved', note: 'Fitted a seal.'});
+    expect(order.totals.total).toBe(85);
+    expect((await manager.get(`/assets/${order.assetId}`)).status).toBe('running');
+    const request = {assetId: order.assetId, title: 'Noise', category: 'other', machineDown: false};
+    expect((await manager.post('/workorders', request)).number).toBe(4);
+  },
+);
