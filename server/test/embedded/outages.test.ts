@@ -58,7 +58,7 @@ test('on a disk that is really full, the same holds for photos and across a rest
   await engine.close();
 
   const ballast = join(dataDir, 'ballast');
-  expect(() => writeFileSync(ballast, Buffer.alloc(8 << 20))).toThrow('ENOSPC');
+  expect(() => writeFileSync(ballast, Buffer.alloc(8 * 1024 * 1024))).toThrow('ENOSPC');
   for (const restart of [false, true]) {
     if (restart) {
       await server.kill();
