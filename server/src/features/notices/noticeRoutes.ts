@@ -29,11 +29,17 @@ export async function noticeRoutes(app: Api): Promise<void> {
         if (ids?.length === 0) {
           return;
         }
+        // Found through their own index, which spares reading a whole inbox.
+        const positions = db
+          .selectFrom('notices')
+          .select('position')
+          .where('userId', '=', actor.id)
+          .where('read', '=', 0);
         const unread = db
           .updateTable('notices')
           .set({read: 1})
           .where('userId', '=', actor.id)
-          .where('read', '=', 0);
+          .where('position', 'in', positions);
         const {numUpdatedRows} = await (
           ids ? unread.where('id', 'in', ids) : unread
         ).executeTakeFirst();
