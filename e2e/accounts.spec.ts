@@ -9,6 +9,8 @@ test('signed out, a link to an order opens it after sign-in', async ({server, pl
   await field(page, 'E-mail').fill(` ${plant.requester.email.toUpperCase()} `);
   await page.keyboard.press('Enter');
   const code = await server.codeFor(plant.requester.email);
+  await expect(text(page, 'Enter your code')).toBeVisible();
+  await page.reload();
   await field(page, 'Sign-in code').fill(code === '000000' ? '000001' : '000000');
   await expect(page.getByRole('alert')).toContainText(/code/);
   await field(page, 'Sign-in code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);

@@ -184,7 +184,7 @@ test('whoever loses a race is told what happened and sees the fresh state', asyn
 }) => {
   const order = await plant.orderIn('assigned');
   const page = await visit(plant.requester, `orders/${order.id}`);
-  await button(page, 'Cancel').click();
+  await button(page, 'Cancel this request').click();
   await page.route('**/status', async route => {
     await plant.advance(order, 'in_progress');
     await route.continue();
@@ -212,6 +212,7 @@ test('bad minutes, quantities and costs get a message at the field and stay as t
   await refuses('Minutes', '1.5', 'Save time', 'Minutes must be a whole number.');
   await refuses('Minutes', '12abc', 'Save time', 'Minutes must be a number.');
   await button(sheet(page), 'Back').click();
+  await button(page, 'Discard').click();
 
   await button(page, 'Add part').click();
   await field(page, 'Part').fill('Hose');

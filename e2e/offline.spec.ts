@@ -132,7 +132,7 @@ test('time that came too late is kept, and can be sent to a manager', async ({pl
   await button(page, 'Send to a manager').click();
   await expect(text(page, 'Everything is sent')).toBeVisible();
   const manager = await visit(plant.manager, 'inbox');
-  await expect(button(manager, /^Late time or part/)).toContainText('Work log of 45 m');
+  await expect(button(manager, /^Late entry/)).toContainText('Work log of 45 m');
 });
 
 test('a refused request keeps its text and photo, and can be sent for another machine', async ({

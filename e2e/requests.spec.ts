@@ -226,6 +226,39 @@ test('the list filters, searches and sorts, and keeps it all in the URL', async 
   await expect(rows).toHaveCount(3);
 });
 
+test('a number puts its order first, and with # finds it alone', async ({plant, visit}) => {
+  for (let count = 0; count < 5; count++) {
+    await plant.raise();
+  }
+  const page = await visit(plant.manager, 'orders?q=3', DESKTOP);
+  await expect(part(page, 'order-card')).toHaveText([/^#3/, /^#5/, /^#4/, /^#2/, /^#1/]);
+  await field(page, 'Search number, words or machine').fill('#3');
+  await expect(part(page, 'order-card')).toHaveText([/^#3/]);
+  expect((await plant.manager.get('/workorders?q=%233')).items).toMatchObject([{number: 3}]);
+});
+
+test('a half-written comment and a filled sheet are not lost on the way out', async ({
+  plant,
+  visit,
+}) => {
+  await plant.orderIn('in_progress');
+  const page = await visit(plant.technician);
+  await part(page, 'order-card').click();
+  await field(page, 'Comment').fill('Half a thought');
+  await button(page, 'Log time').click();
+  await field(page, 'Minutes').fill('45');
+  for (const leave of [() => page.keyboard.press('Escape'), () => page.goBack()]) {
+    await leave();
+    await button(page, 'Keep editing').click();
+    await expect(field(page, 'Minutes')).toHaveValue('45');
+  }
+  await button(sheet(page), 'Dismiss').click();
+  await button(page, 'Discard').click();
+  await button(page, 'Back').click();
+  await part(page, 'order-card').click();
+  await expect(field(page, 'Comment')).toHaveValue('Half a thought');
+});
+
 test('the list pages as it scrolls', async ({plant, visit}) => {
   for (let count = 1; count <= 130; count++) {
     await plant.advance(await plant.raise({title: `Job ${count}.`}), 'cancelled');

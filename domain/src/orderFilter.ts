@@ -26,6 +26,12 @@ export function searcher(search: string): (key: string) => boolean {
 export const matchesSearch = (text: string, search: string): boolean =>
   searcher(search)(searchKey(text));
 
+/** "#12" asks for that one order, where "12" also finds order 120 and a machine tagged 12. */
+export function searchedNumber(search = ''): number | undefined {
+  const digits = /^#\s*([1-9]\d{0,8})$/.exec(search.trim())?.[1];
+  return digits ? Number(digits) : undefined;
+}
+
 /** What a search for an order looks through. */
 export const orderSearchText = (
   order: Pick<OrderRow, 'number' | 'title' | 'description' | 'asset'>,
@@ -57,6 +63,7 @@ export function matchesFilter(
       (isActive(order.status) && !order.assigneeIds.every(setting.canTakeWork))) &&
     (!filter.from || raised(filter.from) >= filter.from) &&
     (!filter.to || raised(filter.to) <= filter.to) &&
+    (searchedNumber(filter.q) ?? order.number) === order.number &&
     (!filter.q || matchesSearch(orderSearchText(order), filter.q))
   );
 }

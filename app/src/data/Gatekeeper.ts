@@ -41,7 +41,7 @@ export class Gatekeeper {
   };
 
   readonly signIn = async (address: string, {token, ...profile}: SignedIn): Promise<void> => {
-    const keys: SignInKeys = {address, token, userId: profile.user.id};
+    const keys: SignInKeys = {address, token, userId: profile.user.id, profile};
     await writeSecret(JSON.stringify(keys));
     thisDevice.tellOtherTabs(SIGN_IN_TOPIC);
     await this.enter(keys, profile);

@@ -7,11 +7,8 @@ import {byName} from './directoryHooks';
 import {type Fetching, useMirrored} from './useMirrored';
 import {usePersonal, useWorkspace} from './workspaceHooks';
 
-const useAssetFetching = (): Fetching =>
-  useMirrored(
-    'assets',
-    usePersonal(state => state.assets.complete === true),
-  );
+const useAssetFetching = (wanted = true): Fetching =>
+  useMirrored('assets', usePersonal(state => state.assets.complete === true) || !wanted);
 
 const keys = new WeakMap<Asset, string>();
 
@@ -37,7 +34,7 @@ export function useAssets(search = ''): Fetching & {assets: Asset[]} {
 
 export function useAsset(id: string | undefined): Fetching & {asset?: Asset} {
   const asset = usePersonal(state => (id ? shelvedAsset(state.assets, id) : undefined));
-  const fetching = useAssetFetching();
+  const fetching = useAssetFetching(id !== undefined);
   return asset ? {asset, loading: false, refresh: fetching.refresh} : fetching;
 }
 

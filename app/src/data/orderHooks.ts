@@ -4,6 +4,7 @@ import {
   matchesFilter,
   ORDER_COMPARISONS,
   type OrderFilter,
+  searchedNumber,
   UNNUMBERED,
 } from '@mmt/domain';
 import {useEffect, useMemo} from 'react';
@@ -33,6 +34,7 @@ const RUNNING_LOW = 5;
 export function useOrderList(
   filter: OrderFilter,
   pageSize: number = LIMITS.pageDefault,
+  skip = false,
 ): OrderList {
   const {replayer} = useWorkspace();
   const {timeZone} = useOrganization();
@@ -41,12 +43,15 @@ export function useOrderList(
   const people = usePersonal(peopleOf);
   const online = useOnline();
   const now = useNow();
-  const query = useOrderPagesInfiniteQuery({filter, pageSize});
+  const query = useOrderPagesInfiniteQuery({filter, pageSize}, {skip});
   const {hasNextPage, isFetching, isError, fetchNextPage} = query;
   const pages = query.currentData?.pages;
   const filterKey = JSON.stringify(filter);
 
   const orders = useMemo(() => {
+    if (skip) {
+      return [];
+    }
     const wanted = JSON.parse(filterKey) as OrderFilter;
     const compare = ORDER_COMPARISONS[wanted.sort ?? 'newest'];
     const listed = new Set(pages?.flatMap(page => page.ids));
@@ -69,7 +74,7 @@ export function useOrderList(
     return [...shown.values()]
       .filter(order => belongs(order) && matchesFilter(order, wanted, setting))
       .sort(compare);
-  }, [shown, held, people, pages, online, filterKey, now, timeZone]);
+  }, [shown, held, people, pages, online, filterKey, now, timeZone, skip]);
 
   const more = online && hasNextPage && pages !== undefined;
   const low = more && orders.length < RUNNING_LOW && !isFetching && !isError;
@@ -89,8 +94,16 @@ export function useOrderList(
   };
 }
 
+/** The same, with the order whose number was typed lifted to the top. */
+export function useOrderSearch(filter: OrderFilter): OrderList {
+  const list = useOrderList(filter);
+  const byNumber = `#${filter.q}`;
+  const [exact] = useOrderList({...filter, q: byNumber}, 1, !searchedNumber(byNumber)).orders;
+  return exact ? {...list, orders: [exact, ...list.orders.filter(order => order !== exact)]} : list;
+}
+
 /** One order as the device has it, without asking the server. */
-function useHeldOrder(id: string | undefined): ShownOrder | undefined {
+export function useHeldOrder(id: string | undefined): ShownOrder | undefined {
   const {replayer} = useWorkspace();
   return usePersonal(state => (id ? replayer.orders(state).get(id) : undefined));
 }

@@ -31,6 +31,7 @@ export interface Drafts {
   request?: RequestDraft;
   timer?: RunningTimer;
   recentAssetIds?: string[];
+  [key: `comment:${string}`]: string | undefined;
   [key: `resolve:${string}`]: ResolveDraft | undefined;
 }
 
@@ -44,3 +45,8 @@ export const draftsSlice = createSlice({
 });
 
 export const {draftsChanged} = draftsSlice.actions;
+
+export const draftChanged = <Key extends keyof Drafts>(
+  key: Key,
+  draft: Drafts[Key],
+): PayloadAction<Drafts> => draftsChanged({[key]: draft} as Drafts);

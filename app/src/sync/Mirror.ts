@@ -70,6 +70,8 @@ export class Mirror {
     this.store.dispatch(plantApi.util.invalidateTags([...TOPICS]));
     // The profile comes first, since the role decides what the rest holds.
     await this.refreshQuietly('profile');
+    // What a screen is waiting for goes before what is only kept in stock.
+    await Promise.all(this.store.dispatch(plantApi.util.getRunningQueriesThunk()));
     await this.refreshQuietly('people', 'overview', 'notices', 'assets', 'parts', 'orders');
   }
 

@@ -18,6 +18,8 @@ export interface SignInKeys {
   address: string;
   token: string;
   userId: string;
+  /** As it was at sign-in. It serves only until the disk or the server has a later one. */
+  profile?: Profile;
 }
 
 /** Everything that belongs to one person's sign-in on this device. */
@@ -71,11 +73,11 @@ export class Workspace {
     if (this.closed) {
       return;
     }
-    if (profile) {
-      this.mirror.takeProfile(profile);
+    const known = profile ?? this.store.getState().profile.current ?? this.keys.profile;
+    if (known) {
+      this.mirror.takeProfile(known);
     }
     this.undo.push(
-      this.store.subscribe(() => this.followMembership()),
       this.live.listen(event => this.hear(event)),
       this.ports.watchNetwork(() => void this.syncNow()),
       this.ports.watchOtherTabs(
@@ -84,7 +86,11 @@ export class Workspace {
       ),
     );
     void asked.then(fresh => fresh && !this.closed && this.mirror.takeProfile(fresh));
-    this.followMembership();
+    // The first screen is drawn before the rest of the calls go out.
+    setTimeout(() => {
+      this.undo.push(this.store.subscribe(() => this.followMembership()));
+      this.followMembership();
+    });
   }
 
   /** Tries the server at once, whatever waits are running. */
@@ -115,7 +121,7 @@ export class Workspace {
   private followMembership(): void {
     const user = this.store.getState().profile.current?.user;
     const membership = user?.orgId ? `${user.orgId} ${user.role}` : undefined;
-    if (membership === this.membership) {
+    if (this.closed || membership === this.membership) {
       return;
     }
     const first = this.membership === undefined;

@@ -9,7 +9,7 @@ const HEADLINES: Record<NoticeKind, string> = {
   reopened: 'Reopened',
   cancelled: 'Cancelled',
   comment: 'New comment',
-  late_entry: 'Late time or part',
+  late_entry: 'Late entry',
 };
 
 export const noticeHeadline = (notice: Notice): string => HEADLINES[notice.kind];

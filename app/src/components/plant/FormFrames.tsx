@@ -60,7 +60,7 @@ export function FormPage({
   );
 }
 
-/** A short form in a sheet. */
+/** A short form in a sheet. Once something is typed, every way out asks first. */
 export function FormSheet({
   form,
   submitLabel,
@@ -68,11 +68,21 @@ export function FormSheet({
   children,
   ...sheet
 }: Submitting & SheetProps): ReactElement {
+  const [leaving, setLeaving] = useState(false);
+  const ask = (): void => setLeaving(true);
+  usePreventRemove(form.dirty && !form.busy, ask);
+  const buttons: Partial<SheetProps> = leaving
+    ? {
+        dismiss: {label: 'Keep editing', onPress: () => setLeaving(false)},
+        confirm: {label: 'Discard', look: 'danger', onPress: sheet.onClose},
+      }
+    : {confirm: {label: submitLabel, look: submitLook, busy: form.busy, onPress: form.submit}};
   return (
     <Sheet
       {...sheet}
-      guarded={form.dirty}
-      confirm={{label: submitLabel, look: submitLook, busy: form.busy, onPress: form.submit}}
+      {...buttons}
+      onClose={form.dirty ? ask : sheet.onClose}
+      warning={leaving ? 'Discard what you entered?' : undefined}
     >
       <FormProblem form={form} />
       {children}

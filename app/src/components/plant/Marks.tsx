@@ -1,5 +1,6 @@
 import {type AssetStatus, type Priority, type Status, STATUS_NAMES} from '@mmt/domain';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {capitalized} from '../../format/words';
 import {ASSET_TONES, PRIORITY_TONES, STATUS_TONES} from '../../theme/statusTones';
 import {colors} from '../../theme/tokens';
@@ -32,7 +33,7 @@ export function PendingMark(): ReactElement {
 export function PeopleMark({names}: {names: string[]}): ReactElement {
   const [first] = names;
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.fit}>
       {first !== undefined && <Avatar name={first} size={22} />}
       <Txt kind="small" quiet={first === undefined} numberOfLines={1}>
         {first ?? 'Unassigned'}
@@ -41,3 +42,5 @@ export function PeopleMark({names}: {names: string[]}): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({fit: {flexShrink: 1, maxWidth: '100%'}});

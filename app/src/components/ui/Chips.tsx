@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {colors, radii, space} from '../../theme/tokens';
+import {colors, radii, space, textWidth} from '../../theme/tokens';
 import {GlyphButton} from './Buttons';
 import {Row, useWide} from './Flex';
 import {glass} from './Glass';
@@ -24,12 +24,12 @@ export function Chip({label, onPress, checked, glyph}: ChipProps): ReactElement 
   return (
     <Tap
       onPress={onPress}
-      style={styles.fit}
+      style={styles.capped}
       {...(checked !== undefined && {role: 'checkbox', 'aria-checked': checked})}
     >
       <Row gap="xs" style={[styles.chip, styles.outlined, checked && styles.on]}>
         {shape && <Glyph shape={shape} size={16} color={color} />}
-        <Txt kind="small" color={color}>
+        <Txt kind="small" color={color} numberOfLines={1}>
           {label}
         </Txt>
       </Row>
@@ -107,7 +107,7 @@ export function ChipStrip({
 }
 
 const styles = StyleSheet.create({
-  fit: {maxWidth: '100%'},
+  capped: {maxWidth: textWidth(220), flexShrink: 1},
   cloud: {rowGap: 0},
   chip: {
     minHeight: 38,

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import type {FlashListProps} from '@shopify/flash-list';
+import {type ComponentType, type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme/tokens';
 import {Blank, LoadFailed} from './Blank';
@@ -7,7 +7,16 @@ import {Button, FLOATING_CLEARANCE} from './Buttons';
 import {type TableColumn, TableHead, TableRow} from './DataTable';
 import {useWide} from './Flex';
 import {Search} from './glyphs';
+import {lazily} from './lazily';
 import {Placeholders} from './Placeholders';
+
+const Recycler = lazily<FlashListProps<unknown>>(
+  async () => (await import('./Recycler')).FlashList,
+  {inline: true},
+);
+
+/** The list's own code comes while its rows do. It shows its own failure. */
+export const preloadList = (): void => void Recycler.preload().catch(() => undefined);
 
 export interface ListProgress {
   loading?: boolean;
@@ -56,6 +65,8 @@ function Vacancy<T>({
 export function PagedList<T extends {id: string}>(props: PagedListProps<T>): ReactElement {
   const {items, card, error, refresh, loadMore} = props;
   const table = useWide() ? props.table : undefined;
+  useEffect(preloadList, []);
+  const FlashList = Recycler as ComponentType<FlashListProps<T>>;
   if (items.length === 0) {
     return <Vacancy {...props} />;
   }

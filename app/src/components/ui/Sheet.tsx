@@ -25,8 +25,8 @@ export interface SheetProps {
   dismiss?: SheetAction;
   /** A search field above the part that scrolls. The sheet then keeps its height as results change. */
   header?: ReactNode;
-  /** Holds typed text, so a stray tap outside must not close it. */
-  guarded?: boolean;
+  /** A question above the buttons. */
+  warning?: string;
   children?: ReactNode;
 }
 
@@ -40,7 +40,7 @@ export function Sheet({
   confirm,
   dismiss,
   header,
-  guarded,
+  warning,
   children,
 }: SheetProps): ReactElement {
   const wide = useWide();
@@ -60,7 +60,7 @@ export function Sheet({
           aria-hidden
           style={styles.scrim}
           motion="fade"
-          onStartShouldSetResponder={() => !guarded}
+          onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
         <Moving
@@ -84,6 +84,11 @@ export function Sheet({
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
+          {warning && (
+            <Txt kind="lead" role="alert" centred color={colors.error} style={styles.buttons}>
+              {warning}
+            </Txt>
+          )}
           {confirm && (
             <Row wrap gap="md" style={styles.buttons}>
               <Button grow large look="grey" {...(dismiss ?? {label: 'Back', onPress: onClose})} />

@@ -1,5 +1,5 @@
 import {codeRequestInput, type SignedIn} from '@mmt/domain';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {askForCode} from '../../api/account/signInCalls';
 import {FormText} from '../../components/plant/FormFields';
 import {useForm} from '../../components/plant/useForm';
@@ -10,6 +10,7 @@ import {CodeStep} from './CodeStep';
 import {DemoEntrance} from './DemoEntrance';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
+import {forgetAwaitedCode, useAwaitedCode} from './useAwaitedCode';
 
 interface SignInScreenProps {
   address: string;
@@ -25,13 +26,13 @@ export function SignInScreen({
   onSignedIn,
   onChangeAddress,
 }: SignInScreenProps): ReactElement {
-  const [sentTo, setSentTo] = useState<string>();
+  const [sentTo, setSentTo] = useAwaitedCode();
   const form = useForm({
     initial: {email: ''},
     schema: codeRequestInput,
     async onSubmit({email}) {
       await askForCode(address, email);
-      setSentTo(email);
+      await setSentTo(email);
     },
   });
   if (sentTo) {
@@ -39,7 +40,7 @@ export function SignInScreen({
       <CodeStep
         address={address}
         email={sentTo}
-        onSignedIn={onSignedIn}
+        onSignedIn={signedIn => forgetAwaitedCode().then(() => onSignedIn(signedIn))}
         onBack={() => setSentTo(undefined)}
       />
     );

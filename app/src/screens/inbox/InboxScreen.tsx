@@ -55,7 +55,9 @@ function NoticeTile({notice}: {notice: Notice}): ReactElement {
             <Txt kind="strong">{noticeHeadline(notice)}</Txt>
             {!notice.read && <Pill label="New" tone="blue" />}
           </Row>
-          {notice.orderNumber !== null && <Txt kind="small">{noticeSubject(notice)}</Txt>}
+          {notice.orderNumber !== null && notice.kind !== 'late_entry' && (
+            <Txt kind="small">{noticeSubject(notice)}</Txt>
+          )}
           {notice.text ? (
             <Txt kind="small" quiet numberOfLines={notice.kind === 'late_entry' ? undefined : 3}>
               {notice.text}

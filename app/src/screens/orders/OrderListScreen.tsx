@@ -13,7 +13,7 @@ import {ArrowDownUp} from '../../components/ui/glyphs';
 import {PagedList} from '../../components/ui/PagedList';
 import {SearchBox} from '../../components/ui/TextBox';
 import {Txt} from '../../components/ui/Txt';
-import {useOrderList} from '../../data/orderHooks';
+import {useOrderSearch} from '../../data/orderHooks';
 import {useNow} from '../../data/useNow';
 import {useSettled} from '../../data/useSettled';
 import {useMe} from '../../data/workspaceHooks';
@@ -44,7 +44,7 @@ export function OrderListScreen({
   const columns = useOrderColumns(now);
   const {q = ''} = route.params ?? {};
   const filter = filterOf(route.params ?? {});
-  const {orders, local, ...progress} = useOrderList(filter);
+  const {orders, local, ...progress} = useOrderSearch(filter);
   const [sorting, setSorting] = useState(false);
   const sort = filter.sort ?? 'newest';
 

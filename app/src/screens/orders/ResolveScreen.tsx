@@ -1,5 +1,4 @@
 import {
-  type Change,
   durationText,
   LIMITS,
   loggableFor,
@@ -9,11 +8,12 @@ import {
   statusInput,
 } from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {FormNumber, FormPicker, FormText} from '../../components/plant/FormFields';
 import {FormPage} from '../../components/plant/FormFrames';
 import {PhotoField, STILL_PREPARING} from '../../components/plant/photos/PhotoField';
 import type {PushedProps} from '../../components/plant/routing';
+import {standingLine} from '../../components/plant/standing';
 import {useForm} from '../../components/plant/useForm';
 import {Banner} from '../../components/ui/Banner';
 import {GlassPanel} from '../../components/ui/Glass';
@@ -25,7 +25,7 @@ import {newId} from '../../device/ids';
 import {dropPhoto} from '../../device/photoFiles';
 import {typedValue} from '../../format/numbers';
 import {subjectOf} from '../../format/words';
-import {draftsChanged} from '../../redux/draftsSlice';
+import {draftChanged} from '../../redux/draftsSlice';
 import type {ShownOrder} from '../../sync/replay';
 import {PartsSection} from './components/PartsSection';
 import {WithOrder} from './components/WithOrder';
@@ -35,7 +35,7 @@ const resolveInput = statusInput
   .extend({minutes: logInput.shape.minutes.optional()});
 
 function ResolveForm({order}: {order: ShownOrder}): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useNavigation<PushedProps<'Resolve'>['navigation']>();
   const {queue, store} = useWorkspace();
   const me = useMe();
   const nameOf = useNameOf();
@@ -46,6 +46,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const workers = loggableFor(order, me);
   const noLog = missingFor('resolve', order, {}).logs;
 
+  const resolved = useRef(false);
   const form = useForm({
     initial: {
       note: draft?.note ?? '',
@@ -63,23 +64,32 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       ...(preparing && {photoIds: STILL_PREPARING}),
     }),
     async onSubmit({note, photoIds, minutes}, {technicianId}) {
-      const log: Change[] = minutes
-        ? [{type: 'addLog', body: {id: newId(), minutes, technicianId}}]
-        : [];
-      await queue.submit(order.id, ...log, statusChange(opened, 'resolve', {note, photoIds}));
-      store.dispatch(draftsChanged({[draftKey]: undefined}));
-      navigation.goBack();
+      if (minutes) {
+        // The time counts even if someone else has resolved the order in the meantime.
+        await queue.submitSpent(
+          {orderId: order.id, subject: subjectOf(order)},
+          {type: 'addLog', body: {id: newId(), minutes, technicianId}},
+        );
+        form.set('minutes', '');
+      }
+      await queue.submit(order.id, statusChange(opened, 'resolve', {note, photoIds}));
+      resolved.current = true;
+      store.dispatch(draftChanged(draftKey, undefined));
+      navigation.popTo('Order', {id: order.id});
     },
   });
 
   const {note, minutes, photoIds} = form.values;
   const logCount = opened.logs.length;
   useEffect(() => {
+    if (resolved.current) {
+      return;
+    }
     store.dispatch(
-      draftsChanged({
-        [draftKey]:
-          note || minutes || photoIds.length > 0 ? {note, minutes, photoIds, logCount} : undefined,
-      }),
+      draftChanged(
+        draftKey,
+        note || minutes || photoIds.length > 0 ? {note, minutes, photoIds, logCount} : undefined,
+      ),
     );
   }, [store, draftKey, note, minutes, photoIds, logCount]);
 
@@ -92,6 +102,13 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       submitLabel="Resolve"
       submitLook="success"
     >
+      {order.status !== 'in_progress' && !form.busy && (
+        <Banner
+          tone="amber"
+          title="This order has moved on"
+          message={standingLine(order, nameOf, order.statusAt)}
+        />
+      )}
       <GlassPanel>
         <FormText
           form={form}

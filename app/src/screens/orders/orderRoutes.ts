@@ -1,5 +1,7 @@
 import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
+import {preloadList} from '../../components/ui/PagedList';
 import type {ListParams} from './listParams';
+import {OrderListScreen} from './OrderListScreen';
 
 declare global {
   interface SectionParams {
@@ -22,7 +24,10 @@ export const orderRoutes: ModuleRoutes = {
       name: 'Orders',
       path: 'orders',
       title: 'Work orders',
-      load: async () => (await import('./OrderListScreen')).OrderListScreen,
+      load() {
+        preloadList();
+        return OrderListScreen;
+      },
     },
   ],
   pushed: [

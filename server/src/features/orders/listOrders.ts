@@ -5,6 +5,7 @@ import {
   type OrderRow,
   type OrderSort,
   type Page,
+  searchedNumber,
   type Span,
   spanOfDays,
   type Status,
@@ -94,6 +95,10 @@ export async function listOrders(
   );
   const span = spanOf(plant, query);
   let {first, last} = span ? await stretchOf(plant, span) : EVERY_NUMBER;
+  const only = searchedNumber(query.q);
+  if (only) {
+    [first, last] = [Math.max(first, only), Math.min(last, only)];
+  }
   if (after && !key) {
     first = direction === 'asc' ? Math.max(first, after[1] + 1) : first;
     last = direction === 'desc' ? Math.min(last, after[1] - 1) : last;
@@ -108,7 +113,7 @@ export async function listOrders(
     const [index, rank] = [sql.ref(by), sql.ref(`${keys}.${key ?? 'number'}`)];
     const narrowing = [
       // The search index is shared, and this is what keeps it to the organization's own keys.
-      (offset > 0 || span || (after && !key)) &&
+      (offset > 0 || span || only || (after && !key)) &&
         sql<SqlBool>`${index} between ${big(first + offset)} and ${big(last + offset)}`,
       after &&
         key &&

@@ -1,5 +1,5 @@
 import type {OrderFilter} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {NoRequests} from '../../../components/plant/NoRequests';
 import {useGoToSection} from '../../../components/plant/routing';
@@ -34,6 +34,8 @@ export function ManagerHome(): ReactElement {
   const down = usePersonal(
     state => assetsOf(state).filter(asset => asset.status === 'down').length,
   );
+  // What is below the fold waits until the top of the page has been painted.
+  const painted = useDeferredValue(true, false);
   const {stranded = 0, strandedPlans = 0} = overview ?? {};
   const anyOrder = Object.values(overview?.byStatus ?? {}).some(count => count > 0);
 
@@ -96,9 +98,15 @@ export function ManagerHome(): ReactElement {
         most={5}
         empty={anyOrder ? <Txt quiet>Every request has a technician.</Txt> : <NoRequests />}
       />
-      <OrdersSection title="Overdue jobs" filter={OVERDUE} most={3} />
-      {overview?.load[id] ? <OrdersSection title="My jobs" filter={jobsOf(id)} most={3} /> : null}
-      <DuePlans />
+      {painted && (
+        <>
+          <OrdersSection title="Overdue jobs" filter={OVERDUE} most={3} />
+          {overview?.load[id] ? (
+            <OrdersSection title="My jobs" filter={jobsOf(id)} most={3} />
+          ) : null}
+          <DuePlans />
+        </>
+      )}
     </>
   );
 }

@@ -24,6 +24,12 @@ export function ActionBar({
   const wide = useWide();
   const asked = order.status === 'resolved' && stands(order, me, 'requester');
   const offers = [...actions.offered].sort((a, b) => Number(isForward(a)) - Number(isForward(b)));
+  // Alone in the place where Submit just was, a large "Cancel" would read as "leave this screen".
+  if (offers.length === 1 && offers[0] === 'cancel') {
+    return (
+      <Button look="link" label="Cancel this request" onPress={() => actions.begin('cancel')} />
+    );
+  }
   const labelOf = (offer: Offer): string =>
     (asked && ANSWERS[offer]) || (offer === 'reassign' ? 'Reassign' : LIFECYCLE[offer].label);
   return (

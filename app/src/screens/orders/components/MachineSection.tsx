@@ -36,7 +36,8 @@ export function MachineSection({order}: {order: ShownOrder}): ReactElement {
         label={(asset ?? order.asset).name}
         detail={assetLine(asset ?? order.asset)}
         leading={<GlyphTile shape={Factory} />}
-        trailing={asset && <AssetMark status={asset.status} />}
+        // The machine's status is the server's word, which a pending change may be about to outdate.
+        trailing={asset && !order.pending && <AssetMark status={asset.status} />}
         onPress={() => navigation.navigate('Asset', {id: order.assetId})}
       />
       {assetVerifiedAt && (

@@ -1,5 +1,5 @@
 import {commentInput, mayComment} from '@mmt/domain';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FormProblem, FormText} from '../../../components/plant/FormFields';
 import {useForm} from '../../../components/plant/useForm';
@@ -12,6 +12,7 @@ import {Txt} from '../../../components/ui/Txt';
 import {useNameOf} from '../../../data/directoryHooks';
 import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
 import {newId} from '../../../device/ids';
+import {draftChanged} from '../../../redux/draftsSlice';
 import type {ShownOrder} from '../../../sync/replay';
 import {STATUS_TONES} from '../../../theme/statusTones';
 import {colors, radii, space} from '../../../theme/tokens';
@@ -20,15 +21,23 @@ import {type Moment, timelineOf} from '../timeline';
 const FIRST_SHOWN = 25;
 
 function CommentBox({orderId}: {orderId: string}): ReactElement {
-  const {queue} = useWorkspace();
+  const {queue, store} = useWorkspace();
+  const draftKey = `comment:${orderId}` as const;
+  const [draft = ''] = useState(() => store.getState().drafts[draftKey]);
   const form = useForm({
-    initial: {text: ''},
+    initial: {text: draft},
     schema: commentInput,
     async onSubmit({text}) {
       await queue.submit(orderId, {type: 'comment', body: {id: newId(), text}});
-      form.reset();
+      form.reset({text: ''});
     },
   });
+  const {text} = form.values;
+  useEffect(() => {
+    if (text !== (store.getState().drafts[draftKey] ?? '')) {
+      store.dispatch(draftChanged(draftKey, text || undefined));
+    }
+  }, [store, draftKey, text]);
   return (
     <Column gap="sm">
       <FormText
@@ -40,7 +49,7 @@ function CommentBox({orderId}: {orderId: string}): ReactElement {
         style={styles.box}
       />
       <FormProblem form={form} />
-      {form.dirty && (
+      {text !== '' && (
         <Button look="tinted" label="Send comment" glyph={Send} onPress={form.submit} />
       )}
     </Column>

@@ -4,6 +4,7 @@ import {LogSheet} from '../../../components/plant/entries/LogSheet';
 import {NoteSheet} from '../../../components/plant/entries/NoteSheet';
 import {PartSheet} from '../../../components/plant/entries/PartSheet';
 import {useWorkspace} from '../../../data/workspaceHooks';
+import {capitalized} from '../../../format/words';
 import type {QueueEntry} from '../../../redux/queueSlice';
 import {changeTitle} from '../../../sync/changeWords';
 
@@ -45,7 +46,7 @@ export function CorrectionSheet({
   return (
     <NoteSheet
       {...sheet}
-      label="Text"
+      label={field === 'text' ? 'Comment' : capitalized(field)}
       submitLabel="Send again"
       initial={initial}
       onSave={text => resend({[field]: text})}

@@ -1,3 +1,4 @@
+import {type Change, isFinal} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {KeptPicture, ThumbFrame} from '../../../components/plant/photos/PhotoThumb';
@@ -9,6 +10,7 @@ import {GlyphLine, Pill} from '../../../components/ui/Pill';
 import {AskSheet} from '../../../components/ui/Sheet';
 import {showToast} from '../../../components/ui/toasts';
 import {Txt} from '../../../components/ui/Txt';
+import {useHeldOrder} from '../../../data/orderHooks';
 import {useAttempt} from '../../../data/useAttempt';
 import {useWorkspace} from '../../../data/workspaceHooks';
 import {whenText} from '../../../format/dates';
@@ -27,6 +29,10 @@ const STATES = {
 
 const TIME_OR_PARTS = ['addLog', 'editLog', 'addPart', 'editPart'];
 
+/** Work or words that a manager should have even if the order cannot. */
+const worthTelling = (change: Change): boolean =>
+  TIME_OR_PARTS.includes(change.type) || (change.type !== 'raise' && changeText(change) !== '');
+
 function Remedies({entry}: {entry: QueueEntry}): ReactElement {
   const navigation = useNavigation();
   const {queue} = useWorkspace();
@@ -34,6 +40,8 @@ function Remedies({entry}: {entry: QueueEntry}): ReactElement {
   const [open, setOpen] = useState<'edit' | 'discard'>();
   const close = (): void => setOpen(undefined);
   const {change} = entry;
+  const status = useHeldOrder(entry.orderId)?.status;
+  const over = status !== undefined && isFinal(status);
   const edit = (): void =>
     change.type === 'raise'
       ? navigation.navigate('ResendRequest', {entryId: entry.id})
@@ -46,7 +54,7 @@ function Remedies({entry}: {entry: QueueEntry}): ReactElement {
   };
   return (
     <Row wrap>
-      {TIME_OR_PARTS.includes(change.type) && (
+      {worthTelling(change) && (
         <Button
           grow
           label="Send to a manager"
@@ -54,14 +62,14 @@ function Remedies({entry}: {entry: QueueEntry}): ReactElement {
           onPress={() => run('It did not reach a manager', forward)}
         />
       )}
-      {change.type === 'status' && announcedPhotos(change).length > 0 && (
+      {!over && change.type === 'status' && announcedPhotos(change).length > 0 && (
         <Button
           grow
           label="Send the photos only"
           onPress={() => run('The photos were not sent', () => queue.salvagePhotos(entry))}
         />
       )}
-      {isCorrectable(change) ? (
+      {over && entry.state === 'refused' ? null : isCorrectable(change) ? (
         <Button grow look="tinted" label="Edit" onPress={edit} />
       ) : (
         <Button
