@@ -6,6 +6,14 @@ import {preloadScreenAt} from '../src/navigation/routeTable';
 /** The service worker fetches the whole app, so it waits until the first screen has loaded. */
 const INSTALL_AFTER_MS = 3000;
 
+/** Lets the app start offline, and asks the browser not to evict the queue when space runs low. */
+function install(): void {
+  void Promise.allSettled([
+    navigator.serviceWorker.register('/app/sw.js'),
+    navigator.storage.persist(),
+  ]);
+}
+
 function start(): void {
   // Asked for now, the fonts are there for the first layout, which is then not done twice.
   for (const font of ['Lato-Bold', 'Lato-Black']) {
@@ -14,12 +22,9 @@ function start(): void {
   preloadScreenAt(location.pathname.slice(import.meta.env.BASE_URL.length));
   createRoot(document.getElementById('root') as HTMLElement).render(<MaintenanceApp />);
 
-  // Browsers offer service workers only on HTTPS and localhost.
+  // Browsers offer these only on HTTPS and localhost.
   if (isSecureContext && import.meta.env.PROD) {
-    setTimeout(
-      () => void navigator.serviceWorker.register('/app/sw.js').catch(() => undefined),
-      INSTALL_AFTER_MS,
-    );
+    setTimeout(install, INSTALL_AFTER_MS);
   }
 }
 

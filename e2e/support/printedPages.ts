@@ -1,9 +1,8 @@
-import {execFileSync} from 'node:child_process';
-import {mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {PDFiumLibrary} from '@hyzyla/pdfium';
 import type {Page} from '@playwright/test';
+import sharp from 'sharp';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 
 const DPI = 200;
@@ -14,11 +13,19 @@ prepareZXingModule({overrides: {wasmBinary: new Uint8Array(readFileSync(wasm)).b
 
 /** Prints to PDF, and gives each page as a picture with its codes and their centres in mm. */
 export async function printedPages(page: Page) {
-  const folder = mkdtempSync(join(tmpdir(), 'mmt-print-'));
-  const pdf = await page.pdf({preferCSSPageSize: true});
-  execFileSync('pdftoppm', ['-r', `${DPI}`, '-png', '-', join(folder, 'page')], {input: pdf});
-  const pictures = readdirSync(folder).map(name => readFileSync(join(folder, name)));
-  rmSync(folder, {recursive: true});
+  const pdfium = await PDFiumLibrary.init();
+  const pdf = await pdfium.loadDocument(await page.pdf({preferCSSPageSize: true}));
+  const pictures = [];
+  for (const sheet of pdf.pages()) {
+    const {data, width, height} = await sheet.render({scale: DPI / 72, render: 'bitmap'});
+    pictures.push(
+      await sharp(data, {raw: {width, height, channels: 4}})
+        .png()
+        .toBuffer(),
+    );
+  }
+  pdf.destroy();
+  pdfium.destroy();
   return Promise.all(
     pictures.map(async picture => ({
       picture,

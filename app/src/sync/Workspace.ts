@@ -95,7 +95,9 @@ export class Workspace {
 
   /** Tries the server at once, whatever waits are running. */
   async syncNow(): Promise<void> {
-    if (!this.closed && (await this.reachability.checkAfresh())) {
+    // Coming back online connects by itself. Otherwise the socket may be dead without knowing it.
+    const wasOnline = this.store.getState().connection.online;
+    if (!this.closed && (await this.reachability.checkAfresh()) && wasOnline) {
       this.connect();
     }
   }

@@ -24,7 +24,7 @@ export const orderRoutes: ModuleRoutes = {
       name: 'Orders',
       path: 'orders',
       title: 'Work orders',
-      load() {
+      load(): typeof OrderListScreen {
         preloadList();
         return OrderListScreen;
       },
