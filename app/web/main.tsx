@@ -1,4 +1,5 @@
 import './jitless';
+import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {MaintenanceApp} from '../src/MaintenanceApp';
 import {preloadScreenAt} from '../src/navigation/routeTable';
@@ -20,7 +21,9 @@ function start(): void {
     document.fonts.load(`1em ${font}`).catch(() => undefined);
   }
   preloadScreenAt(location.pathname.slice(import.meta.env.BASE_URL.length));
-  createRoot(document.getElementById('root') as HTMLElement).render(<MaintenanceApp />);
+  const root = createRoot(document.getElementById('root') as HTMLElement);
+  // Drawn at once, the app starts reading its disk before the browser's own start-up chores.
+  flushSync(() => root.render(<MaintenanceApp />));
 
   // Browsers offer these only on HTTPS and localhost.
   if (isSecureContext && import.meta.env.PROD) {

@@ -1,6 +1,6 @@
 import type {Member, NoticePage, Overview, Part, Person} from '@mmt/domain';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {copiesDropped} from './profileSlice';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {copiesDropped, keepingIdentity} from './profileSlice';
 
 /** Small lists and figures that the device keeps whole. Each is undefined until it first comes. */
 export interface Directory {
@@ -14,7 +14,8 @@ export const directorySlice = createSlice({
   name: 'directory',
   initialState: {} as Directory,
   reducers: {
-    directorySeen: (state, {payload}: PayloadAction<Directory>) => ({...state, ...payload}),
+    directorySeen: (state, {payload}: PayloadAction<Directory>) =>
+      keepingIdentity(original(state), {...original(state), ...payload}),
   },
   extraReducers: builder => builder.addCase(copiesDropped, () => ({})),
 });
