@@ -134,7 +134,7 @@ export class ChangeQueue {
     return this.commit(this.familyOf(entry), notice);
   }
 
-  /** Delivers a log or part that came too late as a notification to the managers. */
+  /** Delivers a log, part or note that came too late as a notification to the managers. */
   async forward(entry: QueueEntry): Promise<void> {
     const family = this.familyOf(entry);
     const lines = family.flatMap(({change}) => [changeTitle(change), changeText(change)]);
@@ -149,7 +149,13 @@ export class ChangeQueue {
         text: [entry.subject, ...lines].filter(Boolean).join('\n').slice(0, 4000),
       },
     });
-    await this.commit(family, []);
+    // A notification carries no photos, so they stay until they are sent or discarded themselves.
+    const reason = 'Only its text was sent to a manager.';
+    const photos = family.filter(each => each.change.type === 'photo');
+    await this.commit(
+      family,
+      photos.map(each => ({...each, blockedBy: undefined, unannounced: true, reason})),
+    );
   }
 
   private orderOf(id: string): Order | undefined {

@@ -200,6 +200,23 @@ test('the photos of a Resolve that came second can be sent alone', async () => {
   expect(device.entries).toMatchObject([{change: {body: {note: 'Refitted the guard.'}}}]);
 });
 
+test('sending a refused Resolve to a manager keeps its photo on the device', async () => {
+  const order = await plant.orderIn('in_progress');
+  await plant.technician.post(`/workorders/${order.id}/logs`, {minutes: 5});
+  await offlineAs(plant.technician);
+  await act(order.id, 'resolve', {note: 'Refitted the guard.', photoIds: keepPhotos(device, 1)});
+  await plant.advance(order, 'closed');
+  await reconnect();
+  await device.workspace.queue.forward(device.entries[0]);
+  const [notice] = (await plant.manager.get('/notifications')).items;
+  expect(notice).toMatchObject({
+    kind: 'late_entry',
+    text: expect.stringContaining('Refitted the guard.'),
+  });
+  expect(device.entries).toMatchObject([{state: 'refused', change: {type: 'photo'}}]);
+  expect(device.photos.size).toBe(1);
+});
+
 test('a photo added before a Cancel arrives before it', async () => {
   const {id} = await plant.raise();
   await offlineAs(plant.requester);
