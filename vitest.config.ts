@@ -14,6 +14,8 @@ const onDatabase = (name: string, ownFolder: string, ...globalSetup: string[]) =
 
 export default defineConfig({
   test: {
+    // Much of a test is waiting for a disk or a process, so even two cores keep three busy.
+    maxWorkers: 3,
     projects: [
       {test: {name: 'domain', include: ['domain/test/**/*.test.ts']}},
       {

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {request} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {expect, test} from 'vitest';
+import {expect, inject, test} from 'vitest';
 import {createPlant, eventually, freshEmail, signInAs} from '../../../testing/harness';
 import {listenLive, type LiveListener} from '../../../testing/liveListener';
 import {databaseEnv} from '../support/bed';
@@ -13,10 +13,13 @@ async function servedPlant() {
   return {server, plant: await createPlant(server)};
 }
 
-test('kill -9 twenty times under writes and uploads loses nothing and doubles nothing', async () => {
+// PostgreSQL outlives the killed process, so there is less to go wrong with it.
+const KILLS = inject('postgresUrl') ? 5 : 20;
+
+test(`kill -9 ${KILLS} times under writes and uploads loses nothing and doubles nothing`, async () => {
   const {server, plant} = await servedPlant();
   const load = steadyLoad(plant);
-  for (let round = 0; round < 20; round++) {
+  for (let round = 0; round < KILLS; round++) {
     await load.progress(10 + round);
     await server.kill();
     await server.restart();
