@@ -4,7 +4,7 @@ import {chromiumPath} from './testing/chromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -13,7 +13,9 @@ const pagesOf = async (plant, visit, options = {}) => ({
 });
 
 async function expectNoViolation(page: Page, place: string) {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !('axe' in globalThis))) {
+    await page.evaluate(axe.source);
+  }
   const {violations} = await page.evaluate(() =>
     (globalThis as unknown as {axe: typeof axe}).axe.run({resultTypes: ['violations']}),
   );

@@ -84,6 +84,7 @@ test('two tabs lose nothing of each other’s', async ({plant, visit}) => {
     [second, 'From the second tab'],
     [first, 'From the first again'],
   ] as const) {
+    await page.bringToFront();
     await raiseRequest(page, title);
     await button(page, 'Back').click();
   }

@@ -61,8 +61,7 @@ export async function tourOf(plant): Promise<Stop[]> {
   const asset = `assets/${plant.press.id}`;
   return [
     ['requester', ''],
-    ['requester', `request?assetId=${plant.press.id}`, 'Submit request'],
-    ['requester', 'request', /^Machine:/],
+    ['requester', `request?assetId=${plant.press.id}`, 'Submit request', /^Machine:/],
     ['requester', `orders/${resolved.id}`, 'Yes, close'],
     ['requester', `orders/${closed.id}`],
     ['requester', `orders/${open.id}/edit`],
@@ -71,16 +70,12 @@ export async function tourOf(plant): Promise<Stop[]> {
     ['requester', 'scan'],
     ['technician', ''],
     ['technician', `orders/${preventive.id}`, 'Start'],
-    ['technician', `orders/${working.id}`, 'Hold'],
-    ['technician', `orders/${working.id}`, 'Log time'],
-    ['technician', `orders/${working.id}`, 'Add part'],
-    ['technician', `orders/${working.id}`, 'View photo 1'],
+    ['technician', `orders/${working.id}`, 'Hold', 'Log time', 'Add part', 'View photo 1'],
     ['technician', `orders/${working.id}/resolve`],
     ['technician', `orders/${held.id}`],
     ['technician', asset],
     ['manager', ''],
-    ['manager', 'orders?priority=high,medium', 'Status'],
-    ['manager', 'orders', 'Date'],
+    ['manager', 'orders?priority=high,medium', 'Status', 'Date'],
     ['manager', `orders/${open.id}/assign`],
     ['manager', 'assets'],
     ['manager', asset],
@@ -117,6 +112,7 @@ export async function walk(
       await button(page, name).first().click();
       await settled(page);
       await look(page, `${role} at /${path} after ${name}`);
+      await page.keyboard.press('Escape');
     }
   }
 }
