@@ -57,6 +57,17 @@ const compileHint: Plugin = {
   },
 };
 
+/** The font's and the icons' licences ask to travel with them. */
+const licences: Plugin = {
+  name: 'licences',
+  generateBundle() {
+    for (const [name, from] of Object.entries({lato: '@fontsource/lato', lucide: 'lucide-react'})) {
+      const source = readFileSync(here(`../node_modules/${from}/LICENSE`));
+      this.emitFile({type: 'asset', fileName: `licences/${name}.txt`, source});
+    }
+  },
+};
+
 export default defineConfig(({mode}) => ({
   root: here('web'),
   base: '/app/',
@@ -101,6 +112,7 @@ export default defineConfig(({mode}) => ({
       workbox: {
         globPatterns: ['**/*.{js,css,html,wasm,woff2,svg,png}'],
         navigateFallback: '/app/index.html',
+        navigateFallbackDenylist: [/\.txt$/],
         clientsClaim: true,
       },
       manifest: {
@@ -117,6 +129,7 @@ export default defineConfig(({mode}) => ({
       },
     }),
     compileHint,
+    licences,
     precompress,
   ],
 }));
