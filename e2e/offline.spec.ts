@@ -1,3 +1,4 @@
+import type {Route} from '@playwright/test';
 import {expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, field, part, text} from './support/screen';
@@ -93,6 +94,21 @@ test('two tabs lose nothing of each other’s', async ({plant, visit}) => {
   await goOnline(second);
   await synced(second);
   expect((await plant.manager.get('/workorders')).items).toHaveLength(3);
+});
+
+test('a tab that loads slowly shows what another queued meanwhile', async ({plant, visit}) => {
+  const first = await visit(plant.requester);
+  await expect(button(first, 'New request')).toBeVisible();
+  await first.context().route('**/workorders', route => route.abort());
+  const second = await first.context().newPage();
+  const heldBack = new Promise<Route>(resolve => void second.route('**/libraries-*.js', resolve));
+  await second.goto('');
+  await first.bringToFront();
+  await raiseRequest(first, 'From the first tab');
+  await expect(text(first, 'Pending sync')).toBeVisible();
+  await first.close();
+  await (await heldBack).continue();
+  await expect(part(second, 'order-card')).toContainText('From the first tab');
 });
 
 test('starting offline while the manager cancels shows Cancelled and says why', async ({

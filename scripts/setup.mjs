@@ -10,7 +10,14 @@ process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
 const BUILDS = {
   server: ['package-lock.json', 'domain/src', 'server/src', 'server/build.mjs'],
-  web: ['package-lock.json', 'domain/src', 'app/src', 'app/web', 'app/vite.config.mts'],
+  web: [
+    'package-lock.json',
+    'domain/src',
+    'app/src',
+    'app/web',
+    'app/scripts',
+    'app/vite.config.mts',
+  ],
 };
 
 function run(what, command) {

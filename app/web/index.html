@@ -11,7 +11,7 @@
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <link rel="stylesheet" href="./page.css" />
-    <script type="module" src="./main.tsx"></script>
+    <script type="module" src="./main.ts"></script>
   </head>
   <body>
     <noscript>Machine Maintenance needs JavaScript.</noscript>

@@ -4,10 +4,12 @@ import {newId} from '../device/ids';
 import {watchNetwork} from '../device/network';
 import {tellOtherTabs, watchOtherTabs} from '../device/otherTabs';
 import {dropPhoto, photoPart} from '../device/photoFiles';
+import {readWholeDisk} from '../device/wholeDisk';
 import type {DevicePorts} from '../sync/devicePorts';
 
 export const thisDevice: DevicePorts = {
   diskOf,
+  readWholeDisk,
   newId,
   photoPart,
   dropPhoto,

@@ -6,6 +6,7 @@ import {
   persistReducer,
   persistStore,
 } from 'redux-persist';
+import type {DiskTexts} from '../device/disks';
 import {type Disk, type Entries, KeyedDisk} from './KeyedDisk';
 
 /**
@@ -61,8 +62,9 @@ export class Keeper {
     return persistReducer(config, shared) as unknown as Reducer<S>;
   }
 
-  load(store: Store): Promise<void> {
+  load(store: Store, wholeDisk: Promise<DiskTexts>): Promise<void> {
     this.store = store;
+    this.engines.forEach(engine => engine.openFrom(wholeDisk));
     return new Promise(resolve => {
       this.persistor = persistStore(store, null, resolve);
     });

@@ -1,4 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {DiskTexts} from '../device/disks';
 
 export type Disk = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'>;
 
@@ -14,6 +15,7 @@ export class KeyedDisk {
   private handed: Entries = {};
   private unwritten: Entries = {};
   private onDisk = new Map<string, string>();
+  private opening?: Promise<void>;
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -22,8 +24,15 @@ export class KeyedDisk {
     private readonly onWritten: () => void,
   ) {}
 
+  /** The slices share one reading of the whole disk. */
+  openFrom(wholeDisk: Promise<DiskTexts>): void {
+    this.opening = this.inTurn(async () => {
+      this.handed = this.changesIn(await wholeDisk);
+    });
+  }
+
   async getItem(): Promise<Entries | undefined> {
-    this.handed = await this.changesOnDisk();
+    await this.opening;
     return this.onDisk.size > 0 ? this.handed : undefined;
   }
 
@@ -58,19 +67,26 @@ export class KeyedDisk {
   /** What differs on disk from when it was last read or written here. */
   changesOnDisk(): Promise<Entries> {
     return this.inTurn(async () => {
-      const prefix = this.place('');
-      const places = (await this.disk.getAllKeys()).filter(place => place.startsWith(prefix));
-      const stored = await this.disk.getMany(places);
-      const changes: Entries = {};
-      for (const place of new Set([...this.onDisk.keys(), ...places])) {
-        const text = stored[place] ?? undefined;
-        if (text !== this.onDisk.get(place)) {
-          changes[place.slice(prefix.length)] = text && JSON.parse(text);
-          this.remember(place, text);
-        }
-      }
-      return changes;
+      const places = this.ownAmong(await this.disk.getAllKeys());
+      return this.changesIn(await this.disk.getMany(places));
     });
+  }
+
+  private changesIn(stored: DiskTexts): Entries {
+    const changes: Entries = {};
+    for (const place of new Set([...this.onDisk.keys(), ...this.ownAmong(Object.keys(stored))])) {
+      const text = stored[place] ?? undefined;
+      if (text !== this.onDisk.get(place)) {
+        changes[place.slice(this.place('').length)] = text && JSON.parse(text);
+        this.remember(place, text);
+      }
+    }
+    return changes;
+  }
+
+  private ownAmong(places: string[]): string[] {
+    const prefix = this.place('');
+    return places.filter(place => place.startsWith(prefix));
   }
 
   private async write(batch: Entries): Promise<void> {

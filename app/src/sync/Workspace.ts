@@ -68,8 +68,7 @@ export class Workspace {
 
   /** Resolves once the disk has been read. It never waits for the network. */
   async open(profile?: Profile): Promise<void> {
-    const asked = this.http.call<Profile>({url: '/me'}).catch(() => undefined);
-    await this.keeper.load(this.store);
+    await this.keeper.load(this.store, this.ports.readWholeDisk(this.keys.userId));
     if (this.closed) {
       return;
     }
@@ -85,11 +84,11 @@ export class Workspace {
         () => void this.keeper.reload().then(() => this.sender.wake()),
       ),
     );
-    void asked.then(fresh => fresh && !this.closed && this.mirror.takeProfile(fresh));
-    // The first screen is drawn before the rest of the calls go out.
+    // The first screen is drawn before the calls go out.
     setTimeout(() => {
       this.undo.push(this.store.subscribe(() => this.followMembership()));
       this.followMembership();
+      void this.mirror.refreshQuietly('profile');
     });
   }
 

@@ -1,10 +1,12 @@
 import type {ToastMessage} from '../components/ui/toasts';
+import type {DiskTexts} from '../device/disks';
 import type {Disk} from '../redux/KeyedDisk';
 
 /** All that syncing needs from the device that it runs on. */
 export interface DevicePorts {
   /** One person's own storage. */
   diskOf(userId: string): Disk;
+  readWholeDisk(userId: string): Promise<DiskTexts>;
   newId(): string;
   /** A kept photo as a part of a form; null when it is no longer on the device. */
   photoPart(id: string): Promise<unknown>;

@@ -1,5 +1,5 @@
 import type {FlashListProps} from '@shopify/flash-list';
-import {type ComponentType, type ReactElement, useEffect} from 'react';
+import {type ComponentType, Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme/tokens';
 import {Blank, LoadFailed} from './Blank';
@@ -10,13 +10,23 @@ import {Search} from './glyphs';
 import {lazily} from './lazily';
 import {Placeholders} from './Placeholders';
 
+/** As many cards as a phone shows at once. */
+const FIRST_ROWS = 3;
+
+function FirstRows({data, renderItem}: FlashListProps<unknown>): ReactElement {
+  return (
+    <View style={styles.clipped}>
+      {data?.slice(0, FIRST_ROWS).map((item, index) => (
+        <Fragment key={index}>{renderItem?.({item, index, target: 'Cell'})}</Fragment>
+      ))}
+    </View>
+  );
+}
+
 const Recycler = lazily<FlashListProps<unknown>>(
   async () => (await import('./Recycler')).FlashList,
-  {inline: true},
+  FirstRows,
 );
-
-/** The list's own code comes while its rows do. It shows its own failure. */
-export const preloadList = (): void => void Recycler.preload().catch(() => undefined);
 
 export interface ListProgress {
   loading?: boolean;
@@ -65,7 +75,6 @@ function Vacancy<T>({
 export function PagedList<T extends {id: string}>(props: PagedListProps<T>): ReactElement {
   const {items, card, error, refresh, loadMore} = props;
   const table = useWide() ? props.table : undefined;
-  useEffect(preloadList, []);
   const FlashList = Recycler as ComponentType<FlashListProps<T>>;
   if (items.length === 0) {
     return <Vacancy {...props} />;
@@ -110,6 +119,7 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
 // The list reaches into the page's gutter, so that it does not clip its cards' shadows.
 const styles = StyleSheet.create({
   bleed: {flex: 1, marginHorizontal: -space.lg},
+  clipped: {flex: 1, overflow: 'hidden'},
   card: {paddingHorizontal: space.lg, paddingBottom: space.md},
   row: {paddingHorizontal: space.lg, paddingBottom: 6},
   foot: {paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE},

@@ -7,6 +7,9 @@ type Loader<Props> = () => Promise<ComponentType<Props>> | ComponentType<Props>;
 
 export type LazyComponent<Props> = ComponentType<Props> & {preload(): Promise<void>};
 
+/** For a part of a page, such as a sheet, that needs nothing in its place. */
+export const Nothing = (): null => null;
+
 const preloaders: (() => Promise<void>)[] = [];
 
 /** Also fetches what the fetched code makes lazy in its turn. */
@@ -21,7 +24,8 @@ export async function preloadEverything(): Promise<void> {
 /** Unlike `React.lazy`, it can try again after a failure, and shows preloaded code at once. */
 export function lazily<Props extends object>(
   load: Loader<Props>,
-  {inline = false} = {},
+  /** Shown until the code has come, in place of an empty page. */
+  Meanwhile?: ComponentType<Props>,
 ): LazyComponent<Props> {
   let Loaded: ComponentType<Props> | undefined;
   let loading: Promise<void> | undefined;
@@ -55,7 +59,9 @@ export function lazily<Props extends object>(
     if (Loaded) {
       return <Loaded {...props} />;
     }
-    return inline && outcome !== 'failed' ? null : (
+    return Meanwhile && outcome !== 'failed' ? (
+      <Meanwhile {...props} />
+    ) : (
       <View style={styles.waiting}>
         <Backdrop />
         {outcome === 'failed' && (

@@ -1,5 +1,4 @@
 import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
-import {preloadList} from '../../components/ui/PagedList';
 import type {ListParams} from './listParams';
 import {OrderListScreen} from './OrderListScreen';
 
@@ -19,17 +18,7 @@ declare global {
 }
 
 export const orderRoutes: ModuleRoutes = {
-  sections: [
-    {
-      name: 'Orders',
-      path: 'orders',
-      title: 'Work orders',
-      load(): typeof OrderListScreen {
-        preloadList();
-        return OrderListScreen;
-      },
-    },
-  ],
+  sections: [{name: 'Orders', path: 'orders', title: 'Work orders', load: () => OrderListScreen}],
   pushed: [
     {
       name: 'NewRequest',

@@ -85,6 +85,7 @@ export class SimulatedDevice {
           removeMany: async keys => keys.forEach(key => alive() && disk.delete(key)),
         };
       },
+      readWholeDisk: async userId => Object.fromEntries(this.disks.get(userId) ?? []),
       newId: randomUUID,
       photoPart: async id =>
         this.photos.has(id) ? new File([this.photos.get(id)], 'image.jpg') : null,

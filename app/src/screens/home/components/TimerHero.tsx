@@ -4,14 +4,14 @@ import {Stopwatch} from '../../../components/plant/Stopwatch';
 import {Button} from '../../../components/ui/Buttons';
 import {Square} from '../../../components/ui/glyphs';
 import {Hero} from '../../../components/ui/Hero';
-import {lazily} from '../../../components/ui/lazily';
+import {lazily, Nothing} from '../../../components/ui/lazily';
 import type {RunningTimer} from '../../../redux/draftsSlice';
 import {colors} from '../../../theme/tokens';
 import {HeroWords} from './HeroWords';
 
 const StopTimerSheet = lazily(
   async () => (await import('../../../components/plant/entries/StopTimerSheet')).StopTimerSheet,
-  {inline: true},
+  Nothing,
 );
 
 export function TimerHero({timer}: {timer: RunningTimer}): ReactElement {

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 
 import {Chip, ChipStrip, FilterChip} from '../../../components/ui/Chips';
 import {ChoiceSheet} from '../../../components/ui/ChoiceSheet';
-import {lazily} from '../../../components/ui/lazily';
+import {lazily, Nothing} from '../../../components/ui/lazily';
 import {useAsset} from '../../../data/assetHooks';
 import {useNameOf, usePossibleAssignees} from '../../../data/directoryHooks';
 import {spanText} from '../../../format/dates';
@@ -12,11 +12,11 @@ import type {ListParams} from '../listParams';
 
 const AssetChooser = lazily(
   async () => (await import('../../../components/plant/AssetChooser')).AssetChooser,
-  {inline: true},
+  Nothing,
 );
 const DaySpanSheet = lazily(
   async () => (await import('../../../components/plant/DaySpanSheet')).DaySpanSheet,
-  {inline: true},
+  Nothing,
 );
 
 type Opened = 'status' | 'priority' | 'asset' | 'assignee' | 'date';

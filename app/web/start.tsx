@@ -1,6 +1,6 @@
-import './jitless';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {MaintenanceApp} from '../src/MaintenanceApp';
 import {preloadScreenAt} from '../src/navigation/routeTable';
 
@@ -15,21 +15,24 @@ function install(): void {
   ]);
 }
 
-function start(): void {
+export function start(): void {
   // Asked for now, the fonts are there for the first layout, which is then not done twice.
   for (const font of ['Lato-Bold', 'Lato-Black']) {
     document.fonts.load(`1em ${font}`).catch(() => undefined);
   }
   preloadScreenAt(location.pathname.slice(import.meta.env.BASE_URL.length));
   const root = createRoot(document.getElementById('root') as HTMLElement);
-  // Drawn at once, the app starts reading its disk before the browser's own start-up chores.
-  flushSync(() => root.render(<MaintenanceApp />));
+  // Drawn at once, and without waiting for the insets, it comes before the browser's own chores.
+  flushSync(() =>
+    root.render(
+      <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
+        <MaintenanceApp />
+      </SafeAreaInsetsContext>,
+    ),
+  );
 
   // Browsers offer these only on HTTPS and localhost.
   if (isSecureContext && import.meta.env.PROD) {
     setTimeout(install, INSTALL_AFTER_MS);
   }
 }
-
-// A request made from a file's top level can make Chromium parse all of that file again.
-queueMicrotask(start);
