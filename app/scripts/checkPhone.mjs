@@ -65,12 +65,12 @@ function androidResources() {
   return `${used.length} references resolve`;
 }
 
-async function preparation() {
-  await node('scripts/prepareNative.mjs');
+async function fonts() {
+  await node('scripts/copyFonts.mjs');
   for (const family of captures(read('src/theme/tokens.ts'), /family\('([\w-]+)'\)/g)) {
     mustExist(`${ANDROID}/assets/fonts/${family}.ttf`, 'The theme');
   }
-  return 'patch applied, fonts copied';
+  return 'copied';
 }
 
 async function autolinking() {
@@ -112,7 +112,7 @@ async function bundle(platform) {
 const CHECKS = {
   'Paths in the native projects': paths,
   'Android resources': androidResources,
-  Preparation: preparation,
+  Fonts: fonts,
   Autolinking: autolinking,
   'Android codegen': () => codegen('android'),
   'iOS codegen': () => codegen('ios'),

@@ -1,0 +1,23 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {PagedList} from '../src/components/ui/PagedList';
+
+const listOf = (count: number) => (
+  <PagedList
+    items={Array.from({length: count}, (_, place) => ({id: `Row ${place}`}))}
+    card={({id}) => <Text>{id}</Text>}
+    empty={<Text>Nothing</Text>}
+  />
+);
+
+test('a list that has shrunk ignores the late measurement of a row that is gone', async () => {
+  render(listOf(5));
+  let cell = await screen.findByText('Row 4');
+  while (!cell.props.onLayout) {
+    cell = cell.parent;
+  }
+  const {onLayout} = cell.props;
+  screen.rerender(listOf(1));
+  act(() => onLayout({nativeEvent: {layout: {x: 0, y: 0, width: 300, height: 80}}}));
+  expect(screen.getAllByText(/Row/)).toHaveLength(1);
+});
