@@ -1,5 +1,5 @@
 import type {Role} from '@mmt/domain';
-import type {LinkingOptions} from '@react-navigation/native';
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Linking, Platform} from 'react-native';
 import type {ModuleRoutes, PushedParams} from '../components/plant/routing';
 import {routesFor} from './routeTable';
@@ -22,6 +22,16 @@ const PHONE: Partial<LinkingOptions<PushedParams>> = {
   },
 };
 
+/** A link to an order's form also opens the order beneath it, for Back and Save to return to. */
+const stateOfLink: typeof getStateFromPath = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const [sections, opened] = state?.routes ?? [];
+  const beneath = getStateFromPath(path.replace(/\/[^/?]+(\?.*)?$/, ''), options)?.routes[1];
+  return sections && opened && beneath && beneath.name !== opened.name
+    ? {index: 2, routes: [sections, beneath, opened]}
+    : state;
+};
+
 export function linksFor(role: Role): LinkingOptions<PushedParams> {
   const paths = (kind: keyof ModuleRoutes): object =>
     Object.fromEntries(routesFor(role, kind).map(({name, path}) => [name, path]));
@@ -29,6 +39,7 @@ export function linksFor(role: Role): LinkingOptions<PushedParams> {
   return {
     ...(!web && PHONE),
     prefixes: ['machinemaintenance://'],
+    getStateFromPath: stateOfLink,
     config: {
       ...(web && {path: 'app'}),
       initialRouteName: 'Sections',
