@@ -30,12 +30,12 @@ export function ActionTile({label, glyph, tone, figure, onPress}: ActionTileProp
   return (
     <Tap
       onPress={onPress}
-      aria-label={figure === undefined ? label : `${figure} ${label}`}
+      aria-label={figure === undefined ? label : `${figure.toLocaleString()} ${label}`}
       style={styles.tile}
     >
       <Column style={styles.tileTop}>
         <GlyphTile shape={glyph} tone={tone} size={36} />
-        {figure !== undefined && <Txt kind="greeting">{figure}</Txt>}
+        {figure !== undefined && <Txt kind="greeting">{figure.toLocaleString()}</Txt>}
       </Column>
       <Txt kind="small">{label}</Txt>
     </Tap>
