@@ -78,7 +78,8 @@ export default defineConfig(({mode}) => ({
       workbox: {
         globPatterns: ['**/*.{js,css,html,wasm,woff2,svg,png}'],
         navigateFallback: '/app/index.html',
-        navigateFallbackDenylist: [/\.txt$/],
+        // Every screen's address, and the server's bare one, which people type.
+        navigateFallbackAllowlist: [/^\/(app(\/[^.?]*)?)?(\?|$)/],
         clientsClaim: true,
       },
       manifest: {

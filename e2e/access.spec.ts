@@ -107,11 +107,11 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
   await enter(button(page, 'Submit request'));
   await expect(heading(page)).toContainText('#1');
 
-  await enter(button(page, 'Cancel'));
+  await enter(button(page, 'Cancel order'));
   await settled(page);
   await page.keyboard.press('Escape');
   await expect(sheet(page)).toHaveCount(0);
-  await expect(button(page, 'Cancel')).toBeFocused();
+  await expect(button(page, 'Cancel order')).toBeFocused();
 
   await enter(button(page, 'Assign'));
   await tabTo(page.getByRole('checkbox', {name: 'Sample Manager'}));

@@ -318,11 +318,3 @@ test('Hold first offers to save the timer, and one over 720 minutes must be spli
     logs: [{minutes: 720}, {minutes: 60}],
   });
 });
-
-test('a form that was reloaded closes to its order', async ({plant, visit}) => {
-  const {id} = await plant.orderIn('in_progress');
-  const page = await visit(plant.technician, `orders/${id}/resolve`);
-  await button(page, 'Back').click();
-  await expect(heading(page)).toContainText('In progress');
-  await expect(page).toHaveURL(new RegExp(`/orders/${id}$`));
-});

@@ -47,6 +47,10 @@ test('the installed app starts offline, and a technician does a whole job there'
   const page = await visit(plant.technician, '', {serviceWorkers: 'allow'});
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await goOffline(page);
+  for (const restart of [() => page.reload(), () => page.goto('/')]) {
+    await restart();
+    await expect(part(page, 'order-card')).toBeVisible();
+  }
   await page.goto(`orders/${id}`);
 
   await button(page, 'Start').click();

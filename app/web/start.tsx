@@ -10,7 +10,7 @@ const INSTALL_AFTER_MS = 3000;
 /** Lets the app start offline, and asks the browser not to evict the queue when space runs low. */
 function install(): void {
   void Promise.allSettled([
-    navigator.serviceWorker.register('/app/sw.js'),
+    navigator.serviceWorker.register('/app/sw.js', {scope: '/'}),
     navigator.storage.persist(),
   ]);
 }

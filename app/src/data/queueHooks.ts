@@ -14,11 +14,15 @@ export const useQueued = (orderId?: string): QueueEntry[] =>
 export const needsAttention = (entry: QueueEntry): boolean =>
   entry.state !== 'waiting' && !entry.blockedBy;
 
-export const useQueueCounts = (): {waiting: number; notSent: number} =>
+export const isUnsentRequest = ({state, change}: QueueEntry): boolean =>
+  state === 'refused' && change.type === 'raise';
+
+export const useQueueCounts = (): {waiting: number; notSent: number; untold: boolean} =>
   usePersonal(state => {
     const queue = queueOf(state);
     return {
       waiting: queue.filter(entry => entry.state === 'waiting').length,
       notSent: queue.filter(needsAttention).length,
+      untold: queue.some(isUnsentRequest),
     };
   }, shallowEqual);

@@ -1,6 +1,6 @@
 import {createNavigatorFactory, StackRouter, useNavigationBuilder} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Scene} from './Scene';
 
 /**
  * What native-stack does in a browser, which is to show the top screen and hide the rest, without
@@ -11,14 +11,12 @@ function WebStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactEleme
   return (
     <NavigationContent>
       {state.routes.map(({key}, index) => (
-        <View key={key} style={index === state.index ? styles.shown : styles.hidden}>
+        <Scene key={key} shown={index === state.index}>
           {descriptors[key]?.render()}
-        </View>
+        </Scene>
       ))}
     </NavigationContent>
   );
 }
 
 export const Stack = createNavigatorFactory(WebStack)();
-
-const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});

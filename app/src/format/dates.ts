@@ -40,7 +40,7 @@ export function whenText(at: Instant, now: Instant = Date.now()): string {
 export function ageText(since: string, now: string): string {
   const minutes = minutesBetween(since, now);
   if (minutes < 60) {
-    return minutes === 0 ? 'New' : `${minutes} min`;
+    return minutes === 0 ? '< 1 min' : `${minutes} min`;
   }
   return minutes < 1440 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / 1440)} d`;
 }

@@ -9,6 +9,7 @@ import {
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useWide} from '../components/ui/Flex';
+import {Scene} from '../device/Scene';
 import {TabStrip} from './TabStrip';
 
 type Props = DefaultNavigatorOptions<
@@ -34,11 +35,13 @@ function Tabs(props: Props): ReactElement {
   }
   return (
     <NavigationContent>
-      {visited.map(key => (
-        <View key={key} style={key === current?.key ? styles.shown : styles.hidden}>
-          {descriptors[key]?.render()}
-        </View>
-      ))}
+      <View style={styles.scenes}>
+        {visited.map(key => (
+          <Scene key={key} shown={key === current?.key}>
+            {descriptors[key]?.render()}
+          </Scene>
+        ))}
+      </View>
       {!wide && <TabStrip current={current?.name ?? ''} />}
     </NavigationContent>
   );
@@ -46,4 +49,4 @@ function Tabs(props: Props): ReactElement {
 
 export const SectionTabsNavigator = createNavigatorFactory(Tabs)();
 
-const styles = StyleSheet.create({shown: {flex: 1}, hidden: {display: 'none'}});
+const styles = StyleSheet.create({scenes: {flex: 1}});

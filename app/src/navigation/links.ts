@@ -1,5 +1,5 @@
 import type {Role} from '@mmt/domain';
-import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {getPathFromState, getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Linking, Platform} from 'react-native';
 import type {ModuleRoutes, PushedParams} from '../components/plant/routing';
 import {routesFor} from './routeTable';
@@ -23,10 +23,13 @@ const PHONE: Partial<LinkingOptions<PushedParams>> = {
 };
 
 /** A link to an order's form also opens the order beneath it, for Back and Save to return to. */
-const stateOfLink: typeof getStateFromPath = (path, options) => {
-  const state = getStateFromPath(path, options);
+const stateOfLink: typeof getStateFromPath = (link, options) => {
+  const [path = '', ...query] = link.split(/[?&]/);
+  // A name that stands twice would reach the screen as a list, in place of text.
+  const pairs = new Map(query.map(pair => [pair.split('=')[0], pair]));
+  const state = getStateFromPath(`${path}?${[...pairs.values()].join('&')}`, options);
   const [sections, opened] = state?.routes ?? [];
-  const beneath = getStateFromPath(path.replace(/\/[^/?]+(\?.*)?$/, ''), options)?.routes[1];
+  const beneath = getStateFromPath(path.replace(/\/[^/]+$/, ''), options)?.routes[1];
   return sections && opened && beneath && beneath.name !== opened.name
     ? {index: 2, routes: [sections, beneath, opened]}
     : state;
@@ -40,6 +43,8 @@ export function linksFor(role: Role): LinkingOptions<PushedParams> {
     ...(!web && PHONE),
     prefixes: ['machinemaintenance://'],
     getStateFromPath: stateOfLink,
+    getPathFromState: (state, options) =>
+      getPathFromState(state, options).replace(/^\/app$/, '/app/'),
     config: {
       ...(web && {path: 'app'}),
       initialRouteName: 'Sections',

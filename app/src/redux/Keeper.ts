@@ -2,6 +2,7 @@ import {createAction, type Reducer, type Store} from '@reduxjs/toolkit';
 import {
   createMigrate,
   type MigrationManifest,
+  type PersistedState,
   type Persistor,
   persistReducer,
   persistStore,
@@ -13,9 +14,17 @@ import {type Disk, type Entries, KeyedDisk} from './KeyedDisk';
  * The format of what a device stores. To change it, raise the number and add a step from the
  * format before to the slice's migrations: what a released version stored must always open.
  */
-export const STORED_FORMAT = 1;
+export const STORED_FORMAT = 2;
 
-const MIGRATIONS: Record<string, MigrationManifest> = {};
+const MIGRATIONS: Record<string, MigrationManifest> = {
+  drafts: {
+    // Format 1 has room for one request.
+    2: stored => {
+      const {request: draft, ...rest} = stored as PersistedState & {request?: {id: string}};
+      return {...rest, ...(draft && {[`request:${draft.id}`]: {draft, keptAt: 0}})};
+    },
+  },
+};
 
 /** The slices whose loss could not be made good from the server. Browser tabs share them. */
 const OWN_WORK = ['queue', 'drafts'];

@@ -12,6 +12,11 @@ export interface RequestDraft {
   photoIds: string[];
 }
 
+export interface KeptRequest {
+  draft: RequestDraft;
+  keptAt: number;
+}
+
 export interface ResolveDraft {
   note: string;
   minutes: string;
@@ -28,9 +33,9 @@ export interface RunningTimer {
 
 /** What a person has begun on this device and not yet handed to the queue. */
 export interface Drafts {
-  request?: RequestDraft;
   timer?: RunningTimer;
   recentAssetIds?: string[];
+  [key: `request:${string}`]: KeptRequest | undefined;
   [key: `comment:${string}`]: string | undefined;
   [key: `resolve:${string}`]: ResolveDraft | undefined;
 }

@@ -1,10 +1,10 @@
 import {type Change, isFinal, type Order, Refusal} from '@mmt/domain';
-import {failureText, type Http} from '../api/Http';
+import type {Http} from '../api/Http';
 import {subjectOf} from '../format/words';
 import type {Keeper} from '../redux/Keeper';
 import {queueChanged, type QueueEntry} from '../redux/queueSlice';
-import {changeText, changeTitle} from './changeWords';
-import {announcedPhotos, yieldingTo} from './dependence';
+import {changeText, changeTitle, refusalText} from './changeWords';
+import {announcedPhotos, refusedWith, yieldingTo} from './dependence';
 import type {DevicePorts} from './devicePorts';
 import {queueOf} from './lookups';
 import type {PersonalStore} from './personalStore';
@@ -38,8 +38,8 @@ export class ChangeQueue {
   }
 
   /**
-   * Submits time or parts. They were really spent, so if the order has moved on they are kept
-   * under "Not sent", from where they can reach a manager.
+   * Submits time, parts or a resolution. That work was really done, so if the order has moved on
+   * it is kept under "Not sent", from where it can reach a manager.
    */
   async submitSpent(about: About, ...changes: Change[]): Promise<void> {
     try {
@@ -48,15 +48,12 @@ export class ChangeQueue {
       if (!(error instanceof Refusal) || error.fields) {
         throw error;
       }
-      const reason = failureText(error);
-      const place = this.nextPlace();
+      const reason = refusalText(error);
+      const entries = this.inLine(changes.map(change => [about, change]));
+      const heads = entries.filter(entry => entry.change.type !== 'photo');
       await this.commit(
         [],
-        changes.map((change, index) => ({
-          ...this.entry(about, change, place + index),
-          state: 'refused',
-          reason,
-        })),
+        heads.flatMap(head => refusedWith(head, reason, entries)),
       );
       this.parts.ports.toast({
         tone: 'error',
@@ -173,15 +170,23 @@ export class ChangeQueue {
     const state = this.parts.store.getState();
     const occurredAt = new Date().toISOString();
     let order: Order | undefined = this.orderOf(orderId);
+    return this.inLine(
+      changes.map(given => {
+        const change = {...given, body: {occurredAt, ...given.body}} as Change;
+        order = previewChange(state, order, orderId, change);
+        return [{orderId, subject: subjectOf(order)}, change];
+      }),
+    );
+  }
+
+  /** Entries for the end of the queue: each change, and then the photos that it announces. */
+  private inLine(changes: [About, Change][]): QueueEntry[] {
     let place = this.nextPlace();
-    return changes.flatMap(given => {
-      const change = {...given, body: {occurredAt, ...given.body}} as Change;
-      order = previewChange(state, order, orderId, change);
-      const about = {orderId, subject: subjectOf(order)};
+    return changes.flatMap(([about, change]) => {
       const kind = change.type === 'raise' ? 'issue' : 'after';
       const photos = announcedPhotos(change).map((id): Change => ({
         type: 'photo',
-        body: {id, kind, occurredAt},
+        body: {id, kind, occurredAt: change.body.occurredAt},
       }));
       const own = {
         ...this.entry(about, change, place++),

@@ -1,6 +1,6 @@
-import {endsSignIn, type Failure, failureOf, failureText} from '../api/Http';
+import {endsSignIn, type Failure, failureOf} from '../api/Http';
 import {queueChanged, type QueueEntry} from '../redux/queueSlice';
-import {changeTitle} from './changeWords';
+import {changeTitle, refusalText} from './changeWords';
 import type {Courier} from './Courier';
 import {refusedWith, sendable} from './dependence';
 import {type DevicePorts, retryDelay} from './devicePorts';
@@ -93,7 +93,7 @@ export class Sender {
 
   /** Reverts the change, and keeps it with those that depend on it under "Not sent". */
   private async refuse(entry: QueueEntry, failure: Failure): Promise<void> {
-    const reason = failureText(failure);
+    const reason = refusalText(failure);
     const waiting = queueOf(this.store.getState()).filter(each => each.state !== 'refused');
     this.store.dispatch(queueChanged({put: refusedWith(entry, reason, waiting)}));
     this.ports.toast({

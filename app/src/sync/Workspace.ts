@@ -1,9 +1,11 @@
-import type {Profile} from '@mmt/domain';
+import {isActive, type Profile} from '@mmt/domain';
 import {endsSignIn, type Failure, Http} from '../api/Http';
 import {plantApi} from '../api/plantApi';
+import {subjectOf} from '../format/words';
 import {Keeper} from '../redux/Keeper';
 import {copiesDropped} from '../redux/profileSlice';
 import {ChangeQueue} from './ChangeQueue';
+import {OFF_THE_ORDER} from './changeWords';
 import {Courier} from './Courier';
 import type {DevicePorts} from './devicePorts';
 import {type LiveEvent, LiveLink} from './LiveLink';
@@ -157,6 +159,10 @@ export class Workspace {
       void this.reachability
         .check()
         .then(online => (online && !this.closed ? this.mirror.catchUp() : undefined));
+    }
+    const lost = event.type === 'orderGone' && this.store.getState().orders[event.id]?.order;
+    if (lost && isActive(lost.status) && lost.assigneeIds.includes(this.keys.userId)) {
+      this.ports.toast({tone: 'info', title: subjectOf(lost), message: OFF_THE_ORDER});
     }
     this.mirror.hear(event);
   }

@@ -1,4 +1,5 @@
-import {type Change, durationText, LIFECYCLE} from '@mmt/domain';
+import {type Change, durationText, LIFECYCLE, notFound} from '@mmt/domain';
+import {failureText} from '../api/Http';
 import {figureText} from '../format/numbers';
 
 /** A queued change in a few words. */
@@ -41,4 +42,12 @@ export function changeTitle(change: Change): string {
 export function changeText({body}: Change): string {
   const {title, description, note, text} = body as Record<string, string | null | undefined>;
   return [title, description, note, text].filter(Boolean).join('\n');
+}
+
+export const OFF_THE_ORDER = 'You are no longer on this order.';
+
+/** Why a change was refused. Its author had the order, so one that is not found was taken away. */
+export function refusalText(error: unknown): string {
+  const text = failureText(error);
+  return text === notFound('work order').message ? OFF_THE_ORDER : text;
 }

@@ -4,6 +4,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {afterAll, describe, expect, test} from 'vitest';
 import {createPlant, startServer} from '../../../testing/harness';
 import {STORED_FORMAT} from '../../src/redux/Keeper';
+import {draftFor} from '../../src/screens/orders/requestDrafts';
 import {JPEG} from './support/changes';
 import {startFaultyLink} from './support/faultyLink';
 import {SimulatedDevice} from './support/simulatedDevice';
@@ -39,10 +40,8 @@ describe.each(readdirSync(FOLDER))('%s', name => {
     link.choose = () => 'dropRequest';
     const device = await deviceHolding(stored, link.url).start({id: ids.technician, token: 'none'});
     expect(device.entries).toHaveLength(17);
-    expect(device.state.drafts).toMatchObject({
-      timer: {orderId: ids.job},
-      request: {title: 'Half-written'},
-    });
+    expect(device.state.drafts.timer).toMatchObject({orderId: ids.job});
+    expect(draftFor(device.state)).toMatchObject({title: 'Half-written'});
     expect(device.orders.find(order => order.id === ids.job)).toMatchObject(RESOLVED);
     expect(device.orders.find(order => order.number === 0)).toMatchObject(RAISED);
     await device.kill();

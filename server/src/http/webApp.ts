@@ -19,6 +19,8 @@ export async function webApp(app: FastifyInstance, {root}: {root: string}): Prom
         ? 'public, max-age=31536000, immutable'
         : 'no-cache';
       void reply.header('cache-control', lifetime).header('vary', 'accept-encoding');
+      // The service worker also answers for `/`, so that the server's bare address opens offline.
+      void reply.header('service-worker-allowed', '/');
     },
   });
 

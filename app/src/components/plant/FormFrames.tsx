@@ -1,9 +1,11 @@
 import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
+import {useReloadWarning} from '../../device/pageAddress';
 import {Button, type ButtonLook} from '../ui/Buttons';
 import {AskSheet, Sheet, type SheetProps} from '../ui/Sheet';
 import {FormProblem} from './FormFields';
 import {PlantPage, type PlantPageProps} from './PlantPage';
+import {useStayOpen} from './unsaved';
 import type {Form} from './useForm';
 
 interface Submitting {
@@ -28,7 +30,9 @@ export function FormPage({
 }: FormPageProps): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(form.dirty && !form.busy && !keepsDraft, ({data}) => setLeaving(data.action));
+  const unsaved = form.dirty && !form.busy && !keepsDraft;
+  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+  useReloadWarning(unsaved);
   return (
     <PlantPage
       {...page}
@@ -71,6 +75,8 @@ export function FormSheet({
   const [leaving, setLeaving] = useState(false);
   const ask = (): void => setLeaving(true);
   usePreventRemove(form.dirty && !form.busy, ask);
+  useReloadWarning(form.dirty);
+  useStayOpen(form.dirty);
   const buttons: Partial<SheetProps> = leaving
     ? {
         dismiss: {label: 'Keep editing', onPress: () => setLeaving(false)},

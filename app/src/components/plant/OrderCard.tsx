@@ -28,6 +28,7 @@ export const OrderCard = memo(({order, now}: {order: ShownOrder; now: string}): 
             {order.machineDown && isActive(order.status) && (
               <Pill label="Machine down" tone="red" />
             )}
+            {order.source === 'preventive' && <Pill label="Preventive" tone="grey" />}
             <StatusMark status={order.status} />
           </Row>
         </Row>

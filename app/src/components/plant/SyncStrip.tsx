@@ -25,7 +25,7 @@ export interface SyncNews {
 /** What a person should know about the connection and their queue, if anything. */
 export function useSyncNews(needsConnection = false): SyncNews | undefined {
   const online = useOnline();
-  const {waiting, notSent} = useQueueCounts();
+  const {waiting, notSent, untold} = useQueueCounts();
   const slow = useSettled(waiting > 0, SLOW_MS) && waiting > 0;
   const waits = `${counted(waiting, 'change')} waiting`;
   if (!online) {
@@ -43,7 +43,7 @@ export function useSyncNews(needsConnection = false): SyncNews | undefined {
       tone: 'red',
       glyph: CircleAlert,
       title: `${counted(notSent, 'change')} not sent`,
-      message: 'Review',
+      message: untold ? 'Maintenance has not been told' : 'Review',
     };
   }
   return slow ? {tone: 'amber', glyph: CloudUpload, title: 'Sending', message: waits} : undefined;

@@ -46,7 +46,10 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
       flex: 6,
       cell: order => (
         <>
-          <Txt numberOfLines={1}>{order.title}</Txt>
+          <Txt numberOfLines={1}>
+            {order.source === 'preventive' && <Txt quiet>Preventive · </Txt>}
+            {order.title}
+          </Txt>
           {!roomy && <Aside alarm={downMark(order)}>{order.asset.name}</Aside>}
           <Aside alarm={!roomy && isOverdue(order, now) && 'Overdue'}>
             {standingLine(order, nameOf, now)}

@@ -1,5 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {forgetAddress} from '../../device/pageAddress';
 import {Blank} from './Blank';
 import {Button} from './Buttons';
 import {TriangleAlert} from './glyphs';
@@ -11,6 +12,11 @@ export class CrashNet extends Component<{children: ReactNode}, {crashed: boolean
   static getDerivedStateFromError(): {crashed: boolean} {
     return {crashed: true};
   }
+
+  private readonly startAgain = (): void => {
+    forgetAddress();
+    this.setState({crashed: false});
+  };
 
   override render(): ReactNode {
     if (!this.state.crashed) {
@@ -24,7 +30,7 @@ export class CrashNet extends Component<{children: ReactNode}, {crashed: boolean
           title="Something went wrong"
           message="What you saved is safe on this device."
         >
-          <Button label="Start again" onPress={() => this.setState({crashed: false})} />
+          <Button label="Start again" onPress={this.startAgain} />
         </Blank>
       </View>
     );

@@ -39,7 +39,8 @@ function optionFor({bars, look}: BarPicture, width: number): Record<string, unkn
         ...text,
         show: true,
         position: sideways ? 'right' : 'top',
-        formatter: ({dataIndex}: {dataIndex: number}) => bars[dataIndex]?.valueText ?? '',
+        formatter: ({dataIndex}: {dataIndex: number}) =>
+          bars[dataIndex]?.value ? bars[dataIndex].valueText : '',
       },
     },
   };

@@ -1,6 +1,6 @@
 import {type AnalyticsQuery, analyticsQuery, dayIn} from '@mmt/domain';
-import {useFocusEffect} from '@react-navigation/native';
-import {type ReactElement, useCallback, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactElement, useEffect, useState} from 'react';
 import {usePlantFiguresQuery} from '../../api/analytics/analyticsCalls';
 import {AssetChooser} from '../../components/plant/AssetChooser';
 import {DaySpanSheet} from '../../components/plant/DaySpanSheet';
@@ -14,7 +14,8 @@ import {Placeholders} from '../../components/ui/Placeholders';
 import {useAsset} from '../../data/assetHooks';
 import {fetchingOf} from '../../data/fetchingOf';
 import {useNow} from '../../data/useNow';
-import {useOrganization} from '../../data/workspaceHooks';
+import {useSettled} from '../../data/useSettled';
+import {useOrganization, usePersonal} from '../../data/workspaceHooks';
 import {spanText} from '../../format/dates';
 import {Breakdowns} from './components/Breakdowns';
 import {KeyFigures} from './components/KeyFigures';
@@ -38,8 +39,10 @@ export function AnalyticsScreen({navigation, route}: SectionProps<'Analytics'>):
   const {asset} = useAsset(asked.assetId);
   const [choosing, setChoosing] = useState<'days' | 'asset'>();
   const close = (): void => setChoosing(undefined);
-  // The section stays mounted while orders are worked on elsewhere.
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  // It is asked again when it comes to the front, and while it is there as orders change.
+  const shown = useIsFocused();
+  const changed = useSettled(usePersonal(state => state.orders));
+  useEffect(() => void (shown && refetch()), [shown, changed, refetch]);
 
   return (
     <PlantPage title="Analytics" onRefresh={refresh}>

@@ -22,7 +22,7 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
   const form = useForm({
     initial: {
       name: '',
-      currency: 'USD',
+      currency: '',
       timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     schema: organizationInput,
@@ -77,7 +77,7 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
           name="currency"
           label="Currency"
           required
-          hint="A three-letter code, such as USD, EUR or INR."
+          hint="A three-letter code, such as USD, EUR or INR. It cannot be changed later."
           autoCapitalize="characters"
           autoCorrect={false}
         />

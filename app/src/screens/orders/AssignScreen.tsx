@@ -1,6 +1,7 @@
 import {
   canTakeWork,
   DUE_HOURS,
+  isActive,
   missingFor,
   orderPatch,
   PRIORITIES,
@@ -13,6 +14,7 @@ import {FormPicker} from '../../components/plant/FormFields';
 import {FormPage} from '../../components/plant/FormFrames';
 import type {PushedProps} from '../../components/plant/routing';
 import {useForm} from '../../components/plant/useForm';
+import {Button} from '../../components/ui/Buttons';
 import {DateBox} from '../../components/ui/DateBox';
 import {GlassPanel} from '../../components/ui/Glass';
 import {useMembers} from '../../data/directoryHooks';
@@ -23,11 +25,12 @@ import {capitalized, choicesOf, counted, subjectOf} from '../../format/words';
 import type {ShownOrder} from '../../sync/replay';
 import {changedFields} from './changedFields';
 import {CrewField} from './components/CrewField';
+import {MovedOn} from './components/MovedOn';
 import {WithOrder} from './components/WithOrder';
 
-function suggestionHint(priority: Priority): string {
+function dueIn(priority: Priority): string {
   const hours = DUE_HOURS[priority];
-  return `Suggested for ${capitalized(priority)}: ${hours > 24 ? counted(hours / 24, 'day') : counted(hours, 'hour')} from now.`;
+  return hours > 24 ? counted(hours / 24, 'day') : counted(hours, 'hour');
 }
 
 function AssignForm({order}: {order: ShownOrder}): ReactElement {
@@ -67,6 +70,9 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
       ? 'This is in the past, so the order will be overdue.'
       : undefined;
 
+  if (!isActive(order.status) && !form.dirty) {
+    return <MovedOn title="Assign" order={order} />;
+  }
   return (
     <FormPage
       title={first ? 'Assign' : 'Reassign'}
@@ -80,10 +86,21 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
           label="Due"
           mode="datetime"
           value={shownDue ? new Date(shownDue) : null}
-          hint={!dueAt && first ? suggestionHint(priority) : past}
+          hint={
+            !dueAt && first
+              ? `Suggested for ${capitalized(priority)}: ${dueIn(priority)} from now.`
+              : past
+          }
           error={form.errors.dueAt}
           onChange={date => form.set('dueAt', date.toISOString())}
         />
+        {dueAt && dueAt === opened.dueAt && priority !== opened.priority && (
+          <Button
+            look="tinted"
+            label={`Make it due in ${dueIn(priority)}`}
+            onPress={() => form.set('dueAt', suggestedDue(priority, new Date().toISOString()))}
+          />
+        )}
       </GlassPanel>
       <GlassPanel>
         <CrewField

@@ -1,4 +1,4 @@
-import {mayReassign, orderPatch, PRIORITIES} from '@mmt/domain';
+import {isActive, mayReassign, orderPatch, PRIORITIES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {FormPicker} from '../../components/plant/FormFields';
@@ -11,11 +11,13 @@ import {useMe, useWorkspace} from '../../data/workspaceHooks';
 import {choicesOf, orderName} from '../../format/words';
 import type {ShownOrder} from '../../sync/replay';
 import {changedFields} from './changedFields';
+import {MovedOn} from './components/MovedOn';
 import {WithOrder} from './components/WithOrder';
 
 function EditForm({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
   const {queue} = useWorkspace();
+  const me = useMe();
   const {title, description, category, machineDown, priority} = order;
   const [initial] = useState({
     title,
@@ -35,6 +37,9 @@ function EditForm({order}: {order: ShownOrder}): ReactElement {
       navigation.goBack();
     },
   });
+  if (!isActive(order.status) && !form.dirty) {
+    return <MovedOn title="Edit request" order={order} />;
+  }
   return (
     <FormPage
       title="Edit request"
@@ -44,7 +49,7 @@ function EditForm({order}: {order: ShownOrder}): ReactElement {
     >
       <GlassPanel>
         <ProblemFields form={form} />
-        {mayReassign(order, useMe()) && (
+        {mayReassign(order, me) && (
           <FormPicker
             form={form}
             name="priority"

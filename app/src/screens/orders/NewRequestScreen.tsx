@@ -7,70 +7,65 @@ import {AskSheet} from '../../components/ui/Sheet';
 import {useWorkspace} from '../../data/workspaceHooks';
 import {newId} from '../../device/ids';
 import {dropPhoto} from '../../device/photoFiles';
-import {draftsChanged, type RequestDraft} from '../../redux/draftsSlice';
-import {queueOf} from '../../sync/lookups';
-import type {PersonalState} from '../../sync/personalStore';
+import {draftChanged, draftsChanged} from '../../redux/draftsSlice';
+import {blankDraft, draftFor, isAllIn, isBegun, raisedAs} from './requestDrafts';
 
 const RECENT_MACHINES = 6;
-
-const blankDraft = (): RequestDraft => ({
-  id: newId(),
-  assetId: '',
-  title: '',
-  description: '',
-  category: 'other',
-  machineDown: false,
-  photoIds: [],
-});
-
-const isBegun = (draft: RequestDraft): boolean =>
-  Boolean(draft.title || draft.description || draft.machineDown || draft.photoIds.length);
-
-/** The app can be stopped between queuing a request and clearing its draft. */
-function unsentDraft(state: PersonalState): RequestDraft | undefined {
-  const draft = state.drafts.request;
-  const raised =
-    draft && (state.orders[draft.id] ?? queueOf(state).find(entry => entry.orderId === draft.id));
-  return raised ? undefined : draft;
-}
 
 export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>): ReactElement {
   const {store, queue} = useWorkspace();
   const {params} = route;
-  const [restored] = useState(() => unsentDraft(store.getState()));
+  const [restored] = useState(() => draftFor(store.getState(), params?.assetId));
   const [initial] = useState(() => ({
-    ...(restored ?? blankDraft()),
+    ...(restored ?? blankDraft(newId())),
     ...(params?.assetId && {assetId: params.assetId}),
   }));
   const [clearing, setClearing] = useState(false);
   const submitted = useRef(false);
 
   const form = useRequestForm(initial, async body => {
-    const {id = initial.id, assetId} = body;
-    await queue.submit(id, {type: 'raise', body});
+    const {id: draftId = initial.id, assetId} = body;
+    // Another tab may have submitted this draft. What has been changed since is a request of its own.
+    const raised = raisedAs(store.getState(), draftId);
+    const id = raised && !isAllIn(raised, body) ? newId() : draftId;
+    if (!raised || id !== draftId) {
+      const photoIds = body.photoIds?.filter(photo => !raised?.photoIds?.includes(photo));
+      await queue.submit(id, {type: 'raise', body: {...body, id, photoIds}});
+    }
     submitted.current = true;
     const recent = new Set([assetId, ...(store.getState().drafts.recentAssetIds ?? [])]);
-    store.dispatch(
-      draftsChanged({request: undefined, recentAssetIds: [...recent].slice(0, RECENT_MACHINES)}),
-    );
+    store.dispatch(draftsChanged({recentAssetIds: [...recent].slice(0, RECENT_MACHINES)}));
+    store.dispatch(draftChanged(`request:${draftId}`, undefined));
     navigation.replace('Order', {id});
   });
 
   const {values} = form;
   useEffect(() => {
     if (!submitted.current && values !== initial) {
-      store.dispatch(draftsChanged({request: isBegun(values) ? values : undefined}));
+      const kept = isBegun(values) ? {draft: values, keptAt: Date.now()} : undefined;
+      store.dispatch(draftChanged(`request:${values.id}`, kept));
     }
   }, [store, values, initial]);
 
+  // A scan brings its machine by the address, and a reload finds this draft by it.
   const takeScanned = useEffectEvent(
     (assetId?: string) => assetId && assetId !== values.assetId && form.set('assetId', assetId),
   );
+  const showChosen = useEffectEvent(
+    (assetId: string) =>
+      params?.assetId &&
+      params.assetId !== assetId &&
+      navigation.setParams({assetId: assetId || undefined}),
+  );
   useEffect(() => void takeScanned(params?.assetId), [params]);
+  useEffect(() => void showChosen(values.assetId), [values.assetId]);
 
   function startOver(): void {
-    void Promise.allSettled(unsentDraft(store.getState())?.photoIds.map(dropPhoto) ?? []);
-    form.reset(blankDraft());
+    if (!raisedAs(store.getState(), values.id)) {
+      void Promise.allSettled(values.photoIds.map(dropPhoto));
+    }
+    store.dispatch(draftChanged(`request:${values.id}`, undefined));
+    form.reset(blankDraft(newId()));
     setClearing(false);
   }
 

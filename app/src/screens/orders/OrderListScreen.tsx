@@ -63,6 +63,7 @@ export function OrderListScreen({
     <PlantPage
       title={TITLES[role]}
       scroll={false}
+      addInHeader
       add={{label: 'New request', onPress: () => navigation.navigate('NewRequest')}}
     >
       <Row>

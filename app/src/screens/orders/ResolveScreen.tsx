@@ -14,11 +14,13 @@ import {FormPage} from '../../components/plant/FormFrames';
 import {PhotoField, STILL_PREPARING} from '../../components/plant/photos/PhotoField';
 import type {PushedProps} from '../../components/plant/routing';
 import {standingLine} from '../../components/plant/standing';
+import {useStayOpen} from '../../components/plant/unsaved';
 import {useForm} from '../../components/plant/useForm';
 import {Banner} from '../../components/ui/Banner';
 import {GlassPanel} from '../../components/ui/Glass';
 import {Timer} from '../../components/ui/glyphs';
 import {useNameOf} from '../../data/directoryHooks';
+import {useHeldOrder} from '../../data/orderHooks';
 import {statusChange} from '../../data/statusChange';
 import {useMe, useWorkspace} from '../../data/workspaceHooks';
 import {newId} from '../../device/ids';
@@ -26,7 +28,9 @@ import {dropPhoto} from '../../device/photoFiles';
 import {typedValue} from '../../format/numbers';
 import {subjectOf} from '../../format/words';
 import {draftChanged} from '../../redux/draftsSlice';
+import {OFF_THE_ORDER} from '../../sync/changeWords';
 import type {ShownOrder} from '../../sync/replay';
+import {MovedOn} from './components/MovedOn';
 import {PartsSection} from './components/PartsSection';
 import {WithOrder} from './components/WithOrder';
 
@@ -40,6 +44,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const me = useMe();
   const nameOf = useNameOf();
   const [opened] = useState(order);
+  const gone = !useHeldOrder(order.id);
   const [preparing, setPreparing] = useState(false);
   const draftKey = `resolve:${order.id}` as const;
   const [draft] = useState(() => store.getState().drafts[draftKey]);
@@ -64,15 +69,15 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       ...(preparing && {photoIds: STILL_PREPARING}),
     }),
     async onSubmit({note, photoIds, minutes}, {technicianId}) {
+      const about = {orderId: order.id, subject: subjectOf(order)};
       if (minutes) {
-        // The time counts even if someone else has resolved the order in the meantime.
-        await queue.submitSpent(
-          {orderId: order.id, subject: subjectOf(order)},
-          {type: 'addLog', body: {id: newId(), minutes, technicianId}},
-        );
+        await queue.submitSpent(about, {
+          type: 'addLog',
+          body: {id: newId(), minutes, technicianId},
+        });
         form.set('minutes', '');
       }
-      await queue.submit(order.id, statusChange(opened, 'resolve', {note, photoIds}));
+      await queue.submitSpent(about, statusChange(opened, 'resolve', {note, photoIds}));
       resolved.current = true;
       store.dispatch(draftChanged(draftKey, undefined));
       navigation.popTo('Order', {id: order.id});
@@ -81,32 +86,33 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
 
   const {note, minutes, photoIds} = form.values;
   const logCount = opened.logs.length;
+  const begun = Boolean(note || minutes || photoIds.length);
+  useStayOpen(begun);
   useEffect(() => {
     if (resolved.current) {
       return;
     }
-    store.dispatch(
-      draftChanged(
-        draftKey,
-        note || minutes || photoIds.length > 0 ? {note, minutes, photoIds, logCount} : undefined,
-      ),
-    );
-  }, [store, draftKey, note, minutes, photoIds, logCount]);
+    store.dispatch(draftChanged(draftKey, begun ? {note, minutes, photoIds, logCount} : undefined));
+  }, [store, draftKey, begun, note, minutes, photoIds, logCount]);
 
+  const movedOn = !form.busy && (gone || order.status !== 'in_progress');
+  if (movedOn && !begun) {
+    return <MovedOn title="Resolve" order={order} />;
+  }
   return (
     <FormPage
       keepsDraft
       title="Resolve"
       subtitle={subjectOf(order)}
       form={form}
-      submitLabel="Resolve"
-      submitLook="success"
+      submitLabel={movedOn ? 'Keep what I entered' : 'Resolve'}
+      submitLook={movedOn ? 'primary' : 'success'}
     >
-      {order.status !== 'in_progress' && !form.busy && (
+      {movedOn && (
         <Banner
           tone="amber"
           title="This order has moved on"
-          message={standingLine(order, nameOf, order.statusAt)}
+          message={gone ? OFF_THE_ORDER : standingLine(order, nameOf, order.statusAt)}
         />
       )}
       <GlassPanel>

@@ -1,4 +1,5 @@
 import {ORDER_SORTS, type OrderFilter, PRIORITIES, STATUSES} from '@mmt/domain';
+import {dayOf, noonOn} from '../../format/dates';
 
 /** The list's filters as text, which is how they stand in the URL. */
 export type ListParams = Partial<Record<keyof OrderFilter, string>>;
@@ -23,7 +24,7 @@ function among<T extends string>(values: readonly T[], list: string | undefined)
 }
 
 const day = (text: string | undefined): string | undefined =>
-  /^\d{4}-\d\d-\d\d$/.test(text ?? '') ? text : undefined;
+  text && dayOf(noonOn(text)) === text ? text : undefined;
 
 /** A URL can hold anything, so what is not understood is left out. */
 export const filterOf = (params: ListParams): OrderFilter => ({

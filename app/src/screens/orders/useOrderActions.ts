@@ -50,7 +50,7 @@ export function useOrderActions(order: ShownOrder): OrderActions {
       navigation.navigate('Assign', {id: order.id});
     } else if (action === 'resolve') {
       navigation.navigate('Resolve', {id: order.id});
-    } else if (action === 'resume' || (action === 'start' && order.assetVerifiedAt)) {
+    } else if (action === 'resume' || (action === 'start' && order.assetVerifiedById === me.id)) {
       attempt(action);
     } else {
       setAsking({action});

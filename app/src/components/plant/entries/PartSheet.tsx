@@ -45,10 +45,12 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
     },
     schema: usageInput,
     toInput,
+    check: ({unitCost}) => (unitCost.trim() ? {} : {unitCost: 'Enter the cost, or 0.'}),
     onSubmit: onSave,
   });
   const {name, partId} = form.values;
   const chosen = parts.find(part => part.id === partId);
+  const listPrice = chosen && form.values.unitCost === fieldText(chosen.unitCost);
   const found =
     initial || chosen
       ? []
@@ -70,7 +72,9 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
             ? `From the catalogue${chosen.partNumber ? `: ${chosen.partNumber}` : ''}`
             : undefined
         }
-        onChangeText={text => form.setMany({name: text, partId: ''})}
+        onChangeText={text =>
+          form.setMany({name: text, partId: '', ...(listPrice && {unitCost: ''})})
+        }
       />
       {found.length > 0 && (
         <Column gap="none">

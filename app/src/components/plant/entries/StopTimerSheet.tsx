@@ -7,6 +7,7 @@ import {newId} from '../../../device/ids';
 import {whenText} from '../../../format/dates';
 import type {RunningTimer} from '../../../redux/draftsSlice';
 import {Button} from '../../ui/Buttons';
+import {showToast} from '../../ui/toasts';
 import {Txt} from '../../ui/Txt';
 import {LogSheet} from './LogSheet';
 
@@ -26,7 +27,7 @@ export function StopTimerSheet({
   onClose,
 }: StopTimerSheetProps): ReactElement {
   const {queue} = useWorkspace();
-  const {clear} = useTimer();
+  const {timer: running, clear} = useTimer();
   const {run} = useAttempt();
   const [minutes] = useState(() => timerMinutes(timer.startedAt, new Date().toISOString()));
 
@@ -36,6 +37,10 @@ export function StopTimerSheet({
   }
 
   async function save(logs: LogInput[]): Promise<void> {
+    if (running?.startedAt !== timer.startedAt) {
+      showToast({tone: 'info', title: 'This timer was already stopped in another tab'});
+      return onStopped();
+    }
     const changes = logs.map((log): Change => ({type: 'addLog', body: {...log, id: newId()}}));
     await queue.submitSpent(timer, ...changes);
     await stop();

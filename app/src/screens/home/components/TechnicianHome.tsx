@@ -49,7 +49,7 @@ function NextJobHero({job, loading}: {job?: ShownOrder; loading: boolean}): Reac
   return (
     <Hero>
       <HeroWords
-        eyebrow="Next job"
+        eyebrow={job.status === 'in_progress' ? 'Current job' : 'Next job'}
         title={subjectOf(job)}
         message={where.filter(Boolean).join(' · ')}
       >

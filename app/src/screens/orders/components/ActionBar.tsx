@@ -1,4 +1,4 @@
-import {LIFECYCLE, stands} from '@mmt/domain';
+import {type Action, LIFECYCLE, stands} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/ui/Buttons';
@@ -9,6 +9,8 @@ import type {ShownOrder} from '../../../sync/replay';
 import type {Offer, OrderActions} from '../useOrderActions';
 
 const ANSWERS: Partial<Record<Offer, string>> = {close: 'Yes, close', reopen: 'No, reopen'};
+
+const LABELS: Partial<Record<Offer, string>> = {reassign: 'Reassign', cancel: 'Cancel order'};
 
 const isForward = (offer: Offer): boolean => offer !== 'reassign' && LIFECYCLE[offer].forward;
 
@@ -31,7 +33,7 @@ export function ActionBar({
     );
   }
   const labelOf = (offer: Offer): string =>
-    (asked && ANSWERS[offer]) || (offer === 'reassign' ? 'Reassign' : LIFECYCLE[offer].label);
+    (asked && ANSWERS[offer]) || LABELS[offer] || LIFECYCLE[offer as Action].label;
   return (
     <Row wrap style={styles.bar}>
       {asked && (

@@ -1,10 +1,15 @@
-import type {ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useReducer, useState} from 'react';
 import {PlantPage} from '../../../components/plant/PlantPage';
+import {UnsavedForms} from '../../../components/plant/unsaved';
 import {Blank, LoadFailed} from '../../../components/ui/Blank';
-import {Search} from '../../../components/ui/glyphs';
+import {Button} from '../../../components/ui/Buttons';
+import {CircleAlert, Search} from '../../../components/ui/glyphs';
 import {Placeholders} from '../../../components/ui/Placeholders';
 import {useOrder} from '../../../data/orderHooks';
+import {isUnsentRequest, useQueued} from '../../../data/queueHooks';
 import type {Fetching} from '../../../data/useMirrored';
+import {OFF_THE_ORDER} from '../../../sync/changeWords';
 import type {ShownOrder} from '../../../sync/replay';
 
 interface WithOrderProps {
@@ -15,19 +20,43 @@ interface WithOrderProps {
   children(order: ShownOrder, fetching: Fetching): ReactElement;
 }
 
+function UnsentRequest({reason}: {reason?: string}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Blank
+      glyph={CircleAlert}
+      tone="red"
+      title="Maintenance has not been told"
+      message={`This request was not sent. ${reason}`}
+    >
+      <Button label="Review it" onPress={() => navigation.navigate('Sync')} />
+    </Blank>
+  );
+}
+
 /** The loading, error and not-found states of every screen that is about one order. */
 export function WithOrder({id, title, early, children}: WithOrderProps): ReactElement {
   const {order, missing, ...fetching} = useOrder(id);
-  if (order && (order.whole || early)) {
-    return children(order, fetching);
+  const unsent = useQueued(id).find(isUnsentRequest);
+  const [unsavedForms, countForm] = useReducer((count: number, by: number) => count + by, 0);
+  const [last, setLast] = useState(order);
+  if (order && order !== last) {
+    setLast(order);
+  }
+  // An order that is taken from someone stays until they have saved what they were typing.
+  const shown = order ?? (unsavedForms > 0 ? last : undefined);
+  if (shown && (shown.whole || early)) {
+    return <UnsavedForms value={countForm}>{children(shown, fetching)}</UnsavedForms>;
   }
   return (
     <PlantPage title={title}>
-      {missing ? (
+      {unsent ? (
+        <UnsentRequest reason={unsent.reason} />
+      ) : missing ? (
         <Blank
           glyph={Search}
           title="This order isn’t available"
-          message="It does not exist, or it is not one of yours."
+          message={last?.number ? OFF_THE_ORDER : 'It does not exist, or it is not one of yours.'}
         />
       ) : (
         <NotYetHere {...fetching} />

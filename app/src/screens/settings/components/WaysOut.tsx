@@ -6,6 +6,7 @@ import {Button} from '../../../components/ui/Buttons';
 import {Column} from '../../../components/ui/Flex';
 import {LogOut} from '../../../components/ui/glyphs';
 import {AskSheet} from '../../../components/ui/Sheet';
+import {useTimer} from '../../../data/timerHooks';
 import {useOrganization, usePersonal, useSignedIn} from '../../../data/workspaceHooks';
 import {counted} from '../../../format/words';
 
@@ -15,6 +16,7 @@ export function WaysOut({unsent}: {unsent: number}): ReactElement {
   const goToSection = useGoToSection();
   const {name} = useOrganization();
   const alone = usePersonal(state => state.directory.people?.length === 1);
+  const {timer} = useTimer();
   const [asking, setAsking] = useState<'signOut' | 'leave'>();
   const close = (): void => setAsking(undefined);
 
@@ -41,13 +43,13 @@ export function WaysOut({unsent}: {unsent: number}): ReactElement {
         look="white"
         label="Sign out"
         glyph={LogOut}
-        onPress={() => (unsent > 0 ? setAsking('signOut') : endSignIn())}
+        onPress={() => (unsent > 0 || timer ? setAsking('signOut') : endSignIn())}
       />
       <Button look="link" label="Leave organization" onPress={() => setAsking('leave')} />
       {asking === 'signOut' && (
         <AskSheet
-          title={`${counted(unsent, 'change')} not sent yet`}
-          message="Unsent work stays on this device, and no one hears of it until you sign in here again."
+          title={unsent > 0 ? `${counted(unsent, 'change')} not sent yet` : 'Your timer is running'}
+          message="Unsent work and a timer stay on this device, and no one hears of them until you sign in here again."
           onClose={close}
           dismiss={{label: 'Stay signed in', onPress: close}}
           confirm={{label: 'Sign out anyway', look: 'danger', onPress: endSignIn}}

@@ -1,0 +1,4 @@
+/** A phone app has no address bar, and is never reloaded. */
+export function forgetAddress(): void {}
+
+export function useReloadWarning(_unsaved: boolean): void {}

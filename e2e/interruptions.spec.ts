@@ -1,0 +1,148 @@
+// Back, reload, a second tab and other people, all at awkward moments.
+import {DESKTOP, expect, test} from './support/fixtures';
+import {pictureFile} from './support/pictures';
+import {button, field, part, sheet, text} from './support/screen';
+import {addFromGallery, chooseMachine, goOffline, goOnline, heading, synced} from './support/steps';
+
+test('a draft stays with its machine', async ({plant, visit}) => {
+  const page = await visit(plant.requester, `assets/${plant.press.id}`);
+  await button(page, 'Report a problem').click();
+  await field(page, 'Title').fill('The ram is cracked');
+  await button(page, 'Back').click();
+
+  await page.goto(`request?assetId=${plant.otherPress.id}`);
+  await expect(button(page, /^Machine: Press 4/)).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('');
+
+  await page.goto(`request?assetId=${plant.press.id}`);
+  await expect(field(page, 'Title')).toHaveValue('The ram is cracked');
+  await chooseMachine(page, 'Press 4');
+  await expect(page).toHaveURL(new RegExp(plant.otherPress.id));
+});
+
+test('one draft in two tabs gives a request for each text', async ({plant, visit}) => {
+  const first = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  await field(first, 'Title').fill('From the first tab');
+  const second = await first.context().newPage();
+  await second.goto('request');
+  await expect(field(second, 'Title')).toHaveValue('From the first tab');
+  await field(second, 'Title').fill('From the second tab');
+  for (const page of [first, second]) {
+    await page.bringToFront();
+    await button(page, 'Submit request').click();
+    await expect(heading(page)).toContainText(/#\d/);
+  }
+  expect((await plant.manager.get('/workorders')).items).toMatchObject([
+    {title: 'From the second tab'},
+    {title: 'From the first tab'},
+  ]);
+});
+
+test('a timer that is stopped in two tabs is logged once', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const first = await visit(plant.technician, `orders/${id}`);
+  await button(first, 'Start timer').click();
+  await button(first, 'Stop timer').click();
+  const second = await first.context().newPage();
+  await second.goto(`orders/${id}`);
+  await button(second, 'Stop timer').click();
+  await button(second, 'Save time').click();
+  await expect(button(second, 'Start timer')).toBeVisible();
+  await synced(second);
+  await first.bringToFront();
+  await expect(text(first, 'Start timer')).toBeVisible();
+  await button(first, 'Save time').click();
+  await expect(text(first, /already stopped/)).toBeVisible();
+  expect((await plant.manager.get(`/workorders/${id}`)).logs).toHaveLength(1);
+});
+
+test('someone taken off a job keeps what they were typing', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const other = await plant.addPerson('technician');
+  const page = await visit(plant.technician, `orders/${id}/resolve`);
+  await field(page, 'Resolution note').fill('Replaced the rod seal.');
+  await field(page, 'Minutes worked').fill('120');
+  await addFromGallery(page, await pictureFile('green'));
+  await expect(text(page, 'After photos (1 of 5)')).toBeVisible();
+  await plant.manager.patch(`/workorders/${id}`, {assigneeIds: [other.id]});
+
+  await button(page, 'Keep what I entered').click();
+  await button(page, /2 changes not sent/).click();
+  await expect(part(page, 'queued-change')).toHaveText([
+    /Work log of 2 h.*no longer on this order/,
+    /Replaced the rod seal.*Send to a manager/,
+  ]);
+  await expect(page.getByRole('img', {name: 'Photo 1'})).toBeVisible();
+});
+
+test('a new assignee is asked to verify the machine for themselves', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('assigned');
+  await plant.technician.post(`/workorders/${id}/verify`, {tag: 'P3-001', method: 'typed'});
+  const other = await plant.addPerson('technician');
+  await plant.manager.patch(`/workorders/${id}`, {assigneeIds: [other.id]});
+  const page = await visit(other, `orders/${id}`);
+  await button(page, 'Start').click();
+  await expect(sheet(page)).toContainText('Verify the machine first?');
+});
+
+test('a request that is refused says that no one has been told', async ({plant, visit}) => {
+  const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  await goOffline(page);
+  await field(page, 'Title').fill('Oil leak');
+  await button(page, 'Submit request').click();
+  await plant.manager.patch(`/assets/${plant.press.id}`, {archived: true});
+  await goOnline(page);
+  await expect(text(page, /^Maintenance has not been told$/)).toBeVisible();
+  await button(page, 'Review it').click();
+  await expect(part(page, 'queued-change')).toContainText('Oil leak');
+});
+
+test('a long list keeps its place after Back, and Tab reaches every row', async ({
+  plant,
+  visit,
+}) => {
+  for (let count = 0; count < 45; count++) {
+    await plant.raise();
+  }
+  const page = await visit(plant.manager, 'orders?from=2027-13-45&q=oil&q=leak', DESKTOP);
+  const row = (number: number) => part(page, 'order-card').filter({hasText: `#${number}Oil`});
+  await row(45).focus();
+  for (let number = 44; number > 5; number--) {
+    await expect(row(number)).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(row(number)).toBeFocused();
+  }
+  const place = await row(6).boundingBox();
+  await page.keyboard.press('Enter');
+  await expect(heading(page)).toContainText('#6');
+  await page.goBack();
+  await expect.poll(() => row(6).boundingBox()).toEqual(place);
+});
+
+test('the browser’s Back closes a sheet, and reloading a form asks first', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.manager);
+  await button(page, 'Orders').click();
+  await button(page, /^Status/).click();
+  await page.goBack();
+  await expect(page).toHaveURL(/\/app\/$/);
+  await expect(sheet(page)).toHaveCount(0);
+
+  await page.goto('invite');
+  await field(page, 'E-mail').click();
+  await page.keyboard.type('someone@');
+  const asked = page.waitForEvent('dialog');
+  void page.evaluate('location.reload()');
+  await (await asked).dismiss();
+  await expect(field(page, 'E-mail')).toHaveValue('someone@');
+});
+
+test('a form that was reloaded closes to its order', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}/resolve`);
+  await button(page, 'Back').click();
+  await expect(heading(page)).toContainText('In progress');
+  await expect(page).toHaveURL(new RegExp(`/orders/${id}$`));
+});
