@@ -20,6 +20,7 @@ export * from './schemas/orderInputs';
 export * from './schemas/orderRecords';
 export * from './schemas/plantInputs';
 export * from './schemas/plantRecords';
+export * from './search';
 export * from './tags';
 export * from './typedNumber';
 export * from './vocabulary';

@@ -2,29 +2,8 @@ import {dayIn} from './calendar';
 import {isOverdue} from './lifecycle';
 import type {OrderFilter} from './schemas/orderInputs';
 import type {OrderRow} from './schemas/orderRecords';
+import {matchesSearch} from './search';
 import {isActive, type OrderSort, PRIORITIES} from './vocabulary';
-
-/** The words of a text as search sees them: no letter case, accents or punctuation. */
-export const searchWords = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss')
-    .replace(/ς/g, 'σ')
-    .match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
-
-/** A text made ready for many searches. */
-export const searchKey = (text: string): string => ` ${searchWords(text).join(' ')}`;
-
-/** Tests search keys: every word of the search must begin a word of the text. */
-export function searcher(search: string): (key: string) => boolean {
-  const starts = searchWords(search).map(word => ` ${word}`);
-  return key => starts.every(start => key.includes(start));
-}
-
-export const matchesSearch = (text: string, search: string): boolean =>
-  searcher(search)(searchKey(text));
 
 /** "#12" asks for that one order, where "12" also finds order 120 and a machine tagged 12. */
 export function searchedNumber(search = ''): number | undefined {

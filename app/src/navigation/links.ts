@@ -26,8 +26,8 @@ const PHONE: Partial<LinkingOptions<PushedParams>> = {
 const stateOfLink: typeof getStateFromPath = (link, options) => {
   const [path = '', ...query] = link.split(/[?&]/);
   // A name that stands twice would reach the screen as a list, in place of text.
-  const pairs = new Map(query.map(pair => [pair.split('=')[0], pair]));
-  const state = getStateFromPath(`${path}?${[...pairs.values()].join('&')}`, options);
+  const pairs = [...new Map(query.map(pair => [pair.split('=')[0], pair])).values()];
+  const state = getStateFromPath(pairs.length > 0 ? `${path}?${pairs.join('&')}` : path, options);
   const [sections, opened] = state?.routes ?? [];
   const beneath = getStateFromPath(path.replace(/\/[^/]+$/, ''), options)?.routes[1];
   return sections && opened && beneath && beneath.name !== opened.name
@@ -43,6 +43,7 @@ export function linksFor(role: Role): LinkingOptions<PushedParams> {
     ...(!web && PHONE),
     prefixes: ['machinemaintenance://'],
     getStateFromPath: stateOfLink,
+    // The installed app's pages are those under `/app/`, with the slash.
     getPathFromState: (state, options) =>
       getPathFromState(state, options).replace(/^\/app$/, '/app/'),
     config: {

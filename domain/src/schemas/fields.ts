@@ -5,6 +5,8 @@ import {decimalPlaces} from '../money';
 /** NUL and unpaired surrogates, which no database stores faithfully. */
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
+const INVISIBLE = /^[\s\u200B-\u200F\u2060]*$/;
+
 const figure = (value: number): string => value.toLocaleString('en-US');
 
 export const idField = z.string().regex(/^[\w-]{1,64}$/, 'This is not a valid id.');
@@ -14,6 +16,7 @@ export function textField(label: string, min: number, max: number): z.ZodString 
   return z
     .string(min > 0 ? `${label} is required.` : `${label} must be text.`)
     .trim()
+    .overwrite(text => (INVISIBLE.test(text) ? '' : text))
     .min(min, min > 1 ? `${label} needs at least ${min} characters.` : `${label} is required.`)
     .max(max, `${label} can have at most ${figure(max)} characters.`)
     .refine(text => !UNSTORABLE.test(text), `${label} holds a character that cannot be stored.`);

@@ -61,16 +61,18 @@ export type InviteInput = z.infer<typeof inviteInput>;
 export const memberPatch = z.object({name, role, hourlyRate, active: z.boolean()}).partial();
 export type MemberPatch = z.infer<typeof memberPatch>;
 
+const location = textField('Location', 0, LIMITS.name);
+
 export const assetInput = z.object({
   name,
   tag: tagField,
-  location: textField('Location', 0, LIMITS.name),
+  location: location.default(''),
   model: optionalTextField('Model', LIMITS.name),
   serial: optionalTextField('Serial', LIMITS.name),
 });
 export type AssetInput = z.infer<typeof assetInput>;
 
-export const assetPatch = assetInput.extend({archived: z.boolean()}).partial();
+export const assetPatch = assetInput.extend({location, archived: z.boolean()}).partial();
 export type AssetPatch = z.infer<typeof assetPatch>;
 
 export const meterInput = z.object({
