@@ -86,6 +86,8 @@ export default defineConfig(({mode}) => ({
         name: 'Machine Maintenance',
         short_name: 'Maintenance',
         description: 'Report a machine, fix it, and follow the work.',
+        // Home's address is `/app`, which lies outside `/app/`.
+        scope: '/',
         theme_color: '#E2E9F2',
         background_color: '#F5F6F8',
         icons: [192, 512].map(size => ({

@@ -1,5 +1,5 @@
 import type {Role} from '@mmt/domain';
-import {getPathFromState, getStateFromPath, type LinkingOptions} from '@react-navigation/native';
+import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Linking, Platform} from 'react-native';
 import type {ModuleRoutes, PushedParams} from '../components/plant/routing';
 import {routesFor} from './routeTable';
@@ -43,9 +43,6 @@ export function linksFor(role: Role): LinkingOptions<PushedParams> {
     ...(!web && PHONE),
     prefixes: ['machinemaintenance://'],
     getStateFromPath: stateOfLink,
-    // The installed app's pages are those under `/app/`, with the slash.
-    getPathFromState: (state, options) =>
-      getPathFromState(state, options).replace(/^\/app$/, '/app/'),
     config: {
       ...(web && {path: 'app'}),
       initialRouteName: 'Sections',

@@ -19,7 +19,7 @@ export async function webApp(app: FastifyInstance, {root}: {root: string}): Prom
         ? 'public, max-age=31536000, immutable'
         : 'no-cache';
       void reply.header('cache-control', lifetime).header('vary', 'accept-encoding');
-      // The service worker also answers for `/`, so that the server's bare address opens offline.
+      // The service worker also answers for `/` and `/app`, so that those open offline.
       void reply.header('service-worker-allowed', '/');
     },
   });

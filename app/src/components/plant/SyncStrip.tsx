@@ -43,7 +43,7 @@ export function useSyncNews(needsConnection = false): SyncNews | undefined {
       tone: 'red',
       glyph: CircleAlert,
       title: `${counted(notSent, 'change')} not sent`,
-      message: untold ? 'Maintenance has not been told' : 'Review',
+      message: untold ? 'Maintenance not told' : 'Review',
     };
   }
   return slow ? {tone: 'amber', glyph: CloudUpload, title: 'Sending', message: waits} : undefined;

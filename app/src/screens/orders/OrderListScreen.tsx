@@ -8,7 +8,7 @@ import {PlantPage} from '../../components/plant/PlantPage';
 import type {SectionProps} from '../../components/plant/routing';
 import {GlyphButton} from '../../components/ui/Buttons';
 import {ChoiceSheet} from '../../components/ui/ChoiceSheet';
-import {Row} from '../../components/ui/Flex';
+import {Row, useWide} from '../../components/ui/Flex';
 import {ArrowDownUp} from '../../components/ui/glyphs';
 import {PagedList} from '../../components/ui/PagedList';
 import {SearchBox} from '../../components/ui/TextBox';
@@ -41,6 +41,7 @@ export function OrderListScreen({
   const navigation = useNavigation();
   const {role} = useMe();
   const now = useNow();
+  const wide = useWide();
   const columns = useOrderColumns(now);
   const {q = ''} = route.params ?? {};
   const filter = filterOf(route.params ?? {});
@@ -63,8 +64,9 @@ export function OrderListScreen({
     <PlantPage
       title={TITLES[role]}
       scroll={false}
-      addInHeader
-      add={{label: 'New request', onPress: () => navigation.navigate('NewRequest')}}
+      add={
+        wide ? undefined : {label: 'New request', onPress: () => navigation.navigate('NewRequest')}
+      }
     >
       <Row>
         <SearchBox label="Search number, words or machine" value={typed} onChange={setTyped} />

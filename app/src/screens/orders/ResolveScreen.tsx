@@ -49,7 +49,9 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const draftKey = `resolve:${order.id}` as const;
   const [draft] = useState(() => store.getState().drafts[draftKey]);
   const workers = loggableFor(order, me);
-  const noLog = missingFor('resolve', order, {}).logs;
+  const logged = order.logs.length > 0;
+  const late = gone || order.status !== 'in_progress';
+  const noLog = late ? undefined : missingFor('resolve', order, {}).logs;
 
   const resolved = useRef(false);
   const form = useForm({
@@ -63,7 +65,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
     schema: resolveInput,
     toInput: values => ({...values, minutes: typedValue(values.minutes)}),
     check: ({note, minutes}) => ({
-      ...missingFor('resolve', order, {note}),
+      ...(!late && missingFor('resolve', order, {note})),
       logs: undefined,
       ...(noLog && minutes.trim() === '' && {minutes: 'Enter the minutes worked.'}),
       ...(preparing && {photoIds: STILL_PREPARING}),
@@ -95,7 +97,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
     store.dispatch(draftChanged(draftKey, begun ? {note, minutes, photoIds, logCount} : undefined));
   }, [store, draftKey, begun, note, minutes, photoIds, logCount]);
 
-  const movedOn = !form.busy && (gone || order.status !== 'in_progress');
+  const movedOn = late && !form.busy;
   if (movedOn && !begun) {
     return <MovedOn title="Resolve" order={order} />;
   }
@@ -132,9 +134,9 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
           whole
           form={form}
           name="minutes"
-          label={noLog ? 'Minutes worked' : 'More minutes worked'}
+          label={logged ? 'More minutes worked' : 'Minutes worked'}
           required={Boolean(noLog)}
-          hint={noLog ? undefined : `${durationText(order.totals.minutes)} is already logged.`}
+          hint={logged ? `${durationText(order.totals.minutes)} is already logged.` : undefined}
         />
         {workers.length > 1 && minutes !== '' && (
           <FormPicker
