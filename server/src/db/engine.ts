@@ -1,25 +1,22 @@
-import type {Expression, RawBuilder, SqlBool} from 'kysely';
 import type {Signal, SignalListener} from './signals';
 import type {WholeDb} from './tables';
 
-export interface SearchSql {
-  /** The value to store in `orderSearch.words`. */
-  stored(words: string[]): Expression<string>;
-  /** Each of `starts` begins a word of the `orderSearch` row. */
-  matching(starts: string[]): Expression<SqlBool>;
-}
-
-/** An open database, and all that SQLite and PostgreSQL do differently. */
+/** An open database, and what SQLite and PostgreSQL do differently outside a query. */
 export interface Engine {
   db: WholeDb;
   /** The file that another thread can open, where there is one. */
   file: string | null;
-  ddl: {text: string; tableOptions: string; searchTable: string[]};
-  search: SearchSql;
-  /** Ends a select that locks its rows until the transaction ends. */
-  rowLock: RawBuilder<unknown>;
+  ddl: {
+    text: string;
+    tableOptions: string;
+    searchTable: string[];
+    /** Tells a planner that gathers no statistics how many rows share each start of a table's key. */
+    keyEstimate(table: string, rows: number[]): string[];
+  };
   /** Makes transactions that span organizations take turns. */
   lockAccounts(transaction: WholeDb): Promise<void>;
+  /** Reads from one snapshot, so that an order's row and its lists agree. */
+  read<T>(work: (transaction: WholeDb) => Promise<T>): Promise<T>;
   /** Runs a write transaction. The signals that it adds are heard if and when it commits. */
   write<T>(work: (transaction: WholeDb, signals: Signal[]) => Promise<T>): Promise<T>;
   announce(signal: Signal): Promise<void>;

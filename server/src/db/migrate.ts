@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import type {Engine} from './engine';
 import {firstSchema} from './firstSchema';
+import {secondSchema} from './secondSchema';
 
 /** A released step never changes. A new one goes at the end. */
-const STEPS: ((engine: Engine) => string[])[] = [firstSchema];
+const STEPS: ((engine: Engine) => string[])[] = [firstSchema, secondSchema];
 
 /** Brings the schema up to date in one transaction, while any other process waits its turn. */
 export function migrate(engine: Engine): Promise<void> {

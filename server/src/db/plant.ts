@@ -1,6 +1,8 @@
 import {type Notice, notFound} from '@mmt/domain';
 import {confine} from './confine';
-import type {Engine, SearchSql} from './engine';
+import {dialectOf} from './dialects';
+import type {Engine} from './engine';
+import {prepared, preparedWrite} from './prepared';
 import type {Signal} from './signals';
 import type {PlantDb, Row, WholeDb} from './tables';
 
@@ -9,7 +11,8 @@ export type PlantFacts = Pick<Row<'organizations'>, 'orgId' | 'slot' | 'timeZone
 /** One organization's data, inside one transaction. */
 export interface Plant extends PlantFacts {
   db: PlantDb;
-  search: SearchSql;
+  /** Those whom `peopleById` has read in this transaction, as they were then. */
+  people: Map<string, Row<'users'>>;
 }
 
 export interface PushMessage {
@@ -26,7 +29,11 @@ export interface PushGateway {
   post(message: PushMessage): void;
 }
 
+type Counters = Pick<Row<'organizations'>, 'lastNumber' | 'assetRevision'>;
+
 export interface PlantWrite extends Plant {
+  /** As they stand in this transaction. `nextCount` moves them. */
+  counters: Counters;
   now: string;
   signals: Signal[];
   pushes: PushMessage[];
@@ -39,44 +46,48 @@ export interface Backend {
   push: PushGateway;
 }
 
-/** Reads from one snapshot, so that an order's row and its lists agree. */
 export function readPlant<T>(
   engine: Engine,
   facts: PlantFacts,
   work: (plant: Plant) => Promise<T>,
 ): Promise<T> {
-  return engine.db
-    .transaction()
-    .setAccessMode('read only')
-    .setIsolationLevel('repeatable read')
-    .execute(db => work({...facts, db: confine(db, facts.orgId), search: engine.search}));
+  return engine.read(db => work({...facts, db: confine(db, facts.orgId), people: new Map()}));
 }
+
+const lockedRow = prepared((db: WholeDb, orgId: string) =>
+  db
+    .selectFrom('organizations')
+    .select(['slot', 'timeZone', 'lastNumber', 'assetRevision'])
+    .where('orgId', '=', orgId)
+    .modifyEnd(dialectOf(db).rowLock),
+);
 
 /** An organization's writes take turns on its row, which rules out races and deadlocks. */
-export async function lockPlant(engine: Engine, db: WholeDb, orgId: string): Promise<PlantFacts> {
-  const facts = await db
-    .selectFrom('organizations')
-    .select(['orgId', 'slot', 'timeZone'])
-    .where('orgId', '=', orgId)
-    .modifyEnd(engine.rowLock)
-    .executeTakeFirst();
-  if (!facts) {
+export async function lockPlant(
+  db: WholeDb,
+  orgId: string,
+): Promise<PlantFacts & {counters: Counters}> {
+  const [row] = await lockedRow(db, orgId);
+  if (!row) {
     throw notFound('organization');
   }
-  return facts;
+  const {slot, timeZone, ...counters} = row;
+  return {orgId, slot, timeZone, counters};
 }
 
-export async function writePlant<T>(
+/** `look` may only read. Its queries follow the lock at once, and `work` gets what they found. */
+export async function writePlant<T, Found>(
   {engine, clock, push}: Backend,
   orgId: string,
-  work: (plant: PlantWrite, whole: WholeDb) => Promise<T>,
+  work: (plant: PlantWrite, whole: WholeDb, found: Found) => Promise<T>,
+  look?: (plant: Pick<Plant, 'db' | 'people'>, whole: WholeDb) => Promise<Found>,
 ): Promise<T> {
   const pushes: PushMessage[] = [];
   const result = await engine.write(async (whole, signals) => {
-    const facts = await lockPlant(engine, whole, orgId);
-    const db = confine(whole, orgId);
+    const view = {db: confine(whole, orgId), people: new Map()};
+    const [facts, found] = await Promise.all([lockPlant(whole, orgId), look?.(view, whole)]);
     const now = clock().toISOString();
-    return work({...facts, db, search: engine.search, now, signals, pushes}, whole);
+    return work({...facts, ...view, now, signals, pushes}, whole, found as Found);
   });
   pushes.forEach(message => push.post(message));
   return result;
@@ -99,15 +110,16 @@ export function writeAccounts<T>(
   });
 }
 
+const setCounters = preparedWrite((db: PlantDb, counters: Counters) =>
+  db.updateTable('organizations').set(counters),
+);
+
 /** Moves one of the organization's counters on, and gives its new value. */
 export async function nextCount(
-  {db}: PlantWrite,
-  counter: 'lastNumber' | 'assetRevision',
+  {db, counters}: PlantWrite,
+  counter: keyof Counters,
 ): Promise<number> {
-  const row = await db
-    .updateTable('organizations')
-    .set(counter, eb => eb(counter, '+', 1))
-    .returning(counter)
-    .executeTakeFirstOrThrow();
-  return row[counter];
+  const next = ++counters[counter];
+  await setCounters(db, counters);
+  return next;
 }

@@ -1,22 +1,18 @@
-import {Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql} from 'kysely';
+import {type DatabaseConnection, DummyDriver, Kysely, PostgresDialect, sql} from 'kysely';
 import pg from 'pg';
 import type {Engine} from './engine';
+import {Pipeline, queryOf} from './pipeline';
+import {preparedWrite, type Statement} from './prepared';
 import type {Signal, SignalListener} from './signals';
 import type {Tables, WholeDb} from './tables';
 
 const CHANNEL = 'machine_maintenance';
 const ACCOUNTS_LOCK = 0x6d6d74;
 const RELINK_MS = 1000;
-const NAMED_STATEMENTS = 300;
-/** Longer statements are lists, whose best plan depends on their values. */
-const NAMED_LENGTH = 800;
 
-async function notify(db: WholeDb, signals: Signal[]): Promise<void> {
-  if (signals.length > 0) {
-    const payloads = signals.map(signal => JSON.stringify(signal));
-    await sql`select pg_notify(${CHANNEL}, it) from unnest(${payloads}::text[]) as it`.execute(db);
-  }
-}
+const notify = preparedWrite((db: WholeDb, payload: string) =>
+  db.selectNoFrom(sql`pg_notify(${CHANNEL}, ${payload})`.as('sent')),
+);
 
 /** Keeps one connection listening, and returns the way to end it. */
 async function keepListening(
@@ -50,26 +46,34 @@ async function keepListening(
   };
 }
 
-/** Gives statements names, so that each connection parses and plans them once and not every time. */
-function withNamedStatements(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  const nameOf = (text: string): string | undefined => {
-    if (!names.has(text) && names.size < NAMED_STATEMENTS && text.length < NAMED_LENGTH) {
-      names.set(text, `s${names.size}`);
-    }
-    return names.get(text);
-  };
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({text, values, name: values.length > 0 ? nameOf(text) : undefined});
-      return {
-        query,
-        release: (broken?: Error | boolean) => client.release(broken),
-      } as PostgresPoolClient;
-    },
+/** Kysely's own transactions wait for each reply before they send the next statement. */
+class NoTransactions extends DummyDriver {
+  override beginTransaction(): never {
+    throw new Error('Use the read or write of the engine.');
+  }
+}
+
+/** Makes handles that compile their queries for PostgreSQL, and give them to a `run`. */
+function handleMaker(
+  pool: pg.Pool,
+): (run: (statement: Statement) => Promise<pg.QueryResult | undefined>) => WholeDb {
+  const dialect = new PostgresDialect({pool});
+  const compiling = new Kysely({dialect}).getExecutor();
+  const driver = new NoTransactions();
+  return run => {
+    const connection: DatabaseConnection = {
+      async executeQuery(statement) {
+        const result = await run(statement);
+        return {rows: result?.rows ?? [], numAffectedRows: BigInt(result?.rowCount ?? 0)};
+      },
+      streamQuery() {
+        throw new Error('Queries are not streamed.');
+      },
+    };
+    const executor = compiling.withConnectionProvider({
+      provideConnection: work => work(connection),
+    });
+    return new Kysely<Tables>({config: {dialect}, dialect, driver, executor});
   };
 }
 
@@ -84,13 +88,14 @@ export function openPostgres(connectionString: string): Engine {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({...config, pipeline: true});
   // The pool drops a broken connection, and the query that used it fails. Unheard, the error event
   // would end the process as well.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  const db = new Kysely<Tables>({dialect: new PostgresDialect({pool: withNamedStatements(pool)})});
-  const announcing = new Set<Promise<void>>();
+  const handleOn = handleMaker(pool);
+  const db = handleOn(statement => pool.query(queryOf(statement)));
+  const announcing = new Set<Promise<unknown>>();
   let stopListening: (() => Promise<void>) | undefined;
 
   return {
@@ -104,27 +109,40 @@ export function openPostgres(connectionString: string): Engine {
         'create table "orderSearch" (rowid bigint primary key, words tsvector not null)',
         'create index "orderSearch_words" on "orderSearch" using gin (words)',
       ],
+      keyEstimate: () => [],
     },
-    search: {
-      stored: words => sql`array_to_tsvector(${words}::text[])`,
-      matching: starts =>
-        sql`"orderSearch".words @@ ${starts.map(start => `'${start}':*`).join(' & ')}::tsquery`,
-    },
-    rowLock: sql`for no key update`,
     async lockAccounts(transaction) {
       await sql`select pg_advisory_xact_lock(${ACCOUNTS_LOCK})`.execute(transaction);
     },
-    write: work =>
-      db.transaction().execute(async transaction => {
-        const signals: Signal[] = [];
-        const result = await work(transaction, signals);
-        await notify(transaction, signals);
-        return result;
-      }),
-    announce(signal) {
-      const sending = notify(db, [signal]).finally(() => announcing.delete(sending));
+    async read(work) {
+      const begin = 'start transaction isolation level repeatable read read only';
+      const pipeline = new Pipeline(await pool.connect(), begin);
+      // What was read holds whatever becomes of the rollback, so nothing waits for it.
+      return work(handleOn(statement => pipeline.run(statement))).finally(() => {
+        pipeline.rollback();
+      });
+    },
+    async write(work) {
+      const pipeline = new Pipeline(await pool.connect(), 'begin');
+      const transaction = handleOn(statement => pipeline.run(statement));
+      const signals: Signal[] = [];
+      let result;
+      try {
+        result = await work(transaction, signals);
+        for (const signal of signals) {
+          await notify(transaction, JSON.stringify(signal));
+        }
+      } catch (error) {
+        await pipeline.rollback();
+        throw error;
+      }
+      await pipeline.commit();
+      return result;
+    },
+    async announce(signal) {
+      const sending = notify(db, JSON.stringify(signal)).finally(() => announcing.delete(sending));
       announcing.add(sending);
-      return sending;
+      await sending;
     },
     async listen(listener) {
       stopListening = await keepListening(config, listener);
@@ -132,7 +150,7 @@ export function openPostgres(connectionString: string): Engine {
     async close() {
       await Promise.allSettled(announcing);
       await stopListening?.();
-      await db.destroy();
+      await pool.end();
     },
   };
 }

@@ -1,10 +1,17 @@
-import type {Compilable, CompiledQuery, Kysely} from 'kysely';
+import {type Compilable, CompiledQuery, type Kysely} from 'kysely';
 import {confine, ownerOf} from './confine';
 import type {WholeDb} from './tables';
 
 /** A query with more values, or in yet another shape, is rare enough to be built each time. */
 const MOST_VALUES = 100;
-const MOST_SHAPES = 50;
+const MOST_SHAPES = 100;
+
+export interface Statement extends Pick<CompiledQuery, 'sql' | 'parameters'> {
+  /** Under a name, a PostgreSQL connection parses and plans it once and not every time. */
+  name?: string;
+  /** Its caller needs no reply. */
+  unheeded?: boolean;
+}
 
 /** Stands in a compiled query for the value at a place among those of the call. */
 class Slot {
@@ -15,12 +22,24 @@ class Slot {
   }
 }
 
+/** An argument that decides the text of a query, and so reaches `build` as it is. */
+export class Fixed<T> {
+  readonly value: T;
+
+  constructor(value: T) {
+    this.value = value;
+  }
+}
+
 const isNested = (value: unknown): value is object => typeof value === 'object' && value !== null;
 
 /** Collects the values in `input`, and gives all else about it as text. */
 function shapeOf(input: unknown, values: unknown[]): string {
   if (!isNested(input)) {
     return input === undefined ? '-' : `${values.push(input)}`;
+  }
+  if (input instanceof Fixed) {
+    return JSON.stringify([input.value]);
   }
   let shape = '(';
   for (const [key, value] of Object.entries(input)) {
@@ -33,6 +52,9 @@ function withSlots(input: unknown, next: () => Slot): unknown {
   if (!isNested(input)) {
     return input === undefined ? undefined : next();
   }
+  if (input instanceof Fixed) {
+    return input;
+  }
   return Array.isArray(input)
     ? input.map(value => withSlots(value, next))
     : Object.fromEntries(
@@ -40,41 +62,76 @@ function withSlots(input: unknown, next: () => Slot): unknown {
       );
 }
 
-/**
- * A query that is built once for each shape of its arguments, since building one takes longer than
- * running it. `build` gets stand-ins for the values, so it may place them and never look at them.
- * On a confined handle the organization is one more such value.
- */
-export function prepared<Tables, Args extends unknown[], Row>(
-  build: (db: Kysely<Tables>, ...args: Args) => Compilable<Row>,
-): (db: Kysely<Tables>, ...args: Args) => Promise<Row[]> {
-  const byEngine = new WeakMap<object, Map<string, CompiledQuery<Row>>>();
+let compiledCount = 0;
 
-  function compile(db: Kysely<Tables>, owner: string | undefined, args: Args): CompiledQuery<Row> {
+type Build<Tables, Args extends unknown[], Row> = (
+  db: Kysely<Tables>,
+  ...args: Args
+) => Compilable<Row>;
+
+/** Gives the statement for a call, from one that is compiled once for each shape of arguments. */
+function statementsOf<Tables, Args extends unknown[], Row>(
+  build: Build<Tables, Args, Row>,
+  unheeded: boolean,
+): (db: Kysely<Tables>, args: Args) => CompiledQuery<Row> & Statement {
+  const byEngine = new WeakMap<object, Map<string, CompiledQuery & Statement>>();
+
+  function compile(
+    db: Kysely<Tables>,
+    owner: string | undefined,
+    args: Args,
+  ): CompiledQuery & Statement {
     let place = 0;
     const [orgId, slots] = withSlots([owner, args], () => new Slot(place++)) as [string?, Args?];
     const whole = db.withoutPlugins() as unknown as WholeDb;
     const handle = orgId ? (confine(whole, orgId) as unknown as Kysely<Tables>) : db;
-    return build(handle, ...(slots as Args)).compile();
+    // Its syntax tree is far larger than its text, and is not kept.
+    const {sql, parameters} = build(handle, ...(slots as Args)).compile();
+    return {...CompiledQuery.raw(sql, [...parameters]), name: `s${++compiledCount}`};
   }
 
-  return async (db, ...args) => {
+  return (db, args) => {
     const owner = ownerOf(db);
     const values: unknown[] = [];
     const shape = shapeOf([owner, args], values);
     const {adapter} = db.getExecutor();
-    const known = byEngine.get(adapter) ?? new Map<string, CompiledQuery<Row>>();
-    let query = known.get(shape);
-    if (!query && (values.length > MOST_VALUES || known.size >= MOST_SHAPES)) {
-      return (await db.executeQuery(build(db, ...args).compile())).rows;
+    const known = byEngine.get(adapter) ?? new Map<string, CompiledQuery & Statement>();
+    let compiled = known.get(shape);
+    if (!compiled && (values.length > MOST_VALUES || known.size >= MOST_SHAPES)) {
+      return {...build(db, ...args).compile(), unheeded};
     }
-    if (!query) {
-      query = compile(db, owner, args);
-      byEngine.set(adapter, known.set(shape, query));
+    if (!compiled) {
+      compiled = compile(db, owner, args);
+      byEngine.set(adapter, known.set(shape, compiled));
     }
-    const parameters = query.parameters.map(each =>
+    const {query, queryId, sql, name} = compiled;
+    const parameters = compiled.parameters.map(each =>
       each instanceof Slot ? values[each.place] : each,
     );
-    return (await db.executeQuery<Row>({...query, parameters})).rows;
+    return {query, queryId, sql, parameters, name, unheeded};
   };
+}
+
+/**
+ * A query that is built once for each shape of its arguments, since building one takes longer than
+ * running it. `build` gets stand-ins for the values, so it may place them and never look at them.
+ * On a confined handle the organization is one more such value. PostgreSQL may keep one plan for
+ * all values, so this is not for a query whose best plan depends on them.
+ */
+export function prepared<Tables, Args extends unknown[], Row>(
+  build: Build<Tables, Args, Row>,
+): (db: Kysely<Tables>, ...args: Args) => Promise<Row[]> {
+  const statementFor = statementsOf(build, false);
+  return async (db, ...args) => (await db.executeQuery<Row>(statementFor(db, args))).rows;
+}
+
+/**
+ * A prepared statement that gives nothing back. In a PostgreSQL transaction it is not waited for,
+ * and its failure comes out of a later statement or the commit.
+ */
+export function preparedWrite<Tables, Args extends unknown[]>(
+  build: Build<Tables, Args, unknown>,
+): (db: Kysely<Tables>, ...args: Args) => Promise<unknown> {
+  const statementFor = statementsOf(build, true);
+  return (db, ...args) => db.executeQuery(statementFor(db, args));
 }

@@ -3,7 +3,6 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   Kysely,
-  sql,
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
@@ -98,13 +97,16 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
         `create virtual table "orderSearch" using fts5(words, content='', contentless_delete=1,
            detail=none, tokenize='ascii', prefix='1 2 3')`,
       ],
+      // Analyzing this one table makes the table of statistics, and then has it read.
+      keyEstimate: (table, rows) => [
+        'analyze sqlite_schema',
+        `delete from sqlite_stat1 where tbl = '${table}'`,
+        `insert into sqlite_stat1 values ('${table}', '${table}', '${rows.join(' ')}')`,
+        'analyze sqlite_schema',
+      ],
     },
-    search: {
-      stored: words => sql.val(words.join(' ')),
-      matching: starts => sql`"orderSearch" match ${starts.map(start => `"${start}"*`).join(' ')}`,
-    },
-    rowLock: sql``,
     lockAccounts: async () => {},
+    read: work => db.transaction().setAccessMode('read only').execute(work),
     async write(work) {
       const signals: Signal[] = [];
       const result = await db.transaction().execute(transaction => work(transaction, signals));

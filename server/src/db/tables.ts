@@ -109,9 +109,8 @@ export interface PlantTables {
     dueKey: number;
     urgencyKey: number;
   }>;
-  orderCounts: Owned<{status: Status; count: number}>;
-  /** How many active orders each person is assigned to. */
-  workloads: Owned<{userId: string; count: number}>;
+  /** How many orders have each status, and how many active ones each assignee and due day (in UTC). */
+  homeCounts: Owned<{kind: 'status' | 'assignee' | 'due'; key: string; count: number}>;
   /** Sums over the orders raised on each day and in each month of the organization's time zone. */
   periodTallies: Owned<{
     period: string;

@@ -1,5 +1,6 @@
 import {type Actor, forbidden, Refusal} from '@mmt/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
+import {type People, peopleById} from '../db/people';
 import {
   type Backend,
   type Plant,
@@ -8,9 +9,8 @@ import {
   readPlant,
   writePlant,
 } from '../db/plant';
-import {prepared} from '../db/prepared';
-import type {PlantDb} from '../db/tables';
-import {type AnswerKey, answerKeyOf, answerOnce, replayAnswer} from './answers';
+import type {Row} from '../db/tables';
+import {type Answered, type AnswerKey, answerOnce, firstAnswer, keyOf} from './answers';
 import {type Caller, deactivated, digestOf, identify, signedOut} from './sessions';
 
 /** Who may call a route: anyone, anyone signed in, an organization's people, or its managers. */
@@ -53,18 +53,13 @@ function demandRole(request: FastifyRequest, {role}: Actor): void {
   }
 }
 
-const standingOf = prepared((db: PlantDb, id: string) =>
-  db.selectFrom('users').select(['id', 'role', 'active']).where('id', '=', id),
-);
-
 /** The caller as they are now that the write has its turn, which may be after losing a role. */
-async function actorNow(request: FastifyRequest, {db}: Plant): Promise<Actor> {
-  const [actor] = await standingOf(db, request.caller.id);
+function actorNow(request: FastifyRequest, actor: Row<'users'> | undefined): Actor {
   if (!actor?.active) {
     throw actor ? deactivated() : noOrganization();
   }
   demandRole(request, actor);
-  return actor;
+  return {id: actor.id, role: actor.role};
 }
 
 /** Guards every route of `app`, and gives routes their only way to the database. */
@@ -81,9 +76,16 @@ export function guardRoutes(app: FastifyInstance, backend: Backend): void {
     if (!token) {
       throw signedOut();
     }
-    request.caller = await identify(backend, digestOf(token));
-    request.answerKey = answerKeyOf(request, request.caller.id);
-    await replayAnswer(backend.engine.db, request.answerKey);
+    const key = keyOf(request);
+    request.caller = await identify(
+      backend,
+      digestOf(token),
+      key instanceof Refusal ? undefined : key,
+    );
+    if (key instanceof Refusal) {
+      throw key;
+    }
+    request.answerKey = key ? {userId: request.caller.id, key} : null;
     if (access !== 'account') {
       plantOf(request);
       demandRole(request, request.caller);
@@ -100,13 +102,18 @@ export function guardRoutes(app: FastifyInstance, backend: Backend): void {
     T,
   >(this: FastifyReply, work: (plant: PlantWrite, actor: Actor) => Promise<T>) {
     const {request} = this;
-    return writePlant(backend, plantOf(request).orgId, (plant, db) =>
-      answerOnce(
-        {db, now: plant.now},
-        request.answerKey,
-        () => this.statusCode,
-        async () => work(plant, await actorNow(request, plant)),
-      ),
+    const {caller, answerKey} = request;
+    return writePlant<T, [Answered | null, People]>(
+      backend,
+      plantOf(request).orgId,
+      (plant, db, [first, people]) =>
+        answerOnce(
+          {db, now: plant.now, first},
+          answerKey,
+          () => this.statusCode,
+          () => work(plant, actorNow(request, people.get(caller.id))),
+        ),
+      (plant, db) => Promise.all([firstAnswer(db, answerKey), peopleById(plant, [caller.id])]),
     );
   });
 }

@@ -1,6 +1,6 @@
 import {idField, Refusal} from '@mmt/domain';
 import type {FastifyRequest} from 'fastify';
-import {prepared} from '../db/prepared';
+import {prepared, preparedWrite} from '../db/prepared';
 import type {Row, WholeDb} from '../db/tables';
 
 /** Whose write this is, and the key that they gave it. */
@@ -21,17 +21,17 @@ export class Answered extends Error {
   }
 }
 
-export function answerKeyOf(request: FastifyRequest, userId: string): AnswerKey | null {
+/** The key of a write. A malformed one is given as its refusal, which a stranger does not get. */
+export function keyOf(request: FastifyRequest): string | Refusal | undefined {
   const header = request.headers['idempotency-key'];
   if (header === undefined || request.method === 'GET' || request.method === 'HEAD') {
-    return null;
+    return undefined;
   }
-  const {data: key} = idField.safeParse(header);
-  if (!key) {
-    const message = 'Idempotency-Key must be a UUID.';
-    throw new Refusal(400, 'bad_input', message, {fields: {'idempotency-key': message}});
-  }
-  return {userId, key: key.toLowerCase()};
+  const message = 'Idempotency-Key must be a UUID.';
+  return (
+    idField.safeParse(header).data?.toLowerCase() ??
+    new Refusal(400, 'bad_input', message, {fields: {'idempotency-key': message}})
+  );
 }
 
 const answersTo = prepared((db: WholeDb, {userId, key}: AnswerKey) =>
@@ -42,25 +42,29 @@ const answersTo = prepared((db: WholeDb, {userId, key}: AnswerKey) =>
     .where('key', '=', key),
 );
 
-const keepAnswer = prepared((db: WholeDb, row: Row<'answers'>) =>
+const keepAnswer = preparedWrite((db: WholeDb, row: Row<'answers'>) =>
   db.insertInto('answers').values(row),
 );
 
-export async function replayAnswer(db: WholeDb, given: AnswerKey | null): Promise<void> {
+export async function firstAnswer(db: WholeDb, given: AnswerKey | null): Promise<Answered | null> {
   const [first] = given ? await answersTo(db, given) : [];
-  if (first) {
-    throw new Answered(first.status, first.body);
-  }
+  return first ? new Answered(first.status, first.body) : null;
 }
 
-/** Runs inside the write's own transaction, so the change and its answer are kept together. */
+/**
+ * Runs inside the write's own transaction, so the change and its answer are kept together. `first`
+ * is the key's `firstAnswer` in that transaction, where the caller has it already.
+ */
 export async function answerOnce<T>(
-  {db, now}: {db: WholeDb; now: string},
+  {db, now, first}: {db: WholeDb; now: string; first?: Answered | null},
   given: AnswerKey | null,
   status: () => number,
   work: () => Promise<T>,
 ): Promise<T> {
-  await replayAnswer(db, given);
+  const answered = first === undefined ? await firstAnswer(db, given) : first;
+  if (answered) {
+    throw answered;
+  }
   const result = await work();
   if (given) {
     const body = result === undefined ? null : JSON.stringify(result);

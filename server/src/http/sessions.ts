@@ -3,6 +3,7 @@ import {type Actor, DAY_MS, HOUR_MS, Refusal} from '@mmt/domain';
 import type {AccountWrite, Backend, PlantFacts} from '../db/plant';
 import {prepared} from '../db/prepared';
 import type {WholeDb} from '../db/tables';
+import {Answered} from './answers';
 
 const IDLE_MS = 30 * DAY_MS;
 
@@ -28,18 +29,32 @@ export async function openSession({db, now}: AccountWrite, userId: string): Prom
   return token;
 }
 
-const holdersOf = prepared((db: WholeDb, tokenHash: string) =>
+const holdersOf = prepared((db: WholeDb, tokenHash: string, key?: string) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('organizations', 'organizations.orgId', 'users.orgId')
     .select(['usedAt', 'id', 'role', 'active', 'users.orgId', 'slot', 'timeZone'])
+    .$if(key !== undefined, query =>
+      query
+        .leftJoin('answers', join =>
+          join.onRef('answers.userId', '=', 'id').on('key', '=', key ?? ''),
+        )
+        .select(['answers.status', 'answers.body']),
+    )
     .where('tokenHash', '=', tokenHash),
 );
 
-/** Who holds a token. It is read afresh each time, so a change of role or access applies at once. */
-export async function identify({engine: {db}, clock}: Backend, tokenHash: string): Promise<Caller> {
-  const [row] = await holdersOf(db, tokenHash);
+/**
+ * Who holds a token. It is read afresh each time, so a change of role or access applies at once.
+ * If they have used the idempotency `key` before, its answer is thrown.
+ */
+export async function identify(
+  {engine: {db}, clock}: Backend,
+  tokenHash: string,
+  key?: string,
+): Promise<Caller> {
+  const [row] = await holdersOf(db, tokenHash, key);
   const now = clock();
   const idle = row ? now.getTime() - Date.parse(row.usedAt) : Infinity;
   if (!row || idle > IDLE_MS) {
@@ -57,6 +72,9 @@ export async function identify({engine: {db}, clock}: Backend, tokenHash: string
       .execute()
       // A full disk must not stop reads, and the next use tries again.
       .catch(() => {});
+  }
+  if (row.status) {
+    throw new Answered(row.status, row.body ?? null);
   }
   const {id, role, orgId, slot, timeZone} = row;
   return {id, role, tokenHash, plant: orgId && slot && timeZone ? {orgId, slot, timeZone} : null};

@@ -1,7 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {notFound, type Organization, type OrganizationInput, Refusal} from '@mmt/domain';
 import {confine} from '../../db/confine';
-import type {Engine} from '../../db/engine';
 import {type AccountWrite, lockPlant} from '../../db/plant';
 import type {Row} from '../../db/tables';
 import {activeManagerIds} from '../people/members';
@@ -66,16 +65,12 @@ export async function acceptInvite(write: AccountWrite, userId: string, id: stri
 }
 
 /** The last person to leave takes the organization with them. It has no orders, or they could not. */
-export async function leaveOrganization(
-  engine: Engine,
-  write: AccountWrite,
-  userId: string,
-): Promise<void> {
+export async function leaveOrganization(write: AccountWrite, userId: string): Promise<void> {
   const {orgId} = await accountById(write.db, userId);
   if (!orgId) {
     throw refused('You do not belong to an organization.');
   }
-  await lockPlant(engine, write.db, orgId);
+  await lockPlant(write.db, orgId);
   const db = confine(write.db, orgId);
   const user = await accountById(write.db, userId);
   if (user.hasHistory) {

@@ -61,8 +61,7 @@ export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Pr
   app.post(
     '/me/leave',
     {config: ANY_ACCOUNT, schema: {summary: 'Leave my organization', response}},
-    ({caller}, reply) =>
-      changeProfile(reply, write => leaveOrganization(backend.engine, write, caller.id)),
+    ({caller}, reply) => changeProfile(reply, write => leaveOrganization(write, caller.id)),
   );
 
   app.post(

@@ -2,6 +2,7 @@ import {
   type Analytics,
   type AnalyticsQuery,
   complianceOf,
+  dayIn,
   fromCents,
   monthsOf,
   PRIORITIES,
@@ -50,7 +51,7 @@ async function talliesOf(
       .select(['createdAt', 'status', 'priority', 'totalCents', 'resolutionMinutes'])
       .where('number', 'in', numbers)
       .execute();
-    return orders.map(order => dayTallyOf(order, timeZone));
+    return orders.map(order => dayTallyOf(order, dayIn(order.createdAt, timeZone)));
   }
   const {edges, after, before} = splitRange(query);
   return db

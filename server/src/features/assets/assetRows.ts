@@ -9,7 +9,7 @@ import {
 } from '@mmt/domain';
 import {sortKeyOf, wordsOf} from '../../db/paging';
 import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
-import {prepared} from '../../db/prepared';
+import {prepared, preparedWrite} from '../../db/prepared';
 import {flag, type PlantDb, type Row} from '../../db/tables';
 
 const CHANGES_A_PAGE = 2000;
@@ -35,6 +35,14 @@ const rowsById = prepared((db: PlantDb, id: string) =>
 
 const rowsByTag = prepared((db: PlantDb, keys: string[]) =>
   db.selectFrom('assets').selectAll().where('tagKey', 'in', keys),
+);
+
+const insertAsset = preparedWrite((db: PlantDb, row: Row<'assets'>) =>
+  db.insertInto('assets').values(row),
+);
+
+const updateAsset = preparedWrite((db: PlantDb, id: string, fields: Partial<Row<'assets'>>) =>
+  db.updateTable('assets').set(fields).where('id', '=', id),
 );
 
 /** Null when the asset has no active order. */
@@ -84,25 +92,30 @@ export async function saveAsset(
     sortKey: sortKeyOf(asset.name),
     words: wordsOf(asset.name, asset.tag, asset.location, asset.model, asset.serial),
   };
-  await (before
-    ? plant.db.updateTable('assets').set(row).where('id', '=', id).execute()
-    : plant.db
-        .insertInto('assets')
-        .values({id, ...row})
-        .execute());
+  await (before ? updateAsset(plant.db, id, row) : insertAsset(plant.db, {id, orgId, ...row}));
   plant.signals.push({kind: 'asset', orgId, id});
   return asset;
 }
 
-/** The asset with the status that its orders give it. Archived overrides them. */
-export async function withOrderState({db}: Plant, asset: Asset): Promise<Asset> {
-  const down = (await worstActiveOrder(db, asset.id))[0]?.down ?? null;
+function inOrderState(asset: Asset, [worst]: {down: number | null}[]): Asset {
+  const down = worst?.down ?? null;
   const working = down ? 'down' : 'running';
   return {
     ...asset,
     status: asset.status === 'archived' ? 'archived' : working,
     hasActiveOrder: down !== null,
   };
+}
+
+/** The asset with the status that its orders give it. Archived overrides them. */
+export async function withOrderState({db}: Plant, asset: Asset): Promise<Asset> {
+  return inOrderState(asset, await worstActiveOrder(db, asset.id));
+}
+
+/** Brings a stored asset into line with its orders. */
+export async function followOrders(plant: PlantWrite, id: string): Promise<void> {
+  const [asset, worst] = await Promise.all([loadAsset(plant, id), worstActiveOrder(plant.db, id)]);
+  await saveAsset(plant, asset, inOrderState(asset, worst));
 }
 
 export async function assetChanges({db}: Plant, asked: number): Promise<AssetChanges> {

@@ -1,11 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {type LateEntryInput, maySee, type NoticeDue, noticesFor, type Order} from '@mmt/domain';
+import {peopleById} from '../../db/people';
 import type {PlantWrite} from '../../db/plant';
 import {prepared} from '../../db/prepared';
 import type {PlantDb, Row} from '../../db/tables';
-import {activeManagerIds, peopleById} from '../people/members';
+import {activeManagerIds} from '../people/members';
 
 type Subject = Pick<Order, 'id' | 'number' | 'title'>;
+
+const ANY_MANAGER = 'a manager';
 
 const appendNotice = prepared(
   (db: PlantDb, row: Omit<Row<'notices'>, 'orgId' | 'position' | 'read'>) =>
@@ -67,7 +70,13 @@ export async function notifyOfChange(
   after: Order,
   actorId: string | null,
 ): Promise<void> {
-  const due = noticesFor(before, after, actorId, await activeManagerIds(plant));
+  const dueTo = (managerIds: string[]): NoticeDue[] =>
+    noticesFor(before, after, actorId, managerIds);
+  // Few changes concern the managers, so a stand-in shows whether to look them up.
+  const draft = dueTo([ANY_MANAGER]);
+  const due = draft.some(({userId}) => userId === ANY_MANAGER)
+    ? dueTo(await activeManagerIds(plant))
+    : draft;
   await deliver(plant, due, after, actorId, after);
 }
 

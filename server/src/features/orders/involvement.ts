@@ -9,8 +9,8 @@ export interface Tie {
 }
 
 const eb = expressionBuilder<
-  PlantTables & {tied: PlantTables['orderPeople']},
-  'orders' | 'orderPeople' | 'tied'
+  PlantTables & {tied: PlantTables['orderPeople']; ofAsset: PlantTables['orders']},
+  'orders' | 'orderPeople' | 'tied' | 'ofAsset'
 >();
 
 /** The domain's `maySee` as ties: a manager needs none. */
@@ -25,7 +25,10 @@ export const isTie = (
   eb.and([eb(`${table}.userId`, '=', userId), ...(as ? [eb(`${table}.${as}`, '=', 1)] : [])]);
 
 /** True of a row of `table` whose order has this tie. */
-export const hasTie = (tie: Tie, table: 'orders' | 'orderPeople' = 'orders'): Expression<SqlBool> =>
+export const hasTie = (
+  tie: Tie,
+  table: 'orders' | 'orderPeople' | 'ofAsset' = 'orders',
+): Expression<SqlBool> =>
   eb.exists(
     eb
       .selectFrom('orderPeople as tied')
@@ -48,7 +51,8 @@ export const strandedPeople = (): SelectQueryBuilder<PlantTables, 'users', {id: 
     'users.id',
     'in',
     expressionBuilder<PlantTables, never>()
-      .selectFrom('workloads')
-      .select('workloads.userId')
-      .where('workloads.count', '>', 0),
+      .selectFrom('homeCounts')
+      .select('homeCounts.key')
+      .where('homeCounts.kind', '=', 'assignee')
+      .where('homeCounts.count', '>', 0),
   );

@@ -2,16 +2,13 @@ import {type Actor, maySee, notFound, type Order} from '@mmt/domain';
 import type {Plant} from '../../db/plant';
 import {prepared} from '../../db/prepared';
 import type {PlantDb} from '../../db/tables';
-import {withEntries} from './orderEntries';
-import {storedOrders} from './orderRows';
+import {toOrder, wholeOrders} from './orderEntries';
 
-const rowsById = prepared((db: PlantDb, id: string) =>
-  storedOrders({db}).where('orders.id', '=', id),
-);
+const rowsById = prepared((db: PlantDb, id: string) => wholeOrders(db).where('orders.id', '=', id));
 
 export async function findOrder(plant: Plant, id: string): Promise<Order | undefined> {
-  const rows = await rowsById(plant.db, id);
-  return (await withEntries(plant, rows))[0];
+  const [row] = await rowsById(plant.db, id);
+  return row && toOrder(row);
 }
 
 /** An order that someone may not see is, to them, one that does not exist. */

@@ -1,6 +1,6 @@
 import type {OrderRow, Span} from '@mmt/domain';
 import type {Plant, PlantWrite} from '../../db/plant';
-import {prepared} from '../../db/prepared';
+import {preparedWrite} from '../../db/prepared';
 import type {PlantDb} from '../../db/tables';
 
 /** The orders numbered `first` to `last`. */
@@ -9,9 +9,10 @@ export interface Stretch {
   last: number;
 }
 
-const dayOf = (time: string): string => time.slice(0, 10);
+/** In UTC. */
+export const dayOf = (time: string): string => time.slice(0, 10);
 
-const stretchDay = prepared((db: PlantDb, day: string, number: number) =>
+const stretchDay = preparedWrite((db: PlantDb, day: string, number: number) =>
   db
     .insertInto('orderDays')
     .values({day, first: number, last: number})

@@ -1,8 +1,10 @@
-import type {Order} from '@mmt/domain';
-import type {Plant, PlantWrite} from '../../db/plant';
-import {prepared} from '../../db/prepared';
-import type {PlantDb, Row} from '../../db/tables';
-import {type StoredOrder, toOrderRow} from './orderRows';
+import {type Activity, type Order, orderSchema} from '@mmt/domain';
+import {expressionBuilder, type SelectQueryBuilder} from 'kysely';
+import {dialectOf} from '../../db/dialects';
+import type {PlantWrite} from '../../db/plant';
+import {preparedWrite} from '../../db/prepared';
+import type {PlantDb, PlantTables, Row} from '../../db/tables';
+import {type StoredOrder, storedOrders, toOrderRow} from './orderRows';
 
 /** The table behind each of an order's lists. */
 export const TABLES = {
@@ -19,24 +21,46 @@ type EntryRow = {[Name in List]: Row<(typeof TABLES)[Name]>}[List];
 
 export const LISTS = Object.keys(TABLES) as List[];
 
-const QUERIES = LISTS.map(list => ({
+const INSERTS = LISTS.map(list => ({
   list,
-  select: prepared((db: PlantDb, numbers: number[]) =>
-    db
-      .selectFrom(TABLES[list])
-      .selectAll()
-      .where('number', 'in', numbers)
-      .orderBy('number')
-      .orderBy('position'),
+  insert: preparedWrite((db: PlantDb, rows: EntryRow[]) =>
+    db.insertInto(TABLES[list]).values(rows),
   ),
-  insert: prepared((db: PlantDb, rows: EntryRow[]) => db.insertInto(TABLES[list]).values(rows)),
 }));
 
-// Adding to the rest is many times quicker than spreading it into a second copy.
-function toEntry(row: EntryRow, workOrderId: string): Entry {
-  const {orgId: _orgId, number: _number, position: _position, ...fields} = row;
-  const detail = 'detail' in fields && {detail: JSON.parse(fields.detail)};
-  return Object.assign(fields, {workOrderId}, detail) as Entry;
+export type WholeOrder = StoredOrder & Record<List, string>;
+
+/** Orders with each of their lists as JSON, so that one statement reads everything. */
+export function wholeOrders(
+  db: PlantDb,
+): SelectQueryBuilder<PlantTables, 'orders' | 'assets', WholeOrder> {
+  const lists = LISTS.map(list => {
+    const fields = Object.keys(orderSchema.shape[list].element.shape);
+    const columns = fields.map(field => [
+      field,
+      field === 'workOrderId' ? 'orders.id' : `entry.${field}`,
+    ]);
+    const json = dialectOf(db).jsonRows(Object.fromEntries(columns), 'entry.position');
+    return expressionBuilder<PlantTables, 'orders'>()
+      .selectFrom(`${TABLES[list]} as entry` as 'activity as entry')
+      .select(json.as('json'))
+      .whereRef('entry.number', '=', 'orders.number')
+      .as(list);
+  });
+  return storedOrders(db).select(lists).$castTo<WholeOrder>();
+}
+
+export function toOrder(row: WholeOrder): Order {
+  const activity: (Omit<Activity, 'detail'> & {detail: string})[] = JSON.parse(row.activity);
+  // Adding to the row is many times quicker than spreading it into a second copy.
+  return Object.assign(toOrderRow(row), {
+    checklist: JSON.parse(row.checklist),
+    events: JSON.parse(row.events),
+    activity: activity.map(entry => Object.assign(entry, {detail: JSON.parse(entry.detail)})),
+    logs: JSON.parse(row.logs),
+    parts: JSON.parse(row.parts),
+    attachments: JSON.parse(row.attachments),
+  });
 }
 
 export function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
@@ -45,40 +69,13 @@ export function toEntryRow(entry: Entry, {orgId, number}: Order, position: numbe
   return Object.assign(fields, {orgId, number, position}, detail) as EntryRow;
 }
 
-/** Whole orders, with one query for each list however many orders there are. */
-export async function withEntries({db}: Plant, rows: StoredOrder[]): Promise<Order[]> {
-  const orders = new Map<number, Order>(
-    rows.map(row => [
-      row.number,
-      Object.assign(toOrderRow(row), {
-        checklist: JSON.parse(row.checklist),
-        events: [],
-        activity: [],
-        logs: [],
-        parts: [],
-        attachments: [],
-      }),
-    ]),
-  );
-  for (const {list, select} of orders.size > 0 ? QUERIES : []) {
-    const found = await select(db, [...orders.keys()]);
-    for (const row of found as EntryRow[]) {
-      const order = orders.get(row.number);
-      if (order) {
-        (order[list] as Entry[]).push(toEntry(row, order.id));
-      }
-    }
-  }
-  return [...orders.values()];
-}
-
 /** Rewrites each list from its first changed entry on, which for a timeline is only an append. */
 export async function saveEntries(
   {db}: PlantWrite,
   before: Order | null,
   after: Order,
 ): Promise<void> {
-  for (const {list, insert} of QUERIES) {
+  for (const {list, insert} of INSERTS) {
     const old: Entry[] = before?.[list] ?? [];
     const entries: Entry[] = after[list];
     const changed = old.findIndex((entry, position) => entry !== entries[position]);

@@ -1,7 +1,13 @@
-import {fromCents, type Order, type OrderRow, PRIORITIES, toCents} from '@mmt/domain';
+import {
+  fromCents,
+  type Order,
+  type OrderRow,
+  PRIORITIES,
+  type Priority,
+  toCents,
+} from '@mmt/domain';
 import type {SelectQueryBuilder} from 'kysely';
-import type {Plant} from '../../db/plant';
-import {flag, type PlantTables, type Row} from '../../db/tables';
+import {flag, type PlantDb, type PlantTables, type Row} from '../../db/tables';
 
 /** Later than any due date, so that orders without one sort last. */
 const NEVER_DUE = 1e13 - 1;
@@ -13,9 +19,9 @@ export type StoredOrder = Row<'orders'> & {
 };
 
 /** Orders with their assets. A cross join makes SQLite start from the orders. */
-export const storedOrders = ({
-  db,
-}: Pick<Plant, 'db'>): SelectQueryBuilder<PlantTables, 'orders' | 'assets', StoredOrder> =>
+export const storedOrders = (
+  db: PlantDb,
+): SelectQueryBuilder<PlantTables, 'orders' | 'assets', StoredOrder> =>
   db
     .selectFrom('orders')
     .crossJoin('assets')
@@ -66,10 +72,16 @@ export const toOrderRow = (row: StoredOrder): OrderRow => ({
   },
 });
 
+/** The lowest and highest `urgencyKey` of the orders with a priority. */
+export function urgencyKeysOf(priority: Priority): [number, number] {
+  const stepsBelowCritical = PRIORITIES.length - 1 - PRIORITIES.indexOf(priority);
+  const lowest = stepsBelowCritical * (NEVER_DUE + 1);
+  return [lowest, lowest + NEVER_DUE];
+}
+
 function sortKeysOf({dueAt, priority}: OrderRow): {dueKey: number; urgencyKey: number} {
   const dueKey = dueAt ? Date.parse(dueAt) : NEVER_DUE;
-  const stepsBelowCritical = PRIORITIES.length - 1 - PRIORITIES.indexOf(priority);
-  return {dueKey, urgencyKey: stepsBelowCritical * (NEVER_DUE + 1) + dueKey};
+  return {dueKey, urgencyKey: urgencyKeysOf(priority)[0] + dueKey};
 }
 
 export function orderColumns(order: Order): Row<'orders'> {

@@ -1,19 +1,17 @@
 import {dayIn, isActive, type OrderRow, toCents} from '@mmt/domain';
 import {type InsertObject, sql} from 'kysely';
 import type {PlantWrite} from '../../db/plant';
-import {prepared} from '../../db/prepared';
+import {preparedWrite} from '../../db/prepared';
 import type {PlantDb, PlantTables, Row} from '../../db/tables';
+import {dayOf} from './orderDays';
 
 export type PeriodTally = Omit<Row<'periodTallies'>, 'orgId'>;
 
-type Costed = Pick<
-  Row<'orders'>,
-  'createdAt' | 'status' | 'priority' | 'totalCents' | 'resolutionMinutes'
->;
+type Costed = Pick<Row<'orders'>, 'status' | 'priority' | 'totalCents' | 'resolutionMinutes'>;
 
-/** What one order adds to the figures of the day on which it was raised. */
-export const dayTallyOf = (order: Costed, timeZone: string): PeriodTally => ({
-  period: dayIn(order.createdAt, timeZone),
+/** What one order adds to the figures of `day`, on which it was raised. */
+export const dayTallyOf = (order: Costed, day: string): PeriodTally => ({
+  period: day,
   status: order.status,
   priority: order.priority,
   count: 1,
@@ -22,20 +20,25 @@ export const dayTallyOf = (order: Costed, timeZone: string): PeriodTally => ({
   resolutionMinutes: order.resolutionMinutes ?? 0,
 });
 
-type Recount = (plant: PlantWrite, gone: OrderRow[], come: OrderRow[]) => Promise<void>;
+/** An order that goes into the sums or comes out of them, and the day on which it was raised. */
+interface Move {
+  order: OrderRow;
+  day: string;
+  sign: 1 | -1;
+}
 
 /** Keeps a table of sums, to which each order contributes the rows that `rowsOf` gives. */
 function tally<Key extends string, Amount extends string>(
-  table: 'orderCounts' | 'workloads' | 'periodTallies' | 'assetTallies',
+  table: 'homeCounts' | 'periodTallies' | 'assetTallies',
   keys: Key[],
   amounts: Amount[],
-  rowsOf: (order: OrderRow, timeZone: string) => (Record<Key, string> & Record<Amount, number>)[],
-): Recount {
+  rowsOf: (order: OrderRow, day: string) => (Record<Key, string> & Record<Amount, number>)[],
+): (db: PlantDb, moves: Move[]) => Promise<void> {
   const sums = amounts.map(name => [
     name,
     sql`${sql.ref(`${table}.${name}`)} + excluded.${sql.ref(name)}`,
   ]);
-  const add = prepared((db: PlantDb, steps: object[]) =>
+  const add = preparedWrite((db: PlantDb, steps: object[]) =>
     db
       .insertInto(table)
       .values(steps as InsertObject<PlantTables, typeof table>[])
@@ -43,13 +46,10 @@ function tally<Key extends string, Amount extends string>(
         conflict.columns(['orgId', ...keys] as 'orgId'[]).doUpdateSet(Object.fromEntries(sums)),
       ),
   );
-  return async ({db, timeZone}, gone, come) => {
+  return async (db, moves) => {
     const steps = new Map<string, Record<Amount, number>>();
-    for (const [orders, sign] of [
-      [gone, -1],
-      [come, 1],
-    ] as const) {
-      for (const row of orders.flatMap(order => rowsOf(order, timeZone))) {
+    for (const {order, day, sign} of moves) {
+      for (const row of rowsOf(order, day)) {
         const key = keys.map(name => row[name]).join();
         const step: Record<Amount, number> = {...row};
         amounts.forEach(name => (step[name] = (steps.get(key)?.[name] ?? 0) + sign * row[name]));
@@ -64,38 +64,40 @@ function tally<Key extends string, Amount extends string>(
 }
 
 const TALLIES = [
-  tally('orderCounts', ['status'], ['count'], ({status}) => [{status, count: 1}]),
-  tally('workloads', ['userId'], ['count'], ({status, assigneeIds}) =>
-    isActive(status) ? assigneeIds.map(userId => ({userId, count: 1})) : [],
-  ),
+  tally('homeCounts', ['kind', 'key'], ['count'], ({status, assigneeIds, dueAt}) => {
+    const active = [
+      ...assigneeIds.map(key => ({kind: 'assignee', key, count: 1})),
+      ...(dueAt ? [{kind: 'due', key: dayOf(dueAt), count: 1}] : []),
+    ];
+    return [{kind: 'status', key: status, count: 1}, ...(isActive(status) ? active : [])];
+  }),
   tally(
     'periodTallies',
     ['period', 'status', 'priority'],
     ['count', 'cents', 'resolved', 'resolutionMinutes'],
-    ({createdAt, status, priority, totals: {total, resolutionMinutes}}, timeZone) => {
-      const costed = {createdAt, status, priority, totalCents: toCents(total), resolutionMinutes};
-      const day = dayTallyOf(costed, timeZone);
-      return [day, {...day, period: day.period.slice(0, 7)}];
+    ({status, priority, totals: {total, resolutionMinutes}}, day) => {
+      const row = dayTallyOf(
+        {status, priority, totalCents: toCents(total), resolutionMinutes},
+        day,
+      );
+      return [row, {...row, period: day.slice(0, 7)}];
     },
   ),
-  tally(
-    'assetTallies',
-    ['assetId', 'month'],
-    ['count', 'cents'],
-    ({assetId, createdAt, totals}, timeZone) => [
-      {
-        assetId,
-        month: dayIn(createdAt, timeZone).slice(0, 7),
-        count: 1,
-        cents: toCents(totals.total),
-      },
-    ],
-  ),
+  tally('assetTallies', ['assetId', 'month'], ['count', 'cents'], ({assetId, totals}, day) => [
+    {assetId, month: day.slice(0, 7), count: 1, cents: toCents(totals.total)},
+  ]),
 ];
 
 /** Takes orders as they were out of the sums behind Home and analytics, and puts others in. */
-export const recount: Recount = async (plant, gone, come) => {
+export async function recount(
+  {db, timeZone}: PlantWrite,
+  gone: OrderRow[],
+  come: OrderRow[],
+): Promise<void> {
+  const movesOf = (orders: OrderRow[], sign: Move['sign']): Move[] =>
+    orders.map(order => ({order, day: dayIn(order.createdAt, timeZone), sign}));
+  const moves = [...movesOf(gone, -1), ...movesOf(come, 1)];
   for (const keep of TALLIES) {
-    await keep(plant, gone, come);
+    await keep(db, moves);
   }
-};
+}

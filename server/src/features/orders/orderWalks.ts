@@ -1,89 +1,159 @@
-import type {OrderQuery, Status} from '@mmt/domain';
-import {expressionBuilder, type SelectQueryBuilder, sql} from 'kysely';
-import type {Plant} from '../../db/plant';
-import type {PlantTables} from '../../db/tables';
+import type {Priority, Status} from '@mmt/domain';
+import {
+  type Expression,
+  expressionBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import {dialectOf} from '../../db/dialects';
+import type {PlantDb, PlantTables} from '../../db/tables';
 import {hasTie, isTie, type Tie} from './involvement';
-import {firstSearchKey, indexWords} from './searchIndex';
+import {urgencyKeysOf} from './orderRows';
 
 const eb = expressionBuilder<PlantTables, 'orders'>();
 const subquery = expressionBuilder<PlantTables, never>();
+
+/** Words that an order must have, and what the search index adds to an order's number. */
+export interface Search {
+  words: string[];
+  offset: number;
+}
+
+/** What a list asks for, as far as an index can answer it. */
+export interface Wanted {
+  statuses: Status[];
+  priorities?: Priority[];
+  search?: Search;
+  assetId?: string;
+  ties: Tie[];
+  /** What the list is sorted by before the orders' numbers. */
+  key?: 'dueKey' | 'urgencyKey';
+  /** Further conditions on the orders' own columns. */
+  filters: Expression<SqlBool>[];
+}
 
 /** Orders reached through one index, and the column by which that index holds them in order. */
 export interface Walk {
   rows: SelectQueryBuilder<PlantTables, 'orders', object>;
   by: string;
-  /** What `by` adds to an order's number. */
-  offset: number;
   /** The table to take an order's number and sort keys from. */
-  keys: 'orders' | 'orderPeople';
+  keys: 'orders' | 'orderPeople' | 'ofAsset';
 }
 
-function throughSearch(plant: Plant, words: string[], statuses: Status[], ties: Tie[]): Walk {
-  const offset = firstSearchKey(plant);
+/** Written out, so that PostgreSQL knows how common each is when it plans a walk once for all. */
+const isOneOf = (column: string, values: string[]): Expression<SqlBool> =>
+  sql`${sql.ref(column)} in (${sql.join(values.map(value => sql.lit(value)))})`;
+
+const ownFilters = ({priorities, filters}: Wanted): Expression<SqlBool>[] =>
+  priorities ? [isOneOf('orders.priority', priorities), ...filters] : filters;
+
+/** An index that holds `urgencyKey` tells the priority, without a look at the order. */
+function isAsUrgent(column: RawBuilder<number>, priority: Priority): Expression<SqlBool> {
+  const [lowest, highest] = urgencyKeysOf(priority);
+  return sql`${column} between ${sql.lit(lowest)} and ${sql.lit(highest)}`;
+}
+
+/** Adding 0 keeps an asset's walk from turning to an index that has all orders by that key. */
+export const keyColumn = (keys: Walk['keys'], name: string): RawBuilder<number> =>
+  sql`${sql.ref(`${keys}.${name}`)}${sql.raw(keys === 'ofAsset' ? ' + 0' : '')}`;
+
+function throughSearch(db: PlantDb, wanted: Wanted, {words, offset}: Search): Walk {
+  const {statuses, assetId, ties} = wanted;
   const rows = subquery
     .selectFrom('orderSearch')
     .crossJoin('orders')
-    .where(plant.search.matching(words))
+    .where(dialectOf(db).matching(words))
     .where('orders.number', '=', sql<number>`"orderSearch".rowid - ${offset}`)
-    .where(eb.and([eb('orders.status', 'in', statuses), ...ties.map(tie => hasTie(tie))]));
-  return {rows: rows as Walk['rows'], by: 'orderSearch.rowid', offset, keys: 'orders'};
+    .where(
+      eb.and([
+        isOneOf('orders.status', statuses),
+        ...(assetId ? [eb('orders.assetId', '=', assetId)] : []),
+        ...ties.map(tie => hasTie(tie)),
+        ...ownFilters(wanted),
+      ]),
+    );
+  return {rows: rows as Walk['rows'], by: 'orderSearch.rowid', keys: 'orders'};
 }
 
-function throughAsset(assetId: string, status: Status, ties: Tie[]): Walk {
-  const rows = subquery
+/** A walk that reads the orders themselves only when a filter needs them. */
+function walkOf(keys: Walk['keys'], index: unknown, {priorities, filters}: Wanted): Walk {
+  const all = index as SelectQueryBuilder<PlantTables, never, object>;
+  const urgency = keyColumn(keys, 'urgencyKey');
+  const own = priorities
+    ? all.where(eb.or(priorities.map(each => isAsUrgent(urgency, each))))
+    : all;
+  const rows =
+    filters.length > 0
+      ? own
+          .crossJoin('orders')
+          .where('orders.number', '=', sql.ref<number>(`${keys}.number`))
+          .where(eb.and(filters))
+      : own;
+  return {rows: rows as Walk['rows'], by: `${keys}.number`, keys};
+}
+
+function throughAsset(assetId: string, status: Status, wanted: Wanted): Walk {
+  const index = subquery
     .selectFrom('orders as ofAsset')
-    .crossJoin('orders')
-    .whereRef('orders.number', '=', 'ofAsset.number')
     .where('ofAsset.assetId', '=', assetId)
-    .where('ofAsset.status', '=', status)
-    .where(eb.and(ties.map(tie => hasTie(tie))));
-  return {rows: rows as Walk['rows'], by: 'ofAsset.number', offset: 0, keys: 'orders'};
+    .where(isOneOf('ofAsset.status', [status]))
+    .where(eb.and(wanted.ties.map(tie => hasTie(tie, 'ofAsset'))));
+  return walkOf('ofAsset', index, wanted);
 }
 
-function throughPerson(tie: Tie, status: Status, otherTies: Tie[], readsOrders: boolean): Walk {
-  const own = subquery
+function throughPerson(tie: Tie, status: Status, wanted: Wanted): Walk {
+  const otherTies = wanted.ties.filter(other => other !== tie);
+  const index = subquery
     .selectFrom('orderPeople')
-    .where('orderPeople.status', '=', status)
+    .where(isOneOf('orderPeople.status', [status]))
     .where(isTie(tie))
     .where(eb.and(otherTies.map(other => hasTie(other, 'orderPeople'))));
-  const rows = readsOrders
-    ? own.crossJoin('orders').whereRef('orders.number', '=', 'orderPeople.number')
-    : own;
-  return {
-    rows: rows as unknown as Walk['rows'],
-    by: 'orderPeople.number',
-    offset: 0,
-    keys: 'orderPeople',
-  };
+  return walkOf('orderPeople', index, wanted);
 }
 
-function throughStatus(status: Status): Walk {
-  const rows = subquery.selectFrom('orders').where('orders.status', '=', status);
-  return {rows, by: 'orders.number', offset: 0, keys: 'orders'};
+function throughStatus(status: Status, filters: Expression<SqlBool>[]): Walk {
+  const rows = subquery
+    .selectFrom('orders')
+    .where(eb.and([isOneOf('orders.status', [status]), ...filters]));
+  return {rows, by: 'orders.number', keys: 'orders'};
+}
+
+function throughPriority(priority: Priority, status: Status, {key, filters}: Wanted): Walk {
+  const own = key
+    ? isAsUrgent(keyColumn('orders', 'urgencyKey'), priority)
+    : isOneOf('orders.priority', [priority]);
+  return throughStatus(status, [own, ...filters]);
 }
 
 /**
  * Starts from whatever narrows the list most: the search index, one asset's orders, one person's,
- * or all of them. The last three take one walk for each status, since their indexes are in order
- * only within a status. A cross join makes SQLite keep to that start. `readsOrders` says that the
- * caller will add conditions on the orders' own columns.
+ * one priority's, or all of them. All but the first take one walk for each status, since their
+ * indexes are in order only within a status. A cross join makes SQLite keep to that start.
  */
-export function walksFor(
-  plant: Plant,
-  {q = '', assetId}: OrderQuery,
-  statuses: Status[],
-  ties: Tie[],
-  readsOrders: boolean,
-): Walk[] {
-  const words = indexWords(q);
-  const [tie, ...otherTies] = ties;
-  if (words.length > 0) {
-    return [throughSearch(plant, words, statuses, ties)];
+export function walksFor(db: PlantDb, wanted: Wanted): Walk[] {
+  const {
+    search,
+    statuses,
+    priorities,
+    assetId,
+    ties: [tie],
+    key,
+  } = wanted;
+  if (search) {
+    return [throughSearch(db, wanted, search)];
   }
-  return statuses.map(status => {
+  const inOrderByPriority = !key || (key === 'urgencyKey' && wanted.filters.length === 0);
+  return statuses.flatMap(status => {
     if (assetId) {
-      return throughAsset(assetId, status, ties);
+      return throughAsset(assetId, status, wanted);
     }
-    return tie ? throughPerson(tie, status, otherTies, readsOrders) : throughStatus(status);
+    if (tie) {
+      return throughPerson(tie, status, wanted);
+    }
+    return priorities && inOrderByPriority
+      ? priorities.map(priority => throughPriority(priority, status, wanted))
+      : throughStatus(status, ownFilters(wanted));
   });
 }

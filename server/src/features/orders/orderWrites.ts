@@ -9,10 +9,13 @@ import {
   raiseOrder,
   taken,
 } from '@mmt/domain';
+import {peopleById} from '../../db/people';
 import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
+import {prepared} from '../../db/prepared';
+import type {PlantDb} from '../../db/tables';
 import {assetByTag, loadAsset} from '../assets/assetRows';
 import {findPart} from '../parts/catalogue';
-import {peopleById, toMember} from '../people/members';
+import {toMember} from '../people/members';
 import {visibleOrder} from './loadOrder';
 import {saveOrder} from './saveOrder';
 
@@ -54,19 +57,19 @@ export async function contextFor(
   };
 }
 
+const numbersById = prepared((db: PlantDb, id: string) =>
+  db.selectFrom('orders').select('number').where('id', '=', id),
+);
+
 export async function createOrder(
   plant: PlantWrite,
   actor: Actor,
   input: RaiseInput,
 ): Promise<Order> {
-  const asset = await loadAsset(plant, input.assetId);
-  const twin =
-    input.id &&
-    (await plant.db
-      .selectFrom('orders')
-      .select('number')
-      .where('id', '=', input.id)
-      .executeTakeFirst());
+  const [asset, [twin]] = await Promise.all([
+    loadAsset(plant, input.assetId),
+    input.id ? numbersById(plant.db, input.id) : [],
+  ]);
   if (twin) {
     throw taken('id', 'A work order with this id already exists.');
   }

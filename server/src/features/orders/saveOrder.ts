@@ -1,8 +1,8 @@
 import {isActive, keepsAssetDown, type Order, orderSearchText} from '@mmt/domain';
 import type {PlantWrite} from '../../db/plant';
-import {prepared} from '../../db/prepared';
+import {preparedWrite} from '../../db/prepared';
 import type {PlantDb, Row} from '../../db/tables';
-import {loadAsset, saveAsset, withOrderState} from '../assets/assetRows';
+import {followOrders} from '../assets/assetRows';
 import {notifyOfChange} from '../notices/notify';
 import {noteDay} from './orderDays';
 import {saveEntries} from './orderEntries';
@@ -13,15 +13,15 @@ import {indexOrders, reindexOrders} from './searchIndex';
 /** What the `orderPeople` rows are made from. */
 const PEOPLE_FIELDS = ['status', 'assigneeIds', 'priority', 'dueAt'] as const;
 
-const insertOrder = prepared((db: PlantDb, row: Row<'orders'>) =>
+const insertOrder = preparedWrite((db: PlantDb, row: Row<'orders'>) =>
   db.insertInto('orders').values(row),
 );
 
-const updateOrder = prepared((db: PlantDb, number: number, changed: Partial<Row<'orders'>>) =>
+const updateOrder = preparedWrite((db: PlantDb, number: number, changed: Partial<Row<'orders'>>) =>
   db.updateTable('orders').set(changed).where('number', '=', number),
 );
 
-const deletePeople = prepared(
+const deletePeople = preparedWrite(
   (db: PlantDb, status: Order['status'], userIds: string[], number: number) =>
     db
       .deleteFrom('orderPeople')
@@ -30,11 +30,11 @@ const deletePeople = prepared(
       .where('number', '=', number),
 );
 
-const insertPeople = prepared((db: PlantDb, rows: Row<'orderPeople'>[]) =>
+const insertPeople = preparedWrite((db: PlantDb, rows: Row<'orderPeople'>[]) =>
   db.insertInto('orderPeople').values(rows),
 );
 
-const giveHistory = prepared((db: PlantDb, userIds: string[]) =>
+const giveHistory = preparedWrite((db: PlantDb, userIds: string[]) =>
   db
     .updateTable('users')
     .set({hasHistory: 1})
@@ -89,12 +89,15 @@ export async function saveOrder(
     }
     await insertPeople(db, peopleRows(after));
   }
-  await giveHistory(db, [actorId ?? after.requesterId, after.requesterId, ...after.assigneeIds]);
+  const named = new Set([actorId ?? after.requesterId, after.requesterId, ...after.assigneeIds]);
+  const newcomers = [...named].filter(id => !plant.people.get(id)?.hasHistory);
+  if (newcomers.length > 0) {
+    await giveHistory(db, newcomers);
+  }
   const formerAssigneeIds = before?.assigneeIds.filter(id => !after.assigneeIds.includes(id)) ?? [];
   plant.signals.push({kind: 'order', orgId: plant.orgId, id: after.id, formerAssigneeIds});
   if (bearingOnAsset(before) !== bearingOnAsset(after)) {
-    const asset = await loadAsset(plant, after.assetId);
-    await saveAsset(plant, asset, await withOrderState(plant, asset));
+    await followOrders(plant, after.assetId);
   }
   await notifyOfChange(plant, before, after, actorId);
   return after;

@@ -1,5 +1,7 @@
 import {type Asset, orderSearchText, searchWords} from '@mmt/domain';
 import type {Plant, PlantWrite} from '../../db/plant';
+import {preparedWrite} from '../../db/prepared';
+import type {PlantDb, Row} from '../../db/tables';
 
 /** An order's key in the search index is its organization's first key plus its number. */
 const KEYS_PER_PLANT = 2 ** 32;
@@ -19,12 +21,17 @@ export const indexWords = (text: string): string[] => [
 
 type Searchable = Parameters<typeof orderSearchText>[0];
 
+/** Both databases split the words at spaces, and take each as it is. */
+const insertWords = preparedWrite((db: PlantDb, rows: Row<'orderSearch'>[]) =>
+  db.insertInto('orderSearch').values(rows),
+);
+
 export async function indexOrders(plant: PlantWrite, orders: Searchable[]): Promise<void> {
   const rows = orders.map(order => ({
     rowid: firstSearchKey(plant) + order.number,
-    words: plant.search.stored(indexWords(orderSearchText(order))),
+    words: indexWords(orderSearchText(order)).join(' '),
   }));
-  await plant.db.insertInto('orderSearch').values(rows).execute();
+  await insertWords(plant.db, rows);
 }
 
 export async function reindexOrders(plant: PlantWrite, orders: Searchable[]): Promise<void> {

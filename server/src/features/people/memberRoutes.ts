@@ -1,9 +1,10 @@
 import {memberPatch, memberSchema, notFound, pageQuery, personSchema, Refusal} from '@mmt/domain';
 import * as z from 'zod';
 import {sortedPage} from '../../db/paging';
+import {peopleById} from '../../db/people';
 import {flag} from '../../db/tables';
 import {type Api, byId, MANAGERS, pageSchema} from '../../http/shapes';
-import {activeManagerIds, namedAs, peopleById, toMember} from './members';
+import {activeManagerIds, namedAs, toMember} from './members';
 
 export async function memberRoutes(app: Api): Promise<void> {
   app.get(

@@ -26,22 +26,9 @@ export const toSelf = (row: Row<'users'>): Self => ({
 export const namedAs = (name: string | undefined): Partial<Row<'users'>> =>
   name === undefined ? {} : {name, named: 1, sortKey: sortKeyOf(name)};
 
-const rowsById = prepared((db: PlantDb, ids: string[]) =>
-  db.selectFrom('users').selectAll().where('id', 'in', ids),
-);
-
 const activeManagers = prepared((db: PlantDb) =>
   db.selectFrom('users').select('id').where('role', '=', 'manager').where('active', '=', 1),
 );
-
-export async function peopleById(
-  {db}: Plant,
-  ids: Iterable<string>,
-): Promise<Map<string, Row<'users'>>> {
-  const wanted = [...new Set(ids)];
-  const rows = wanted.length > 0 ? await rowsById(db, wanted) : [];
-  return new Map(rows.map(row => [row.id, row]));
-}
 
 export async function activeManagerIds({db}: Pick<Plant, 'db'>): Promise<string[]> {
   return (await activeManagers(db)).map(row => row.id);

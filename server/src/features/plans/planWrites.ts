@@ -7,10 +7,11 @@ import {
   scheduleFaults,
   unmet,
 } from '@mmt/domain';
+import {peopleById} from '../../db/people';
 import type {PlantWrite} from '../../db/plant';
 import {badInput} from '../../http/problems';
 import {loadAsset} from '../assets/assetRows';
-import {peopleById, toMember} from '../people/members';
+import {toMember} from '../people/members';
 import {loadPlan, savePlan} from './planRows';
 
 const DEFAULT_LEAD_DAYS = 3;
