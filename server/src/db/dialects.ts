@@ -20,9 +20,36 @@ export interface Dialect {
 const pairs = (columns: Record<string, string>): Expression<unknown> =>
   sql.join(Object.entries(columns).flatMap(([field, column]) => [sql.lit(field), sql.ref(column)]));
 
+/** SQLite's search index also lists the orders by each word's first letters, up to this many. */
+const INDEXED_LETTERS = 3;
+const MOST_ENDINGS = 10;
+
+const firstWordFrom = (bound: Expression<string>): Expression<string> =>
+  sql`(select term from "orderWords" where term >= ${bound} limit 1)`;
+
+/**
+ * The FTS5 query for the words that begin with `start`. For a longer prefix FTS5 gathers every match
+ * before it gives the first, and for whole words it does not. So a few such words are spelled out.
+ */
+function wordsFrom(start: string): Expression<string> {
+  const prefix = sql.val(`"${start}"*`);
+  const fits = sql`substr(word, 1, length(${start})) = ${start}`;
+  const most = sql.lit(MOST_ENDINGS);
+  return [...start].length <= INDEXED_LETTERS
+    ? prefix
+    : sql`(with recursive known(word) as (
+        select ${firstWordFrom(sql.val(start))}
+        union all select ${firstWordFrom(sql`word || char(1)`)} from known where ${fits}
+        limit ${most} + 1)
+      select iif(count(*) between 1 and ${most},
+        '(' || group_concat('"' || word || '"', ' OR ') || ')', ${prefix})
+      from known where ${fits})`;
+}
+
 const SQLITE: Dialect = {
   rowLock: sql``,
-  matching: starts => sql`"orderSearch" match ${starts.map(start => `"${start}"*`).join(' ')}`,
+  matching: starts =>
+    sql`"orderSearch" match (${sql.join(starts.map(wordsFrom), sql` || ' AND ' || `)})`,
   jsonRows: (columns, orderBy) =>
     sql`json_group_array(json_object(${pairs(columns)}) order by ${sql.ref(orderBy)})`,
 };

@@ -3,16 +3,11 @@ import type {WholeDb} from './tables';
 
 /** An open database, and what SQLite and PostgreSQL do differently outside a query. */
 export interface Engine {
+  kind: 'sqlite' | 'postgres';
   db: WholeDb;
   /** The file that another thread can open, where there is one. */
   file: string | null;
-  ddl: {
-    text: string;
-    tableOptions: string;
-    searchTable: string[];
-    /** Tells a planner that gathers no statistics how many rows share each start of a table's key. */
-    keyEstimate(table: string, rows: number[]): string[];
-  };
+  ddl: {text: string; tableOptions: string; searchTable: string[]};
   /** Makes transactions that span organizations take turns. */
   lockAccounts(transaction: WholeDb): Promise<void>;
   /** Reads from one snapshot, so that an order's row and its lists agree. */

@@ -99,6 +99,7 @@ export function openPostgres(connectionString: string): Engine {
   let stopListening: (() => Promise<void>) | undefined;
 
   return {
+    kind: 'postgres',
     db,
     file: null,
     ddl: {
@@ -109,7 +110,6 @@ export function openPostgres(connectionString: string): Engine {
         'create table "orderSearch" (rowid bigint primary key, words tsvector not null)',
         'create index "orderSearch_words" on "orderSearch" using gin (words)',
       ],
-      keyEstimate: () => [],
     },
     async lockAccounts(transaction) {
       await sql`select pg_advisory_xact_lock(${ACCOUNTS_LOCK})`.execute(transaction);

@@ -2,8 +2,19 @@ import type {Engine} from './engine';
 
 const ACTIVE = `status in ('open', 'assigned', 'in_progress', 'on_hold')`;
 
+const FOR_SQLITE = [
+  'create virtual table "orderWords" using fts5vocab("orderSearch", instance)',
+  // Left to guess, SQLite takes an organization to have ten orders, and reads them all to check a
+  // foreign key whenever an asset is deleted. Analyzing the schema's own table makes the table of
+  // statistics, and then has it read.
+  'analyze sqlite_schema',
+  `delete from sqlite_stat1 where tbl = 'orders'`,
+  `insert into sqlite_stat1 values ('orders', 'orders', '1000000 1000 1')`,
+  'analyze sqlite_schema',
+];
+
 /** Indexes and counts that keep lists and Home as quick with a million orders as with few. */
-export function secondSchema({ddl}: Engine): string[] {
+export function secondSchema({kind, ddl}: Engine): string[] {
   const text = `${ddl.text} not null`;
   return [
     'create index orders_priority on orders ("orgId", status, priority, number, "createdAt")',
@@ -12,9 +23,7 @@ export function secondSchema({ddl}: Engine): string[] {
     'drop index orders_asset',
     `create index orders_asset on orders
        ("orgId", "assetId", status, number, "machineDown", "dueKey", "urgencyKey")`,
-    // Left to guess, SQLite takes an organization to have ten orders, and would sooner read them all
-    // than use an index. It does so to check a foreign key whenever an asset is deleted.
-    ...ddl.keyEstimate('orders', [1_000_000, 1000, 1]),
+    ...(kind === 'sqlite' ? FOR_SQLITE : []),
 
     `create table "homeCounts" ("orgId" ${text} references organizations on delete cascade,
        kind ${text}, key ${text}, count integer not null, primary key ("orgId", kind, key))

@@ -87,6 +87,7 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
   let listener: SignalListener | undefined;
 
   return {
+    kind: 'sqlite',
     db,
     file: file === IN_MEMORY ? null : file,
     ddl: {
@@ -96,13 +97,6 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
       searchTable: [
         `create virtual table "orderSearch" using fts5(words, content='', contentless_delete=1,
            detail=none, tokenize='ascii', prefix='1 2 3')`,
-      ],
-      // Analyzing this one table makes the table of statistics, and then has it read.
-      keyEstimate: (table, rows) => [
-        'analyze sqlite_schema',
-        `delete from sqlite_stat1 where tbl = '${table}'`,
-        `insert into sqlite_stat1 values ('${table}', '${table}', '${rows.join(' ')}')`,
-        'analyze sqlite_schema',
       ],
     },
     lockAccounts: async () => {},

@@ -1,5 +1,7 @@
 import {
   canTakeWork,
+  DAY_MS,
+  isActive,
   isOverdue,
   matchesFilter,
   maySee,
@@ -14,6 +16,8 @@ import {
 } from '@mmt/domain';
 import {beforeAll, beforeEach, expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
+import {readPlant} from '../../src/db/plant';
+import {overviewOf} from '../../src/features/orders/overview';
 import {sharedBed} from '../support/bed';
 import {busyPlant} from '../support/busyPlant';
 import {dice} from '../../../testing/dice';
@@ -137,6 +141,26 @@ test('the overview counts what its lists hold', async () => {
   }
   expect(overview.overdue).toBe(orders.filter(order => isOverdue(order, plant.end)).length);
   expect(overview.stranded).toBe(await count('stranded=true'));
+});
+
+test('the overview counts an order as overdue from the moment after it is due', async () => {
+  const {dueAt} = orders.find(order => isActive(order.status) && order.dueAt)!;
+  const midnight = Date.parse(dueAt!.slice(0, 10)) + DAY_MS;
+  for (const time of [Date.parse(dueAt!), Date.parse(dueAt!) + 1, midnight - 1, midnight]) {
+    bed.setTime(new Date(time).toISOString());
+    const facts = {orgId: plant.organization.id, slot: 0, timeZone: 'Europe/Berlin'};
+    const {overdue} = await readPlant(bed.engine, facts, own => overviewOf(own, bed.now()));
+    expect(overdue).toBe(orders.filter(order => isOverdue(order, bed.now())).length);
+  }
+});
+
+test('a search finds every word that begins with it, however many there are', async () => {
+  const other = await createPlant(bed);
+  await other.raise({title: 'Valvd and valvf'});
+  for (let count = 1; count <= 12; count++) {
+    await other.raise({title: `Valve${'é漏'.repeat(count - 1)} sticks`});
+    expect(await other.manager.all('/workorders?q=valve+stick')).toHaveLength(count);
+  }
 });
 
 test('search follows an edit, and takes the longest word that a description can hold', async () => {

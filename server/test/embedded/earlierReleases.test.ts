@@ -1,12 +1,25 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {isActive, isOverdue, type Order, STATUSES} from '@mmt/domain';
 import {expect, test} from 'vitest';
 import {repositoryRoot, signInAs} from '../../../testing/harness';
+import {openDatabase} from '../../src/dataFolder';
+import {readPlant} from '../../src/db/plant';
+import {overviewOf} from '../../src/features/orders/overview';
 import {runCommand, scratchFolder, serveForTest} from '../support/command';
 import {colourAt} from '../support/pictures';
 
 const FOLDER = join(repositoryRoot(), 'server/test/releases');
 const releases = readdirSync(FOLDER).flatMap(name => /(.*)\.json$/.exec(name)?.[1] ?? []);
+
+const FAR_FUTURE = '2200-01-01T00:00:00.000Z';
+
+/** Home's counts at a time that a running server cannot be given. */
+async function overviewIn(DATA_DIR: string, now: string) {
+  const engine = await openDatabase({DATA_DIR});
+  const facts = await engine.db.selectFrom('organizations').selectAll().executeTakeFirstOrThrow();
+  return readPlant(engine, facts, plant => overviewOf(plant, now)).finally(engine.close);
+}
 
 test.each(releases)(
   'the data that release %s wrote opens whole, and takes new work',
@@ -22,6 +35,19 @@ test.each(releases)(
     for (const [path, answer] of Object.entries<object>(record.answers)) {
       expect(await manager.get(path), path).toMatchObject(answer);
     }
+
+    const {items: orders} = record.answers['/workorders?full=true'] as {items: Order[]};
+    expect(await overviewIn(dataDir, FAR_FUTURE)).toMatchObject({
+      byStatus: Object.fromEntries(
+        STATUSES.map(status => [status, orders.filter(each => each.status === status).length]),
+      ),
+      overdue: orders.filter(each => isOverdue(each, FAR_FUTURE)).length,
+      load: {
+        [technician.id]: orders.filter(
+          each => isActive(each.status) && each.assigneeIds.includes(technician.id),
+        ).length,
+      },
+    });
 
     const path = `/workorders/${record.orderId}`;
     for (const size of ['full', 'thumb']) {

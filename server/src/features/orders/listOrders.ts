@@ -16,7 +16,7 @@ import type {Plant} from '../../db/plant';
 import {type Tie, tiesToSee} from './involvement';
 import {type Stretch, stretchOf} from './orderDays';
 import {toOrder, type WholeOrder} from './orderEntries';
-import {pageRows, SORTS} from './orderPage';
+import {lowestNumber, pageRows, SORTS} from './orderPage';
 import {toOrderRow} from './orderRows';
 import {firstSearchKey, indexWords} from './searchIndex';
 
@@ -69,10 +69,14 @@ export async function listOrders(
     first = direction === 'asc' ? Math.max(first, after[1] + 1) : first;
     last = direction === 'desc' ? Math.min(last, after[1] - 1) : last;
   }
+  const words = indexWords(query.q ?? '');
+  if (words.length > 0 && statuses.length > 0 && !statuses.includes('closed')) {
+    // Most matches are long closed, and each would be read to find that out.
+    first = Math.max(first, await lowestNumber(plant.db, statuses));
+  }
   if (statuses.length === 0 || last < Math.max(first, 1)) {
     return {items: [], nextCursor: null};
   }
-  const words = indexWords(query.q ?? '');
   const search = words.length > 0 ? {words, offset: firstSearchKey(plant)} : undefined;
   const offset = search?.offset ?? 0;
   // The search index is shared, and the stretch is what keeps it to the organization's own keys.

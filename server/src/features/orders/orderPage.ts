@@ -103,6 +103,24 @@ function pageQuery(
   return (form.whole ? wholeOrders(db) : storedOrders(db)).where('orders.number', 'in', numbers);
 }
 
+const lowestOfEach = prepared((db: PlantDb, {value: statuses}: Fixed<Status[]>) =>
+  db.selectNoFrom(
+    statuses.map(status =>
+      expressionBuilder<PlantTables, never>()
+        .selectFrom('orders')
+        .select(({fn}) => fn.min<number | null>('number').as('lowest'))
+        .where('status', '=', sql.lit(status))
+        .as(status),
+    ),
+  ),
+);
+
+/** The lowest number of an order with any of these statuses, or Infinity when there is none. */
+export async function lowestNumber(db: PlantDb, statuses: Status[]): Promise<number> {
+  const [lowest = {}] = await lowestOfEach(db, new Fixed(statuses));
+  return Math.min(...Object.values<number | null>(lowest).map(number => number ?? Infinity));
+}
+
 const preparedPage = prepared(pageQuery);
 
 /** The first `count` orders of a list, in no order. */
