@@ -9,6 +9,7 @@ import type {Tables, WholeDb} from './tables';
 const CHANNEL = 'machine_maintenance';
 const ACCOUNTS_LOCK = 0x6d6d74;
 const RELINK_MS = 1000;
+const KEPT_CONNECTIONS = 2;
 
 const notify = preparedWrite((db: WholeDb, payload: string) =>
   db.selectNoFrom(sql`pg_notify(${CHANNEL}, ${payload})`.as('sent')),
@@ -88,7 +89,8 @@ export function openPostgres(connectionString: string): Engine {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pool = new pg.Pool({...config, pipeline: true});
+  // A connection that is closed for being idle takes its plans with it.
+  const pool = new pg.Pool({...config, pipeline: true, min: KEPT_CONNECTIONS});
   // The pool drops a broken connection, and the query that used it fails. Unheard, the error event
   // would end the process as well.
   pool.on('error', () => {});
