@@ -30,6 +30,8 @@ test('a database with no room refuses writes clearly, serves reads, and recovers
       {'idempotency-key': key},
     );
 
+  // Migrations leave free pages behind, which would be room.
+  await sql`vacuum`.execute(bed.engine.db);
   await sql`pragma max_page_count = 1`.execute(bed.engine.db);
   const key = randomUUID();
   expect(await raise(key)).toMatchObject(DISK_FULL);
