@@ -3,7 +3,6 @@ import {
   CompiledQuery,
   type DatabaseConnection,
   Kysely,
-  sql,
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
@@ -88,6 +87,7 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
   let listener: SignalListener | undefined;
 
   return {
+    kind: 'sqlite',
     db,
     file: file === IN_MEMORY ? null : file,
     ddl: {
@@ -99,12 +99,8 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
            detail=none, tokenize='ascii', prefix='1 2 3')`,
       ],
     },
-    search: {
-      stored: words => sql.val(words.join(' ')),
-      matching: starts => sql`"orderSearch" match ${starts.map(start => `"${start}"*`).join(' ')}`,
-    },
-    rowLock: sql``,
     lockAccounts: async () => {},
+    read: work => db.transaction().setAccessMode('read only').execute(work),
     async write(work) {
       const signals: Signal[] = [];
       const result = await db.transaction().execute(transaction => work(transaction, signals));
