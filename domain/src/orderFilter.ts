@@ -13,7 +13,7 @@ export function searchedNumber(search = ''): number | undefined {
 
 /** What a search for an order looks through. */
 export const orderSearchText = (
-  order: Pick<OrderRow, 'number' | 'title' | 'description' | 'asset'>,
+  order: Pick<OrderRow, 'number' | 'title' | 'description'> & {asset: {name: string; tag: string}},
 ): string =>
   [order.number, order.title, order.description, order.asset.name, order.asset.tag].join(' ');
 

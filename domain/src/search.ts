@@ -1,3 +1,5 @@
+import type {Asset, Part} from './schemas/plantRecords';
+
 /** Scripts that put no spaces between words, so that any of their letters may begin one. */
 const UNSPACED = /[\u0e00-\u0eff\u3041-\u30fa\u3400-\u9fff]/g;
 
@@ -52,3 +54,10 @@ export function searcher(search: string): (key: string) => boolean {
 
 export const matchesSearch = (text: string, search: string): boolean =>
   searcher(search)(searchKey(text));
+
+export const assetSearchText = (
+  asset: Pick<Asset, 'name' | 'tag' | 'location' | 'model' | 'serial'>,
+): string => [asset.name, asset.tag, asset.location, asset.model, asset.serial].join(' ');
+
+export const partSearchText = (part: Pick<Part, 'name' | 'partNumber'>): string =>
+  [part.name, part.partNumber].join(' ');

@@ -5,6 +5,7 @@ import {migrate} from './db/migrate';
 import {openPostgres} from './db/postgres';
 import {openSqlite} from './db/sqlite';
 import {type Settings, StartupError} from './settings';
+import {refillSearch} from './features/orders/refillSearch';
 
 export const databaseFileIn = (dataDir: string): string => join(dataDir, 'maintenance.sqlite');
 export const photoDirIn = (dataDir: string): string => join(dataDir, 'photos');
@@ -35,7 +36,7 @@ export async function openDatabase(
   let engine: Engine | undefined;
   try {
     engine = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(file);
-    await migrate(engine);
+    await migrate(engine, refillSearch);
     return engine;
   } catch (error) {
     await engine?.close();

@@ -1,4 +1,4 @@
-import {type Asset, searcher, searchKey} from '@mmt/domain';
+import {type Asset, assetSearchText, searcher, searchKey} from '@mmt/domain';
 import {useCallback, useDeferredValue, useMemo} from 'react';
 import {askForTag} from '../api/assets/assetCalls';
 import {assetsSeen, shelvedAsset} from '../redux/assetsSlice';
@@ -13,9 +13,7 @@ const useAssetFetching = (wanted = true): Fetching =>
 const keys = new WeakMap<Asset, string>();
 
 function keyOf(asset: Asset): string {
-  const key =
-    keys.get(asset) ??
-    searchKey([asset.name, asset.tag, asset.location, asset.model, asset.serial].join(' '));
+  const key = keys.get(asset) ?? searchKey(assetSearchText(asset));
   keys.set(asset, key);
   return key;
 }

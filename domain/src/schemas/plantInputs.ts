@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {isTimeZone} from '../calendar';
 import {CURRENCIES} from '../currencies';
 import {LIMITS} from '../limits';
-import {MUTABLE_NOTICES, PRIORITIES, ROLES} from '../vocabulary';
+import {ASSET_STATUSES, MUTABLE_NOTICES, PRIORITIES, ROLES} from '../vocabulary';
 import {
   dayField,
   emailField,
@@ -72,7 +72,15 @@ export const assetInput = z.object({
 });
 export type AssetInput = z.infer<typeof assetInput>;
 
-export const assetPatch = assetInput.extend({location, archived: z.boolean()}).partial();
+export const assetPatch = assetInput
+  .extend({
+    location,
+    archived: z.boolean(),
+    status: z
+      .enum(ASSET_STATUSES)
+      .describe('Archives or restores. Running and down follow from its orders'),
+  })
+  .partial();
 export type AssetPatch = z.infer<typeof assetPatch>;
 
 export const meterInput = z.object({

@@ -2,12 +2,19 @@ import {sql} from 'kysely';
 import type {Engine} from './engine';
 import {firstSchema} from './firstSchema';
 import {secondSchema} from './secondSchema';
+import type {WholeDb} from './tables';
 
 /** A released step never changes. A new one goes at the end. */
 const STEPS: ((engine: Engine) => string[])[] = [firstSchema, secondSchema];
 
+/** The version from which words are stored as search now splits them. */
+const PRESENT_WORDS = 2;
+
 /** Brings the schema up to date in one transaction, while any other process waits its turn. */
-export function migrate(engine: Engine): Promise<void> {
+export function migrate(
+  engine: Engine,
+  refillSearch: (db: WholeDb) => Promise<void>,
+): Promise<void> {
   return engine.write(async db => {
     await engine.lockAccounts(db);
     await sql`create table if not exists "schemaVersions" (version integer primary key)`.execute(
@@ -26,6 +33,9 @@ export function migrate(engine: Engine): Promise<void> {
         .insertInto('schemaVersions')
         .values({version: version + offset + 1})
         .execute();
+    }
+    if (version < PRESENT_WORDS) {
+      await refillSearch(db);
     }
   });
 }

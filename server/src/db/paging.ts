@@ -1,4 +1,4 @@
-import {type Page, Refusal, searchWords} from '@mmt/domain';
+import {type Page, Refusal, searchTerms, searchWords} from '@mmt/domain';
 import {
   type Expression,
   expressionBuilder,
@@ -64,12 +64,8 @@ export function sortKeyOf(name: string): string {
   return [...padded].slice(0, 120).join('');
 }
 
-/** The value for a `words` column. */
-export const wordsOf = (...texts: (string | null)[]): string =>
-  ` ${searchWords(texts.join(' ')).join(' ')}`;
-
-/** Every word of the search begins a word of the row's `words`. */
+/** Every word of the search begins a word of the row's `words`, which hold its `searchKey`. */
 export const hasWords = (search = ''): Expression<SqlBool> =>
   expressionBuilder().and(
-    searchWords(search).map(start => sql<SqlBool>`words like ${`% ${start}%`}`),
+    searchTerms(search).map(start => sql<SqlBool>`words like ${`% ${start}%`}`),
   );

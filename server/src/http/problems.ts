@@ -15,7 +15,7 @@ export function badInput(fields: Record<string, string>): Refusal {
   const causes = Object.entries(fields).map(([field, message]) =>
     field && !message.endsWith('.') ? `${field}: ${message}.` : message,
   );
-  return new Refusal(400, 'bad_input', causes.join(' ').slice(0, 1000), {fields});
+  return new Refusal(400, 'bad_input', [...new Set(causes)].join(' ').slice(0, 1000), {fields});
 }
 
 export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {

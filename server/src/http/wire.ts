@@ -66,6 +66,12 @@ export async function limitRate(app: FastifyInstance, perMinute: number): Promis
   });
 }
 
+/** Only in a PATCH does null differ from leaving a field out. */
+const withoutNulls = (input: unknown): unknown =>
+  typeof input === 'object' && !Array.isArray(input)
+    ? Object.fromEntries(Object.entries(input ?? {}).filter(([, value]) => value !== null))
+    : (input ?? {});
+
 export async function applySchemas(app: FastifyInstance): Promise<void> {
   // Many clients name a content type even when they send no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -79,9 +85,9 @@ export async function applySchemas(app: FastifyInstance): Promise<void> {
     done(body === '' ? null : badInput({'': 'Send the body as application/json.'})),
   );
 
-  app.setValidatorCompiler<z.ZodType>(({schema}) => input => {
+  app.setValidatorCompiler<z.ZodType>(({schema, method}) => input => {
     try {
-      return {value: parseInput(schema, input ?? {})};
+      return {value: parseInput(schema, method === 'POST' ? withoutNulls(input) : (input ?? {}))};
     } catch (error) {
       return {error: error as Refusal};
     }

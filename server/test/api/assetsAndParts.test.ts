@@ -158,3 +158,43 @@ test('everyone searches the catalogue and the assets, and only a manager edits t
   expect(await names('/parts')).toEqual(['Seal kit']);
   expect((await manager.send('GET', `/parts/${belt.id}`)).status).toBe(404);
 });
+
+test('an empty optional field may be null or left out, and a status archives', async () => {
+  const {manager, technician} = plant;
+  const asset = await manager.post('/assets', {name: 'Lathe', tag: 'L-1', model: null});
+  expect(asset).toMatchObject({location: '', model: null});
+  await manager.patch(`/assets/${plant.otherPress.id}`, {status: 'archived'});
+  expect(await manager.get(`/assets/${plant.otherPress.id}`)).toMatchObject({
+    status: 'archived',
+    location: 'Hall A',
+  });
+
+  const part = await manager.post('/parts', {name: 'Seal', unit: 'pc', unitCost: 12.5});
+  const {id} = await plant.orderIn('in_progress');
+  const usage = {id: null, partId: part.id, name: null, quantity: 1, unitCost: null};
+  expect(await technician.post(`/workorders/${id}/parts`, usage)).toMatchObject({
+    unitCostSnapshot: 12.5,
+  });
+  const invisible = await manager.send('POST', '/assets', {name: '\u200B\u200B', tag: 'L-2'});
+  expect(invisible.body.fields).toEqual({name: 'Name is required.'});
+});
+
+test('a search finds compounds, closed-up tags and unspaced text, and signs find nothing', async () => {
+  await plant.raise({title: 'Hydraulikpumpe 液压机漏油'});
+  await plant.raise({title: 'Noise', assetId: plant.otherPress.id});
+  const found = (q: string) =>
+    plant.manager
+      .all(`/workorders?${new URLSearchParams({q})}`)
+      .then(all => all.map(each => each.number));
+  expect(await Promise.all(['pumpe', '漏油', 'p3002', 'press4', '%'].map(found))).toEqual([
+    [1],
+    [1],
+    [2],
+    [2],
+    [],
+  ]);
+  expect([await names('/assets', {q: 'P3001'}), await names('/assets', {q: '_'})]).toEqual([
+    ['Press 3'],
+    [],
+  ]);
+});

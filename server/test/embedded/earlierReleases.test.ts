@@ -21,45 +21,45 @@ async function overviewIn(DATA_DIR: string, now: string) {
   return readPlant(engine, facts, plant => overviewOf(plant, now)).finally(engine.close);
 }
 
-test.each(releases)(
-  'the data that release %s wrote opens whole, and takes new work',
-  async name => {
-    const record = JSON.parse(readFileSync(join(FOLDER, `${name}.json`), 'utf8'));
-    const dataDir = scratchFolder();
-    expect(
-      await runCommand({DATA_DIR: dataDir}, 'restore', join(FOLDER, `${name}.tar.gz`)),
-    ).toMatchObject({code: 0});
-    const server = await serveForTest({dataDir});
-    const manager = await signInAs(server, record.people.manager);
-    const technician = await signInAs(server, record.people.technician);
-    for (const [path, answer] of Object.entries<object>(record.answers)) {
-      expect(await manager.get(path), path).toMatchObject(answer);
-    }
+test.each(releases)('the data of %s opens whole, and takes new work', async name => {
+  const record = JSON.parse(readFileSync(join(FOLDER, `${name}.json`), 'utf8'));
+  const dataDir = scratchFolder();
+  expect(
+    await runCommand({DATA_DIR: dataDir}, 'restore', join(FOLDER, `${name}.tar.gz`)),
+  ).toMatchObject({code: 0});
+  const server = await serveForTest({dataDir});
+  const manager = await signInAs(server, record.people.manager);
+  const technician = await signInAs(server, record.people.technician);
+  for (const [path, answer] of Object.entries<object>(record.answers)) {
+    expect(await manager.get(path), path).toMatchObject(answer);
+  }
 
-    const {items: orders} = record.answers['/workorders?full=true'] as {items: Order[]};
-    expect(await overviewIn(dataDir, FAR_FUTURE)).toMatchObject({
-      byStatus: Object.fromEntries(
-        STATUSES.map(status => [status, orders.filter(each => each.status === status).length]),
-      ),
-      overdue: orders.filter(each => isOverdue(each, FAR_FUTURE)).length,
-      load: {
-        [technician.id]: orders.filter(
-          each => isActive(each.status) && each.assigneeIds.includes(technician.id),
-        ).length,
-      },
-    });
+  expect(await manager.all('/workorders?q=p3002')).toHaveLength(1);
+  expect(await manager.all('/assets?q=p3002')).toHaveLength(1);
 
-    const path = `/workorders/${record.orderId}`;
-    for (const size of ['full', 'thumb']) {
-      const photo = await manager.send('GET', `${path}/attachments/${record.photoId}?size=${size}`);
-      expect(await colourAt(photo.bytes)).toBe('r');
-    }
-    const again = {'idempotency-key': record.key};
-    expect(await technician.post(`${path}/logs`, {minutes: 90}, again)).toEqual(record.log);
-    const order = await technician.post(`${path}/status`, {to: 'resolved', note: 'Fitted a seal.'});
-    expect(order.totals.total).toBe(85);
-    expect((await manager.get(`/assets/${order.assetId}`)).status).toBe('running');
-    const request = {assetId: order.assetId, title: 'Noise', category: 'other', machineDown: false};
-    expect((await manager.post('/workorders', request)).number).toBe(4);
-  },
-);
+  const {items: orders} = record.answers['/workorders?full=true'] as {items: Order[]};
+  expect(await overviewIn(dataDir, FAR_FUTURE)).toMatchObject({
+    byStatus: Object.fromEntries(
+      STATUSES.map(status => [status, orders.filter(each => each.status === status).length]),
+    ),
+    overdue: orders.filter(each => isOverdue(each, FAR_FUTURE)).length,
+    load: {
+      [technician.id]: orders.filter(
+        each => isActive(each.status) && each.assigneeIds.includes(technician.id),
+      ).length,
+    },
+  });
+
+  const path = `/workorders/${record.orderId}`;
+  for (const size of ['full', 'thumb']) {
+    const photo = await manager.send('GET', `${path}/attachments/${record.photoId}?size=${size}`);
+    expect(await colourAt(photo.bytes)).toBe('r');
+  }
+  const again = {'idempotency-key': record.key};
+  expect(await technician.post(`${path}/logs`, {minutes: 90}, again)).toEqual(record.log);
+  const order = await technician.post(`${path}/status`, {to: 'resolved', note: 'Fitted a seal.'});
+  expect(order.totals.total).toBe(85);
+  expect((await manager.get(`/assets/${order.assetId}`)).status).toBe('running');
+  const request = {assetId: order.assetId, title: 'Noise', category: 'other', machineDown: false};
+  expect((await manager.post('/workorders', request)).number).toBe(4);
+});

@@ -1,4 +1,4 @@
-import {type Part, searcher, searchKey} from '@mmt/domain';
+import {type Part, partSearchText, searcher, searchKey} from '@mmt/domain';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {RecordTile} from '../../components/plant/RecordTile';
@@ -31,7 +31,7 @@ export function PartListScreen(): ReactElement {
   const [opened, setOpened] = useState<{part?: Part}>();
   const shown = useMemo(() => {
     const matches = searcher(words);
-    return parts.filter(part => matches(searchKey([part.name, part.partNumber].join(' '))));
+    return parts.filter(part => matches(searchKey(partSearchText(part))));
   }, [parts, words]);
   const add = (): void => setOpened({});
 

@@ -2,12 +2,14 @@ import {
   ACTIVE_STATUSES,
   type Asset,
   type AssetChanges,
+  assetSearchText,
   matchTag,
   notFound,
+  searchKey,
   tagCandidates,
   tagKey,
 } from '@mmt/domain';
-import {sortKeyOf, wordsOf} from '../../db/paging';
+import {sortKeyOf} from '../../db/paging';
 import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
 import {prepared, preparedWrite} from '../../db/prepared';
 import {flag, type PlantDb, type Row} from '../../db/tables';
@@ -90,7 +92,7 @@ export async function saveAsset(
     hasActiveOrder: flag(asset.hasActiveOrder),
     tagKey: tagKey(asset.tag),
     sortKey: sortKeyOf(asset.name),
-    words: wordsOf(asset.name, asset.tag, asset.location, asset.model, asset.serial),
+    words: searchKey(assetSearchText(asset)),
   };
   await (before ? updateAsset(plant.db, id, row) : insertAsset(plant.db, {id, orgId, ...row}));
   plant.signals.push({kind: 'asset', orgId, id});

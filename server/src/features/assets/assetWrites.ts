@@ -52,7 +52,7 @@ export async function changeAsset(
   patch: AssetPatch,
 ): Promise<Asset> {
   const before = await loadAsset(plant, id);
-  const {archived = before.status === 'archived', ...fields} = patch;
+  const {status = before.status, archived = status === 'archived', ...fields} = patch;
   const after = await withOrderState(plant, {
     ...before,
     ...fields,

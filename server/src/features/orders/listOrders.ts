@@ -6,6 +6,7 @@ import {
   type Page,
   PRIORITIES,
   searchedNumber,
+  searchTerms,
   type Span,
   spanOfDays,
   STATUSES,
@@ -18,7 +19,7 @@ import {type Stretch, stretchOf} from './orderDays';
 import {toOrder, type WholeOrder} from './orderEntries';
 import {lowestNumber, pageRows, SORTS} from './orderPage';
 import {toOrderRow} from './orderRows';
-import {firstSearchKey, indexWords} from './searchIndex';
+import {firstSearchKey, shortened} from './searchIndex';
 
 const EVERY_NUMBER: Stretch = {first: 1, last: 2 ** 31 - 1};
 
@@ -69,7 +70,7 @@ export async function listOrders(
     first = direction === 'asc' ? Math.max(first, after[1] + 1) : first;
     last = direction === 'desc' ? Math.min(last, after[1] - 1) : last;
   }
-  const words = indexWords(query.q ?? '');
+  const words = searchTerms(query.q).map(shortened);
   if (words.length > 0 && statuses.length > 0 && !statuses.includes('closed')) {
     // Most matches are long closed, and each would be read to find that out.
     first = Math.max(first, await lowestNumber(plant.db, statuses));

@@ -1,23 +1,18 @@
-import {type Asset, orderSearchText, searchWords} from '@mmt/domain';
+import {type Asset, findableWords, orderSearchText} from '@mmt/domain';
 import type {Plant, PlantWrite} from '../../db/plant';
 import {preparedWrite} from '../../db/prepared';
 import type {PlantDb, Row} from '../../db/tables';
 
 /** An order's key in the search index is its organization's first key plus its number. */
 const KEYS_PER_PLANT = 2 ** 32;
-export const firstSearchKey = ({slot}: Plant): number => slot * KEYS_PER_PLANT;
+export const firstSearchKey = ({slot}: Pick<Plant, 'slot'>): number => slot * KEYS_PER_PLANT;
 
 /** PostgreSQL takes words of up to 2 kB, and a search has at most 200 characters. */
 const LONGEST_WORD = 400;
 const BATCH = 200;
 
-export const indexWords = (text: string): string[] => [
-  ...new Set(
-    searchWords(text).map(word =>
-      word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word,
-    ),
-  ),
-];
+export const shortened = (word: string): string =>
+  word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word;
 
 type Searchable = Parameters<typeof orderSearchText>[0];
 
@@ -26,10 +21,13 @@ const insertWords = preparedWrite((db: PlantDb, rows: Row<'orderSearch'>[]) =>
   db.insertInto('orderSearch').values(rows),
 );
 
-export async function indexOrders(plant: PlantWrite, orders: Searchable[]): Promise<void> {
+export async function indexOrders(
+  plant: Pick<Plant, 'db' | 'slot'>,
+  orders: Searchable[],
+): Promise<void> {
   const rows = orders.map(order => ({
     rowid: firstSearchKey(plant) + order.number,
-    words: indexWords(orderSearchText(order)).join(' '),
+    words: findableWords(orderSearchText(order)).map(shortened).join(' '),
   }));
   await insertWords(plant.db, rows);
 }

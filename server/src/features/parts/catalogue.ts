@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import type {Part, PartInput} from '@mmt/domain';
-import {sortKeyOf, wordsOf} from '../../db/paging';
+import {type Part, type PartInput, partSearchText, searchKey} from '@mmt/domain';
+import {sortKeyOf} from '../../db/paging';
 import type {Plant, PlantWrite} from '../../db/plant';
 import {flag, type Row} from '../../db/tables';
 
@@ -19,7 +19,7 @@ export async function savePart({db, orgId, signals}: PlantWrite, part: Part): Pr
     ...part,
     deleted: flag(part.deleted),
     sortKey: sortKeyOf(part.name),
-    words: wordsOf(part.name, part.partNumber),
+    words: searchKey(partSearchText(part)),
   };
   await db
     .insertInto('parts')

@@ -1,4 +1,11 @@
-import {matchesSearch, type Part, usageCost, type UsageInput, usageInput} from '@mmt/domain';
+import {
+  matchesSearch,
+  type Part,
+  partSearchText,
+  usageCost,
+  type UsageInput,
+  usageInput,
+} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useCatalogue} from '../../../data/directoryHooks';
 import {useMoney} from '../../../data/workspaceHooks';
@@ -52,9 +59,7 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
   const chosen = parts.find(part => part.id === partId);
   const listPrice = chosen && form.values.unitCost === fieldText(chosen.unitCost);
   const found =
-    initial || chosen
-      ? []
-      : parts.filter(part => matchesSearch(`${part.name} ${part.partNumber ?? ''}`, name));
+    initial || chosen ? [] : parts.filter(part => matchesSearch(partSearchText(part), name));
   const {data: valid} = usageInput.safeParse(toInput(form.values));
   const choose = (part: Part): void =>
     form.setMany({partId: part.id, name: part.name, unitCost: fieldText(part.unitCost)});
