@@ -16,6 +16,7 @@ export default defineConfig({
   test: {
     // Much of a test is waiting for a disk or a process, so even two cores keep three busy.
     maxWorkers: 3,
+    silent: 'passed-only',
     projects: [
       {test: {name: 'domain', include: ['domain/test/**/*.test.ts']}},
       {
@@ -23,7 +24,6 @@ export default defineConfig({
           name: 'app',
           include: ['app/test/**/*.test.ts'],
           globalSetup: ['server/test/support/buildFirst.ts'],
-          silent: 'passed-only',
           testTimeout: 60_000,
         },
       },
