@@ -15,6 +15,7 @@ import {
   OperatorNode,
   ParensNode,
   PrimitiveValueListNode,
+  RawNode,
   ReferenceNode,
   type SelectQueryNode,
   TableNode,
@@ -42,6 +43,13 @@ const LEAVES = new Set<OperationNode['kind']>([
 
 const OWNER = ColumnNode.create('orgId');
 const EQUALS = OperatorNode.create('=');
+
+/**
+ * A value that the planner cannot look at. PostgreSQL would take an organization that is not yet in
+ * its statistics to have one row, and choose plans that read all of its rows for each of them.
+ */
+const unseen = (value: string): OperationNode =>
+  RawNode.create(['(select ', ')'], [ValueNode.create(value)]);
 
 /** The name by which a query refers to an owned table. Subqueries are confined on their own. */
 function ownedName(source: OperationNode | undefined): string | undefined {
@@ -123,7 +131,7 @@ class Confiner extends OperationNodeTransformer {
     let all: OperationNode | undefined = condition && ParensNode.create(condition);
     for (const name of sources.flatMap(source => ownedName(source) ?? [])) {
       const owner = ReferenceNode.create(OWNER, TableNode.create(name));
-      const own = BinaryOperationNode.create(owner, EQUALS, ValueNode.create(this.orgId));
+      const own = BinaryOperationNode.create(owner, EQUALS, unseen(this.orgId));
       all = all ? AndNode.create(own, all) : own;
     }
     return all;

@@ -11,6 +11,8 @@ import {
 export interface Dialect {
   /** Ends a select that locks its rows until the transaction ends. */
   rowLock: Expression<unknown>;
+  /** `column in (values)`, where the select of values runs once however few rows are expected. */
+  among(column: string, values: Expression<unknown>): Expression<SqlBool>;
   /** Each of `starts` begins a word of the `orderSearch` row. */
   matching(starts: string[]): Expression<SqlBool>;
   /** The rows of a select as the text of one JSON array, given each field's column. */
@@ -48,6 +50,7 @@ function wordsFrom(start: string): Expression<string> {
 
 const SQLITE: Dialect = {
   rowLock: sql``,
+  among: (column, values) => sql`${sql.ref(column)} in ${values}`,
   matching: starts =>
     sql`"orderSearch" match (${sql.join(starts.map(wordsFrom), sql` || ' AND ' || `)})`,
   jsonRows: (columns, orderBy) =>
@@ -56,6 +59,7 @@ const SQLITE: Dialect = {
 
 const POSTGRES: Dialect = {
   rowLock: sql`for no key update`,
+  among: (column, values) => sql`${sql.ref(column)} = any(array${values})`,
   matching: starts =>
     sql`"orderSearch".words @@ ${starts.map(start => `'${start}':*`).join(' & ')}::tsquery`,
   jsonRows: (columns, orderBy) =>

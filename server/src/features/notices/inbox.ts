@@ -2,7 +2,7 @@ import type {Actor, Notice, NoticePage} from '@mmt/domain';
 import * as z from 'zod';
 import {pageOf, type PageRequest, readCursor} from '../../db/paging';
 import type {Plant} from '../../db/plant';
-import {stillHasTie, tiesToSee} from '../orders/involvement';
+import {hasTie, tiesToSee} from '../orders/involvement';
 
 /** A notice goes out of sight with its order, and a late entry with the manager's role. */
 function visibleNotices({db}: Plant, actor: Actor) {
@@ -11,7 +11,7 @@ function visibleNotices({db}: Plant, actor: Actor) {
     .leftJoin('orders', 'orders.number', 'notices.number')
     .where('notices.userId', '=', actor.id);
   return tiesToSee(actor).reduce(
-    (rest, tie) => rest.where('kind', '!=', 'late_entry').where(stillHasTie(tie)),
+    (rest, tie) => rest.where('kind', '!=', 'late_entry').where(hasTie(tie)),
     own,
   );
 }

@@ -30,26 +30,24 @@ export const isTie = (
 ): Expression<SqlBool> =>
   eb.and([eb(`${table}.userId`, '=', userId), ...(as ? [eb(`${table}.${as}`, '=', 1)] : [])]);
 
-type Tied = 'orders' | 'orderPeople' | 'ofAsset';
-
-const tieOf = (tie: Tie, table: Tied) =>
-  eb
-    .selectFrom('orderPeople as tied')
-    .select('tied.number')
-    .whereRef('tied.status', '=', `${table}.status`)
-    .whereRef('tied.number', '=', `${table}.number`)
-    .where(isTie(tie, 'tied'));
-
-/** True of a row of `table` whose order has this tie. */
-export const hasTie = (tie: Tie, table: Tied = 'orders'): Expression<SqlBool> =>
-  eb.exists(tieOf(tie, table));
-
 /**
- * The same of `orders`, for rows that nearly all have the tie. The offset makes PostgreSQL check
- * them one by one and stop with the page, where it would join all of the person's orders first.
+ * True of a row of `table` whose order has this tie. The offset makes PostgreSQL look each one up
+ * and stop with the page, where it might read all of the person's orders for each.
  */
-export const stillHasTie = (tie: Tie): Expression<SqlBool> =>
-  eb.exists(tieOf(tie, 'orders').limit(sql.lit(1)).offset(sql.lit(0)));
+export const hasTie = (
+  tie: Tie,
+  table: 'orders' | 'orderPeople' | 'ofAsset' = 'orders',
+): Expression<SqlBool> =>
+  eb.exists(
+    eb
+      .selectFrom('orderPeople as tied')
+      .select('tied.number')
+      .whereRef('tied.status', '=', `${table}.status`)
+      .whereRef('tied.number', '=', `${table}.number`)
+      .where(isTie(tie, 'tied'))
+      .limit(sql.lit(1))
+      .offset(sql.lit(0)),
+  );
 
 /** The people of whom the domain's `canTakeWork` is false. */
 export const unableToWork = (): SelectQueryBuilder<PlantTables, 'users', {id: string}> =>

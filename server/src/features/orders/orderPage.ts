@@ -6,6 +6,7 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
+import {dialectOf} from '../../db/dialects';
 import {Fixed, prepared} from '../../db/prepared';
 import type {PlantDb, PlantTables} from '../../db/tables';
 import {strandedPeople, type Tie} from './involvement';
@@ -48,18 +49,22 @@ const eb = expressionBuilder<PlantTables, 'orders'>();
 
 const big = (value: number): Expression<number> => sql`cast(${value} as bigint)`;
 
-function filtersOf({statuses, stranded}: PageForm, {span}: PageValues): Expression<SqlBool>[] {
+function filtersOf(
+  db: PlantDb,
+  {statuses, stranded}: PageForm,
+  {span}: PageValues,
+): Expression<SqlBool>[] {
+  const {among} = dialectOf(db);
   return [
     span && [eb('orders.createdAt', '>=', span.start), eb('orders.createdAt', '<', span.end)],
     stranded &&
-      eb(
+      among(
         'orders.number',
-        'in',
         expressionBuilder<PlantTables, never>()
           .selectFrom('orderPeople')
           .select('orderPeople.number')
           .where('orderPeople.status', 'in', statuses)
-          .where('orderPeople.userId', 'in', strandedPeople())
+          .where(among('orderPeople.userId', strandedPeople()))
           .where('orderPeople.assigned', '=', 1),
       ),
   ].flatMap(condition => condition || []);
@@ -81,7 +86,7 @@ function pageQuery(
     assetId,
     ties: ties.map(({userId, as}) => ({userId, as: as.value})),
     key,
-    filters: filtersOf(form, values),
+    filters: filtersOf(db, form, values),
   });
   const heads = walks.map(({rows, by, keys}) => {
     const [index, rank] = [sql.ref(by), keyColumn(keys, key ?? 'number')];
@@ -100,7 +105,9 @@ function pageQuery(
   const order = sql.raw(direction);
   const numbers = sql<number>`(select number from (${sql.join(heads, sql` union all `)}) as heads
     order by rank ${order}, number ${order} limit ${count})`;
-  return (form.whole ? wholeOrders(db) : storedOrders(db)).where('orders.number', 'in', numbers);
+  return (form.whole ? wholeOrders(db) : storedOrders(db)).where(
+    dialectOf(db).among('orders.number', numbers),
+  );
 }
 
 const lowestOfEach = prepared((db: PlantDb, {value: statuses}: Fixed<Status[]>) =>
