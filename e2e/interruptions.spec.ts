@@ -20,6 +20,19 @@ test('a draft stays with its machine', async ({plant, visit}) => {
   await expect(page).toHaveURL(new RegExp(plant.otherPress.id));
 });
 
+test('scanning another machine asks before it moves a kept draft', async ({plant, visit}) => {
+  const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  await field(page, 'Title').fill('The ram is cracked');
+  await button(page, 'Back').click();
+  await button(page, 'New request').click();
+  await button(page, 'Scan').click();
+  await page.getByRole('textbox').fill('P3-002');
+  await page.keyboard.press('Enter');
+  await button(sheet(page), 'New request').click();
+  await expect(button(page, /^Machine: Press 4/)).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('');
+});
+
 test('one draft in two tabs gives a request for each text', async ({plant, visit}) => {
   const first = await visit(plant.requester, `request?assetId=${plant.press.id}`);
   await field(first, 'Title').fill('From the first tab');
@@ -73,6 +86,23 @@ test('someone taken off a job keeps what they were typing', async ({plant, visit
     /Replaced the rod seal.*Send to a manager/,
   ]);
   await expect(page.getByRole('img', {name: 'Photo 1'})).toBeVisible();
+});
+
+test('minutes typed before a colleague resolves can still be kept', async ({plant, visit}) => {
+  const order = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${order.id}/resolve`);
+  await field(page, 'Minutes worked').fill('45');
+  await button(page, 'Back').click();
+  const other = await plant.addPerson('technician');
+  await plant.manager.patch(`/workorders/${order.id}`, {
+    assigneeIds: [plant.technician.id, other.id],
+  });
+  await plant.advance(order, 'resolved', other);
+
+  await button(page, 'Open it').click();
+  await button(page, 'Keep what I entered').click();
+  await button(page, /1 change not sent/).click();
+  await expect(part(page, 'queued-change')).toContainText('Work log of 45 m');
 });
 
 test('a new assignee is asked to verify the machine for themselves', async ({plant, visit}) => {

@@ -1,8 +1,15 @@
-import {createContext, type ReactElement, type ReactNode, use} from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 
 /** Whether the screen around a component is covered by another. */
-export const Offstage = createContext(false);
+const Offstage = createContext(false);
 
 /** One of several screens in the same place. Hidden, it keeps its size, so a list keeps its place. */
 export function Scene({shown, children}: {shown: boolean; children: ReactNode}): ReactElement {
@@ -12,6 +19,14 @@ export function Scene({shown, children}: {shown: boolean; children: ReactNode}):
       <Offstage value={offstage}>{children}</Offstage>
     </View>
   );
+}
+
+/** Whether a modal's screen is in front. The browser's Back can take it away, which closes the modal. */
+export function useOnstage(onClose: () => void): boolean {
+  const offstage = use(Offstage);
+  const close = useEffectEvent(onClose);
+  useEffect(() => (offstage ? close() : undefined), [offstage]);
+  return !offstage;
 }
 
 const styles = StyleSheet.create({

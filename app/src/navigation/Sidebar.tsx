@@ -36,7 +36,7 @@ export function Sidebar({current}: {current: string}): ReactElement {
         <Button
           label="Raise a request"
           glyph={Plus}
-          onPress={() => navigation.navigate('NewRequest')}
+          onPress={() => navigation.navigate('NewRequest', undefined, {pop: true})}
         />
         <Column gap="xs" style={styles.menu}>
           {useMenu().map(({name, label, glyph, open}) => {

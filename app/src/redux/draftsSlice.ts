@@ -20,7 +20,7 @@ export interface KeptRequest {
 export interface ResolveDraft {
   note: string;
   minutes: string;
-  /** How many logs the order had when the minutes were typed. */
+  /** How many logs its author had on the order when the minutes were typed. */
   logCount?: number;
   photoIds: string[];
 }

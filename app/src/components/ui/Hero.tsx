@@ -21,21 +21,18 @@ interface ActionTileProps {
   label: string;
   glyph: GlyphShape;
   tone?: Tone;
-  /** A figure beside the icon. */
+  /** A figure beside the icon, or a dash while it is not known. */
   figure?: number;
   onPress(): void;
 }
 
 export function ActionTile({label, glyph, tone, figure, onPress}: ActionTileProps): ReactElement {
+  const count = figure?.toLocaleString() ?? '–';
   return (
-    <Tap
-      onPress={onPress}
-      aria-label={figure === undefined ? label : `${figure.toLocaleString()} ${label}`}
-      style={styles.tile}
-    >
+    <Tap onPress={onPress} aria-label={`${count} ${label}`} style={styles.tile}>
       <Column style={styles.tileTop}>
         <GlyphTile shape={glyph} tone={tone} size={36} />
-        {figure !== undefined && <Txt kind="greeting">{figure.toLocaleString()}</Txt>}
+        <Txt kind="greeting">{count}</Txt>
       </Column>
       <Txt kind="small">{label}</Txt>
     </Tap>

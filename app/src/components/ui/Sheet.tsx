@@ -1,8 +1,8 @@
-import {type ReactElement, type ReactNode, use, useEffect, useEffectEvent} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Moving} from '../../device/Moving';
-import {Offstage} from '../../device/Scene';
+import {useOnstage} from '../../device/Scene';
 import {colors, radii, shadows, sizes, space} from '../../theme/tokens';
 import {Button, type ButtonLook, GlyphButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
@@ -47,13 +47,10 @@ export function Sheet({
   const wide = useWide();
   const {bottom} = useSafeAreaInsets();
   const shape = wide ? styles.dialog : [styles.sheet, {paddingBottom: bottom + space.lg}];
-  // The browser's Back button can take the screen from under a sheet.
-  const offstage = use(Offstage);
-  const close = useEffectEvent(onClose);
-  useEffect(() => (offstage ? close() : undefined), [offstage]);
+  const onstage = useOnstage(onClose);
   return (
     <Modal
-      visible={useModalTurn() && !offstage}
+      visible={useModalTurn() && onstage}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -21,7 +21,9 @@ function publish(next: readonly ShownToast[]): void {
 
 /** A newer toast replaces older ones, except that an error stays its full time. */
 export function showToast(toast: ToastMessage): void {
-  const errors = shown.filter(each => each.tone === 'error');
+  const errors = shown.filter(
+    each => each.tone === 'error' && (each.title !== toast.title || each.message !== toast.message),
+  );
   publish([...errors, {...toast, key: ++lastKey}].slice(-MOST_AT_ONCE));
 }
 

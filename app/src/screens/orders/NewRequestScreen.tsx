@@ -21,6 +21,7 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
     ...(params?.assetId && {assetId: params.assetId}),
   }));
   const [clearing, setClearing] = useState(false);
+  const [scanned, setScanned] = useState<string>();
   const submitted = useRef(false);
 
   const form = useRequestForm(initial, async body => {
@@ -41,16 +42,19 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
 
   const {values} = form;
   useEffect(() => {
-    if (!submitted.current && values !== initial) {
+    if (!submitted.current) {
       const kept = isBegun(values) ? {draft: values, keptAt: Date.now()} : undefined;
       store.dispatch(draftChanged(`request:${values.id}`, kept));
     }
-  }, [store, values, initial]);
+  }, [store, values]);
 
   // A scan brings its machine by the address, and a reload finds this draft by it.
-  const takeScanned = useEffectEvent(
-    (assetId?: string) => assetId && assetId !== values.assetId && form.set('assetId', assetId),
-  );
+  const takeScanned = useEffectEvent((assetId?: string) => {
+    if (assetId && assetId !== values.assetId) {
+      const keptForAnother = !form.dirty && restored?.id === values.id && restored.assetId;
+      return keptForAnother ? setScanned(assetId) : form.set('assetId', assetId);
+    }
+  });
   const showChosen = useEffectEvent(
     (assetId: string) =>
       params?.assetId &&
@@ -87,6 +91,24 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
         onScan={() => navigation.navigate('Scan', {use: 'request'})}
         onPhotoRemoved={id => void dropPhoto(id).catch(() => undefined)}
       />
+      {scanned && (
+        <AskSheet
+          title="Is your draft about this machine?"
+          message="You wrote it for another one. A new request leaves the draft as it is."
+          onClose={() => setScanned(undefined)}
+          dismiss={{
+            label: 'Move the draft',
+            onPress() {
+              form.set('assetId', scanned);
+              setScanned(undefined);
+            },
+          }}
+          confirm={{
+            label: 'New request',
+            onPress: () => navigation.replace('NewRequest', {assetId: scanned}),
+          }}
+        />
+      )}
       {clearing && (
         <AskSheet
           title="Start over?"

@@ -49,6 +49,9 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const draftKey = `resolve:${order.id}` as const;
   const [draft] = useState(() => store.getState().drafts[draftKey]);
   const workers = loggableFor(order, me);
+  const logCount = opened.logs.filter(
+    log => me.role === 'manager' || log.technicianId === me.id,
+  ).length;
   const logged = order.logs.length > 0;
   const late = gone || order.status !== 'in_progress';
   const noLog = late ? undefined : missingFor('resolve', order, {}).logs;
@@ -57,8 +60,8 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const form = useForm({
     initial: {
       note: draft?.note ?? '',
-      // Time that has been logged since may well be the same time.
-      minutes: draft?.logCount === opened.logs.length ? draft.minutes : '',
+      // Time that this person has logged since may well be the same time.
+      minutes: draft?.logCount === logCount ? draft.minutes : '',
       photoIds: draft?.photoIds ?? [],
       technicianId: workers[0] ?? me.id,
     },
@@ -79,7 +82,9 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
         });
         form.set('minutes', '');
       }
-      await queue.submitSpent(about, statusChange(opened, 'resolve', {note, photoIds}));
+      if (note || photoIds?.length) {
+        await queue.submitSpent(about, statusChange(opened, 'resolve', {note, photoIds}));
+      }
       resolved.current = true;
       store.dispatch(draftChanged(draftKey, undefined));
       navigation.popTo('Order', {id: order.id});
@@ -87,7 +92,6 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   });
 
   const {note, minutes, photoIds} = form.values;
-  const logCount = opened.logs.length;
   const begun = Boolean(note || minutes || photoIds.length);
   useStayOpen(begun);
   useEffect(() => {

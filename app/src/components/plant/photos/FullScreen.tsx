@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOnstage} from '../../../device/Scene';
 import {colors, sizes, space} from '../../../theme/tokens';
 import {GlyphButton} from '../../ui/Buttons';
 import {Row} from '../../ui/Flex';
@@ -19,6 +20,7 @@ export function FullScreen({title, onClose, controls, children}: FullScreenProps
   const {top, bottom} = useSafeAreaInsets();
   return (
     <Modal
+      visible={useOnstage(onClose)}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

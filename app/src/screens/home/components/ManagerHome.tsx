@@ -11,7 +11,7 @@ import {ActionTile} from '../../../components/ui/Hero';
 import {Txt} from '../../../components/ui/Txt';
 import {useOverview} from '../../../data/directoryHooks';
 import {useTimer} from '../../../data/timerHooks';
-import {useMe, usePersonal} from '../../../data/workspaceHooks';
+import {useMe, useOnline, usePersonal} from '../../../data/workspaceHooks';
 import {counted} from '../../../format/words';
 import {assetsOf} from '../../../sync/lookups';
 import {DuePlans} from '../../plans/DuePlans';
@@ -30,9 +30,11 @@ export function ManagerHome(): ReactElement {
   const openList = useOpenList();
   const {id} = useMe();
   const {timer} = useTimer();
+  const online = useOnline();
   const overview = useOverview();
   const down = usePersonal(
-    state => assetsOf(state).filter(asset => asset.status === 'down').length,
+    state =>
+      state.assets.complete && assetsOf(state).filter(asset => asset.status === 'down').length,
   );
   // What is below the fold waits until the top of the page has been painted.
   const painted = useDeferredValue(true, false);
@@ -55,13 +57,13 @@ export function ManagerHome(): ReactElement {
         />
         <ActionTile
           label="Unassigned"
-          figure={overview?.byStatus.open ?? 0}
+          figure={overview?.byStatus.open}
           glyph={ClipboardList}
           onPress={() => openList(UNASSIGNED)}
         />
         <ActionTile
           label="Overdue"
-          figure={overview?.overdue ?? 0}
+          figure={overview?.overdue}
           glyph={Clock}
           tone="amber"
           onPress={() => openList(OVERDUE)}
@@ -96,7 +98,13 @@ export function ManagerHome(): ReactElement {
         title="Waiting to be assigned"
         filter={UNASSIGNED}
         most={5}
-        empty={anyOrder ? <Txt quiet>Every request has a technician.</Txt> : <NoRequests />}
+        empty={
+          overview && !anyOrder ? (
+            <NoRequests />
+          ) : (
+            <Txt quiet>{online ? 'Every request has a technician.' : 'None on this device.'}</Txt>
+          )
+        }
       />
       {painted && (
         <>

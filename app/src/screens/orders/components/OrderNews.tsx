@@ -7,7 +7,7 @@ import {CircleCheck, CirclePause, CloudOff, Users} from '../../../components/ui/
 import {useMembers} from '../../../data/directoryHooks';
 import {useQueued} from '../../../data/queueHooks';
 import {useSettled} from '../../../data/useSettled';
-import {useOnline} from '../../../data/workspaceHooks';
+import {useOnline, usePersonal} from '../../../data/workspaceHooks';
 import {whenText} from '../../../format/dates';
 import {listed} from '../../../format/words';
 import {changeTitle} from '../../../sync/changeWords';
@@ -38,6 +38,7 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
   const gone = useMembers().members.filter(
     member => order.assigneeIds.includes(member.id) && !canTakeWork(member),
   );
+  const begun = usePersonal(state => Boolean(state.drafts[`resolve:${order.id}`]));
   const latest = refused.at(-1);
   return (
     <>
@@ -51,6 +52,15 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
           message={latest.reason}
         >
           <Button look="white" label="Review" onPress={() => navigation.navigate('Sync')} />
+        </Banner>
+      )}
+      {begun && !isActive(order.status) && (
+        <Banner tone="amber" title="You began a resolution that was not sent">
+          <Button
+            look="white"
+            label="Open it"
+            onPress={() => navigation.navigate('Resolve', {id: order.id})}
+          />
         </Banner>
       )}
       {order.status === 'on_hold' && (
