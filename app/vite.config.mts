@@ -54,10 +54,7 @@ export default defineConfig(({mode}) => ({
     alias: [
       {find: /^react-native$/, replacement: reactNativeWeb},
       // The same icons as plain SVG, which keeps react-native-svg out of the first download.
-      {
-        find: /^lucide-react-native\/icons\/(.+)$/,
-        replacement: 'lucide-react/dist/esm/icons/$1.mjs',
-      },
+      {find: 'lucide-react-native', replacement: 'lucide-react'},
     ],
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}}},

@@ -1,6 +1,6 @@
 import './jitless';
+import {withDiskInHand} from '../src/device/personDisk.web';
 import {readSecret} from '../src/device/secureStore';
-import {withDiskInHand} from '../src/device/wholeDisk.web';
 import type {SignInKeys} from '../src/sync/Workspace';
 
 // This file is small, so it runs while the browser is still fetching and compiling the app.

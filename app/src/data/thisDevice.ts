@@ -1,10 +1,9 @@
 import {showToast} from '../components/ui/toasts';
-import {diskOf} from '../device/disks';
 import {newId} from '../device/ids';
 import {watchNetwork} from '../device/network';
 import {tellOtherTabs, watchOtherTabs} from '../device/otherTabs';
+import {diskOf, readWholeDisk} from '../device/personDisk';
 import {dropPhoto, photoPart} from '../device/photoFiles';
-import {readWholeDisk} from '../device/wholeDisk';
 import type {DevicePorts} from '../sync/devicePorts';
 
 export const thisDevice: DevicePorts = {

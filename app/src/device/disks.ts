@@ -1,12 +1,9 @@
-import {type AsyncStorage, createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+
+export type Disk = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'>;
 
 /** What a disk holds, by key. */
 export type DiskTexts = Record<string, string | null>;
 
+/** There is one database for each person who has signed in here. */
 export const diskNameOf = (userId: string): string => `person-${userId}`;
-
-/** One database for each person who has signed in here. */
-export const diskOf = (userId: string): AsyncStorage => createAsyncStorage(diskNameOf(userId));
-
-/** What belongs to the device and to no person. */
-export const deviceDisk = (): AsyncStorage => createAsyncStorage('device');

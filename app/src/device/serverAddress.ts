@@ -1,4 +1,4 @@
-import {deviceDisk} from './disks';
+import {deviceDisk} from './deviceDisk';
 
 /** A phone is told where the plant's server is. A browser got the app from it. */
 export const addressIsAsked: boolean = true;

@@ -7,8 +7,8 @@ import {
   persistReducer,
   persistStore,
 } from 'redux-persist';
-import type {DiskTexts} from '../device/disks';
-import {type Disk, type Entries, KeyedDisk} from './KeyedDisk';
+import type {Disk, DiskTexts} from '../device/disks';
+import {type Entries, KeyedDisk} from './KeyedDisk';
 
 /**
  * The format of what a device stores. To change it, raise the number and add a step from the

@@ -1,7 +1,4 @@
-import type {AsyncStorage} from '@react-native-async-storage/async-storage';
-import type {DiskTexts} from '../device/disks';
-
-export type Disk = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'>;
+import type {Disk, DiskTexts} from '../device/disks';
 
 /** The keys of one slice. Undefined stands for a key that is gone. */
 export type Entries = Record<string, unknown>;

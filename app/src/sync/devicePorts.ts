@@ -1,6 +1,5 @@
 import type {ToastMessage} from '../components/ui/toasts';
-import type {DiskTexts} from '../device/disks';
-import type {Disk} from '../redux/KeyedDisk';
+import type {Disk, DiskTexts} from '../device/disks';
 
 /** All that syncing needs from the device that it runs on. */
 export interface DevicePorts {

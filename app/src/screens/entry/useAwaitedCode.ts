@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@mmt/domain';
 import {useEffect, useState} from 'react';
-import {deviceDisk} from '../../device/disks';
+import {deviceDisk} from '../../device/deviceDisk';
 
 const KEY = 'awaitedCode';
 const CODE_LASTS_MS = 10 * MINUTE_MS;
