@@ -2,7 +2,7 @@ import reactNative from '@react-native/eslint-config/flat';
 import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
 import importX from 'eslint-plugin-import-x';
 
-const SOURCE = ['domain/src/**', 'server/src/**', 'app/src/**'].map(
+const SOURCE = ['domain/src/**', 'server/src/**', 'app/src/**', 'demo/**'].map(
   folder => `${folder}/*.{ts,tsx}`,
 );
 
@@ -22,6 +22,7 @@ const APP_LAYERS = [
 ].map(layer => `app/src/${layer}`);
 
 const zones = [
+  {target: ['domain/src', 'server/src', 'app/src'], from: 'demo'},
   {target: 'domain/src', from: ['server', 'app']},
   {target: 'server/src', from: 'app'},
   {target: 'server/src/db', from: 'server/src/features'},

@@ -9,7 +9,6 @@ import {VitePWA} from 'vite-plugin-pwa';
 import {startChunks} from './scripts/startChunks.mts';
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
-const outDir = here('../dist/web');
 const reactNativeWeb = dirname(
   createRequire(import.meta.url).resolve('react-native-web/package.json'),
 );
@@ -23,6 +22,7 @@ const precompress: Plugin = {
     order: 'post',
     sequential: true,
     handler() {
+      const {outDir} = this.environment.config.build;
       for (const name of readdirSync(outDir, {recursive: true, encoding: 'utf8'})) {
         if (/\.(js|css|html|wasm|svg)$/.test(name)) {
           const bytes = readFileSync(join(outDir, name));
@@ -58,10 +58,9 @@ export default defineConfig(({mode}) => ({
     ],
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes: {'.js': 'jsx'}}},
-  server: {proxy: {'^/(?!app/)': {target: 'http://127.0.0.1:8080', ws: true}}},
   worker: {format: 'es'},
   build: {
-    outDir,
+    outDir: here('../dist/web'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 1200,

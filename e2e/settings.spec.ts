@@ -96,8 +96,8 @@ demoTest(
   'the demo’s fault switch stays in reach while it is on, after a reload too',
   async ({server, visit}) => {
     const anyone = new ApiCaller(server.url);
-    const {token, user} = await anyone.post('/demo/signin', {role: 'requester'});
-    const page = await visit({id: user.id, token}, 'settings');
+    const page = await visit(null, 'settings');
+    await button(page, 'Enter as requester').click();
     const offline = page.getByRole('switch', {name: 'Server offline'});
     const notice = text(page, /Changes here need a connection/);
     await offline.click();

@@ -86,7 +86,9 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
       ...options.env,
       ...(port && {PORT: port}),
     };
-    const command = [join(repositoryRoot(), 'dist/server/cli.js'), options.demo ? 'demo' : 'serve'];
+    const command = options.demo
+      ? ['--import', 'tsx', join(repositoryRoot(), 'demo/demoCommand.ts')]
+      : [join(repositoryRoot(), 'dist/server/cli.js'), 'serve'];
     child = spawn(process.execPath, command, {env, stdio: ['ignore', 'pipe', 'pipe']});
     child.stdout?.setEncoding('utf8').on('data', text => (printed.stdout += text));
     child.stderr?.setEncoding('utf8').on('data', text => (printed.stderr += text));

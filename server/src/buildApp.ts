@@ -10,7 +10,6 @@ import {signInRoutes} from './features/accounts/signInRoutes';
 import {analyticsRoutes} from './features/analytics/analyticsRoutes';
 import {reportThread} from './features/analytics/reportThread';
 import {assetRoutes} from './features/assets/assetRoutes';
-import {addDemo} from './features/demo/demoRoutes';
 import {liveRoutes} from './features/live/liveRoutes';
 import {socketPush} from './features/live/socketPush';
 import {noticeRoutes} from './features/notices/noticeRoutes';
@@ -41,10 +40,11 @@ export interface AppOptions {
   /** The folder of the built workers, for reports and photos. */
   workerDir: URL;
   tls?: {cert: Buffer; key: Buffer};
-  demo?: boolean;
+  /** Adds to the server. Its hooks run before a caller's token is checked. */
+  extend?(app: Api, backend: Backend): Promise<void>;
 }
 
-const healthSchema = z.object({status: z.literal('ok'), demo: z.boolean()});
+const healthSchema = z.object({status: z.literal('ok')});
 
 function createFastify({logLevel, tls}: AppOptions): Api {
   const app = Fastify({
@@ -71,7 +71,7 @@ function createFastify({logLevel, tls}: AppOptions): Api {
 
 /** The whole server, ready to listen. */
 export async function buildApp(options: AppOptions): Promise<{app: Api; backend: Backend}> {
-  const {engine, mailer, workerDir, clock = () => new Date(), demo = false} = options;
+  const {engine, mailer, workerDir, clock = () => new Date()} = options;
   const app = createFastify(options);
   const backend = {engine, clock, push: options.push ?? socketPush(engine, app.log)};
 
@@ -79,9 +79,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await applySchemas(app);
   await app.register(websocket, {options: {maxPayload: 1024}});
   answerErrors(app, backend);
-  if (demo) {
-    addDemo(app, backend);
-  }
+  await options.extend?.(app, backend);
   guardRoutes(app, backend);
   await limitRate(app, options.requestsPerMinute);
 
@@ -120,7 +118,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
     },
     async () => {
       await engine.db.selectFrom('schemaVersions').select('version').execute();
-      return {status: 'ok' as const, demo};
+      return {status: 'ok' as const};
     },
   );
   app.get('/openapi.json', {config: PUBLIC, schema: {summary: 'This description'}}, async () =>

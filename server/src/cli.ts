@@ -7,7 +7,7 @@ import {keepHeapSmall} from './smallHeap';
 keepHeapSmall();
 
 // Each command loads only what it needs, and only now that the heap is held small.
-const serving = () => import('./launch');
+const serving = () => import('./serveCommand');
 const backups = () => import('./backup/backupCommands');
 
 const SETTINGS_HELP = `
@@ -21,7 +21,7 @@ Settings, as environment variables:
   RATE_LIMIT           requests a minute for each person (200000)
 
 Examples:
-  machine-maintenance demo
+  machine-maintenance serve
   HOST=0.0.0.0 DATA_DIR=/var/lib/maintenance machine-maintenance serve
   DATA_DIR=/var/lib/maintenance machine-maintenance backup monday.tar.gz
 
@@ -37,12 +37,7 @@ const program = new Command('machine-maintenance')
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(async () => (await serving()).launch({demo: false}));
-
-program
-  .command('demo')
-  .description('serve a sample plant from memory, to this computer only')
-  .action(async () => (await serving()).launch({demo: true}));
+  .action(async () => (await serving()).serve());
 
 program
   .command('backup')
@@ -56,10 +51,4 @@ program
   .argument('<file>', 'a file that backup wrote')
   .action(async (file: string) => (await backups()).restore(file));
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  const {StartupError} = await import('./settings');
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
-}
+await program.parseAsync().catch(async error => (await import('./settings')).failToStart(error));

@@ -4,6 +4,11 @@ import * as z from 'zod';
 /** A reason not to start, which the command line prints as one line. */
 export class StartupError extends Error {}
 
+export function failToStart(error: unknown): never {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}
+
 const whole = (min: number, max: number): z.ZodType<number, string> => {
   const message = `must be a whole number from ${min} to ${max}`;
   return z

@@ -78,7 +78,7 @@ test('SIGTERM closes sockets and ends cleanly, and the logs hold no secret', asy
 test('a real server has none of the demo', async () => {
   const {server} = await serve();
   const stranger = new ApiCaller(server.url);
-  expect(await stranger.get('/health')).toEqual({status: 'ok', demo: false});
+  expect(await stranger.get('/health')).toEqual({status: 'ok'});
   expect((await stranger.send('POST', '/demo/signin', {role: 'manager'})).status).toBe(404);
   expect((await stranger.send('PUT', '/demo/faults', {offline: true})).status).toBe(404);
   expect(Object.keys((await stranger.get('/openapi.json')).paths).join()).not.toContain('demo');

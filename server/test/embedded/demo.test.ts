@@ -19,7 +19,7 @@ const signIn = async (role: string) =>
 
 test('it ignores the real settings, and gives each role a plant with work in it', async () => {
   expect(readdirSync(server.dataDir)).toEqual([]);
-  expect(await stranger.get('/health')).toEqual({status: 'ok', demo: true});
+  expect(server.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
   for (const role of ['requester', 'technician']) {
     expect((await (await signIn(role)).all('/workorders')).length).toBeGreaterThan(5);
   }

@@ -1,5 +1,5 @@
 import {codeRequestInput, type SignedIn} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {askForCode} from '../../api/account/signInCalls';
 import {FormText} from '../../components/plant/FormFields';
 import {useForm} from '../../components/plant/useForm';
@@ -7,7 +7,6 @@ import {Banner} from '../../components/ui/Banner';
 import {Button} from '../../components/ui/Buttons';
 import {addressIsAsked} from '../../device/serverAddress';
 import {CodeStep} from './CodeStep';
-import {DemoEntrance} from './DemoEntrance';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 import {forgetAwaitedCode, useAwaitedCode} from './useAwaitedCode';
@@ -18,6 +17,8 @@ interface SignInScreenProps {
   why?: string;
   onSignedIn(signedIn: SignedIn): Promise<void>;
   onChangeAddress(): void;
+  /** Shown above the form. */
+  children?: ReactNode;
 }
 
 export function SignInScreen({
@@ -25,6 +26,7 @@ export function SignInScreen({
   why,
   onSignedIn,
   onChangeAddress,
+  children,
 }: SignInScreenProps): ReactElement {
   const [sentTo, setSentTo] = useAwaitedCode();
   const form = useForm({
@@ -51,7 +53,7 @@ export function SignInScreen({
       message="Report a machine, fix it, and follow the work. We send you a code, so there is no password."
     >
       {why && <Banner tone="amber" title={why} />}
-      <DemoEntrance address={address} onSignedIn={onSignedIn} />
+      {children}
       <EntryPanel form={form} submitLabel="Send code">
         <FormText
           form={form}

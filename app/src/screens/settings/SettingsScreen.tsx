@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {GlassPanel} from '../../components/ui/Glass';
 import {GlyphTile} from '../../components/ui/Glyph';
@@ -8,21 +8,18 @@ import {OptionRow} from '../../components/ui/OptionRow';
 import {Avatar} from '../../components/ui/Pill';
 import {Facts, Section} from '../../components/ui/Section';
 import {useQueued} from '../../data/queueHooks';
-import {useIsDemo} from '../../data/useIsDemo';
 import {useMe, useMoney, useOrganization, useWorkspace} from '../../data/workspaceHooks';
 import {capitalized, counted} from '../../format/words';
-import {FaultSwitch} from './components/FaultSwitch';
 import {NameSheet} from './components/NameSheet';
 import {NoticeToggles} from './components/NoticeToggles';
 import {WaysOut} from './components/WaysOut';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({children}: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
   const {address} = useWorkspace().http;
   const me = useMe();
   const money = useMoney();
   const {name, currency, timeZone} = useOrganization();
-  const demo = useIsDemo(address);
   const unsent = useQueued().length;
   const [renaming, setRenaming] = useState(false);
 
@@ -44,7 +41,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('Sync')}
         />
       </GlassPanel>
-      {demo && <FaultSwitch />}
+      {children}
       <NoticeToggles />
       <Section title="Organization">
         <GlassPanel>

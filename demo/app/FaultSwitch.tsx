@@ -1,14 +1,15 @@
 import {type ReactElement, useCallback, useEffect, useState} from 'react';
-import {changeFaults, type Faults, readFaults} from '../../../api/demo/faultCalls';
-import {failureText} from '../../../api/Http';
-import {LoadFailed} from '../../../components/ui/Blank';
-import type {Choice} from '../../../components/ui/ChoiceSheet';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {PickerBox} from '../../../components/ui/PickerBox';
-import {Placeholders} from '../../../components/ui/Placeholders';
-import {Section} from '../../../components/ui/Section';
-import {Toggle} from '../../../components/ui/Toggles';
-import {useWorkspace} from '../../../data/workspaceHooks';
+import {failureText} from '../../app/src/api/Http';
+import {LoadFailed} from '../../app/src/components/ui/Blank';
+import type {Choice} from '../../app/src/components/ui/ChoiceSheet';
+import {GlassPanel} from '../../app/src/components/ui/Glass';
+import {PickerBox} from '../../app/src/components/ui/PickerBox';
+import {Placeholders} from '../../app/src/components/ui/Placeholders';
+import {Section} from '../../app/src/components/ui/Section';
+import {Toggle} from '../../app/src/components/ui/Toggles';
+import {useWorkspace} from '../../app/src/data/workspaceHooks';
+import type {Faults} from '../faults';
+import {changeFaults, readFaults} from './demoCalls';
 
 const DELAYS: Choice<string>[] = [
   {value: '0', label: 'None'},

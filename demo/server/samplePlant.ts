@@ -8,16 +8,16 @@ import {
   type PlanInput,
   type Status,
 } from '@mmt/domain';
-import {type Backend, type PlantWrite, writeAccounts, writePlant} from '../../db/plant';
-import {foundOrganization} from '../accounts/membership';
-import {accountFor} from '../accounts/profiles';
-import {createAsset, recordMeter} from '../assets/assetWrites';
-import {changeOrder, createOrder} from '../orders/orderWrites';
-import {createPart} from '../parts/catalogue';
-import {namedAs} from '../people/members';
-import {generateOrder} from '../plans/generate';
-import {loadPlan} from '../plans/planRows';
-import {createPlan} from '../plans/planWrites';
+import {type Backend, type PlantWrite, writeAccounts, writePlant} from '../../server/src/db/plant';
+import {foundOrganization} from '../../server/src/features/accounts/membership';
+import {accountFor} from '../../server/src/features/accounts/profiles';
+import {createAsset, recordMeter} from '../../server/src/features/assets/assetWrites';
+import {changeOrder, createOrder} from '../../server/src/features/orders/orderWrites';
+import {createPart} from '../../server/src/features/parts/catalogue';
+import {namedAs} from '../../server/src/features/people/members';
+import {generateOrder} from '../../server/src/features/plans/generate';
+import {loadPlan} from '../../server/src/features/plans/planRows';
+import {createPlan} from '../../server/src/features/plans/planWrites';
 import {
   SAMPLE_ASSETS,
   SAMPLE_ORDERS,

@@ -1,22 +1,17 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Refusal, ROLES, signedInSchema} from '@mmt/domain';
 import * as z from 'zod';
-import {type Backend, writeAccounts} from '../../db/plant';
-import {type Api, PUBLIC} from '../../http/shapes';
-import {signIn} from '../accounts/signInRoutes';
+import {type Backend, writeAccounts} from '../../server/src/db/plant';
+import {type Api, PUBLIC} from '../../server/src/http/shapes';
+import {signIn} from '../../server/src/features/accounts/signInRoutes';
+import {type Faults, faultsSchema} from '../faults';
 import {SAMPLE_SIGN_INS} from './sampleData';
-
-const faultsSchema = z.object({
-  latencyMs: z.int().min(0).max(60_000),
-  offline: z.boolean(),
-  status: z.int().min(400).max(599).nullable(),
-});
 
 const SPARED = /^\/(demo\/|app(\/|$|\?)|$|\?)/;
 
-/** One-tap sign-in and the fault switch. Call it before the guard, so that faults come first. */
+/** One-tap sign-in and the fault switch. */
 export function addDemo(app: Api, backend: Backend): void {
-  let faults: z.infer<typeof faultsSchema> = {latencyMs: 0, offline: false, status: null};
+  let faults: Faults = {latencyMs: 0, offline: false, status: null};
 
   app.addHook('onRequest', async (request, reply) => {
     if (SPARED.test(request.url)) {

@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+import {SettingsScreen as PlainSettings} from '../../app/src/screens/settings/SettingsScreen';
+import {FaultSwitch} from './FaultSwitch';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <PlainSettings>
+      <FaultSwitch />
+    </PlainSettings>
+  );
+}

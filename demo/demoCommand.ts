@@ -1,0 +1,4 @@
+import {failToStart} from '../server/src/settings';
+import {announce, launchDemo} from './server/launchDemo';
+
+announce(await launchDemo(process.env.PORT).catch(failToStart));
