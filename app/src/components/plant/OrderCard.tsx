@@ -14,11 +14,12 @@ import {GlyphLine, Pill} from '../ui/Pill';
 import {Facts} from '../ui/Section';
 import {Txt} from '../ui/Txt';
 import {PendingMark, PeopleMark, PriorityMark, StatusMark} from './Marks';
-import {standingLine} from './standing';
+import {useStandingLine} from './standing';
 
 export const OrderCard = memo(({order, now}: {order: ShownOrder; now: string}): ReactElement => {
   const navigation = useNavigation();
   const nameOf = useNameOf();
+  const standingLine = useStandingLine();
   return (
     <GlassTap testID="order-card" onPress={() => navigation.navigate('Order', {id: order.id})}>
       <Column gap="xs">
@@ -53,7 +54,7 @@ export const OrderCard = memo(({order, now}: {order: ShownOrder; now: string}): 
         ]}
       />
       <Txt kind="small" quiet numberOfLines={2}>
-        {standingLine(order, nameOf, now)}
+        {standingLine(order, now)}
       </Txt>
     </GlassTap>
   );

@@ -9,7 +9,7 @@ import {colors} from '../../theme/tokens';
 import type {TableColumn} from '../ui/DataTable';
 import {Txt} from '../ui/Txt';
 import {PendingMark, PeopleMark, PriorityMark, StatusMark} from './Marks';
-import {standingLine} from './standing';
+import {useStandingLine} from './standing';
 
 /** Under this width the asset and the age move under the title and the number. */
 const ALL_COLUMNS_FROM = 1280;
@@ -29,6 +29,7 @@ const downMark = (order: ShownOrder): string | false =>
 /** An order as a row of the table that a wide screen shows in place of cards. */
 export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
   const nameOf = useNameOf();
+  const standingLine = useStandingLine();
   const roomy = useWindowDimensions().width >= ALL_COLUMNS_FROM;
   const columns: (TableColumn<ShownOrder> | false)[] = [
     {
@@ -52,7 +53,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
           </Txt>
           {!roomy && <Aside alarm={downMark(order)}>{order.asset.name}</Aside>}
           <Aside alarm={!roomy && isOverdue(order, now) && 'Overdue'}>
-            {standingLine(order, nameOf, now)}
+            {standingLine(order, now)}
           </Aside>
           {order.pending && <PendingMark />}
         </>

@@ -1,11 +1,19 @@
 import {type OrderRow, UNNUMBERED} from '@mmt/domain';
+import {useNameOf} from '../../data/directoryHooks';
+import {useMe} from '../../data/workspaceHooks';
 import {whenText} from '../../format/dates';
-import {listed} from '../../format/words';
+import {capitalized, listed} from '../../format/words';
 
-/** Where an order stands, in one line. */
-export function standingLine(order: OrderRow, nameOf: (id: string) => string, now: string): string {
+interface Reader {
+  id: string;
+  nameOf(id: string): string;
+}
+
+function standingLine(order: OrderRow, now: string, reader: Reader): string {
   const when = whenText(order.statusAt, now);
-  const crew = listed(order.assigneeIds.map(nameOf));
+  const others = order.assigneeIds.filter(id => id !== reader.id).map(reader.nameOf);
+  const own = others.length < order.assigneeIds.length;
+  const crew = listed(own ? ['you', ...others] : others);
   if (order.number === UNNUMBERED && order.status === 'open') {
     return 'Not sent yet: maintenance has not been told';
   }
@@ -15,7 +23,7 @@ export function standingLine(order: OrderRow, nameOf: (id: string) => string, no
     case 'assigned':
       return `Assigned to ${crew}${order.dueAt ? `, due ${whenText(order.dueAt, now)}` : ''}`;
     case 'in_progress':
-      return `${crew} ${order.assigneeIds.length > 1 ? 'are' : 'is'} on it, since ${when}`;
+      return `${own ? capitalized(crew) : crew} ${own || others.length > 1 ? 'are' : 'is'} on it, since ${when}`;
     case 'on_hold':
       return `On hold: ${order.holdNote}, since ${when}`;
     case 'resolved':
@@ -25,4 +33,10 @@ export function standingLine(order: OrderRow, nameOf: (id: string) => string, no
     case 'cancelled':
       return `Cancelled ${when}`;
   }
+}
+
+/** Says in one line where an order stands. */
+export function useStandingLine(): (order: OrderRow, now: string) => string {
+  const reader = {id: useMe().id, nameOf: useNameOf()};
+  return (order, now) => standingLine(order, now, reader);
 }

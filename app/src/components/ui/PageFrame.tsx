@@ -47,6 +47,8 @@ export function PageFrame(props: PageFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const lane = [styles.lane, (form || props.narrow) && styles.formLane];
+  // On a wide screen a short form's button follows its last field.
+  const snug = wide && form;
   const homeBar = onBack || wide ? insets.bottom : 0;
   const clearance = floating ? FLOATING_CLEARANCE : space.lg + (footer ? 0 : homeBar);
   return (
@@ -83,6 +85,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
         </Column>
         {scroll ? (
           <ScrollView
+            style={snug && styles.snug}
             keyboardShouldPersistTaps="handled"
             refreshControl={
               onRefresh && <RefreshControl refreshing={false} onRefresh={onRefresh} />
@@ -101,7 +104,12 @@ export function PageFrame(props: PageFrameProps): ReactElement {
           </Column>
         )}
         {footer ? (
-          <View style={[styles.footer, {paddingBottom: homeBar + space.md}]}>
+          <View
+            style={[
+              !snug && styles.footer,
+              {paddingTop: space.md, paddingBottom: homeBar + space.md},
+            ]}
+          >
             <Column gap="sm" style={lane}>
               {footer}
             </Column>
@@ -120,9 +128,10 @@ const styles = StyleSheet.create({
   lane: {width: '100%', maxWidth: sizes.page, alignSelf: 'center', paddingHorizontal: space.lg},
   formLane: {maxWidth: sizes.form},
   top: {paddingVertical: space.sm},
-  bar: {minHeight: sizes.touch},
+  bar: {minHeight: sizes.touch, alignContent: 'center'},
   titles: {minWidth: textWidth(120)},
   body: {gap: space.xl, paddingTop: space.sm},
   formBody: {gap: space.md, paddingTop: space.xs},
-  footer: {paddingTop: space.md, backgroundColor: colors.glassStrong, boxShadow: shadows.upward},
+  snug: {flexGrow: 0},
+  footer: {backgroundColor: colors.glassStrong, boxShadow: shadows.upward},
 });

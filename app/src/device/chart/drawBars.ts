@@ -25,7 +25,7 @@ function optionFor({bars, look}: BarPicture, width: number): Record<string, unkn
   const valueRoom = Math.max(...bars.map(bar => bar.valueText.length)) * CHARACTER_WIDTH + 12;
   return {
     animation: false,
-    grid: {left: 0, bottom: 0, top: sideways ? 0 : 24, right: sideways ? valueRoom : 0},
+    grid: {left: 0, bottom: 4, top: sideways ? 0 : 24, right: sideways ? valueRoom : 0},
     xAxis: sideways ? amounts : names,
     yAxis: sideways ? names : amounts,
     series: {

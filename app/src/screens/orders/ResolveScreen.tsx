@@ -13,7 +13,7 @@ import {FormNumber, FormPicker, FormText} from '../../components/plant/FormField
 import {FormPage} from '../../components/plant/FormFrames';
 import {PhotoField, STILL_PREPARING} from '../../components/plant/photos/PhotoField';
 import type {PushedProps} from '../../components/plant/routing';
-import {standingLine} from '../../components/plant/standing';
+import {useStandingLine} from '../../components/plant/standing';
 import {useStayOpen} from '../../components/plant/unsaved';
 import {useForm} from '../../components/plant/useForm';
 import {Banner} from '../../components/ui/Banner';
@@ -43,6 +43,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const {queue, store} = useWorkspace();
   const me = useMe();
   const nameOf = useNameOf();
+  const standingLine = useStandingLine();
   const [opened] = useState(order);
   const gone = !useHeldOrder(order.id);
   const [preparing, setPreparing] = useState(false);
@@ -118,7 +119,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
         <Banner
           tone="amber"
           title="This order has moved on"
-          message={gone ? OFF_THE_ORDER : standingLine(order, nameOf, order.statusAt)}
+          message={gone ? OFF_THE_ORDER : standingLine(order, order.statusAt)}
         />
       )}
       <GlassPanel>

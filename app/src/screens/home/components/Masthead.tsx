@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useGoToSection} from '../../../components/plant/routing';
 import {GlyphButton} from '../../../components/ui/Buttons';
-import {Row} from '../../../components/ui/Flex';
+import {Row, useWide} from '../../../components/ui/Flex';
 import {Bell, Check, WifiOff} from '../../../components/ui/glyphs';
 import {Avatar, Pill} from '../../../components/ui/Pill';
 import {Tap} from '../../../components/ui/Tap';
@@ -15,10 +15,12 @@ export function Masthead(): ReactElement {
   const navigation = useNavigation();
   const goToSection = useGoToSection();
   const unread = usePersonal(state => state.directory.notices?.unread ?? 0);
+  const {name} = useOrganization();
+  const namedInSidebar = useWide();
   return (
     <Row>
-      <Txt kind="lead" heading={1} numberOfLines={2} fill>
-        {useOrganization().name}
+      <Txt kind={namedInSidebar ? 'title' : 'lead'} heading={1} numberOfLines={2} fill>
+        {namedInSidebar ? 'Home' : name}
       </Txt>
       <GlyphButton
         label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}

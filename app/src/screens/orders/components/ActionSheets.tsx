@@ -36,7 +36,7 @@ export function ActionSheets({
       return (
         <AskSheet
           title="Verify the machine first?"
-          message={`Scan its tag to be sure that you are at ${order.asset.name} (${order.asset.tag}).`}
+          message={`Scan its tag to be sure that you are at\n${order.asset.name} (${order.asset.tag}).`}
           onClose={dismiss}
           dismiss={{label: 'Skip and start', onPress: () => attempt('start')}}
           confirm={{

@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {PlantPage} from '../../../components/plant/PlantPage';
-import {standingLine} from '../../../components/plant/standing';
+import {useStandingLine} from '../../../components/plant/standing';
 import {Blank} from '../../../components/ui/Blank';
 import {Clock} from '../../../components/ui/glyphs';
-import {useNameOf} from '../../../data/directoryHooks';
 import {useNow} from '../../../data/useNow';
 import {subjectOf} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
 
 /** In the place of a form that the order's status does not allow. */
 export function MovedOn({title, order}: {title: string; order: ShownOrder}): ReactElement {
-  const message = standingLine(order, useNameOf(), useNow());
+  const standingLine = useStandingLine();
+  const message = standingLine(order, useNow());
   return (
     <PlantPage title={title} subtitle={subjectOf(order)}>
       <Blank glyph={Clock} title="This can’t be done now" message={message} />
