@@ -9,6 +9,8 @@ import {
 
 /** The pieces of a query that SQLite and PostgreSQL spell differently. */
 export interface Dialect {
+  /** Whether it reads the tables of a cross join in the order in which they are written. */
+  keepsJoinOrder: boolean;
   /** Ends a select that locks its rows until the transaction ends. */
   rowLock: Expression<unknown>;
   /** `column in (values)`, where the select of values runs once however few rows are expected. */
@@ -49,6 +51,7 @@ function wordsFrom(start: string): Expression<string> {
 }
 
 const SQLITE: Dialect = {
+  keepsJoinOrder: true,
   rowLock: sql``,
   among: (column, values) => sql`${sql.ref(column)} in ${values}`,
   matching: starts =>
@@ -58,6 +61,7 @@ const SQLITE: Dialect = {
 };
 
 const POSTGRES: Dialect = {
+  keepsJoinOrder: false,
   rowLock: sql`for no key update`,
   among: (column, values) => sql`${sql.ref(column)} = any(array${values})`,
   matching: starts =>

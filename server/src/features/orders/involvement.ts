@@ -31,22 +31,28 @@ export const isTie = (
   eb.and([eb(`${table}.userId`, '=', userId), ...(as ? [eb(`${table}.${as}`, '=', 1)] : [])]);
 
 /**
- * True of a row of `table` whose order has this tie. The offset makes PostgreSQL look each one up
- * and stop with the page, where it might read all of the person's orders for each.
+ * The offset makes PostgreSQL look each one up and stop with the page, where it might read all of
+ * the person's orders for each.
  */
-export const hasTie = (
-  tie: Tie,
-  table: 'orders' | 'orderPeople' | 'ofAsset' = 'orders',
-): Expression<SqlBool> =>
+export const tieExists = (tie: Tie, ...ofOrder: Expression<SqlBool>[]): Expression<SqlBool> =>
   eb.exists(
     eb
       .selectFrom('orderPeople as tied')
       .select('tied.number')
-      .whereRef('tied.status', '=', `${table}.status`)
-      .whereRef('tied.number', '=', `${table}.number`)
-      .where(isTie(tie, 'tied'))
+      .where(eb.and([...ofOrder, isTie(tie, 'tied')]))
       .limit(sql.lit(1))
       .offset(sql.lit(0)),
+  );
+
+/** True of a row of `table` whose order has this tie. */
+export const hasTie = (
+  tie: Tie,
+  table: 'orders' | 'orderPeople' | 'ofAsset' = 'orders',
+): Expression<SqlBool> =>
+  tieExists(
+    tie,
+    eb('tied.status', '=', eb.ref(`${table}.status`)),
+    eb('tied.number', '=', eb.ref(`${table}.number`)),
   );
 
 /** The people of whom the domain's `canTakeWork` is false. */

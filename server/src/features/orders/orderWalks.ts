@@ -9,7 +9,7 @@ import {
 } from 'kysely';
 import {dialectOf} from '../../db/dialects';
 import type {PlantDb, PlantTables} from '../../db/tables';
-import {hasTie, isTie, type Tie} from './involvement';
+import {hasTie, isTie, type Tie, tieExists} from './involvement';
 import {urgencyKeysOf} from './orderRows';
 
 const eb = expressionBuilder<PlantTables, 'orders'>();
@@ -61,16 +61,23 @@ export const keyColumn = (keys: Walk['keys'], name: string): RawBuilder<number> 
 
 function throughSearch(db: PlantDb, wanted: Wanted, {words, offset}: Search): Walk {
   const {statuses, assetId, ties} = wanted;
+  const number = sql<number>`"orderSearch".rowid - ${offset}`;
+  const dialect = dialectOf(db);
+  // Asked of the match before the join, a tie spares reading the many orders of other people.
+  const isTied = (tie: Tie): Expression<SqlBool> =>
+    dialect.keepsJoinOrder
+      ? tieExists(tie, isOneOf('tied.status', statuses), sql`tied.number = ${number}`)
+      : hasTie(tie);
   const rows = subquery
     .selectFrom('orderSearch')
     .crossJoin('orders')
-    .where(dialectOf(db).matching(words))
-    .where('orders.number', '=', sql<number>`"orderSearch".rowid - ${offset}`)
+    .where(dialect.matching(words))
+    .where('orders.number', '=', number)
     .where(
       eb.and([
         isOneOf('orders.status', statuses),
         ...(assetId ? [eb('orders.assetId', '=', assetId)] : []),
-        ...ties.map(tie => hasTie(tie)),
+        ...ties.map(isTied),
         ...ownFilters(wanted),
       ]),
     );
