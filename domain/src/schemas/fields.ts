@@ -70,8 +70,15 @@ export const tagField = textField('Tag', 1, LIMITS.tag);
 
 export const flagParam = z.stringbool('Use true or false.');
 
+const PAGE_SIZES = `limit must be a whole number from 1 to ${LIMITS.pageMax}.`;
+
 export const pageQuery = z.object({
-  limit: z.coerce.number().int().min(1).max(LIMITS.pageMax).default(LIMITS.pageDefault),
+  limit: z.coerce
+    .number(PAGE_SIZES)
+    .int(PAGE_SIZES)
+    .min(1, PAGE_SIZES)
+    .max(LIMITS.pageMax, PAGE_SIZES)
+    .default(LIMITS.pageDefault),
   cursor: z.string().max(1000).optional(),
 });
 

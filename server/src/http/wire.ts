@@ -99,7 +99,12 @@ export async function applySchemas(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Machine Maintenance', version},
+      info: {
+        title: 'Machine Maintenance',
+        version,
+        description:
+          'A signed-in write may carry the header `Idempotency-Key: UUID`. Sent again with the same key, it gets its first answer and changes nothing.',
+      },
       components: {securitySchemes: {token: {type: 'http', scheme: 'bearer'}}},
     },
     transform: ({schema = {}, ...rest}) => {

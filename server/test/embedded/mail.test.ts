@@ -35,10 +35,17 @@ test("codes and invites go through the plant's mail server, and its refusal is r
 
   const manager = await signInAs({url: server.url, codeFor}, freshEmail(), 'Sample Manager');
   await manager.post('/orgs', {name: 'Plant\r\nBcc: other@example.com', currency: 'EUR'});
-  const {email} = await manager.post('/invites', {email: freshEmail(), role: 'technician'});
+  const email = freshEmail();
+  await manager.send(
+    'POST',
+    '/invites',
+    {email, role: 'technician'},
+    {'x-forwarded-proto': 'https'},
+  );
   const invite = await mailFor(email);
   const [headers] = invite.raw.split('\r\n\r\n');
   expect(invite).toEqual({to: [email], raw: expect.stringContaining('Sample Manager invited you')});
+  expect(invite.raw.replaceAll('=\r\n', '')).toContain(`https://${new URL(server.url).host}/app/`);
   expect(headers).toContain('From: Maintenance <plant@example.com>');
   expect(headers).not.toContain('Bcc');
 

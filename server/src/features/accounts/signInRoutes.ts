@@ -39,7 +39,8 @@ export async function signInRoutes(
       } catch (error) {
         request.log.error({err: error}, 'The mail server did not take a sign-in code');
         await withdrawCode(backend.engine.db, issued);
-        const message = 'The mail server did not take the code. Check the address and try again.';
+        const message =
+          'The mail server did not take the code. Check the address. If it is right, tell whoever runs this server.';
         throw new Refusal(503, 'mail_failed', message);
       }
       return reply.code(204).send();

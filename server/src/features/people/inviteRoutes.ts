@@ -40,7 +40,8 @@ export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promis
           .executeTakeFirstOrThrow(),
       );
       const invite = await reply.code(201).commit(plant => invitePerson(plant, request.body));
-      const appUrl = `${request.protocol}://${request.host}/app/`;
+      const proxiedTls = request.headers['x-forwarded-proto'] === 'https';
+      const appUrl = `${proxiedTls ? 'https' : request.protocol}://${request.host}/app/`;
       // The invite holds without its mail, since signing in with the address accepts it.
       mailer
         .sendInvite({...names, to: invite.email, role: invite.role, appUrl})
