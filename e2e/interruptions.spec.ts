@@ -176,3 +176,21 @@ test('a form that was reloaded closes to its order', async ({plant, visit}) => {
   await expect(heading(page)).toContainText('In progress');
   await expect(page).toHaveURL(new RegExp(`/orders/${id}$`));
 });
+
+test('a photo that one tab takes out of a draft still goes with the other tab’s request', async ({
+  plant,
+  visit,
+}) => {
+  const first = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  await field(first, 'Title').fill('With a photo');
+  await addFromGallery(first, await pictureFile('red', 64, 48));
+  await expect(text(first, 'Photos (1 of 5)')).toBeVisible();
+  const second = await first.context().newPage();
+  await second.goto('request');
+  await button(second, 'Remove photo 1').click();
+  await first.bringToFront();
+  await button(first, 'Submit request').click();
+  await expect
+    .poll(async () => (await plant.manager.get('/workorders?full=true')).items)
+    .toMatchObject([{attachments: [{uploadState: 'uploaded'}]}]);
+});

@@ -63,6 +63,7 @@ test('the installed app starts offline, and a technician does a whole job there'
   await expect(text(page, 'After photos (1 of 5)')).toBeVisible();
   await button(page, 'Resolve').click();
   await expect(heading(page)).toContainText('Resolved');
+  await expect(page).not.toHaveURL(/resolve/);
   await page.reload();
   await expectTotals(page, {Total: '€85.00'});
   await button(page, 'Offline · 5 changes waiting').click();

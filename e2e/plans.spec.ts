@@ -170,3 +170,25 @@ test('a list that fails to load says so, and Retry brings it', async ({plant, vi
   await button(page, 'Retry').or(part(page, 'plan-row')).dispatchEvent('click');
   await expect(text(page, 'Change the oil')).toBeVisible();
 });
+
+test('a meter plan starts one interval on, and once late is on Home and shows its order', async ({
+  plant,
+  visit,
+}) => {
+  const meter = `/assets/${plant.press.id}/meter`;
+  await plant.manager.post(meter, {hours: 1200});
+  const page = await visit(plant.manager, `plan-form?assetId=${plant.press.id}`);
+  await expect(button(page, /^Machine: Press 3/)).toBeVisible();
+  await field(page, 'Title').fill('Change the oil');
+  await page.getByRole('radio', {name: 'Meter hours'}).click();
+  await field(page, 'Interval in hours').fill('500');
+  await expect(field(page, 'Next due at reading')).toHaveValue('1700');
+  await button(page, 'Save plan').click();
+  await expect(text(page, 'Every 500 h')).toBeVisible();
+
+  await plant.manager.post(meter, {hours: 2300});
+  await page.goto('');
+  await part(page, 'plan-row').click();
+  await expect(text(page, 'Its current order')).toBeVisible();
+  await expect(part(page, 'order-card')).toContainText('#1');
+});

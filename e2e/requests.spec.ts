@@ -102,7 +102,7 @@ test('Submit points at what is missing, and a draft survives Back and a restart'
 
   await chooseMachine(page, 'Press 4');
   await field(page, 'Title').clear();
-  await button(page, 'Leaking').click();
+  await page.getByRole('checkbox', {name: 'Leaking'}).click();
   await addFromGallery(page, await pictureFile('green'));
   await expect(text(page, 'Photos (1 of 5)')).toBeVisible();
   await field(page, 'Description').fill('Under the <b>guard</b>');

@@ -3,6 +3,7 @@ import type {Failure} from '../api/Http';
 import {hideAllToasts} from '../components/ui/toasts';
 import {readSecret, writeSecret} from '../device/secureStore';
 import {readAddress, writeAddress} from '../device/serverAddress';
+import {revokeToken} from '../sync/revokeToken';
 import {type SignInKeys, Workspace} from '../sync/Workspace';
 import {thisDevice} from './thisDevice';
 
@@ -50,8 +51,9 @@ export class Gatekeeper {
   readonly signOut = async (): Promise<void> => {
     const {workspace} = this;
     this.workspace = undefined;
-    // It does not wait for the server. Offline the token is not revoked, but no one holds it any more.
-    workspace?.http.call({method: 'POST', url: '/auth/signout'}).catch(() => undefined);
+    if (workspace) {
+      void revokeToken(workspace.http, thisDevice);
+    }
     await this.leave(workspace);
   };
 

@@ -1,4 +1,4 @@
-import {useState, type ChangeEvent, type ReactElement} from 'react';
+import {useState, type ReactElement, type SyntheticEvent} from 'react';
 import {StyleSheet} from 'react-native';
 // @ts-expect-error react-native-web has no types. This makes a DOM element that takes its styles.
 import {unstable_createElement as createElement} from 'react-native-web';
@@ -8,26 +8,32 @@ const localText = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
 
 export function DateInput(props: DateInputProps): ReactElement {
-  const {label, value, mode, onChange, style, textStyle} = props;
-  // Half-typed text is not a date yet, and must not be overwritten while the person types.
-  const [typing, setTyping] = useState<string>();
-  const whole = value ? localText(value) : '';
+  const {label, value, mode, onChange, onNoDate, style, textStyle} = props;
+  // A year of one to three digits is not a date yet, and must not be overwritten while it is typed.
+  const [typed, setTyped] = useState('');
+  const whole = value ? localText(value) : typed;
+  const shown = mode === 'date' ? whole.slice(0, 10) : whole;
+
+  function report({
+    currentTarget: {value: text, validity},
+  }: SyntheticEvent<HTMLInputElement>): void {
+    if (!/^[1-9]\d{3}-/.test(text)) {
+      setTyped(text);
+      onNoDate(text === '' && !validity.badInput);
+    } else if (text !== shown) {
+      onChange(new Date(mode === 'date' ? `${text}T12:00` : text));
+    }
+  }
 
   return createElement('input', {
     type: mode === 'date' ? 'date' : 'datetime-local',
     'aria-label': label,
     max: mode === 'date' ? '9999-12-31' : '9999-12-31T23:59',
-    value: typing ?? (mode === 'date' ? whole.slice(0, 10) : whole),
+    value: shown,
     style: [styles.input, style, textStyle],
-    onBlur: () => setTyping(undefined),
-    onChange: ({target}: ChangeEvent<HTMLInputElement>) => {
-      const complete = /^[1-9]\d{3}-/.test(target.value);
-      setTyping(complete ? undefined : target.value);
-      if (complete) {
-        const time = mode === 'date' ? whole.slice(10) || 'T00:00' : '';
-        onChange(new Date(target.value + time));
-      }
-    },
+    onChange: report,
+    // Between empty and half-typed a browser reports no change.
+    onKeyUp: report,
   });
 }
 

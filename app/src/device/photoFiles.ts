@@ -2,7 +2,7 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {DocumentDirectoryPath, exists, mkdir, moveFile, unlink} from '@dr.pogodin/react-native-fs';
 import {LIMITS} from '@mmt/domain';
 import {useMemo} from 'react';
-import type {ImageSourcePropType} from 'react-native';
+import {Image, type ImageSourcePropType} from 'react-native';
 import {
   failWith,
   JPEG_QUALITY,
@@ -64,6 +64,10 @@ export async function dropPhoto(id: string): Promise<void> {
 export function useKeptPhoto(id: string): string | undefined {
   return uriOf(id);
 }
+
+/** Brings a photo into the system's cache. `Image.prefetch` cannot send the token. */
+export const cachePhoto = (url: string, token: string): Promise<unknown> =>
+  Image.getSizeWithHeaders(url, {Authorization: `Bearer ${token}`});
 
 export function useRemotePhoto(url: string, token: string): ImageSourcePropType | undefined {
   // Android's Image sends headers only when the source is a list.

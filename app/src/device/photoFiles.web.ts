@@ -66,15 +66,14 @@ export function useKeptPhoto(id: string): string | undefined {
   return useBlobUrl(useCallback(() => photoPart(id), [id]));
 }
 
+async function download(url: string, token: string, signal?: AbortSignal): Promise<Blob | null> {
+  const reply = await fetch(url, {headers: {Authorization: `Bearer ${token}`}, signal});
+  return reply.ok ? reply.blob() : null;
+}
+
+export const cachePhoto: (url: string, token: string) => Promise<unknown> = download;
+
 export function useRemotePhoto(url: string, token: string): ImageSourcePropType | undefined {
-  const uri = useBlobUrl(
-    useCallback(
-      async (signal: AbortSignal) => {
-        const reply = await fetch(url, {headers: {Authorization: `Bearer ${token}`}, signal});
-        return reply.ok ? reply.blob() : null;
-      },
-      [url, token],
-    ),
-  );
+  const uri = useBlobUrl(useCallback(signal => download(url, token, signal), [url, token]));
   return useMemo(() => (uri ? {uri} : undefined), [uri]);
 }

@@ -19,8 +19,9 @@ export interface DateInputProps {
   label: string;
   value: Date | null;
   mode: 'date' | 'datetime';
-  /** In `date` mode the time of day stays as it was in `value`, or is midnight without one. */
   onChange: (date: Date) => void;
+  /** In a browser, where it is typed, the field can be empty or hold something that is no date. */
+  onNoDate: (empty: boolean) => void;
   style?: StyleProp<ViewStyle>;
   textStyle?: StyleProp<TextStyle>;
 }

@@ -10,6 +10,7 @@ import type {AnyRoute} from '../components/plant/routing';
 import {useWide} from '../components/ui/Flex';
 import {preloadEverything} from '../components/ui/lazily';
 import {useOpenNotice} from '../screens/inbox/useOpenNotice';
+import {useJobPhotos} from '../data/useJobPhotos';
 import {useMe, useWorkspace} from '../data/workspaceHooks';
 import {Stack} from '../device/pushStack';
 import {linksFor} from './links';
@@ -43,6 +44,7 @@ function Shell({state, children}: {state: NavigationState; children: ReactNode})
   const {push} = useWorkspace();
   const openNotice = useOpenNotice();
   useEffect(() => push.onOpen(openNotice), [push, openNotice]);
+  useJobPhotos();
   const [sections] = state.routes;
   const beneath = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
   const section = sectionOver(state.routes[state.index]?.name) ?? beneath;

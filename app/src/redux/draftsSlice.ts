@@ -38,6 +38,8 @@ export interface Drafts {
   [key: `request:${string}`]: KeptRequest | undefined;
   [key: `comment:${string}`]: string | undefined;
   [key: `resolve:${string}`]: ResolveDraft | undefined;
+  /** When a photo was taken out of a draft. */
+  [key: `sparePhoto:${string}`]: number | undefined;
 }
 
 export const draftsSlice = createSlice({

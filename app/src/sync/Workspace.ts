@@ -15,6 +15,7 @@ import {localPush, type PushGateway, socketPush} from './pushGateways';
 import {PROBE_URL, Reachability} from './Reachability';
 import {Replayer} from './replay';
 import {Sender} from './Sender';
+import {sweepSparePhotos} from './sparePhotos';
 
 export interface SignInKeys {
   address: string;
@@ -91,6 +92,7 @@ export class Workspace {
       this.undo.push(this.store.subscribe(() => this.followMembership()));
       this.followMembership();
       void this.mirror.refreshQuietly('profile');
+      sweepSparePhotos(this.store, this.ports).catch(() => undefined);
     });
   }
 

@@ -58,7 +58,7 @@ export async function openApp(person: TestPerson, path = '') {
 const user = userEvent.setup();
 
 export const press = async (name: string | RegExp, role = 'button') =>
-  user.press(await screen.findByRole(role, {name}));
+  user.press(await screen.findByRole(role, {name, disabled: false}));
 
 /** Replaces a field's text. */
 export const fill = async (label: string, text: string) =>

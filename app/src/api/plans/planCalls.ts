@@ -1,22 +1,17 @@
-import {DAY_MS, LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
+import {LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
 import type {Http} from '../Http';
 import {plantApi} from '../plantApi';
 import {RecordWriter} from '../RecordWriter';
 
 export interface PlanScope {
   assetId?: string;
-  /** Only plans with a date, and that at most so many days ahead. */
-  withinDays?: number;
 }
 
 export const {usePlanListQuery, useOnePlanQuery} = plantApi.injectEndpoints({
   endpoints: build => ({
     planList: build.query<Plan[], PlanScope>({
       providesTags: ['plans'],
-      async queryFn({assetId, withinDays}, _api, _options, call) {
-        const wanted = ({nextDueAt}: Plan): boolean =>
-          withinDays === undefined ||
-          (nextDueAt !== null && Date.parse(nextDueAt) <= Date.now() + withinDays * DAY_MS);
+      async queryFn({assetId}, _api, _options, call) {
         const plans: Plan[] = [];
         let cursor: string | null = null;
         do {
@@ -26,9 +21,8 @@ export const {usePlanListQuery, useOnePlanQuery} = plantApi.injectEndpoints({
             return {error};
           }
           const {items, nextCursor} = data as Page<Plan>;
-          plans.push(...items.filter(wanted));
-          // They come soonest first, so the first that is too late ends the search.
-          cursor = items.every(wanted) ? nextCursor : null;
+          plans.push(...items);
+          cursor = nextCursor;
         } while (cursor);
         return {data: plans};
       },

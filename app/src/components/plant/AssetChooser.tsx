@@ -9,6 +9,7 @@ import {Placeholders} from '../ui/Placeholders';
 import {Sheet} from '../ui/Sheet';
 import {SearchBox} from '../ui/TextBox';
 import {Txt} from '../ui/Txt';
+import {useBackCloses} from './leaving';
 import {AssetMark} from './Marks';
 
 const MOST_SHOWN = 40;
@@ -26,6 +27,7 @@ export const assetLine = (asset: Pick<Asset, 'tag' | 'location'>): string =>
 /** Searches the machines on this device, so it works offline. */
 export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProps): ReactElement {
   const [search, setSearch] = useState('');
+  useBackCloses(onClose);
   const {assets, loading, error, refresh} = useAssets(search);
   const found = withArchived ? assets : assets.filter(asset => asset.status !== 'archived');
   const nothing = search ? (

@@ -1,19 +1,25 @@
-import {dayField, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
+import {dayField, dayIn, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {dayOf, type DaySpan, daysAgo, noonOn} from '../../format/dates';
+import {useNow} from '../../data/useNow';
+import {useOrganization} from '../../data/workspaceHooks';
+import {type DaySpan, daysBefore} from '../../format/dates';
 import {Chip, ChipCloud} from '../ui/Chips';
 import {DateBox} from '../ui/DateBox';
 import {Sheet} from '../ui/Sheet';
 
-const RECENT: [label: string, days: number][] = [
-  ['Today', 1],
-  ['Last 7 days', 7],
-  ['Last 30 days', 30],
-  ['Last 365 days', 365],
-];
+const monthUntil = (day: string): DaySpan => ({from: `${day.slice(0, 8)}01`, to: day});
 
-const faultOf = (day?: string): string | undefined =>
-  day && dayField.safeParse(day).error?.issues[0]?.message;
+const usualSpans = (today: string): Record<string, DaySpan> => ({
+  Today: {from: today, to: today},
+  'Last 7 days': {from: daysBefore(today, 6), to: today},
+  'Last 30 days': {from: daysBefore(today, 29), to: today},
+  'This month': monthUntil(today),
+  'Last month': monthUntil(daysBefore(today, Number(today.slice(8)))),
+  'Last 365 days': {from: daysBefore(today, 364), to: today},
+});
+
+const faultOf = (day: string): string | undefined =>
+  day ? dayField.safeParse(day).error?.issues[0]?.message : undefined;
 
 interface DaySpanSheetProps {
   title: string;
@@ -22,43 +28,41 @@ interface DaySpanSheetProps {
   onClose(): void;
 }
 
+/** Its days are the plant's, wherever the device is. */
 export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps): ReactElement {
-  const [from, setFrom] = useState(span.from);
-  const [to, setTo] = useState(span.to);
-  const fromError = faultOf(from);
-  const toError = faultOf(to) ?? (runsForward({from, to}) ? undefined : RANGE_BACKWARDS.error);
+  const today = dayIn(useNow(), useOrganization().timeZone);
+  const [from, setFrom] = useState(span.from ?? '');
+  const [to, setTo] = useState(span.to ?? '');
+  const [tried, setTried] = useState(false);
+  const typed = {from: from || undefined, to: to || undefined};
+  const [fromFault, toFault] = [faultOf(from), faultOf(to)];
+  const readable = !fromFault && !toFault;
+  const backwards = readable && !runsForward(typed) ? RANGE_BACKWARDS.error : undefined;
   const choose = (chosen: DaySpan): void => {
     onClose();
     onChoose(chosen);
   };
+  const apply = (): void => (readable && !backwards ? choose(typed) : setTried(true));
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      confirm={{label: 'Apply', onPress: () => !fromError && !toError && choose({from, to})}}
-    >
+    <Sheet title={title} onClose={onClose} confirm={{label: 'Apply', onPress: apply}}>
       <ChipCloud>
-        {RECENT.map(([label, days]) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => choose({from: daysAgo(days - 1), to: daysAgo(0)})}
-          />
+        {Object.entries(usualSpans(today)).map(([label, usual]) => (
+          <Chip key={label} label={label} onPress={() => choose(usual)} />
         ))}
       </ChipCloud>
       <DateBox
         label="From"
         mode="date"
-        value={from ? noonOn(from) : null}
-        onChange={date => setFrom(dayOf(date))}
-        error={fromError}
+        value={from}
+        onChange={setFrom}
+        error={tried ? fromFault : undefined}
       />
       <DateBox
         label="To"
         mode="date"
-        value={to ? noonOn(to) : null}
-        onChange={date => setTo(dayOf(date))}
-        error={toError}
+        value={to}
+        onChange={setTo}
+        error={(tried && toFault) || backwards}
       />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import {type NavigationAction, useNavigation, usePreventRemove} from '@react-nav
 import {type ReactElement, useState} from 'react';
 import {useReloadWarning} from '../../device/pageAddress';
 import {Button, type ButtonLook} from '../ui/Buttons';
+import {useWide} from '../ui/Flex';
 import {AskSheet, Sheet, type SheetProps} from '../ui/Sheet';
 import {FormProblem} from './FormFields';
 import {PlantPage, type PlantPageProps} from './PlantPage';
@@ -9,7 +10,7 @@ import {useStayOpen} from './unsaved';
 import type {Form} from './useForm';
 
 interface Submitting {
-  form: Pick<Form<unknown>, 'problem' | 'busy' | 'dirty' | 'submit'>;
+  form: Pick<Form<unknown>, 'problem' | 'busy' | 'dirty' | 'submit' | 'focus'>;
   submitLabel: string;
   submitLook?: ButtonLook;
 }
@@ -77,6 +78,8 @@ export function FormSheet({
   usePreventRemove(form.dirty && !form.busy, ask);
   useReloadWarning(form.dirty);
   useStayOpen(form.dirty);
+  // On a phone the keyboard would cover the one-tap answers.
+  const onShow = useWide() ? form.focus : undefined;
   const buttons: Partial<SheetProps> = leaving
     ? {
         dismiss: {label: 'Keep editing', onPress: () => setLeaving(false)},
@@ -87,6 +90,7 @@ export function FormSheet({
     <Sheet
       {...sheet}
       {...buttons}
+      onShow={onShow}
       onClose={form.dirty ? ask : sheet.onClose}
       warning={leaving ? 'Discard what you entered?' : undefined}
     >

@@ -6,6 +6,7 @@ import {Chip, ChipStrip} from '../ui/Chips';
 import {Column} from '../ui/Flex';
 import {Toggle} from '../ui/Toggles';
 import {FormPicker, FormText} from './FormFields';
+import {namesSymptom, SYMPTOMS, toggleSymptom} from './symptoms';
 import type {Form} from './useForm';
 
 export interface RequestText {
@@ -16,24 +17,6 @@ export interface RequestText {
 }
 
 type Part = {form: Form<RequestText>};
-
-const SYMPTOMS: [title: string, category: Category][] = [
-  ['Won’t start', 'electrical'],
-  ['Unusual noise', 'mechanical'],
-  ['Leaking', 'hydraulic'],
-  ['Jammed', 'mechanical'],
-  ['Overheating', 'other'],
-  ['Vibration', 'mechanical'],
-  ['Error on display', 'electrical'],
-  ['Low pressure', 'hydraulic'],
-];
-
-/** A symptom takes the place of another, and is added to words that the person typed. */
-function withSymptom(values: RequestText, title: string, category: Category): Partial<RequestText> {
-  const typed = values.title.trim();
-  const own = typed !== '' && !SYMPTOMS.some(([symptom]) => symptom === typed);
-  return own ? {title: `${typed}, ${title.toLowerCase()}`} : {title, category};
-}
 
 /** What is wrong and how badly. */
 export function ProblemFields({form}: Part): ReactElement {
@@ -48,11 +31,12 @@ export function ProblemFields({form}: Part): ReactElement {
         onSubmitEditing={undefined}
       />
       <ChipStrip>
-        {SYMPTOMS.map(([title, category]) => (
+        {[...SYMPTOMS.keys()].map(symptom => (
           <Chip
-            key={title}
-            label={title}
-            onPress={() => form.setMany(withSymptom(form.values, title, category))}
+            key={symptom}
+            label={symptom}
+            checked={namesSymptom(form.values.title, symptom)}
+            onPress={() => form.setMany(toggleSymptom(form.values, symptom))}
           />
         ))}
       </ChipStrip>

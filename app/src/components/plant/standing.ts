@@ -25,9 +25,9 @@ function standingLine(order: OrderRow, now: string, reader: Reader): string {
     case 'in_progress':
       return `${own ? capitalized(crew) : crew} ${own || others.length > 1 ? 'are' : 'is'} on it, since ${when}`;
     case 'on_hold':
-      return `On hold: ${order.holdNote}, since ${when}`;
+      return `On hold: ${order.holdNote?.replace(/\s+/g, ' ').replace(/\.$/, '')}, since ${when}`;
     case 'resolved':
-      return `Resolved ${when}, waiting to be confirmed`;
+      return `Resolved ${when}${order.requesterId === reader.id ? '. Is it fixed? Open it to answer' : ', waiting to be confirmed'}`;
     case 'closed':
       return `Closed ${when}`;
     case 'cancelled':

@@ -32,6 +32,8 @@ export interface Form<Values> {
   submit(): void;
   /** Sets values and submits, for an answer given in one tap. */
   submitWith(values: Partial<Values>): void;
+  /** Puts the cursor in the first field. */
+  focus(): void;
   /** A ref that lets a failed submit put the cursor in the field. */
   anchor(name: string): (field: {focus(): void} | null) => void;
 }
@@ -99,6 +101,7 @@ export function useForm<Values extends object, Input>(
     set: (name, value) => void formik.setFieldValue(name, value),
     setMany,
     reset: values => formik.resetForm(values && {values}),
+    focus: () => [...anchors.current.values()][0]?.focus(),
     anchor: name => field => void anchors.current.set(name, field),
     submit,
     submitWith(some) {

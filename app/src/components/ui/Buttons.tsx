@@ -7,6 +7,7 @@ import {Plus} from './glyphs';
 import {RampFill} from './Gradients';
 import {Tap, type TapProps} from './Tap';
 import {Txt} from './Txt';
+import {useArmed} from './useArmed';
 
 const LOOKS = {
   primary: {text: colors.white, fill: colors.primary, border: colors.primary},
@@ -32,6 +33,8 @@ interface ButtonProps extends Omit<TapProps, 'children'> {
   grow?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** It cannot be undone, so it takes no press in its first moment. Every red button is final. */
+  final?: boolean;
 }
 
 export function Button({
@@ -41,14 +44,17 @@ export function Button({
   large,
   grow,
   busy,
+  final = look === 'danger',
   onPress,
   style,
   ...rest
 }: ButtonProps): ReactElement {
   const {text, fill, border} = LOOKS[look];
+  const armed = useArmed(final);
   return (
     <Tap
       aria-busy={busy}
+      disabled={!armed}
       {...rest}
       onPress={() => !busy && onPress()}
       style={[
@@ -57,6 +63,7 @@ export function Button({
         look === 'link' && styles.link,
         large && styles.large,
         grow && styles.grow,
+        !armed && styles.unarmed,
         style,
       ]}
     >
@@ -133,6 +140,7 @@ const styles = StyleSheet.create({
   link: {paddingHorizontal: space.sm},
   large: {minHeight: sizes.mainButton, borderRadius: radii.button},
   grow: {flexGrow: 1},
+  unarmed: {opacity: 0.65},
   square: {alignItems: 'center', borderRadius: radii.control},
   count: {
     position: 'absolute',

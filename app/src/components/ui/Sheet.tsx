@@ -15,11 +15,13 @@ export interface SheetAction {
   onPress(): void;
   look?: ButtonLook;
   busy?: boolean;
+  final?: boolean;
 }
 
 export interface SheetProps {
   title: string;
   onClose(): void;
+  onShow?(): void;
   /** The blue button. */
   confirm?: SheetAction;
   /** The grey button beside it. Without one, it reads "Back" and closes. */
@@ -38,6 +40,7 @@ export interface SheetProps {
 export function Sheet({
   title,
   onClose,
+  onShow,
   confirm,
   dismiss,
   header,
@@ -55,6 +58,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>

@@ -4,6 +4,7 @@ import {acceptInvite, createOrganization} from '../../api/account/profileCalls';
 import {FormText} from '../../components/plant/FormFields';
 import {useForm} from '../../components/plant/useForm';
 import {Button} from '../../components/ui/Buttons';
+import {Chip, ChipCloud} from '../../components/ui/Chips';
 import {GlassPanel} from '../../components/ui/Glass';
 import {GlyphTile} from '../../components/ui/Glyph';
 import {Factory, Mail} from '../../components/ui/glyphs';
@@ -13,6 +14,8 @@ import {useAttempt} from '../../data/useAttempt';
 import {useSignedIn} from '../../data/workspaceHooks';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
+
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'INR'];
 
 /** For someone with no organization: accept an invite, or found one. */
 export function JoinScreen({profile: {invites, user}}: {profile: Profile}): ReactElement {
@@ -77,15 +80,21 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
           name="currency"
           label="Currency"
           required
-          hint="A three-letter code, such as USD, EUR or INR. It cannot be changed later."
+          hint="Any three-letter code. It cannot be changed later."
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        <ChipCloud>
+          {COMMON_CURRENCIES.map(code => (
+            <Chip key={code} label={code} onPress={() => form.set('currency', code)} />
+          ))}
+        </ChipCloud>
         <FormText
           form={form}
           name="timeZone"
           label="Time zone"
           required
+          hint="Where the plant is, such as America/Chicago. It cannot be changed later."
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {DraftPanel} from './components/DraftPanel';
 import {Greeting, Masthead} from './components/Masthead';
 import {ManagerHome} from './components/ManagerHome';
 import {RequesterHome} from './components/RequesterHome';
@@ -22,6 +23,7 @@ export function TodayScreen(): ReactElement {
       add={{label: 'New request', onPress: () => navigation.navigate('NewRequest')}}
     >
       <Greeting />
+      <DraftPanel />
       <RoleHome />
     </PlantPage>
   );

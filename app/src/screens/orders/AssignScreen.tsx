@@ -64,13 +64,14 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
     },
   });
   const {assigneeIds, priority, dueAt} = form.values;
-  const shownDue = dueAt ?? (first ? suggestedDue(priority, now) : null);
+  const shownDue = dueAt ?? (first ? suggestedDue(priority, now) : '');
   const past =
-    dueAt !== null && dueAt < now
+    Date.parse(shownDue) < Date.parse(now)
       ? 'This is in the past, so the order will be overdue.'
       : undefined;
 
-  if (!isActive(order.status) && !form.dirty) {
+  const assignedMeanwhile = first && order.status !== 'open' && !order.pending && !form.busy;
+  if (assignedMeanwhile || (!isActive(order.status) && !form.dirty)) {
     return <MovedOn title="Assign" order={order} />;
   }
   return (
@@ -85,14 +86,14 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
         <DateBox
           label="Due"
           mode="datetime"
-          value={shownDue ? new Date(shownDue) : null}
+          value={shownDue}
           hint={
-            !dueAt && first
+            dueAt === null && first
               ? `Suggested for ${capitalized(priority)}: ${dueIn(priority)} from now.`
               : past
           }
           error={form.errors.dueAt}
-          onChange={date => form.set('dueAt', date.toISOString())}
+          onChange={due => form.set('dueAt', due)}
         />
         {dueAt && dueAt === opened.dueAt && priority !== opened.priority && (
           <Button

@@ -6,8 +6,8 @@ import {Button} from '../../components/ui/Buttons';
 import {AskSheet} from '../../components/ui/Sheet';
 import {useWorkspace} from '../../data/workspaceHooks';
 import {newId} from '../../device/ids';
-import {dropPhoto} from '../../device/photoFiles';
 import {draftChanged, draftsChanged} from '../../redux/draftsSlice';
+import {sparePhoto} from '../../sync/sparePhotos';
 import {blankDraft, draftFor, isAllIn, isBegun, raisedAs} from './requestDrafts';
 
 const RECENT_MACHINES = 6;
@@ -65,9 +65,7 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
   useEffect(() => void showChosen(values.assetId), [values.assetId]);
 
   function startOver(): void {
-    if (!raisedAs(store.getState(), values.id)) {
-      void Promise.allSettled(values.photoIds.map(dropPhoto));
-    }
+    values.photoIds.forEach(id => sparePhoto(store, id));
     store.dispatch(draftChanged(`request:${values.id}`, undefined));
     form.reset(blankDraft(newId()));
     setClearing(false);
@@ -89,7 +87,7 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
       <RequestSections
         form={form}
         onScan={() => navigation.navigate('Scan', {use: 'request'})}
-        onPhotoRemoved={id => void dropPhoto(id).catch(() => undefined)}
+        onPhotoRemoved={id => sparePhoto(store, id)}
       />
       {scanned && (
         <AskSheet

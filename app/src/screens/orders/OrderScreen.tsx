@@ -1,4 +1,4 @@
-import {mayEditRequest, stands} from '@mmt/domain';
+import {isActive, mayEditRequest, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -31,6 +31,8 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
   const wide = useWide();
   const actions = useOrderActions(order);
   const {whole} = order;
+  // Pinned alone, Cancel would lie under the finger that has just pressed Submit.
+  const onlyCancel = actions.offered.join() === 'cancel';
   const worked = whole && order.startedAt !== null;
 
   const request = (
@@ -47,7 +49,7 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
     </Fragment>
   );
   // Whoever is doing the job has read the request, and needs the timer and the parts to hand.
-  const atWork = order.status === 'in_progress' && stands(order, me, 'assignee');
+  const atWork = worked && isActive(order.status) && stands(order, me, 'assignee');
   const about = (
     <>
       <OrderHeading order={order} />
@@ -79,12 +81,23 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
           />
         )
       }
-      footer={actions.offered.length > 0 && <ActionBar order={order} actions={actions} />}
+      footer={
+        actions.offered.length > 0 && !onlyCancel && <ActionBar order={order} actions={actions} />
+      }
     >
       <Row top style={styles.columns}>
         <Column gap="xl" style={styles.main}>
           {about}
           {!wide && record}
+          {onlyCancel && (
+            <Row>
+              <Button
+                look="caution"
+                label="Cancel this request"
+                onPress={() => actions.begin('cancel')}
+              />
+            </Row>
+          )}
         </Column>
         {wide && (
           <Column gap="xl" style={styles.side}>

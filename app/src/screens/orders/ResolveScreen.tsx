@@ -9,6 +9,7 @@ import {
 } from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {MinuteChips} from '../../components/plant/entries/MinuteChips';
 import {FormNumber, FormPicker, FormText} from '../../components/plant/FormFields';
 import {FormPage} from '../../components/plant/FormFrames';
 import {PhotoField, STILL_PREPARING} from '../../components/plant/photos/PhotoField';
@@ -24,12 +25,12 @@ import {useHeldOrder} from '../../data/orderHooks';
 import {statusChange} from '../../data/statusChange';
 import {useMe, useWorkspace} from '../../data/workspaceHooks';
 import {newId} from '../../device/ids';
-import {dropPhoto} from '../../device/photoFiles';
 import {typedValue} from '../../format/numbers';
 import {subjectOf} from '../../format/words';
 import {draftChanged} from '../../redux/draftsSlice';
 import {OFF_THE_ORDER} from '../../sync/changeWords';
 import type {ShownOrder} from '../../sync/replay';
+import {sparePhoto} from '../../sync/sparePhotos';
 import {MovedOn} from './components/MovedOn';
 import {PartsSection} from './components/PartsSection';
 import {WithOrder} from './components/WithOrder';
@@ -40,7 +41,8 @@ const resolveInput = statusInput
 
 function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation<PushedProps<'Resolve'>['navigation']>();
-  const {queue, store} = useWorkspace();
+  const workspace = useWorkspace();
+  const {queue, store} = workspace;
   const me = useMe();
   const nameOf = useNameOf();
   const standingLine = useStandingLine();
@@ -88,6 +90,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       }
       resolved.current = true;
       store.dispatch(draftChanged(draftKey, undefined));
+      await workspace.flush().catch(() => undefined);
       navigation.popTo('Order', {id: order.id});
     },
   });
@@ -143,6 +146,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
           required={Boolean(noLog)}
           hint={logged ? `${durationText(order.totals.minutes)} is already logged.` : undefined}
         />
+        <MinuteChips onChoose={chosen => form.set('minutes', chosen)} />
         {workers.length > 1 && minutes !== '' && (
           <FormPicker
             form={form}
@@ -159,7 +163,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
           error={form.errors.photoIds}
           onChange={ids => form.set('photoIds', ids)}
           onBusy={setPreparing}
-          onRemoved={id => void dropPhoto(id).catch(() => undefined)}
+          onRemoved={id => sparePhoto(store, id)}
         />
       </GlassPanel>
     </FormPage>

@@ -33,7 +33,11 @@ export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement 
       });
       void mirror.refreshQuietly('people');
       navigation.goBack();
-      showToast({tone: 'success', title: 'Invited', message: `${email} can sign in now.`});
+      showToast({
+        tone: 'success',
+        title: 'Invited',
+        message: `${email} can now sign in at ${http.address}`,
+      });
     },
   });
   return (

@@ -1,11 +1,13 @@
+import {DAY_MS} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {useGoToSection} from '../../components/plant/routing';
 import {Button} from '../../components/ui/Buttons';
 import {Section} from '../../components/ui/Section';
 import {Txt} from '../../components/ui/Txt';
+import {useNow} from '../../data/useNow';
 import {useOnline} from '../../data/workspaceHooks';
 import {PlanStack} from './components/PlanRows';
-import {generates, usePlans} from './planHooks';
+import {usePlans} from './planHooks';
 
 const TITLE = 'Plans due in the next 7 days';
 const MOST_SHOWN = 5;
@@ -14,8 +16,14 @@ const MOST_SHOWN = 5;
 export function DuePlans(): ReactElement {
   const goToSection = useGoToSection();
   const online = useOnline();
-  const {plans, ...fetching} = usePlans({withinDays: 7});
-  const due = plans.filter(generates);
+  const {plans, ...fetching} = usePlans();
+  const horizon = Date.parse(useNow()) + 7 * DAY_MS;
+  const due = [
+    ...plans.filter(plan => plan.state === 'due'),
+    ...plans.filter(
+      plan => plan.state === 'upcoming' && Date.parse(plan.nextDueAt ?? '') <= horizon,
+    ),
+  ];
   return (
     <Section
       title={TITLE}
@@ -32,7 +40,7 @@ export function DuePlans(): ReactElement {
         <PlanStack
           {...fetching}
           plans={due.slice(0, MOST_SHOWN)}
-          empty={<Txt quiet>No preventive work falls due.</Txt>}
+          empty={<Txt quiet>No plan is waiting to raise its order.</Txt>}
         />
       ) : (
         <Txt quiet>Plans need a connection.</Txt>

@@ -77,7 +77,7 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
           numberOfLines={4}
         />
       </GlassPanel>
-      <ScheduleFields form={form} asset={asset} />
+      <ScheduleFields form={form} asset={asset} fresh={!plan} />
       <GlassPanel>
         <FormPicker
           form={form}

@@ -1,3 +1,4 @@
+import {ACTIVE_STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {generateNow, planWriter} from '../../api/plans/planCalls';
@@ -5,6 +6,7 @@ import {AbsentRecord} from '../../components/plant/AbsentRecord';
 import {AskThenCall} from '../../components/plant/AskThenCall';
 import {assetLine} from '../../components/plant/AssetChooser';
 import {AssetMark, PriorityMark} from '../../components/plant/Marks';
+import {OrderCard} from '../../components/plant/OrderCard';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {PushedProps} from '../../components/plant/routing';
 import {Banner} from '../../components/ui/Banner';
@@ -18,7 +20,9 @@ import {type Fact, Facts, Section} from '../../components/ui/Section';
 import {showToast} from '../../components/ui/toasts';
 import {Toggle} from '../../components/ui/Toggles';
 import {Txt} from '../../components/ui/Txt';
+import {useOrderList} from '../../data/orderHooks';
 import {useAttempt} from '../../data/useAttempt';
+import {useNow} from '../../data/useNow';
 import {useWorkspace} from '../../data/workspaceHooks';
 import {clockText, whenText} from '../../format/dates';
 import {meterText} from '../../format/numbers';
@@ -49,6 +53,11 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
   const switching = useAttempt();
   const [deleting, setDeleting] = useState(false);
   const {id, asset} = plan;
+  const now = useNow();
+  const unfinished = useOrderList({
+    assetId: plan.assetId,
+    status: [...ACTIVE_STATUSES],
+  }).orders.find(order => order.planId === id);
 
   const generate = (): Promise<void> =>
     generating.run('No order was generated', async () => {
@@ -128,6 +137,14 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
           trailing={<AssetMark status={asset.status} />}
           onPress={() => navigation.navigate('Asset', {id: asset.id})}
         />
+      )}
+      {unfinished && (
+        <Section ruled title="Its current order">
+          <OrderCard order={unfinished} now={now} />
+          <Txt kind="meta" quiet>
+            The plan raises no other until this one is resolved or cancelled.
+          </Txt>
+        </Section>
       )}
       <Section ruled title="Schedule">
         <Facts facts={factsOf(plan)} />

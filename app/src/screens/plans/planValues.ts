@@ -1,4 +1,4 @@
-import {DAY_MS, type Plan, type PlanInput, type Priority} from '@mmt/domain';
+import {DAY_MS, type Plan, type PlanInput, planInput, type Priority} from '@mmt/domain';
 import {fieldText, typedValue} from '../../format/numbers';
 
 /** A plan as its form holds it. Both kinds of interval are kept, so switching loses nothing. */
@@ -9,7 +9,8 @@ export interface PlanValues {
   checklist: string;
   basis: 'days' | 'hours';
   intervalDays: string;
-  nextDueAt: string;
+  /** Null while it follows the interval, which it does in a new plan until it is set by hand. */
+  nextDueAt: string | null;
   leadDays: string;
   intervalHours: string;
   nextDueHours: string;
@@ -19,8 +20,12 @@ export interface PlanValues {
 
 const USUAL = {intervalDays: 30, leadDays: 3, hourOfDay: 8};
 
-function usualFirstDue(): string {
-  const due = new Date(Date.now() + USUAL.intervalDays * DAY_MS);
+export function nextDueOf({nextDueAt, intervalDays}: PlanValues): string {
+  if (nextDueAt !== null) {
+    return nextDueAt;
+  }
+  const days = planInput.shape.intervalDays.safeParse(typedValue(intervalDays)).data;
+  const due = new Date(Date.now() + (days ?? USUAL.intervalDays) * DAY_MS);
   due.setHours(USUAL.hourOfDay, 0, 0, 0);
   return due.toISOString();
 }
@@ -31,7 +36,7 @@ export const planValuesOf = (plan: Partial<Plan>): PlanValues => ({
   checklist: plan.checklist?.join('\n') ?? '',
   basis: plan.intervalHours ? 'hours' : 'days',
   intervalDays: fieldText(plan.intervalDays ?? USUAL.intervalDays),
-  nextDueAt: plan.nextDueAt ?? usualFirstDue(),
+  nextDueAt: plan.nextDueAt ?? null,
   leadDays: fieldText(plan.leadDays ?? USUAL.leadDays),
   intervalHours: fieldText(plan.intervalHours),
   nextDueHours: fieldText(plan.nextDueHours),
@@ -49,7 +54,7 @@ export function planInputOf(values: PlanValues): PlanInput {
     title: values.title,
     checklist: values.checklist.split('\n').flatMap(line => line.trim() || []),
     intervalDays: byDays ? needed(values.intervalDays) : null,
-    nextDueAt: byDays ? values.nextDueAt : null,
+    nextDueAt: byDays ? nextDueOf(values) : null,
     leadDays: byDays ? needed(values.leadDays) : undefined,
     intervalHours: byDays ? null : needed(values.intervalHours),
     nextDueHours: byDays ? null : needed(values.nextDueHours),

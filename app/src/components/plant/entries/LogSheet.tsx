@@ -2,14 +2,12 @@ import {LIMITS, type LogInput, logInput} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {fieldText, typedValue} from '../../../format/numbers';
 import {Button} from '../../ui/Buttons';
-import {Chip, ChipStrip} from '../../ui/Chips';
 import type {Choice} from '../../ui/ChoiceSheet';
 import type {SheetAction} from '../../ui/Sheet';
 import {FormNumber, FormPicker, FormText} from '../FormFields';
 import {FormSheet} from '../FormFrames';
 import {useForm} from '../useForm';
-
-const COMMON_MINUTES = [15, 30, 45, 60, 90, 120];
+import {MinuteChips} from './MinuteChips';
 
 interface LogSheetProps {
   title: string;
@@ -81,15 +79,7 @@ export function LogSheet({
           }
         />
       ) : (
-        <ChipStrip>
-          {COMMON_MINUTES.map(minutes => (
-            <Chip
-              key={minutes}
-              label={`${minutes} min`}
-              onPress={() => form.set('minutes', String(minutes))}
-            />
-          ))}
-        </ChipStrip>
+        <MinuteChips onChoose={minutes => form.set('minutes', minutes)} />
       )}
       <FormText form={form} name="note" label="Note" multiline />
       {children}

@@ -105,7 +105,8 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
       </Row>
       {valid && (
         <Txt kind="strong">
-          Adds {money(usageCost({quantity: valid.quantity, unitCostSnapshot: valid.unitCost ?? 0}))}
+          Comes to{' '}
+          {money(usageCost({quantity: valid.quantity, unitCostSnapshot: valid.unitCost ?? 0}))}
         </Txt>
       )}
       {children}

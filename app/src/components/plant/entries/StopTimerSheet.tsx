@@ -6,8 +6,8 @@ import {useWorkspace} from '../../../data/workspaceHooks';
 import {newId} from '../../../device/ids';
 import {whenText} from '../../../format/dates';
 import type {RunningTimer} from '../../../redux/draftsSlice';
-import {Button} from '../../ui/Buttons';
 import {showToast} from '../../ui/toasts';
+import {TwoStepButton} from '../../ui/TwoStepButton';
 import {Txt} from '../../ui/Txt';
 import {LogSheet} from './LogSheet';
 
@@ -16,7 +16,7 @@ interface StopTimerSheetProps {
   /** The timer was saved or discarded. */
   onStopped(): void;
   /** The person goes on with the timer running. */
-  onKeepRunning(): void;
+  onKeepRunning?(): void;
   onClose(): void;
 }
 
@@ -53,15 +53,15 @@ export function StopTimerSheet({
       onSave={log => save([log])}
       onSplit={logs => run('The time was not saved', () => save(logs))}
       onClose={onClose}
-      dismiss={{label: 'Keep running', onPress: onKeepRunning}}
+      dismiss={onKeepRunning && {label: 'Keep running', onPress: onKeepRunning}}
     >
       <Txt kind="meta" quiet>
         {timer.subject}, timed since {whenText(timer.startedAt)}.
       </Txt>
-      <Button
-        look="link"
+      <TwoStepButton
         label="Discard this timer"
-        onPress={() => run('The timer is still running', stop)}
+        sureLabel="Yes, discard the time"
+        onSure={() => run('The timer is still running', stop)}
       />
     </LogSheet>
   );

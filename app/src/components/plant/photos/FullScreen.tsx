@@ -7,6 +7,7 @@ import {GlyphButton} from '../../ui/Buttons';
 import {Row} from '../../ui/Flex';
 import {X} from '../../ui/glyphs';
 import {Txt} from '../../ui/Txt';
+import {useBackCloses} from '../leaving';
 
 interface FullScreenProps {
   title: string;
@@ -18,6 +19,7 @@ interface FullScreenProps {
 /** The dark stage of the camera and the photo viewer. */
 export function FullScreen({title, onClose, controls, children}: FullScreenProps): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
+  useBackCloses(onClose);
   return (
     <Modal
       visible={useOnstage(onClose)}

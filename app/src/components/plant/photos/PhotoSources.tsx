@@ -16,6 +16,7 @@ import {Glyph, type GlyphShape} from '../../ui/Glyph';
 import {Camera, Image} from '../../ui/glyphs';
 import {Tap} from '../../ui/Tap';
 import {Txt} from '../../ui/Txt';
+import {useLeaveWhenDone} from '../leaving';
 import {type CameraTrouble, CaptureStage} from './CaptureStage';
 import {THUMB} from './PhotoThumb';
 
@@ -63,6 +64,7 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
   const [busy, setBusy] = useState(false);
   const [trouble, setTrouble] = useState<keyof typeof TROUBLES>();
   const [problem, setProblem] = useState<string>();
+  useLeaveWhenDone(busy);
 
   function markBusy(now: boolean): void {
     setBusy(now);

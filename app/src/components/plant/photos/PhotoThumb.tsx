@@ -1,11 +1,13 @@
 import type {Attachment} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
-import {useWorkspace} from '../../../data/workspaceHooks';
+import {photoUrl} from '../../../api/orders/photoUrl';
+import {useOnline, useWorkspace} from '../../../data/workspaceHooks';
 import {useKeptPhoto, useRemotePhoto} from '../../../device/photoFiles';
 import {colors, radii} from '../../../theme/tokens';
 import {Glyph} from '../../ui/Glyph';
-import {Image as ImageGlyph} from '../../ui/glyphs';
+import {Image as ImageGlyph, WifiOff} from '../../ui/glyphs';
+import {Txt} from '../../ui/Txt';
 
 export const THUMB = 72;
 
@@ -29,14 +31,21 @@ function Picture({
       style={styles.picture}
     />
   ) : (
-    <NoPicture />
+    <NoPicture whole={whole} />
   );
 }
 
-export function NoPicture(): ReactElement {
+export function NoPicture({whole}: {whole?: boolean}): ReactElement {
+  const online = useOnline();
+  const color = whole ? colors.white : colors.secondary;
   return (
     <View style={styles.none}>
-      <Glyph shape={ImageGlyph} size={24} color={colors.label} />
+      <Glyph shape={online ? ImageGlyph : WifiOff} size={24} color={color} />
+      {!online && (
+        <Txt kind={whole ? 'body' : 'pill'} centred color={color}>
+          {whole ? 'This photo needs a connection.' : 'Offline'}
+        </Txt>
+      )}
     </View>
   );
 }
@@ -52,7 +61,7 @@ export function StoredPicture({
   ...picture
 }: PictureProps & {photo: Attachment}): ReactElement {
   const {address, token = ''} = useWorkspace().http;
-  const url = `${address}/workorders/${photo.workOrderId}/attachments/${photo.id}${picture.whole ? '' : '?size=thumb'}`;
+  const url = photoUrl(address, photo, Boolean(picture.whole));
   return <Picture {...picture} source={useRemotePhoto(url, token)} />;
 }
 

@@ -69,6 +69,14 @@ function CostByAsset({assets}: {assets: Analytics['byAsset']}): ReactElement {
   );
 }
 
+/** Beyond a year, the months before the first cost and after the last would push the bars out of sight. */
+function withoutIdleEnds(months: Analytics['monthly']): Analytics['monthly'] {
+  const costly = months.map(({cost}) => cost > 0);
+  return months.length > 12
+    ? months.slice(costly.indexOf(true), costly.lastIndexOf(true) + 1)
+    : months;
+}
+
 export function Breakdowns({figures}: {figures: Analytics}): ReactElement {
   const money = useMoney();
   if (figures.orderCount === 0) {
@@ -81,7 +89,7 @@ export function Breakdowns({figures}: {figures: Analytics}): ReactElement {
     );
   }
   const bar = (label: string, value: number): Bar => ({label, value, valueText: money(value)});
-  const months = figures.monthly.map(({month, cost}) =>
+  const months = withoutIdleEnds(figures.monthly).map(({month, cost}) =>
     bar(monthText(noonOn(`${month}-15`)), cost),
   );
   const costliest = figures.topAssets.map(({name, cost}) => bar(name, cost));

@@ -45,7 +45,6 @@ export function ManagerHome(): ReactElement {
     <>
       <FirstSteps />
       {timer && <TimerHero timer={timer} />}
-      <StatusCounts counts={overview?.byStatus} />
       <SyncPanel />
       <Row wrap style={styles.tiles}>
         <ActionTile
@@ -69,6 +68,7 @@ export function ManagerHome(): ReactElement {
           onPress={() => openList(OVERDUE)}
         />
       </Row>
+      <StatusCounts counts={overview?.byStatus} />
       {stranded + strandedPlans > 0 && (
         <Banner
           tone="amber"

@@ -14,6 +14,8 @@ const LABELS: Partial<Record<Offer, string>> = {reassign: 'Reassign', cancel: 'C
 
 const isForward = (offer: Offer): boolean => offer !== 'reassign' && LIFECYCLE[offer].forward;
 
+const placeOf = (offer: Offer): number => (offer === 'cancel' ? -1 : Number(isForward(offer)));
+
 /** The one next thing for this person, large and last, with the other actions beside it. */
 export function ActionBar({
   order,
@@ -25,13 +27,7 @@ export function ActionBar({
   const me = useMe();
   const wide = useWide();
   const asked = order.status === 'resolved' && stands(order, me, 'requester');
-  const offers = [...actions.offered].sort((a, b) => Number(isForward(a)) - Number(isForward(b)));
-  // Alone in the place where Submit just was, a large "Cancel" would read as "leave this screen".
-  if (offers.length === 1 && offers[0] === 'cancel') {
-    return (
-      <Button look="link" label="Cancel this request" onPress={() => actions.begin('cancel')} />
-    );
-  }
+  const offers = [...actions.offered].sort((a, b) => placeOf(a) - placeOf(b));
   const labelOf = (offer: Offer): string =>
     (asked && ANSWERS[offer]) || LABELS[offer] || LIFECYCLE[offer as Action].label;
   return (
@@ -43,7 +39,8 @@ export function ActionBar({
       )}
       {offers.map(offer => (
         <Button
-          key={offer}
+          // As one button from step to step, it keeps the keyboard's focus.
+          key={isForward(offer) ? 'next' : offer}
           large
           label={labelOf(offer)}
           look={isForward(offer) ? (offer === 'close' ? 'success' : 'primary') : 'grey'}

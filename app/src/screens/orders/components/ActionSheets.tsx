@@ -26,7 +26,8 @@ export function ActionSheets({
       <StopTimerSheet
         timer={asking.timer}
         onStopped={goOn}
-        onKeepRunning={goOn}
+        // Once the order is resolved, a timer that ran on could not be saved.
+        onKeepRunning={asking.action === 'hold' ? goOn : undefined}
         onClose={dismiss}
       />
     );
@@ -75,7 +76,12 @@ export function ActionSheets({
           title={`Close ${orderName(order)}?`}
           message="Closing is final. Its time and cost can no longer be changed."
           onClose={dismiss}
-          confirm={{label: 'Close order', look: 'success', onPress: () => attempt('close')}}
+          confirm={{
+            label: 'Close order',
+            look: 'success',
+            final: true,
+            onPress: () => attempt('close'),
+          }}
         >
           <TotalsTable order={order} />
         </AskSheet>

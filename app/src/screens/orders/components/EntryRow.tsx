@@ -1,7 +1,8 @@
-import {type ReactElement, type ReactNode, useState} from 'react';
-import {Button, GlyphButton} from '../../../components/ui/Buttons';
+import type {ReactElement, ReactNode} from 'react';
+import {GlyphButton} from '../../../components/ui/Buttons';
 import {Column, Row} from '../../../components/ui/Flex';
-import {Pencil, Trash} from '../../../components/ui/glyphs';
+import {Pencil} from '../../../components/ui/glyphs';
+import {TwoStepButton} from '../../../components/ui/TwoStepButton';
 import {Txt} from '../../../components/ui/Txt';
 import {useAttempt} from '../../../data/useAttempt';
 import {colors} from '../../../theme/tokens';
@@ -40,7 +41,6 @@ export function EntryRow({title, detail, cost, onEdit, children}: EntryRowProps)
   );
 }
 
-/** Deletes on the second press. */
 export function DeleteEntry({
   what,
   onDelete,
@@ -48,14 +48,12 @@ export function DeleteEntry({
   what: string;
   onDelete(): Promise<void>;
 }): ReactElement {
-  const [sure, setSure] = useState(false);
   const {run} = useAttempt();
   return (
-    <Button
-      look={sure ? 'danger' : 'caution'}
-      glyph={Trash}
-      label={sure ? 'Yes, delete it' : `Delete this ${what}`}
-      onPress={() => (sure ? run(`The ${what} was not deleted`, onDelete) : setSure(true))}
+    <TwoStepButton
+      label={`Delete this ${what}`}
+      sureLabel="Yes, delete it"
+      onSure={() => run(`The ${what} was not deleted`, onDelete)}
     />
   );
 }

@@ -1,17 +1,24 @@
-import {canTakeWork, isActive, UNNUMBERED} from '@mmt/domain';
+import {canTakeWork, isActive, type NoticeKind, UNNUMBERED} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Buttons';
-import {CircleCheck, CirclePause, CloudOff, Users} from '../../../components/ui/glyphs';
-import {useMembers} from '../../../data/directoryHooks';
+import {CloudOff, MessageSquare, Users} from '../../../components/ui/glyphs';
+import {useMembers, useNameOf} from '../../../data/directoryHooks';
 import {useQueued} from '../../../data/queueHooks';
 import {useSettled} from '../../../data/useSettled';
 import {useOnline, usePersonal} from '../../../data/workspaceHooks';
-import {whenText} from '../../../format/dates';
 import {listed} from '../../../format/words';
 import {changeTitle} from '../../../sync/changeWords';
 import type {ShownOrder} from '../../../sync/replay';
+import {useOrderNotices} from '../../inbox/useOrderNotices';
+import {StatusNews} from './StatusNews';
+
+/** Notifications whose words would otherwise be far down the page, or not on it. */
+const MESSAGE_NAMES: Partial<Record<NoticeKind, string>> = {
+  comment: 'New comment',
+  late_entry: 'Late entry',
+};
 
 /** On a good connection a request has its number before this, and the notice never flashes up. */
 const UNSENT_AFTER_MS = 1000;
@@ -39,6 +46,8 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
     member => order.assigneeIds.includes(member.id) && !canTakeWork(member),
   );
   const begun = usePersonal(state => Boolean(state.drafts[`resolve:${order.id}`]));
+  const nameOf = useNameOf();
+  const messages = useOrderNotices(order.id).filter(({kind}) => kind in MESSAGE_NAMES);
   const latest = refused.at(-1);
   return (
     <>
@@ -63,22 +72,16 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
           />
         </Banner>
       )}
-      {order.status === 'on_hold' && (
+      <StatusNews order={order} />
+      {messages.map(({id, kind, byUserId, text}) => (
         <Banner
-          tone="amber"
-          glyph={CirclePause}
-          title={`On hold since ${whenText(order.statusAt)}`}
-          message={order.holdNote}
+          key={id}
+          tone="blue"
+          glyph={MessageSquare}
+          title={`${MESSAGE_NAMES[kind]} from ${nameOf(byUserId ?? '')}`}
+          message={text}
         />
-      )}
-      {order.resolvedAt && (
-        <Banner
-          tone="green"
-          glyph={CircleCheck}
-          title={`Resolved ${whenText(order.resolvedAt)}`}
-          message={order.resolutionNote}
-        />
-      )}
+      ))}
       {gone.length > 0 && isActive(order.status) && (
         <Banner
           tone="amber"

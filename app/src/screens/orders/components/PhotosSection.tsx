@@ -41,7 +41,11 @@ function OrderPicture({photo, label, entry, whole}: Shown & {whole?: boolean}): 
   if (photo.uploadState === 'uploaded') {
     return <StoredPicture photo={photo} label={label} whole={whole} />;
   }
-  return entry ? <KeptPicture id={photo.id} label={label} whole={whole} /> : <NoPicture />;
+  return entry ? (
+    <KeptPicture id={photo.id} label={label} whole={whole} />
+  ) : (
+    <NoPicture whole={whole} />
+  );
 }
 
 function UploadState({photo, entry}: Shown): ReactElement | null {

@@ -5,8 +5,8 @@ import type {Form} from '../../../components/plant/useForm';
 import {DateBox} from '../../../components/ui/DateBox';
 import {GlassPanel} from '../../../components/ui/Glass';
 import {Segments} from '../../../components/ui/Toggles';
-import {meterText} from '../../../format/numbers';
-import type {PlanValues} from '../planValues';
+import {fieldText, meterText, typedValue} from '../../../format/numbers';
+import {nextDueOf, type PlanValues} from '../planValues';
 
 const BASES = [
   {value: 'days', label: 'Days'},
@@ -16,11 +16,25 @@ const BASES = [
 export function ScheduleFields({
   form,
   asset,
+  fresh,
 }: {
   form: Form<PlanValues>;
   asset?: Asset;
+  /** A new plan, whose first reading follows its interval until it is set by hand. */
+  fresh: boolean;
 }): ReactElement {
-  const {basis, nextDueAt} = form.values;
+  const {basis, intervalHours, nextDueHours} = form.values;
+  const reading = asset?.meterHours ?? null;
+  const oneIntervalOn = (interval: string): string => {
+    const hours = typedValue(interval);
+    return hours && reading !== null ? fieldText(Number((reading + hours).toFixed(2))) : '';
+  };
+  const changeInterval = (interval: string): void =>
+    form.setMany({
+      intervalHours: interval,
+      ...(fresh &&
+        nextDueHours === oneIntervalOn(intervalHours) && {nextDueHours: oneIntervalOn(interval)}),
+    });
   return (
     <GlassPanel>
       <Segments
@@ -43,9 +57,9 @@ export function ScheduleFields({
             required
             label="Next due"
             mode="datetime"
-            value={new Date(nextDueAt)}
+            value={nextDueOf(form.values)}
             error={form.errors.nextDueAt}
-            onChange={date => form.set('nextDueAt', date.toISOString())}
+            onChange={due => form.set('nextDueAt', due)}
           />
           <FormNumber
             whole
@@ -58,7 +72,13 @@ export function ScheduleFields({
         </>
       ) : (
         <>
-          <FormNumber required form={form} name="intervalHours" label="Interval in hours" />
+          <FormNumber
+            required
+            form={form}
+            name="intervalHours"
+            label="Interval in hours"
+            onChangeText={changeInterval}
+          />
           <FormNumber
             required
             form={form}

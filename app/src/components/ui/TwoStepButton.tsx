@@ -1,0 +1,23 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from './Buttons';
+import {Trash} from './glyphs';
+
+interface TwoStepButtonProps {
+  label: string;
+  /** What it reads after the first press. */
+  sureLabel: string;
+  onSure(): void;
+}
+
+/** Deletes on the second press. It serves inside a sheet, where no other sheet can ask. */
+export function TwoStepButton({label, sureLabel, onSure}: TwoStepButtonProps): ReactElement {
+  const [asked, setAsked] = useState(false);
+  return (
+    <Button
+      look={asked ? 'danger' : 'caution'}
+      glyph={Trash}
+      label={asked ? sureLabel : label}
+      onPress={asked ? onSure : () => setAsked(true)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import {isActive} from '@mmt/domain';
+import {useEffect, useRef} from 'react';
+import {photoUrl} from '../api/orders/photoUrl';
+import {cachePhoto} from '../device/photoFiles';
+import {keptValues} from '../redux/Keeper';
+import {useMe, useOnline, usePersonal, useWorkspace} from './workspaceHooks';
+
+/** Fetches the photos of a person's jobs ahead, one at a time, for when they are in a dead zone. */
+export function useJobPhotos(): void {
+  const {address, token = ''} = useWorkspace().http;
+  const {id} = useMe();
+  const online = useOnline();
+  const urls = usePersonal(state =>
+    keptValues(state.orders)
+      .filter(({order}) => isActive(order.status) && order.assigneeIds.includes(id))
+      .flatMap(({order}) => order.attachments.filter(photo => photo.uploadState === 'uploaded'))
+      .flatMap(photo => [photoUrl(address, photo, false), photoUrl(address, photo, true)])
+      .join(' '),
+  );
+  const cached = useRef(new Set(['']));
+  useEffect(() => {
+    let wanted = online;
+    void (async () => {
+      for (const url of urls.split(' ')) {
+        if (wanted && !cached.current.has(url)) {
+          await cachePhoto(url, token).then(
+            () => cached.current.add(url),
+            () => undefined,
+          );
+        }
+      }
+    })();
+    return () => void (wanted = false);
+  }, [urls, online, token]);
+}

@@ -1,0 +1,50 @@
+// What someone must know on opening an order is at its top.
+import {expect, test} from './support/fixtures';
+import {pictureFile} from './support/pictures';
+import {button, part, sheet, text} from './support/screen';
+import {goOffline, heading} from './support/steps';
+
+test('a reopened job shows why, with the new comment, and its notifications are then read', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('resolved');
+  await plant.requester.post(`/workorders/${id}/status`, {to: 'in_progress', note: 'Still drips'});
+  await plant.requester.post(`/workorders/${id}/comments`, {text: 'Worse when cold'});
+  const page = await visit(plant.technician);
+  await expect(button(page, 'Notifications, 3 unread')).toBeVisible();
+  await expect(part(page, 'order-card')).toContainText('You are on it');
+  await part(page, 'order-card').click();
+  for (const words of [/^Reopened by Sample Requester 1/, 'Still drips', 'Worse when cold']) {
+    await expect(text(page, words)).toBeInViewport();
+  }
+  await button(page, 'Back').click();
+  await expect(button(page, 'Notifications')).toBeVisible();
+});
+
+test('a manager who is assigning learns at once that someone else has', async ({plant, visit}) => {
+  const order = await plant.raise();
+  const page = await visit(plant.manager, `orders/${order.id}/assign`);
+  await page.getByRole('checkbox', {name: /Sample Manager/}).click();
+  await plant.advance(order, 'assigned');
+  await expect(text(page, /^Assigned to Sample Technician 1/)).toBeVisible();
+  await button(page, 'Open the order').click();
+  await expect(heading(page)).toContainText('Assigned');
+});
+
+test('a technician sees the photos of a job that they first open offline', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('assigned');
+  const {buffer} = await pictureFile('teal', 800, 600);
+  await plant.requester.upload(id, {kind: 'issue'}, buffer);
+  const page = await visit(plant.technician);
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({name}) => /attachments\/[\w-]+$/.test(name)),
+  );
+  await goOffline(page);
+  await part(page, 'order-card').click();
+  await button(page, 'View photo 1').click();
+  await expect(sheet(page).locator('img')).toHaveJSProperty('naturalWidth', 800);
+});

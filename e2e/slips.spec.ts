@@ -1,0 +1,121 @@
+// Taps that come twice, dates that do not exist, and Back at the wrong moment.
+import {DESKTOP, expect, test} from './support/fixtures';
+import {pictureFile} from './support/pictures';
+import {button, field, sheet, text} from './support/screen';
+import {addFromGallery, heading, synced} from './support/steps';
+
+/** Presses one spot several times, whatever comes to lie there. */
+async function hammer(page, target, times) {
+  const {x, y, width, height} = await target.boundingBox();
+  for (let tap = 0; tap < times; tap++) {
+    await page.mouse.click(x + width * 0.8, y + height / 2);
+    await page.waitForTimeout(300);
+  }
+}
+
+test('Submit tapped three times, slowly, leaves one open order', async ({plant, visit}) => {
+  const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  await expect(button(page, /^Machine: Press 3/)).toBeVisible();
+  await field(page, 'Title').fill('The ram is stuck');
+  await hammer(page, button(page, 'Submit request'), 3);
+  await expect(text(page, 'Maintenance has your request')).toBeVisible();
+  await expect(sheet(page)).toHaveCount(0);
+  expect((await plant.manager.get('/workorders')).items).toMatchObject([{status: 'open'}]);
+});
+
+test('a double tap does not get through the question before Close', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('resolved');
+  const page = await visit(plant.manager, `orders/${id}`);
+  await expect(button(page, 'Close')).toBeVisible();
+  // With the page's timers stopped, the second tap is soon enough on any machine.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await hammer(page, button(page, 'Close'), 2);
+  await page.clock.resume();
+  await synced(page);
+  await expect(heading(page)).toContainText('Resolved');
+  expect((await plant.manager.get(`/workorders/${id}`)).status).toBe('resolved');
+});
+
+test('a timer is discarded only after a question, and cannot run on past Resolve', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  await button(page, 'Start timer').click();
+  await expect(button(page, 'Stop timer')).toBeVisible();
+  await button(page, 'Resolve').click();
+  await button(page, 'Discard this timer').click();
+  await expect(button(page, 'Keep running')).toHaveCount(0);
+  await button(page, 'Yes, discard the time').click();
+  await expect(field(page, 'Resolution note')).toBeVisible();
+});
+
+test('a due date that does not exist is refused, and a mended one is saved', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.raise();
+  const page = await visit(plant.manager, `orders/${id}/assign`, DESKTOP);
+  await page.getByRole('checkbox', {name: /Sample Technician 1/}).click();
+  const due = field(page, 'Due');
+  const typeYear = async year => {
+    await due.focus();
+    for (const key of ['ArrowRight', 'ArrowRight', ...year]) {
+      await page.keyboard.press(key);
+    }
+    await button(page, 'Assign').click();
+  };
+  for (const year of ['2041', '44']) {
+    await due.fill('2040-02-29T08:00');
+    await typeYear(year);
+    await expect(page.getByRole('alert')).toContainText('This is not a whole date.');
+  }
+  await typeYear('2044');
+  await expect
+    .poll(async () => (await plant.manager.get(`/workorders/${id}`)).dueAt)
+    .toBe('2044-02-29T08:00:00.000Z');
+});
+
+test('a half-typed day is not taken for an open end', async ({plant, visit}) => {
+  const page = await visit(plant.manager, 'orders');
+  await button(page, 'Date').click();
+  await field(page, 'From').pressSequentially('11');
+  await button(page, 'Apply').click();
+  await expect(page.getByRole('alert')).toContainText('This is not a whole date.');
+});
+
+test('Back closes the machine list first, and waits for photos on their way into a draft', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.requester);
+  await button(page, 'New request').click();
+  await button(page, /^Machine:/).click();
+  await expect(sheet(page)).toBeVisible();
+  await page.goBack();
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(page).toHaveURL(/request$/);
+
+  await addFromGallery(page, Array(3).fill(await pictureFile('red', 6000, 4000)));
+  await page.getByLabel('Preparing the photo').waitFor();
+  await button(page, 'Back').click();
+  await button(page, /^Finish your request/).click();
+  await expect(text(page, 'Photos (3 of 5)')).toBeVisible();
+});
+
+test('symptoms go in and out of the title, and leave a chosen category alone', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.requester, 'request');
+  const tap = name => page.getByRole('checkbox', {name}).click();
+  await field(page, 'Category').selectOption('electrical');
+  await tap('Leaking');
+  await tap('Jammed');
+  await expect(field(page, 'Title')).toHaveValue('Leaking, jammed');
+  await tap('Leaking');
+  await expect(field(page, 'Title')).toHaveValue('Jammed');
+  await expect(field(page, 'Category')).toHaveValue('electrical');
+});
