@@ -13,11 +13,19 @@ export function isTimeZone(name: string): boolean {
 
 const dayFormats = new Map<string, Intl.DateTimeFormat>();
 
-/** The calendar day, as YYYY-MM-DD, on which a time falls in a zone. */
+/**
+ * The calendar day, as YYYY-MM-DD, on which a time falls in a zone.
+ * An old phone that lacks the zone uses its own.
+ */
 export function dayIn(instant: string, timeZone: string): string {
   const format =
     dayFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'});
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: isTimeZone(timeZone) ? timeZone : undefined,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
   dayFormats.set(timeZone, format);
   const [month, day, year] = format.format(new Date(instant)).split('/');
   return `${year}-${month}-${day}`;

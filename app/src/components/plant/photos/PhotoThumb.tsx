@@ -1,5 +1,5 @@
 import type {Attachment} from '@mmt/domain';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
 import {photoUrl} from '../../../api/orders/photoUrl';
 import {useOnline, useWorkspace} from '../../../data/workspaceHooks';
@@ -22,13 +22,18 @@ function Picture({
   label,
   whole,
 }: PictureProps & {source?: ImageSourcePropType}): ReactElement {
-  return source ? (
+  const online = useOnline();
+  // A change of the connection is worth another try.
+  const [failedWhile, setFailedWhile] = useState<boolean>();
+  const fail = useCallback(() => setFailedWhile(online), [online]);
+  return source && failedWhile !== online ? (
     <Image
       accessible
       aria-label={label}
       source={source}
       resizeMode={whole ? 'contain' : 'cover'}
       style={styles.picture}
+      onError={fail}
     />
   ) : (
     <NoPicture whole={whole} />
@@ -53,7 +58,7 @@ export function NoPicture({whole}: {whole?: boolean}): ReactElement {
 /** A photo that is still on this device. */
 export function KeptPicture({id, ...picture}: PictureProps & {id: string}): ReactElement {
   const uri = useKeptPhoto(id);
-  return <Picture {...picture} source={uri ? {uri} : undefined} />;
+  return <Picture key={id} {...picture} source={uri ? {uri} : undefined} />;
 }
 
 export function StoredPicture({
@@ -62,7 +67,7 @@ export function StoredPicture({
 }: PictureProps & {photo: Attachment}): ReactElement {
   const {address, token = ''} = useWorkspace().http;
   const url = photoUrl(address, photo, Boolean(picture.whole));
-  return <Picture {...picture} source={useRemotePhoto(url, token)} />;
+  return <Picture key={url} {...picture} source={useRemotePhoto(url, token)} />;
 }
 
 export function ThumbFrame({children}: {children: ReactNode}): ReactElement {
