@@ -2,8 +2,8 @@ import type {Page} from '@playwright/test';
 import axe from 'axe-core';
 import {freshEmail} from '../testing/harness';
 import {DESKTOP, expect, test} from './support/fixtures';
-import {button, field, sheet} from './support/screen';
-import {expectTotals, heading} from './support/steps';
+import {button, field, sheet, text} from './support/screen';
+import {expectTotals, goOffline, goOnline, heading} from './support/steps';
 import {settled, tourOf, walk} from './support/tour';
 
 const pagesOf = async (plant, visit, options = {}) => ({
@@ -127,4 +127,27 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
   await enter(button(page, 'Close order'));
   await expect(heading(page)).toContainText('Closed');
   await expectTotals(page, {Total: '€60.00'});
+});
+
+test('axe finds no violation on a refused request or a verdict', async ({plant, visit}) => {
+  const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  const check = async (words: string) => {
+    await expect(text(page, words)).toBeVisible();
+    await settled(page);
+    await expectNoViolation(page, words);
+  };
+  await goOffline(page);
+  await field(page, 'Title').fill('Oil leak');
+  await button(page, 'Submit request').click();
+  await check('Pending sync');
+  await plant.manager.patch(`/assets/${plant.press.id}`, {archived: true});
+  await goOnline(page);
+  await button(page, 'Review it').click();
+  await check('Discard');
+  await button(page, 'Edit').click();
+  await check('This request was not sent');
+  await page.goto('scan');
+  await field(page, 'Tag').fill('NOT-OURS');
+  await button(page, 'Find').click();
+  await check('Unknown tag');
 });

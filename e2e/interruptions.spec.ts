@@ -194,3 +194,35 @@ test('a photo that one tab takes out of a draft still goes with the other tab’
     .poll(async () => (await plant.manager.get('/workorders?full=true')).items)
     .toMatchObject([{attachments: [{uploadState: 'uploaded'}]}]);
 });
+
+test('a technician who is deactivated while ticked is refused at the field, and can be unticked', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.raise();
+  const page = await visit(plant.manager, `orders/${id}/assign`);
+  const tick = (name: string) => page.getByRole('checkbox', {name}).click();
+  await tick('Sample Technician 1');
+  await plant.manager.patch(`/users/${plant.technician.id}`, {active: false});
+  // Once the newcomer shows, the device knows of the deactivation too.
+  await tick((await plant.addPerson('technician')).name);
+  await button(page, 'Assign').click();
+  await expect(text(page, 'is deactivated and cannot be assigned.')).toBeVisible();
+  await tick('Sample Technician 1');
+  await button(page, 'Assign').click();
+  await expect(heading(page)).toContainText('Assigned');
+});
+
+test('a timer in Berlin from 01:30 to 03:30 on 31 October 2027 is 180 minutes', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`, {timezoneId: 'Europe/Berlin'});
+  await page.clock.setFixedTime('2027-10-31T01:30:00+02:00');
+  await button(page, 'Start timer').click();
+  await expect(button(page, 'Stop timer')).toBeVisible();
+  await page.clock.setFixedTime('2027-10-31T03:30:00+01:00');
+  await button(page, 'Stop timer').click();
+  await expect(field(page, 'Minutes')).toHaveValue('180');
+});

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, field, part, sheet, text} from './support/screen';
@@ -294,3 +295,30 @@ test('"My jobs" is sorted by priority and then by due date', async ({plant, visi
     /Low and soon/,
   ]);
 });
+
+for (const [first, width, height] of [
+  [1, 1600, 1200],
+  [5, 1200, 1600],
+]) {
+  test(`EXIF orientations ${first} to ${first + 3} arrive as ${width} × ${height}`, async ({
+    plant,
+    visit,
+  }) => {
+    const file = await pictureFile('blue', 2000, 1500);
+    const turned = [0, 1, 2, 3].map(async step => ({
+      ...file,
+      buffer: await sharp(file.buffer)
+        .withMetadata({orientation: first + step})
+        .toBuffer(),
+    }));
+    const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+    await expect(button(page, /^Machine: Press 3/)).toBeVisible();
+    await field(page, 'Title').fill('Turned photos');
+    await addFromGallery(page, await Promise.all(turned));
+    await expect(text(page, 'Photos (4 of 5)')).toBeVisible();
+    await button(page, 'Submit request').click();
+    await expect
+      .poll(() => plant.manager.all('/workorders?full=true'))
+      .toMatchObject([{attachments: Array(4).fill({uploadState: 'uploaded', width, height})}]);
+  });
+}

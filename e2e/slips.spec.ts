@@ -119,3 +119,43 @@ test('symptoms go in and out of the title, and leave a chosen category alone', a
   await expect(field(page, 'Title')).toHaveValue('Jammed');
   await expect(field(page, 'Category')).toHaveValue('electrical');
 });
+
+test('a status, log, part and photo tapped three times each happen once', async ({
+  plant,
+  visit,
+}) => {
+  const {id} = await plant.orderIn('assigned');
+  const page = await visit(plant.technician, `orders/${id}`, {permissions: ['camera']});
+  const thrice = async name => {
+    await expect(button(page, name)).toBeEnabled();
+    await button(page, name).evaluate(async (target: HTMLElement) => {
+      for (let tap = 0; tap < 3; tap++) {
+        target.click();
+        await new Promise(next => setTimeout(next));
+      }
+    });
+  };
+  await button(page, 'Start').click();
+  await thrice('Skip and start');
+  await button(page, 'Log time').click();
+  await field(page, 'Minutes').fill('45');
+  await thrice('Save time');
+  await button(page, 'Add part').click();
+  await field(page, 'Part').fill('Seal');
+  await field(page, 'Unit cost').fill('2');
+  await thrice('Save part');
+  await button(page, 'Resolve').click();
+  await field(page, 'Resolution note').fill('Replaced the rod seal.');
+  await button(page, 'Camera').click();
+  await thrice('Shutter');
+  await expect(text(page, 'After photos (1 of 5)')).toBeVisible();
+  await button(page, 'Resolve').click();
+  await expect
+    .poll(() => plant.manager.get(`/workorders/${id}`))
+    .toMatchObject({
+      events: [{}, {}, {}, {to: 'resolved'}],
+      logs: [{minutes: 45}],
+      parts: [{quantity: 1}],
+      attachments: [{uploadState: 'uploaded'}],
+    });
+});

@@ -19,7 +19,7 @@ export interface TempPostgres {
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
 /** The folder of PostgreSQL's server programs, if they are installed. */
-export function postgresPrograms(): string | undefined {
+function postgresPrograms(): string | undefined {
   const versions = existsSync(DEBIAN_HOME)
     ? readdirSync(DEBIAN_HOME).sort((a, b) => Number(b) - Number(a))
     : [];

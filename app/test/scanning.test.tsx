@@ -113,6 +113,7 @@ describe('verifying', () => {
     await showCodes(['P3-002'], {frames: 30});
     await screen.findByText('That tag is on Press 4 (P3-002).');
     expect(screen.getAllByText('This is not asset Press 3 (P3-001)')).toHaveLength(1);
+    expect(vibrate).toHaveBeenCalledTimes(1);
     expect((await stored()).assetVerifiedAt).toBeNull();
   });
 

@@ -53,6 +53,11 @@ export const test = base.extend<
           faults.push(`Console: ${text}`);
         }
       });
+      context.on('response', reply => {
+        if (reply.status() >= 400 && reply.url().includes('/app/')) {
+          faults.push(`Missing: ${reply.url()}`);
+        }
+      });
       context.on('request', request => {
         if (
           /^(http|ws)/.test(request.url()) &&

@@ -62,7 +62,8 @@ export async function tourOf(plant): Promise<Stop[]> {
   return [
     ['requester', ''],
     ['requester', `request?assetId=${plant.press.id}`, 'Submit request', /^Machine:/],
-    ['requester', `orders/${resolved.id}`, 'Yes, close'],
+    ['requester', `orders/${resolved.id}`, 'Yes, close', 'No, reopen'],
+    ['requester', `orders/${open.id}`, 'Cancel this request'],
     ['requester', `orders/${closed.id}`],
     ['requester', `orders/${open.id}/edit`],
     ['requester', 'inbox'],
@@ -73,21 +74,23 @@ export async function tourOf(plant): Promise<Stop[]> {
     ['technician', `orders/${working.id}`, 'Hold', 'Log time', 'Add part', 'View photo 1'],
     ['technician', `orders/${working.id}/resolve`],
     ['technician', `orders/${held.id}`],
+    ['technician', `scan?use=verify&orderId=${working.id}`],
     ['technician', asset],
     ['manager', ''],
     ['manager', 'orders?priority=high,medium', 'Status', 'Date'],
     ['manager', `orders/${open.id}/assign`],
     ['manager', 'assets'],
-    ['manager', asset],
+    ['manager', asset, 'Update meter', 'Archive asset'],
     ['manager', 'asset-form'],
     ['manager', `labels?assetId=${plant.press.id}`],
     ['manager', 'labels'],
     ['manager', 'plans', /Monthly service/],
+    ['manager', `plan-form/${plan.id}`],
     ['manager', 'parts', /Rod seal/],
     ['manager', 'users', /Sample Technician 1/],
     ['manager', 'invite'],
     ['manager', 'analytics'],
-    ['manager', 'settings'],
+    ['manager', 'settings', 'Leave organization'],
   ];
 }
 
@@ -109,7 +112,12 @@ export async function walk(
     await settled(page);
     await look(page, `${role} at /${path}`);
     for (const name of buttons) {
+      const from = page.url();
       await button(page, name).first().click();
+      await page.waitForFunction(
+        url => location.href !== url || document.querySelector('[role=dialog], [role=alert]'),
+        from,
+      );
       await settled(page);
       await look(page, `${role} at /${path} after ${name}`);
       await page.keyboard.press('Escape');

@@ -371,3 +371,18 @@ test('the push gateway registers, toasts a notification and opens it', async () 
     1,
   ]);
 });
+
+test('45 minutes logged offline while another resolves are kept, and reach the manager', async () => {
+  const {id} = await plant.orderIn('in_progress');
+  await offlineAs(plant.technician);
+  await submit(id, {type: 'addLog', body: {id: randomUUID(), minutes: 45}});
+  await plant.advance({id}, 'resolved', plant.manager);
+  await reconnect();
+  expect(device.entries).toMatchObject([
+    {state: 'refused', reason: expect.stringContaining('Already resolved')},
+  ]);
+  await device.workspace.queue.forward(device.entries[0]);
+  expect(await plant.manager.all('/notifications')).toMatchObject([
+    {kind: 'late_entry', text: expect.stringContaining('45 m')},
+  ]);
+});

@@ -186,3 +186,31 @@ test('past the rate limit one person gets 429, and the others go on', async () =
   });
   expect(others.status).toBe(200);
 });
+
+test('one past a limit on text, nesting or entries is refused', async () => {
+  const plant = await createPlant(bed);
+  const {manager, technician} = plant;
+  const order = `/workorders/${(await plant.orderIn('in_progress')).id}`;
+  const asset = `/assets/${plant.press.id}`;
+  for (const [path, field, most] of [
+    [order, 'title', 80],
+    [order, 'description', 2000],
+    [asset, 'name', 120],
+    [asset, 'tag', 200],
+  ] as const) {
+    await manager.patch(path, {[field]: 'x'.repeat(most)});
+    const {body} = await manager.send('PATCH', path, {[field]: 'x'.repeat(most + 1)});
+    expect(Object.keys(body.fields)).toEqual([field]);
+  }
+  const deep = Buffer.from(`{"assigneeIds":${'['.repeat(50_000)}${']'.repeat(50_000)}}`);
+  for (const body of [deep, {assigneeIds: Array(51).fill(technician.id)}]) {
+    expect(
+      (await manager.send('PATCH', order, body, {'content-type': 'application/json'})).status,
+    ).toBe(400);
+  }
+  const seal = {name: 'Seal', quantity: 1};
+  for (let count = 0; count < 200; count++) {
+    await technician.post(`${order}/parts`, seal);
+  }
+  expect((await technician.send('POST', `${order}/parts`, seal)).status).toBe(422);
+});

@@ -25,7 +25,8 @@ export function CrewField({chosen, error, onChange}: CrewFieldProps): ReactEleme
   const [search, setSearch] = useState('');
   const load = useOverview()?.load;
   const crew = useMembers()
-    .members.filter(canTakeWork)
+    // Someone who is deactivated while ticked stays, so that they can be unticked.
+    .members.filter(member => canTakeWork(member) || chosen.includes(member.id))
     .sort((a, b) => Number(a.role === 'manager') - Number(b.role === 'manager'));
   const loadText = (id: string): string | undefined =>
     load && (load[id] ? counted(load[id], 'active job') : 'No active jobs');
