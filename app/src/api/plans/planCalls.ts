@@ -1,21 +1,24 @@
-import {LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
+import {DAY_MS, LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
 import type {Http} from '../Http';
 import {plantApi} from '../plantApi';
 import {RecordWriter} from '../RecordWriter';
 
 export interface PlanScope {
   assetId?: string;
+  /** Leaves out the plans whose date is more than so many days ahead. */
+  withinDays?: number;
 }
 
 export const {usePlanListQuery, useOnePlanQuery} = plantApi.injectEndpoints({
   endpoints: build => ({
     planList: build.query<Plan[], PlanScope>({
       providesTags: ['plans'],
-      async queryFn({assetId}, _api, _options, call) {
+      async queryFn({assetId, withinDays}, _api, _options, call) {
+        const dueBy = withinDays && new Date(Date.now() + withinDays * DAY_MS).toISOString();
         const plans: Plan[] = [];
         let cursor: string | null = null;
         do {
-          const params = {assetId, cursor, limit: LIMITS.pageMax};
+          const params = {assetId, dueBy, cursor, limit: LIMITS.pageMax};
           const {data, error} = await call({url: '/plans', params});
           if (error) {
             return {error};

@@ -1,10 +1,8 @@
-import {DAY_MS} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {useGoToSection} from '../../components/plant/routing';
 import {Button} from '../../components/ui/Buttons';
 import {Section} from '../../components/ui/Section';
 import {Txt} from '../../components/ui/Txt';
-import {useNow} from '../../data/useNow';
 import {useOnline} from '../../data/workspaceHooks';
 import {PlanStack} from './components/PlanRows';
 import {usePlans} from './planHooks';
@@ -16,13 +14,10 @@ const MOST_SHOWN = 5;
 export function DuePlans(): ReactElement {
   const goToSection = useGoToSection();
   const online = useOnline();
-  const {plans, ...fetching} = usePlans();
-  const horizon = Date.parse(useNow()) + 7 * DAY_MS;
+  const {plans, ...fetching} = usePlans({withinDays: 7});
   const due = [
     ...plans.filter(plan => plan.state === 'due'),
-    ...plans.filter(
-      plan => plan.state === 'upcoming' && Date.parse(plan.nextDueAt ?? '') <= horizon,
-    ),
+    ...plans.filter(plan => plan.state === 'upcoming' && plan.nextDueAt),
   ];
   return (
     <Section

@@ -1,4 +1,12 @@
-import {idField, orderSchema, pageQuery, planInput, planPatch, planSchema} from '@mmt/domain';
+import {
+  idField,
+  instantField,
+  orderSchema,
+  pageQuery,
+  planInput,
+  planPatch,
+  planSchema,
+} from '@mmt/domain';
 import {sortedPage} from '../../db/paging';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/shapes';
 import {generateOrder} from './generate';
@@ -15,19 +23,26 @@ export async function planRoutes(app: Api): Promise<void> {
       config,
       schema: {
         summary: 'Plans, soonest due first',
-        querystring: pageQuery.extend({assetId: idField.optional()}),
+        querystring: pageQuery.extend({
+          assetId: idField.optional(),
+          dueBy: instantField.optional().describe('Leaves out the plans whose date is later'),
+        }),
         response: {200: pageSchema(planSchema)},
       },
     },
     request =>
       request.read(({db}) => {
-        const {assetId} = request.query;
-        const plans = db.selectFrom('plans').selectAll();
-        return sortedPage(
-          assetId ? plans.where('assetId', '=', assetId) : plans,
-          request.query,
-          toPlan,
-        );
+        const {assetId, dueBy} = request.query;
+        const plans = db
+          .selectFrom('plans')
+          .selectAll()
+          .where(eb =>
+            eb.and([
+              ...(assetId ? [eb('assetId', '=', assetId)] : []),
+              ...(dueBy ? [eb('nextDueAt', '<=', dueBy).or('nextDueAt', 'is', null)] : []),
+            ]),
+          );
+        return sortedPage(plans, request.query, toPlan);
       }),
   );
 
