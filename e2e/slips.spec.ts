@@ -13,6 +13,26 @@ async function hammer(page, target, times) {
   }
 }
 
+/** With the page's timers stopped, the second tap is soon enough on any machine. */
+async function doubleTap(page, target) {
+  await target.click({trial: true});
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await hammer(page, target, 2);
+  await page.clock.resume();
+}
+
+test('a double tap on "Put on hold" does not also resume', async ({plant, visit}) => {
+  const {id} = await plant.orderIn('in_progress');
+  const page = await visit(plant.technician, `orders/${id}`);
+  await button(page, 'Hold').click();
+  await field(page, 'Reason').fill('No crane');
+  await doubleTap(page, button(page, 'Put on hold'));
+  await expect(heading(page)).toContainText('On hold');
+  await synced(page);
+  expect((await plant.manager.get(`/workorders/${id}`)).status).toBe('on_hold');
+});
+
 test('Submit tapped three times, slowly, leaves one open order', async ({plant, visit}) => {
   const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
   await expect(button(page, /^Machine: Press 3/)).toBeVisible();
@@ -26,12 +46,7 @@ test('Submit tapped three times, slowly, leaves one open order', async ({plant, 
 test('a double tap does not get through the question before Close', async ({plant, visit}) => {
   const {id} = await plant.orderIn('resolved');
   const page = await visit(plant.manager, `orders/${id}`);
-  await expect(button(page, 'Close')).toBeVisible();
-  // With the page's timers stopped, the second tap is soon enough on any machine.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await hammer(page, button(page, 'Close'), 2);
-  await page.clock.resume();
+  await doubleTap(page, button(page, 'Close'));
   await synced(page);
   await expect(heading(page)).toContainText('Resolved');
   expect((await plant.manager.get(`/workorders/${id}`)).status).toBe('resolved');

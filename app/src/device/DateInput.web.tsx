@@ -4,6 +4,9 @@ import {StyleSheet} from 'react-native';
 import {unstable_createElement as createElement} from 'react-native-web';
 import type {DateInputProps} from './twinProps';
 
+/** Its text can neither wrap nor scroll, so large type stops growing at the screen's width. */
+const FITTED = {fontSize: 'min(1rem, 5.5vw)'};
+
 const localText = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);
 
@@ -30,7 +33,7 @@ export function DateInput(props: DateInputProps): ReactElement {
     'aria-label': label,
     max: mode === 'date' ? '9999-12-31' : '9999-12-31T23:59',
     value: shown,
-    style: [styles.input, style, textStyle],
+    style: [styles.input, style, textStyle, FITTED],
     onChange: report,
     // Between empty and half-typed a browser reports no change.
     onKeyUp: report,

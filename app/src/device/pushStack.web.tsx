@@ -1,6 +1,31 @@
 import {createNavigatorFactory, StackRouter, useNavigationBuilder} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {Scene} from './Scene';
+import {useFocusReturn} from './useFocusReturn';
+
+const FILL = {
+  display: 'flex',
+  flexDirection: 'column',
+  flex: 1,
+  minHeight: 0,
+  outline: 'none',
+} as const;
+
+/** Takes the keyboard's focus as it comes, and gives it back as it goes. */
+function Pushed({children}: {children: ReactNode}): ReactElement {
+  const screen = useRef<HTMLDivElement>(null);
+  useFocusReturn();
+  useEffect(() => {
+    if (!screen.current?.contains(document.activeElement)) {
+      screen.current?.focus({preventScroll: true});
+    }
+  }, []);
+  return (
+    <div ref={screen} tabIndex={-1} style={FILL}>
+      {children}
+    </div>
+  );
+}
 
 /**
  * What native-stack does in a browser, which is to show the top screen and hide the rest, without
@@ -12,7 +37,7 @@ function WebStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactEleme
     <NavigationContent>
       {state.routes.map(({key}, index) => (
         <Scene key={key} shown={index === state.index}>
-          {descriptors[key]?.render()}
+          {index === 0 ? descriptors[key]?.render() : <Pushed>{descriptors[key]?.render()}</Pushed>}
         </Scene>
       ))}
     </NavigationContent>

@@ -15,23 +15,27 @@ export const SYMPTOMS = new Map<string, Category>([
 
 type Problem = {title: string; category: Category};
 
-const phrasesOf = (title: string): string[] => title.trim().split(', ').filter(Boolean);
+const phrasesOf = (title: string): string[] =>
+  title.trim().replace(/[,.]$/, '').split(', ').filter(Boolean);
 
-const suggestedBy = ([first = '']: string[]): Category =>
-  SYMPTOMS.get(capitalized(first)) ?? 'other';
+/** A typed phrase as the list would spell it. */
+const asListed = (phrase: string): string => capitalized(phrase.toLowerCase().replace("'", '’'));
+
+const suggestedBy = (phrases: string[]): Category =>
+  phrases.map(phrase => SYMPTOMS.get(asListed(phrase))).find(Boolean) ?? 'other';
 
 export const namesSymptom = (title: string, symptom: string): boolean =>
-  phrasesOf(title).map(capitalized).includes(symptom);
+  phrasesOf(title).map(asListed).includes(symptom);
 
 /** Adds a symptom to the title, or takes it out again. A category chosen by hand stays. */
 export function toggleSymptom({title, category}: Problem, symptom: string): Problem {
   const before = phrasesOf(title);
   const after = namesSymptom(title, symptom)
-    ? before.filter(phrase => capitalized(phrase) !== symptom)
+    ? before.filter(phrase => asListed(phrase) !== symptom)
     : [...before, symptom.toLowerCase()];
   const text = after.join(', ');
   return {
-    title: SYMPTOMS.has(capitalized(after[0] ?? '')) ? capitalized(text) : text,
+    title: SYMPTOMS.has(asListed(after[0] ?? '')) ? capitalized(text) : text,
     category: category === suggestedBy(before) ? suggestedBy(after) : category,
   };
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, radii, ramps, shadows, sizes, space, tones} from '../../theme/tokens';
+import {FootTap} from './FootTap';
 import {glass} from './Glass';
 import {Glyph, type GlyphShape} from './Glyph';
 import {Plus} from './glyphs';
@@ -51,8 +52,9 @@ export function Button({
 }: ButtonProps): ReactElement {
   const {text, fill, border} = LOOKS[look];
   const armed = useArmed(final);
+  const Target = large ? FootTap : Tap;
   return (
-    <Tap
+    <Target
       aria-busy={busy}
       disabled={!armed}
       {...rest}
@@ -75,7 +77,7 @@ export function Button({
       <Txt kind={large ? 'lead' : 'strong'} color={text} centred>
         {label}
       </Txt>
-    </Tap>
+    </Target>
   );
 }
 

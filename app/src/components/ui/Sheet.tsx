@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-n
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Moving} from '../../device/Moving';
 import {useOnstage} from '../../device/Scene';
+import {useFocusReturn} from '../../device/useFocusReturn';
 import {colors, radii, shadows, sizes, space} from '../../theme/tokens';
 import {Button, type ButtonLook, GlyphButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
@@ -51,6 +52,7 @@ export function Sheet({
   const {bottom} = useSafeAreaInsets();
   const shape = wide ? styles.dialog : [styles.sheet, {paddingBottom: bottom + space.lg}];
   const onstage = useOnstage(onClose);
+  useFocusReturn();
   return (
     <Modal
       visible={useModalTurn() && onstage}

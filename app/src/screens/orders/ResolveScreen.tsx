@@ -23,6 +23,7 @@ import {Timer} from '../../components/ui/glyphs';
 import {useNameOf} from '../../data/directoryHooks';
 import {useHeldOrder} from '../../data/orderHooks';
 import {statusChange} from '../../data/statusChange';
+import {useTimer} from '../../data/timerHooks';
 import {useMe, useWorkspace} from '../../data/workspaceHooks';
 import {newId} from '../../device/ids';
 import {typedValue} from '../../format/numbers';
@@ -33,6 +34,7 @@ import type {ShownOrder} from '../../sync/replay';
 import {sparePhoto} from '../../sync/sparePhotos';
 import {MovedOn} from './components/MovedOn';
 import {PartsSection} from './components/PartsSection';
+import {TimerControl} from './components/TimerControl';
 import {WithOrder} from './components/WithOrder';
 
 const resolveInput = statusInput
@@ -57,6 +59,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   ).length;
   const logged = order.logs.length > 0;
   const late = gone || order.status !== 'in_progress';
+  const timing = useTimer().timer?.orderId === order.id;
   const noLog = late ? undefined : missingFor('resolve', order, {}).logs;
 
   const resolved = useRef(false);
@@ -74,6 +77,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       ...(!late && missingFor('resolve', order, {note})),
       logs: undefined,
       ...(noLog && minutes.trim() === '' && {minutes: 'Enter the minutes worked.'}),
+      ...(timing && {minutes: 'Stop your timer first, so that its time is counted.'}),
       ...(preparing && {photoIds: STILL_PREPARING}),
     }),
     async onSubmit({note, photoIds, minutes}, {technicianId}) {
@@ -138,6 +142,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
         {noLog && minutes === '' && (
           <Banner tone={form.errors.minutes ? 'red' : 'amber'} glyph={Timer} title={noLog} />
         )}
+        {timing && <TimerControl order={order} />}
         <FormNumber
           whole
           form={form}

@@ -113,10 +113,10 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
             style={styles.tile}
           />
         )}
-        {room > 0 && !busy && (
+        {room > 0 && (
           <>
-            <SourceTile label="Camera" glyph={Camera} onPress={() => setCapturing(true)} />
-            <SourceTile label="Gallery" glyph={Image} onPress={gallery} />
+            <SourceTile label="Camera" glyph={Camera} onPress={() => setCapturing(!busy)} />
+            <SourceTile label="Gallery" glyph={Image} onPress={() => busy || gallery()} />
           </>
         )}
       </Row>

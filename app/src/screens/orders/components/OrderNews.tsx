@@ -20,6 +20,8 @@ const MESSAGE_NAMES: Partial<Record<NoticeKind, string>> = {
   late_entry: 'Late entry',
 };
 
+const MOST_MESSAGES = 2;
+
 /** On a good connection a request has its number before this, and the notice never flashes up. */
 const UNSENT_AFTER_MS = 1000;
 
@@ -73,7 +75,7 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
         </Banner>
       )}
       <StatusNews order={order} />
-      {messages.map(({id, kind, byUserId, text}) => (
+      {messages.slice(0, MOST_MESSAGES).map(({id, kind, byUserId, text}) => (
         <Banner
           key={id}
           tone="blue"

@@ -16,30 +16,23 @@ export function TimerControl({order}: {order: ShownOrder}): ReactElement {
   const {timer, start} = useTimer();
   const {run} = useAttempt();
   const working = stands(order, useMe(), 'assignee') && order.status === 'in_progress';
+  const here = timer?.orderId === order.id;
   const [stopping, setStopping] = useState<RunningTimer>();
   const close = (): void => setStopping(undefined);
   const begin = (): Promise<void> => run('The timer did not start', () => start(order));
   return (
     <>
-      {timer?.orderId === order.id ? (
+      {(here || working) && (
         <Row wrap spread>
-          <Stopwatch since={timer.startedAt} />
+          {here && <Stopwatch since={timer.startedAt} />}
           <Button
             look="tinted"
-            label="Stop timer"
-            glyph={Square}
-            onPress={() => setStopping(timer)}
-          />
-        </Row>
-      ) : (
-        working && (
-          <Button
-            look="tinted"
-            label="Start timer"
-            glyph={Play}
+            grow={!here}
+            label={here ? 'Stop timer' : 'Start timer'}
+            glyph={here ? Square : Play}
             onPress={() => (timer ? setStopping(timer) : begin())}
           />
-        )
+        </Row>
       )}
       {stopping && (
         <StopTimerSheet

@@ -1,5 +1,5 @@
 import {type Asset, LIMITS} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {FormNumber} from '../../../components/plant/FormFields';
 import type {Form} from '../../../components/plant/useForm';
 import {DateBox} from '../../../components/ui/DateBox';
@@ -20,21 +20,22 @@ export function ScheduleFields({
 }: {
   form: Form<PlanValues>;
   asset?: Asset;
-  /** A new plan, whose first reading follows its interval until it is set by hand. */
+  /** A new plan, whose first reading follows its machine and interval until it is set by hand. */
   fresh: boolean;
 }): ReactElement {
   const {basis, intervalHours, nextDueHours} = form.values;
   const reading = asset?.meterHours ?? null;
-  const oneIntervalOn = (interval: string): string => {
-    const hours = typedValue(interval);
-    return hours && reading !== null ? fieldText(Number((reading + hours).toFixed(2))) : '';
-  };
-  const changeInterval = (interval: string): void =>
-    form.setMany({
-      intervalHours: interval,
-      ...(fresh &&
-        nextDueHours === oneIntervalOn(intervalHours) && {nextDueHours: oneIntervalOn(interval)}),
-    });
+  const hours = typedValue(intervalHours);
+  const oneIntervalOn =
+    fresh && hours && reading !== null ? fieldText(Number((reading + hours).toFixed(2))) : '';
+  const suggested = useRef('');
+  const suggest = useEffectEvent((text: string) => {
+    if (nextDueHours === suggested.current && nextDueHours !== text) {
+      form.set('nextDueHours', text);
+    }
+    suggested.current = text;
+  });
+  useEffect(() => suggest(oneIntervalOn), [oneIntervalOn]);
   return (
     <GlassPanel>
       <Segments
@@ -72,13 +73,7 @@ export function ScheduleFields({
         </>
       ) : (
         <>
-          <FormNumber
-            required
-            form={form}
-            name="intervalHours"
-            label="Interval in hours"
-            onChangeText={changeInterval}
-          />
+          <FormNumber required form={form} name="intervalHours" label="Interval in hours" />
           <FormNumber
             required
             form={form}

@@ -1,0 +1,2 @@
+/** A phone moves the focus by itself. */
+export function useFocusReturn(): void {}
