@@ -1,6 +1,14 @@
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
-import {addPart, expectTotals, heading, logTime, synced} from './support/steps';
+import {
+  addPart,
+  expectTotals,
+  goOffline,
+  goOnline,
+  heading,
+  logTime,
+  synced,
+} from './support/steps';
 
 const HOUR = 3_600_000;
 
@@ -192,6 +200,37 @@ test('whoever loses a race is told what happened and sees the fresh state', asyn
   await button(page, 'Cancel order').click();
   await expect(page.getByRole('status')).toContainText('Already started by Sample Technician 1.');
   await expect(heading(page)).toContainText('In progress');
+});
+
+test('a reassignment never undoes one that its author had not seen', async ({plant, visit}) => {
+  const second = await plant.addPerson('technician');
+  const colleague = await plant.addPerson('manager');
+  const path = `/workorders/${(await plant.orderIn('assigned')).id}`;
+  const page = await visit(plant.manager, path.replace('/work', ''));
+  const box = (name: string) =>
+    page.getByRole('checkbox', {name: new RegExp(`^${name} (No|\\d+) active`)});
+  await button(page, 'Reassign').click();
+  await box('Sample Manager').click();
+  await colleague.patch(path, {assigneeIds: [second.id], title: 'Burst hose'});
+  await expect(text(page, 'Burst hose')).toBeVisible();
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('alert')).toContainText('Already reassigned to Sample Technician 2');
+  await expect(page.getByRole('checkbox', {checked: true})).toContainText(['Sample Technician 2']);
+
+  await goOffline(page);
+  await box('Sample Manager').click();
+  await button(page, 'Save changes').click();
+  await expect(text(page, 'Pending sync')).toBeVisible();
+  await colleague.patch(path, {assigneeIds: [plant.technician.id]});
+  await goOnline(page);
+  await button(page, 'Review').click();
+  await expect(part(page, 'queued-change')).toContainText(
+    'Already reassigned to Sample Technician 1',
+  );
+  await button(page, 'Retry').click();
+  await expect
+    .poll(async () => (await colleague.get(path)).assigneeIds.sort())
+    .toEqual([second.id, plant.manager.id].sort());
 });
 
 test('bad minutes, quantities and costs get a message at the field and stay as typed', async ({

@@ -66,8 +66,12 @@ export class ChangeQueue {
   /** Sends a refused change again with corrections, followed by what waited on it. */
   async resubmit(refused: QueueEntry, edits: object = {}): Promise<void> {
     const {orderId, change} = refused;
-    // Whoever sends a status change again does so knowing the order as it is now.
-    const known = change.type === 'status' && {reopens: this.orderOf(orderId)?.reopens};
+    // Whoever sends a change again does so knowing the order as it is now.
+    const order = this.orderOf(orderId);
+    const known =
+      change.type === 'status'
+        ? {reopens: order?.reopens}
+        : 'replaces' in change.body && {replaces: order?.assigneeIds};
     const entries = this.entriesFor(orderId, [
       {...change, body: {...change.body, ...known, ...edits}} as Change,
     ]);

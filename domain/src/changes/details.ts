@@ -5,7 +5,7 @@ import type {CommentInput, OrderPatch, TickInput, VerifyInput} from '../schemas/
 import {mismatchMessage} from '../tags';
 import {isActive} from '../vocabulary';
 import type {OrderDraft} from './draft';
-import {replan} from './planning';
+import {demandKnownCrew, replan} from './planning';
 
 function demand(draft: OrderDraft, permitted: boolean, otherwise: string): void {
   if (!isActive(draft.order.status)) {
@@ -33,6 +33,7 @@ export function editOrder(draft: OrderDraft, patch: OrderPatch): void {
       mayReassign(order, context.actor),
       'Only a manager can change the assignees, priority or due date.',
     );
+    demandKnownCrew(draft, patch);
     replan(draft, patch);
   }
   if (title !== undefined && title !== order.title) {

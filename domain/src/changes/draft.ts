@@ -43,8 +43,11 @@ export class OrderDraft {
     if (!action) {
       return notAllowed('It has not been assigned yet.');
     }
-    const name = this.context.person(last.byUserId)?.name ?? 'someone else';
-    return notAllowed(`Already ${LIFECYCLE[action].past} by ${name}.`);
+    return notAllowed(`Already ${LIFECYCLE[action].past} by ${this.nameOf(last.byUserId)}.`);
+  }
+
+  nameOf(personId = ''): string {
+    return this.context.person(personId)?.name ?? 'someone else';
   }
 
   /** The changed order, or the very same object when nothing changed. */

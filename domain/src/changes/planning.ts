@@ -1,5 +1,5 @@
 import {canTakeWork} from '../permissions';
-import {unmet} from '../refusal';
+import {notAllowed, unmet} from '../refusal';
 import type {OrderPatch} from '../schemas/orderInputs';
 import type {OrderDraft} from './draft';
 
@@ -11,6 +11,22 @@ function checkAssignee(draft: OrderDraft, id: string): void {
   if (!canTakeWork(person)) {
     const why = person.active ? 'is a requester' : 'is deactivated';
     throw unmet('assigneeIds', `${person.name} ${why} and cannot be assigned.`);
+  }
+}
+
+const sameCrew = (one: string[], other: string[]): boolean =>
+  one.every(id => other.includes(id)) && other.every(id => one.includes(id));
+
+/** Refuses a reassignment that would undo one which its author had not seen. */
+export function demandKnownCrew(
+  draft: OrderDraft,
+  {assigneeIds, replaces}: Pick<OrderPatch, 'assigneeIds' | 'replaces'>,
+): void {
+  const {assigneeIds: crew, activity} = draft.order;
+  if (assigneeIds && replaces && !sameCrew(replaces, crew) && !sameCrew(assigneeIds, crew)) {
+    const last = activity.filter(entry => entry.detail.kind === 'assignees').at(-1);
+    const names = crew.map(id => draft.nameOf(id)).join(' and ') || 'no one';
+    throw notAllowed(`Already reassigned to ${names} by ${draft.nameOf(last?.byUserId)}.`);
   }
 }
 
@@ -26,7 +42,7 @@ export function replan(
       throw unmet('assigneeIds', 'This order must keep at least one assignee.');
     }
     ids.forEach(id => checkAssignee(draft, id));
-    if ([...ids].sort().join() !== [...before.assigneeIds].sort().join()) {
+    if (!sameCrew(ids, before.assigneeIds)) {
       draft.set({assigneeIds: ids});
       draft.record({kind: 'assignees', ids});
     }

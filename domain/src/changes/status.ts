@@ -11,8 +11,7 @@ function allowedAction(draft: OrderDraft, input: StatusInput): Action {
   const {order, context} = draft;
   if (input.reopens !== undefined && input.reopens < order.reopens) {
     const reopen = order.events.filter(event => actionBetween(event.from, event.to) === 'reopen');
-    const name = context.person(reopen.at(-1)?.byUserId ?? '')?.name ?? 'someone else';
-    throw notAllowed(`Reopened by ${name} in the meantime.`);
+    throw notAllowed(`Reopened by ${draft.nameOf(reopen.at(-1)?.byUserId)} in the meantime.`);
   }
   const action = actionBetween(order.status, input.to);
   if (!action || action !== (input.action ?? action)) {

@@ -61,6 +61,7 @@ export const orderPatch = timedInput
     category: category.optional(),
     machineDown: z.boolean().optional(),
     assigneeIds,
+    replaces: assigneeIds.describe('The assignees that the sender knows of'),
     priority,
     dueAt,
   })

@@ -20,6 +20,30 @@ test('50 attempts at one transition give one success and one event', async () =>
   expect((await plant.manager.get(`/workorders/${id}`)).events).toHaveLength(3);
 });
 
+test('of two reassignments at once one wins, and the other changes nothing', async () => {
+  const plant = await createPlant(bed);
+  const rivals = [await plant.addPerson('technician'), await plant.addPerson('technician')];
+  const priorities = ['low', 'critical'];
+  const {id, assigneeIds: replaces} = await plant.orderIn('assigned');
+  const reassign = (index: number) =>
+    plant.manager.send('PATCH', `/workorders/${id}`, {
+      assigneeIds: [rivals[index].id],
+      priority: priorities[index],
+      replaces,
+    });
+  const answers = await atOnce(2, reassign);
+  expect(answers.map(answer => answer.status).sort()).toEqual([200, 409]);
+  const won = answers.findIndex(answer => answer.status === 200);
+  expect(answers[1 - won].body.reason).toBe(
+    `Already reassigned to Sample Technician ${won + 2} by Sample Manager.`,
+  );
+  expect(await plant.manager.get(`/workorders/${id}`)).toMatchObject({
+    assigneeIds: [rivals[won].id],
+    priority: priorities[won],
+  });
+  expect((await reassign(won)).status, 'choosing the same people is no clash').toBe(200);
+});
+
 test('numbers have no gap or repeat, with refusals in between and a second organization', async () => {
   const plants = [await createPlant(bed), await createPlant(bed)];
   await Promise.all(

@@ -3,9 +3,11 @@ import {
   DUE_HOURS,
   isActive,
   missingFor,
+  type OrderPatch,
   orderPatch,
   PRIORITIES,
   type Priority,
+  Refusal,
   suggestedDue,
 } from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
@@ -39,7 +41,7 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
   const {members} = useMembers();
   const now = useNow();
   // Someone else may assign it while this form is open; that must not turn this into a reassignment.
-  const [opened] = useState(order);
+  const [opened, setOpened] = useState(order);
   const first = opened.status === 'open';
   const unable = members.filter(member => !canTakeWork(member)).map(member => member.id);
   const form = useForm({
@@ -58,11 +60,26 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
           statusChange(opened, 'assign', {...changed, assigneeIds: plan.assigneeIds}),
         );
       } else if (Object.keys(changed).length > 0) {
-        await queue.submit(order.id, {type: 'edit', body: changed});
+        await reassign(changed);
       }
       navigation.goBack();
     },
   });
+
+  async function reassign(changed: OrderPatch): Promise<void> {
+    try {
+      const body = {...changed, replaces: opened.assigneeIds};
+      await queue.submit(order.id, {type: 'edit', body});
+    } catch (error) {
+      // Whoever came second goes on from the assignees as they are now.
+      if (error instanceof Refusal && !error.fields) {
+        setOpened({...opened, assigneeIds: order.assigneeIds});
+        form.set('assigneeIds', order.assigneeIds);
+      }
+      throw error;
+    }
+  }
+
   const {assigneeIds, priority, dueAt} = form.values;
   const shownDue = dueAt ?? (first ? suggestedDue(priority, now) : '');
   const past =

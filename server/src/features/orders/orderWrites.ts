@@ -40,7 +40,7 @@ export async function contextFor(
   const people = await peopleById(plant, [
     base.actor.id,
     ...order.assigneeIds,
-    ...order.events.map(event => event.byUserId),
+    ...[...order.events, ...order.activity].map(entry => entry.byUserId),
     ...order.logs.map(log => log.technicianId),
     ...(('assigneeIds' in body && body.assigneeIds) || []),
   ]);
