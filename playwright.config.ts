@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {chromiumPath} from './testing/chromium';
+import {testBrowser} from './testing/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,9 +15,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: chromiumPath(),
-      args: ['--use-fake-device-for-media-stream'],
-    },
+    launchOptions: testBrowser(),
   },
 });

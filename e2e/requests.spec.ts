@@ -57,7 +57,7 @@ test('from Home, a request with a photo takes four taps and no scrolling', async
   plant,
   visit,
 }) => {
-  const page = await visit(plant.requester, '', {permissions: ['camera']});
+  const page = await visit(plant.requester);
   await raiseRequest(page, 'An earlier request');
   await button(page, 'Back').click();
 

@@ -1,17 +1,12 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {addManyAssets} from '../testing/manyAssets';
-import {
-  afterFrames,
-  CAMERA_ALLOWED,
-  holdToCamera,
-  labelOf,
-  WITH_FILM_CAMERA,
-} from './support/cameraFilm';
+import {afterFrames, holdToCamera, labelOf, WITH_FILM_CAMERA} from './support/cameraFilm';
 import {expect, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
 
 test.use(WITH_FILM_CAMERA);
+test.beforeEach(() => holdToCamera());
 
 async function expectAssetOpen(page: Page, asset: {id: string; name: string}) {
   await expect(page).toHaveURL(new RegExp(`/assets/${asset.id}`));
@@ -32,7 +27,7 @@ async function choosePhoto(page: Page, buffer: Buffer) {
 test('Acceptance check 1: a manager adds Press 3 and scans its QR', async ({plant, visit}) => {
   await plant.manager.delete(`/assets/${plant.press.id}`);
   await plant.manager.delete(`/assets/${plant.otherPress.id}`);
-  const page = await visit(plant.manager, 'asset-form', CAMERA_ALLOWED);
+  const page = await visit(plant.manager, 'asset-form');
   await field(page, 'Name').fill('Press 3');
   await field(page, 'Tag').fill('P3-001');
   await field(page, 'Location').fill('Hall A');
@@ -54,7 +49,7 @@ test('Acceptance check 2: an unknown tag offers a search, and raises nothing', a
   await holdToCamera(await labelOf(await visit(plant.manager), gone));
   await plant.manager.delete(`/assets/${gone.id}`);
 
-  const page = await visit(plant.requester, 'scan', CAMERA_ALLOWED);
+  const page = await visit(plant.requester, 'scan');
   await expect(page.getByRole('alert')).toContainText(`Unknown tagNo machine has the tag “${tag}”`);
   await afterFrames(page, 30);
   await expect(page).toHaveURL(/\/scan$/);
@@ -72,7 +67,7 @@ test('Acceptance check 7: P3-002 on a job for P3-001 is one mismatch, and record
 }) => {
   const order = await plant.orderIn('assigned');
   await holdToCamera(await labelOf(await visit(plant.manager), plant.otherPress));
-  const page = await visit(plant.technician, `orders/${order.id}`, CAMERA_ALLOWED);
+  const page = await visit(plant.technician, `orders/${order.id}`);
   await button(page, 'Verify asset').click();
 
   await expect(text(page, 'That tag is on Press 4 (P3-002).')).toBeVisible();
@@ -89,7 +84,7 @@ test('with both tags in view, Start verifies once and releases the camera', asyn
   const {id} = await plant.orderIn('assigned');
   const office = await visit(plant.manager);
   await holdToCamera(await labelOf(office, plant.otherPress), await labelOf(office, plant.press));
-  const page = await visit(plant.technician, `orders/${id}`, CAMERA_ALLOWED);
+  const page = await visit(plant.technician, `orders/${id}`);
   const streams = await page.evaluateHandle(() => {
     const opened: MediaStream[] = [];
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
@@ -110,7 +105,7 @@ test('with both tags in view, Start verifies once and releases the camera', asyn
 });
 
 test('printed and then scanned, awkward tags each find their own asset', async ({plant, visit}) => {
-  const page = await visit(plant.manager, '', CAMERA_ALLOWED);
+  const page = await visit(plant.manager, '');
   for (const tag of ['A/B #7', '50%+x', 'Öl-1', '機'.repeat(20)]) {
     const asset = await plant.manager.post('/assets', {name: `On ${tag}`, tag, location: 'Hall B'});
     await holdToCamera(await labelOf(page, asset));
@@ -180,7 +175,7 @@ test('on plain HTTP it explains why there is no live camera', async ({plant, vis
 
 test('a decoder that could not be fetched says so, and recovers', async ({plant, visit}) => {
   await holdToCamera(await labelOf(await visit(plant.manager), plant.press));
-  const page = await visit(plant.requester, '', CAMERA_ALLOWED);
+  const page = await visit(plant.requester);
   await page.context().route(/decoderWorker/, route => route.abort());
   await page.goto('scan');
   await expect(text(page, 'The code reader could not be loaded')).toBeVisible();

@@ -140,7 +140,7 @@ test('a status, log, part and photo tapped three times each happen once', async 
   visit,
 }) => {
   const {id} = await plant.orderIn('assigned');
-  const page = await visit(plant.technician, `orders/${id}`, {permissions: ['camera']});
+  const page = await visit(plant.technician, `orders/${id}`);
   const thrice = async name => {
     await expect(button(page, name)).toBeEnabled();
     await button(page, name).evaluate(async (target: HTMLElement) => {

@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
-import {chromiumPath} from '../../testing/chromium';
+import {testBrowser} from '../../testing/chromium';
 
 const [WIDTH, HEIGHT, LABEL] = [640, 480, 260];
 
@@ -13,13 +13,8 @@ process.once('exit', () => rmSync(FILM, {force: true}));
 
 /** For `test.use`: a browser whose camera shows what `holdToCamera` was last given. */
 export const WITH_FILM_CAMERA = {
-  launchOptions: {
-    executablePath: chromiumPath(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${FILM}`],
-  },
+  launchOptions: testBrowser(`--use-file-for-fake-video-capture=${FILM}`),
 };
-
-export const CAMERA_ALLOWED = {permissions: ['camera']};
 
 /** Puts pictures side by side on a grey machine. */
 export async function holdToCamera(...pictures: Buffer[]) {
