@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import axe from 'axe-core';
 import {freshEmail} from '../testing/harness';
+import {breakCamera} from './support/cameraFaults';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
 import {expectTotals, goOffline, goOnline, heading} from './support/steps';
@@ -129,7 +130,7 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
   await expectTotals(page, {Total: '€60.00'});
 });
 
-test('axe finds no violation on a refused request or a verdict', async ({plant, visit}) => {
+test('axe finds no violation on a refusal or a verdict', async ({plant, visit}) => {
   const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
   const check = async (words: string) => {
     await expect(text(page, words)).toBeVisible();
@@ -146,7 +147,9 @@ test('axe finds no violation on a refused request or a verdict', async ({plant, 
   await check('Discard');
   await button(page, 'Edit').click();
   await check('This request was not sent');
+  await breakCamera(page, 'Camera access is off');
   await page.goto('scan');
+  await check('Camera access is off');
   await field(page, 'Tag').fill('NOT-OURS');
   await button(page, 'Find').click();
   await check('Unknown tag');

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {breakCamera} from './support/cameraFaults';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, field, part, sheet, text} from './support/screen';
@@ -139,7 +140,9 @@ test('a non-image, a cut-off file and a sixth photo are refused by name', async 
 });
 
 test('a denied camera offers the gallery, and a dropped file is taken', async ({plant, visit}) => {
-  const page = await visit(plant.requester, 'request');
+  const page = await visit(plant.requester);
+  await breakCamera(page, 'Camera access is off');
+  await page.goto('request');
   await button(page, 'Camera').click();
   await expect(button(page, 'Choose a photo instead')).toBeVisible();
 

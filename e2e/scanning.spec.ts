@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {addManyAssets} from '../testing/manyAssets';
+import {breakCamera, CAMERA_FAULTS} from './support/cameraFaults';
 import {afterFrames, holdToCamera, labelOf, WITH_FILM_CAMERA} from './support/cameraFilm';
 import {expect, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
@@ -147,17 +148,10 @@ test('a photo of the label is read, and a bad one says why not', async ({plant, 
   await expectAssetOpen(page, plant.press);
 });
 
-const CAMERA_FAULTS = {
-  'Camera access is off': "Promise.reject(new DOMException('', 'NotAllowedError'))",
-  'No camera found': "Promise.reject(new DOMException('', 'NotFoundError'))",
-  'The camera sends no picture':
-    "new MediaStream([new MediaStreamTrackGenerator({kind: 'video'})])",
-};
-
-for (const [explanation, camera] of Object.entries(CAMERA_FAULTS)) {
+for (const explanation of Object.keys(CAMERA_FAULTS)) {
   test(`“${explanation}” leaves a working tag field`, async ({plant, visit}) => {
     const page = await visit(plant.requester);
-    await page.addInitScript(`navigator.mediaDevices.getUserMedia = async () => ${camera}`);
+    await breakCamera(page, explanation);
     await page.goto('scan');
     await expect(text(page, explanation)).toBeVisible();
     await typeTag(page, ' p3-001 ');
@@ -194,8 +188,7 @@ test('offline, a scan finds one of 20,000 assets, and a miss is “Couldn’t ch
   await holdToCamera();
 
   // The service worker is what keeps the decoder at hand without a connection.
-  const options = {...CAMERA_ALLOWED, serviceWorkers: 'allow' as const};
-  const page = await visit(plant.requester, `assets/${last.id}`, options);
+  const page = await visit(plant.requester, `assets/${last.id}`, {serviceWorkers: 'allow'});
   await expect(text(page, 'Machine 20000')).toBeVisible({timeout: 60_000});
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);
