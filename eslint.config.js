@@ -1,6 +1,7 @@
 import reactNative from '@react-native/eslint-config/flat';
 import {createTypeScriptImportResolver} from 'eslint-import-resolver-typescript';
 import importX from 'eslint-plugin-import-x';
+import globals from 'globals';
 
 const SOURCE = ['domain/src/**', 'server/src/**', 'app/src/**', 'demo/**'].map(
   folder => `${folder}/*.{ts,tsx}`,
@@ -42,6 +43,12 @@ export default [
       'no-void': 'off',
       'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     },
+  },
+  {
+    // Tests are not type-checked, so a name that does not exist is caught here.
+    files: ['e2e/**/*.ts', '*/test/**/*.{ts,tsx}'],
+    languageOptions: {globals: {...globals.browser, ...globals.jest}},
+    rules: {'no-undef': 'error'},
   },
   {
     files: SOURCE,
