@@ -15,7 +15,7 @@ const FIRST_ROWS = 3;
 
 function FirstRows({data, renderItem}: FlashListProps<unknown>): ReactElement {
   return (
-    <View style={styles.clipped}>
+    <View style={[styles.clipped, styles.content]}>
       {data?.slice(0, FIRST_ROWS).map((item, index) => (
         <Fragment key={index}>{renderItem?.({item, index, target: 'Cell'})}</Fragment>
       ))}
@@ -88,6 +88,7 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
       <View style={styles.bleed}>
         <FlashList
           data={items}
+          contentContainerStyle={styles.content}
           keyExtractor={item => item.id}
           renderItem={({item}) =>
             table ? (
@@ -116,10 +117,11 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
   );
 }
 
-// The list reaches into the page's gutter, so that it does not clip its cards' shadows.
+// The list keeps room around its cards, so that it clips neither a shadow nor a focus ring.
 const styles = StyleSheet.create({
   bleed: {flex: 1, marginHorizontal: -space.lg},
   clipped: {flex: 1, overflow: 'hidden'},
+  content: {paddingTop: space.xs},
   card: {paddingHorizontal: space.lg, paddingBottom: space.md},
   row: {paddingHorizontal: space.lg, paddingBottom: 6},
   foot: {paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE},
