@@ -136,6 +136,8 @@ test('a long list keeps its place after Back, and Tab reaches every row', async 
   }
   const page = await visit(plant.manager, 'orders?from=2027-13-45&q=oil&q=leak', DESKTOP);
   const row = (number: number) => part(page, 'order-card').filter({hasText: `#${number}Oil`});
+  // The first few rows are drawn once more when the whole list takes their place.
+  await expect(row(40)).toBeVisible();
   await row(45).focus();
   for (let number = 44; number > 5; number--) {
     await expect(row(number)).toBeAttached();
