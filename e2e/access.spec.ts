@@ -1,11 +1,13 @@
 import type {Page} from '@playwright/test';
 import axe from 'axe-core';
 import {freshEmail} from '../testing/harness';
-import {breakCamera} from './support/cameraFaults';
-import {DESKTOP, expect, test} from './support/fixtures';
+import {DESKTOP, expect, test, WITH_CAMERA_DENIED} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
 import {expectTotals, goOffline, goOnline, heading} from './support/steps';
 import {settled, tourOf, walk} from './support/tour';
+
+// The scan screen has the most to read when it explains a denied camera.
+test.use(WITH_CAMERA_DENIED);
 
 const pagesOf = async (plant, visit, options = {}) => ({
   manager: await visit(plant.manager, '', options),
@@ -130,7 +132,7 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
   await expectTotals(page, {Total: '€60.00'});
 });
 
-test('axe finds no violation on a refusal or a verdict', async ({plant, visit}) => {
+test('axe finds no violation on a refused request or a verdict', async ({plant, visit}) => {
   const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
   const check = async (words: string) => {
     await expect(text(page, words)).toBeVisible();
@@ -147,7 +149,6 @@ test('axe finds no violation on a refusal or a verdict', async ({plant, visit}) 
   await check('Discard');
   await button(page, 'Edit').click();
   await check('This request was not sent');
-  await breakCamera(page, 'Camera access is off');
   await page.goto('scan');
   await check('Camera access is off');
   await field(page, 'Tag').fill('NOT-OURS');

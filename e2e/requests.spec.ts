@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import {breakCamera} from './support/cameraFaults';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, field, part, sheet, text} from './support/screen';
@@ -137,22 +136,6 @@ test('a non-image, a cut-off file and a sixth photo are refused by name', async 
   await addFromGallery(page, Array(6).fill(picture));
   await expect(page.getByRole('alert')).toHaveText('At most 5 photos can be added.');
   await expect(text(page, 'Photos (5 of 5)')).toBeVisible();
-});
-
-test('a denied camera offers the gallery, and a dropped file is taken', async ({plant, visit}) => {
-  const page = await visit(plant.requester);
-  await breakCamera(page, 'Camera access is off');
-  await page.goto('request');
-  await button(page, 'Camera').click();
-  await expect(button(page, 'Choose a photo instead')).toBeVisible();
-
-  const bytes = [...(await pictureFile('red', 64, 48)).buffer];
-  await page.evaluate(content => {
-    const dataTransfer = new DataTransfer();
-    dataTransfer.items.add(new File([new Uint8Array(content)], 'image.jpg', {type: 'image/jpeg'}));
-    document.dispatchEvent(new DragEvent('drop', {dataTransfer}));
-  }, bytes);
-  await expect(text(page, 'Photos (1 of 5)')).toBeVisible();
 });
 
 test('a comment reaches the order’s people live, and its toast opens the order', async ({

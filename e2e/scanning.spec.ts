@@ -1,7 +1,6 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {addManyAssets} from '../testing/manyAssets';
-import {breakCamera, CAMERA_FAULTS} from './support/cameraFaults';
 import {afterFrames, holdToCamera, labelOf, WITH_FILM_CAMERA} from './support/cameraFilm';
 import {expect, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
@@ -148,10 +147,17 @@ test('a photo of the label is read, and a bad one says why not', async ({plant, 
   await expectAssetOpen(page, plant.press);
 });
 
-for (const explanation of Object.keys(CAMERA_FAULTS)) {
+const CAMERA_FAULTS = {
+  'Camera access is off': "Promise.reject(new DOMException('', 'NotAllowedError'))",
+  'No camera found': "Promise.reject(new DOMException('', 'NotFoundError'))",
+  'The camera sends no picture':
+    "new MediaStream([new MediaStreamTrackGenerator({kind: 'video'})])",
+};
+
+for (const [explanation, camera] of Object.entries(CAMERA_FAULTS)) {
   test(`“${explanation}” leaves a working tag field`, async ({plant, visit}) => {
     const page = await visit(plant.requester);
-    await breakCamera(page, explanation);
+    await page.addInitScript(`navigator.mediaDevices.getUserMedia = async () => ${camera}`);
     await page.goto('scan');
     await expect(text(page, explanation)).toBeVisible();
     await typeTag(page, ' p3-001 ');
@@ -185,7 +191,6 @@ test('offline, a scan finds one of 20,000 assets, and a miss is “Couldn’t ch
   addManyAssets(server, plant.organization.id, 20_000);
   const [last] = await plant.manager.all('/assets?tag=M-20000');
   const label = await labelOf(await visit(plant.manager), last);
-  await holdToCamera();
 
   // The service worker is what keeps the decoder at hand without a connection.
   const page = await visit(plant.requester, `assets/${last.id}`, {serviceWorkers: 'allow'});

@@ -1,7 +1,13 @@
 import {test as base, type BrowserContextOptions, expect, type Page} from '@playwright/test';
+import {testBrowser} from '../../testing/chromium';
 import {createPlant, type RunningServer, startServer} from '../../testing/harness';
 
 export const DESKTOP = {viewport: {width: 1440, height: 900}};
+
+/** For `test.use`: a browser that refuses every page the camera. */
+export const WITH_CAMERA_DENIED = {
+  launchOptions: testBrowser('--use-fake-ui-for-media-stream=deny'),
+};
 
 interface Someone {
   id: string;
