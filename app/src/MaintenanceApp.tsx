@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {CrashNet} from './components/ui/CrashNet';
+import {CrashBoundary} from './components/ui/CrashBoundary';
 import {ToastHost} from './components/ui/ToastHost';
 import {RootView} from './device/RootView';
-import {Gate} from './navigation/Gate';
+import {SessionGate} from './navigation/SessionGate';
 import {colors} from './theme/tokens';
 
 export function MaintenanceApp(): ReactElement {
@@ -12,9 +12,9 @@ export function MaintenanceApp(): ReactElement {
     <RootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
-        <CrashNet>
-          <Gate />
-        </CrashNet>
+        <CrashBoundary>
+          <SessionGate />
+        </CrashBoundary>
         <ToastHost />
       </SafeAreaProvider>
     </RootView>

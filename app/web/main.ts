@@ -1,7 +1,7 @@
 import './jitless';
-import {withDiskInHand} from '../src/device/personDisk.web';
+import {withStoragePreloaded} from '../src/device/userStorage.web';
 import {readSecret} from '../src/device/secureStore';
-import type {SignInKeys} from '../src/sync/Workspace';
+import type {SignInKeys} from '../src/sync/UserSession';
 
 // This file is small, so it runs while the browser is still fetching and compiling the app.
 // With the disk read by then, the app starts and draws its first screen without a pause.
@@ -11,7 +11,7 @@ const startApp = async (): Promise<void> => (await import('./start')).start();
 async function main(): Promise<void> {
   const secret = await readSecret().catch(() => null);
   const started = secret
-    ? withDiskInHand((JSON.parse(secret) as SignInKeys).userId, startApp)
+    ? withStoragePreloaded((JSON.parse(secret) as SignInKeys).userId, startApp)
     : startApp();
   // The first use of the locale's data is slow, so it is made while the disk opens.
   (0).toLocaleString();

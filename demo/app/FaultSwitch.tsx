@@ -1,13 +1,13 @@
 import {type ReactElement, useCallback, useEffect, useState} from 'react';
-import {failureText} from '../../app/src/api/Http';
-import {LoadFailed} from '../../app/src/components/ui/Blank';
+import {failureText} from '../../app/src/api/ApiClient';
+import {LoadFailed} from '../../app/src/components/ui/EmptyView';
 import type {Choice} from '../../app/src/components/ui/ChoiceSheet';
 import {GlassPanel} from '../../app/src/components/ui/Glass';
-import {PickerBox} from '../../app/src/components/ui/PickerBox';
-import {Placeholders} from '../../app/src/components/ui/Placeholders';
+import {PickerField} from '../../app/src/components/ui/PickerField';
+import {SkeletonCards} from '../../app/src/components/ui/SkeletonCards';
 import {Section} from '../../app/src/components/ui/Section';
 import {Toggle} from '../../app/src/components/ui/Toggles';
-import {useWorkspace} from '../../app/src/data/workspaceHooks';
+import {useUserSession} from '../../app/src/data/sessionHooks';
 import type {Faults} from '../faults';
 import {changeFaults, readFaults} from './demoCalls';
 
@@ -34,8 +34,8 @@ const including = (choices: Choice<string>[], value: string): Choice<string>[] =
 
 /** Makes the demo's server slow, silent or failing, for everyone who uses it. */
 export function FaultSwitch(): ReactElement {
-  const workspace = useWorkspace();
-  const {address} = workspace.http;
+  const session = useUserSession();
+  const {address} = session.client;
   const [faults, setFaults] = useState<Faults>();
   const [error, setError] = useState<string>();
   const show = useCallback((answer: Promise<Faults>) => {
@@ -44,7 +44,7 @@ export function FaultSwitch(): ReactElement {
   }, []);
   useEffect(() => void show(readFaults(address)), [show, address]);
   const change = (some: Partial<Faults>): void =>
-    void show(changeFaults(address, some)).then(() => workspace.syncNow());
+    void show(changeFaults(address, some)).then(() => session.syncNow());
 
   const [delay, status] = [String(faults?.latencyMs), String(faults?.status ?? '')];
   return (
@@ -59,13 +59,13 @@ export function FaultSwitch(): ReactElement {
             value={faults.offline}
             onChange={offline => change({offline})}
           />
-          <PickerBox
+          <PickerField
             label="Delay"
             choices={including(DELAYS, delay)}
             value={delay}
             onChange={chosen => change({latencyMs: Number(chosen)})}
           />
-          <PickerBox
+          <PickerField
             label="Server answers"
             choices={including(STATUSES, status)}
             value={status}
@@ -73,7 +73,7 @@ export function FaultSwitch(): ReactElement {
           />
         </GlassPanel>
       ) : (
-        <Placeholders count={1} />
+        <SkeletonCards count={1} />
       )}
     </Section>
   );

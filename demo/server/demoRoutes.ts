@@ -1,8 +1,8 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {Refusal, ROLES, signedInSchema} from '@mmt/domain';
+import {DomainError, ROLES, signedInSchema} from '@mmt/domain';
 import * as z from 'zod';
-import {type Backend, writeAccounts} from '../../server/src/db/plant';
-import {type Api, PUBLIC} from '../../server/src/http/shapes';
+import {type Backend, writeAccounts} from '../../server/src/db/orgContext';
+import {type Api, PUBLIC} from '../../server/src/http/schemas';
 import {signIn} from '../../server/src/features/accounts/signInRoutes';
 import {type Faults, faultsSchema} from '../faults';
 import {SAMPLE_SIGN_INS} from './sampleData';
@@ -26,7 +26,7 @@ export function addDemo(app: Api, backend: Backend): void {
       await sleep(faults.latencyMs);
     }
     if (faults.status) {
-      throw new Refusal(
+      throw new DomainError(
         faults.status,
         'demo_fault',
         `The demo's fault switch is set to ${faults.status}.`,

@@ -8,13 +8,13 @@ import {
   type PlanInput,
   type Status,
 } from '@mmt/domain';
-import {type Backend, type PlantWrite, writeAccounts, writePlant} from '../../server/src/db/plant';
+import {type Backend, type OrgWrite, writeAccounts, writeOrg} from '../../server/src/db/orgContext';
 import {foundOrganization} from '../../server/src/features/accounts/membership';
 import {accountFor} from '../../server/src/features/accounts/profiles';
 import {createAsset, recordMeter} from '../../server/src/features/assets/assetWrites';
 import {changeOrder, createOrder} from '../../server/src/features/orders/orderWrites';
 import {createPart} from '../../server/src/features/parts/catalogue';
-import {namedAs} from '../../server/src/features/people/members';
+import {namedAs} from '../../server/src/features/users/userRows';
 import {generateOrder} from '../../server/src/features/plans/generate';
 import {loadPlan} from '../../server/src/features/plans/planRows';
 import {createPlan} from '../../server/src/features/plans/planWrites';
@@ -38,7 +38,7 @@ interface Stage {
   assets: Record<SampleAsset, {id: string}>;
   parts: Record<SamplePart, {id: string}>;
   /** The plant as it is for something done at that time. */
-  at(time: number): PlantWrite;
+  at(time: number): OrgWrite;
 }
 
 async function mapValues<Key extends string, From, To>(
@@ -225,8 +225,8 @@ export async function fillSamplePlant(backend: Backend): Promise<void> {
     return {orgId: org.id, cast: actors};
   });
 
-  await writePlant(backend, orgId, async plant => {
-    const at = (time: number): PlantWrite => ({
+  await writeOrg(backend, orgId, async plant => {
+    const at = (time: number): OrgWrite => ({
       ...plant,
       now: new Date(time).toISOString(),
       signals: [],

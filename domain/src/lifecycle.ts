@@ -1,7 +1,7 @@
 import {HOUR_MS, minutesBetween} from './calendar';
 import {LIMITS} from './limits';
 import {type Actor, type Standing, stands} from './permissions';
-import type {Order, OrderRow, StatusEvent} from './schemas/orderRecords';
+import type {Order, OrderRow, StatusEvent} from './orders/schemas';
 import {type Action, ACTIONS, isActive, type Priority, type Status} from './vocabulary';
 
 export type Need = 'assignee' | 'note' | 'resolutionNote' | 'workLog';

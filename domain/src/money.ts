@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import {minutesBetween} from './calendar';
-import type {Order, PartUsage, Totals, WorkLog} from './schemas/orderRecords';
+import type {Order, PartUsage, Totals, WorkLog} from './orders/schemas';
 
 type Timed = Pick<WorkLog, 'minutes' | 'rateSnapshot'>;
 type Counted = Pick<PartUsage, 'quantity' | 'unitCostSnapshot'>;

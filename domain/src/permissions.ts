@@ -1,8 +1,8 @@
-import type {OrderRow} from './schemas/orderRecords';
-import type {Member} from './schemas/plantRecords';
+import type {OrderRow} from './orders/schemas';
+import type {UserRecord} from './schemas/plantRecords';
 import {isActive, isFinal, type PhotoKind} from './vocabulary';
 
-export type Actor = Pick<Member, 'id' | 'role'>;
+export type Actor = Pick<UserRecord, 'id' | 'role'>;
 
 /** How a person stands to one order. `requester` is whoever raised it, whatever their role. */
 export type Standing = 'manager' | 'requester' | 'assignee';
@@ -19,7 +19,7 @@ export function stands(order: People, actor: Actor, ...any: readonly Standing[])
   return any.some(standing => held[standing]);
 }
 
-export const canTakeWork = (member: Pick<Member, 'role' | 'active'>): boolean =>
+export const canTakeWork = (member: Pick<UserRecord, 'role' | 'active'>): boolean =>
   member.active && member.role !== 'requester';
 
 export const maySee = (order: People, actor: Actor): boolean =>

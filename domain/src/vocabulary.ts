@@ -60,7 +60,7 @@ export const ACTIONS = [
 export type Action = (typeof ACTIONS)[number];
 
 /** The kinds of notification that a person can switch off. */
-export const MUTABLE_NOTICES = [
+export const MUTABLE_KINDS = [
   'assigned',
   'resolved',
   'critical',
@@ -72,8 +72,8 @@ export const MUTABLE_NOTICES = [
 ] as const;
 
 /** A late entry always arrives: the notification is its only copy on the server. */
-export const NOTICE_KINDS = [...MUTABLE_NOTICES, 'late_entry'] as const;
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
+export const NOTIFICATION_KINDS = [...MUTABLE_KINDS, 'late_entry'] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 /** `urgency` is by priority, then due date. Orders with no due date sort last. */
 export const ORDER_SORTS = ['newest', 'oldest', 'urgency', 'due'] as const;

@@ -4,25 +4,25 @@ import Fastify, {LogController} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type {Engine} from './db/engine';
-import type {Backend, PushGateway} from './db/plant';
+import type {Backend, PushGateway} from './db/orgContext';
 import {profileRoutes} from './features/accounts/profileRoutes';
 import {signInRoutes} from './features/accounts/signInRoutes';
 import {analyticsRoutes} from './features/analytics/analyticsRoutes';
 import {reportThread} from './features/analytics/reportThread';
 import {assetRoutes} from './features/assets/assetRoutes';
 import {liveRoutes} from './features/live/liveRoutes';
-import {socketPush} from './features/live/socketPush';
-import {noticeRoutes} from './features/notices/noticeRoutes';
+import {socketPush} from './features/notifications/socketPush';
+import {notificationRoutes} from './features/notifications/notificationRoutes';
 import {entryRoutes} from './features/orders/entryRoutes';
 import {orderRoutes} from './features/orders/orderRoutes';
 import {partRoutes} from './features/parts/partRoutes';
-import {inviteRoutes} from './features/people/inviteRoutes';
-import {memberRoutes} from './features/people/memberRoutes';
+import {inviteRoutes} from './features/users/inviteRoutes';
+import {userRoutes} from './features/users/userRoutes';
 import {photoRoutes} from './features/photos/photoRoutes';
 import {planRoutes} from './features/plans/planRoutes';
 import {guardRoutes} from './http/access';
-import {answerErrors, BODY_BYTES, sendProblem} from './http/problems';
-import {type Api, PUBLIC} from './http/shapes';
+import {registerErrorHandler, BODY_BYTES, sendError} from './http/errorHandler';
+import {type Api, PUBLIC} from './http/schemas';
 import {webApp} from './http/webApp';
 import {addHeaders, limitRate, applySchemas} from './http/wire';
 import type {Mailer} from './mail';
@@ -64,7 +64,7 @@ function createFastify({logLevel, tls}: AppOptions): Api {
       },
     },
     frameworkErrors: (error, request, reply) =>
-      sendProblem(error, request, reply.header(SERVER_HEADER, '1')),
+      sendError(error, request, reply.header(SERVER_HEADER, '1')),
   });
   return app.withTypeProvider<ZodTypeProvider>();
 }
@@ -78,7 +78,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await addHeaders(app);
   await applySchemas(app);
   await app.register(websocket, {options: {maxPayload: 1024}});
-  answerErrors(app, backend);
+  registerErrorHandler(app, backend);
   await options.extend?.(app, backend);
   guardRoutes(app, backend);
   await limitRate(app, options.requestsPerMinute);
@@ -88,7 +88,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await app.register(profileRoutes, {backend});
   await app.register(liveRoutes, {backend});
 
-  await app.register(memberRoutes);
+  await app.register(userRoutes);
   await app.register(inviteRoutes, {mailer});
   await app.register(assetRoutes);
   await app.register(partRoutes);
@@ -100,7 +100,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
     clock,
     script: new URL('photoWorker.js', workerDir),
   });
-  await app.register(noticeRoutes);
+  await app.register(notificationRoutes);
   await app.register(analyticsRoutes, {
     thread: engine.file
       ? reportThread(new URL('reportWorker.js', workerDir), engine.file)

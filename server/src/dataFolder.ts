@@ -5,7 +5,7 @@ import {migrate} from './db/migrate';
 import {openPostgres} from './db/postgres';
 import {openSqlite} from './db/sqlite';
 import {type Settings, StartupError} from './settings';
-import {refillSearch} from './features/orders/refillSearch';
+import {refillSearch} from './features/orderLists/refillSearch';
 
 export const databaseFileIn = (dataDir: string): string => join(dataDir, 'maintenance.sqlite');
 export const photoDirIn = (dataDir: string): string => join(dataDir, 'photos');

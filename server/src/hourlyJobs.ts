@@ -1,6 +1,6 @@
 import {Cron} from 'croner';
 import type {FastifyBaseLogger} from 'fastify';
-import type {Backend} from './db/plant';
+import type {Backend} from './db/orgContext';
 import {forgetOldCodes} from './features/accounts/codes';
 import {runPreventiveJob} from './features/plans/preventiveJob';
 import {forgetIdleSessions} from './http/sessions';

@@ -1,6 +1,6 @@
 import {KEPT_REFUSALS} from '@mmt/domain';
 import {newId} from '../device/ids';
-import {failureOf, type Http} from './Http';
+import {failureOf, type ApiClient} from './ApiClient';
 
 /** The server repeats such a refusal for as long as the key is the same, so it ends the key's use. */
 export const isKeptRefusal = (error: unknown): boolean =>
@@ -12,7 +12,7 @@ export class RecordWriter<Saved extends {id: string}, Patch extends object> {
   private inDoubt = false;
 
   constructor(
-    private readonly http: Http,
+    private readonly client: ApiClient,
     private readonly url: string,
   ) {}
 
@@ -23,7 +23,7 @@ export class RecordWriter<Saved extends {id: string}, Patch extends object> {
     const headers = {'Idempotency-Key': key};
     let saved: Saved;
     try {
-      saved = await this.http.call({method: 'POST', url: this.url, headers, data});
+      saved = await this.client.call({method: 'POST', url: this.url, headers, data});
     } catch (error) {
       const {status} = failureOf(error);
       if (!isKeptRefusal(error)) {
@@ -41,14 +41,14 @@ export class RecordWriter<Saved extends {id: string}, Patch extends object> {
   }
 
   change(id: string, data: Patch): Promise<Saved> {
-    return this.http.call({method: 'PATCH', url: `${this.url}/${id}`, data});
+    return this.client.call({method: 'PATCH', url: `${this.url}/${id}`, data});
   }
 
   /** Answers with the record if the server kept it in some form. One that is gone counts as done. */
   async remove(id: string): Promise<Saved | undefined> {
     try {
       return (
-        (await this.http.call<Saved>({method: 'DELETE', url: `${this.url}/${id}`})) || undefined
+        (await this.client.call<Saved>({method: 'DELETE', url: `${this.url}/${id}`})) || undefined
       );
     } catch (error) {
       if (failureOf(error).code !== 'not_found') {

@@ -4,11 +4,11 @@ import {askForTag} from '../api/assets/assetCalls';
 import {assetsSeen, shelvedAsset} from '../redux/assetsSlice';
 import {assetsOf, assetWithTag} from '../sync/lookups';
 import {byName} from './directoryHooks';
-import {type Fetching, useMirrored} from './useMirrored';
-import {usePersonal, useWorkspace} from './workspaceHooks';
+import {type Fetching, useCachedTopic} from './useCachedTopic';
+import {useStoreSelector, useUserSession} from './sessionHooks';
 
 const useAssetFetching = (wanted = true): Fetching =>
-  useMirrored('assets', usePersonal(state => state.assets.complete === true) || !wanted);
+  useCachedTopic('assets', useStoreSelector(state => state.assets.complete === true) || !wanted);
 
 const keys = new WeakMap<Asset, string>();
 
@@ -20,7 +20,7 @@ function keyOf(asset: Asset): string {
 
 /** The assets on this device that match a search, by name, archived ones included. */
 export function useAssets(search = ''): Fetching & {assets: Asset[]} {
-  const all = usePersonal(assetsOf);
+  const all = useStoreSelector(assetsOf);
   const words = useDeferredValue(search.trim());
   const sorted = useMemo(() => [...all].sort(byName), [all]);
   const assets = useMemo(() => {
@@ -31,7 +31,7 @@ export function useAssets(search = ''): Fetching & {assets: Asset[]} {
 }
 
 export function useAsset(id: string | undefined): Fetching & {asset?: Asset} {
-  const asset = usePersonal(state => (id ? shelvedAsset(state.assets, id) : undefined));
+  const asset = useStoreSelector(state => (id ? shelvedAsset(state.assets, id) : undefined));
   const fetching = useAssetFetching(id !== undefined);
   return asset ? {asset, loading: false, refresh: fetching.refresh} : fetching;
 }
@@ -41,17 +41,17 @@ export function useAsset(id: string | undefined): Fetching & {asset?: Asset} {
  * Undefined means that the tag is unknown. It rejects when the server could not be asked.
  */
 export function useTagLookup(): (text: string) => Promise<Asset | undefined> {
-  const {store, http} = useWorkspace();
+  const {store, client} = useUserSession();
   return useCallback(
     async text => {
       const local = assetWithTag(store.getState(), text);
       if (local) {
         return local;
       }
-      const {items} = await askForTag(http, text);
+      const {items} = await askForTag(client, text);
       store.dispatch(assetsSeen(items));
       return items[0];
     },
-    [store, http],
+    [store, client],
   );
 }

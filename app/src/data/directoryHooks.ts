@@ -1,8 +1,8 @@
-import type {Member, Overview, Part, Person} from '@mmt/domain';
+import type {UserRecord, Overview, Part, UserSummary} from '@mmt/domain';
 import {useCallback, useMemo} from 'react';
-import {peopleOf} from '../sync/lookups';
-import {type Fetching, useMirrored} from './useMirrored';
-import {usePersonal} from './workspaceHooks';
+import {usersOf} from '../sync/lookups';
+import {type Fetching, useCachedTopic} from './useCachedTopic';
+import {useStoreSelector} from './sessionHooks';
 
 export const byName = (() => {
   let collator: Intl.Collator | undefined;
@@ -11,16 +11,16 @@ export const byName = (() => {
 })();
 
 export function useNameOf(): (userId: string) => string {
-  const people = usePersonal(peopleOf);
+  const people = useStoreSelector(usersOf);
   return useCallback(id => people.get(id)?.name ?? '…', [people]);
 }
 
 /** Everyone in full, by name. Someone who is not a manager gets only themselves. */
-export function useMembers(): Fetching & {members: Member[]} {
-  const people = usePersonal(peopleOf);
-  const fetching = useMirrored(
+export function useUsers(): Fetching & {members: UserRecord[]} {
+  const people = useStoreSelector(usersOf);
+  const fetching = useCachedTopic(
     'people',
-    usePersonal(state => state.directory.people !== undefined),
+    useStoreSelector(state => state.directory.people !== undefined),
   );
   const members = useMemo(
     () => [...people.values()].filter(person => 'role' in person).sort(byName),
@@ -30,18 +30,18 @@ export function useMembers(): Fetching & {members: Member[]} {
 }
 
 export function useCatalogue(): Fetching & {parts: Part[]} {
-  const held = usePersonal(state => state.directory.parts);
+  const held = useStoreSelector(state => state.directory.parts);
   const parts = useMemo(() => [...(held ?? [])].sort(byName), [held]);
-  return {...useMirrored('parts', held !== undefined), parts};
+  return {...useCachedTopic('parts', held !== undefined), parts};
 }
 
 /** A manager's counts. */
 export const useOverview = (): Overview | undefined =>
-  usePersonal(state => state.directory.overview);
+  useStoreSelector(state => state.directory.overview);
 
 /** Whoever an order could be filtered by. Only a manager knows who is a requester. */
-export function usePossibleAssignees(): Person[] {
-  const people = usePersonal(peopleOf);
+export function usePossibleAssignees(): UserSummary[] {
+  const people = useStoreSelector(usersOf);
   return useMemo(
     () =>
       [...people.values()]

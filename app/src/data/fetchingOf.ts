@@ -1,5 +1,5 @@
-import {failureText} from '../api/Http';
-import type {Fetching} from './useMirrored';
+import {failureText} from '../api/ApiClient';
+import type {Fetching} from './useCachedTopic';
 
 interface QueryState {
   currentData?: unknown;

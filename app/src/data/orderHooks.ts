@@ -8,13 +8,13 @@ import {
   UNNUMBERED,
 } from '@mmt/domain';
 import {useEffect, useMemo} from 'react';
-import {failureOf, failureText} from '../api/Http';
+import {failureOf, failureText} from '../api/ApiClient';
 import {useOrderPagesInfiniteQuery, useWholeOrderQuery} from '../api/orders/orderCalls';
-import {peopleOf} from '../sync/lookups';
+import {usersOf} from '../sync/lookups';
 import type {ShownOrder} from '../sync/replay';
-import type {Fetching} from './useMirrored';
+import type {Fetching} from './useCachedTopic';
 import {useNow} from './useNow';
-import {useOnline, useOrganization, usePersonal, useWorkspace} from './workspaceHooks';
+import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
 export interface OrderList extends Fetching {
   orders: ShownOrder[];
@@ -36,11 +36,11 @@ export function useOrderList(
   pageSize: number = LIMITS.pageDefault,
   skip = false,
 ): OrderList {
-  const {replayer} = useWorkspace();
+  const {replayer} = useUserSession();
   const {timeZone} = useOrganization();
-  const shown = usePersonal(replayer.orders);
-  const held = usePersonal(state => state.orders);
-  const people = usePersonal(peopleOf);
+  const shown = useStoreSelector(replayer.orders);
+  const held = useStoreSelector(state => state.orders);
+  const people = useStoreSelector(usersOf);
   const online = useOnline();
   const now = useNow();
   const query = useOrderPagesInfiniteQuery({filter, pageSize}, {skip});
@@ -104,8 +104,8 @@ export function useOrderSearch(filter: OrderFilter): OrderList {
 
 /** One order as the device has it, without asking the server. */
 export function useHeldOrder(id: string | undefined): ShownOrder | undefined {
-  const {replayer} = useWorkspace();
-  return usePersonal(state => (id ? replayer.orders(state).get(id) : undefined));
+  const {replayer} = useUserSession();
+  return useStoreSelector(state => (id ? replayer.orders(state).get(id) : undefined));
 }
 
 /** One order: at once from the device, and again from the server. `missing` is final. */

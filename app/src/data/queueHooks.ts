@@ -1,11 +1,11 @@
 import {shallowEqual} from 'react-redux';
 import type {QueueEntry} from '../redux/queueSlice';
 import {queueOf} from '../sync/lookups';
-import {usePersonal} from './workspaceHooks';
+import {useStoreSelector} from './sessionHooks';
 
 /** The queue's entries for one order, or all of them. */
 export const useQueued = (orderId?: string): QueueEntry[] =>
-  usePersonal(
+  useStoreSelector(
     state => queueOf(state).filter(entry => !orderId || entry.orderId === orderId),
     shallowEqual,
   );
@@ -18,7 +18,7 @@ export const isUnsentRequest = ({state, change}: QueueEntry): boolean =>
   state === 'refused' && change.type === 'raise';
 
 export const useQueueCounts = (): {waiting: number; notSent: number; untold: boolean} =>
-  usePersonal(state => {
+  useStoreSelector(state => {
     const queue = queueOf(state);
     return {
       waiting: queue.filter(entry => entry.state === 'waiting').length,

@@ -2,13 +2,13 @@ import {showToast} from '../components/ui/toasts';
 import {newId} from '../device/ids';
 import {watchNetwork} from '../device/network';
 import {tellOtherTabs, watchOtherTabs} from '../device/otherTabs';
-import {diskOf, readWholeDisk} from '../device/personDisk';
+import {storageOf, readWholeStorage} from '../device/userStorage';
 import {dropPhoto, photoPart} from '../device/photoFiles';
 import type {DevicePorts} from '../sync/devicePorts';
 
 export const thisDevice: DevicePorts = {
-  diskOf,
-  readWholeDisk,
+  storageOf,
+  readWholeStorage,
   newId,
   photoPart,
   dropPhoto,

@@ -1,7 +1,7 @@
 import type {OrderRow} from '@mmt/domain';
 import {subjectOf} from '../format/words';
 import {draftsChanged, type RunningTimer} from '../redux/draftsSlice';
-import {usePersonal, useWorkspace} from './workspaceHooks';
+import {useStoreSelector, useUserSession} from './sessionHooks';
 
 interface TimerControls {
   timer?: RunningTimer;
@@ -11,13 +11,13 @@ interface TimerControls {
 
 /** A timer is only its start time, on disk, so sleep, a restart or a lost network cannot stop it. */
 export function useTimer(): TimerControls {
-  const workspace = useWorkspace();
+  const session = useUserSession();
   const keep = (timer?: RunningTimer): Promise<void> => {
-    workspace.store.dispatch(draftsChanged({timer}));
-    return workspace.flush();
+    session.store.dispatch(draftsChanged({timer}));
+    return session.flush();
   };
   return {
-    timer: usePersonal(state => state.drafts.timer),
+    timer: useStoreSelector(state => state.drafts.timer),
     start: order =>
       keep({orderId: order.id, subject: subjectOf(order), startedAt: new Date().toISOString()}),
     clear: () => keep(undefined),

@@ -2,15 +2,15 @@ import {isActive} from '@mmt/domain';
 import {useEffect, useRef} from 'react';
 import {photoUrl} from '../api/orders/photoUrl';
 import {cachePhoto} from '../device/photoFiles';
-import {keptValues} from '../redux/Keeper';
-import {useMe, useOnline, usePersonal, useWorkspace} from './workspaceHooks';
+import {keptValues} from '../redux/StorePersistor';
+import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
 
 /** Fetches the photos of a person's jobs ahead, one at a time, for when they are in a dead zone. */
 export function useJobPhotos(): void {
-  const {address, token = ''} = useWorkspace().http;
+  const {address, token = ''} = useUserSession().client;
   const {id} = useMe();
   const online = useOnline();
-  const urls = usePersonal(state =>
+  const urls = useStoreSelector(state =>
     keptValues(state.orders)
       .filter(({order}) => isActive(order.status) && order.assigneeIds.includes(id))
       .flatMap(({order}) => order.attachments.filter(photo => photo.uploadState === 'uploaded'))

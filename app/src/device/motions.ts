@@ -11,6 +11,6 @@ export const ENTRANCES = {
 export const ENTRANCE_MS = 240;
 export const SHIMMER = {opacity: 0.45, ms: 700};
 
-export interface MovingProps extends ViewProps {
+export interface AnimatedViewProps extends ViewProps {
   motion: keyof typeof ENTRANCES | 'shimmer';
 }

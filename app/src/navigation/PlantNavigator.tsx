@@ -8,10 +8,10 @@ import {type ComponentType, type ReactElement, type ReactNode, useEffect, useMem
 import {StyleSheet, View} from 'react-native';
 import type {AnyRoute} from '../components/plant/routing';
 import {useWide} from '../components/ui/Flex';
-import {preloadEverything} from '../components/ui/lazily';
-import {useOpenNotice} from '../screens/inbox/useOpenNotice';
+import {preloadEverything} from '../components/ui/lazyComponent';
+import {useOpenNotification} from '../screens/inbox/useOpenNotification';
 import {useJobPhotos} from '../data/useJobPhotos';
-import {useMe, useWorkspace} from '../data/workspaceHooks';
+import {useMe, useUserSession} from '../data/sessionHooks';
 import {Stack} from '../device/pushStack';
 import {linksFor} from './links';
 import {componentOf, routesFor, sectionOver} from './routeTable';
@@ -41,8 +41,8 @@ function Sections(): ReactElement {
 
 /** Around the whole stack, so that the sidebar stays while screens are pushed. */
 function Shell({state, children}: {state: NavigationState; children: ReactNode}): ReactElement {
-  const {push} = useWorkspace();
-  const openNotice = useOpenNotice();
+  const {push} = useUserSession();
+  const openNotice = useOpenNotification();
   useEffect(() => push.onOpen(openNotice), [push, openNotice]);
   useJobPhotos();
   const [sections] = state.routes;

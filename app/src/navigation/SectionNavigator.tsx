@@ -10,7 +10,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useWide} from '../components/ui/Flex';
 import {Scene} from '../device/Scene';
-import {TabStrip} from './TabStrip';
+import {BottomTabs} from './BottomTabs';
 
 type Props = DefaultNavigatorOptions<
   ParamListBase,
@@ -42,7 +42,7 @@ function Tabs(props: Props): ReactElement {
           </Scene>
         ))}
       </View>
-      {!wide && <TabStrip current={current?.name ?? ''} />}
+      {!wide && <BottomTabs current={current?.name ?? ''} />}
     </NavigationContent>
   );
 }

@@ -4,12 +4,12 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../components/ui/Buttons';
 import {Column, Row} from '../components/ui/Flex';
-import {Glyph, GlyphTile} from '../components/ui/Glyph';
-import {Plus, Wrench} from '../components/ui/glyphs';
+import {AppIcon, IconTile} from '../components/ui/AppIcon';
+import {Plus, Wrench} from '../components/ui/icons';
 import {Avatar} from '../components/ui/Pill';
-import {Tap} from '../components/ui/Tap';
-import {Txt} from '../components/ui/Txt';
-import {useMe, useOrganization} from '../data/workspaceHooks';
+import {Touchable} from '../components/ui/Touchable';
+import {AppText} from '../components/ui/AppText';
+import {useMe, useOrganization} from '../data/sessionHooks';
 import {capitalized} from '../format/words';
 import {colors, radii, sizes, space} from '../theme/tokens';
 import {useMenu} from './menuEntries';
@@ -23,47 +23,47 @@ export function Sidebar({current}: {current: string}): ReactElement {
     <View role="navigation" style={[styles.sidebar, {paddingTop: top, paddingBottom: bottom}]}>
       <ScrollView contentContainerStyle={styles.content}>
         <Row gap="md">
-          <GlyphTile shape={Wrench} />
+          <IconTile shape={Wrench} />
           <Column gap="none" fill>
-            <Txt kind="strong" numberOfLines={2}>
+            <AppText kind="strong" numberOfLines={2}>
               {organization.name}
-            </Txt>
-            <Txt kind="meta" quiet>
+            </AppText>
+            <AppText kind="meta" quiet>
               Maintenance
-            </Txt>
+            </AppText>
           </Column>
         </Row>
         <Button
           label="Raise a request"
-          glyph={Plus}
+          icon={Plus}
           onPress={() => navigation.navigate('NewRequest', undefined, {pop: true})}
         />
         <Column gap="xs" style={styles.menu}>
-          {useMenu().map(({name, label, glyph, open}) => {
+          {useMenu().map(({name, label, icon, open}) => {
             const on = name === current;
             const color = on ? colors.primary : colors.secondary;
             return (
-              <Tap
+              <Touchable
                 key={name}
                 {...{'aria-current': on && 'page'}}
                 onPress={open}
                 style={[styles.entry, on && styles.entryOn]}
               >
-                <Glyph shape={glyph} size={22} color={color} />
-                <Txt color={color}>{label}</Txt>
-              </Tap>
+                <AppIcon shape={icon} size={22} color={color} />
+                <AppText color={color}>{label}</AppText>
+              </Touchable>
             );
           })}
         </Column>
         <Row gap="md">
           <Avatar name={me.name} />
           <Column gap="none" fill>
-            <Txt kind="small" numberOfLines={1}>
+            <AppText kind="small" numberOfLines={1}>
               {me.name}
-            </Txt>
-            <Txt kind="meta" quiet>
+            </AppText>
+            <AppText kind="meta" quiet>
               {capitalized(me.role)}
-            </Txt>
+            </AppText>
           </Column>
         </Row>
       </ScrollView>

@@ -1,7 +1,7 @@
 import type {Role} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useGoToSection} from '../components/plant/routing';
-import type {GlyphShape} from '../components/ui/Glyph';
+import type {IconShape} from '../components/ui/AppIcon';
 import {
   CalendarClock,
   ChartColumn,
@@ -12,8 +12,8 @@ import {
   ScanLine,
   Settings,
   Users,
-} from '../components/ui/glyphs';
-import {useMe} from '../data/workspaceHooks';
+} from '../components/ui/icons';
+import {useMe} from '../data/sessionHooks';
 import {routesFor} from './routeTable';
 
 type Destination = keyof SectionParams | 'Scan';
@@ -21,13 +21,13 @@ type Destination = keyof SectionParams | 'Scan';
 export interface MenuEntry {
   name: Destination;
   label: string;
-  glyph: GlyphShape;
+  icon: IconShape;
   /** On a phone it has a tab of its own. The rest are behind "More". */
   tab: boolean;
   open(): void;
 }
 
-const MENU: [Destination, string, GlyphShape][] = [
+const MENU: [Destination, string, IconShape][] = [
   ['Home', 'Home', House],
   ['Orders', 'Orders', ClipboardList],
   ['Scan', 'Scan', ScanLine],
@@ -57,10 +57,10 @@ export function useMenu(): MenuEntry[] {
   const goToSection = useGoToSection();
   const sections = routesFor(role, 'sections').map(route => route.name);
   return MENU.filter(([name]) => name === 'Scan' || sections.includes(name)).map(
-    ([name, label, glyph]) => ({
+    ([name, label, icon]) => ({
       name,
       label: name === 'Orders' ? ORDERS_LABEL[role] : label,
-      glyph,
+      icon,
       tab: TABS[role].includes(name),
       open: () => (name === 'Scan' ? navigation.navigate('Scan') : goToSection(name)),
     }),

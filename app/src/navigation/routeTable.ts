@@ -1,7 +1,7 @@
 import type {Role} from '@mmt/domain';
 import type {ComponentType} from 'react';
 import type {AnyRoute, ModuleRoutes} from '../components/plant/routing';
-import {type LazyComponent, lazily} from '../components/ui/lazily';
+import {type LazyComponent, lazyComponent} from '../components/ui/lazyComponent';
 import {analyticsRoutes} from '../screens/analytics/analyticsRoutes';
 import {assetRoutes} from '../screens/assets/assetRoutes';
 import {homeRoutes} from '../screens/home/homeRoutes';
@@ -9,7 +9,7 @@ import {inboxRoutes} from '../screens/inbox/inboxRoutes';
 import {labelRoutes} from '../screens/labels/labelRoutes';
 import {orderRoutes} from '../screens/orders/orderRoutes';
 import {partRoutes} from '../screens/parts/partRoutes';
-import {peopleRoutes} from '../screens/people/peopleRoutes';
+import {userRoutes} from '../screens/users/userRoutes';
 import {planRoutes} from '../screens/plans/planRoutes';
 import {scanRoutes} from '../screens/scan/scanRoutes';
 import {settingsRoutes} from '../screens/settings/settingsRoutes';
@@ -23,7 +23,7 @@ const MODULES: ModuleRoutes[] = [
   labelRoutes,
   planRoutes,
   partRoutes,
-  peopleRoutes,
+  userRoutes,
   analyticsRoutes,
   inboxRoutes,
   syncRoutes,
@@ -50,7 +50,8 @@ export function routesFor(role: Role, kind: keyof ModuleRoutes): AnyRoute[] {
 const components = new Map<AnyRoute, LazyComponent<object>>();
 
 export function componentOf(route: AnyRoute): LazyComponent<object> {
-  const component = components.get(route) ?? lazily(route.load as () => ComponentType<object>);
+  const component =
+    components.get(route) ?? lazyComponent(route.load as () => ComponentType<object>);
   components.set(route, component);
   return component;
 }

@@ -1,13 +1,13 @@
-import type {Member, NoticePage, Overview, Part, Person} from '@mmt/domain';
+import type {UserRecord, NotificationPage, Overview, Part, UserSummary} from '@mmt/domain';
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {copiesDropped, keepingIdentity} from './profileSlice';
 
 /** Small lists and figures that the device keeps whole. Each is undefined until it first comes. */
 export interface Directory {
-  people?: (Person | Member)[];
+  people?: (UserSummary | UserRecord)[];
   parts?: Part[];
   overview?: Overview;
-  notices?: NoticePage;
+  notices?: NotificationPage;
 }
 
 export const directorySlice = createSlice({

@@ -1,13 +1,13 @@
-import {type Change, isFinal, type Order, Refusal} from '@mmt/domain';
-import type {Http} from '../api/Http';
+import {type Change, isFinal, type Order, DomainError} from '@mmt/domain';
+import type {ApiClient} from '../api/ApiClient';
 import {subjectOf} from '../format/words';
-import type {Keeper} from '../redux/Keeper';
+import type {StorePersistor} from '../redux/StorePersistor';
 import {queueChanged, type QueueEntry} from '../redux/queueSlice';
 import {changeText, changeTitle, refusalText} from './changeWords';
 import {announcedPhotos, refusedWith, yieldingTo} from './dependence';
 import type {DevicePorts} from './devicePorts';
 import {queueOf} from './lookups';
-import type {PersonalStore} from './personalStore';
+import type {UserStore} from './userStore';
 import {previewChange, type Replayer} from './replay';
 import type {Sender} from './Sender';
 
@@ -20,11 +20,11 @@ const photosOf = (entries: QueueEntry[]): string[] =>
 export class ChangeQueue {
   constructor(
     private readonly parts: {
-      store: PersonalStore;
-      keeper: Keeper;
+      store: UserStore;
+      storePersistor: StorePersistor;
       replayer: Replayer;
       sender: Sender;
-      http: Http;
+      client: ApiClient;
       ports: DevicePorts;
     },
   ) {}
@@ -45,7 +45,7 @@ export class ChangeQueue {
     try {
       await this.submit(about.orderId, ...changes);
     } catch (error) {
-      if (!(error instanceof Refusal) || error.fields) {
+      if (!(error instanceof DomainError) || error.fields) {
         throw error;
       }
       const reason = refusalText(error);
@@ -141,7 +141,7 @@ export class ChangeQueue {
     const lines = family.flatMap(({change}) => [changeTitle(change), changeText(change)]);
     const forwardKey = entry.forwardKey ?? this.parts.ports.newId();
     this.parts.store.dispatch(queueChanged({put: [{...entry, forwardKey}]}));
-    await this.parts.http.call({
+    await this.parts.client.call({
       method: 'POST',
       url: '/late-entries',
       headers: {'Idempotency-Key': forwardKey},
@@ -217,12 +217,12 @@ export class ChangeQueue {
   }
 
   private async commit(out: QueueEntry[], put: QueueEntry[]): Promise<void> {
-    const {store, keeper, sender, ports} = this.parts;
+    const {store, storePersistor, sender, ports} = this.parts;
     const ids = put.map(entry => entry.id);
     ids.forEach(id => sender.withheld.add(id));
     store.dispatch(queueChanged({drop: out.map(entry => entry.id), put}));
     try {
-      await keeper.flush();
+      await storePersistor.flush();
     } catch {
       store.dispatch(queueChanged({drop: ids, put: out}));
       throw new Error('This could not be saved on the device. Free some storage and try again.');

@@ -1,5 +1,5 @@
 import {LIVE_BEAT_MS, type LiveMessage} from '@mmt/domain';
-import type {Http} from '../api/Http';
+import type {ApiClient} from '../api/ApiClient';
 import {type DevicePorts, retryDelay} from './devicePorts';
 
 export type LiveEvent = LiveMessage | {type: 'lost'};
@@ -12,7 +12,7 @@ export class LiveLink {
   private failures = 0;
 
   constructor(
-    private readonly http: Http,
+    private readonly client: ApiClient,
     private readonly ports: DevicePorts,
   ) {}
 
@@ -23,9 +23,9 @@ export class LiveLink {
 
   open(): void {
     this.close();
-    const socket = this.ports.openSocket(`${this.http.address.replace(/^http/, 'ws')}/live`);
+    const socket = this.ports.openSocket(`${this.client.address.replace(/^http/, 'ws')}/live`);
     this.socket = socket;
-    socket.onopen = () => socket.send(JSON.stringify({token: this.http.token}));
+    socket.onopen = () => socket.send(JSON.stringify({token: this.client.token}));
     socket.onerror = socket.onclose = () => this.lost();
     socket.onmessage = ({data}) => {
       this.failures = 0;

@@ -1,7 +1,7 @@
-import {failureOf, type Http} from '../api/Http';
+import {failureOf, type ApiClient} from '../api/ApiClient';
 import {onlineChanged} from '../redux/connectionSlice';
 import {type DevicePorts, retryDelay} from './devicePorts';
-import type {PersonalStore} from './personalStore';
+import type {UserStore} from './userStore';
 
 export const PROBE_URL = '/health';
 const PROBE_TIMEOUT_MS = 8000;
@@ -15,8 +15,8 @@ export class Reachability {
   private stopped = false;
 
   constructor(
-    private readonly http: Http,
-    private readonly store: PersonalStore,
+    private readonly client: ApiClient,
+    private readonly store: UserStore,
     private readonly ports: DevicePorts,
     private readonly onChange: (online: boolean) => void,
   ) {}
@@ -30,7 +30,7 @@ export class Reachability {
   checkAfresh(): Promise<boolean> {
     const mine = ++this.latest;
     clearTimeout(this.timer);
-    this.probing = this.http
+    this.probing = this.client
       .call({url: PROBE_URL, timeout: PROBE_TIMEOUT_MS})
       .then(
         () => true,

@@ -1,11 +1,11 @@
-import {endsSignIn, type Failure, failureOf} from '../api/Http';
+import {endsSignIn, type Failure, failureOf} from '../api/ApiClient';
 import {queueChanged, type QueueEntry} from '../redux/queueSlice';
 import {changeTitle, refusalText} from './changeWords';
-import type {Courier} from './Courier';
+import type {ChangeUploader} from './ChangeUploader';
 import {refusedWith, sendable} from './dependence';
 import {type DevicePorts, retryDelay} from './devicePorts';
 import {queueOf} from './lookups';
-import type {PersonalStore} from './personalStore';
+import type {UserStore} from './userStore';
 import type {Reachability} from './Reachability';
 
 /** The first try and three retries. */
@@ -29,8 +29,8 @@ export class Sender {
   private stopped = false;
 
   constructor(
-    private readonly store: PersonalStore,
-    private readonly courier: Courier,
+    private readonly store: UserStore,
+    private readonly uploader: ChangeUploader,
     private readonly reachability: Reachability,
     private readonly ports: DevicePorts,
   ) {}
@@ -69,7 +69,7 @@ export class Sender {
 
   private async send(entry: QueueEntry): Promise<void> {
     try {
-      await this.courier.deliver(entry);
+      await this.uploader.deliver(entry);
     } catch (error) {
       const failure = failureOf(error);
       if (this.stopped || endsSignIn(failure)) {
@@ -78,7 +78,7 @@ export class Sender {
       return isVerdict(failure) ? this.refuse(entry, failure) : this.postpone(entry, failure);
     }
     try {
-      await this.courier.refresh(entry.orderId);
+      await this.uploader.refresh(entry.orderId);
     } catch {
       return this.rest(entry);
     }
@@ -101,7 +101,7 @@ export class Sender {
       title: `Not sent: ${changeTitle(entry.change)}`,
       message: `${entry.subject}. ${reason}`,
     });
-    await this.courier.refresh(entry.orderId).catch(() => undefined);
+    await this.uploader.refresh(entry.orderId).catch(() => undefined);
   }
 
   private async postpone(entry: QueueEntry, failure: Failure): Promise<void> {

@@ -1,5 +1,5 @@
 import {type Change, durationText, LIFECYCLE, notFound} from '@mmt/domain';
-import {failureText} from '../api/Http';
+import {failureText} from '../api/ApiClient';
 import {figureText} from '../format/numbers';
 
 /** A queued change in a few words. */

@@ -1,11 +1,11 @@
 import type {ToastMessage} from '../components/ui/toasts';
-import type {Disk, DiskTexts} from '../device/disks';
+import type {KeyValueStorage, StoredTexts} from '../device/keyValueStorage';
 
 /** All that syncing needs from the device that it runs on. */
 export interface DevicePorts {
   /** One person's own storage. */
-  diskOf(userId: string): Disk;
-  readWholeDisk(userId: string): Promise<DiskTexts>;
+  storageOf(userId: string): KeyValueStorage;
+  readWholeStorage(userId: string): Promise<StoredTexts>;
   newId(): string;
   /** A kept photo as a part of a form; null when it is no longer on the device. */
   photoPart(id: string): Promise<unknown>;

@@ -1,23 +1,30 @@
-import {type Asset, matchTag, type Member, type OrderRow, type Person, tagKey} from '@mmt/domain';
+import {
+  type Asset,
+  matchTag,
+  type UserRecord,
+  type OrderRow,
+  type UserSummary,
+  tagKey,
+} from '@mmt/domain';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {allShelved} from '../redux/assetsSlice';
-import {keptValues} from '../redux/Keeper';
+import {keptValues} from '../redux/StorePersistor';
 import type {QueueEntry} from '../redux/queueSlice';
-import type {PersonalState} from './personalStore';
+import type {StoreState} from './userStore';
 
-type Lookup<T> = (state: PersonalState) => T;
+type Lookup<T> = (state: StoreState) => T;
 
 const LATEST_ONLY = {memoize: lruMemoize, argsMemoize: lruMemoize};
 
 /** Every entry, in the order in which it was made. */
 export const queueOf: Lookup<QueueEntry[]> = createSelector(
-  (state: PersonalState) => state.queue,
+  (state: StoreState) => state.queue,
   queue => keptValues(queue).sort((a, b) => a.place - b.place),
   LATEST_ONLY,
 );
 
 export const assetsOf: Lookup<Asset[]> = createSelector(
-  (state: PersonalState) => state.assets,
+  (state: StoreState) => state.assets,
   allShelved,
   LATEST_ONLY,
 );
@@ -29,19 +36,19 @@ const assetsByTag = createSelector(
 );
 
 /** The asset on this device that scanned or typed text stands for. */
-export const assetWithTag = (state: PersonalState, text: string): Asset | undefined =>
+export const assetWithTag = (state: StoreState, text: string): Asset | undefined =>
   matchTag(text, key => assetsByTag(state).get(key));
 
-export const peopleOf: Lookup<Map<string, Person | Member>> = createSelector(
-  (state: PersonalState) => state.directory.people,
-  (state: PersonalState) => state.profile.current?.user,
+export const usersOf: Lookup<Map<string, UserSummary | UserRecord>> = createSelector(
+  (state: StoreState) => state.directory.people,
+  (state: StoreState) => state.profile.current?.user,
   (people = [], me) => new Map([...people, ...(me ? [me] : [])].map(person => [person.id, person])),
   LATEST_ONLY,
 );
 
 /** The same for an order, whose own copy of its tag serves until the device has all the assets. */
 export const assetScannedFor = (
-  state: PersonalState,
+  state: StoreState,
   order: OrderRow | undefined,
   text: string,
 ): Pick<Asset, 'id' | 'name' | 'tag'> | undefined =>

@@ -1,15 +1,15 @@
-import type {Notice} from '@mmt/domain';
+import type {UserNotification} from '@mmt/domain';
 import type {DevicePorts} from './devicePorts';
 import type {LiveLink} from './LiveLink';
-import {noticeHeadline, noticeSubject} from './noticeWords';
+import {notificationHeadline, notificationSubject} from './notificationWords';
 
-export type NoticeHandler = (notice: Notice) => void;
+export type NotificationHandler = (notice: UserNotification) => void;
 
 /** How notifications reach a device. Each `on…` answers with a function that stops listening. */
 export interface PushGateway {
   register(): Promise<string>;
-  onMessage(handler: NoticeHandler): () => void;
-  onOpen(handler: NoticeHandler): () => void;
+  onMessage(handler: NotificationHandler): () => void;
+  onOpen(handler: NotificationHandler): () => void;
 }
 
 /** Push over our own WebSocket. It shows nothing outside the app, so nothing is opened from it. */
@@ -23,15 +23,15 @@ export function socketPush(live: LiveLink, userId: string): PushGateway {
 
 /** Logs what another gateway receives and shows it as a toast, whose button opens it. */
 export function localPush(source: PushGateway, toast: DevicePorts['toast']): PushGateway {
-  const openers = new Set<NoticeHandler>();
-  const open: NoticeHandler = notice => openers.forEach(opener => opener(notice));
+  const openers = new Set<NotificationHandler>();
+  const open: NotificationHandler = notice => openers.forEach(opener => opener(notice));
   source.onOpen(open);
   source.onMessage(notice => {
     console.debug(`Notification: ${notice.kind}`);
     toast({
       tone: 'info',
-      title: noticeHeadline(notice),
-      message: noticeSubject(notice),
+      title: notificationHeadline(notice),
+      message: notificationSubject(notice),
       action: {label: 'View', onPress: () => open(notice)},
     });
   });

@@ -5,15 +5,15 @@ import {
   notFound,
   type Order,
   raiseOrder,
-  Refusal,
+  DomainError,
   UNNUMBERED,
 } from '@mmt/domain';
 import {shallowEqual} from 'react-redux';
 import {shelvedAsset} from '../redux/assetsSlice';
-import {keptValues} from '../redux/Keeper';
+import {keptValues} from '../redux/StorePersistor';
 import type {QueueEntry} from '../redux/queueSlice';
-import {assetScannedFor, peopleOf, queueOf} from './lookups';
-import type {PersonalState} from './personalStore';
+import {assetScannedFor, usersOf, queueOf} from './lookups';
+import type {StoreState} from './userStore';
 
 /** An order as the screens show it: the server's last word with the queue replayed over it. */
 export interface ShownOrder extends Order {
@@ -24,7 +24,7 @@ export interface ShownOrder extends Order {
 }
 
 function contextFor(
-  state: PersonalState,
+  state: StoreState,
   order: Order | undefined,
   id: string,
   now: string,
@@ -34,7 +34,7 @@ function contextFor(
     actor: state.profile.current?.user ?? {id: '', role: 'requester'},
     now,
     newId: () => `${id}-${made++}`,
-    person: personId => peopleOf(state).get(personId),
+    person: personId => usersOf(state).get(personId),
     part: partId => state.directory.parts?.find(part => part.id === partId),
     assetByTag: text => assetScannedFor(state, order, text),
   };
@@ -42,7 +42,7 @@ function contextFor(
 
 /** What the server would make of a change, as far as this device can tell. Throws its Refusal. */
 export function previewChange(
-  state: PersonalState,
+  state: StoreState,
   order: Order | undefined,
   id: string,
   change: Change,
@@ -55,7 +55,7 @@ export function previewChange(
     return amendOrder(order, change, context);
   }
   if (order) {
-    throw new Refusal(409, 'taken', 'This request has already been submitted.');
+    throw new DomainError(409, 'taken', 'This request has already been submitted.');
   }
   const asset = shelvedAsset(state.assets, change.body.assetId);
   if (!asset) {
@@ -66,7 +66,7 @@ export function previewChange(
 
 /** A change that no longer applies is left out here; the server has the last word on it. */
 function replayed(
-  state: PersonalState,
+  state: StoreState,
   base: Order | undefined,
   entries: QueueEntry[],
 ): Order | undefined {
@@ -74,7 +74,7 @@ function replayed(
     try {
       return previewChange(state, order, id, change);
     } catch (error) {
-      if (error instanceof Refusal) {
+      if (error instanceof DomainError) {
         return order;
       }
       throw error;
@@ -88,7 +88,7 @@ export class Replayer {
   private shown = new Map<string, ShownOrder>();
   private sources = new Map<string, unknown[]>();
 
-  readonly orders = (state: PersonalState): ReadonlyMap<string, ShownOrder> => {
+  readonly orders = (state: StoreState): ReadonlyMap<string, ShownOrder> => {
     const inputs = [state.orders, state.queue, state.assets];
     if (!shallowEqual(inputs, this.inputs)) {
       this.inputs = inputs;
@@ -97,7 +97,7 @@ export class Replayer {
     return this.shown;
   };
 
-  private rebuild(state: PersonalState): void {
+  private rebuild(state: StoreState): void {
     const lanes = new Map<string, QueueEntry[]>(
       keptValues(state.orders).map(held => [held.order.id, []]),
     );

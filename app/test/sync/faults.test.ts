@@ -126,7 +126,7 @@ test(
         await device.start(device.person);
       }
       if (device.state.profile.current && device.state.assets.complete) {
-        const submitted = device.workspace.queue.submit(
+        const submitted = device.session.queue.submit(
           ...randomChange(device, plant, technicians, choices),
         );
         device.entries.forEach(
@@ -144,7 +144,7 @@ test(
         await device.start(person);
         device.entries
           .filter(entry => entry.state === 'failed')
-          .forEach(entry => device.workspace.queue.retry(entry));
+          .forEach(entry => device.session.queue.retry(entry));
         await device.drained();
         for (const entry of device.entries) {
           expect(made.get(entry.id).author).toBe(person.id);

@@ -24,7 +24,7 @@ afterEach(async () => {
 async function offlineAs(person) {
   await (await device.start(person)).caughtUp();
   link.choose = () => 'dropRequest';
-  await device.workspace.syncNow();
+  await device.session.syncNow();
 }
 
 async function reconnect() {
@@ -32,7 +32,7 @@ async function reconnect() {
   await device.drained();
 }
 
-const submit = (id, ...changes) => device.workspace.queue.submit(id, ...changes);
+const submit = (id, ...changes) => device.session.queue.submit(id, ...changes);
 const act = (id, action, more?) =>
   submit(
     id,
@@ -164,7 +164,7 @@ test('an old Resolve never lands on a reopened order, and its photo is kept', as
     {state: 'refused', change: {type: 'photo'}},
   ]);
   expect(device.photos.size).toBe(1);
-  await device.workspace.queue.discard(device.entries[0]);
+  await device.session.queue.discard(device.entries[0]);
   expect([device.entries.length, device.photos.size]).toEqual([0, 0]);
 });
 
@@ -176,8 +176,8 @@ test('a Resolve behind a refused Reopen stands by itself, and can be sent again'
   await plant.advance(order, 'in_progress');
   await reconnect();
   await eventually('the fresh order', () => device.orders[0].status === 'in_progress');
-  await device.workspace.queue.discard(device.entries[0]);
-  await device.workspace.queue.resubmit(device.entries[0]);
+  await device.session.queue.discard(device.entries[0]);
+  await device.session.queue.resubmit(device.entries[0]);
   await device.drained();
   expect(await onServer(order.id)).toMatchObject({
     resolutionNote: 'Refitted the guard.',
@@ -192,7 +192,7 @@ test('the photos of a Resolve that came second can be sent alone', async () => {
   await act(order.id, 'resolve', {note: 'Refitted the guard.', photoIds: keepPhotos(device, 1)});
   await plant.advance(order, 'resolved');
   await reconnect();
-  await device.workspace.queue.salvagePhotos(device.entries[0]);
+  await device.session.queue.salvagePhotos(device.entries[0]);
   await device.drained();
   expect((await onServer(order.id)).attachments).toMatchObject([
     {kind: 'after', uploadState: 'uploaded'},
@@ -207,7 +207,7 @@ test('sending a refused Resolve to a manager keeps its photo on the device', asy
   await act(order.id, 'resolve', {note: 'Refitted the guard.', photoIds: keepPhotos(device, 1)});
   await plant.advance(order, 'closed');
   await reconnect();
-  await device.workspace.queue.forward(device.entries[0]);
+  await device.session.queue.forward(device.entries[0]);
   const [notice] = (await plant.manager.get('/notifications')).items;
   expect(notice).toMatchObject({
     kind: 'late_entry',
@@ -239,7 +239,7 @@ test('a failed photo that is discarded is marked failed, and frees its place', a
   expect(device.entries.map(entry => [entry.state, entry.attempts])).toEqual(
     Array(5).fill(['failed', 4]),
   );
-  await device.workspace.queue.discard(device.entries[0]);
+  await device.session.queue.discard(device.entries[0]);
   await reconnect();
   expect((await onServer(id)).attachments[0]).toMatchObject({
     id: photoIds[0],
@@ -255,7 +255,7 @@ test('a correction to a refused request is not undone by an edit that waited beh
   await submit(id, {type: 'edit', body: {title: 'Second', description: 'Added later'}});
   await plant.manager.delete(`/assets/${plant.press.id}`);
   await reconnect();
-  await device.workspace.queue.resubmit(device.entries[0], {
+  await device.session.queue.resubmit(device.entries[0], {
     assetId: plant.otherPress.id,
     title: 'Third',
     description: null,
@@ -267,7 +267,7 @@ test('a correction to a refused request is not undone by an edit that waited beh
 test('time that the device already knows to be too late is kept under "Not sent"', async () => {
   const {id} = await plant.orderIn('resolved');
   await offlineAs(plant.technician);
-  await device.workspace.queue.submitSpent(
+  await device.session.queue.submitSpent(
     {orderId: id, subject: '#1'},
     {type: 'addLog', body: {id: randomUUID(), minutes: 45}},
   );
@@ -357,8 +357,8 @@ test('the push gateway registers, toasts a notification and opens it', async () 
   device = new SimulatedDevice(link.url, server.url);
   await (await device.start(plant.technician)).caughtUp();
   const [heard, opened] = [[], []];
-  device.workspace.push.onMessage(notice => heard.push(notice.kind));
-  device.workspace.push.onOpen(notice => opened.push(notice.workOrderId));
+  device.session.push.onMessage(notice => heard.push(notice.kind));
+  device.session.push.onOpen(notice => opened.push(notice.workOrderId));
   await eventually('the token', async () => (await plant.technician.get('/me')).user.pushToken);
   await eventually(
     'a notification',
@@ -381,7 +381,7 @@ test('45 minutes logged offline while another resolves are kept, and reach the m
   expect(device.entries).toMatchObject([
     {state: 'refused', reason: expect.stringContaining('Already resolved')},
   ]);
-  await device.workspace.queue.forward(device.entries[0]);
+  await device.session.queue.forward(device.entries[0]);
   expect(await plant.manager.all('/notifications')).toMatchObject([
     {kind: 'late_entry', text: expect.stringContaining('45 m')},
   ]);

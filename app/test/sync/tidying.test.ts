@@ -1,6 +1,6 @@
 import {afterAll, afterEach, expect, test, vi} from 'vitest';
 import {createPlant, startServer} from '../../../testing/harness';
-import {Http} from '../../src/api/Http';
+import {ApiClient} from '../../src/api/ApiClient';
 import {draftChanged} from '../../src/redux/draftsSlice';
 import {revokeToken} from '../../src/sync/revokeToken';
 import {sparePhoto} from '../../src/sync/sparePhotos';
@@ -15,7 +15,7 @@ afterEach(() => vi.useRealTimers());
 test('a photo taken out of a draft is deleted a day later, unless a draft has it again', async () => {
   const {requester} = await createPlant(server);
   const device = await new SimulatedDevice(server.url).start(requester);
-  const {store} = device.workspace;
+  const {store} = device.session;
   const spare = id => sparePhoto(store, device.photos.set(id, JPEG) && id);
   spare('recent');
   vi.setSystemTime(Date.now() - 25 * 3_600_000);
@@ -23,7 +23,7 @@ test('a photo taken out of a draft is deleted a day later, unless a draft has it
   spare('old');
   vi.useRealTimers();
   store.dispatch(draftChanged('resolve:1', {note: '', minutes: '', photoIds: ['wanted']}));
-  await device.workspace.flush();
+  await device.session.flush();
 
   await device.start(requester);
   await expect.poll(() => [...device.photos.keys()]).toEqual(['recent', 'wanted']);
@@ -35,7 +35,7 @@ test('a sign-out without a connection revokes the token once there is one', asyn
   const link = await startFaultyLink(server.url);
   let calls = 0;
   link.choose = () => (++calls <= 3 ? 'dropRequest' : undefined);
-  await revokeToken(new Http(link.url, requester.token), {firstRetryMs: 5});
+  await revokeToken(new ApiClient(link.url, requester.token), {firstRetryMs: 5});
   expect((await requester.send('GET', '/me')).status).toBe(401);
   link.close();
 });

@@ -1,6 +1,6 @@
 import {maySee} from '../permissions';
-import {notFound} from '../refusal';
-import type {Order} from '../schemas/orderRecords';
+import {notFound} from '../errors';
+import type {Order} from '../orders/schemas';
 import type {Amendment, ChangeContext} from './change';
 import {addComment, editOrder, tickItem, verifyAsset} from './details';
 import {OrderDraft} from './draft';

@@ -9,9 +9,9 @@ import type {
   UsageInput,
   UsagePatch,
   VerifyInput,
-} from '../schemas/orderInputs';
+} from '../orders/inputs';
 import type {Actor} from '../permissions';
-import type {Asset, Member, Part, Person} from '../schemas/plantRecords';
+import type {Asset, UserRecord, Part, UserSummary} from '../schemas/plantRecords';
 import type {PhotoKind} from '../vocabulary';
 
 interface Timed {
@@ -50,7 +50,7 @@ export interface ChangeContext {
   now: string;
   newId(): string;
   /** A device that is not a manager's knows only names. */
-  person(id: string): Person | Member | undefined;
+  person(id: string): UserSummary | UserRecord | undefined;
   part(id: string): Part | undefined;
   assetByTag(text: string): Pick<Asset, 'id' | 'name' | 'tag'> | undefined;
 }

@@ -1,11 +1,11 @@
 import {LIMITS} from '../limits';
 import {mayAttend, mayComment, mayEditRequest, mayReassign} from '../permissions';
-import {forbidden, notFound, Refusal, taken, unmet} from '../refusal';
-import type {CommentInput, OrderPatch, TickInput, VerifyInput} from '../schemas/orderInputs';
-import {mismatchMessage} from '../tags';
+import {forbidden, notFound, DomainError, taken, unmet} from '../errors';
+import type {CommentInput, OrderPatch, TickInput, VerifyInput} from '../orders/inputs';
+import {mismatchMessage} from '../assets/tags';
 import {isActive} from '../vocabulary';
 import type {OrderDraft} from './draft';
-import {demandKnownCrew, replan} from './planning';
+import {assertKnownAssignees, replan} from './planning';
 
 function demand(draft: OrderDraft, permitted: boolean, otherwise: string): void {
   if (!isActive(draft.order.status)) {
@@ -33,7 +33,7 @@ export function editOrder(draft: OrderDraft, patch: OrderPatch): void {
       mayReassign(order, context.actor),
       'Only a manager can change the assignees, priority or due date.',
     );
-    demandKnownCrew(draft, patch);
+    assertKnownAssignees(draft, patch);
     replan(draft, patch);
   }
   if (title !== undefined && title !== order.title) {
@@ -60,7 +60,7 @@ export function verifyAsset(draft: OrderDraft, {tag, method}: VerifyInput): void
   const found = context.assetByTag(tag);
   if (found?.id !== order.assetId) {
     const reason = found ? `That tag is on ${found.name} (${found.tag}).` : 'That tag is unknown.';
-    throw new Refusal(422, 'mismatch', mismatchMessage(order.asset), {reason});
+    throw new DomainError(422, 'mismatch', mismatchMessage(order.asset), {reason});
   }
   draft.set({
     assetVerifiedAt: draft.at,

@@ -1,7 +1,7 @@
 import {totalsOf} from '../money';
 import {actionBetween, LIFECYCLE} from '../lifecycle';
-import {notAllowed, type Refusal} from '../refusal';
-import type {Activity, ActivityDetail, Order} from '../schemas/orderRecords';
+import {notAllowed, type DomainError} from '../errors';
+import type {Activity, ActivityDetail, Order} from '../orders/schemas';
 import type {Status} from '../vocabulary';
 import type {ChangeContext} from './change';
 
@@ -37,7 +37,7 @@ export class OrderDraft {
   }
 
   /** The refusal for coming too late, which names whoever gave the order its status. */
-  overtaken(): Refusal {
+  overtaken(): DomainError {
     const last = this.order.events.at(-1);
     const action = last && actionBetween(last.from, last.to);
     if (!action) {

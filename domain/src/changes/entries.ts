@@ -1,9 +1,9 @@
 import {entriesAreOpen, mayEditEntry} from '../permissions';
-import {forbidden, notAllowed, notFound, taken, unmet} from '../refusal';
+import {forbidden, notAllowed, notFound, taken, unmet} from '../errors';
 import type {OrderDraft} from './draft';
 
 /** Logs and parts share their rules on when and by whom they may be touched. */
-export function demandEditable(draft: OrderDraft, ownerId?: string): void {
+export function assertEditable(draft: OrderDraft, ownerId?: string): void {
   const {order, context} = draft;
   if (!entriesAreOpen(order, context.actor)) {
     throw order.startedAt || order.status === 'cancelled'

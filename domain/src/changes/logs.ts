@@ -1,9 +1,9 @@
 import {LIMITS} from '../limits';
-import {forbidden, unmet} from '../refusal';
-import type {LogInput, LogPatch} from '../schemas/orderInputs';
-import type {WorkLog} from '../schemas/orderRecords';
+import {forbidden, unmet} from '../errors';
+import type {LogInput, LogPatch} from '../orders/inputs';
+import type {WorkLog} from '../orders/schemas';
 import type {OrderDraft} from './draft';
-import {demandEditable, findEntry, replacing, withEntry} from './entries';
+import {assertEditable, findEntry, replacing, withEntry} from './entries';
 
 function rateOf(draft: OrderDraft, userId: string): number {
   const person = draft.context.person(userId);
@@ -24,16 +24,16 @@ function save(
 }
 
 function editableLog(draft: OrderDraft, id: string): WorkLog {
-  demandEditable(draft);
+  assertEditable(draft);
   const log = findEntry(draft.order.logs, id, 'work log');
-  demandEditable(draft, log.technicianId);
+  assertEditable(draft, log.technicianId);
   return log;
 }
 
 export function addLog(draft: OrderDraft, input: LogInput): void {
   const {order, context} = draft;
   const {technicianId = context.actor.id} = input;
-  demandEditable(draft, technicianId);
+  assertEditable(draft, technicianId);
   if (technicianId !== context.actor.id && !order.assigneeIds.includes(technicianId)) {
     throw unmet('technicianId', 'Time can be logged only for an assignee.');
   }

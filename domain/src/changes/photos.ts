@@ -1,7 +1,7 @@
 import {LIMITS} from '../limits';
 import {suppliesPhotos} from '../permissions';
-import {forbidden, notAllowed, taken, unmet} from '../refusal';
-import type {Order} from '../schemas/orderRecords';
+import {forbidden, notAllowed, taken, unmet} from '../errors';
+import type {Order} from '../orders/schemas';
 import {isFinal, type PhotoKind} from '../vocabulary';
 import type {PhotoInput} from './change';
 import type {OrderDraft} from './draft';

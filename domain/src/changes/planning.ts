@@ -1,6 +1,6 @@
 import {canTakeWork} from '../permissions';
-import {notAllowed, unmet} from '../refusal';
-import type {OrderPatch} from '../schemas/orderInputs';
+import {notAllowed, unmet} from '../errors';
+import type {OrderPatch} from '../orders/inputs';
 import type {OrderDraft} from './draft';
 
 function checkAssignee(draft: OrderDraft, id: string): void {
@@ -18,7 +18,7 @@ const sameCrew = (one: string[], other: string[]): boolean =>
   one.every(id => other.includes(id)) && other.every(id => one.includes(id));
 
 /** Refuses a reassignment that would undo one which its author had not seen. */
-export function demandKnownCrew(
+export function assertKnownAssignees(
   draft: OrderDraft,
   {assigneeIds, replaces}: Pick<OrderPatch, 'assigneeIds' | 'replaces'>,
 ): void {

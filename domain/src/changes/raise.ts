@@ -1,7 +1,7 @@
 import {defaultPriority} from '../lifecycle';
-import {notAllowed} from '../refusal';
-import type {RaiseInput} from '../schemas/orderInputs';
-import type {Order} from '../schemas/orderRecords';
+import {notAllowed} from '../errors';
+import type {RaiseInput} from '../orders/inputs';
+import type {Order} from '../orders/schemas';
 import type {Asset} from '../schemas/plantRecords';
 import type {ChangeContext} from './change';
 import {OrderDraft} from './draft';

@@ -1,7 +1,7 @@
 import {actionBetween, LIFECYCLE, missingFor, STANDING_NAMES, suggestedDue} from '../lifecycle';
 import {stands} from '../permissions';
-import {notAllowed, Refusal} from '../refusal';
-import type {StatusInput} from '../schemas/orderInputs';
+import {notAllowed, DomainError} from '../errors';
+import type {StatusInput} from '../orders/inputs';
 import type {Action} from '../vocabulary';
 import type {OrderDraft} from './draft';
 import {announcePhotos} from './photos';
@@ -30,7 +30,7 @@ export function changeStatus(draft: OrderDraft, input: StatusInput): void {
   const action = allowedAction(draft, input);
   const fields = missingFor(action, order, input);
   if (Object.keys(fields).length > 0) {
-    throw new Refusal(422, 'unmet', Object.values(fields).join(' '), {fields});
+    throw new DomainError(422, 'unmet', Object.values(fields).join(' '), {fields});
   }
   const note = input.note ?? null;
   draft.moveTo(input.to, note);

@@ -1,9 +1,9 @@
 import {LIMITS} from '../limits';
-import {unmet} from '../refusal';
-import type {UsageInput, UsagePatch} from '../schemas/orderInputs';
-import type {PartUsage} from '../schemas/orderRecords';
+import {unmet} from '../errors';
+import type {UsageInput, UsagePatch} from '../orders/inputs';
+import type {PartUsage} from '../orders/schemas';
 import type {OrderDraft} from './draft';
-import {demandEditable, findEntry, replacing, withEntry} from './entries';
+import {assertEditable, findEntry, replacing, withEntry} from './entries';
 
 function save(
   draft: OrderDraft,
@@ -20,16 +20,16 @@ function save(
 }
 
 function editableUsage(draft: OrderDraft, id: string): PartUsage {
-  demandEditable(draft);
+  assertEditable(draft);
   const used = findEntry(draft.order.parts, id, 'part');
-  demandEditable(draft, used.addedById);
+  assertEditable(draft, used.addedById);
   return used;
 }
 
 /** A device sends the name along with the id, so a part that left the catalogue still counts. */
 export function addUsage(draft: OrderDraft, input: UsageInput): void {
   const {order, context} = draft;
-  demandEditable(draft);
+  assertEditable(draft);
   const found = input.partId ? context.part(input.partId) : undefined;
   const part = found?.deleted ? undefined : found;
   const nameSnapshot = part?.name ?? input.name;

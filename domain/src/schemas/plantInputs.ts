@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {isTimeZone} from '../calendar';
 import {CURRENCIES} from '../currencies';
 import {LIMITS} from '../limits';
-import {ASSET_STATUSES, MUTABLE_NOTICES, PRIORITIES, ROLES} from '../vocabulary';
+import {ASSET_STATUSES, MUTABLE_KINDS, PRIORITIES, ROLES} from '../vocabulary';
 import {
   dayField,
   emailField,
@@ -15,7 +15,7 @@ import {
   runsForward,
   tagField,
   textField,
-} from './fields';
+} from '../fields';
 
 const name = textField('Name', 1, LIMITS.name);
 const role = z.enum(ROLES, 'Choose a role.');
@@ -46,20 +46,20 @@ export const organizationInput = z.object({
 });
 export type OrganizationInput = z.infer<typeof organizationInput>;
 
-export const selfPatch = z
+export const profilePatch = z
   .object({
     name,
     pushToken: optionalTextField('The push token', 4096),
-    mutedNotices: z.array(z.enum(MUTABLE_NOTICES)).max(MUTABLE_NOTICES.length),
+    mutedNotices: z.array(z.enum(MUTABLE_KINDS)).max(MUTABLE_KINDS.length),
   })
   .partial();
-export type SelfPatch = z.infer<typeof selfPatch>;
+export type ProfilePatch = z.infer<typeof profilePatch>;
 
 export const inviteInput = z.object({email: emailField, role, hourlyRate: hourlyRate.optional()});
 export type InviteInput = z.infer<typeof inviteInput>;
 
-export const memberPatch = z.object({name, role, hourlyRate, active: z.boolean()}).partial();
-export type MemberPatch = z.infer<typeof memberPatch>;
+export const userPatch = z.object({name, role, hourlyRate, active: z.boolean()}).partial();
+export type UserPatch = z.infer<typeof userPatch>;
 
 const location = textField('Location', 0, LIMITS.name);
 

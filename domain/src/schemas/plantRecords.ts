@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import {
   ASSET_STATUSES,
-  MUTABLE_NOTICES,
-  NOTICE_KINDS,
+  MUTABLE_KINDS,
+  NOTIFICATION_KINDS,
   PRIORITIES,
   ROLES,
   STATUSES,
@@ -21,11 +21,11 @@ export const organizationSchema = z.object({
 export type Organization = z.infer<typeof organizationSchema>;
 
 /** All that someone who is not a manager learns of another person. */
-export const personSchema = z.object({id, name: z.string()});
-export type Person = z.infer<typeof personSchema>;
+export const userSummarySchema = z.object({id, name: z.string()});
+export type UserSummary = z.infer<typeof userSummarySchema>;
 
 /** The User record, as a manager sees it. */
-export const memberSchema = personSchema.extend({
+export const userSchema = userSummarySchema.extend({
   orgId: id.nullable(),
   authId: id,
   email: z.string(),
@@ -33,15 +33,15 @@ export const memberSchema = personSchema.extend({
   hourlyRate: z.number(),
   active: z.boolean(),
 });
-export type Member = z.infer<typeof memberSchema>;
+export type UserRecord = z.infer<typeof userSchema>;
 
 /** The User record, as its owner sees it. Until they give a name, it is their address. */
-const selfSchema = memberSchema.extend({
+const currentUserSchema = userSchema.extend({
   named: z.boolean(),
   pushToken: z.string().nullable(),
-  mutedNotices: z.array(z.enum(MUTABLE_NOTICES)),
+  mutedNotices: z.array(z.enum(MUTABLE_KINDS)),
 });
-export type Self = z.infer<typeof selfSchema>;
+export type CurrentUser = z.infer<typeof currentUserSchema>;
 
 export const inviteSchema = z.object({
   id,
@@ -55,7 +55,7 @@ export const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 export const profileSchema = z.object({
-  user: selfSchema,
+  user: currentUserSchema,
   organization: organizationSchema.nullable(),
   invites: z
     .array(z.object({id, orgName: z.string(), role: z.enum(ROLES)}))
@@ -122,9 +122,9 @@ export const planSchema = z.object({
 });
 export type Plan = z.infer<typeof planSchema>;
 
-export const noticeSchema = z.object({
+export const notificationSchema = z.object({
   id,
-  kind: z.enum(NOTICE_KINDS),
+  kind: z.enum(NOTIFICATION_KINDS),
   workOrderId: id.nullable(),
   at: time,
   read: z.boolean(),
@@ -133,7 +133,7 @@ export const noticeSchema = z.object({
   orderTitle: z.string().nullable(),
   text: z.string().nullable().describe('The comment, note or late entry that it carries'),
 });
-export type Notice = z.infer<typeof noticeSchema>;
+export type UserNotification = z.infer<typeof notificationSchema>;
 
 const byStatus = z.record(z.enum(STATUSES), z.int());
 
@@ -178,6 +178,6 @@ export interface Page<T> {
   nextCursor: string | null;
 }
 
-export interface NoticePage extends Page<Notice> {
+export interface NotificationPage extends Page<UserNotification> {
   unread: number;
 }

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 import type {Engine} from './engine';
 import {firstSchema} from './firstSchema';
 import {secondSchema} from './secondSchema';
-import type {WholeDb} from './tables';
+import type {UnscopedDb} from './tables';
 
 /** A released step never changes. A new one goes at the end. */
 const STEPS: ((engine: Engine) => string[])[] = [firstSchema, secondSchema];
@@ -13,7 +13,7 @@ const PRESENT_WORDS = 2;
 /** Brings the schema up to date in one transaction, while any other process waits its turn. */
 export function migrate(
   engine: Engine,
-  refillSearch: (db: WholeDb) => Promise<void>,
+  refillSearch: (db: UnscopedDb) => Promise<void>,
 ): Promise<void> {
   return engine.write(async db => {
     await engine.lockAccounts(db);

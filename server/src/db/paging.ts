@@ -1,4 +1,4 @@
-import {type Page, Refusal, searchTerms, searchWords} from '@mmt/domain';
+import {type Page, DomainError, searchTerms, searchWords} from '@mmt/domain';
 import {
   type Expression,
   expressionBuilder,
@@ -18,7 +18,7 @@ export function readCursor<T>(cursor: string, shape: z.ZodType<T>): T {
     return shape.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     const message = 'This cursor did not come from this list. Start again without it.';
-    throw new Refusal(400, 'bad_input', message, {fields: {cursor: message}});
+    throw new DomainError(400, 'bad_input', message, {fields: {cursor: message}});
   }
 }
 

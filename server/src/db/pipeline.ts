@@ -22,13 +22,13 @@ export class Pipeline {
     }
     const reply = this.send(queryOf(statement));
     const result = statement.unheeded ? undefined : await reply;
-    this.demandSuccess();
+    this.assertSuccess();
     return result;
   }
 
   async commit(): Promise<void> {
     await this.end('commit');
-    this.demandSuccess();
+    this.assertSuccess();
   }
 
   /** It never fails, since a transaction on a lost connection is rolled back too. */
@@ -44,7 +44,7 @@ export class Pipeline {
   }
 
   /** Throws the first failure, of which any later ones are only the result. */
-  private demandSuccess(): void {
+  private assertSuccess(): void {
     if (this.failure) {
       throw this.failure;
     }

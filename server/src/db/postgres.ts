@@ -4,14 +4,14 @@ import type {Engine} from './engine';
 import {Pipeline, queryOf} from './pipeline';
 import {preparedWrite, type Statement} from './prepared';
 import type {Signal, SignalListener} from './signals';
-import type {Tables, WholeDb} from './tables';
+import type {Tables, UnscopedDb} from './tables';
 
 const CHANNEL = 'machine_maintenance';
 const ACCOUNTS_LOCK = 0x6d6d74;
 const RELINK_MS = 1000;
 const KEPT_CONNECTIONS = 2;
 
-const notify = preparedWrite((db: WholeDb, payload: string) =>
+const notify = preparedWrite((db: UnscopedDb, payload: string) =>
   db.selectNoFrom(sql`pg_notify(${CHANNEL}, ${payload})`.as('sent')),
 );
 
@@ -57,7 +57,7 @@ class NoTransactions extends DummyDriver {
 /** Makes handles that compile their queries for PostgreSQL, and give them to a `run`. */
 function handleMaker(
   pool: pg.Pool,
-): (run: (statement: Statement) => Promise<pg.QueryResult | undefined>) => WholeDb {
+): (run: (statement: Statement) => Promise<pg.QueryResult | undefined>) => UnscopedDb {
   const dialect = new PostgresDialect({pool});
   const compiling = new Kysely({dialect}).getExecutor();
   const driver = new NoTransactions();

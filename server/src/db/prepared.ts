@@ -1,6 +1,6 @@
 import {type Compilable, CompiledQuery, type Kysely} from 'kysely';
-import {confine, ownerOf} from './confine';
-import type {WholeDb} from './tables';
+import {scopeToOrg, ownerOf} from './scopeToOrg';
+import type {UnscopedDb} from './tables';
 
 /** A query with more values, or in yet another shape, is rare enough to be built each time. */
 const MOST_VALUES = 100;
@@ -83,8 +83,8 @@ function statementsOf<Tables, Args extends unknown[], Row>(
   ): CompiledQuery & Statement {
     let place = 0;
     const [orgId, slots] = withSlots([owner, args], () => new Slot(place++)) as [string?, Args?];
-    const whole = db.withoutPlugins() as unknown as WholeDb;
-    const handle = orgId ? (confine(whole, orgId) as unknown as Kysely<Tables>) : db;
+    const whole = db.withoutPlugins() as unknown as UnscopedDb;
+    const handle = orgId ? (scopeToOrg(whole, orgId) as unknown as Kysely<Tables>) : db;
     // Its syntax tree is far larger than its text, and is not kept.
     const {sql, parameters} = build(handle, ...(slots as Args)).compile();
     return {...CompiledQuery.raw(sql, [...parameters]), name: `s${++compiledCount}`};

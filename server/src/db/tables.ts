@@ -3,7 +3,7 @@ import type {
   Asset,
   Attachment,
   Invite,
-  Notice,
+  UserNotification,
   OrderRow,
   Part,
   PartUsage,
@@ -48,7 +48,7 @@ interface OrganizationsTable {
   assetRevision: number;
 }
 
-interface PeopleTable extends Sorted {
+interface UsersTable extends Sorted {
   id: string;
   orgId: string | null;
   authId: string;
@@ -82,7 +82,10 @@ interface AssetsTable extends Omit<Asset, 'hasActiveOrder'>, Searched {
   tagKey: string;
 }
 
-interface NoticesTable extends Pick<Notice, 'id' | 'kind' | 'at' | 'byUserId' | 'text'> {
+interface NotificationsTable extends Pick<
+  UserNotification,
+  'id' | 'kind' | 'at' | 'byUserId' | 'text'
+> {
   userId: string;
   position: number;
   number: number | null;
@@ -90,9 +93,9 @@ interface NoticesTable extends Pick<Notice, 'id' | 'kind' | 'at' | 'byUserId' | 
 }
 
 /** The tables whose rows belong to one organization. */
-export interface PlantTables {
+export interface OrgTables {
   organizations: OrganizationsTable;
-  users: PeopleTable;
+  users: UsersTable;
   invites: Owned<Invite & Sorted>;
   assets: Owned<AssetsTable>;
   deletedAssets: Owned<{id: string; revision: number}>;
@@ -130,10 +133,10 @@ export interface PlantTables {
   workLogs: Entry<WorkLog>;
   partUsages: Entry<PartUsage>;
   attachments: Entry<Attachment>;
-  notices: Owned<NoticesTable>;
+  notices: Owned<NotificationsTable>;
 }
 
-export interface Tables extends PlantTables {
+export interface Tables extends OrgTables {
   signInCodes: {
     email: string;
     position: number;
@@ -150,7 +153,7 @@ export interface Tables extends PlantTables {
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
 /** Reaches every organization. Only accounts, the live hub and the preventive job get one. */
-export type WholeDb = Kysely<Tables>;
+export type UnscopedDb = Kysely<Tables>;
 
 /** Reaches one organization, whatever the query says. */
-export type PlantDb = Kysely<PlantTables>;
+export type OrgDb = Kysely<OrgTables>;

@@ -1,16 +1,22 @@
-import {type Actor, forbidden, Refusal} from '@mmt/domain';
+import {type Actor, forbidden, DomainError} from '@mmt/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import {type People, peopleById} from '../db/people';
+import {type UsersById, usersById} from '../db/users';
 import {
   type Backend,
-  type Plant,
-  type PlantFacts,
-  type PlantWrite,
-  readPlant,
-  writePlant,
-} from '../db/plant';
+  type OrgContext,
+  type OrgFacts,
+  type OrgWrite,
+  readOrg,
+  writeOrg,
+} from '../db/orgContext';
 import type {Row} from '../db/tables';
-import {type Answered, type AnswerKey, answerOnce, firstAnswer, keyOf} from './answers';
+import {
+  type StoredReply,
+  type IdempotencyKey,
+  replyOnce,
+  findStoredReply,
+  keyOf,
+} from './idempotency';
 import {type Caller, deactivated, digestOf, identify, signedOut} from './sessions';
 
 /** Who may call a route: anyone, anyone signed in, an organization's people, or its managers. */
@@ -24,30 +30,30 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on every route that is not public. */
     caller: Caller;
-    answerKey: AnswerKey | null;
+    idempotencyKey: IdempotencyKey | null;
     /** Reads the caller's organization, and can reach no other. */
-    read<T>(work: (plant: Plant) => Promise<T>): Promise<T>;
+    read<T>(work: (org: OrgContext) => Promise<T>): Promise<T>;
   }
   interface FastifyReply {
     /** Changes the caller's organization in one transaction, once for each idempotency key. */
-    commit<T>(work: (plant: PlantWrite, actor: Actor) => Promise<T>): Promise<T>;
+    commit<T>(work: (org: OrgWrite, actor: Actor) => Promise<T>): Promise<T>;
   }
 }
 
-const noOrganization = (): Refusal =>
-  new Refusal(403, 'no_organization', 'Create or join an organization first.');
+const noOrganization = (): DomainError =>
+  new DomainError(403, 'no_organization', 'Create or join an organization first.');
 
-export function plantOf(request: FastifyRequest): PlantFacts {
-  if (!request.caller.plant) {
+export function orgOf(request: FastifyRequest): OrgFacts {
+  if (!request.caller.org) {
     throw noOrganization();
   }
-  return request.caller.plant;
+  return request.caller.org;
 }
 
 const accessOf = (request: FastifyRequest): Access =>
   request.is404 ? 'public' : (request.routeOptions.config.access ?? 'member');
 
-function demandRole(request: FastifyRequest, {role}: Actor): void {
+function assertRole(request: FastifyRequest, {role}: Actor): void {
   if (accessOf(request) === 'manager' && role !== 'manager') {
     throw forbidden('Only a manager can do this.');
   }
@@ -58,14 +64,14 @@ function actorNow(request: FastifyRequest, actor: Row<'users'> | undefined): Act
   if (!actor?.active) {
     throw actor ? deactivated() : noOrganization();
   }
-  demandRole(request, actor);
+  assertRole(request, actor);
   return {id: actor.id, role: actor.role};
 }
 
 /** Guards every route of `app`, and gives routes their only way to the database. */
 export function guardRoutes(app: FastifyInstance, backend: Backend): void {
   app.decorateRequest('caller');
-  app.decorateRequest('answerKey', null);
+  app.decorateRequest('idempotencyKey', null);
 
   app.addHook('onRequest', async request => {
     const access = accessOf(request);
@@ -80,40 +86,40 @@ export function guardRoutes(app: FastifyInstance, backend: Backend): void {
     request.caller = await identify(
       backend,
       digestOf(token),
-      key instanceof Refusal ? undefined : key,
+      key instanceof DomainError ? undefined : key,
     );
-    if (key instanceof Refusal) {
+    if (key instanceof DomainError) {
       throw key;
     }
-    request.answerKey = key ? {userId: request.caller.id, key} : null;
+    request.idempotencyKey = key ? {userId: request.caller.id, key} : null;
     if (access !== 'account') {
-      plantOf(request);
-      demandRole(request, request.caller);
+      orgOf(request);
+      assertRole(request, request.caller);
     }
   });
 
   app.decorateRequest('read', function read<
     T,
-  >(this: FastifyRequest, work: (plant: Plant) => Promise<T>) {
-    return readPlant(backend.engine, plantOf(this), work);
+  >(this: FastifyRequest, work: (org: OrgContext) => Promise<T>) {
+    return readOrg(backend.engine, orgOf(this), work);
   });
 
   app.decorateReply('commit', function commit<
     T,
-  >(this: FastifyReply, work: (plant: PlantWrite, actor: Actor) => Promise<T>) {
+  >(this: FastifyReply, work: (org: OrgWrite, actor: Actor) => Promise<T>) {
     const {request} = this;
-    const {caller, answerKey} = request;
-    return writePlant<T, [Answered | null, People]>(
+    const {caller, idempotencyKey} = request;
+    return writeOrg<T, [StoredReply | null, UsersById]>(
       backend,
-      plantOf(request).orgId,
-      (plant, db, [first, people]) =>
-        answerOnce(
-          {db, now: plant.now, first},
-          answerKey,
+      orgOf(request).orgId,
+      (org, db, [first, people]) =>
+        replyOnce(
+          {db, now: org.now, first},
+          idempotencyKey,
           () => this.statusCode,
-          () => work(plant, actorNow(request, people.get(caller.id))),
+          () => work(org, actorNow(request, people.get(caller.id))),
         ),
-      (plant, db) => Promise.all([firstAnswer(db, answerKey), peopleById(plant, [caller.id])]),
+      (org, db) => Promise.all([findStoredReply(db, idempotencyKey), usersById(org, [caller.id])]),
     );
   });
 }

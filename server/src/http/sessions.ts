@@ -1,24 +1,29 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {type Actor, DAY_MS, HOUR_MS, Refusal} from '@mmt/domain';
-import type {AccountWrite, Backend, PlantFacts} from '../db/plant';
+import {type Actor, DAY_MS, HOUR_MS, DomainError} from '@mmt/domain';
+import type {AccountWrite, Backend, OrgFacts} from '../db/orgContext';
 import {prepared} from '../db/prepared';
-import type {WholeDb} from '../db/tables';
-import {Answered} from './answers';
+import type {UnscopedDb} from '../db/tables';
+import {StoredReply} from './idempotency';
 
 const IDLE_MS = 30 * DAY_MS;
 
 export interface Caller extends Actor {
   tokenHash: string;
-  plant: PlantFacts | null;
+  org: OrgFacts | null;
 }
 
 export const digestOf = (secret: string): string =>
   createHash('sha256').update(secret).digest('base64url');
 
-export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in to continue.');
+export const signedOut = (): DomainError =>
+  new DomainError(401, 'signed_out', 'Sign in to continue.');
 
-export const deactivated = (): Refusal =>
-  new Refusal(403, 'deactivated', 'Your account is deactivated. Ask a manager to reactivate it.');
+export const deactivated = (): DomainError =>
+  new DomainError(
+    403,
+    'deactivated',
+    'Your account is deactivated. Ask a manager to reactivate it.',
+  );
 
 export async function openSession({db, now}: AccountWrite, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
@@ -29,7 +34,7 @@ export async function openSession({db, now}: AccountWrite, userId: string): Prom
   return token;
 }
 
-const holdersOf = prepared((db: WholeDb, tokenHash: string, key?: string) =>
+const holdersOf = prepared((db: UnscopedDb, tokenHash: string, key?: string) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -74,13 +79,13 @@ export async function identify(
       .catch(() => {});
   }
   if (row.status) {
-    throw new Answered(row.status, row.body ?? null);
+    throw new StoredReply(row.status, row.body ?? null);
   }
   const {id, role, orgId, slot, timeZone} = row;
-  return {id, role, tokenHash, plant: orgId && slot && timeZone ? {orgId, slot, timeZone} : null};
+  return {id, role, tokenHash, org: orgId && slot && timeZone ? {orgId, slot, timeZone} : null};
 }
 
-export async function forgetIdleSessions(db: WholeDb, now: Date): Promise<void> {
+export async function forgetIdleSessions(db: UnscopedDb, now: Date): Promise<void> {
   const oldest = new Date(now.getTime() - IDLE_MS).toISOString();
   await db.deleteFrom('sessions').where('usedAt', '<', oldest).execute();
 }

@@ -1,7 +1,7 @@
 import {extname, join, sep} from 'node:path';
 import serveFiles from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
-import {PUBLIC} from './shapes';
+import {PUBLIC} from './schemas';
 
 const OPEN = {config: PUBLIC, schema: {hide: true}, compress: false} as const;
 

@@ -2,12 +2,12 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import {problemSchema, Refusal, SERVER_HEADER} from '@mmt/domain';
+import {problemSchema, DomainError, SERVER_HEADER} from '@mmt/domain';
 import type {FastifyInstance} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import {version} from '../../../package.json';
-import {badInput, parseInput} from './problems';
+import {badInput, parseInput} from './errorHandler';
 
 /** Compressing a smaller reply takes longer than sending it over a plant's network. */
 const COMPRESS_FROM_BYTES = 16 * 1024;
@@ -62,7 +62,7 @@ export async function limitRate(app: FastifyInstance, perMinute: number): Promis
     timeWindow: 60_000,
     keyGenerator: request => request.caller?.id ?? request.ip,
     errorResponseBuilder: (_request, {after}) =>
-      new Refusal(429, 'too_often', `Too many requests. Try again in ${after}.`),
+      new DomainError(429, 'too_often', `Too many requests. Try again in ${after}.`),
   });
 }
 
@@ -89,7 +89,7 @@ export async function applySchemas(app: FastifyInstance): Promise<void> {
     try {
       return {value: parseInput(schema, method === 'POST' ? withoutNulls(input) : (input ?? {}))};
     } catch (error) {
-      return {error: error as Refusal};
+      return {error: error as DomainError};
     }
   });
   // Replies are built field by field from typed rows. Their schemas describe and type them, and

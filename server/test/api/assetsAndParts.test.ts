@@ -1,7 +1,7 @@
 import {brotliDecompressSync} from 'node:zlib';
 import {assetSchema, partSchema} from '@mmt/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {writePlant} from '../../src/db/plant';
+import {writeOrg} from '../../src/db/orgContext';
 import {createAsset} from '../../src/features/assets/assetWrites';
 import {createPlant, type TestPlant} from '../../../testing/harness';
 import {sharedBed} from '../support/bed';
@@ -119,7 +119,7 @@ describe('assets', () => {
 
   test('a large first sync comes compressed, 2,000 at a time', async () => {
     const backend = {engine: bed.engine, clock: () => new Date(), push: {post() {}}};
-    await writePlant(backend, plant.organization.id, async write => {
+    await writeOrg(backend, plant.organization.id, async write => {
       for (let count = 0; count < 2000; count++) {
         await createAsset(write, {name: `Pump ${count}`, tag: `PU-${count}`, location: ''});
       }

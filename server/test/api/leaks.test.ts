@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {confine} from '../../src/db/confine';
+import {scopeToOrg} from '../../src/db/scopeToOrg';
 import {prepared} from '../../src/db/prepared';
 import {type ApiCaller, createPlant, freshEmail, signInAs} from '../../../testing/harness';
 import {listenLive} from '../../../testing/liveListener';
@@ -166,7 +166,7 @@ test('live updates tell bystanders and outsiders nothing of an order', async () 
 test('a query that forgets the organization still reaches only its own', async () => {
   const [ours, theirs] = [await furnishedPlant(bed), await furnishedPlant(bed)];
   const orgId = ours.organization.id;
-  const db = confine(bed.engine.db, orgId);
+  const db = scopeToOrg(bed.engine.db, orgId);
   const joined = await db
     .selectFrom('orders as o')
     .innerJoin('workLogs', 'workLogs.number', 'o.number')
@@ -186,7 +186,7 @@ test('a query that forgets the organization still reaches only its own', async (
 
   const owners = prepared((handle: typeof db) => handle.selectFrom('orders').select('orgId'));
   for (const {id} of [ours.organization, theirs.organization]) {
-    expect(await owners(confine(bed.engine.db, id))).toEqual([{orgId: id}]);
+    expect(await owners(scopeToOrg(bed.engine.db, id))).toEqual([{orgId: id}]);
   }
 
   await db.updateTable('parts').set({name: 'Renamed'}).execute();

@@ -1,6 +1,6 @@
-import {noticeSchema} from '@mmt/domain';
+import {notificationSchema} from '@mmt/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import type {PushMessage} from '../../src/db/plant';
+import type {PushMessage} from '../../src/db/orgContext';
 import {
   createPlant,
   freshEmail,
@@ -65,7 +65,7 @@ describe('notifications', () => {
     ]);
     const unread = async () => (await technician.get('/notifications')).unread;
     const [newest] = await technician.all('/notifications');
-    expect(newest).toEqual(noticeSchema.parse(newest));
+    expect(newest).toEqual(notificationSchema.parse(newest));
     await manager.post('/notifications/read', {ids: [newest.id]});
     expect(await unread()).toBe(3);
     await technician.post('/notifications/read', {ids: [newest.id]});

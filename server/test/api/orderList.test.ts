@@ -5,7 +5,7 @@ import {
   isOverdue,
   matchesFilter,
   maySee,
-  type Member,
+  type UserRecord,
   ORDER_COMPARISONS,
   ORDER_SORTS,
   orderQuery,
@@ -16,8 +16,8 @@ import {
 } from '@mmt/domain';
 import {beforeAll, beforeEach, expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {readPlant} from '../../src/db/plant';
-import {overviewOf} from '../../src/features/orders/overview';
+import {readOrg} from '../../src/db/orgContext';
+import {overviewOf} from '../../src/features/orderLists/overview';
 import {sharedBed} from '../support/bed';
 import {busyPlant} from '../support/busyPlant';
 import {dice} from '../../../testing/dice';
@@ -25,7 +25,7 @@ import {dice} from '../../../testing/dice';
 const bed = sharedBed();
 let plant: Awaited<ReturnType<typeof busyPlant>>;
 let orders: OrderRow[];
-let members: Member[];
+let members: UserRecord[];
 
 beforeAll(async () => {
   await (await createPlant(bed)).raise({title: 'Oil leak elsewhere'});
@@ -149,7 +149,7 @@ test('the overview counts an order as overdue from the moment after it is due', 
   for (const time of [Date.parse(dueAt!), Date.parse(dueAt!) + 1, midnight - 1, midnight]) {
     bed.setTime(new Date(time).toISOString());
     const facts = {orgId: plant.organization.id, slot: 0, timeZone: 'Europe/Berlin'};
-    const {overdue} = await readPlant(bed.engine, facts, own => overviewOf(own, bed.now()));
+    const {overdue} = await readOrg(bed.engine, facts, own => overviewOf(own, bed.now()));
     expect(overdue).toBe(orders.filter(order => isOverdue(order, bed.now())).length);
   }
 });

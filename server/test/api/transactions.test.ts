@@ -1,17 +1,17 @@
 import {expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {confine} from '../../src/db/confine';
+import {scopeToOrg} from '../../src/db/scopeToOrg';
 import {preparedWrite} from '../../src/db/prepared';
-import type {PlantDb} from '../../src/db/tables';
+import type {OrgDb} from '../../src/db/tables';
 import {sharedBed} from '../support/bed';
 
 const bed = sharedBed();
 
-const bury = preparedWrite((db: PlantDb, revision: number) =>
+const bury = preparedWrite((db: OrgDb, revision: number) =>
   db.insertInto('deletedAssets').values({id: 'gone', revision}),
 );
 
-const buried = (db: PlantDb) => db.selectFrom('deletedAssets').select('revision').execute();
+const buried = (db: OrgDb) => db.selectFrom('deletedAssets').select('revision').execute();
 
 test.each(['a later read', 'the commit'])(
   'a write that is not waited for fails with its own error by %s, and nothing is kept',
@@ -19,7 +19,7 @@ test.each(['a later read', 'the commit'])(
     const {id} = (await createPlant(bed)).organization;
     const attempt = (...revisions: number[]) =>
       bed.engine.write(async whole => {
-        const db = confine(whole, id);
+        const db = scopeToOrg(whole, id);
         for (const revision of revisions) {
           await bury(db, revision);
         }
@@ -27,9 +27,9 @@ test.each(['a later read', 'the commit'])(
       });
 
     await expect(attempt(1, 1, 2)).rejects.toThrow(/unique constraint/i);
-    expect(await buried(confine(bed.engine.db, id))).toEqual([]);
+    expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([]);
     await attempt(3);
-    expect(await buried(confine(bed.engine.db, id))).toEqual([{revision: 3}]);
+    expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([{revision: 3}]);
   },
 );
 
@@ -40,7 +40,7 @@ test("a transaction's handle is dead once the transaction has ended", async () =
     await bed.engine.read(async db => [db]),
   ];
   for (const whole of handles.flat()) {
-    await expect(bury(confine(whole, id), 1)).rejects.toThrow(/transaction/i);
+    await expect(bury(scopeToOrg(whole, id), 1)).rejects.toThrow(/transaction/i);
   }
-  expect(await buried(confine(bed.engine.db, id))).toEqual([]);
+  expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([]);
 });

@@ -4,8 +4,8 @@ import {isActive, isOverdue, type Order, STATUSES} from '@mmt/domain';
 import {expect, test} from 'vitest';
 import {repositoryRoot, signInAs} from '../../../testing/harness';
 import {openDatabase} from '../../src/dataFolder';
-import {readPlant} from '../../src/db/plant';
-import {overviewOf} from '../../src/features/orders/overview';
+import {readOrg} from '../../src/db/orgContext';
+import {overviewOf} from '../../src/features/orderLists/overview';
 import {runCommand, scratchFolder, serveForTest} from '../support/command';
 import {colourAt} from '../support/pictures';
 
@@ -18,7 +18,7 @@ const FAR_FUTURE = '2200-01-01T00:00:00.000Z';
 async function overviewIn(DATA_DIR: string, now: string) {
   const engine = await openDatabase({DATA_DIR});
   const facts = await engine.db.selectFrom('organizations').selectAll().executeTakeFirstOrThrow();
-  return readPlant(engine, facts, plant => overviewOf(plant, now)).finally(engine.close);
+  return readOrg(engine, facts, plant => overviewOf(plant, now)).finally(engine.close);
 }
 
 test.each(releases)('the data of %s opens whole, and takes new work', async name => {

@@ -3,9 +3,9 @@ import {orderQuery} from '@mmt/domain';
 import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {readPlant} from '../../src/db/plant';
-import {listOrders} from '../../src/features/orders/listOrders';
-import {overviewOf} from '../../src/features/orders/overview';
+import {readOrg} from '../../src/db/orgContext';
+import {listOrders} from '../../src/features/orderLists/listOrders';
+import {overviewOf} from '../../src/features/orderLists/overview';
 import {openBed} from '../support/bed';
 
 const ORDERS = 150;
@@ -40,7 +40,7 @@ test.each([
     .executeTakeFirstOrThrow();
 
   const rowsRead = (work: (plant) => Promise<unknown>) =>
-    readPlant(bed.engine, facts, async plant => {
+    readOrg(bed.engine, facts, async plant => {
       const count = async () =>
         (
           await sql<{

@@ -1,14 +1,14 @@
-import type {OrganizationInput, Profile, SelfPatch} from '@mmt/domain';
-import type {Http} from '../Http';
+import type {OrganizationInput, Profile, ProfilePatch} from '@mmt/domain';
+import type {ApiClient} from '../ApiClient';
 
-export const changeSelf = (http: Http, data: SelfPatch): Promise<Profile> =>
-  http.call({method: 'PATCH', url: '/me', data});
+export const changeSelf = (client: ApiClient, data: ProfilePatch): Promise<Profile> =>
+  client.call({method: 'PATCH', url: '/me', data});
 
-export const acceptInvite = (http: Http, id: string): Promise<Profile> =>
-  http.call({method: 'POST', url: `/invites/${id}/accept`});
+export const acceptInvite = (client: ApiClient, id: string): Promise<Profile> =>
+  client.call({method: 'POST', url: `/invites/${id}/accept`});
 
-export const createOrganization = (http: Http, data: OrganizationInput): Promise<unknown> =>
-  http.call({method: 'POST', url: '/orgs', data});
+export const createOrganization = (client: ApiClient, data: OrganizationInput): Promise<unknown> =>
+  client.call({method: 'POST', url: '/orgs', data});
 
-export const leavePlant = (http: Http): Promise<Profile> =>
-  http.call({method: 'POST', url: '/me/leave'});
+export const leavePlant = (client: ApiClient): Promise<Profile> =>
+  client.call({method: 'POST', url: '/me/leave'});

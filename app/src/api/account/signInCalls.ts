@@ -1,11 +1,11 @@
 import type {SignedIn} from '@mmt/domain';
-import {Http} from '../Http';
+import {ApiClient} from '../ApiClient';
 
 export const askHealth = (address: string): Promise<{status: 'ok'}> =>
-  new Http(address).call({url: '/health'});
+  new ApiClient(address).call({url: '/health'});
 
 export const askForCode = (address: string, email: string): Promise<void> =>
-  new Http(address).call({method: 'POST', url: '/auth/code', data: {email}});
+  new ApiClient(address).call({method: 'POST', url: '/auth/code', data: {email}});
 
 export const redeemCode = (address: string, email: string, code: string): Promise<SignedIn> =>
-  new Http(address).call({method: 'POST', url: '/auth/verify', data: {email, code}});
+  new ApiClient(address).call({method: 'POST', url: '/auth/verify', data: {email, code}});

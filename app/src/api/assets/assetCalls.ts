@@ -1,12 +1,12 @@
 import type {Asset, AssetPatch, MeterInput, Page} from '@mmt/domain';
-import type {Http} from '../Http';
+import type {ApiClient} from '../ApiClient';
 import {RecordWriter} from '../RecordWriter';
 
-export const assetWriter = (http: Http): RecordWriter<Asset, AssetPatch> =>
-  new RecordWriter(http, '/assets');
+export const assetWriter = (client: ApiClient): RecordWriter<Asset, AssetPatch> =>
+  new RecordWriter(client, '/assets');
 
-export const sendMeterReading = (http: Http, id: string, data: MeterInput): Promise<Asset> =>
-  http.call({method: 'POST', url: `/assets/${id}/meter`, data});
+export const sendMeterReading = (client: ApiClient, id: string, data: MeterInput): Promise<Asset> =>
+  client.call({method: 'POST', url: `/assets/${id}/meter`, data});
 
-export const askForTag = (http: Http, tag: string): Promise<Page<Asset>> =>
-  http.call({url: '/assets', params: {tag}});
+export const askForTag = (client: ApiClient, tag: string): Promise<Page<Asset>> =>
+  client.call({url: '/assets', params: {tag}});

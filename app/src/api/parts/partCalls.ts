@@ -1,6 +1,6 @@
 import type {Part, PartInput} from '@mmt/domain';
-import type {Http} from '../Http';
+import type {ApiClient} from '../ApiClient';
 import {RecordWriter} from '../RecordWriter';
 
-export const partWriter = (http: Http): RecordWriter<Part, Partial<PartInput>> =>
-  new RecordWriter(http, '/parts');
+export const partWriter = (client: ApiClient): RecordWriter<Part, Partial<PartInput>> =>
+  new RecordWriter(client, '/parts');

@@ -1,5 +1,5 @@
 import {DAY_MS, LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
-import type {Http} from '../Http';
+import type {ApiClient} from '../ApiClient';
 import {plantApi} from '../plantApi';
 import {RecordWriter} from '../RecordWriter';
 
@@ -38,9 +38,9 @@ export const {usePlanListQuery, useOnePlanQuery} = plantApi.injectEndpoints({
   }),
 });
 
-export const planWriter = (http: Http): RecordWriter<Plan, PlanPatch> =>
-  new RecordWriter(http, '/plans');
+export const planWriter = (client: ApiClient): RecordWriter<Plan, PlanPatch> =>
+  new RecordWriter(client, '/plans');
 
 /** A second try cannot double the order: the plan is skipped while the first is unfinished. */
-export const generateNow = (http: Http, id: string): Promise<Order> =>
-  http.call({method: 'POST', url: `/plans/${id}/generate`});
+export const generateNow = (client: ApiClient, id: string): Promise<Order> =>
+  client.call({method: 'POST', url: `/plans/${id}/generate`});

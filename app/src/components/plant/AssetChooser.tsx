@@ -1,16 +1,16 @@
 import type {Asset} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {useAssets} from '../../data/assetHooks';
-import {Blank, LoadFailed} from '../ui/Blank';
+import {EmptyView, LoadFailed} from '../ui/EmptyView';
 import {Column} from '../ui/Flex';
-import {Factory, Search} from '../ui/glyphs';
+import {Factory, Search} from '../ui/icons';
 import {OptionRow} from '../ui/OptionRow';
-import {Placeholders} from '../ui/Placeholders';
+import {SkeletonCards} from '../ui/SkeletonCards';
 import {Sheet} from '../ui/Sheet';
-import {SearchBox} from '../ui/TextBox';
-import {Txt} from '../ui/Txt';
+import {SearchField} from '../ui/InputField';
+import {AppText} from '../ui/AppText';
 import {useBackCloses} from './leaving';
-import {AssetMark} from './Marks';
+import {AssetStatusBadge} from './Badges';
 
 const MOST_SHOWN = 40;
 
@@ -31,16 +31,16 @@ export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProp
   const {assets, loading, error, refresh} = useAssets(search);
   const found = withArchived ? assets : assets.filter(asset => asset.status !== 'archived');
   const nothing = search ? (
-    <Blank glyph={Search} title="No match" message="Try a part of its name, tag or location." />
+    <EmptyView icon={Search} title="No match" message="Try a part of its name, tag or location." />
   ) : (
-    <Blank glyph={Factory} title="No machines yet" message="A manager adds them under Assets." />
+    <EmptyView icon={Factory} title="No machines yet" message="A manager adds them under Assets." />
   );
   return (
     <Sheet
       title="Choose a machine"
       onClose={onClose}
       header={
-        <SearchBox
+        <SearchField
           solid
           autoFocus
           label="Search by name, tag or location"
@@ -55,7 +55,7 @@ export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProp
             key={asset.id}
             label={asset.name}
             detail={assetLine(asset)}
-            trailing={asset.status !== 'running' && <AssetMark status={asset.status} />}
+            trailing={asset.status !== 'running' && <AssetStatusBadge status={asset.status} />}
             onPress={() => {
               onClose();
               onChoose(asset);
@@ -64,11 +64,11 @@ export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProp
         ))}
       </Column>
       {found.length > MOST_SHOWN && (
-        <Txt kind="meta" quiet centred>
+        <AppText kind="meta" quiet centred>
           Type to search {(found.length - MOST_SHOWN).toLocaleString()} more.
-        </Txt>
+        </AppText>
       )}
-      {loading && <Placeholders count={1} />}
+      {loading && <SkeletonCards count={1} />}
       {error && <LoadFailed message={error} onRetry={refresh} />}
       {!loading && !error && found.length === 0 && nothing}
     </Sheet>

@@ -1,10 +1,10 @@
 import {dayField, dayIn, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {useNow} from '../../data/useNow';
-import {useOrganization} from '../../data/workspaceHooks';
+import {useOrganization} from '../../data/sessionHooks';
 import {type DaySpan, daysBefore} from '../../format/dates';
 import {Chip, ChipCloud} from '../ui/Chips';
-import {DateBox} from '../ui/DateBox';
+import {DateInputField} from '../ui/DateInputField';
 import {Sheet} from '../ui/Sheet';
 
 const monthUntil = (day: string): DaySpan => ({from: `${day.slice(0, 8)}01`, to: day});
@@ -50,14 +50,14 @@ export function DaySpanSheet({title, span, onChoose, onClose}: DaySpanSheetProps
           <Chip key={label} label={label} onPress={() => choose(usual)} />
         ))}
       </ChipCloud>
-      <DateBox
+      <DateInputField
         label="From"
         mode="date"
         value={from}
         onChange={setFrom}
         error={tried ? fromFault : undefined}
       />
-      <DateBox
+      <DateInputField
         label="To"
         mode="date"
         value={to}

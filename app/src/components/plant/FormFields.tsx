@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {readingHint} from '../../format/numbers';
 import {Banner} from '../ui/Banner';
-import {PickerBox, type PickerBoxProps} from '../ui/PickerBox';
-import {TextBox, type TextBoxProps} from '../ui/TextBox';
+import {PickerField, type PickerFieldProps} from '../ui/PickerField';
+import {InputField, type InputFieldProps} from '../ui/InputField';
 import type {Form} from './useForm';
 
 /** The names of a form's values that are of one type. */
@@ -17,9 +17,13 @@ interface Bound<Values> {
 }
 
 /** Enter submits the form from any field of one line. */
-export function FormText<Values>({form, name, ...box}: Bound<Values> & TextBoxProps): ReactElement {
+export function FormText<Values>({
+  form,
+  name,
+  ...box
+}: Bound<Values> & InputFieldProps): ReactElement {
   return (
-    <TextBox
+    <InputField
       ref={form.anchor(name)}
       value={form.values[name] as string}
       error={form.errors[name]}
@@ -34,14 +38,14 @@ export function FormText<Values>({form, name, ...box}: Bound<Values> & TextBoxPr
 export function FormNumber<Values>({
   whole,
   ...field
-}: Bound<Values> & TextBoxProps & {whole?: boolean}): ReactElement {
+}: Bound<Values> & InputFieldProps & {whole?: boolean}): ReactElement {
   const hint = readingHint(field.form.values[field.name] as string) ?? field.hint;
   return (
     <FormText inputMode={whole ? 'numeric' : 'decimal'} selectTextOnFocus {...field} hint={hint} />
   );
 }
 
-type PickerSetup<T extends string> = Omit<PickerBoxProps<T>, 'value' | 'onChange'>;
+type PickerSetup<T extends string> = Omit<PickerFieldProps<T>, 'value' | 'onChange'>;
 
 export function FormPicker<Values, T extends string>({
   form,
@@ -49,7 +53,7 @@ export function FormPicker<Values, T extends string>({
   ...box
 }: Bound<Values> & PickerSetup<T>): ReactElement {
   return (
-    <PickerBox<T>
+    <PickerField<T>
       value={form.values[name] as T}
       error={form.errors[name]}
       onChange={value => form.set(name, value as Values[typeof name])}

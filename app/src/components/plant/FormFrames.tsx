@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useReloadWarning} from '../../device/pageAddress';
 import {Button, type ButtonLook} from '../ui/Buttons';
 import {useWide} from '../ui/Flex';
-import {AskSheet, Sheet, type SheetProps} from '../ui/Sheet';
+import {ConfirmSheet, Sheet, type SheetProps} from '../ui/Sheet';
 import {FormProblem} from './FormFields';
 import {PlantPage, type PlantPageProps} from './PlantPage';
 import {useStayOpen} from './unsaved';
@@ -53,7 +53,7 @@ export function FormPage({
     >
       {children}
       {leaving && (
-        <AskSheet
+        <ConfirmSheet
           title="Discard your changes?"
           message="What you entered here has not been saved."
           onClose={() => setLeaving(undefined)}

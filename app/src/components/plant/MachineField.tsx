@@ -5,15 +5,15 @@ import type {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useAsset} from '../../data/assetHooks';
 import {useOrderList} from '../../data/orderHooks';
-import {usePersonal} from '../../data/workspaceHooks';
+import {useStoreSelector} from '../../data/sessionHooks';
 import {subjectOf} from '../../format/words';
 import {shelvedAsset} from '../../redux/assetsSlice';
 import {Banner} from '../ui/Banner';
 import {Button} from '../ui/Buttons';
 import {Chip, ChipStrip} from '../ui/Chips';
 import {Column} from '../ui/Flex';
-import {ScanLine, TriangleAlert} from '../ui/glyphs';
-import {OpenerBox} from '../ui/OpenerBox';
+import {ScanLine, TriangleAlert} from '../ui/icons';
+import {SelectField} from '../ui/SelectField';
 import {AssetChooser} from './AssetChooser';
 
 function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {
@@ -23,7 +23,7 @@ function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {
     return null;
   }
   return (
-    <Banner tone="amber" glyph={TriangleAlert} title="A problem is already reported here">
+    <Banner tone="amber" icon={TriangleAlert} title="A problem is already reported here">
       {orders.length > 0 && (
         <ChipStrip inset="md">
           {orders.map(order => (
@@ -40,7 +40,7 @@ function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {
 }
 
 function RecentMachines({onChoose}: {onChoose(id: string): void}): ReactElement | null {
-  const recent = usePersonal(
+  const recent = useStoreSelector(
     state =>
       (state.drafts.recentAssetIds ?? [])
         .flatMap(id => shelvedAsset(state.assets, id) ?? [])
@@ -76,7 +76,7 @@ export function MachineField({
   const {asset} = useAsset(assetId);
   return (
     <Column gap={asset ? 'sm' : 'xs'}>
-      <OpenerBox
+      <SelectField
         ref={ref}
         label="Machine"
         required
@@ -84,7 +84,7 @@ export function MachineField({
         value={asset && `${asset.name} · ${asset.tag}`}
         error={error ?? (asset && requestBar(asset))}
         onPress={() => setChoosing(true)}
-        beside={onScan && <Button look="tinted" label="Scan" glyph={ScanLine} onPress={onScan} />}
+        beside={onScan && <Button look="tinted" label="Scan" icon={ScanLine} onPress={onScan} />}
       />
       {asset ? <AlreadyReported asset={asset} /> : <RecentMachines onChoose={onChange} />}
       {choosing && (

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Blank} from '../ui/Blank';
-import {ClipboardList} from '../ui/glyphs';
+import {EmptyView} from '../ui/EmptyView';
+import {ClipboardList} from '../ui/icons';
 
 export function NoRequests(): ReactElement {
   return (
-    <Blank glyph={ClipboardList} title="No requests yet – scan a machine to report an issue." />
+    <EmptyView icon={ClipboardList} title="No requests yet – scan a machine to report an issue." />
   );
 }

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 import type {OrderList} from '../../data/orderHooks';
 import {useNow} from '../../data/useNow';
-import {LoadFailed} from '../ui/Blank';
+import {LoadFailed} from '../ui/EmptyView';
 import {TableHead, TableRow} from '../ui/DataTable';
 import {Column, useWide} from '../ui/Flex';
-import {Placeholders} from '../ui/Placeholders';
+import {SkeletonCards} from '../ui/SkeletonCards';
 import {OrderCard} from './OrderCard';
 import {useOrderColumns} from './orderColumns';
 
@@ -30,7 +30,7 @@ export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
     if (list.error) {
       return <LoadFailed message={list.error} onRetry={list.refresh} />;
     }
-    return list.loading ? <Placeholders count={2} /> : <>{empty}</>;
+    return list.loading ? <SkeletonCards count={2} /> : <>{empty}</>;
   }
   if (!wide) {
     return (

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button, FloatingButton} from '../ui/Buttons';
 import {useWide} from '../ui/Flex';
-import {Plus} from '../ui/glyphs';
+import {Plus} from '../ui/icons';
 import {PageFrame, type PageFrameProps} from '../ui/PageFrame';
 import {SyncStrip} from './SyncStrip';
 
@@ -35,7 +35,7 @@ export function PlantPage({
         headed ? (
           <>
             {actions}
-            <Button glyph={Plus} {...add} />
+            <Button icon={Plus} {...add} />
           </>
         ) : (
           actions

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {colors} from '../../theme/tokens';
 import {Column, Row} from '../ui/Flex';
-import {GlassTap} from '../ui/Glass';
-import {Txt} from '../ui/Txt';
+import {GlassTouchable} from '../ui/Glass';
+import {AppText} from '../ui/AppText';
 
 interface NamedProps {
   name: string;
@@ -13,11 +13,11 @@ interface NamedProps {
 export function RecordName({name, detail}: NamedProps): ReactElement {
   return (
     <Column gap="none">
-      <Txt numberOfLines={2}>{name}</Txt>
+      <AppText numberOfLines={2}>{name}</AppText>
       {detail ? (
-        <Txt kind="meta" color={colors.label} numberOfLines={2}>
+        <AppText kind="meta" color={colors.label} numberOfLines={2}>
           {detail}
-        </Txt>
+        </AppText>
       ) : null}
     </Column>
   );
@@ -42,7 +42,7 @@ export function RecordTile({
   ...tap
 }: RecordTileProps): ReactElement {
   return (
-    <GlassTap {...tap}>
+    <GlassTouchable {...tap}>
       <Row gap="md">
         {leading}
         <Column fill>
@@ -51,6 +51,6 @@ export function RecordTile({
         {trailing}
       </Row>
       {children}
-    </GlassTap>
+    </GlassTouchable>
   );
 }

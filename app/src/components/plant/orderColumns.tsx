@@ -7,8 +7,8 @@ import {orderName} from '../../format/words';
 import type {ShownOrder} from '../../sync/replay';
 import {colors} from '../../theme/tokens';
 import type {TableColumn} from '../ui/DataTable';
-import {Txt} from '../ui/Txt';
-import {PendingMark, PeopleMark, PriorityMark, StatusMark} from './Marks';
+import {AppText} from '../ui/AppText';
+import {PendingBadge, AssigneesBadge, PriorityBadge, OrderStatusBadge} from './Badges';
 import {useStandingLine} from './standing';
 
 /** Under this width the asset and the age move under the title and the number. */
@@ -16,10 +16,10 @@ const ALL_COLUMNS_FROM = 1280;
 
 function Aside({alarm, children}: {alarm?: string | false; children: string}): ReactElement {
   return (
-    <Txt kind="meta" quiet numberOfLines={1}>
-      {alarm && <Txt kind="pill" color={colors.error}>{`${alarm} · `}</Txt>}
+    <AppText kind="meta" quiet numberOfLines={1}>
+      {alarm && <AppText kind="pill" color={colors.error}>{`${alarm} · `}</AppText>}
       {children}
-    </Txt>
+    </AppText>
   );
 }
 
@@ -37,7 +37,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
       flex: 1.7,
       cell: order => (
         <>
-          <Txt kind="strong">{orderName(order)}</Txt>
+          <AppText kind="strong">{orderName(order)}</AppText>
           {!roomy && <Aside>{ageText(order.createdAt, now)}</Aside>}
         </>
       ),
@@ -47,15 +47,15 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
       flex: 6,
       cell: order => (
         <>
-          <Txt numberOfLines={1}>
-            {order.source === 'preventive' && <Txt quiet>Preventive · </Txt>}
+          <AppText numberOfLines={1}>
+            {order.source === 'preventive' && <AppText quiet>Preventive · </AppText>}
             {order.title}
-          </Txt>
+          </AppText>
           {!roomy && <Aside alarm={downMark(order)}>{order.asset.name}</Aside>}
           <Aside alarm={!roomy && isOverdue(order, now) && 'Overdue'}>
             {standingLine(order, now)}
           </Aside>
-          {order.pending && <PendingMark />}
+          {order.pending && <PendingBadge />}
         </>
       ),
     },
@@ -64,29 +64,29 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
       flex: 3.4,
       cell: order => (
         <>
-          <Txt kind="small" numberOfLines={1}>
+          <AppText kind="small" numberOfLines={1}>
             {order.asset.name}
-          </Txt>
+          </AppText>
           <Aside alarm={downMark(order)}>{order.asset.tag}</Aside>
         </>
       ),
     },
-    {title: 'Priority', flex: 2, cell: order => <PriorityMark priority={order.priority} />},
-    {title: 'Status', flex: 2.5, cell: order => <StatusMark status={order.status} />},
+    {title: 'Priority', flex: 2, cell: order => <PriorityBadge priority={order.priority} />},
+    {title: 'Status', flex: 2.5, cell: order => <OrderStatusBadge status={order.status} />},
     {
       title: 'Assignee',
       flex: 3.5,
-      cell: order => <PeopleMark names={order.assigneeIds.map(nameOf)} />,
+      cell: order => <AssigneesBadge names={order.assigneeIds.map(nameOf)} />,
     },
     roomy && {
       title: 'Due',
       flex: 2.6,
       cell: order =>
         order.dueAt && (
-          <Txt kind="small" color={isOverdue(order, now) ? colors.error : colors.ink}>
+          <AppText kind="small" color={isOverdue(order, now) ? colors.error : colors.ink}>
             {isOverdue(order, now) && 'Overdue\n'}
             {whenText(order.dueAt, now)}
-          </Txt>
+          </AppText>
         ),
     },
     roomy && {title: 'Age', flex: 1.1, cell: order => ageText(order.createdAt, now)},

@@ -1,6 +1,6 @@
 import {type OrderRow, UNNUMBERED} from '@mmt/domain';
 import {useNameOf} from '../../data/directoryHooks';
-import {useMe} from '../../data/workspaceHooks';
+import {useMe} from '../../data/sessionHooks';
 import {whenText} from '../../format/dates';
 import {capitalized, listed} from '../../format/words';
 

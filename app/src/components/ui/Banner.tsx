@@ -2,21 +2,21 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {radii, space, type Tone, tones} from '../../theme/tokens';
 import {Column, Row} from './Flex';
-import {Glyph, type GlyphShape} from './Glyph';
-import {CircleAlert, Info} from './glyphs';
-import {Txt} from './Txt';
+import {AppIcon, type IconShape} from './AppIcon';
+import {CircleAlert, Info} from './icons';
+import {AppText} from './AppText';
 
 interface BannerProps {
   tone: Tone;
   title: string;
   message?: string | null;
-  glyph?: GlyphShape;
+  icon?: IconShape;
   /** Buttons or details under the words. */
   children?: ReactNode;
 }
 
 /** Something that the person must not miss. A red one is read out when it appears. */
-export function Banner({tone, title, message, glyph, children}: BannerProps): ReactElement {
+export function Banner({tone, title, message, icon, children}: BannerProps): ReactElement {
   const {text, fill, border} = tones[tone];
   const alarming = tone === 'red';
   return (
@@ -26,12 +26,12 @@ export function Banner({tone, title, message, glyph, children}: BannerProps): Re
       style={[styles.banner, {backgroundColor: fill, borderColor: border}]}
     >
       <Row top>
-        <Glyph shape={glyph ?? (alarming ? CircleAlert : Info)} color={text} />
+        <AppIcon shape={icon ?? (alarming ? CircleAlert : Info)} color={text} />
         <Column gap="xs" fill>
-          <Txt kind="strong" color={text}>
+          <AppText kind="strong" color={text}>
             {title}
-          </Txt>
-          {message ? <Txt kind="small">{message}</Txt> : null}
+          </AppText>
+          {message ? <AppText kind="small">{message}</AppText> : null}
         </Column>
       </Row>
       {children}

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, radii, ramps, shadows, sizes, space, tones} from '../../theme/tokens';
-import {FootTap} from './FootTap';
+import {FooterTouchable} from './FooterTouchable';
 import {glass} from './Glass';
-import {Glyph, type GlyphShape} from './Glyph';
-import {Plus} from './glyphs';
+import {AppIcon, type IconShape} from './AppIcon';
+import {Plus} from './icons';
 import {RampFill} from './Gradients';
-import {Tap, type TapProps} from './Tap';
-import {Txt} from './Txt';
+import {Touchable, type TouchableProps} from './Touchable';
+import {AppText} from './AppText';
 import {useArmed} from './useArmed';
 
 const LOOKS = {
@@ -24,10 +24,10 @@ const LOOKS = {
 
 export type ButtonLook = keyof typeof LOOKS;
 
-interface ButtonProps extends Omit<TapProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   look?: ButtonLook;
-  glyph?: GlyphShape;
+  icon?: IconShape;
   /** The screen's one main action. */
   large?: boolean;
   /** Shares the width of its row. */
@@ -41,7 +41,7 @@ interface ButtonProps extends Omit<TapProps, 'children'> {
 export function Button({
   label,
   look = 'primary',
-  glyph,
+  icon,
   large,
   grow,
   busy,
@@ -52,7 +52,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const {text, fill, border} = LOOKS[look];
   const armed = useArmed(final);
-  const Target = large ? FootTap : Tap;
+  const Target = large ? FooterTouchable : Touchable;
   return (
     <Target
       aria-busy={busy}
@@ -72,28 +72,28 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={text} />
       ) : (
-        glyph && <Glyph shape={glyph} color={text} size={large ? 22 : 18} />
+        icon && <AppIcon shape={icon} color={text} size={large ? 22 : 18} />
       )}
-      <Txt kind={large ? 'lead' : 'strong'} color={text} centred>
+      <AppText kind={large ? 'lead' : 'strong'} color={text} centred>
         {label}
-      </Txt>
+      </AppText>
     </Target>
   );
 }
 
-interface GlyphButtonProps extends Omit<TapProps, 'children'> {
+interface GlyphButtonProps extends Omit<TouchableProps, 'children'> {
   /** Read out in place of the icon. */
   label: string;
-  glyph: GlyphShape;
+  icon: IconShape;
   color?: string;
   /** Without the glass square behind it. */
   bare?: boolean;
   count?: number;
 }
 
-export function GlyphButton({
+export function IconButton({
   label,
-  glyph,
+  icon,
   color,
   bare,
   count = 0,
@@ -101,16 +101,16 @@ export function GlyphButton({
   ...rest
 }: GlyphButtonProps): ReactElement {
   return (
-    <Tap aria-label={label} {...rest} style={[styles.square, !bare && glass.surface, style]}>
-      <Glyph shape={glyph} color={color} />
+    <Touchable aria-label={label} {...rest} style={[styles.square, !bare && glass.surface, style]}>
+      <AppIcon shape={icon} color={color} />
       {count > 0 && (
         <View style={styles.count}>
-          <Txt kind="pill" fixed="small" color={colors.white}>
+          <AppText kind="pill" fixed="small" color={colors.white}>
             {count > 99 ? '99+' : count}
-          </Txt>
+          </AppText>
         </View>
       )}
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -119,12 +119,12 @@ export const FLOATING_CLEARANCE = 96;
 
 export function FloatingButton({label, onPress}: {label: string; onPress(): void}): ReactElement {
   return (
-    <Tap aria-label={label} onPress={onPress} style={styles.halo}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.halo}>
       <View style={styles.floating}>
         <RampFill ramp={ramps.button} diagonal />
-        <Glyph shape={Plus} size={28} color={colors.white} />
+        <AppIcon shape={Plus} size={28} color={colors.white} />
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 

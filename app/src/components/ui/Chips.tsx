@@ -1,39 +1,39 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, space, textWidth} from '../../theme/tokens';
-import {GlyphButton} from './Buttons';
+import {IconButton} from './Buttons';
 import {Row, useWide} from './Flex';
 import {glass} from './Glass';
-import {Glyph, type GlyphShape} from './Glyph';
-import {Check, ChevronDown, X} from './glyphs';
-import {Tap} from './Tap';
-import {Txt} from './Txt';
+import {AppIcon, type IconShape} from './AppIcon';
+import {Check, ChevronDown, X} from './icons';
+import {Touchable} from './Touchable';
+import {AppText} from './AppText';
 
 interface ChipProps {
   label: string;
   onPress(): void;
   /** Given, the chip is a tick that is on or off. */
   checked?: boolean;
-  glyph?: GlyphShape;
+  icon?: IconShape;
 }
 
 /** A one-tap answer. It looks smaller than the area that takes the tap. */
-export function Chip({label, onPress, checked, glyph}: ChipProps): ReactElement {
-  const shape = checked ? Check : glyph;
+export function Chip({label, onPress, checked, icon}: ChipProps): ReactElement {
+  const shape = checked ? Check : icon;
   const color = checked ? colors.primary : colors.ink;
   return (
-    <Tap
+    <Touchable
       onPress={onPress}
       style={styles.capped}
       {...(checked !== undefined && {role: 'checkbox', 'aria-checked': checked})}
     >
       <Row gap="xs" style={[styles.chip, styles.outlined, checked && styles.on]}>
-        {shape && <Glyph shape={shape} size={16} color={color} />}
-        <Txt kind="small" color={color} numberOfLines={1}>
+        {shape && <AppIcon shape={shape} size={16} color={color} />}
+        <AppText kind="small" color={color} numberOfLines={1}>
           {label}
-        </Txt>
+        </AppText>
       </Row>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -49,19 +49,19 @@ export function FilterChip({label, value, onOpen, onClear}: FilterChipProps): Re
   const on = value !== undefined;
   return (
     <View>
-      <Tap onPress={onOpen}>
+      <Touchable onPress={onOpen}>
         <Row gap="xs" style={[glass.surface, styles.chip, on && styles.on, on && styles.clearable]}>
-          <Txt kind="small" color={on ? colors.primary : colors.ink}>
+          <AppText kind="small" color={on ? colors.primary : colors.ink}>
             {on ? `${label} · ${value}` : label}
-          </Txt>
-          {!on && <Glyph shape={ChevronDown} size={16} color={colors.secondary} />}
+          </AppText>
+          {!on && <AppIcon shape={ChevronDown} size={16} color={colors.secondary} />}
         </Row>
-      </Tap>
+      </Touchable>
       {on && (
-        <GlyphButton
+        <IconButton
           bare
           label={`Clear ${label}`}
-          glyph={X}
+          icon={X}
           color={colors.primary}
           onPress={onClear}
           style={styles.clear}

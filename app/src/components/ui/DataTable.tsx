@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radii, space} from '../../theme/tokens';
 import {Row} from './Flex';
 import {glass} from './Glass';
-import {Tap} from './Tap';
-import {Txt} from './Txt';
+import {Touchable} from './Touchable';
+import {AppText} from './AppText';
 
 export interface TableColumn<T> {
   title: string;
@@ -17,9 +17,9 @@ export function TableHead<T>({columns}: {columns: readonly TableColumn<T>[]}): R
   return (
     <Row gap="md" aria-hidden style={styles.head}>
       {columns.map(({title, flex}) => (
-        <Txt key={title} kind="meta" quiet style={{flex}}>
+        <AppText key={title} kind="meta" quiet style={{flex}}>
           {title}
-        </Txt>
+        </AppText>
       ))}
     </Row>
   );
@@ -34,22 +34,22 @@ interface TableRowProps<T> {
 
 export function TableRow<T>({item, columns, ...tap}: TableRowProps<T>): ReactElement {
   return (
-    <Tap {...tap} style={[glass.surface, styles.row]}>
+    <Touchable {...tap} style={[glass.surface, styles.row]}>
       {columns.map(({title, flex, cell}) => {
         const content = cell(item);
         return (
           <View key={title} style={[styles.cell, {flex}]}>
             {typeof content === 'string' ? (
-              <Txt kind="small" numberOfLines={2}>
+              <AppText kind="small" numberOfLines={2}>
                 {content}
-              </Txt>
+              </AppText>
             ) : (
               content
             )}
           </View>
         );
       })}
-    </Tap>
+    </Touchable>
   );
 }
 

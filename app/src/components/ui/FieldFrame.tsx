@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radii, shadows, sizes, space, tones, type} from '../../theme/tokens';
 import {Column} from './Flex';
-import {Txt} from './Txt';
+import {AppText} from './AppText';
 
 export interface FieldProps {
   label: string;
@@ -21,14 +21,14 @@ export function FieldFrame({
 }: FieldProps & {children: ReactNode}): ReactElement {
   return (
     <Column gap="xs">
-      <Txt kind="strong">
+      <AppText kind="strong">
         {label}
         {required && (
-          <Txt kind="strong" aria-hidden color={colors.error}>
+          <AppText kind="strong" aria-hidden color={colors.error}>
             {' *'}
-          </Txt>
+          </AppText>
         )}
-      </Txt>
+      </AppText>
       {children}
       <FieldNote error={error} hint={hint} />
     </Column>
@@ -38,15 +38,15 @@ export function FieldFrame({
 export function FieldNote({error, hint}: Pick<FieldProps, 'error' | 'hint'>): ReactElement | null {
   if (error) {
     return (
-      <Txt kind="meta" role="alert" color={colors.error}>
+      <AppText kind="meta" role="alert" color={colors.error}>
         {error}
-      </Txt>
+      </AppText>
     );
   }
   return hint ? (
-    <Txt kind="meta" quiet>
+    <AppText kind="meta" quiet>
       {hint}
-    </Txt>
+    </AppText>
   ) : null;
 }
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radii, shadows, space} from '../../theme/tokens';
 import {Column, type FlexProps} from './Flex';
-import {Tap, type TapProps} from './Tap';
+import {Touchable, type TouchableProps} from './Touchable';
 
 export const glass = StyleSheet.create({
   surface: {
@@ -20,6 +20,6 @@ export function GlassPanel({style, ...rest}: FlexProps): ReactElement {
 }
 
 /** A glass panel that opens something. */
-export function GlassTap({style, ...rest}: TapProps): ReactElement {
-  return <Tap {...rest} style={[glass.surface, glass.panel, glass.stacked, style]} />;
+export function GlassTouchable({style, ...rest}: TouchableProps): ReactElement {
+  return <Touchable {...rest} style={[glass.surface, glass.panel, glass.stacked, style]} />;
 }

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {Glow, RampFill} from '../../device/Washes';
+import {Glow, RampFill} from '../../device/GradientFills';
 import {glows, ramps} from '../../theme/tokens';
 
 export {RampFill};

@@ -2,10 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radii, ramps, shadows, space, type Tone} from '../../theme/tokens';
 import {Column} from './Flex';
-import {type GlyphShape, GlyphTile} from './Glyph';
+import {type IconShape, IconTile} from './AppIcon';
 import {RampFill} from './Gradients';
-import {Tap} from './Tap';
-import {Txt} from './Txt';
+import {Touchable} from './Touchable';
+import {AppText} from './AppText';
 
 /** The blue card at the top of a page. Text on it is white. */
 export function Hero({children}: {children: ReactNode}): ReactElement {
@@ -19,23 +19,23 @@ export function Hero({children}: {children: ReactNode}): ReactElement {
 
 interface ActionTileProps {
   label: string;
-  glyph: GlyphShape;
+  icon: IconShape;
   tone?: Tone;
   /** A figure beside the icon, or a dash while it is not known. */
   figure?: number;
   onPress(): void;
 }
 
-export function ActionTile({label, glyph, tone, figure, onPress}: ActionTileProps): ReactElement {
+export function ActionTile({label, icon, tone, figure, onPress}: ActionTileProps): ReactElement {
   const count = figure?.toLocaleString() ?? '–';
   return (
-    <Tap onPress={onPress} aria-label={`${count} ${label}`} style={styles.tile}>
+    <Touchable onPress={onPress} aria-label={`${count} ${label}`} style={styles.tile}>
       <Column style={styles.tileTop}>
-        <GlyphTile shape={glyph} tone={tone} size={36} />
-        <Txt kind="greeting">{count}</Txt>
+        <IconTile shape={icon} tone={tone} size={36} />
+        <AppText kind="greeting">{count}</AppText>
       </Column>
-      <Txt kind="small">{label}</Txt>
-    </Tap>
+      <AppText kind="small">{label}</AppText>
+    </Touchable>
   );
 }
 

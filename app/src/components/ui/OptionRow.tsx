@@ -2,10 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, space} from '../../theme/tokens';
 import {Column} from './Flex';
-import {Glyph} from './Glyph';
-import {Check, ChevronRight} from './glyphs';
-import {Tap} from './Tap';
-import {Txt} from './Txt';
+import {AppIcon} from './AppIcon';
+import {Check, ChevronRight} from './icons';
+import {Touchable} from './Touchable';
+import {AppText} from './AppText';
 
 interface OptionRowProps {
   label: string;
@@ -32,29 +32,29 @@ export function OptionRow({
   ...tap
 }: OptionRowProps): ReactElement {
   return (
-    <Tap
+    <Touchable
       {...tap}
       {...(checked !== undefined && {role: 'checkbox', 'aria-checked': checked})}
       style={[styles.row, checked && styles.on, flush && styles.flush]}
     >
       {leading}
       <Column gap="none" fill>
-        <Txt>{label}</Txt>
+        <AppText>{label}</AppText>
         {detail ? (
-          <Txt kind="meta" quiet>
+          <AppText kind="meta" quiet>
             {detail}
-          </Txt>
+          </AppText>
         ) : null}
       </Column>
       {trailing}
       {checked === undefined ? (
-        <Glyph shape={ChevronRight} color={colors.secondary} />
+        <AppIcon shape={ChevronRight} color={colors.secondary} />
       ) : (
         <View style={[styles.box, checked && styles.ticked]}>
-          {checked && <Glyph shape={Check} size={16} color={colors.white} />}
+          {checked && <AppIcon shape={Check} size={16} color={colors.white} />}
         </View>
       )}
-    </Tap>
+    </Touchable>
   );
 }
 

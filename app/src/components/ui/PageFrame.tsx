@@ -2,11 +2,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, shadows, sizes, space, textWidth} from '../../theme/tokens';
-import {FLOATING_CLEARANCE, GlyphButton} from './Buttons';
+import {FLOATING_CLEARANCE, IconButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
-import {ChevronLeft, X} from './glyphs';
+import {ChevronLeft, X} from './icons';
 import {Backdrop} from './Gradients';
-import {Txt} from './Txt';
+import {AppText} from './AppText';
 
 export interface PageFrameProps {
   title: string;
@@ -65,17 +65,15 @@ export function PageFrame(props: PageFrameProps): ReactElement {
         <Column gap="sm" style={[lane, styles.top]}>
           {props.masthead ?? (
             <Row wrap gap="md" style={styles.bar}>
-              {onBack && (
-                <GlyphButton label="Back" glyph={form ? X : ChevronLeft} onPress={onBack} />
-              )}
+              {onBack && <IconButton label="Back" icon={form ? X : ChevronLeft} onPress={onBack} />}
               <Column gap="none" fill style={styles.titles}>
-                <Txt kind={onBack ? 'bar' : 'title'} heading={1} numberOfLines={2}>
+                <AppText kind={onBack ? 'bar' : 'title'} heading={1} numberOfLines={2}>
                   {title}
-                </Txt>
+                </AppText>
                 {subtitle ? (
-                  <Txt kind="meta" quiet numberOfLines={1}>
+                  <AppText kind="meta" quiet numberOfLines={1}>
                     {subtitle}
-                  </Txt>
+                  </AppText>
                 ) : null}
               </Column>
               {props.actions ? <Row>{props.actions}</Row> : null}

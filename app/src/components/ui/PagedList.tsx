@@ -2,13 +2,13 @@ import type {FlashListProps} from '@shopify/flash-list';
 import {type ComponentType, Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme/tokens';
-import {Blank, LoadFailed} from './Blank';
+import {EmptyView, LoadFailed} from './EmptyView';
 import {Button, FLOATING_CLEARANCE} from './Buttons';
 import {type TableColumn, TableHead, TableRow} from './DataTable';
 import {useWide} from './Flex';
-import {Search} from './glyphs';
-import {lazily} from './lazily';
-import {Placeholders} from './Placeholders';
+import {Search} from './icons';
+import {lazyComponent} from './lazyComponent';
+import {SkeletonCards} from './SkeletonCards';
 
 /** As many cards as a phone shows at once. */
 const FIRST_ROWS = 3;
@@ -23,7 +23,7 @@ function FirstRows({data, renderItem}: FlashListProps<unknown>): ReactElement {
   );
 }
 
-const Recycler = lazily<FlashListProps<unknown>>(
+const Recycler = lazyComponent<FlashListProps<unknown>>(
   async () => (await import('./Recycler')).FlashList,
   FirstRows,
 );
@@ -57,15 +57,15 @@ function Vacancy<T>({
   onClearFilters,
 }: PagedListProps<T>): ReactElement {
   if (loading) {
-    return <Placeholders />;
+    return <SkeletonCards />;
   }
   if (error) {
     return <LoadFailed message={error} onRetry={() => refresh?.()} />;
   }
   return onClearFilters ? (
-    <Blank glyph={Search} title="No match" message="Try other words or fewer filters.">
+    <EmptyView icon={Search} title="No match" message="Try other words or fewer filters.">
       <Button label="Clear search and filters" look="tinted" onPress={onClearFilters} />
-    </Blank>
+    </EmptyView>
   ) : (
     empty
   );
@@ -81,7 +81,7 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
   }
   const more =
     loadMore &&
-    (error ? <LoadFailed message={error} onRetry={loadMore} /> : <Placeholders count={1} />);
+    (error ? <LoadFailed message={error} onRetry={loadMore} /> : <SkeletonCards count={1} />);
   return (
     <>
       {table && <TableHead columns={table.columns} />}

@@ -2,42 +2,42 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, space, type Tone, tones} from '../../theme/tokens';
 import {Row} from './Flex';
-import {Glyph, type GlyphShape} from './Glyph';
-import {Txt, type TxtProps} from './Txt';
+import {AppIcon, type IconShape} from './AppIcon';
+import {AppText, type AppTextProps} from './AppText';
 
 export function Pill({
   label,
   tone,
-  glyph,
+  icon,
 }: {
   label: string;
   tone: Tone;
-  glyph?: GlyphShape;
+  icon?: IconShape;
 }): ReactElement {
   const {text, fill, border} = tones[tone];
   // The outer row keeps the pill as narrow as its words inside a column.
   return (
     <Row style={styles.fit}>
       <Row gap="xs" style={[styles.pill, styles.fit, {backgroundColor: fill, borderColor: border}]}>
-        {glyph && <Glyph shape={glyph} size={14} color={text} />}
-        <Txt kind="pill" color={text}>
+        {icon && <AppIcon shape={icon} size={14} color={text} />}
+        <AppText kind="pill" color={text}>
           {label}
-        </Txt>
+        </AppText>
       </Row>
     </Row>
   );
 }
 
 /** A line of small text behind an icon of the same colour. */
-export function GlyphLine({
-  glyph,
+export function IconLine({
+  icon,
   color = colors.secondary,
   ...text
-}: TxtProps & {glyph: GlyphShape}): ReactElement {
+}: AppTextProps & {icon: IconShape}): ReactElement {
   return (
     <Row style={styles.fit}>
-      <Glyph shape={glyph} size={16} color={color} />
-      <Txt kind="small" color={color} {...text} />
+      <AppIcon shape={icon} size={16} color={color} />
+      <AppText kind="small" color={color} {...text} />
     </Row>
   );
 }
@@ -49,9 +49,9 @@ export function Avatar({name, size = 36}: {name: string; size?: number}): ReactE
     .map(word => [...word][0] ?? '');
   return (
     <View aria-hidden style={[styles.avatar, {minWidth: size, minHeight: size}]}>
-      <Txt kind="pill" fixed={size > 40 ? 'large' : 'small'} color={colors.white}>
+      <AppText kind="pill" fixed={size > 40 ? 'large' : 'small'} color={colors.white}>
         {letters.join('').toUpperCase()}
-      </Txt>
+      </AppText>
     </View>
   );
 }

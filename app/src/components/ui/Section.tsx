@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, space, textWidth} from '../../theme/tokens';
 import {Column, Row} from './Flex';
-import {Txt} from './Txt';
+import {AppText} from './AppText';
 
 interface SectionProps {
   title: string;
@@ -17,9 +17,9 @@ export function Section({title, action, ruled, children}: SectionProps): ReactEl
   return (
     <Column style={ruled && styles.ruled}>
       <Row wrap spread>
-        <Txt kind="section" heading={2}>
+        <AppText kind="section" heading={2}>
           {title}
-        </Txt>
+        </AppText>
         {action ? <Row style={styles.action}>{action}</Row> : null}
       </Row>
       {children}
@@ -53,11 +53,11 @@ export function Facts({
       {facts.map(({label, value, snug}) =>
         value ? (
           <Column key={label} gap="xs" style={snug ? styles.snug : [styles.fact, WIDTHS[columns]]}>
-            <Txt kind="meta" quiet>
+            <AppText kind="meta" quiet>
               {label}
-            </Txt>
+            </AppText>
             {typeof value === 'string' ? (
-              <Txt kind={columns === 3 ? 'small' : 'body'}>{value}</Txt>
+              <AppText kind={columns === 3 ? 'small' : 'body'}>{value}</AppText>
             ) : (
               value
             )}

@@ -1,14 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Moving} from '../../device/Moving';
+import {AnimatedView} from '../../device/AnimatedView';
 import {useOnstage} from '../../device/Scene';
 import {useFocusReturn} from '../../device/useFocusReturn';
 import {colors, radii, shadows, sizes, space} from '../../theme/tokens';
-import {Button, type ButtonLook, GlyphButton} from './Buttons';
+import {Button, type ButtonLook, IconButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
-import {X} from './glyphs';
-import {Txt} from './Txt';
+import {X} from './icons';
+import {AppText} from './AppText';
 import {useModalTurn} from './useModalTurn';
 
 export interface SheetAction {
@@ -64,38 +64,32 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, wide && styles.centred]}>
-        <Moving
+        <AnimatedView
           aria-hidden
           style={styles.scrim}
           motion="fade"
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <Moving
+        <AnimatedView
           style={[styles.panel, shape, Boolean(header) && styles.steady]}
           motion={wide ? 'settle' : 'rise'}
         >
           {!wide && <View style={styles.handle} />}
           <Row style={styles.titleRow}>
-            <Txt kind="section" heading={2} centred fill>
+            <AppText kind="section" heading={2} centred fill>
               {title}
-            </Txt>
-            <GlyphButton
-              bare
-              label="Dismiss"
-              glyph={X}
-              color={colors.secondary}
-              onPress={onClose}
-            />
+            </AppText>
+            <IconButton bare label="Dismiss" icon={X} color={colors.secondary} onPress={onClose} />
           </Row>
           {header ? <Column style={styles.header}>{header}</Column> : null}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
           {warning && (
-            <Txt kind="lead" role="alert" centred color={colors.error} style={styles.buttons}>
+            <AppText kind="lead" role="alert" centred color={colors.error} style={styles.buttons}>
               {warning}
-            </Txt>
+            </AppText>
           )}
           {confirm && (
             <Row wrap gap="md" style={styles.buttons}>
@@ -103,7 +97,7 @@ export function Sheet({
               <Button grow large {...confirm} />
             </Row>
           )}
-        </Moving>
+        </AnimatedView>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -115,12 +109,12 @@ interface AskProps extends SheetProps {
 }
 
 /** Asks before something that cannot be undone. */
-export function AskSheet({message, children, ...sheet}: AskProps): ReactElement {
+export function ConfirmSheet({message, children, ...sheet}: AskProps): ReactElement {
   return (
     <Sheet {...sheet}>
-      <Txt quiet centred>
+      <AppText quiet centred>
         {message}
-      </Txt>
+      </AppText>
       {children}
     </Sheet>
   );

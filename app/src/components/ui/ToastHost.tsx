@@ -1,14 +1,14 @@
 import {type ReactElement, useEffect, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Moving} from '../../device/Moving';
+import {AnimatedView} from '../../device/AnimatedView';
 import {colors, radii, shadows, sizes, space, tones} from '../../theme/tokens';
-import {Button, GlyphButton} from './Buttons';
+import {Button, IconButton} from './Buttons';
 import {Column} from './Flex';
-import {GlyphTile} from './Glyph';
-import {Bell, CircleAlert, CircleCheck, CloudOff, X} from './glyphs';
+import {IconTile} from './AppIcon';
+import {Bell, CircleAlert, CircleCheck, CloudOff, X} from './icons';
 import {hideToast, type ShownToast, shownToasts, watchToasts} from './toasts';
-import {Txt} from './Txt';
+import {AppText} from './AppText';
 
 const SHOWN_MS = 6000;
 
@@ -28,14 +28,14 @@ function ToastPanel({toast}: {toast: ShownToast}): ReactElement {
     return () => clearTimeout(timer);
   }, [key, title, message]);
   return (
-    <Moving style={[styles.toast, {borderColor: tones[look.tone].border}]} motion="drop">
-      <GlyphTile {...look} size={36} />
+    <AnimatedView style={[styles.toast, {borderColor: tones[look.tone].border}]} motion="drop">
+      <IconTile {...look} size={36} />
       <Column gap="none" fill>
-        <Txt kind="strong">{title}</Txt>
+        <AppText kind="strong">{title}</AppText>
         {message ? (
-          <Txt kind="meta" quiet numberOfLines={4}>
+          <AppText kind="meta" quiet numberOfLines={4}>
             {message}
-          </Txt>
+          </AppText>
         ) : null}
       </Column>
       {action && (
@@ -48,14 +48,14 @@ function ToastPanel({toast}: {toast: ShownToast}): ReactElement {
           }}
         />
       )}
-      <GlyphButton
+      <IconButton
         bare
         label="Dismiss message"
-        glyph={X}
+        icon={X}
         color={colors.secondary}
         onPress={() => hideToast(key)}
       />
-    </Moving>
+    </AnimatedView>
   );
 }
 

@@ -4,10 +4,10 @@ import {colors, radii, space} from '../../theme/tokens';
 import type {Choice} from './ChoiceSheet';
 import {FieldFrame, fieldLook, FieldNote, type FieldProps} from './FieldFrame';
 import {Column, Row} from './Flex';
-import {Glyph} from './Glyph';
-import {Check} from './glyphs';
-import {Tap} from './Tap';
-import {Txt} from './Txt';
+import {AppIcon} from './AppIcon';
+import {Check} from './icons';
+import {Touchable} from './Touchable';
+import {AppText} from './AppText';
 
 export interface ToggleProps extends Pick<FieldProps, 'label' | 'hint'> {
   value: boolean;
@@ -25,7 +25,7 @@ export function Toggle({
   color = colors.primary,
 }: ToggleProps): ReactElement {
   return (
-    <Tap
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -33,13 +33,15 @@ export function Toggle({
       style={styles.row}
     >
       <Column gap="none" fill>
-        <Txt kind="strong">{label}</Txt>
+        <AppText kind="strong">{label}</AppText>
         <FieldNote hint={hint} />
       </Column>
       <View style={[styles.track, value && styles.trackOn, value && {backgroundColor: color}]}>
-        <View style={styles.thumb}>{value && <Glyph shape={Check} size={16} color={color} />}</View>
+        <View style={styles.thumb}>
+          {value && <AppIcon shape={Check} size={16} color={color} />}
+        </View>
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -62,18 +64,18 @@ export function Segments<T extends string>({
         {choices.map(choice => {
           const on = choice.value === value;
           return (
-            <Tap
+            <Touchable
               key={choice.value}
               role="radio"
               aria-checked={on}
               onPress={() => onChange(choice.value)}
               style={[fieldLook.box, styles.segment, on && styles.segmentOn]}
             >
-              {on && <Glyph shape={Check} size={16} color={colors.white} />}
-              <Txt kind="strong" color={on ? colors.white : colors.ink}>
+              {on && <AppIcon shape={Check} size={16} color={colors.white} />}
+              <AppText kind="strong" color={on ? colors.white : colors.ink}>
                 {choice.label}
-              </Txt>
-            </Tap>
+              </AppText>
+            </Touchable>
           );
         })}
       </Row>

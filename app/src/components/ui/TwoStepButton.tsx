@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {Button} from './Buttons';
-import {Trash} from './glyphs';
+import {Trash} from './icons';
 
 interface TwoStepButtonProps {
   label: string;
@@ -15,7 +15,7 @@ export function TwoStepButton({label, sureLabel, onSure}: TwoStepButtonProps): R
   return (
     <Button
       look={asked ? 'danger' : 'caution'}
-      glyph={Trash}
+      icon={Trash}
       label={asked ? sureLabel : label}
       onPress={asked ? onSure : () => setAsked(true)}
     />

@@ -6,16 +6,16 @@ import {AssetChooser} from '../../components/plant/AssetChooser';
 import {DaySpanSheet} from '../../components/plant/DaySpanSheet';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {SectionProps} from '../../components/plant/routing';
-import {LoadFailed} from '../../components/ui/Blank';
+import {LoadFailed} from '../../components/ui/EmptyView';
 import {Chip, FilterChip} from '../../components/ui/Chips';
 import {Row} from '../../components/ui/Flex';
-import {Calendar} from '../../components/ui/glyphs';
-import {Placeholders} from '../../components/ui/Placeholders';
+import {Calendar} from '../../components/ui/icons';
+import {SkeletonCards} from '../../components/ui/SkeletonCards';
 import {useAsset} from '../../data/assetHooks';
 import {fetchingOf} from '../../data/fetchingOf';
 import {useNow} from '../../data/useNow';
-import {useSettled} from '../../data/useSettled';
-import {useOrganization, usePersonal} from '../../data/workspaceHooks';
+import {useDebouncedValue} from '../../data/useDebouncedValue';
+import {useOrganization, useStoreSelector} from '../../data/sessionHooks';
 import {spanText} from '../../format/dates';
 import {Breakdowns} from './components/Breakdowns';
 import {KeyFigures} from './components/KeyFigures';
@@ -41,13 +41,13 @@ export function AnalyticsScreen({navigation, route}: SectionProps<'Analytics'>):
   const close = (): void => setChoosing(undefined);
   // It is asked again when it comes to the front, and while it is there as orders change.
   const shown = useIsFocused();
-  const changed = useSettled(usePersonal(state => state.orders));
+  const changed = useDebouncedValue(useStoreSelector(state => state.orders));
   useEffect(() => void (shown && refetch()), [shown, changed, refetch]);
 
   return (
     <PlantPage title="Analytics" onRefresh={refresh}>
       <Row wrap>
-        <Chip label={spanText(asked) ?? ''} glyph={Calendar} onPress={() => setChoosing('days')} />
+        <Chip label={spanText(asked) ?? ''} icon={Calendar} onPress={() => setChoosing('days')} />
         <FilterChip
           label="Asset"
           value={asked.assetId && (asset?.name ?? 'Unknown')}
@@ -63,7 +63,7 @@ export function AnalyticsScreen({navigation, route}: SectionProps<'Analytics'>):
           <Breakdowns key={JSON.stringify(asked)} figures={figures} />
         </>
       ) : (
-        <Placeholders />
+        <SkeletonCards />
       )}
       {choosing === 'days' && (
         <DaySpanSheet

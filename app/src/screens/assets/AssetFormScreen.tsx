@@ -1,13 +1,13 @@
 import {type Asset, assetInput} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {AbsentRecord} from '../../components/plant/AbsentRecord';
+import {MissingRecord} from '../../components/plant/MissingRecord';
 import {FormText} from '../../components/plant/FormFields';
 import {FormPage} from '../../components/plant/FormFrames';
 import type {PushedProps} from '../../components/plant/routing';
 import {useForm} from '../../components/plant/useForm';
 import {Button} from '../../components/ui/Buttons';
 import {GlassPanel} from '../../components/ui/Glass';
-import {ScanLine} from '../../components/ui/glyphs';
+import {ScanLine} from '../../components/ui/icons';
 import {showToast} from '../../components/ui/toasts';
 import {useAsset} from '../../data/assetHooks';
 import {changedFields} from '../orders/changedFields';
@@ -71,7 +71,7 @@ function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): React
             <Button
               look="tinted"
               label="Scan"
-              glyph={ScanLine}
+              icon={ScanLine}
               onPress={() => navigation.navigate('Scan', {use: 'tag'})}
             />
           }
@@ -91,7 +91,7 @@ export function AssetFormScreen(props: Props): ReactElement {
   const id = props.route.params?.id;
   const {asset, ...fetching} = useAsset(id);
   return id && !asset ? (
-    <AbsentRecord title="Asset" {...fetching} />
+    <MissingRecord title="Asset" {...fetching} />
   ) : (
     <AssetFields key={id} {...props} asset={asset} />
   );

@@ -2,31 +2,31 @@ import {type Asset, ASSET_STATUSES, type AssetStatus} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {assetLine} from '../../components/plant/AssetChooser';
-import {AssetMark} from '../../components/plant/Marks';
+import {AssetStatusBadge} from '../../components/plant/Badges';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {RecordTile} from '../../components/plant/RecordTile';
 import type {SectionProps} from '../../components/plant/routing';
-import {Blank} from '../../components/ui/Blank';
-import {Button, GlyphButton} from '../../components/ui/Buttons';
+import {EmptyView} from '../../components/ui/EmptyView';
+import {Button, IconButton} from '../../components/ui/Buttons';
 import {Chip, ChipStrip} from '../../components/ui/Chips';
 import type {TableColumn} from '../../components/ui/DataTable';
 import {Row, useWide} from '../../components/ui/Flex';
-import {GlyphTile} from '../../components/ui/Glyph';
-import {Factory, Printer} from '../../components/ui/glyphs';
+import {IconTile} from '../../components/ui/AppIcon';
+import {Factory, Printer} from '../../components/ui/icons';
 import {PagedList} from '../../components/ui/PagedList';
-import {SearchBox} from '../../components/ui/TextBox';
-import {Txt} from '../../components/ui/Txt';
+import {SearchField} from '../../components/ui/InputField';
+import {AppText} from '../../components/ui/AppText';
 import {useAssets} from '../../data/assetHooks';
-import {useMe} from '../../data/workspaceHooks';
+import {useMe} from '../../data/sessionHooks';
 import {capitalized, counted} from '../../format/words';
 
 const COLUMNS: TableColumn<Asset>[] = [
-  {title: 'Name', flex: 4, cell: ({name}) => <Txt numberOfLines={2}>{name}</Txt>},
+  {title: 'Name', flex: 4, cell: ({name}) => <AppText numberOfLines={2}>{name}</AppText>},
   {title: 'Tag', flex: 2.5, cell: asset => asset.tag},
   {title: 'Location', flex: 3, cell: asset => asset.location},
   {title: 'Model', flex: 2.5, cell: asset => asset.model},
   {title: 'Serial', flex: 2.5, cell: asset => asset.serial},
-  {title: 'Status', flex: 1.6, cell: ({status}) => <AssetMark status={status} />},
+  {title: 'Status', flex: 1.6, cell: ({status}) => <AssetStatusBadge status={status} />},
 ];
 
 export function AssetListScreen({
@@ -51,7 +51,7 @@ export function AssetListScreen({
   const add = {label: 'Add asset', onPress: () => navigation.navigate('AssetForm')};
   const labels = {
     label: 'Print labels',
-    glyph: Printer,
+    icon: Printer,
     onPress: () => navigation.navigate('TagLabel'),
   };
   function clear(): void {
@@ -66,12 +66,10 @@ export function AssetListScreen({
       addInHeader
       needsConnection={manager}
       add={manager ? add : undefined}
-      actions={
-        manager && (wide ? <Button look="white" {...labels} /> : <GlyphButton {...labels} />)
-      }
+      actions={manager && (wide ? <Button look="white" {...labels} /> : <IconButton {...labels} />)}
     >
       <Row>
-        <SearchBox label="Search by name, tag or location" value={search} onChange={setSearch} />
+        <SearchField label="Search by name, tag or location" value={search} onChange={setSearch} />
       </Row>
       <ChipStrip>
         {ASSET_STATUSES.map(each => (
@@ -84,10 +82,10 @@ export function AssetListScreen({
         ))}
       </ChipStrip>
       {shown.length + hidden > 0 && (
-        <Txt kind="meta" quiet>
+        <AppText kind="meta" quiet>
           {counted(shown.length, 'asset')}
           {hidden > 0 && ` · ${hidden.toLocaleString()} archived not shown`}
-        </Txt>
+        </AppText>
       )}
       <PagedList
         key={`${status} ${words}`}
@@ -98,16 +96,16 @@ export function AssetListScreen({
             testID="asset-row"
             name={asset.name}
             detail={assetLine(asset)}
-            leading={<GlyphTile shape={Factory} />}
-            trailing={<AssetMark status={asset.status} />}
+            leading={<IconTile shape={Factory} />}
+            trailing={<AssetStatusBadge status={asset.status} />}
             onPress={() => open(asset)}
           />
         )}
         table={{columns: COLUMNS, onOpen: open, rowTestID: 'asset-row'}}
         onClearFilters={status || words ? clear : undefined}
         empty={
-          <Blank
-            glyph={Factory}
+          <EmptyView
+            icon={Factory}
             title={hidden > 0 ? 'No machines in use' : 'No machines yet'}
             message={
               manager
@@ -116,7 +114,7 @@ export function AssetListScreen({
             }
           >
             {manager && <Button look="tinted" label="Add a machine" onPress={add.onPress} />}
-          </Blank>
+          </EmptyView>
         }
       />
     </PlantPage>

@@ -1,16 +1,16 @@
 import {ACTIVE_STATUSES, type Asset, isActive, type OrderFilter, STATUSES} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {AbsentRecord} from '../../components/plant/AbsentRecord';
+import {MissingRecord} from '../../components/plant/MissingRecord';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {PushedProps} from '../../components/plant/routing';
 import {Button} from '../../components/ui/Buttons';
 import {useWide} from '../../components/ui/Flex';
-import {Pencil, Wrench} from '../../components/ui/glyphs';
-import {Txt} from '../../components/ui/Txt';
+import {Pencil, Wrench} from '../../components/ui/icons';
+import {AppText} from '../../components/ui/AppText';
 import {useAsset} from '../../data/assetHooks';
 import {useOrderList} from '../../data/orderHooks';
-import {useMe} from '../../data/workspaceHooks';
+import {useMe} from '../../data/sessionHooks';
 import {ListedSection} from '../home/components/OrdersSection';
 import {AssetPlans} from '../plans/AssetPlans';
 import {AssetFacts} from './components/AssetFacts';
@@ -40,7 +40,7 @@ function AssetPage({
   const history = useOrderList(past, 2 * HISTORY_SHOWN);
   const jobs = scan ? jobsToVerify(active.orders, me) : [];
   const none = (words: string): ReactElement => (
-    <Txt quiet>{history.local ? 'None on this device.' : words}</Txt>
+    <AppText quiet>{history.local ? 'None on this device.' : words}</AppText>
   );
 
   return (
@@ -52,7 +52,7 @@ function AssetPage({
           <Button
             look="white"
             label="Edit"
-            glyph={Pencil}
+            icon={Pencil}
             onPress={() => navigation.navigate('AssetForm', {id: asset.id})}
           />
         )
@@ -63,7 +63,7 @@ function AssetPage({
             large
             look={jobs.length > 0 ? 'tinted' : 'primary'}
             label="Report a problem"
-            glyph={Wrench}
+            icon={Wrench}
             style={wide && styles.atEnd}
             onPress={() => navigation.navigate('NewRequest', {assetId: asset.id})}
           />
@@ -102,7 +102,7 @@ export function AssetScreen(props: Props): ReactElement {
   return asset ? (
     <AssetPage key={asset.id} {...props} asset={asset} refresh={fetching.refresh} />
   ) : (
-    <AbsentRecord title="Asset" {...fetching} />
+    <MissingRecord title="Asset" {...fetching} />
   );
 }
 

@@ -1,7 +1,7 @@
 import type {Asset, AssetInput, AssetPatch, MeterInput} from '@mmt/domain';
 import {useState} from 'react';
 import {assetWriter, sendMeterReading} from '../../api/assets/assetCalls';
-import {useWorkspace} from '../../data/workspaceHooks';
+import {useUserSession} from '../../data/sessionHooks';
 import {assetDeleted, assetsSeen} from '../../redux/assetsSlice';
 
 export interface AssetWrites {
@@ -14,8 +14,8 @@ export interface AssetWrites {
 
 /** Each answer goes into the device's copy, so every list has it at once. */
 export function useAssetWrites(): AssetWrites {
-  const {http, store} = useWorkspace();
-  const [writer] = useState(() => assetWriter(http));
+  const {client, store} = useUserSession();
+  const [writer] = useState(() => assetWriter(client));
   const keep = (asset: Asset): Asset => {
     store.dispatch(assetsSeen([asset]));
     return asset;
@@ -23,7 +23,7 @@ export function useAssetWrites(): AssetWrites {
   return {
     create: input => writer.create(input).then(keep),
     change: (id, patch) => writer.change(id, patch).then(keep),
-    readMeter: (id, reading) => sendMeterReading(http, id, reading).then(keep),
+    readMeter: (id, reading) => sendMeterReading(client, id, reading).then(keep),
     async remove(id) {
       const archived = await writer.remove(id);
       store.dispatch(archived ? assetsSeen([archived]) : assetDeleted(id));

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import {askHealth} from '../../api/account/signInCalls';
 import {FormText} from '../../components/plant/FormFields';
 import {useForm} from '../../components/plant/useForm';
-import {Server} from '../../components/ui/glyphs';
+import {Server} from '../../components/ui/icons';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 import {serverCandidates} from './serverCandidates';
@@ -40,7 +40,7 @@ export function AddressScreen({previous = '', onAddress}: AddressScreenProps): R
   });
   return (
     <EntryFrame
-      glyph={Server}
+      icon={Server}
       title="Connect to your plant"
       message="Your maintenance manager has the address. You are asked only once."
     >

@@ -1,14 +1,14 @@
 import {codeInput, type SignedIn, unmet} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {askForCode, redeemCode} from '../../api/account/signInCalls';
-import {failureOf} from '../../api/Http';
+import {failureOf} from '../../api/ApiClient';
 import {useForm} from '../../components/plant/useForm';
 import {Button} from '../../components/ui/Buttons';
-import {CodeBoxes} from '../../components/ui/CodeBoxes';
+import {CodeInput} from '../../components/ui/CodeInput';
 import {FieldNote} from '../../components/ui/FieldFrame';
-import {ShieldCheck} from '../../components/ui/glyphs';
-import {Txt} from '../../components/ui/Txt';
-import {useAttempt} from '../../data/useAttempt';
+import {ShieldCheck} from '../../components/ui/icons';
+import {AppText} from '../../components/ui/AppText';
+import {useAsyncAction} from '../../data/useAsyncAction';
 import {useNow} from '../../data/useNow';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
@@ -26,7 +26,7 @@ interface CodeStepProps {
 export function CodeStep({address, email, onSignedIn, onBack}: CodeStepProps): ReactElement {
   const [sentAt, setSentAt] = useState(Date.now);
   const waited = Math.max(0, Math.floor((Date.parse(useNow(1000)) - sentAt) / 1000));
-  const resending = useAttempt();
+  const resending = useAsyncAction();
   const form = useForm({
     initial: {email, code: ''},
     schema: codeInput,
@@ -55,12 +55,12 @@ export function CodeStep({address, email, onSignedIn, onBack}: CodeStepProps): R
 
   return (
     <EntryFrame
-      glyph={ShieldCheck}
+      icon={ShieldCheck}
       title="Enter your code"
       message={`We sent ${DIGITS} digits to ${email}. They work for 10 minutes.`}
     >
       <EntryPanel form={form} submitLabel="Sign in">
-        <CodeBoxes
+        <CodeInput
           label="Sign-in code"
           length={DIGITS}
           value={code}
@@ -73,9 +73,9 @@ export function CodeStep({address, email, onSignedIn, onBack}: CodeStepProps): R
         />
       </EntryPanel>
       {waited < RESEND_AFTER_S ? (
-        <Txt kind="small" quiet centred>
+        <AppText kind="small" quiet centred>
           You can ask for a new code in {RESEND_AFTER_S - waited} s
-        </Txt>
+        </AppText>
       ) : (
         <Button look="link" label="Send a new code" busy={resending.busy} onPress={resend} />
       )}

@@ -2,16 +2,16 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Column} from '../../components/ui/Flex';
-import {type GlyphShape, GlyphTile} from '../../components/ui/Glyph';
-import {Wrench} from '../../components/ui/glyphs';
+import {type IconShape, IconTile} from '../../components/ui/AppIcon';
+import {Wrench} from '../../components/ui/icons';
 import {Backdrop} from '../../components/ui/Gradients';
-import {Txt} from '../../components/ui/Txt';
+import {AppText} from '../../components/ui/AppText';
 import {space} from '../../theme/tokens';
 
 interface EntryFrameProps {
   title: string;
   message?: string;
-  glyph?: GlyphShape;
+  icon?: IconShape;
   children: ReactNode;
 }
 
@@ -19,7 +19,7 @@ interface EntryFrameProps {
 export function EntryFrame({
   title,
   message,
-  glyph = Wrench,
+  icon = Wrench,
   children,
 }: EntryFrameProps): ReactElement {
   return (
@@ -28,14 +28,14 @@ export function EntryFrame({
       <SafeAreaView style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column style={styles.head}>
-            <GlyphTile shape={glyph} size={64} />
-            <Txt kind="title" heading={1} centred>
+            <IconTile shape={icon} size={64} />
+            <AppText kind="title" heading={1} centred>
               {title}
-            </Txt>
+            </AppText>
             {message ? (
-              <Txt quiet centred>
+              <AppText quiet centred>
                 {message}
-              </Txt>
+              </AppText>
             ) : null}
           </Column>
           {children}

@@ -6,12 +6,12 @@ import {useForm} from '../../components/plant/useForm';
 import {Button} from '../../components/ui/Buttons';
 import {Chip, ChipCloud} from '../../components/ui/Chips';
 import {GlassPanel} from '../../components/ui/Glass';
-import {GlyphTile} from '../../components/ui/Glyph';
-import {Factory, Mail} from '../../components/ui/glyphs';
+import {IconTile} from '../../components/ui/AppIcon';
+import {Factory, Mail} from '../../components/ui/icons';
 import {OptionRow} from '../../components/ui/OptionRow';
 import {showToast} from '../../components/ui/toasts';
-import {useAttempt} from '../../data/useAttempt';
-import {useSignedIn} from '../../data/workspaceHooks';
+import {useAsyncAction} from '../../data/useAsyncAction';
+import {useSignedIn} from '../../data/sessionHooks';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 
@@ -19,9 +19,9 @@ const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'INR'];
 
 /** For someone with no organization: accept an invite, or found one. */
 export function JoinScreen({profile: {invites, user}}: {profile: Profile}): ReactElement {
-  const {workspace, signOut} = useSignedIn();
-  const {http, mirror, store} = workspace;
-  const attempt = useAttempt();
+  const {session, signOut} = useSignedIn();
+  const {client, cacheSync, store} = session;
+  const attempt = useAsyncAction();
   const form = useForm({
     initial: {
       name: '',
@@ -30,13 +30,13 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
     },
     schema: organizationInput,
     async onSubmit(input) {
-      await createOrganization(http, input);
-      await mirror.refresh('profile');
+      await createOrganization(client, input);
+      await cacheSync.refresh('profile');
     },
   });
   const lookForInvite = (): Promise<void> =>
     attempt.run('Could not check', async () => {
-      await mirror.refresh('profile');
+      await cacheSync.refresh('profile');
       if (store.getState().profile.current?.invites.length === 0) {
         showToast({
           tone: 'info',
@@ -48,7 +48,7 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
   const invited = invites.length > 0;
   return (
     <EntryFrame
-      glyph={Factory}
+      icon={Factory}
       title={invited ? 'Choose your plant' : 'Set up your plant'}
       message={
         invited
@@ -63,10 +63,10 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
               key={id}
               label={`Join ${orgName}`}
               detail={`As a ${role}`}
-              leading={<GlyphTile shape={Mail} />}
+              leading={<IconTile shape={Mail} />}
               onPress={() =>
                 attempt.run('Could not join', async () =>
-                  mirror.takeProfile(await acceptInvite(http, id)),
+                  cacheSync.takeProfile(await acceptInvite(client, id)),
                 )
               }
             />

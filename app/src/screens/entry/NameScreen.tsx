@@ -1,19 +1,19 @@
-import {type Profile, selfPatch} from '@mmt/domain';
+import {type Profile, profilePatch} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {changeSelf} from '../../api/account/profileCalls';
 import {FormText} from '../../components/plant/FormFields';
 import {useForm} from '../../components/plant/useForm';
 import {Button} from '../../components/ui/Buttons';
-import {useSignedIn} from '../../data/workspaceHooks';
+import {useSignedIn} from '../../data/sessionHooks';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 
 export function NameScreen({profile: {organization, user}}: {profile: Profile}): ReactElement {
-  const {workspace, signOut} = useSignedIn();
+  const {session, signOut} = useSignedIn();
   const form = useForm({
     initial: {name: ''},
-    schema: selfPatch,
-    onSubmit: async input => workspace.mirror.takeProfile(await changeSelf(workspace.http, input)),
+    schema: profilePatch,
+    onSubmit: async input => session.cacheSync.takeProfile(await changeSelf(session.client, input)),
   });
   const joined = organization ? `You have joined ${organization.name} as a ${user.role}. ` : '';
   return (

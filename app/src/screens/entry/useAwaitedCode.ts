@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@mmt/domain';
 import {useEffect, useState} from 'react';
-import {deviceDisk} from '../../device/deviceDisk';
+import {deviceStorage} from '../../device/deviceStorage';
 
 const KEY = 'awaitedCode';
 const CODE_LASTS_MS = 10 * MINUTE_MS;
@@ -12,7 +12,7 @@ export function useAwaitedCode(): [
 ] {
   const [email, setEmail] = useState<string>();
   useEffect(() => {
-    void deviceDisk()
+    void deviceStorage()
       .getItem(KEY)
       .then(text => {
         const stored = JSON.parse(text ?? '{}') as {email?: string; until?: number};
@@ -20,7 +20,7 @@ export function useAwaitedCode(): [
       });
   }, []);
   async function keep(next?: string): Promise<void> {
-    await deviceDisk().setItem(
+    await deviceStorage().setItem(
       KEY,
       JSON.stringify({email: next, until: Date.now() + CODE_LASTS_MS}),
     );
@@ -29,4 +29,4 @@ export function useAwaitedCode(): [
   return [email, keep];
 }
 
-export const forgetAwaitedCode = (): Promise<void> => deviceDisk().removeItem(KEY);
+export const forgetAwaitedCode = (): Promise<void> => deviceStorage().removeItem(KEY);

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {useMe, useUserSession} from '../../data/sessionHooks';
 import {DraftPanel} from './components/DraftPanel';
-import {Greeting, Masthead} from './components/Masthead';
+import {Greeting, HomeTopBar} from './components/HomeTopBar';
 import {ManagerHome} from './components/ManagerHome';
 import {RequesterHome} from './components/RequesterHome';
 import {TechnicianHome} from './components/TechnicianHome';
@@ -12,14 +12,14 @@ const HOMES = {requester: RequesterHome, technician: TechnicianHome, manager: Ma
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
-  const workspace = useWorkspace();
+  const session = useUserSession();
   const RoleHome = HOMES[useMe().role];
   return (
     <PlantPage
       title="Home"
-      masthead={<Masthead />}
+      masthead={<HomeTopBar />}
       strip={null}
-      onRefresh={() => void workspace.syncNow()}
+      onRefresh={() => void session.syncNow()}
       add={{label: 'New request', onPress: () => navigation.navigate('NewRequest')}}
     >
       <Greeting />

@@ -1,13 +1,13 @@
-import type {Notice, NoticeKind} from '@mmt/domain';
+import type {UserNotification, NotificationKind} from '@mmt/domain';
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
-import {useOlderNoticesInfiniteQuery} from '../../api/account/noticeCalls';
+import {useOlderNoticesInfiniteQuery} from '../../api/account/notificationCalls';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {Blank} from '../../components/ui/Blank';
+import {EmptyView} from '../../components/ui/EmptyView';
 import {Button} from '../../components/ui/Buttons';
 import {Column, Row} from '../../components/ui/Flex';
-import {GlassTap} from '../../components/ui/Glass';
-import {type GlyphShape, GlyphTile} from '../../components/ui/Glyph';
+import {GlassTouchable} from '../../components/ui/Glass';
+import {type IconShape, IconTile} from '../../components/ui/AppIcon';
 import {
   Bell,
   CalendarClock,
@@ -18,20 +18,20 @@ import {
   TriangleAlert,
   Wrench,
   X,
-} from '../../components/ui/glyphs';
+} from '../../components/ui/icons';
 import {PagedList} from '../../components/ui/PagedList';
 import {Pill} from '../../components/ui/Pill';
-import {Txt} from '../../components/ui/Txt';
+import {AppText} from '../../components/ui/AppText';
 import {useNameOf} from '../../data/directoryHooks';
-import {useAttempt} from '../../data/useAttempt';
-import {useMirrored} from '../../data/useMirrored';
-import {usePersonal, useWorkspace} from '../../data/workspaceHooks';
+import {useAsyncAction} from '../../data/useAsyncAction';
+import {useCachedTopic} from '../../data/useCachedTopic';
+import {useStoreSelector, useUserSession} from '../../data/sessionHooks';
 import {whenText} from '../../format/dates';
-import {noticeHeadline, noticeSubject} from '../../sync/noticeWords';
+import {notificationHeadline, notificationSubject} from '../../sync/notificationWords';
 import type {Tone} from '../../theme/tokens';
-import {markRead, useOpenNotice} from './useOpenNotice';
+import {markRead, useOpenNotification} from './useOpenNotification';
 
-const LOOKS: Record<NoticeKind, {shape: GlyphShape; tone: Tone}> = {
+const LOOKS: Record<NotificationKind, {shape: IconShape; tone: Tone}> = {
   assigned: {shape: Wrench, tone: 'violet'},
   resolved: {shape: CircleCheck, tone: 'green'},
   critical: {shape: TriangleAlert, tone: 'red'},
@@ -43,43 +43,47 @@ const LOOKS: Record<NoticeKind, {shape: GlyphShape; tone: Tone}> = {
   late_entry: {shape: Timer, tone: 'amber'},
 };
 
-function NoticeTile({notice}: {notice: Notice}): ReactElement {
-  const open = useOpenNotice();
+function NoticeTile({notice}: {notice: UserNotification}): ReactElement {
+  const open = useOpenNotification();
   const nameOf = useNameOf();
   return (
-    <GlassTap onPress={() => open(notice)}>
+    <GlassTouchable onPress={() => open(notice)}>
       <Row top gap="md">
-        <GlyphTile {...LOOKS[notice.kind]} />
+        <IconTile {...LOOKS[notice.kind]} />
         <Column gap="xs" fill>
           <Row spread>
-            <Txt kind="strong">{noticeHeadline(notice)}</Txt>
+            <AppText kind="strong">{notificationHeadline(notice)}</AppText>
             {!notice.read && <Pill label="New" tone="blue" />}
           </Row>
           {notice.orderNumber !== null && notice.kind !== 'late_entry' && (
-            <Txt kind="small">{noticeSubject(notice)}</Txt>
+            <AppText kind="small">{notificationSubject(notice)}</AppText>
           )}
           {notice.text ? (
-            <Txt kind="small" quiet numberOfLines={notice.kind === 'late_entry' ? undefined : 3}>
+            <AppText
+              kind="small"
+              quiet
+              numberOfLines={notice.kind === 'late_entry' ? undefined : 3}
+            >
               {notice.text}
-            </Txt>
+            </AppText>
           ) : null}
-          <Txt kind="meta" quiet>
+          <AppText kind="meta" quiet>
             {[notice.byUserId && nameOf(notice.byUserId), whenText(notice.at)]
               .filter(Boolean)
               .join(' · ')}
-          </Txt>
+          </AppText>
         </Column>
       </Row>
-    </GlassTap>
+    </GlassTouchable>
   );
 }
 
 export function InboxScreen(): ReactElement {
-  const workspace = useWorkspace();
-  const newest = usePersonal(state => state.directory.notices);
-  const fetching = useMirrored('notices', newest !== undefined);
+  const session = useUserSession();
+  const newest = useStoreSelector(state => state.directory.notices);
+  const fetching = useCachedTopic('notices', newest !== undefined);
   const older = useOlderNoticesInfiniteQuery(newest?.nextCursor ?? skipToken);
-  const {busy, run} = useAttempt();
+  const {busy, run} = useAsyncAction();
   const notices = [newest, ...(older.currentData?.pages ?? [])].flatMap(page => page?.items ?? []);
   return (
     <PlantPage
@@ -92,7 +96,7 @@ export function InboxScreen(): ReactElement {
             look="link"
             label="Mark all read"
             busy={busy}
-            onPress={() => run('They are still unread', () => markRead(workspace))}
+            onPress={() => run('They are still unread', () => markRead(session))}
           />
         )
       }
@@ -105,8 +109,8 @@ export function InboxScreen(): ReactElement {
           older.hasNextPage && !older.isError ? () => void older.fetchNextPage() : undefined
         }
         empty={
-          <Blank
-            glyph={Bell}
+          <EmptyView
+            icon={Bell}
             title="Nothing new"
             message="Assignments, comments and resolved requests appear here."
           />

@@ -2,15 +2,15 @@ import type {Asset} from '@mmt/domain';
 import {type ReactElement, useMemo, useState} from 'react';
 import {assetLine} from '../../components/plant/AssetChooser';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {Blank} from '../../components/ui/Blank';
+import {EmptyView} from '../../components/ui/EmptyView';
 import {Button} from '../../components/ui/Buttons';
 import {Row} from '../../components/ui/Flex';
-import {Factory} from '../../components/ui/glyphs';
+import {Factory} from '../../components/ui/icons';
 import {OptionRow} from '../../components/ui/OptionRow';
 import {PagedList} from '../../components/ui/PagedList';
-import {SearchBox} from '../../components/ui/TextBox';
+import {SearchField} from '../../components/ui/InputField';
 import {showToast} from '../../components/ui/toasts';
-import {Txt} from '../../components/ui/Txt';
+import {AppText} from '../../components/ui/AppText';
 import {useAssets} from '../../data/assetHooks';
 import {MOST_LABELS} from './papers';
 import {PrintControls} from './PrintControls';
@@ -38,12 +38,12 @@ export function ManyLabels(): ReactElement {
   return (
     <PlantPage form title="Print tags" scroll={false} footer={<PrintControls assets={chosen} />}>
       <Row>
-        <SearchBox label="Search by name, tag or location" value={search} onChange={setSearch} />
+        <SearchField label="Search by name, tag or location" value={search} onChange={setSearch} />
       </Row>
       <Row>
-        <Txt kind="small" quiet fill>
+        <AppText kind="small" quiet fill>
           {chosen.length.toLocaleString()} ticked
-        </Txt>
+        </AppText>
         {chosen.length > 0 && (
           <Button look="link" label="Untick all" onPress={() => setTicked(new Set())} />
         )}
@@ -60,7 +60,9 @@ export function ManyLabels(): ReactElement {
             onPress={() => (ticked.has(asset.id) ? untick(asset) : tick([asset]))}
           />
         )}
-        empty={<Blank glyph={Factory} title="No machines yet" message="Add them under Assets." />}
+        empty={
+          <EmptyView icon={Factory} title="No machines yet" message="Add them under Assets." />
+        }
         onClearFilters={search ? () => setSearch('') : undefined}
       />
     </PlantPage>

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {Blank, LoadFailed} from '../../components/ui/Blank';
+import {EmptyView, LoadFailed} from '../../components/ui/EmptyView';
 import {Column} from '../../components/ui/Flex';
-import {Factory} from '../../components/ui/glyphs';
-import {Placeholders} from '../../components/ui/Placeholders';
-import {Txt} from '../../components/ui/Txt';
+import {Factory} from '../../components/ui/icons';
+import {SkeletonCards} from '../../components/ui/SkeletonCards';
+import {AppText} from '../../components/ui/AppText';
 import {useAsset} from '../../data/assetHooks';
 import {colors, radii, shadows, space} from '../../theme/tokens';
 import {PrintControls} from './PrintControls';
@@ -19,19 +19,19 @@ export function OneLabel({assetId}: {assetId: string}): ReactElement {
       {asset ? (
         <Column gap="xs" style={styles.label}>
           <TagCode tag={asset.tag} size={Math.min(320, width - 4 * space.lg)} />
-          <Txt kind="title" centred style={styles.words}>
+          <AppText kind="title" centred style={styles.words}>
             {asset.name}
-          </Txt>
-          <Txt kind="section" quiet centred selectable style={styles.words}>
+          </AppText>
+          <AppText kind="section" quiet centred selectable style={styles.words}>
             {asset.tag}
-          </Txt>
+          </AppText>
         </Column>
       ) : loading ? (
-        <Placeholders count={1} />
+        <SkeletonCards count={1} />
       ) : error ? (
         <LoadFailed message={error} onRetry={refresh} />
       ) : (
-        <Blank glyph={Factory} title="No such asset" message="It may have been deleted." />
+        <EmptyView icon={Factory} title="No such asset" message="It may have been deleted." />
       )}
     </PlantPage>
   );

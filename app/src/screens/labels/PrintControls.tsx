@@ -1,11 +1,11 @@
 import type {Asset} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../components/ui/Buttons';
-import {Printer} from '../../components/ui/glyphs';
+import {Printer} from '../../components/ui/icons';
 import {showToast} from '../../components/ui/toasts';
 import {Segments} from '../../components/ui/Toggles';
-import {Txt} from '../../components/ui/Txt';
-import {useOrganization} from '../../data/workspaceHooks';
+import {AppText} from '../../components/ui/AppText';
+import {useOrganization} from '../../data/sessionHooks';
 import {openPrintDialog} from '../../device/PrintOut';
 import {choicesOf, counted} from '../../format/words';
 import {inSheets, LABELS_A_SHEET, type PaperName, PAPERS, usualPaper} from './papers';
@@ -17,9 +17,9 @@ export function PrintControls({assets, large}: {assets: Asset[]; large?: boolean
   const [paperName, setPaperName] = useState(usualPaper(useOrganization().currency));
   if (!openPrintDialog) {
     return (
-      <Txt kind="small" quiet centred>
+      <AppText kind="small" quiet centred>
         To print, open the web app in a browser.
-      </Txt>
+      </AppText>
     );
   }
 
@@ -38,7 +38,7 @@ export function PrintControls({assets, large}: {assets: Asset[]; large?: boolean
       />
       <Button
         large
-        glyph={Printer}
+        icon={Printer}
         label={large || assets.length === 0 ? 'Print' : `Print ${amount}`}
         onPress={assets.length > 0 ? openPrintDialog : remind}
       />

@@ -7,7 +7,7 @@ import {
   orderPatch,
   PRIORITIES,
   type Priority,
-  Refusal,
+  DomainError,
   suggestedDue,
 } from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
@@ -17,16 +17,16 @@ import {FormPage} from '../../components/plant/FormFrames';
 import type {PushedProps} from '../../components/plant/routing';
 import {useForm} from '../../components/plant/useForm';
 import {Button} from '../../components/ui/Buttons';
-import {DateBox} from '../../components/ui/DateBox';
+import {DateInputField} from '../../components/ui/DateInputField';
 import {GlassPanel} from '../../components/ui/Glass';
-import {useMembers} from '../../data/directoryHooks';
+import {useUsers} from '../../data/directoryHooks';
 import {statusChange} from '../../data/statusChange';
 import {useNow} from '../../data/useNow';
-import {useWorkspace} from '../../data/workspaceHooks';
+import {useUserSession} from '../../data/sessionHooks';
 import {capitalized, choicesOf, counted, subjectOf} from '../../format/words';
 import type {ShownOrder} from '../../sync/replay';
 import {changedFields} from './changedFields';
-import {CrewField} from './components/CrewField';
+import {AssigneesField} from './components/AssigneesField';
 import {MovedOn} from './components/MovedOn';
 import {WithOrder} from './components/WithOrder';
 
@@ -37,8 +37,8 @@ function dueIn(priority: Priority): string {
 
 function AssignForm({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useWorkspace();
-  const {members} = useMembers();
+  const {queue} = useUserSession();
+  const {members} = useUsers();
   const now = useNow();
   // Someone else may assign it while this form is open; that must not turn this into a reassignment.
   const [opened, setOpened] = useState(order);
@@ -72,7 +72,7 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
       await queue.submit(order.id, {type: 'edit', body});
     } catch (error) {
       // Whoever came second goes on from the assignees as they are now.
-      if (error instanceof Refusal && !error.fields) {
+      if (error instanceof DomainError && !error.fields) {
         setOpened({...opened, assigneeIds: order.assigneeIds});
         form.set('assigneeIds', order.assigneeIds);
       }
@@ -100,7 +100,7 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
     >
       <GlassPanel>
         <FormPicker form={form} name="priority" label="Priority" choices={choicesOf(PRIORITIES)} />
-        <DateBox
+        <DateInputField
           label="Due"
           mode="datetime"
           value={shownDue}
@@ -121,7 +121,7 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
         )}
       </GlassPanel>
       <GlassPanel>
-        <CrewField
+        <AssigneesField
           chosen={assigneeIds}
           error={form.errors.assigneeIds}
           onChange={ids => form.set('assigneeIds', ids)}

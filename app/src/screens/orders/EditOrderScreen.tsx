@@ -7,7 +7,7 @@ import {DetailFields, ProblemFields} from '../../components/plant/RequestFields'
 import type {PushedProps} from '../../components/plant/routing';
 import {useForm} from '../../components/plant/useForm';
 import {GlassPanel} from '../../components/ui/Glass';
-import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {useMe, useUserSession} from '../../data/sessionHooks';
 import {choicesOf, orderName} from '../../format/words';
 import type {ShownOrder} from '../../sync/replay';
 import {changedFields} from './changedFields';
@@ -16,7 +16,7 @@ import {WithOrder} from './components/WithOrder';
 
 function EditForm({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const me = useMe();
   const {title, description, category, machineDown, priority} = order;
   const [initial] = useState({

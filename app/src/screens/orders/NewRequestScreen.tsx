@@ -3,8 +3,8 @@ import {FormPage} from '../../components/plant/FormFrames';
 import {RequestSections, useRequestForm} from '../../components/plant/RequestForm';
 import type {PushedProps} from '../../components/plant/routing';
 import {Button} from '../../components/ui/Buttons';
-import {AskSheet} from '../../components/ui/Sheet';
-import {useWorkspace} from '../../data/workspaceHooks';
+import {ConfirmSheet} from '../../components/ui/Sheet';
+import {useUserSession} from '../../data/sessionHooks';
 import {newId} from '../../device/ids';
 import {draftChanged, draftsChanged} from '../../redux/draftsSlice';
 import {sparePhoto} from '../../sync/sparePhotos';
@@ -13,7 +13,7 @@ import {blankDraft, draftFor, isAllIn, isBegun, raisedAs} from './requestDrafts'
 const RECENT_MACHINES = 6;
 
 export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>): ReactElement {
-  const {store, queue} = useWorkspace();
+  const {store, queue} = useUserSession();
   const {params} = route;
   const [restored] = useState(() => draftFor(store.getState(), params?.assetId));
   const [initial] = useState(() => ({
@@ -90,7 +90,7 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
         onPhotoRemoved={id => sparePhoto(store, id)}
       />
       {scanned && (
-        <AskSheet
+        <ConfirmSheet
           title="Is your draft about this machine?"
           message="You wrote it for another one. A new request leaves the draft as it is."
           onClose={() => setScanned(undefined)}
@@ -108,7 +108,7 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
         />
       )}
       {clearing && (
-        <AskSheet
+        <ConfirmSheet
           title="Start over?"
           message="The text and photos of this draft are deleted."
           onClose={() => setClearing(false)}

@@ -6,9 +6,9 @@ import {PlantPage} from '../../components/plant/PlantPage';
 import type {PushedProps} from '../../components/plant/routing';
 import {Button} from '../../components/ui/Buttons';
 import {Column, Row, useWide} from '../../components/ui/Flex';
-import {Pencil} from '../../components/ui/glyphs';
-import type {Fetching} from '../../data/useMirrored';
-import {useMe} from '../../data/workspaceHooks';
+import {Pencil} from '../../components/ui/icons';
+import type {Fetching} from '../../data/useCachedTopic';
+import {useMe} from '../../data/sessionHooks';
 import type {ShownOrder} from '../../sync/replay';
 import {ActionBar} from './components/ActionBar';
 import {ActionSheets} from './components/ActionSheets';
@@ -76,7 +76,7 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
           <Button
             look="white"
             label="Edit"
-            glyph={Pencil}
+            icon={Pencil}
             onPress={() => navigation.navigate('EditOrder', {id: order.id})}
           />
         )

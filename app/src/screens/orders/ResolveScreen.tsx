@@ -19,12 +19,12 @@ import {useStayOpen} from '../../components/plant/unsaved';
 import {useForm} from '../../components/plant/useForm';
 import {Banner} from '../../components/ui/Banner';
 import {GlassPanel} from '../../components/ui/Glass';
-import {Timer} from '../../components/ui/glyphs';
+import {Timer} from '../../components/ui/icons';
 import {useNameOf} from '../../data/directoryHooks';
 import {useHeldOrder} from '../../data/orderHooks';
 import {statusChange} from '../../data/statusChange';
 import {useTimer} from '../../data/timerHooks';
-import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {useMe, useUserSession} from '../../data/sessionHooks';
 import {newId} from '../../device/ids';
 import {typedValue} from '../../format/numbers';
 import {subjectOf} from '../../format/words';
@@ -43,8 +43,8 @@ const resolveInput = statusInput
 
 function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation<PushedProps<'Resolve'>['navigation']>();
-  const workspace = useWorkspace();
-  const {queue, store} = workspace;
+  const session = useUserSession();
+  const {queue, store} = session;
   const me = useMe();
   const nameOf = useNameOf();
   const standingLine = useStandingLine();
@@ -94,7 +94,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       }
       resolved.current = true;
       store.dispatch(draftChanged(draftKey, undefined));
-      await workspace.flush().catch(() => undefined);
+      await session.flush().catch(() => undefined);
       navigation.popTo('Order', {id: order.id});
     },
   });
@@ -140,7 +140,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
           hint={`At least ${LIMITS.resolutionNoteMin} characters.`}
         />
         {noLog && minutes === '' && (
-          <Banner tone={form.errors.minutes ? 'red' : 'amber'} glyph={Timer} title={noLog} />
+          <Banner tone={form.errors.minutes ? 'red' : 'amber'} icon={Timer} title={noLog} />
         )}
         {timing && <TimerControl order={order} />}
         <FormNumber

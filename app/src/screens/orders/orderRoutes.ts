@@ -1,6 +1,6 @@
 import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
-import type {ListParams} from './listParams';
-import {OrderListScreen} from './OrderListScreen';
+import type {ListParams} from '../orderList/listParams';
+import {OrderListScreen} from '../orderList/OrderListScreen';
 
 declare global {
   interface SectionParams {

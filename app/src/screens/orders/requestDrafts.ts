@@ -1,7 +1,7 @@
 import type {RaiseInput} from '@mmt/domain';
 import type {KeptRequest, RequestDraft} from '../../redux/draftsSlice';
 import {queueOf} from '../../sync/lookups';
-import type {PersonalState} from '../../sync/personalStore';
+import type {StoreState} from '../../sync/userStore';
 
 export const blankDraft = (id: string): RequestDraft => ({
   id,
@@ -17,7 +17,7 @@ export const isBegun = (draft: RequestDraft): boolean =>
   Boolean(draft.title || draft.description || draft.machineDown || draft.photoIds.length);
 
 /** What a draft became when it was submitted, here or in another browser tab. */
-export function raisedAs(state: PersonalState, id: string): Partial<RaiseInput> | undefined {
+export function raisedAs(state: StoreState, id: string): Partial<RaiseInput> | undefined {
   const order = state.orders[id]?.order;
   const change = queueOf(state).find(entry => entry.orderId === id)?.change;
   if (change?.type === 'raise') {
@@ -27,7 +27,7 @@ export function raisedAs(state: PersonalState, id: string): Partial<RaiseInput> 
 }
 
 /** The latest draft, but never one about another machine than the one that is being reported. */
-export function draftFor(state: PersonalState, assetId?: string): RequestDraft | undefined {
+export function draftFor(state: StoreState, assetId?: string): RequestDraft | undefined {
   return Object.entries(state.drafts)
     .flatMap(([key, kept]) => (key.startsWith('request:') && kept ? (kept as KeptRequest) : []))
     .sort((a, b) => b.keptAt - a.keptAt)

@@ -3,8 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {statusChange} from '../../data/statusChange';
 import {useTimer} from '../../data/timerHooks';
-import {useAttempt} from '../../data/useAttempt';
-import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {useAsyncAction} from '../../data/useAsyncAction';
+import {useMe, useUserSession} from '../../data/sessionHooks';
 import type {RunningTimer} from '../../redux/draftsSlice';
 import type {ShownOrder} from '../../sync/replay';
 
@@ -27,10 +27,10 @@ export interface OrderActions {
 
 export function useOrderActions(order: ShownOrder): OrderActions {
   const navigation = useNavigation();
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const me = useMe();
   const {timer} = useTimer();
-  const {run} = useAttempt();
+  const {run} = useAsyncAction();
   const [asking, setAsking] = useState<OrderActions['asking']>();
   const dismiss = (): void => setAsking(undefined);
 

@@ -2,25 +2,29 @@ import {type Part, partSearchText, searcher, searchKey} from '@mmt/domain';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {RecordTile} from '../../components/plant/RecordTile';
-import {Blank} from '../../components/ui/Blank';
+import {EmptyView} from '../../components/ui/EmptyView';
 import {Button} from '../../components/ui/Buttons';
 import type {TableColumn} from '../../components/ui/DataTable';
 import {Row} from '../../components/ui/Flex';
-import {GlyphTile} from '../../components/ui/Glyph';
-import {Package} from '../../components/ui/glyphs';
+import {IconTile} from '../../components/ui/AppIcon';
+import {Package} from '../../components/ui/icons';
 import {PagedList} from '../../components/ui/PagedList';
-import {SearchBox} from '../../components/ui/TextBox';
-import {Txt} from '../../components/ui/Txt';
+import {SearchField} from '../../components/ui/InputField';
+import {AppText} from '../../components/ui/AppText';
 import {useCatalogue} from '../../data/directoryHooks';
-import {useMoney} from '../../data/workspaceHooks';
+import {useMoney} from '../../data/sessionHooks';
 import {counted} from '../../format/words';
 import {CatalogueSheet} from './components/CatalogueSheet';
 
 const columnsWith = (money: (amount: number) => string): TableColumn<Part>[] => [
-  {title: 'Name', flex: 5, cell: ({name}) => <Txt numberOfLines={2}>{name}</Txt>},
+  {title: 'Name', flex: 5, cell: ({name}) => <AppText numberOfLines={2}>{name}</AppText>},
   {title: 'Part number', flex: 3, cell: part => part.partNumber},
   {title: 'Unit', flex: 2, cell: part => part.unit},
-  {title: 'Unit cost', flex: 2, cell: part => <Txt kind="strong">{money(part.unitCost)}</Txt>},
+  {
+    title: 'Unit cost',
+    flex: 2,
+    cell: part => <AppText kind="strong">{money(part.unitCost)}</AppText>,
+  },
 ];
 
 export function PartListScreen(): ReactElement {
@@ -44,12 +48,12 @@ export function PartListScreen(): ReactElement {
       add={{label: 'Add part', onPress: add}}
     >
       <Row>
-        <SearchBox label="Search name or part number" value={search} onChange={setSearch} />
+        <SearchField label="Search name or part number" value={search} onChange={setSearch} />
       </Row>
       {shown.length > 0 && (
-        <Txt kind="meta" quiet>
+        <AppText kind="meta" quiet>
           {counted(shown.length, 'part')}
-        </Txt>
+        </AppText>
       )}
       <PagedList
         key={words}
@@ -60,8 +64,8 @@ export function PartListScreen(): ReactElement {
             testID="part-row"
             name={part.name}
             detail={[part.partNumber, `per ${part.unit}`].filter(Boolean).join(' · ')}
-            leading={<GlyphTile shape={Package} />}
-            trailing={<Txt kind="strong">{money(part.unitCost)}</Txt>}
+            leading={<IconTile shape={Package} />}
+            trailing={<AppText kind="strong">{money(part.unitCost)}</AppText>}
             onPress={() => setOpened({part})}
           />
         )}
@@ -72,13 +76,13 @@ export function PartListScreen(): ReactElement {
         }}
         onClearFilters={words ? () => setSearch('') : undefined}
         empty={
-          <Blank
-            glyph={Package}
+          <EmptyView
+            icon={Package}
             title="No parts yet"
             message="Technicians pick from this list on a job, and the cost is filled in for them."
           >
             <Button look="tinted" label="Add a part" onPress={add} />
-          </Blank>
+          </EmptyView>
         }
       />
       {opened && <CatalogueSheet part={opened.part} onClose={() => setOpened(undefined)} />}

@@ -2,9 +2,9 @@ import type {Asset} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from '../../components/ui/Buttons';
-import {Plus} from '../../components/ui/glyphs';
+import {Plus} from '../../components/ui/icons';
 import {Section} from '../../components/ui/Section';
-import {Txt} from '../../components/ui/Txt';
+import {AppText} from '../../components/ui/AppText';
 import {PlanStack} from './components/PlanRows';
 import {usePlans} from './planHooks';
 
@@ -18,13 +18,13 @@ export function AssetPlans({asset}: {asset: Asset}): ReactElement {
       title="Preventive plans"
       action={
         asset.status !== 'archived' && (
-          <Button look="link" label="Add plan" glyph={Plus} onPress={add} />
+          <Button look="link" label="Add plan" icon={Plus} onPress={add} />
         )
       }
     >
       <PlanStack
         {...usePlans({assetId: asset.id})}
-        empty={<Txt quiet>This machine has no plans.</Txt>}
+        empty={<AppText quiet>This machine has no plans.</AppText>}
       />
     </Section>
   );

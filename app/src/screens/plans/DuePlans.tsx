@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useGoToSection} from '../../components/plant/routing';
 import {Button} from '../../components/ui/Buttons';
 import {Section} from '../../components/ui/Section';
-import {Txt} from '../../components/ui/Txt';
-import {useOnline} from '../../data/workspaceHooks';
+import {AppText} from '../../components/ui/AppText';
+import {useOnline} from '../../data/sessionHooks';
 import {PlanStack} from './components/PlanRows';
 import {usePlans} from './planHooks';
 
@@ -35,15 +35,15 @@ export function DuePlans(): ReactElement {
         <PlanStack
           {...fetching}
           plans={due.slice(0, MOST_SHOWN)}
-          empty={<Txt quiet>No plan is waiting to raise its order.</Txt>}
+          empty={<AppText quiet>No plan is waiting to raise its order.</AppText>}
         />
       ) : (
-        <Txt quiet>Plans need a connection.</Txt>
+        <AppText quiet>Plans need a connection.</AppText>
       )}
       {due.length > MOST_SHOWN && (
-        <Txt kind="meta" quiet>
+        <AppText kind="meta" quiet>
           And {(due.length - MOST_SHOWN).toLocaleString()} more.
-        </Txt>
+        </AppText>
       )}
     </Section>
   );

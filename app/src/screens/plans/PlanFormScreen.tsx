@@ -1,18 +1,18 @@
 import {canTakeWork, planInput, PRIORITIES} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {planWriter} from '../../api/plans/planCalls';
-import {AbsentRecord} from '../../components/plant/AbsentRecord';
+import {MissingRecord} from '../../components/plant/MissingRecord';
 import {AssetChooser} from '../../components/plant/AssetChooser';
 import {FormPicker, FormText} from '../../components/plant/FormFields';
 import {FormPage} from '../../components/plant/FormFrames';
 import type {PushedProps} from '../../components/plant/routing';
 import {useForm} from '../../components/plant/useForm';
 import {GlassPanel} from '../../components/ui/Glass';
-import {OpenerBox} from '../../components/ui/OpenerBox';
+import {SelectField} from '../../components/ui/SelectField';
 import {showToast} from '../../components/ui/toasts';
 import {useAsset} from '../../data/assetHooks';
-import {useMembers} from '../../data/directoryHooks';
-import {useWorkspace} from '../../data/workspaceHooks';
+import {useUsers} from '../../data/directoryHooks';
+import {useUserSession} from '../../data/sessionHooks';
 import {choicesOf} from '../../format/words';
 import {changedFields} from '../orders/changedFields';
 import {ScheduleFields} from './components/ScheduleFields';
@@ -22,8 +22,8 @@ import {planInputOf, planValuesOf} from './planValues';
 type Props = PushedProps<'PlanForm'>;
 
 function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): ReactElement {
-  const {http, mirror} = useWorkspace();
-  const [writer] = useState(() => planWriter(http));
+  const {client, cacheSync} = useUserSession();
+  const [writer] = useState(() => planWriter(client));
   const [initial] = useState(() => planValuesOf(plan ?? {assetId: route.params?.assetId}));
   const [choosing, setChoosing] = useState(false);
   const form = useForm({
@@ -39,11 +39,11 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
         navigation.replace('Plan', {id: (await writer.create(input)).id});
       }
       showToast({tone: 'success', title: plan ? 'Plan saved' : 'Plan added'});
-      await mirror.refreshQuietly('plans');
+      await cacheSync.refreshQuietly('plans');
     },
   });
   const {asset} = useAsset(form.values.assetId);
-  const technicians = useMembers()
+  const technicians = useUsers()
     .members.filter(member => canTakeWork(member) || member.id === initial.technicianId)
     .map(member => ({
       value: member.id,
@@ -58,7 +58,7 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
       submitLabel="Save plan"
     >
       <GlassPanel>
-        <OpenerBox
+        <SelectField
           required
           ref={form.anchor('assetId')}
           label="Machine"
@@ -99,7 +99,11 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
 
 function ExistingPlan({id, ...props}: Props & {id: string}): ReactElement {
   const {plan, ...fetching} = usePlan(id);
-  return plan ? <PlanFields {...props} plan={plan} /> : <AbsentRecord title="Plan" {...fetching} />;
+  return plan ? (
+    <PlanFields {...props} plan={plan} />
+  ) : (
+    <MissingRecord title="Plan" {...fetching} />
+  );
 }
 
 export function PlanFormScreen(props: Props): ReactElement {

@@ -2,14 +2,14 @@ import {searcher, searchKey} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
-import {Blank} from '../../components/ui/Blank';
+import {EmptyView} from '../../components/ui/EmptyView';
 import {Button} from '../../components/ui/Buttons';
 import {Chip} from '../../components/ui/Chips';
 import {Row} from '../../components/ui/Flex';
-import {CalendarClock, TriangleAlert} from '../../components/ui/glyphs';
+import {CalendarClock, TriangleAlert} from '../../components/ui/icons';
 import {PagedList} from '../../components/ui/PagedList';
-import {SearchBox} from '../../components/ui/TextBox';
-import {Txt} from '../../components/ui/Txt';
+import {SearchField} from '../../components/ui/InputField';
+import {AppText} from '../../components/ui/AppText';
 import {counted} from '../../format/words';
 import {PLAN_COLUMNS, PlanTile} from './components/PlanRows';
 import {type ShownPlan, usePlans} from './planHooks';
@@ -39,22 +39,26 @@ export function PlanListScreen(): ReactElement {
       add={{label: 'Add plan', onPress: add}}
     >
       <Row>
-        <SearchBox label="Search plan, machine or technician" value={search} onChange={setSearch} />
+        <SearchField
+          label="Search plan, machine or technician"
+          value={search}
+          onChange={setSearch}
+        />
       </Row>
       {stranded > 0 && (
         <Row>
           <Chip
             label={`${counted(stranded, 'plan')} to reassign`}
-            glyph={TriangleAlert}
+            icon={TriangleAlert}
             checked={onlyStranded}
             onPress={() => setStrandedWanted(!onlyStranded)}
           />
         </Row>
       )}
       {shown.length > 0 && (
-        <Txt kind="meta" quiet>
+        <AppText kind="meta" quiet>
           {counted(shown.length, 'plan')} · Soonest first
-        </Txt>
+        </AppText>
       )}
       <PagedList
         {...progress}
@@ -67,13 +71,13 @@ export function PlanListScreen(): ReactElement {
         }}
         onClearFilters={search ? () => setSearch('') : undefined}
         empty={
-          <Blank
-            glyph={CalendarClock}
+          <EmptyView
+            icon={CalendarClock}
             title="No plans yet"
             message="A plan raises a work order for a machine every so many days or running hours."
           >
             <Button look="tinted" label="Add a plan" onPress={add} />
-          </Blank>
+          </EmptyView>
         }
       />
     </PlantPage>

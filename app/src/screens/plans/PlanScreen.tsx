@@ -2,28 +2,28 @@ import {ACTIVE_STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {generateNow, planWriter} from '../../api/plans/planCalls';
-import {AbsentRecord} from '../../components/plant/AbsentRecord';
-import {AskThenCall} from '../../components/plant/AskThenCall';
+import {MissingRecord} from '../../components/plant/MissingRecord';
+import {ConfirmAction} from '../../components/plant/ConfirmAction';
 import {assetLine} from '../../components/plant/AssetChooser';
-import {AssetMark, PriorityMark} from '../../components/plant/Marks';
+import {AssetStatusBadge, PriorityBadge} from '../../components/plant/Badges';
 import {OrderCard} from '../../components/plant/OrderCard';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {PushedProps} from '../../components/plant/routing';
 import {Banner} from '../../components/ui/Banner';
 import {Button} from '../../components/ui/Buttons';
 import {Column, Row} from '../../components/ui/Flex';
-import {GlyphTile} from '../../components/ui/Glyph';
-import {Factory, Pencil, Play, Square, Trash, Users} from '../../components/ui/glyphs';
+import {IconTile} from '../../components/ui/AppIcon';
+import {Factory, Pencil, Play, Square, Trash, Users} from '../../components/ui/icons';
 import {OptionRow} from '../../components/ui/OptionRow';
-import {GlyphLine} from '../../components/ui/Pill';
+import {IconLine} from '../../components/ui/Pill';
 import {type Fact, Facts, Section} from '../../components/ui/Section';
 import {showToast} from '../../components/ui/toasts';
 import {Toggle} from '../../components/ui/Toggles';
-import {Txt} from '../../components/ui/Txt';
+import {AppText} from '../../components/ui/AppText';
 import {useOrderList} from '../../data/orderHooks';
-import {useAttempt} from '../../data/useAttempt';
+import {useAsyncAction} from '../../data/useAsyncAction';
 import {useNow} from '../../data/useNow';
-import {useWorkspace} from '../../data/workspaceHooks';
+import {useUserSession} from '../../data/sessionHooks';
 import {clockText, whenText} from '../../format/dates';
 import {meterText} from '../../format/numbers';
 import {counted, subjectOf} from '../../format/words';
@@ -48,9 +48,9 @@ const factsOf = (plan: ShownPlan): Fact[] => [
 
 function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactElement {
   const navigation = useNavigation();
-  const {http, mirror, store} = useWorkspace();
-  const generating = useAttempt();
-  const switching = useAttempt();
+  const {client, cacheSync, store} = useUserSession();
+  const generating = useAsyncAction();
+  const switching = useAsyncAction();
   const [deleting, setDeleting] = useState(false);
   const {id, asset} = plan;
   const now = useNow();
@@ -61,9 +61,9 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
 
   const generate = (): Promise<void> =>
     generating.run('No order was generated', async () => {
-      const order = await generateNow(http, id);
+      const order = await generateNow(client, id);
       store.dispatch(ordersSeen([order]));
-      await mirror.refreshQuietly('plans');
+      await cacheSync.refreshQuietly('plans');
       showToast({
         tone: 'success',
         title: 'Order generated',
@@ -74,15 +74,15 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
 
   const setActive = (active: boolean): Promise<void> =>
     switching.run('Not saved', async () => {
-      await planWriter(http).change(id, {active});
-      await mirror.refreshQuietly('plans');
+      await planWriter(client).change(id, {active});
+      await cacheSync.refreshQuietly('plans');
     });
 
   async function remove(): Promise<void> {
-    await planWriter(http).remove(id);
+    await planWriter(client).remove(id);
     navigation.goBack();
     showToast({tone: 'success', title: 'Plan deleted'});
-    await mirror.refreshQuietly('plans');
+    await cacheSync.refreshQuietly('plans');
   }
 
   return (
@@ -95,7 +95,7 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
         <Button
           look="white"
           label="Edit"
-          glyph={Pencil}
+          icon={Pencil}
           onPress={() => navigation.navigate('PlanForm', {id})}
         />
       }
@@ -104,7 +104,7 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
           <Button
             large
             label="Generate now"
-            glyph={Play}
+            icon={Play}
             busy={generating.busy}
             onPress={generate}
           />
@@ -112,18 +112,18 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
       }
     >
       <Column gap="sm">
-        <Txt kind="title" heading={2}>
+        <AppText kind="title" heading={2}>
           {plan.title}
-        </Txt>
+        </AppText>
         <Row wrap>
           <PlanMark plan={plan} />
-          <PriorityMark priority={plan.priority} />
+          <PriorityBadge priority={plan.priority} />
         </Row>
       </Column>
       {plan.stranded && (
         <Banner
           tone="amber"
-          glyph={Users}
+          icon={Users}
           title={`${plan.technicianName} can no longer take work`}
           message="New orders stay unassigned until you edit the plan and choose someone else."
         />
@@ -133,17 +133,17 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
           flush
           label={asset.name}
           detail={assetLine(asset)}
-          leading={<GlyphTile shape={Factory} />}
-          trailing={<AssetMark status={asset.status} />}
+          leading={<IconTile shape={Factory} />}
+          trailing={<AssetStatusBadge status={asset.status} />}
           onPress={() => navigation.navigate('Asset', {id: asset.id})}
         />
       )}
       {unfinished && (
         <Section ruled title="Its current order">
           <OrderCard order={unfinished} now={now} />
-          <Txt kind="meta" quiet>
+          <AppText kind="meta" quiet>
             The plan raises no other until this one is resolved or cancelled.
-          </Txt>
+          </AppText>
         </Section>
       )}
       <Section ruled title="Schedule">
@@ -157,22 +157,17 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
       </Section>
       <Section ruled title="Checklist">
         {plan.checklist.map((item, index) => (
-          <GlyphLine key={index} glyph={Square} kind="body" color={colors.ink}>
+          <IconLine key={index} icon={Square} kind="body" color={colors.ink}>
             {item}
-          </GlyphLine>
+          </IconLine>
         ))}
-        {plan.checklist.length === 0 && <Txt quiet>This plan has no checklist.</Txt>}
+        {plan.checklist.length === 0 && <AppText quiet>This plan has no checklist.</AppText>}
       </Section>
       <Row>
-        <Button
-          look="caution"
-          label="Delete plan"
-          glyph={Trash}
-          onPress={() => setDeleting(true)}
-        />
+        <Button look="caution" label="Delete plan" icon={Trash} onPress={() => setDeleting(true)} />
       </Row>
       {deleting && (
-        <AskThenCall
+        <ConfirmAction
           title={`Delete ${plan.title}?`}
           message="It generates no more orders. Those that it has generated stay."
           label="Delete"
@@ -189,6 +184,6 @@ export function PlanScreen({route}: PushedProps<'Plan'>): ReactElement {
   return plan ? (
     <PlanPage key={plan.id} plan={plan} refresh={fetching.refresh} />
   ) : (
-    <AbsentRecord title="Plan" {...fetching} />
+    <MissingRecord title="Plan" {...fetching} />
   );
 }

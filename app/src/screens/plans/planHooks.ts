@@ -1,13 +1,13 @@
 import {type Asset, canTakeWork, meterReached, type Plan} from '@mmt/domain';
 import {useMemo} from 'react';
-import {failureOf} from '../../api/Http';
+import {failureOf} from '../../api/ApiClient';
 import {type PlanScope, useOnePlanQuery, usePlanListQuery} from '../../api/plans/planCalls';
 import {fetchingOf} from '../../data/fetchingOf';
-import type {Fetching} from '../../data/useMirrored';
+import type {Fetching} from '../../data/useCachedTopic';
 import {useNow} from '../../data/useNow';
-import {usePersonal} from '../../data/workspaceHooks';
+import {useStoreSelector} from '../../data/sessionHooks';
 import {shelvedAsset} from '../../redux/assetsSlice';
-import {peopleOf} from '../../sync/lookups';
+import {usersOf} from '../../sync/lookups';
 
 /** A plan with what the device knows of its machine and its technician. */
 export interface ShownPlan extends Plan {
@@ -34,8 +34,8 @@ function stateOf(plan: Plan, asset: Asset | undefined, now: string): ShownPlan['
 export const generates = ({state}: ShownPlan): boolean => state === 'upcoming' || state === 'due';
 
 function useShowPlan(): (plan: Plan) => ShownPlan {
-  const shelves = usePersonal(state => state.assets);
-  const people = usePersonal(peopleOf);
+  const shelves = useStoreSelector(state => state.assets);
+  const people = useStoreSelector(usersOf);
   const now = useNow();
   return useMemo(
     () => plan => {

@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {failureText} from '../../api/Http';
+import {failureText} from '../../api/ApiClient';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {Button} from '../../components/ui/Buttons';
 import {Column, Row} from '../../components/ui/Flex';
-import {Image} from '../../components/ui/glyphs';
-import {Txt} from '../../components/ui/Txt';
+import {Image} from '../../components/ui/icons';
+import {AppText} from '../../components/ui/AppText';
 import {readLabelPhoto} from '../../device/labelPhoto';
 import {colors} from '../../theme/tokens';
 import {startSightings} from './sightings';
@@ -48,9 +48,9 @@ export function Scanner(props: ScannerProps): ReactElement {
   return (
     <PlantPage form title={props.title} subtitle={props.subtitle}>
       <Column style={styles.lane}>
-        <Txt kind="lead" centred>
+        <AppText kind="lead" centred>
           {props.instruction}
-        </Txt>
+        </AppText>
         <Viewfinder
           active={listening}
           verdict={scanning.verdict}
@@ -61,9 +61,9 @@ export function Scanner(props: ScannerProps): ReactElement {
         />
         <Row aria-hidden gap="md">
           <View style={styles.rule} />
-          <Txt kind="meta" quiet>
+          <AppText kind="meta" quiet>
             or
-          </Txt>
+          </AppText>
           <View style={styles.rule} />
         </Row>
         <TagEntry
@@ -74,7 +74,7 @@ export function Scanner(props: ScannerProps): ReactElement {
         {readLabelPhoto && (
           <Button
             look="white"
-            glyph={Image}
+            icon={Image}
             label="Use a photo of the label"
             onPress={() => takePhoto(scanning)}
           />

@@ -3,7 +3,7 @@ import {Keyboard, Platform, StyleSheet, type TextInput} from 'react-native';
 import {Button} from '../../components/ui/Buttons';
 import {FieldNote} from '../../components/ui/FieldFrame';
 import {Column, Row} from '../../components/ui/Flex';
-import {TextBox} from '../../components/ui/TextBox';
+import {InputField} from '../../components/ui/InputField';
 import {useStrayKeys} from '../../device/useStrayKeys';
 
 interface TagEntryProps {
@@ -32,7 +32,7 @@ export function TagEntry({submitLabel, listening, onTag}: TagEntryProps): ReactE
     <Column gap="xs">
       <Row style={styles.row}>
         <Column fill>
-          <TextBox
+          <InputField
             ref={field}
             label="Tag"
             placeholder="As printed on the label"

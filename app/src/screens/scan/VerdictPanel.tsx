@@ -2,23 +2,23 @@ import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, ActivityIndicator, StyleSheet} from 'react-native';
 import {Button} from '../../components/ui/Buttons';
 import {Column, Row} from '../../components/ui/Flex';
-import {Glyph} from '../../components/ui/Glyph';
-import {CircleAlert, CircleCheck, TriangleAlert} from '../../components/ui/glyphs';
-import {Txt} from '../../components/ui/Txt';
+import {AppIcon} from '../../components/ui/AppIcon';
+import {CircleAlert, CircleCheck, TriangleAlert} from '../../components/ui/icons';
+import {AppText} from '../../components/ui/AppText';
 import {colors, space, tones} from '../../theme/tokens';
 import type {Verdict} from './verdicts';
 
 const LOOKS = {
-  right: {fill: colors.success, text: colors.white, glyph: CircleCheck},
-  wrong: {fill: colors.error, text: colors.white, glyph: TriangleAlert},
-  unsure: {fill: tones.amber.fill, text: colors.ink, glyph: CircleAlert},
-  waiting: {fill: colors.tint, text: colors.ink, glyph: undefined},
+  right: {fill: colors.success, text: colors.white, icon: CircleCheck},
+  wrong: {fill: colors.error, text: colors.white, icon: TriangleAlert},
+  unsure: {fill: tones.amber.fill, text: colors.ink, icon: CircleAlert},
+  waiting: {fill: colors.tint, text: colors.ink, icon: undefined},
 };
 
 /** Large and in solid colour, to be read at arm's length. */
 export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
   const {tone, title, message = '', actions = []} = verdict;
-  const {fill, text, glyph} = LOOKS[tone];
+  const {fill, text, icon} = LOOKS[tone];
   const right = tone === 'right';
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
@@ -29,19 +29,19 @@ export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
     <Column gap="sm" style={[styles.panel, right && styles.whole, {backgroundColor: fill}]}>
       <Column role="alert" gap="xs">
         <Heading gap="md" style={styles.heading}>
-          {glyph ? (
-            <Glyph shape={glyph} size={right ? 88 : 36} color={text} />
+          {icon ? (
+            <AppIcon shape={icon} size={right ? 88 : 36} color={text} />
           ) : (
             <ActivityIndicator aria-hidden color={colors.primary} />
           )}
-          <Txt kind={right ? 'display' : glyph ? 'title' : 'lead'} centred={right} color={text}>
+          <AppText kind={right ? 'display' : icon ? 'title' : 'lead'} centred={right} color={text}>
             {title}
-          </Txt>
+          </AppText>
         </Heading>
         {message ? (
-          <Txt kind={right ? 'section' : 'input'} centred={right} color={text}>
+          <AppText kind={right ? 'section' : 'input'} centred={right} color={text}>
             {message}
-          </Txt>
+          </AppText>
         ) : null}
       </Column>
       {actions.length > 0 && (

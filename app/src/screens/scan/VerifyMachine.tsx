@@ -3,13 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import type {PushedProps} from '../../components/plant/routing';
-import {Blank, LoadFailed} from '../../components/ui/Blank';
-import {ShieldCheck} from '../../components/ui/glyphs';
-import {Placeholders} from '../../components/ui/Placeholders';
+import {EmptyView, LoadFailed} from '../../components/ui/EmptyView';
+import {ShieldCheck} from '../../components/ui/icons';
+import {SkeletonCards} from '../../components/ui/SkeletonCards';
 import {useTagLookup} from '../../data/assetHooks';
 import {useOrder} from '../../data/orderHooks';
 import {statusChange} from '../../data/statusChange';
-import {useMe, useWorkspace} from '../../data/workspaceHooks';
+import {useMe, useUserSession} from '../../data/sessionHooks';
 import {orderName} from '../../format/words';
 import {assetScannedFor} from '../../sync/lookups';
 import {Scanner} from './Scanner';
@@ -23,7 +23,7 @@ const VERDICT_STAYS_MS = 1400;
 
 function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): ReactElement {
   const navigation = useNavigation<PushedProps<'Scan'>['navigation']>();
-  const {queue, store} = useWorkspace();
+  const {queue, store} = useUserSession();
   const me = useMe();
   const lookUp = useTagLookup();
 
@@ -89,13 +89,13 @@ export function VerifyMachine(props: {orderId: string; thenStart: boolean}): Rea
   return (
     <PlantPage title={TITLE}>
       {order || missing ? (
-        <Blank
-          glyph={ShieldCheck}
+        <EmptyView
+          icon={ShieldCheck}
           title="Nothing to verify"
           message="An assignee or a manager can verify the machine while its order is active."
         />
       ) : loading ? (
-        <Placeholders count={1} />
+        <SkeletonCards count={1} />
       ) : (
         <LoadFailed message={error} onRetry={refresh} />
       )}

@@ -1,10 +1,10 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, GlyphButton} from '../../components/ui/Buttons';
+import {Button, IconButton} from '../../components/ui/Buttons';
 import {Column} from '../../components/ui/Flex';
-import {Glyph} from '../../components/ui/Glyph';
-import {CameraOff, Flashlight} from '../../components/ui/glyphs';
-import {Txt} from '../../components/ui/Txt';
+import {AppIcon} from '../../components/ui/AppIcon';
+import {CameraOff, Flashlight} from '../../components/ui/icons';
+import {AppText} from '../../components/ui/AppText';
 import {type CameraState, CameraView, openCameraSettings} from '../../device/CameraView';
 import {colors, radii, space} from '../../theme/tokens';
 import {VerdictPanel} from './VerdictPanel';
@@ -39,13 +39,13 @@ function Trouble({state, onRetry}: {state: CameraState; onRetry(): void}): React
   const settings = state === 'denied' && openCameraSettings;
   return (
     <Column gap="sm" style={styles.trouble}>
-      <Glyph shape={CameraOff} size={30} color={colors.onViewfinder} />
-      <Txt kind="lead" role="status" centred color={colors.white}>
+      <AppIcon shape={CameraOff} size={30} color={colors.onViewfinder} />
+      <AppText kind="lead" role="status" centred color={colors.white}>
         {TROUBLES[state]?.title}
-      </Txt>
-      <Txt kind="small" centred color={colors.onViewfinder}>
+      </AppText>
+      <AppText kind="small" centred color={colors.onViewfinder}>
         {TROUBLES[state]?.advice}
-      </Txt>
+      </AppText>
       {settings ? (
         <Button label="Open Settings" onPress={settings} />
       ) : (
@@ -91,19 +91,19 @@ export function Viewfinder({active, verdict, ...listeners}: ViewfinderProps): Re
             <View key={index} style={[styles.corner, corner]} />
           ))}
           {active && camera.state === 'starting' && (
-            <Txt kind="small" centred color={colors.onViewfinder}>
+            <AppText kind="small" centred color={colors.onViewfinder}>
               Starting the camera…
-            </Txt>
+            </AppText>
           )}
         </View>
       )}
       {camera.hasTorch && (
-        <GlyphButton
+        <IconButton
           bare
           role="switch"
           aria-checked={torch}
           label="Torch"
-          glyph={Flashlight}
+          icon={Flashlight}
           color={torch ? colors.primary : colors.white}
           onPress={() => setTorch(!torch)}
           style={[styles.torch, torch && styles.torchOn]}

@@ -1,8 +1,8 @@
 import type {Asset, VerifyInput} from '@mmt/domain';
 import {useEffect, useRef, useState} from 'react';
-import {failureText} from '../../api/Http';
-import {useWorkspace} from '../../data/workspaceHooks';
-import {buzz} from '../../device/buzz';
+import {failureText} from '../../api/ApiClient';
+import {useUserSession} from '../../data/sessionHooks';
+import {vibrate} from '../../device/vibrate';
 import {assetWithTag} from '../../sync/lookups';
 import type {Verdict} from './verdicts';
 
@@ -32,7 +32,7 @@ export interface Scanning {
 
 /** Runs `judge` on each scan. The newest wins, so a slow look-up never holds up the next label. */
 export function useScanning(judge: Judge): Scanning {
-  const {store} = useWorkspace();
+  const {store} = useUserSession();
   const [verdict, setVerdict] = useState<Verdict>();
   const [accepted, setAccepted] = useState(false);
   // Frames arrive faster than renders, so the gate is a ref.
@@ -51,7 +51,7 @@ export function useScanning(judge: Judge): Scanning {
   const say = (next: Verdict): void => {
     setVerdict(next);
     if (next.tone === 'wrong' || next.tone === 'unsure') {
-      buzz(false);
+      vibrate(false);
     }
   };
 
@@ -69,7 +69,7 @@ export function useScanning(judge: Judge): Scanning {
         say,
         accept() {
           shut(true);
-          buzz(true);
+          vibrate(true);
         },
       });
     } catch (error) {

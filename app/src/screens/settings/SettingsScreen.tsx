@@ -2,21 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {GlassPanel} from '../../components/ui/Glass';
-import {GlyphTile} from '../../components/ui/Glyph';
-import {CloudUpload} from '../../components/ui/glyphs';
+import {IconTile} from '../../components/ui/AppIcon';
+import {CloudUpload} from '../../components/ui/icons';
 import {OptionRow} from '../../components/ui/OptionRow';
 import {Avatar} from '../../components/ui/Pill';
 import {Facts, Section} from '../../components/ui/Section';
 import {useQueued} from '../../data/queueHooks';
-import {useMe, useMoney, useOrganization, useWorkspace} from '../../data/workspaceHooks';
+import {useMe, useMoney, useOrganization, useUserSession} from '../../data/sessionHooks';
 import {capitalized, counted} from '../../format/words';
 import {NameSheet} from './components/NameSheet';
-import {NoticeToggles} from './components/NoticeToggles';
+import {NotificationToggles} from './components/NotificationToggles';
 import {WaysOut} from './components/WaysOut';
 
 export function SettingsScreen({children}: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
-  const {address} = useWorkspace().http;
+  const {address} = useUserSession().client;
   const me = useMe();
   const money = useMoney();
   const {name, currency, timeZone} = useOrganization();
@@ -37,12 +37,12 @@ export function SettingsScreen({children}: PropsWithChildren): ReactElement {
           flush
           label="Sync"
           detail={unsent > 0 ? `${counted(unsent, 'change')} not sent yet` : 'Everything is sent'}
-          leading={<GlyphTile shape={CloudUpload} size={48} tone={unsent > 0 ? 'amber' : 'blue'} />}
+          leading={<IconTile shape={CloudUpload} size={48} tone={unsent > 0 ? 'amber' : 'blue'} />}
           onPress={() => navigation.navigate('Sync')}
         />
       </GlassPanel>
       {children}
-      <NoticeToggles />
+      <NotificationToggles />
       <Section title="Organization">
         <GlassPanel>
           <Facts

@@ -6,14 +6,14 @@ import {PlantPage} from '../../components/plant/PlantPage';
 import {RequestSections, useRequestForm} from '../../components/plant/RequestForm';
 import type {PushedProps} from '../../components/plant/routing';
 import {Banner} from '../../components/ui/Banner';
-import {Blank} from '../../components/ui/Blank';
-import {CircleCheck} from '../../components/ui/glyphs';
-import {useWorkspace} from '../../data/workspaceHooks';
+import {EmptyView} from '../../components/ui/EmptyView';
+import {CircleCheck} from '../../components/ui/icons';
+import {useUserSession} from '../../data/sessionHooks';
 import type {QueueEntry} from '../../redux/queueSlice';
 
 function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const {description, photoIds = []} = request;
   const form = useRequestForm(
     {...request, id: entry.orderId, description: description ?? '', photoIds},
@@ -31,14 +31,14 @@ function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}):
 }
 
 export function ResendRequestScreen({route}: PushedProps<'ResendRequest'>): ReactElement {
-  const {store} = useWorkspace();
+  const {store} = useUserSession();
   const [entry] = useState(() => store.getState().queue[route.params.entryId]);
   return entry?.change?.type === 'raise' && entry.state === 'refused' ? (
     <ResendForm entry={entry} request={entry.change.body} />
   ) : (
     <PlantPage title="Edit request">
-      <Blank
-        glyph={CircleCheck}
+      <EmptyView
+        icon={CircleCheck}
         title="Nothing to edit"
         message="This request has been sent or discarded."
       />

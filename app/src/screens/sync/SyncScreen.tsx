@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 import {PlantPage} from '../../components/plant/PlantPage';
 import {Banner} from '../../components/ui/Banner';
-import {Blank} from '../../components/ui/Blank';
+import {EmptyView} from '../../components/ui/EmptyView';
 import {Button} from '../../components/ui/Buttons';
-import {CircleCheck, WifiOff} from '../../components/ui/glyphs';
+import {CircleCheck, WifiOff} from '../../components/ui/icons';
 import {PagedList} from '../../components/ui/PagedList';
 import {needsAttention, useQueued} from '../../data/queueHooks';
-import {useAttempt} from '../../data/useAttempt';
-import {useOnline, useWorkspace} from '../../data/workspaceHooks';
+import {useAsyncAction} from '../../data/useAsyncAction';
+import {useOnline, useUserSession} from '../../data/sessionHooks';
 import {QueuedPanel} from './components/QueuedPanel';
 
 export function SyncScreen(): ReactElement {
-  const workspace = useWorkspace();
+  const session = useUserSession();
   const online = useOnline();
-  const {busy, run} = useAttempt();
+  const {busy, run} = useAsyncAction();
   const entries = useQueued();
   const notSent = entries.filter(needsAttention);
   const waiting = entries.filter(entry => entry.state === 'waiting');
@@ -27,7 +27,7 @@ export function SyncScreen(): ReactElement {
         !online && (
           <Banner
             tone="amber"
-            glyph={WifiOff}
+            icon={WifiOff}
             title="Offline"
             message="What you do is kept on this device, and sent when the server can be reached."
           />
@@ -39,7 +39,7 @@ export function SyncScreen(): ReactElement {
             look="white"
             label="Try now"
             busy={busy}
-            onPress={() => run('Could not sync', () => workspace.syncNow())}
+            onPress={() => run('Could not sync', () => session.syncNow())}
           />
         )
       }
@@ -54,8 +54,8 @@ export function SyncScreen(): ReactElement {
           />
         )}
         empty={
-          <Blank
-            glyph={CircleCheck}
+          <EmptyView
+            icon={CircleCheck}
             tone="green"
             title="Everything is sent"
             message="Nothing is waiting on this device."

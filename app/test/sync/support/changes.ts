@@ -14,6 +14,6 @@ export function keepPhotos(device, count: number): string[] {
 export async function raiseOn(device, assetId: string, fields = {}) {
   const id = randomUUID();
   const body = {id, assetId, title: 'Oil leak', category: 'other', machineDown: false, ...fields};
-  await device.workspace.queue.submit(id, {type: 'raise', body});
+  await device.session.queue.submit(id, {type: 'raise', body});
   return id;
 }

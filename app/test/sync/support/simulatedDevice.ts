@@ -3,14 +3,14 @@ import WebSocket from 'ws';
 import {eventually} from '../../../../testing/harness';
 import type {DevicePorts} from '../../../src/sync/devicePorts';
 import {queueOf} from '../../../src/sync/lookups';
-import {Workspace} from '../../../src/sync/Workspace';
+import {UserSession} from '../../../src/sync/UserSession';
 
 /** A phone's hardware in memory, under the app's real queue, store and sender. */
 export class SimulatedDevice {
   readonly disks = new Map<string, Map<string, string>>();
   readonly photos = new Map<string, Buffer>();
   readonly toasts = [];
-  workspace: Workspace;
+  session: UserSession;
   person;
   /** The server ended the sign-in. */
   signedOut = false;
@@ -29,21 +29,21 @@ export class SimulatedDevice {
     this.person = person;
     this.signedOut = false;
     const keys = {address: this.address, token: person.token, userId: person.id};
-    const workspace = new Workspace(keys, this.ports(this.run), () => {
-      this.signedOut ||= workspace === this.workspace;
+    const session = new UserSession(keys, this.ports(this.run), () => {
+      this.signedOut ||= session === this.session;
     });
-    this.workspace = workspace;
-    await workspace.open();
+    this.session = session;
+    await session.open();
     return this;
   }
 
   async kill() {
     this.run += 1;
-    await this.workspace?.close(false);
+    await this.session?.close(false);
   }
 
   get state() {
-    return this.workspace.store.getState();
+    return this.session.store.getState();
   }
 
   get entries() {
@@ -51,12 +51,12 @@ export class SimulatedDevice {
   }
 
   get orders() {
-    return [...this.workspace.replayer.orders(this.state).values()];
+    return [...this.session.replayer.orders(this.state).values()];
   }
 
   caughtUp() {
     return eventually('the device to catch up', async () => {
-      await this.workspace.mirror.catchUp();
+      await this.session.cacheSync.catchUp();
       return this.state.assets.complete;
     });
   }
@@ -70,7 +70,7 @@ export class SimulatedDevice {
   private ports(run: number): DevicePorts {
     const alive = () => run === this.run;
     return {
-      diskOf: userId => {
+      storageOf: userId => {
         const disk = this.disks.get(userId) ?? new Map();
         this.disks.set(userId, disk);
         return {
@@ -85,7 +85,7 @@ export class SimulatedDevice {
           removeMany: async keys => keys.forEach(key => alive() && disk.delete(key)),
         };
       },
-      readWholeDisk: async userId => Object.fromEntries(this.disks.get(userId) ?? []),
+      readWholeStorage: async userId => Object.fromEntries(this.disks.get(userId) ?? []),
       newId: randomUUID,
       photoPart: async id =>
         this.photos.has(id) ? new File([this.photos.get(id)], 'image.jpg') : null,

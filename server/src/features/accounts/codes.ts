@@ -1,7 +1,7 @@
 import {randomBytes, randomInt} from 'node:crypto';
-import {HOUR_MS, MINUTE_MS, Refusal} from '@mmt/domain';
-import type {AccountWrite} from '../../db/plant';
-import type {WholeDb} from '../../db/tables';
+import {HOUR_MS, MINUTE_MS, DomainError} from '@mmt/domain';
+import type {AccountWrite} from '../../db/orgContext';
+import type {UnscopedDb} from '../../db/tables';
 import {digestOf} from '../../http/sessions';
 
 const LIFE_MS = 10 * MINUTE_MS;
@@ -27,7 +27,7 @@ export async function issueCode({db, now}: AccountWrite, email: string): Promise
     .execute();
   if ((earlier[CODES_AN_HOUR - 1]?.createdAt ?? '') > before(now, HOUR_MS)) {
     const message = `This address has had ${CODES_AN_HOUR} codes in the last hour. Use the latest, or try again later.`;
-    throw new Refusal(429, 'too_often', message);
+    throw new DomainError(429, 'too_often', message);
   }
   const position = (earlier[0]?.position ?? 0) + 1;
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -40,7 +40,7 @@ export async function issueCode({db, now}: AccountWrite, email: string): Promise
 }
 
 /** A code that could not be sent neither counts against the address nor replaces its last one. */
-export async function withdrawCode(db: WholeDb, {email, position}: IssuedCode): Promise<void> {
+export async function withdrawCode(db: UnscopedDb, {email, position}: IssuedCode): Promise<void> {
   await db
     .deleteFrom('signInCodes')
     .where('email', '=', email)
@@ -53,9 +53,9 @@ export async function spendCode(
   {db, now}: AccountWrite,
   email: string,
   code: string,
-): Promise<Refusal | null> {
-  const refusal = (message: string): Refusal =>
-    new Refusal(401, 'wrong_code', message, {fields: {code: message}});
+): Promise<DomainError | null> {
+  const refusal = (message: string): DomainError =>
+    new DomainError(401, 'wrong_code', message, {fields: {code: message}});
   const latest = await db
     .selectFrom('signInCodes')
     .selectAll()
@@ -81,7 +81,7 @@ export async function spendCode(
   return refusal(`That code is not right. ${next}`);
 }
 
-export async function forgetOldCodes(db: WholeDb, now: Date): Promise<void> {
+export async function forgetOldCodes(db: UnscopedDb, now: Date): Promise<void> {
   await db
     .deleteFrom('signInCodes')
     .where('createdAt', '<', before(now.toISOString(), HOUR_MS))

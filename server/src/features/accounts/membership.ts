@@ -1,14 +1,14 @@
 import {randomBytes} from 'node:crypto';
-import {notFound, type Organization, type OrganizationInput, Refusal} from '@mmt/domain';
-import {confine} from '../../db/confine';
-import {type AccountWrite, lockPlant} from '../../db/plant';
+import {notFound, type Organization, type OrganizationInput, DomainError} from '@mmt/domain';
+import {scopeToOrg} from '../../db/scopeToOrg';
+import {type AccountWrite, lockOrg} from '../../db/orgContext';
 import type {Row} from '../../db/tables';
-import {activeManagerIds} from '../people/members';
+import {activeManagerIds} from '../users/userRows';
 import {accountById} from './profiles';
 
 type Place = Pick<Row<'users'>, 'orgId' | 'role' | 'hourlyRate'>;
 
-const refused = (message: string): Refusal => new Refusal(409, 'not_allowed', message);
+const refused = (message: string): DomainError => new DomainError(409, 'not_allowed', message);
 
 async function move({db, signals}: AccountWrite, user: Row<'users'>, place: Place): Promise<void> {
   await db.updateTable('users').set(place).where('id', '=', user.id).execute();
@@ -70,8 +70,8 @@ export async function leaveOrganization(write: AccountWrite, userId: string): Pr
   if (!orgId) {
     throw refused('You do not belong to an organization.');
   }
-  await lockPlant(write.db, orgId);
-  const db = confine(write.db, orgId);
+  await lockOrg(write.db, orgId);
+  const db = scopeToOrg(write.db, orgId);
   const user = await accountById(write.db, userId);
   if (user.hasHistory) {
     throw refused(

@@ -3,13 +3,13 @@ import {
   organizationSchema,
   type Profile,
   profileSchema,
-  selfPatch,
+  profilePatch,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
-import {type AccountWrite, type Backend, writeAccounts} from '../../db/plant';
-import {answerOnce} from '../../http/answers';
-import {ANY_ACCOUNT, type Api, byId} from '../../http/shapes';
-import {namedAs} from '../people/members';
+import {type AccountWrite, type Backend, writeAccounts} from '../../db/orgContext';
+import {replyOnce} from '../../http/idempotency';
+import {ANY_ACCOUNT, type Api, byId} from '../../http/schemas';
+import {namedAs} from '../users/userRows';
 import {acceptInvite, foundOrganization, leaveOrganization} from './membership';
 import {profileOf} from './profiles';
 
@@ -18,9 +18,9 @@ const response = {200: profileSchema};
 export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Promise<void> {
   const commit = <T>(reply: FastifyReply, work: (write: AccountWrite) => Promise<T>): Promise<T> =>
     writeAccounts(backend, write =>
-      answerOnce(
+      replyOnce(
         write,
-        reply.request.answerKey,
+        reply.request.idempotencyKey,
         () => reply.statusCode,
         () => work(write),
       ),
@@ -40,7 +40,7 @@ export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Pr
 
   app.patch(
     '/me',
-    {config: ANY_ACCOUNT, schema: {summary: 'Change my profile', body: selfPatch, response}},
+    {config: ANY_ACCOUNT, schema: {summary: 'Change my profile', body: profilePatch, response}},
     ({caller, body: {name, pushToken, mutedNotices}}, reply) =>
       changeProfile(reply, async ({db, signals}) => {
         const muted = mutedNotices && JSON.stringify([...new Set(mutedNotices)]);
@@ -52,8 +52,8 @@ export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Pr
         if (name || muted) {
           signals.push({kind: 'account', userId: caller.id});
         }
-        if (name && caller.plant) {
-          signals.push({kind: 'stale', orgId: caller.plant.orgId, topic: 'people'});
+        if (name && caller.org) {
+          signals.push({kind: 'stale', orgId: caller.org.orgId, topic: 'people'});
         }
       }),
   );

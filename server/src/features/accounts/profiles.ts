@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type {Profile} from '@mmt/domain';
 import {sortKeyOf} from '../../db/paging';
-import type {AccountWrite} from '../../db/plant';
-import type {Row, WholeDb} from '../../db/tables';
-import {toSelf} from '../people/members';
+import type {AccountWrite} from '../../db/orgContext';
+import type {Row, UnscopedDb} from '../../db/tables';
+import {toCurrentUser} from '../users/userRows';
 
-export const accountById = (db: WholeDb, id: string): Promise<Row<'users'>> =>
+export const accountById = (db: UnscopedDb, id: string): Promise<Row<'users'>> =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 /** The account of an address, which its first sign-in creates. */
@@ -37,7 +37,7 @@ export async function accountFor({db}: AccountWrite, email: string): Promise<Row
   );
 }
 
-export const invitesFor = (db: WholeDb, email: string): Promise<Profile['invites']> =>
+export const invitesFor = (db: UnscopedDb, email: string): Promise<Profile['invites']> =>
   db
     .selectFrom('invites')
     .innerJoin('organizations', 'organizations.orgId', 'invites.orgId')
@@ -47,8 +47,8 @@ export const invitesFor = (db: WholeDb, email: string): Promise<Profile['invites
     .orderBy('invites.createdAt')
     .execute();
 
-export async function profileOf(db: WholeDb, userId: string): Promise<Profile> {
-  const user = toSelf(await accountById(db, userId));
+export async function profileOf(db: UnscopedDb, userId: string): Promise<Profile> {
+  const user = toCurrentUser(await accountById(db, userId));
   if (!user.orgId) {
     return {user, organization: null, invites: await invitesFor(db, user.email)};
   }

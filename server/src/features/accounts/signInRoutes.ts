@@ -1,7 +1,7 @@
-import {codeInput, codeRequestInput, Refusal, type SignedIn, signedInSchema} from '@mmt/domain';
-import {type AccountWrite, type Backend, writeAccounts} from '../../db/plant';
+import {codeInput, codeRequestInput, DomainError, type SignedIn, signedInSchema} from '@mmt/domain';
+import {type AccountWrite, type Backend, writeAccounts} from '../../db/orgContext';
 import {deactivated, openSession} from '../../http/sessions';
-import {ANY_ACCOUNT, type Api, NO_CONTENT, PUBLIC} from '../../http/shapes';
+import {ANY_ACCOUNT, type Api, NO_CONTENT, PUBLIC} from '../../http/schemas';
 import type {Mailer} from '../../mail';
 import {issueCode, spendCode, withdrawCode} from './codes';
 import {acceptInvite} from './membership';
@@ -41,7 +41,7 @@ export async function signInRoutes(
         await withdrawCode(backend.engine.db, issued);
         const message =
           'The mail server did not take the code. Check the address. If it is right, tell whoever runs this server.';
-        throw new Refusal(503, 'mail_failed', message);
+        throw new DomainError(503, 'mail_failed', message);
       }
       return reply.code(204).send();
     },
@@ -58,7 +58,7 @@ export async function signInRoutes(
         backend,
         async write => (await spendCode(write, email, code)) ?? signIn(write, email),
       );
-      if (outcome instanceof Refusal) {
+      if (outcome instanceof DomainError) {
         throw outcome;
       }
       return outcome;

@@ -1,6 +1,6 @@
 import {analyticsQuery, analyticsSchema} from '@mmt/domain';
-import {plantOf} from '../../http/access';
-import {type Api, MANAGERS} from '../../http/shapes';
+import {orgOf} from '../../http/access';
+import {type Api, MANAGERS} from '../../http/schemas';
 import {buildReport} from './report';
 import type {ReportThread} from './reportThread';
 
@@ -18,7 +18,7 @@ export async function analyticsRoutes(app: Api, {thread}: {thread?: ReportThread
       },
     },
     request =>
-      thread?.run({facts: plantOf(request), query: request.query}) ??
-      request.read(plant => buildReport(plant, request.query)),
+      thread?.run({facts: orgOf(request), query: request.query}) ??
+      request.read(org => buildReport(org, request.query)),
   );
 }

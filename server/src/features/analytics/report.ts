@@ -12,7 +12,7 @@ import {
   STATUSES,
 } from '@mmt/domain';
 import {type Expression, sql, type SqlBool} from 'kysely';
-import type {Plant} from '../../db/plant';
+import type {OrgContext} from '../../db/orgContext';
 import {type PeriodTally, dayTallyOf} from '../orders/orderTallies';
 
 const AMOUNTS = ['count', 'cents', 'resolved', 'resolutionMinutes'] as const;
@@ -35,7 +35,7 @@ function splitRange({from, to}: AnalyticsQuery): Months {
 
 /** The plant's figures come from its kept sums. One asset's orders are few enough to read. */
 async function talliesOf(
-  {db, timeZone}: Plant,
+  {db, timeZone}: OrgContext,
   query: AnalyticsQuery,
   range: Span,
 ): Promise<PeriodTally[]> {
@@ -71,7 +71,7 @@ async function talliesOf(
 
 /** Whole months come from the kept sums, and the two at the edges from a covering index. */
 async function costsByAsset(
-  {db, timeZone}: Plant,
+  {db, timeZone}: OrgContext,
   query: AnalyticsQuery,
 ): Promise<Analytics['byAsset']> {
   const {edges, after, before} = splitRange(query);
@@ -119,10 +119,10 @@ function sumsBy(
   return sums;
 }
 
-export async function buildReport(plant: Plant, query: AnalyticsQuery): Promise<Analytics> {
+export async function buildReport(org: OrgContext, query: AnalyticsQuery): Promise<Analytics> {
   const {from, to, assetId} = query;
-  const range = spanOfDays(from, to, plant.timeZone);
-  const tallies = await talliesOf(plant, query, range);
+  const range = spanOfDays(from, to, org.timeZone);
+  const tallies = await talliesOf(org, query, range);
   const total = (amount: Amount): number => tallies.reduce((sum, tally) => sum + tally[amount], 0);
   const countsOf = <Key extends string>(
     keys: readonly Key[],
@@ -133,7 +133,7 @@ export async function buildReport(plant: Plant, query: AnalyticsQuery): Promise<
   };
   const centsByMonth = sumsBy(tallies, 'cents', tally => tally.period.slice(0, 7));
 
-  const orders = plant.db.selectFrom('orders');
+  const orders = org.db.selectFrom('orders');
   const preventive = await (assetId ? orders.where('assetId', '=', assetId) : orders)
     .select([
       sql<number>`count(*)`.as('due'),
@@ -151,7 +151,7 @@ export async function buildReport(plant: Plant, query: AnalyticsQuery): Promise<
     byPriority: countsOf(PRIORITIES, 'priority'),
     meanResolutionMinutes: resolved > 0 ? Math.round(total('resolutionMinutes') / resolved) : null,
     totalCost: fromCents(total('cents')),
-    ...rankAssets(await costsByAsset(plant, query)),
+    ...rankAssets(await costsByAsset(org, query)),
     compliance: complianceOf(preventive.onTime, preventive.due),
     preventiveDue: preventive.due,
     preventiveOnTime: preventive.onTime,

@@ -1,11 +1,11 @@
 import {Worker} from 'node:worker_threads';
 import {type Analytics, type AnalyticsQuery, MINUTE_MS} from '@mmt/domain';
-import type {PlantFacts} from '../../db/plant';
+import type {OrgFacts} from '../../db/orgContext';
 import {type SideWorker, sideWorker} from '../../sideWorker';
 import {keepHeapSmall} from '../../smallHeap';
 
 export interface ReportJob {
-  facts: PlantFacts;
+  facts: OrgFacts;
   query: AnalyticsQuery;
 }
 

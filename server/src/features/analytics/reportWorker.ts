@@ -1,5 +1,5 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {readPlant} from '../../db/plant';
+import {readOrg} from '../../db/orgContext';
 import {openSqlite} from '../../db/sqlite';
 import {buildReport} from './report';
 import type {ReportJob} from './reportThread';
@@ -8,5 +8,5 @@ const engine = openSqlite(workerData, {readonly: true});
 
 // A failure ends the thread, which is how the server hears of it.
 parentPort?.on('message', async ({facts, query}: ReportJob) => {
-  parentPort?.postMessage(await readPlant(engine, facts, plant => buildReport(plant, query)));
+  parentPort?.postMessage(await readOrg(engine, facts, org => buildReport(org, query)));
 });

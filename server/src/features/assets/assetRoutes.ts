@@ -10,7 +10,7 @@ import {
 } from '@mmt/domain';
 import * as z from 'zod';
 import {hasWords, sortedPage} from '../../db/paging';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/shapes';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
 import {assetByTag, assetChanges, loadAsset, toAsset} from './assetRows';
 import {changeAsset, createAsset, recordMeter, removeAsset} from './assetWrites';
 
@@ -33,11 +33,11 @@ export async function assetRoutes(app: Api): Promise<void> {
       },
     },
     request =>
-      request.read(async plant => {
+      request.read(async org => {
         const {tag, q} = request.query;
-        let assets = plant.db.selectFrom('assets').selectAll().where(hasWords(q));
+        let assets = org.db.selectFrom('assets').selectAll().where(hasWords(q));
         if (tag !== undefined) {
-          assets = assets.where('id', '=', (await assetByTag(plant, tag))?.id ?? '');
+          assets = assets.where('id', '=', (await assetByTag(org, tag))?.id ?? '');
         }
         return sortedPage(assets, request.query, toAsset);
       }),
@@ -52,11 +52,11 @@ export async function assetRoutes(app: Api): Promise<void> {
         response: {200: assetChangesSchema},
       },
     },
-    request => request.read(plant => assetChanges(plant, request.query.since)),
+    request => request.read(org => assetChanges(org, request.query.since)),
   );
 
   app.get('/assets/:id', {schema: {summary: 'One asset', params: byId, response}}, request =>
-    request.read(plant => loadAsset(plant, request.params.id)),
+    request.read(org => loadAsset(org, request.params.id)),
   );
 
   app.post(
@@ -65,7 +65,7 @@ export async function assetRoutes(app: Api): Promise<void> {
       config: MANAGERS,
       schema: {summary: 'Add an asset', body: assetInput, response: {201: assetSchema}},
     },
-    ({body}, reply) => reply.code(201).commit(plant => createAsset(plant, body)),
+    ({body}, reply) => reply.code(201).commit(org => createAsset(org, body)),
   );
 
   app.patch(
@@ -79,7 +79,7 @@ export async function assetRoutes(app: Api): Promise<void> {
         response,
       },
     },
-    ({params, body}, reply) => reply.commit(plant => changeAsset(plant, params.id, body)),
+    ({params, body}, reply) => reply.commit(org => changeAsset(org, params.id, body)),
   );
 
   app.delete(
@@ -93,8 +93,8 @@ export async function assetRoutes(app: Api): Promise<void> {
       },
     },
     ({params}, reply) =>
-      reply.commit(async plant => {
-        const archived = await removeAsset(plant, params.id);
+      reply.commit(async org => {
+        const archived = await removeAsset(org, params.id);
         void reply.code(archived ? 200 : 204);
         return archived;
       }),
@@ -111,6 +111,6 @@ export async function assetRoutes(app: Api): Promise<void> {
       },
     },
     ({params, body}, reply) =>
-      reply.commit((plant, actor) => recordMeter(plant, actor, params.id, body)),
+      reply.commit((org, actor) => recordMeter(org, actor, params.id, body)),
   );
 }

@@ -10,9 +10,9 @@ import {
   tagKey,
 } from '@mmt/domain';
 import {sortKeyOf} from '../../db/paging';
-import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
+import {nextCount, type OrgContext, type OrgWrite} from '../../db/orgContext';
 import {prepared, preparedWrite} from '../../db/prepared';
-import {flag, type PlantDb, type Row} from '../../db/tables';
+import {flag, type OrgDb, type Row} from '../../db/tables';
 
 const CHANGES_A_PAGE = 2000;
 
@@ -31,24 +31,24 @@ export const toAsset = (row: Row<'assets'>): Asset => ({
   createdAt: row.createdAt,
 });
 
-const rowsById = prepared((db: PlantDb, id: string) =>
+const rowsById = prepared((db: OrgDb, id: string) =>
   db.selectFrom('assets').selectAll().where('id', '=', id),
 );
 
-const rowsByTag = prepared((db: PlantDb, keys: string[]) =>
+const rowsByTag = prepared((db: OrgDb, keys: string[]) =>
   db.selectFrom('assets').selectAll().where('tagKey', 'in', keys),
 );
 
-const insertAsset = preparedWrite((db: PlantDb, row: Row<'assets'>) =>
+const insertAsset = preparedWrite((db: OrgDb, row: Row<'assets'>) =>
   db.insertInto('assets').values(row),
 );
 
-const updateAsset = preparedWrite((db: PlantDb, id: string, fields: Partial<Row<'assets'>>) =>
+const updateAsset = preparedWrite((db: OrgDb, id: string, fields: Partial<Row<'assets'>>) =>
   db.updateTable('assets').set(fields).where('id', '=', id),
 );
 
 /** Null when the asset has no active order. */
-const worstActiveOrder = prepared((db: PlantDb, assetId: string) =>
+const worstActiveOrder = prepared((db: OrgDb, assetId: string) =>
   db
     .selectFrom('orders')
     .select(eb => eb.fn.max<number | null>('machineDown').as('down'))
@@ -56,13 +56,13 @@ const worstActiveOrder = prepared((db: PlantDb, assetId: string) =>
     .where('status', 'in', ACTIVE_STATUSES),
 );
 
-export async function findAsset({db}: Plant, id: string): Promise<Asset | undefined> {
+export async function findAsset({db}: OrgContext, id: string): Promise<Asset | undefined> {
   const [row] = await rowsById(db, id);
   return row && toAsset(row);
 }
 
-export async function loadAsset(plant: Plant, id: string): Promise<Asset> {
-  const asset = await findAsset(plant, id);
+export async function loadAsset(org: OrgContext, id: string): Promise<Asset> {
+  const asset = await findAsset(org, id);
   if (!asset) {
     throw notFound('asset');
   }
@@ -70,7 +70,7 @@ export async function loadAsset(plant: Plant, id: string): Promise<Asset> {
 }
 
 /** The asset that scanned or typed text stands for. */
-export async function assetByTag({db}: Plant, text: string): Promise<Asset | undefined> {
+export async function assetByTag({db}: OrgContext, text: string): Promise<Asset | undefined> {
   const rows = await rowsByTag(db, tagCandidates(text));
   const row = matchTag(text, key => rows.find(each => each.tagKey === key));
   return row && toAsset(row);
@@ -78,14 +78,14 @@ export async function assetByTag({db}: Plant, text: string): Promise<Asset | und
 
 /** Every change to an asset goes through here, so that its revision moves and devices hear of it. */
 export async function saveAsset(
-  plant: PlantWrite,
+  org: OrgWrite,
   before: Asset | null,
   changed: Asset,
 ): Promise<Asset> {
   if (JSON.stringify(before) === JSON.stringify(changed)) {
     return changed;
   }
-  const asset = {...changed, revision: await nextCount(plant, 'assetRevision')};
+  const asset = {...changed, revision: await nextCount(org, 'assetRevision')};
   const {id, orgId, ...fields} = asset;
   const row = {
     ...fields,
@@ -94,8 +94,8 @@ export async function saveAsset(
     sortKey: sortKeyOf(asset.name),
     words: searchKey(assetSearchText(asset)),
   };
-  await (before ? updateAsset(plant.db, id, row) : insertAsset(plant.db, {id, orgId, ...row}));
-  plant.signals.push({kind: 'asset', orgId, id});
+  await (before ? updateAsset(org.db, id, row) : insertAsset(org.db, {id, orgId, ...row}));
+  org.signals.push({kind: 'asset', orgId, id});
   return asset;
 }
 
@@ -110,17 +110,17 @@ function inOrderState(asset: Asset, [worst]: {down: number | null}[]): Asset {
 }
 
 /** The asset with the status that its orders give it. Archived overrides them. */
-export async function withOrderState({db}: Plant, asset: Asset): Promise<Asset> {
+export async function withOrderState({db}: OrgContext, asset: Asset): Promise<Asset> {
   return inOrderState(asset, await worstActiveOrder(db, asset.id));
 }
 
 /** Brings a stored asset into line with its orders. */
-export async function followOrders(plant: PlantWrite, id: string): Promise<void> {
-  const [asset, worst] = await Promise.all([loadAsset(plant, id), worstActiveOrder(plant.db, id)]);
-  await saveAsset(plant, asset, inOrderState(asset, worst));
+export async function followOrders(org: OrgWrite, id: string): Promise<void> {
+  const [asset, worst] = await Promise.all([loadAsset(org, id), worstActiveOrder(org.db, id)]);
+  await saveAsset(org, asset, inOrderState(asset, worst));
 }
 
-export async function assetChanges({db}: Plant, asked: number): Promise<AssetChanges> {
+export async function assetChanges({db}: OrgContext, asked: number): Promise<AssetChanges> {
   const {assetRevision} = await db
     .selectFrom('organizations')
     .select('assetRevision')

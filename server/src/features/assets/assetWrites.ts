@@ -11,12 +11,12 @@ import {
   taken,
   unmet,
 } from '@mmt/domain';
-import {nextCount, type PlantWrite} from '../../db/plant';
-import {reindexAsset} from '../orders/searchIndex';
+import {nextCount, type OrgWrite} from '../../db/orgContext';
+import {reindexAsset} from '../orderLists/searchIndex';
 import {generateMeterPlans} from '../plans/generate';
 import {loadAsset, saveAsset, withOrderState} from './assetRows';
 
-async function demandFreeTag({db}: PlantWrite, {id, tag}: Asset): Promise<void> {
+async function assertFreeTag({db}: OrgWrite, {id, tag}: Asset): Promise<void> {
   const holder = await db
     .selectFrom('assets')
     .select(['name', 'status'])
@@ -29,10 +29,10 @@ async function demandFreeTag({db}: PlantWrite, {id, tag}: Asset): Promise<void> 
   }
 }
 
-export async function createAsset(plant: PlantWrite, input: AssetInput): Promise<Asset> {
+export async function createAsset(org: OrgWrite, input: AssetInput): Promise<Asset> {
   const asset: Asset = {
     id: randomUUID(),
-    orgId: plant.orgId,
+    orgId: org.orgId,
     model: null,
     serial: null,
     ...input,
@@ -40,35 +40,31 @@ export async function createAsset(plant: PlantWrite, input: AssetInput): Promise
     hasActiveOrder: false,
     meterHours: null,
     revision: 0,
-    createdAt: plant.now,
+    createdAt: org.now,
   };
-  await demandFreeTag(plant, asset);
-  return saveAsset(plant, null, asset);
+  await assertFreeTag(org, asset);
+  return saveAsset(org, null, asset);
 }
 
-export async function changeAsset(
-  plant: PlantWrite,
-  id: string,
-  patch: AssetPatch,
-): Promise<Asset> {
-  const before = await loadAsset(plant, id);
+export async function changeAsset(org: OrgWrite, id: string, patch: AssetPatch): Promise<Asset> {
+  const before = await loadAsset(org, id);
   const {status = before.status, archived = status === 'archived', ...fields} = patch;
-  const after = await withOrderState(plant, {
+  const after = await withOrderState(org, {
     ...before,
     ...fields,
     status: archived ? 'archived' : 'running',
   });
-  await demandFreeTag(plant, after);
+  await assertFreeTag(org, after);
   if (after.name !== before.name || after.tag !== before.tag) {
-    await reindexAsset(plant, after);
+    await reindexAsset(org, after);
   }
-  return saveAsset(plant, before, after);
+  return saveAsset(org, before, after);
 }
 
 /** Deletes an asset with its plans. One that has orders is archived instead, and given back. */
-export async function removeAsset(plant: PlantWrite, id: string): Promise<Asset | undefined> {
-  const {db, orgId, signals} = plant;
-  await loadAsset(plant, id);
+export async function removeAsset(org: OrgWrite, id: string): Promise<Asset | undefined> {
+  const {db, orgId, signals} = org;
+  await loadAsset(org, id);
   if (
     await db
       .selectFrom('orders')
@@ -77,19 +73,19 @@ export async function removeAsset(plant: PlantWrite, id: string): Promise<Asset 
       .limit(1)
       .executeTakeFirst()
   ) {
-    return changeAsset(plant, id, {archived: true});
+    return changeAsset(org, id, {archived: true});
   }
   await db.deleteFrom('assets').where('id', '=', id).execute();
   await db
     .insertInto('deletedAssets')
-    .values({id, revision: await nextCount(plant, 'assetRevision')})
+    .values({id, revision: await nextCount(org, 'assetRevision')})
     .execute();
   signals.push({kind: 'stale', orgId, topic: 'assets'}, {kind: 'stale', orgId, topic: 'plans'});
   return undefined;
 }
 
 export async function recordMeter(
-  plant: PlantWrite,
+  org: OrgWrite,
   actor: Actor,
   id: string,
   {hours, correction}: MeterInput,
@@ -97,13 +93,13 @@ export async function recordMeter(
   if (!mayReadMeter(actor)) {
     throw forbidden('Only a technician or a manager can enter a meter reading.');
   }
-  const asset = await loadAsset(plant, id);
+  const asset = await loadAsset(org, id);
   if (hours < (asset.meterHours ?? 0) && !(correction && actor.role === 'manager')) {
     throw unmet(
       'hours',
       `The last reading was ${asset.meterHours} h. Only a manager's correction can go below it.`,
     );
   }
-  await generateMeterPlans(plant, await saveAsset(plant, asset, {...asset, meterHours: hours}));
-  return loadAsset(plant, id);
+  await generateMeterPlans(org, await saveAsset(org, asset, {...asset, meterHours: hours}));
+  return loadAsset(org, id);
 }

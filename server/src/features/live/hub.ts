@@ -1,11 +1,17 @@
-import {LIVE_DEACTIVATED, LIVE_SIGNED_OUT, type LiveMessage, maySee, Refusal} from '@mmt/domain';
+import {
+  LIVE_DEACTIVATED,
+  LIVE_SIGNED_OUT,
+  type LiveMessage,
+  maySee,
+  DomainError,
+} from '@mmt/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import type {WebSocket} from 'ws';
-import {type Backend, type Plant, readPlant} from '../../db/plant';
+import {type Backend, type OrgContext, readOrg} from '../../db/orgContext';
 import type {Signal, SignalListener} from '../../db/signals';
 import {type Caller, identify} from '../../http/sessions';
 import {findAsset} from '../assets/assetRows';
-import {noticesUpTo} from '../notices/inbox';
+import {notificationsUpTo} from '../notifications/inbox';
 import {findOrder} from '../orders/loadOrder';
 
 const TRY_AGAIN_LATER = 1013;
@@ -92,7 +98,7 @@ export class LiveHub implements SignalListener {
       }
     } catch (error) {
       this.sockets.delete(socket);
-      if (error instanceof Refusal) {
+      if (error instanceof DomainError) {
         socket.close(error.status === 401 ? LIVE_SIGNED_OUT : LIVE_DEACTIVATED);
       } else {
         socket.close(TRY_AGAIN_LATER);
@@ -103,8 +109,8 @@ export class LiveHub implements SignalListener {
   private async pass(signal: Signal): Promise<void> {
     const userId = 'userId' in signal ? signal.userId : undefined;
     const audience = [...this.sockets].filter(
-      ([, {id, plant}]) =>
-        id === (userId ?? id) && (signal.kind === 'account' || plant?.orgId === signal.orgId),
+      ([, {id, org}]) =>
+        id === (userId ?? id) && (signal.kind === 'account' || org?.orgId === signal.orgId),
     );
     const listener = audience[0]?.[1];
     if (signal.kind === 'account') {
@@ -116,21 +122,21 @@ export class LiveHub implements SignalListener {
         ([, {role}]) => signal.topic !== 'plans' || role === 'manager',
       );
       tell(entitled, {type: 'stale', topic: signal.topic});
-    } else if (listener?.plant) {
-      await readPlant(this.backend.engine, listener.plant, plant =>
-        this.passRecord(plant, signal, audience, listener),
+    } else if (listener?.org) {
+      await readOrg(this.backend.engine, listener.org, org =>
+        this.passRecord(org, signal, audience, listener),
       );
     }
   }
 
   private async passRecord(
-    plant: Plant,
+    org: OrgContext,
     signal: Signal,
     audience: Audience,
     listener: Caller,
   ): Promise<void> {
     if (signal.kind === 'order') {
-      const order = await findOrder(plant, signal.id);
+      const order = await findOrder(org, signal.id);
       if (order) {
         const lost = ([, caller]: Audience[number]): boolean =>
           caller.role !== 'requester' &&
@@ -143,12 +149,12 @@ export class LiveHub implements SignalListener {
         tell(audience.filter(lost), {type: 'orderGone', id: order.id});
       }
     } else if (signal.kind === 'asset') {
-      const asset = await findAsset(plant, signal.id);
+      const asset = await findAsset(org, signal.id);
       if (asset) {
         tell(audience, {type: 'asset', asset});
       }
     } else if (signal.kind === 'notice') {
-      const [found] = await noticesUpTo(plant, listener, signal.position, 1);
+      const [found] = await notificationsUpTo(org, listener, signal.position, 1);
       if (found?.position === signal.position) {
         tell(audience, {type: 'notice', notice: found.notice});
       }

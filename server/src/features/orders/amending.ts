@@ -6,7 +6,7 @@ import {
   type Order,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
-import {badInput} from '../../http/problems';
+import {badInput} from '../../http/errorHandler';
 import {changeOrder} from './orderWrites';
 
 /** The body with its `occurredAt` on the server's clock, when the device says what its own shows. */
@@ -33,8 +33,8 @@ export function amend<T>(
   change: Amendment,
   pick: (order: Order) => T | undefined,
 ): Promise<T> {
-  return reply.commit(async (plant, actor) => {
-    const timed = {...change, body: onServerClock(reply, change.body, plant.now)} as Amendment;
-    return pick(await changeOrder(plant, actor, id, timed)) as T;
+  return reply.commit(async (org, actor) => {
+    const timed = {...change, body: onServerClock(reply, change.body, org.now)} as Amendment;
+    return pick(await changeOrder(org, actor, id, timed)) as T;
   });
 }

@@ -1,19 +1,19 @@
 import {type Actor, maySee, notFound, type Order} from '@mmt/domain';
-import type {Plant} from '../../db/plant';
+import type {OrgContext} from '../../db/orgContext';
 import {prepared} from '../../db/prepared';
-import type {PlantDb} from '../../db/tables';
+import type {OrgDb} from '../../db/tables';
 import {toOrder, wholeOrders} from './orderEntries';
 
-const rowsById = prepared((db: PlantDb, id: string) => wholeOrders(db).where('orders.id', '=', id));
+const rowsById = prepared((db: OrgDb, id: string) => wholeOrders(db).where('orders.id', '=', id));
 
-export async function findOrder(plant: Plant, id: string): Promise<Order | undefined> {
-  const [row] = await rowsById(plant.db, id);
+export async function findOrder(org: OrgContext, id: string): Promise<Order | undefined> {
+  const [row] = await rowsById(org.db, id);
   return row && toOrder(row);
 }
 
 /** An order that someone may not see is, to them, one that does not exist. */
-export async function visibleOrder(plant: Plant, actor: Actor, id: string): Promise<Order> {
-  const order = await findOrder(plant, id);
+export async function visibleOrder(org: OrgContext, actor: Actor, id: string): Promise<Order> {
+  const order = await findOrder(org, id);
   if (!order || !maySee(order, actor)) {
     throw notFound('work order');
   }

@@ -1,9 +1,9 @@
 import {type Activity, type Order, orderSchema} from '@mmt/domain';
 import {expressionBuilder, type SelectQueryBuilder} from 'kysely';
 import {dialectOf} from '../../db/dialects';
-import type {PlantWrite} from '../../db/plant';
+import type {OrgWrite} from '../../db/orgContext';
 import {preparedWrite} from '../../db/prepared';
-import type {PlantDb, PlantTables, Row} from '../../db/tables';
+import type {OrgDb, OrgTables, Row} from '../../db/tables';
 import {type StoredOrder, storedOrders, toOrderRow} from './orderRows';
 
 /** The table behind each of an order's lists. */
@@ -23,17 +23,15 @@ export const LISTS = Object.keys(TABLES) as List[];
 
 const INSERTS = LISTS.map(list => ({
   list,
-  insert: preparedWrite((db: PlantDb, rows: EntryRow[]) =>
-    db.insertInto(TABLES[list]).values(rows),
-  ),
+  insert: preparedWrite((db: OrgDb, rows: EntryRow[]) => db.insertInto(TABLES[list]).values(rows)),
 }));
 
 export type WholeOrder = StoredOrder & Record<List, string>;
 
 /** Orders with each of their lists as JSON, so that one statement reads everything. */
 export function wholeOrders(
-  db: PlantDb,
-): SelectQueryBuilder<PlantTables, 'orders' | 'assets', WholeOrder> {
+  db: OrgDb,
+): SelectQueryBuilder<OrgTables, 'orders' | 'assets', WholeOrder> {
   const lists = LISTS.map(list => {
     const fields = Object.keys(orderSchema.shape[list].element.shape);
     const columns = fields.map(field => [
@@ -41,7 +39,7 @@ export function wholeOrders(
       field === 'workOrderId' ? 'orders.id' : `entry.${field}`,
     ]);
     const json = dialectOf(db).jsonRows(Object.fromEntries(columns), 'entry.position');
-    return expressionBuilder<PlantTables, 'orders'>()
+    return expressionBuilder<OrgTables, 'orders'>()
       .selectFrom(`${TABLES[list]} as entry` as 'activity as entry')
       .select(json.as('json'))
       .whereRef('entry.number', '=', 'orders.number')
@@ -71,7 +69,7 @@ export function toEntryRow(entry: Entry, {orgId, number}: Order, position: numbe
 
 /** Rewrites each list from its first changed entry on, which for a timeline is only an append. */
 export async function saveEntries(
-  {db}: PlantWrite,
+  {db}: OrgWrite,
   before: Order | null,
   after: Order,
 ): Promise<void> {

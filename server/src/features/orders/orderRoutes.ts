@@ -13,12 +13,12 @@ import {
   verifyInput,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {type Api, byId, MANAGERS, pageSchema} from '../../http/shapes';
+import {type Api, byId, MANAGERS, pageSchema} from '../../http/schemas';
 import {amend, onServerClock} from './amending';
-import {listOrders} from './listOrders';
+import {listOrders} from '../orderLists/listOrders';
 import {visibleOrder} from './loadOrder';
 import {createOrder} from './orderWrites';
-import {overviewOf} from './overview';
+import {overviewOf} from '../orderLists/overview';
 
 const ONE_ORDER = {params: byId, response: {200: orderSchema}};
 
@@ -35,9 +35,7 @@ export async function orderRoutes(app: Api, {clock}: {clock(): Date}): Promise<v
       },
     },
     request =>
-      request.read(plant =>
-        listOrders(plant, request.caller, request.query, clock().toISOString()),
-      ),
+      request.read(org => listOrders(org, request.caller, request.query, clock().toISOString())),
   );
 
   app.get(
@@ -46,7 +44,7 @@ export async function orderRoutes(app: Api, {clock}: {clock(): Date}): Promise<v
       config: MANAGERS,
       schema: {summary: "Counts for a manager's Home", response: {200: overviewSchema}},
     },
-    request => request.read(plant => overviewOf(plant, clock().toISOString())),
+    request => request.read(org => overviewOf(org, clock().toISOString())),
   );
 
   app.post(
@@ -55,11 +53,11 @@ export async function orderRoutes(app: Api, {clock}: {clock(): Date}): Promise<v
     ({body}, reply) =>
       reply
         .code(201)
-        .commit((plant, actor) => createOrder(plant, actor, onServerClock(reply, body, plant.now))),
+        .commit((org, actor) => createOrder(org, actor, onServerClock(reply, body, org.now))),
   );
 
   app.get('/workorders/:id', {schema: {summary: 'One whole order', ...ONE_ORDER}}, request =>
-    request.read(plant => visibleOrder(plant, request.caller, request.params.id)),
+    request.read(org => visibleOrder(org, request.caller, request.params.id)),
   );
 
   app.patch(

@@ -7,7 +7,7 @@ import {
   toCents,
 } from '@mmt/domain';
 import type {SelectQueryBuilder} from 'kysely';
-import {flag, type PlantDb, type PlantTables, type Row} from '../../db/tables';
+import {flag, type OrgDb, type OrgTables, type Row} from '../../db/tables';
 
 /** Later than any due date, so that orders without one sort last. */
 const NEVER_DUE = 1e13 - 1;
@@ -20,8 +20,8 @@ export type StoredOrder = Row<'orders'> & {
 
 /** Orders with their assets. A cross join makes SQLite start from the orders. */
 export const storedOrders = (
-  db: PlantDb,
-): SelectQueryBuilder<PlantTables, 'orders' | 'assets', StoredOrder> =>
+  db: OrgDb,
+): SelectQueryBuilder<OrgTables, 'orders' | 'assets', StoredOrder> =>
   db
     .selectFrom('orders')
     .crossJoin('assets')

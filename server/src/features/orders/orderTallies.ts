@@ -1,9 +1,9 @@
 import {dayIn, isActive, type OrderRow, toCents} from '@mmt/domain';
 import {type InsertObject, sql} from 'kysely';
-import type {PlantWrite} from '../../db/plant';
+import type {OrgWrite} from '../../db/orgContext';
 import {preparedWrite} from '../../db/prepared';
-import type {PlantDb, PlantTables, Row} from '../../db/tables';
-import {dayOf} from './orderDays';
+import type {OrgDb, OrgTables, Row} from '../../db/tables';
+import {dayOf} from '../orderLists/orderDays';
 
 export type PeriodTally = Omit<Row<'periodTallies'>, 'orgId'>;
 
@@ -33,15 +33,15 @@ function tally<Key extends string, Amount extends string>(
   keys: Key[],
   amounts: Amount[],
   rowsOf: (order: OrderRow, day: string) => (Record<Key, string> & Record<Amount, number>)[],
-): (db: PlantDb, moves: Move[]) => Promise<void> {
+): (db: OrgDb, moves: Move[]) => Promise<void> {
   const sums = amounts.map(name => [
     name,
     sql`${sql.ref(`${table}.${name}`)} + excluded.${sql.ref(name)}`,
   ]);
-  const add = preparedWrite((db: PlantDb, steps: object[]) =>
+  const add = preparedWrite((db: OrgDb, steps: object[]) =>
     db
       .insertInto(table)
-      .values(steps as InsertObject<PlantTables, typeof table>[])
+      .values(steps as InsertObject<OrgTables, typeof table>[])
       .onConflict(conflict =>
         conflict.columns(['orgId', ...keys] as 'orgId'[]).doUpdateSet(Object.fromEntries(sums)),
       ),
@@ -90,7 +90,7 @@ const TALLIES = [
 
 /** Takes orders as they were out of the sums behind Home and analytics, and puts others in. */
 export async function recount(
-  {db, timeZone}: PlantWrite,
+  {db, timeZone}: OrgWrite,
   gone: OrderRow[],
   come: OrderRow[],
 ): Promise<void> {

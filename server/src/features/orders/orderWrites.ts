@@ -9,13 +9,13 @@ import {
   raiseOrder,
   taken,
 } from '@mmt/domain';
-import {peopleById} from '../../db/people';
-import {nextCount, type Plant, type PlantWrite} from '../../db/plant';
+import {usersById} from '../../db/users';
+import {nextCount, type OrgContext, type OrgWrite} from '../../db/orgContext';
 import {prepared} from '../../db/prepared';
-import type {PlantDb} from '../../db/tables';
+import type {OrgDb} from '../../db/tables';
 import {assetByTag, loadAsset} from '../assets/assetRows';
 import {findPart} from '../parts/catalogue';
-import {toMember} from '../people/members';
+import {toUser} from '../users/userRows';
 import {visibleOrder} from './loadOrder';
 import {saveOrder} from './saveOrder';
 
@@ -31,64 +31,60 @@ export const bareContext = (actor: Actor, now: string): ChangeContext => ({
 
 /** Loads all that the rules can ask about while they judge this change. */
 export async function contextFor(
-  plant: Plant,
+  org: OrgContext,
   base: ChangeContext,
   order: Order,
   change: Amendment,
 ): Promise<ChangeContext> {
   const {body} = change;
-  const people = await peopleById(plant, [
+  const people = await usersById(org, [
     base.actor.id,
     ...order.assigneeIds,
     ...[...order.events, ...order.activity].map(entry => entry.byUserId),
     ...order.logs.map(log => log.technicianId),
     ...(('assigneeIds' in body && body.assigneeIds) || []),
   ]);
-  const part = 'partId' in body && body.partId ? await findPart(plant, body.partId) : undefined;
-  const tagged = 'tag' in body ? await assetByTag(plant, body.tag) : undefined;
+  const part = 'partId' in body && body.partId ? await findPart(org, body.partId) : undefined;
+  const tagged = 'tag' in body ? await assetByTag(org, body.tag) : undefined;
   return {
     ...base,
     person(id) {
       const row = people.get(id);
-      return row && toMember(row);
+      return row && toUser(row);
     },
     part: () => part,
     assetByTag: () => tagged,
   };
 }
 
-const numbersById = prepared((db: PlantDb, id: string) =>
+const numbersById = prepared((db: OrgDb, id: string) =>
   db.selectFrom('orders').select('number').where('id', '=', id),
 );
 
-export async function createOrder(
-  plant: PlantWrite,
-  actor: Actor,
-  input: RaiseInput,
-): Promise<Order> {
+export async function createOrder(org: OrgWrite, actor: Actor, input: RaiseInput): Promise<Order> {
   const [asset, [twin]] = await Promise.all([
-    loadAsset(plant, input.assetId),
-    input.id ? numbersById(plant.db, input.id) : [],
+    loadAsset(org, input.assetId),
+    input.id ? numbersById(org.db, input.id) : [],
   ]);
   if (twin) {
     throw taken('id', 'A work order with this id already exists.');
   }
-  const number = await nextCount(plant, 'lastNumber');
+  const number = await nextCount(org, 'lastNumber');
   return saveOrder(
-    plant,
+    org,
     null,
-    raiseOrder(input, asset, number, bareContext(actor, plant.now)),
+    raiseOrder(input, asset, number, bareContext(actor, org.now)),
     actor.id,
   );
 }
 
 export async function changeOrder(
-  plant: PlantWrite,
+  org: OrgWrite,
   actor: Actor,
   id: string,
   change: Amendment,
 ): Promise<Order> {
-  const before = await visibleOrder(plant, actor, id);
-  const context = await contextFor(plant, bareContext(actor, plant.now), before, change);
-  return saveOrder(plant, before, amendOrder(before, change, context), actor.id);
+  const before = await visibleOrder(org, actor, id);
+  const context = await contextFor(org, bareContext(actor, org.now), before, change);
+  return saveOrder(org, before, amendOrder(before, change, context), actor.id);
 }

@@ -1,28 +1,28 @@
 import {isActive, keepsAssetDown, type Order, orderSearchText} from '@mmt/domain';
-import type {PlantWrite} from '../../db/plant';
+import type {OrgWrite} from '../../db/orgContext';
 import {preparedWrite} from '../../db/prepared';
-import type {PlantDb, Row} from '../../db/tables';
+import type {OrgDb, Row} from '../../db/tables';
 import {followOrders} from '../assets/assetRows';
-import {notifyOfChange} from '../notices/notify';
-import {noteDay} from './orderDays';
+import {notifyOfChange} from '../notifications/notify';
+import {noteDay} from '../orderLists/orderDays';
 import {saveEntries} from './orderEntries';
 import {orderColumns, peopleRows} from './orderRows';
 import {recount} from './orderTallies';
-import {indexOrders, reindexOrders} from './searchIndex';
+import {indexOrders, reindexOrders} from '../orderLists/searchIndex';
 
 /** What the `orderPeople` rows are made from. */
 const PEOPLE_FIELDS = ['status', 'assigneeIds', 'priority', 'dueAt'] as const;
 
-const insertOrder = preparedWrite((db: PlantDb, row: Row<'orders'>) =>
+const insertOrder = preparedWrite((db: OrgDb, row: Row<'orders'>) =>
   db.insertInto('orders').values(row),
 );
 
-const updateOrder = preparedWrite((db: PlantDb, number: number, changed: Partial<Row<'orders'>>) =>
+const updateOrder = preparedWrite((db: OrgDb, number: number, changed: Partial<Row<'orders'>>) =>
   db.updateTable('orders').set(changed).where('number', '=', number),
 );
 
 const deletePeople = preparedWrite(
-  (db: PlantDb, status: Order['status'], userIds: string[], number: number) =>
+  (db: OrgDb, status: Order['status'], userIds: string[], number: number) =>
     db
       .deleteFrom('orderPeople')
       .where('status', '=', status)
@@ -30,11 +30,11 @@ const deletePeople = preparedWrite(
       .where('number', '=', number),
 );
 
-const insertPeople = preparedWrite((db: PlantDb, rows: Row<'orderPeople'>[]) =>
+const insertPeople = preparedWrite((db: OrgDb, rows: Row<'orderPeople'>[]) =>
   db.insertInto('orderPeople').values(rows),
 );
 
-const giveHistory = preparedWrite((db: PlantDb, userIds: string[]) =>
+const giveHistory = preparedWrite((db: OrgDb, userIds: string[]) =>
   db
     .updateTable('users')
     .set({hasHistory: 1})
@@ -42,19 +42,19 @@ const giveHistory = preparedWrite((db: PlantDb, userIds: string[]) =>
     .where('hasHistory', '=', 0),
 );
 
-async function saveRow(plant: PlantWrite, before: Order | null, after: Order): Promise<void> {
+async function saveRow(org: OrgWrite, before: Order | null, after: Order): Promise<void> {
   const columns = orderColumns(after);
   if (!before) {
-    await insertOrder(plant.db, columns);
-    await noteDay(plant, after);
-    return indexOrders(plant, [after]);
+    await insertOrder(org.db, columns);
+    await noteDay(org, after);
+    return indexOrders(org, [after]);
   }
   // Naming only what changed spares the indexes on the rest.
   const old: Record<string, unknown> = orderColumns(before);
   const changed = Object.entries(columns).filter(([column, value]) => value !== old[column]);
-  await updateOrder(plant.db, after.number, Object.fromEntries(changed));
+  await updateOrder(org.db, after.number, Object.fromEntries(changed));
   if (orderSearchText(before) !== orderSearchText(after)) {
-    await reindexOrders(plant, [after]);
+    await reindexOrders(org, [after]);
   }
 }
 
@@ -66,7 +66,7 @@ const bearingOnAsset = (order: Order | null): number =>
  * `actorId` is null when the preventive job acts.
  */
 export async function saveOrder(
-  plant: PlantWrite,
+  org: OrgWrite,
   before: Order | null,
   after: Order,
   actorId: string | null,
@@ -74,10 +74,10 @@ export async function saveOrder(
   if (before === after) {
     return after;
   }
-  const {db} = plant;
-  await saveRow(plant, before, after);
-  await saveEntries(plant, before, after);
-  await recount(plant, before ? [before] : [], [after]);
+  const {db} = org;
+  await saveRow(org, before, after);
+  await saveEntries(org, before, after);
+  await recount(org, before ? [before] : [], [after]);
   if (PEOPLE_FIELDS.some(field => before?.[field] !== after[field])) {
     if (before) {
       await deletePeople(
@@ -90,15 +90,15 @@ export async function saveOrder(
     await insertPeople(db, peopleRows(after));
   }
   const named = new Set([actorId ?? after.requesterId, after.requesterId, ...after.assigneeIds]);
-  const newcomers = [...named].filter(id => !plant.people.get(id)?.hasHistory);
+  const newcomers = [...named].filter(id => !org.people.get(id)?.hasHistory);
   if (newcomers.length > 0) {
     await giveHistory(db, newcomers);
   }
   const formerAssigneeIds = before?.assigneeIds.filter(id => !after.assigneeIds.includes(id)) ?? [];
-  plant.signals.push({kind: 'order', orgId: plant.orgId, id: after.id, formerAssigneeIds});
+  org.signals.push({kind: 'order', orgId: org.orgId, id: after.id, formerAssigneeIds});
   if (bearingOnAsset(before) !== bearingOnAsset(after)) {
-    await followOrders(plant, after.assetId);
+    await followOrders(org, after.assetId);
   }
-  await notifyOfChange(plant, before, after, actorId);
+  await notifyOfChange(org, before, after, actorId);
   return after;
 }

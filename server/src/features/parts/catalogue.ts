@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {type Part, type PartInput, partSearchText, searchKey} from '@mmt/domain';
 import {sortKeyOf} from '../../db/paging';
-import type {Plant, PlantWrite} from '../../db/plant';
+import type {OrgContext, OrgWrite} from '../../db/orgContext';
 import {flag, type Row} from '../../db/tables';
 
 export const toPart = ({sortKey: _sortKey, words: _words, ...row}: Row<'parts'>): Part => ({
@@ -9,12 +9,12 @@ export const toPart = ({sortKey: _sortKey, words: _words, ...row}: Row<'parts'>)
   deleted: row.deleted === 1,
 });
 
-export async function findPart({db}: Plant, id: string): Promise<Part | undefined> {
+export async function findPart({db}: OrgContext, id: string): Promise<Part | undefined> {
   const row = await db.selectFrom('parts').selectAll().where('id', '=', id).executeTakeFirst();
   return row && toPart(row);
 }
 
-export async function savePart({db, orgId, signals}: PlantWrite, part: Part): Promise<Part> {
+export async function savePart({db, orgId, signals}: OrgWrite, part: Part): Promise<Part> {
   const row = {
     ...part,
     deleted: flag(part.deleted),
@@ -30,10 +30,10 @@ export async function savePart({db, orgId, signals}: PlantWrite, part: Part): Pr
   return part;
 }
 
-export const createPart = (plant: PlantWrite, input: PartInput): Promise<Part> =>
-  savePart(plant, {
+export const createPart = (org: OrgWrite, input: PartInput): Promise<Part> =>
+  savePart(org, {
     id: randomUUID(),
-    orgId: plant.orgId,
+    orgId: org.orgId,
     partNumber: null,
     ...input,
     deleted: false,

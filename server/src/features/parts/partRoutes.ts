@@ -8,12 +8,12 @@ import {
   searchParam,
 } from '@mmt/domain';
 import {hasWords, sortedPage} from '../../db/paging';
-import type {Plant} from '../../db/plant';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/shapes';
+import type {OrgContext} from '../../db/orgContext';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
 import {createPart, findPart, savePart, toPart} from './catalogue';
 
-async function listedPart(plant: Plant, id: string): Promise<Part> {
-  const part = await findPart(plant, id);
+async function listedPart(org: OrgContext, id: string): Promise<Part> {
+  const part = await findPart(org, id);
   if (!part || part.deleted) {
     throw notFound('part');
   }
@@ -47,7 +47,7 @@ export async function partRoutes(app: Api): Promise<void> {
   app.get(
     '/parts/:id',
     {schema: {summary: 'One part', params: byId, response: {200: partSchema}}},
-    request => request.read(plant => listedPart(plant, request.params.id)),
+    request => request.read(org => listedPart(org, request.params.id)),
   );
 
   app.post(
@@ -56,7 +56,7 @@ export async function partRoutes(app: Api): Promise<void> {
       config: MANAGERS,
       schema: {summary: 'Add a part', body: partInput, response: {201: partSchema}},
     },
-    ({body}, reply) => reply.code(201).commit(plant => createPart(plant, body)),
+    ({body}, reply) => reply.code(201).commit(org => createPart(org, body)),
   );
 
   app.patch(
@@ -71,9 +71,7 @@ export async function partRoutes(app: Api): Promise<void> {
       },
     },
     ({params, body}, reply) =>
-      reply.commit(async plant =>
-        savePart(plant, {...(await listedPart(plant, params.id)), ...body}),
-      ),
+      reply.commit(async org => savePart(org, {...(await listedPart(org, params.id)), ...body})),
   );
 
   app.delete(
@@ -87,8 +85,8 @@ export async function partRoutes(app: Api): Promise<void> {
       },
     },
     ({params}, reply) =>
-      reply.code(204).commit(async plant => {
-        await savePart(plant, {...(await listedPart(plant, params.id)), deleted: true});
+      reply.code(204).commit(async org => {
+        await savePart(org, {...(await listedPart(org, params.id)), deleted: true});
       }),
   );
 }

@@ -1,13 +1,13 @@
 import {fork} from 'node:child_process';
-import {LIMITS, Refusal} from '@mmt/domain';
+import {LIMITS, DomainError} from '@mmt/domain';
 import {sideWorker} from '../../sideWorker';
 import type {NormalPhoto, PhotoFault, PhotoJob} from './photoWorker';
 
 /** Long enough for the photos of one request to share a process. */
 const IDLE_MS = 3000;
 
-export const badPhoto = (status: 400 | 413 | 422, message: string): Refusal =>
-  new Refusal(status, status === 413 ? 'too_large' : 'bad_photo', message, {
+export const badPhoto = (status: 400 | 413 | 422, message: string): DomainError =>
+  new DomainError(status, status === 413 ? 'too_large' : 'bad_photo', message, {
     fields: {file: message},
   });
 
@@ -18,7 +18,7 @@ const FAULTS: Record<PhotoFault, Parameters<typeof badPhoto>> = {
   damaged: [400, 'This photo is damaged or cut off. Take or choose it again.'],
 };
 
-export interface Darkroom {
+export interface PhotoProcessor {
   /** An upright JPEG within the size limit, with no metadata, and its thumbnail. */
   normalize(path: string): Promise<NormalPhoto>;
   close(): Promise<void>;
@@ -28,7 +28,7 @@ export interface Darkroom {
  * Photos are decoded in a process of their own. The memory that takes comes back only when a process
  * ends, and a file that crashes the decoder then costs one upload and not the server.
  */
-export function openDarkroom(script: URL): Darkroom {
+export function startPhotoProcessor(script: URL): PhotoProcessor {
   const worker = sideWorker<PhotoJob, NormalPhoto | PhotoFault>(() => {
     const child = fork(script, {
       serialization: 'advanced',

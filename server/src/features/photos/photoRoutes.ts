@@ -12,18 +12,18 @@ import {
   notFound,
   type Order,
   type PhotoInput,
-  Refusal,
+  DomainError,
   timedInput,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
-import {plantOf} from '../../http/access';
-import {Answered} from '../../http/answers';
-import {type Api, byId, NO_CONTENT} from '../../http/shapes';
+import {orgOf} from '../../http/access';
+import {StoredReply} from '../../http/idempotency';
+import {type Api, byId, NO_CONTENT} from '../../http/schemas';
 import {amend} from '../orders/amending';
 import {visibleOrder} from '../orders/loadOrder';
 import {bareContext, contextFor} from '../orders/orderWrites';
-import {openDarkroom} from './normalize';
+import {startPhotoProcessor} from './normalize';
 import {photoPath, removePhoto, storePhoto} from './photoFiles';
 import {receiveUpload, UPLOAD_LIMITS, uploadFields} from './receive';
 
@@ -37,8 +37,8 @@ export async function photoRoutes(
   {root, clock, script}: {root: string; clock(): Date; script: URL},
 ): Promise<void> {
   await app.register(multipart, {limits: UPLOAD_LIMITS});
-  const darkroom = openDarkroom(script);
-  app.addHook('onClose', darkroom.close);
+  const processor = startPhotoProcessor(script);
+  app.addHook('onClose', processor.close);
 
   async function attach(
     reply: FastifyReply,
@@ -53,24 +53,24 @@ export async function photoRoutes(
       );
 
     // The rules get a first look before the costly decoding.
-    const foreseen = await request.read(async plant => {
-      const order = await visibleOrder(plant, request.caller, orderId);
+    const foreseen = await request.read(async org => {
+      const order = await visibleOrder(org, request.caller, orderId);
       const change: Amendment = {type: 'photo', body};
       const base = bareContext(request.caller, clock().toISOString());
       return photoOn(
-        amendOrder(order, change, await contextFor(plant, base, order, change)),
+        amendOrder(order, change, await contextFor(org, base, order, change)),
         body.id,
       );
     });
     if (foreseen?.uploadState === 'uploaded') {
       return commit();
     }
-    const photo = await darkroom.normalize(upload);
-    const storageKey = await storePhoto(root, plantOf(request).orgId, photo);
+    const photo = await processor.normalize(upload);
+    const storageKey = await storePhoto(root, orgOf(request).orgId, photo);
     const attachment = await commit({storageKey, width: photo.width, height: photo.height}).catch(
       async error => {
         // After any other failure the commit may have gone through, so the files stay.
-        if (error instanceof Refusal || error instanceof Answered) {
+        if (error instanceof DomainError || error instanceof StoredReply) {
           await removePhoto(root, storageKey);
         }
         throw error;
@@ -95,7 +95,7 @@ export async function photoRoutes(
     },
     async (request, reply) => {
       const orderId = request.params.id;
-      await request.read(plant => visibleOrder(plant, request.caller, orderId));
+      await request.read(org => visibleOrder(org, request.caller, orderId));
       const upload = join(tmpdir(), `machine-maintenance-${randomUUID()}`);
       try {
         const {id = randomUUID(), ...fields} = await receiveUpload(request, upload);
@@ -138,7 +138,7 @@ export async function photoRoutes(
     },
     async (request, reply) => {
       const {id, attachmentId} = request.params;
-      const order = await request.read(plant => visibleOrder(plant, request.caller, id));
+      const order = await request.read(org => visibleOrder(org, request.caller, id));
       const storageKey = photoOn(order, attachmentId)?.storageKey;
       if (!storageKey) {
         throw notFound('photo');

@@ -12,7 +12,7 @@ import {
   type Plan,
   raiseOrder,
 } from '@mmt/domain';
-import {nextCount, type PlantWrite} from '../../db/plant';
+import {nextCount, type OrgWrite} from '../../db/orgContext';
 import {loadAsset} from '../assets/assetRows';
 import {bareContext, contextFor} from '../orders/orderWrites';
 import {saveOrder} from '../orders/saveOrder';
@@ -20,7 +20,7 @@ import {savePlan, toPlan} from './planRows';
 
 /** Why a plan generates nothing at present, or null when it can. */
 export async function reasonToSkip(
-  {db}: PlantWrite,
+  {db}: OrgWrite,
   plan: Plan,
   asset: Asset,
 ): Promise<string | null> {
@@ -42,13 +42,13 @@ export async function reasonToSkip(
 
 /** Makes the plan's next order and advances it. `actorId` is null unless a manager asked. */
 export async function generateOrder(
-  plant: PlantWrite,
+  org: OrgWrite,
   plan: Plan,
   actorId: string | null,
 ): Promise<Order> {
-  const {now, timeZone} = plant;
-  const asset = await loadAsset(plant, plan.assetId);
-  const reason = await reasonToSkip(plant, plan, asset);
+  const {now, timeZone} = org;
+  const asset = await loadAsset(org, plan.assetId);
+  const reason = await reasonToSkip(org, plan, asset);
   if (reason) {
     throw notAllowed(reason);
   }
@@ -57,7 +57,7 @@ export async function generateOrder(
   let order = raiseOrder(
     {assetId: asset.id, title: plan.title, category: 'other', machineDown: false},
     asset,
-    await nextCount(plant, 'lastNumber'),
+    await nextCount(org, 'lastNumber'),
     base,
     {
       source: 'preventive',
@@ -72,25 +72,25 @@ export async function generateOrder(
       type: 'status',
       body: {to: 'assigned', assigneeIds: [plan.technicianId]},
     };
-    const context = await contextFor(plant, base, order, assign);
+    const context = await contextFor(org, base, order, assign);
     const technician = context.person(plan.technicianId);
     if (technician && 'role' in technician && canTakeWork(technician)) {
       order = amendOrder(order, assign, context);
     }
   }
-  await savePlan(plant, {...advanceSchedule(plan, timeZone), lastGeneratedAt: now});
-  return saveOrder(plant, null, order, actorId);
+  await savePlan(org, {...advanceSchedule(plan, timeZone), lastGeneratedAt: now});
+  return saveOrder(org, null, order, actorId);
 }
 
-export async function generateMeterPlans(plant: PlantWrite, asset: Asset): Promise<void> {
-  const rows = await plant.db
+export async function generateMeterPlans(org: OrgWrite, asset: Asset): Promise<void> {
+  const rows = await org.db
     .selectFrom('plans')
     .selectAll()
     .where('assetId', '=', asset.id)
     .execute();
   for (const plan of rows.map(toPlan)) {
-    if (meterReached(plan, asset.meterHours) && !(await reasonToSkip(plant, plan, asset))) {
-      await generateOrder(plant, plan, null);
+    if (meterReached(plan, asset.meterHours) && !(await reasonToSkip(org, plan, asset))) {
+      await generateOrder(org, plan, null);
     }
   }
 }

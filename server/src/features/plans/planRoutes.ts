@@ -8,7 +8,7 @@ import {
   planSchema,
 } from '@mmt/domain';
 import {sortedPage} from '../../db/paging';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/shapes';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
 import {generateOrder} from './generate';
 import {loadPlan, toPlan} from './planRows';
 import {changePlan, createPlan} from './planWrites';
@@ -47,19 +47,19 @@ export async function planRoutes(app: Api): Promise<void> {
   );
 
   app.get('/plans/:id', {config, schema: {summary: 'One plan', ...ONE_PLAN}}, request =>
-    request.read(plant => loadPlan(plant, request.params.id)),
+    request.read(org => loadPlan(org, request.params.id)),
   );
 
   app.post(
     '/plans',
     {config, schema: {summary: 'Add a plan', body: planInput, response: {201: planSchema}}},
-    ({body}, reply) => reply.code(201).commit((plant, actor) => createPlan(plant, actor.id, body)),
+    ({body}, reply) => reply.code(201).commit((org, actor) => createPlan(org, actor.id, body)),
   );
 
   app.patch(
     '/plans/:id',
     {config, schema: {summary: 'Change a plan', body: planPatch, ...ONE_PLAN}},
-    ({params, body}, reply) => reply.commit(plant => changePlan(plant, params.id, body)),
+    ({params, body}, reply) => reply.commit(org => changePlan(org, params.id, body)),
   );
 
   app.delete(
@@ -69,10 +69,10 @@ export async function planRoutes(app: Api): Promise<void> {
       schema: {summary: 'Delete a plan. Its orders stay', params: byId, response: NO_CONTENT},
     },
     ({params}, reply) =>
-      reply.code(204).commit(async plant => {
-        const {id, orgId} = await loadPlan(plant, params.id);
-        await plant.db.deleteFrom('plans').where('id', '=', id).execute();
-        plant.signals.push({kind: 'stale', orgId, topic: 'plans'});
+      reply.code(204).commit(async org => {
+        const {id, orgId} = await loadPlan(org, params.id);
+        await org.db.deleteFrom('plans').where('id', '=', id).execute();
+        org.signals.push({kind: 'stale', orgId, topic: 'plans'});
       }),
   );
 
@@ -89,8 +89,6 @@ export async function planRoutes(app: Api): Promise<void> {
     ({params}, reply) =>
       reply
         .code(201)
-        .commit(async (plant, actor) =>
-          generateOrder(plant, await loadPlan(plant, params.id), actor.id),
-        ),
+        .commit(async (org, actor) => generateOrder(org, await loadPlan(org, params.id), actor.id)),
   );
 }

@@ -1,6 +1,6 @@
 import {notFound, type Plan} from '@mmt/domain';
 import {sortKeyOf} from '../../db/paging';
-import type {Plant, PlantWrite} from '../../db/plant';
+import type {OrgContext, OrgWrite} from '../../db/orgContext';
 import {flag, type Row} from '../../db/tables';
 
 export const toPlan = ({sortKey: _sortKey, ...row}: Row<'plans'>): Plan => ({
@@ -9,7 +9,7 @@ export const toPlan = ({sortKey: _sortKey, ...row}: Row<'plans'>): Plan => ({
   active: row.active === 1,
 });
 
-export async function loadPlan({db}: Plant, id: string): Promise<Plan> {
+export async function loadPlan({db}: OrgContext, id: string): Promise<Plan> {
   const row = await db.selectFrom('plans').selectAll().where('id', '=', id).executeTakeFirst();
   if (!row) {
     throw notFound('plan');
@@ -17,7 +17,7 @@ export async function loadPlan({db}: Plant, id: string): Promise<Plan> {
   return toPlan(row);
 }
 
-export async function savePlan({db, orgId, signals}: PlantWrite, plan: Plan): Promise<Plan> {
+export async function savePlan({db, orgId, signals}: OrgWrite, plan: Plan): Promise<Plan> {
   const row = {
     ...plan,
     checklist: JSON.stringify(plan.checklist),

@@ -7,45 +7,41 @@ import {
   scheduleFaults,
   unmet,
 } from '@mmt/domain';
-import {peopleById} from '../../db/people';
-import type {PlantWrite} from '../../db/plant';
-import {badInput} from '../../http/problems';
+import {usersById} from '../../db/users';
+import type {OrgWrite} from '../../db/orgContext';
+import {badInput} from '../../http/errorHandler';
 import {loadAsset} from '../assets/assetRows';
-import {toMember} from '../people/members';
+import {toUser} from '../users/userRows';
 import {loadPlan, savePlan} from './planRows';
 
 const DEFAULT_LEAD_DAYS = 3;
 const NO_DAYS = {intervalDays: null, nextDueAt: null};
 const NO_HOURS = {intervalHours: null, nextDueHours: null};
 
-async function saveChecked(plant: PlantWrite, before: Plan | null, plan: Plan): Promise<Plan> {
+async function saveChecked(org: OrgWrite, before: Plan | null, plan: Plan): Promise<Plan> {
   const faults = scheduleFaults(plan);
   if (Object.keys(faults).length > 0) {
     throw badInput(faults);
   }
   if (plan.assetId !== before?.assetId) {
-    const asset = await loadAsset(plant, plan.assetId);
+    const asset = await loadAsset(org, plan.assetId);
     if (asset.status === 'archived') {
       throw unmet('assetId', `${asset.name} is archived and takes no new plans.`);
     }
   }
   if (plan.technicianId && plan.technicianId !== before?.technicianId) {
-    const person = (await peopleById(plant, [plan.technicianId])).get(plan.technicianId);
-    if (!person || !canTakeWork(toMember(person))) {
+    const person = (await usersById(org, [plan.technicianId])).get(plan.technicianId);
+    if (!person || !canTakeWork(toUser(person))) {
       throw unmet('technicianId', 'Choose an active technician of your organization.');
     }
   }
-  return savePlan(plant, {...plan, ...(plan.intervalDays === null ? NO_DAYS : NO_HOURS)});
+  return savePlan(org, {...plan, ...(plan.intervalDays === null ? NO_DAYS : NO_HOURS)});
 }
 
-export const createPlan = (
-  plant: PlantWrite,
-  createdById: string,
-  input: PlanInput,
-): Promise<Plan> =>
-  saveChecked(plant, null, {
+export const createPlan = (org: OrgWrite, createdById: string, input: PlanInput): Promise<Plan> =>
+  saveChecked(org, null, {
     id: randomUUID(),
-    orgId: plant.orgId,
+    orgId: org.orgId,
     ...NO_DAYS,
     ...NO_HOURS,
     technicianId: null,
@@ -57,9 +53,9 @@ export const createPlan = (
   });
 
 /** Giving an interval of the other kind switches the plan to it. */
-export async function changePlan(plant: PlantWrite, id: string, patch: PlanPatch): Promise<Plan> {
-  const before = await loadPlan(plant, id);
-  return saveChecked(plant, before, {
+export async function changePlan(org: OrgWrite, id: string, patch: PlanPatch): Promise<Plan> {
+  const before = await loadPlan(org, id);
+  return saveChecked(org, before, {
     ...before,
     ...(patch.intervalDays ? NO_HOURS : {}),
     ...(patch.intervalHours ? NO_DAYS : {}),

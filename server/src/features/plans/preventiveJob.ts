@@ -1,20 +1,20 @@
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {DAY_MS, LIMITS, planIsDue} from '@mmt/domain';
 import type {FastifyBaseLogger} from 'fastify';
-import {type Backend, type PlantWrite, writePlant} from '../../db/plant';
+import {type Backend, type OrgWrite, writeOrg} from '../../db/orgContext';
 import {loadAsset} from '../assets/assetRows';
 import {generateOrder, reasonToSkip} from './generate';
 import {loadPlan} from './planRows';
 
 /** Judged inside the organization's turn, so a second run or process finds nothing left to do. */
-async function generateIfDue(plant: PlantWrite, planId: string): Promise<void> {
-  const plan = await loadPlan(plant, planId);
-  const asset = await loadAsset(plant, plan.assetId);
+async function generateIfDue(org: OrgWrite, planId: string): Promise<void> {
+  const plan = await loadPlan(org, planId);
+  const asset = await loadAsset(org, plan.assetId);
   if (
-    planIsDue(plan, asset.meterHours, plant.now, plant.timeZone) &&
-    !(await reasonToSkip(plant, plan, asset))
+    planIsDue(plan, asset.meterHours, org.now, org.timeZone) &&
+    !(await reasonToSkip(org, plan, asset))
   ) {
-    await generateOrder(plant, plan, null);
+    await generateOrder(org, plan, null);
   }
 }
 
@@ -30,7 +30,7 @@ export async function runPreventiveJob(backend: Backend, log: FastifyBaseLogger)
     .execute();
   for (const {orgId, id} of candidates) {
     try {
-      await writePlant(backend, orgId, plant => generateIfDue(plant, id));
+      await writeOrg(backend, orgId, org => generateIfDue(org, id));
     } catch (error) {
       log.error({err: error, planId: id}, 'A preventive plan could not be generated');
     }

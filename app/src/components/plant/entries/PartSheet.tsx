@@ -8,11 +8,11 @@ import {
 } from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useCatalogue} from '../../../data/directoryHooks';
-import {useMoney} from '../../../data/workspaceHooks';
+import {useMoney} from '../../../data/sessionHooks';
 import {fieldText, typedValue} from '../../../format/numbers';
 import {Column, Row} from '../../ui/Flex';
 import {OptionRow} from '../../ui/OptionRow';
-import {Txt} from '../../ui/Txt';
+import {AppText} from '../../ui/AppText';
 import {FormNumber, FormText} from '../FormFields';
 import {FormSheet} from '../FormFrames';
 import {useForm} from '../useForm';
@@ -104,10 +104,10 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
         </Column>
       </Row>
       {valid && (
-        <Txt kind="strong">
+        <AppText kind="strong">
           Comes to{' '}
           {money(usageCost({quantity: valid.quantity, unitCostSnapshot: valid.unitCost ?? 0}))}
-        </Txt>
+        </AppText>
       )}
       {children}
     </FormSheet>

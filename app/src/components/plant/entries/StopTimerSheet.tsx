@@ -1,14 +1,14 @@
 import {type Change, type LogInput, timerMinutes} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {useTimer} from '../../../data/timerHooks';
-import {useAttempt} from '../../../data/useAttempt';
-import {useWorkspace} from '../../../data/workspaceHooks';
+import {useAsyncAction} from '../../../data/useAsyncAction';
+import {useUserSession} from '../../../data/sessionHooks';
 import {newId} from '../../../device/ids';
 import {whenText} from '../../../format/dates';
 import type {RunningTimer} from '../../../redux/draftsSlice';
 import {showToast} from '../../ui/toasts';
 import {TwoStepButton} from '../../ui/TwoStepButton';
-import {Txt} from '../../ui/Txt';
+import {AppText} from '../../ui/AppText';
 import {LogSheet} from './LogSheet';
 
 interface StopTimerSheetProps {
@@ -26,9 +26,9 @@ export function StopTimerSheet({
   onKeepRunning,
   onClose,
 }: StopTimerSheetProps): ReactElement {
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const {timer: running, clear} = useTimer();
-  const {run} = useAttempt();
+  const {run} = useAsyncAction();
   const [minutes] = useState(() => timerMinutes(timer.startedAt, new Date().toISOString()));
 
   async function stop(): Promise<void> {
@@ -55,9 +55,9 @@ export function StopTimerSheet({
       onClose={onClose}
       dismiss={onKeepRunning && {label: 'Keep running', onPress: onKeepRunning}}
     >
-      <Txt kind="meta" quiet>
+      <AppText kind="meta" quiet>
         {timer.subject}, timed since {whenText(timer.startedAt)}.
-      </Txt>
+      </AppText>
       <TwoStepButton
         label="Discard this timer"
         sureLabel="Yes, discard the time"

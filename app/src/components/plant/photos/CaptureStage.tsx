@@ -4,7 +4,7 @@ import type {CameraState, Shutter} from '../../../device/camera/contract';
 import {CameraView} from '../../../device/CameraView';
 import type {PhotoSource} from '../../../device/photoFiles';
 import {colors, radii} from '../../../theme/tokens';
-import {FootTap} from '../../ui/FootTap';
+import {FooterTouchable} from '../../ui/FooterTouchable';
 import {FullScreen} from './FullScreen';
 
 export type CameraTrouble = Exclude<CameraState, 'starting' | 'live'>;
@@ -29,9 +29,9 @@ export function CaptureStage({onShot, onTrouble, onClose}: CaptureStageProps): R
       title="Take a photo"
       onClose={onClose}
       controls={
-        <FootTap aria-label="Shutter" disabled={!ready} onPress={shoot} style={styles.ring}>
+        <FooterTouchable aria-label="Shutter" disabled={!ready} onPress={shoot} style={styles.ring}>
           <View style={[styles.shutter, !ready && styles.waiting]} />
-        </FootTap>
+        </FooterTouchable>
       }
     >
       <CameraView

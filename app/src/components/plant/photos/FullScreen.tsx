@@ -3,10 +3,10 @@ import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useOnstage} from '../../../device/Scene';
 import {colors, sizes, space} from '../../../theme/tokens';
-import {GlyphButton} from '../../ui/Buttons';
+import {IconButton} from '../../ui/Buttons';
 import {Row} from '../../ui/Flex';
-import {X} from '../../ui/glyphs';
-import {Txt} from '../../ui/Txt';
+import {X} from '../../ui/icons';
+import {AppText} from '../../ui/AppText';
 import {useBackCloses} from '../leaving';
 
 interface FullScreenProps {
@@ -30,10 +30,10 @@ export function FullScreen({title, onClose, controls, children}: FullScreenProps
     >
       <View style={[styles.stage, {paddingTop: top, paddingBottom: bottom}]}>
         <Row style={styles.bar}>
-          <GlyphButton bare label="Dismiss" glyph={X} color={colors.white} onPress={onClose} />
-          <Txt kind="lead" heading={2} color={colors.white} centred fill>
+          <IconButton bare label="Dismiss" icon={X} color={colors.white} onPress={onClose} />
+          <AppText kind="lead" heading={2} color={colors.white} centred fill>
             {title}
-          </Txt>
+          </AppText>
         </Row>
         <View style={styles.content}>{children}</View>
         <Row gap="xxl" style={styles.controls}>

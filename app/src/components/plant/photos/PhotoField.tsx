@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../../../theme/tokens';
 import {FieldFrame} from '../../ui/FieldFrame';
-import {Glyph} from '../../ui/Glyph';
-import {X} from '../../ui/glyphs';
-import {Tap} from '../../ui/Tap';
+import {AppIcon} from '../../ui/AppIcon';
+import {X} from '../../ui/icons';
+import {Touchable} from '../../ui/Touchable';
 import {PhotoSources} from './PhotoSources';
 import {KeptPicture, ThumbFrame} from './PhotoThumb';
 
@@ -46,15 +46,15 @@ export function PhotoField({
             <ThumbFrame>
               <KeptPicture id={id} label={`Photo ${index + 1}`} />
             </ThumbFrame>
-            <Tap
+            <Touchable
               aria-label={`Remove photo ${index + 1}`}
               onPress={() => remove(id)}
               style={styles.remove}
             >
               <View style={styles.badge}>
-                <Glyph shape={X} size={14} color={colors.white} />
+                <AppIcon shape={X} size={14} color={colors.white} />
               </View>
-            </Tap>
+            </Touchable>
           </View>
         ))}
       </PhotoSources>

@@ -2,7 +2,7 @@ import {LIMITS} from '@mmt/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {failureText} from '../../../api/Http';
+import {failureText} from '../../../api/ApiClient';
 import {openCameraSettings, takeWithSystemCamera} from '../../../device/CameraView';
 import {pickFromGallery, useDroppedPhotos} from '../../../device/gallery';
 import {newId} from '../../../device/ids';
@@ -12,10 +12,10 @@ import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Buttons';
 import {FieldNote} from '../../ui/FieldFrame';
 import {Column, Row} from '../../ui/Flex';
-import {Glyph, type GlyphShape} from '../../ui/Glyph';
-import {Camera, Image} from '../../ui/glyphs';
-import {Tap} from '../../ui/Tap';
-import {Txt} from '../../ui/Txt';
+import {AppIcon, type IconShape} from '../../ui/AppIcon';
+import {Camera, Image} from '../../ui/icons';
+import {Touchable} from '../../ui/Touchable';
+import {AppText} from '../../ui/AppText';
 import {useLeaveWhenDone} from '../leaving';
 import {type CameraTrouble, CaptureStage} from './CaptureStage';
 import {THUMB} from './PhotoThumb';
@@ -41,20 +41,20 @@ interface PhotoSourcesProps {
 
 function SourceTile({
   label,
-  glyph,
+  icon,
   onPress,
 }: {
   label: string;
-  glyph: GlyphShape;
+  icon: IconShape;
   onPress(): void;
 }): ReactElement {
   return (
-    <Tap onPress={onPress} style={styles.tile}>
-      <Glyph shape={glyph} size={22} color={colors.primary} />
-      <Txt kind="pill" color={colors.primary}>
+    <Touchable onPress={onPress} style={styles.tile}>
+      <AppIcon shape={icon} size={22} color={colors.primary} />
+      <AppText kind="pill" color={colors.primary}>
         {label}
-      </Txt>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -115,8 +115,8 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
         )}
         {room > 0 && (
           <>
-            <SourceTile label="Camera" glyph={Camera} onPress={() => setCapturing(!busy)} />
-            <SourceTile label="Gallery" glyph={Image} onPress={() => busy || gallery()} />
+            <SourceTile label="Camera" icon={Camera} onPress={() => setCapturing(!busy)} />
+            <SourceTile label="Gallery" icon={Image} onPress={() => busy || gallery()} />
           </>
         )}
       </Row>

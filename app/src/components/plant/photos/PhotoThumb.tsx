@@ -2,12 +2,12 @@ import type {Attachment} from '@mmt/domain';
 import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
 import {photoUrl} from '../../../api/orders/photoUrl';
-import {useOnline, useWorkspace} from '../../../data/workspaceHooks';
+import {useOnline, useUserSession} from '../../../data/sessionHooks';
 import {useKeptPhoto, useRemotePhoto} from '../../../device/photoFiles';
 import {colors, radii} from '../../../theme/tokens';
-import {Glyph} from '../../ui/Glyph';
-import {Image as ImageGlyph, WifiOff} from '../../ui/glyphs';
-import {Txt} from '../../ui/Txt';
+import {AppIcon} from '../../ui/AppIcon';
+import {Image as ImageGlyph, WifiOff} from '../../ui/icons';
+import {AppText} from '../../ui/AppText';
 
 export const THUMB = 72;
 
@@ -45,11 +45,11 @@ export function NoPicture({whole}: {whole?: boolean}): ReactElement {
   const color = whole ? colors.white : colors.secondary;
   return (
     <View style={styles.none}>
-      <Glyph shape={online ? ImageGlyph : WifiOff} size={24} color={color} />
+      <AppIcon shape={online ? ImageGlyph : WifiOff} size={24} color={color} />
       {!online && (
-        <Txt kind={whole ? 'body' : 'pill'} centred color={color}>
+        <AppText kind={whole ? 'body' : 'pill'} centred color={color}>
           {whole ? 'This photo needs a connection.' : 'Offline'}
-        </Txt>
+        </AppText>
       )}
     </View>
   );
@@ -65,7 +65,7 @@ export function StoredPicture({
   photo,
   ...picture
 }: PictureProps & {photo: Attachment}): ReactElement {
-  const {address, token = ''} = useWorkspace().http;
+  const {address, token = ''} = useUserSession().client;
   const url = photoUrl(address, photo, Boolean(picture.whole));
   return <Picture key={url} {...picture} source={useRemotePhoto(url, token)} />;
 }

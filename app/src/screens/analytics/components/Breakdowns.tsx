@@ -2,16 +2,16 @@ import {type Analytics, PRIORITIES, STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {PriorityMark, StatusMark} from '../../../components/plant/Marks';
-import {Blank} from '../../../components/ui/Blank';
+import {PriorityBadge, OrderStatusBadge} from '../../../components/plant/Badges';
+import {EmptyView} from '../../../components/ui/EmptyView';
 import {Button} from '../../../components/ui/Buttons';
 import {Column, Row, useWide} from '../../../components/ui/Flex';
 import {GlassPanel} from '../../../components/ui/Glass';
-import {ChartColumn} from '../../../components/ui/glyphs';
+import {ChartColumn} from '../../../components/ui/icons';
 import {OptionRow} from '../../../components/ui/OptionRow';
 import {Section} from '../../../components/ui/Section';
-import {Txt} from '../../../components/ui/Txt';
-import {useMoney} from '../../../data/workspaceHooks';
+import {AppText} from '../../../components/ui/AppText';
+import {useMoney} from '../../../data/sessionHooks';
 import {type Bar, BarChart} from '../../../device/BarChart';
 import {monthText, noonOn} from '../../../format/dates';
 import {counted} from '../../../format/words';
@@ -38,7 +38,7 @@ function CostChart({title, bars}: {title: string; bars: Bar[]}): ReactElement {
       height={Math.min(Math.max(220, bars.length * 24), 1440)}
     />
   ) : (
-    <Txt quiet>No costs were recorded on these orders.</Txt>
+    <AppText quiet>No costs were recorded on these orders.</AppText>
   );
 }
 
@@ -54,7 +54,7 @@ function CostByAsset({assets}: {assets: Analytics['byAsset']}): ReactElement {
           key={assetId}
           label={name}
           detail={counted(orderCount, 'order')}
-          trailing={<Txt kind="strong">{money(cost)}</Txt>}
+          trailing={<AppText kind="strong">{money(cost)}</AppText>}
           onPress={() => navigation.navigate('Asset', {id: assetId})}
         />
       ))}
@@ -81,8 +81,8 @@ export function Breakdowns({figures}: {figures: Analytics}): ReactElement {
   const money = useMoney();
   if (figures.orderCount === 0) {
     return (
-      <Blank
-        glyph={ChartColumn}
+      <EmptyView
+        icon={ChartColumn}
         title="No data in this range."
         message="Choose other dates, or another asset."
       />
@@ -104,7 +104,7 @@ export function Breakdowns({figures}: {figures: Analytics}): ReactElement {
         <CountBars
           counts={STATUSES.map(name => ({
             name,
-            mark: <StatusMark status={name} />,
+            mark: <OrderStatusBadge status={name} />,
             count: figures.byStatus[name],
           }))}
         />
@@ -113,7 +113,7 @@ export function Breakdowns({figures}: {figures: Analytics}): ReactElement {
         <CountBars
           counts={[...PRIORITIES].reverse().map(name => ({
             name,
-            mark: <PriorityMark priority={name} />,
+            mark: <PriorityBadge priority={name} />,
             count: figures.byPriority[name],
           }))}
         />

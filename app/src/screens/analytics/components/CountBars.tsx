@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Column, Row} from '../../../components/ui/Flex';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {figureText} from '../../../format/numbers';
 import {colors, radii} from '../../../theme/tokens';
 
@@ -22,9 +22,9 @@ export function CountBars({counts}: {counts: Count[]}): ReactElement {
           <View style={styles.track}>
             <View style={[styles.bar, {width: `${(100 * count) / most}%`}]} />
           </View>
-          <Txt kind="strong" style={styles.count}>
+          <AppText kind="strong" style={styles.count}>
             {figureText(count)}
-          </Txt>
+          </AppText>
         </Row>
       ))}
     </Column>

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row, useWide} from '../../../components/ui/Flex';
 import {GlassPanel} from '../../../components/ui/Glass';
-import {Txt} from '../../../components/ui/Txt';
-import {useMoney} from '../../../data/workspaceHooks';
+import {AppText} from '../../../components/ui/AppText';
+import {useMoney} from '../../../data/sessionHooks';
 import {figureText} from '../../../format/numbers';
 import {colors, textWidth} from '../../../theme/tokens';
 
@@ -39,15 +39,15 @@ export function KeyFigures({figures}: {figures: Analytics}): ReactElement {
           gap="xs"
           style={wide ? styles.quarter : styles.half}
         >
-          <Txt kind="meta" color={colors.label}>
+          <AppText kind="meta" color={colors.label}>
             {label}
-          </Txt>
-          <Txt kind={wide ? 'title' : 'bar'} selectable>
+          </AppText>
+          <AppText kind={wide ? 'title' : 'bar'} selectable>
             {value}
-          </Txt>
-          <Txt kind="meta" quiet>
+          </AppText>
+          <AppText kind="meta" quiet>
             {note}
-          </Txt>
+          </AppText>
         </GlassPanel>
       ))}
     </Row>

@@ -3,9 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {Button} from '../../../components/ui/Buttons';
 import {Row, useWide} from '../../../components/ui/Flex';
-import {Gauge, Printer} from '../../../components/ui/glyphs';
+import {Gauge, Printer} from '../../../components/ui/icons';
 import {Facts, Section} from '../../../components/ui/Section';
-import {useMe} from '../../../data/workspaceHooks';
+import {useMe} from '../../../data/sessionHooks';
 import {dateText} from '../../../format/dates';
 import {meterText} from '../../../format/numbers';
 import {MeterSheet} from './MeterSheet';
@@ -34,7 +34,7 @@ export function AssetFacts({asset}: {asset: Asset}): ReactElement {
           <Button
             look="white"
             label="Update meter"
-            glyph={Gauge}
+            icon={Gauge}
             grow={!wide}
             onPress={() => setReading(true)}
           />
@@ -42,7 +42,7 @@ export function AssetFacts({asset}: {asset: Asset}): ReactElement {
             <Button
               look="white"
               label="Print tag"
-              glyph={Printer}
+              icon={Printer}
               grow={!wide}
               onPress={() => navigation.navigate('TagLabel', {assetId: asset.id})}
             />

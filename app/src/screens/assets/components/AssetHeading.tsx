@@ -4,59 +4,59 @@ import {StyleSheet} from 'react-native';
 import {assetLine} from '../../../components/plant/AssetChooser';
 import {Button} from '../../../components/ui/Buttons';
 import {Column, Row} from '../../../components/ui/Flex';
-import {Glyph, type GlyphShape} from '../../../components/ui/Glyph';
-import {Archive, CircleCheck, RotateCcw, TriangleAlert} from '../../../components/ui/glyphs';
+import {AppIcon, type IconShape} from '../../../components/ui/AppIcon';
+import {Archive, CircleCheck, RotateCcw, TriangleAlert} from '../../../components/ui/icons';
 import {showToast} from '../../../components/ui/toasts';
-import {Txt} from '../../../components/ui/Txt';
-import {useAttempt} from '../../../data/useAttempt';
-import {useMe, useOnline} from '../../../data/workspaceHooks';
+import {AppText} from '../../../components/ui/AppText';
+import {useAsyncAction} from '../../../data/useAsyncAction';
+import {useMe, useOnline} from '../../../data/sessionHooks';
 import {capitalized} from '../../../format/words';
 import {ASSET_TONES} from '../../../theme/statusTones';
 import {radii, space, tones} from '../../../theme/tokens';
 import {useAssetWrites} from '../useAssetWrites';
 
-const STATES: Record<AssetStatus, {glyph: GlyphShape; meaning: string}> = {
-  running: {glyph: CircleCheck, meaning: 'No one has reported it as stopped.'},
-  down: {glyph: TriangleAlert, meaning: 'It has been reported as stopped.'},
-  archived: {glyph: Archive, meaning: 'It is out of use and takes no new requests.'},
+const STATES: Record<AssetStatus, {icon: IconShape; meaning: string}> = {
+  running: {icon: CircleCheck, meaning: 'No one has reported it as stopped.'},
+  down: {icon: TriangleAlert, meaning: 'It has been reported as stopped.'},
+  archived: {icon: Archive, meaning: 'It is out of use and takes no new requests.'},
 };
 
 function RestoreButton({id}: Pick<Asset, 'id'>): ReactElement {
   const writes = useAssetWrites();
-  const {busy, run} = useAttempt();
+  const {busy, run} = useAsyncAction();
   const restore = (): Promise<void> =>
     run('Could not restore it', async () => {
       await writes.change(id, {archived: false});
       showToast({tone: 'success', title: 'Asset restored'});
     });
-  return <Button look="white" label="Restore" glyph={RotateCcw} busy={busy} onPress={restore} />;
+  return <Button look="white" label="Restore" icon={RotateCcw} busy={busy} onPress={restore} />;
 }
 
 /** Which machine this is and whether it runs, large enough to read while standing at it. */
 export function AssetHeading({asset}: {asset: Asset}): ReactElement {
   const manager = useMe().role === 'manager';
   const online = useOnline();
-  const {glyph, meaning} = STATES[asset.status];
+  const {icon, meaning} = STATES[asset.status];
   const {text, fill, border} = tones[ASSET_TONES[asset.status]];
   return (
     <Column testID="asset-heading">
       <Column gap="xs">
-        <Txt kind="title" heading={2} selectable>
+        <AppText kind="title" heading={2} selectable>
           {asset.name}
-        </Txt>
-        <Txt quiet selectable>
+        </AppText>
+        <AppText quiet selectable>
           {assetLine(asset)}
-        </Txt>
+        </AppText>
       </Column>
       <Row wrap gap="md" style={[styles.state, {backgroundColor: fill, borderColor: border}]}>
-        <Glyph shape={glyph} size={36} color={text} />
+        <AppIcon shape={icon} size={36} color={text} />
         <Column gap="none" style={styles.words}>
-          <Txt kind="greeting" color={text}>
+          <AppText kind="greeting" color={text}>
             {capitalized(asset.status)}
-          </Txt>
-          <Txt kind="small" color={text}>
+          </AppText>
+          <AppText kind="small" color={text}>
             {online ? meaning : 'As of this device’s last connection.'}
-          </Txt>
+          </AppText>
         </Column>
         {manager && asset.status === 'archived' && <RestoreButton id={asset.id} />}
       </Row>

@@ -1,10 +1,10 @@
 import type {Asset} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {AskThenCall} from '../../../components/plant/AskThenCall';
+import {ConfirmAction} from '../../../components/plant/ConfirmAction';
 import {Button} from '../../../components/ui/Buttons';
 import {Row} from '../../../components/ui/Flex';
-import {Archive, Trash} from '../../../components/ui/glyphs';
+import {Archive, Trash} from '../../../components/ui/icons';
 import {showToast} from '../../../components/ui/toasts';
 import {useAssetWrites} from '../useAssetWrites';
 
@@ -34,11 +34,11 @@ export function AssetRemoval({asset, hasOrders}: {asset: Asset; hasOrders: boole
       <Button
         look="caution"
         label={`${verb} asset`}
-        glyph={hasOrders ? Archive : Trash}
+        icon={hasOrders ? Archive : Trash}
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <AskThenCall
+        <ConfirmAction
           title={`${verb} ${asset.name}?`}
           message={hasOrders ? ARCHIVING : DELETING}
           label={verb}

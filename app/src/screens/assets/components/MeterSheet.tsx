@@ -5,7 +5,7 @@ import {FormSheet} from '../../../components/plant/FormFrames';
 import {useForm} from '../../../components/plant/useForm';
 import {showToast} from '../../../components/ui/toasts';
 import {Toggle} from '../../../components/ui/Toggles';
-import {useMe} from '../../../data/workspaceHooks';
+import {useMe} from '../../../data/sessionHooks';
 import {meterText, typedValue} from '../../../format/numbers';
 import {useAssetWrites} from '../useAssetWrites';
 

@@ -1,16 +1,16 @@
 import {actionsFor, type Actor, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {PriorityMark} from '../../../components/plant/Marks';
+import {PriorityBadge} from '../../../components/plant/Badges';
 import {Button} from '../../../components/ui/Buttons';
 import {Row} from '../../../components/ui/Flex';
 import {GlassPanel} from '../../../components/ui/Glass';
-import {Play, ShieldCheck} from '../../../components/ui/glyphs';
+import {Play, ShieldCheck} from '../../../components/ui/icons';
 import {showToast} from '../../../components/ui/toasts';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {statusChange} from '../../../data/statusChange';
-import {useAttempt} from '../../../data/useAttempt';
-import {useMe, useWorkspace} from '../../../data/workspaceHooks';
+import {useAsyncAction} from '../../../data/useAsyncAction';
+import {useMe, useUserSession} from '../../../data/sessionHooks';
 import {subjectOf} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
 import type {FreshScan} from '../useFreshScan';
@@ -26,8 +26,8 @@ interface Scanned {
 
 function ScannedJob({job, scan, onVerified}: Scanned & {job: ShownOrder}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useWorkspace();
-  const {busy, run} = useAttempt();
+  const {queue} = useUserSession();
+  const {busy, run} = useAsyncAction();
   const starts = actionsFor(job, useMe()).includes('start');
   const verify = (): Promise<void> =>
     run('Not verified', async () => {
@@ -40,16 +40,16 @@ function ScannedJob({job, scan, onVerified}: Scanned & {job: ShownOrder}): React
   return (
     <GlassPanel testID="scanned-job">
       <Row spread>
-        <Txt kind="lead" fill>
+        <AppText kind="lead" fill>
           {subjectOf(job)}
-        </Txt>
-        <PriorityMark priority={job.priority} />
+        </AppText>
+        <PriorityBadge priority={job.priority} />
       </Row>
       <Button
         large
         look="success"
         label={starts ? 'Verify and start' : 'Verify'}
-        glyph={starts ? Play : ShieldCheck}
+        icon={starts ? Play : ShieldCheck}
         busy={busy}
         onPress={verify}
       />

@@ -1,31 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {GlassPanel} from '../../../components/ui/Glass';
-import {GlyphTile} from '../../../components/ui/Glyph';
-import {Check, Factory, UserPlus} from '../../../components/ui/glyphs';
+import {IconTile} from '../../../components/ui/AppIcon';
+import {Check, Factory, UserPlus} from '../../../components/ui/icons';
 import {OptionRow} from '../../../components/ui/OptionRow';
-import {Txt} from '../../../components/ui/Txt';
-import {usePersonal} from '../../../data/workspaceHooks';
+import {AppText} from '../../../components/ui/AppText';
+import {useStoreSelector} from '../../../data/sessionHooks';
 import {assetsOf} from '../../../sync/lookups';
 
 /** Leads a new manager to a first machine and a first invite, and goes once both are there. */
 export function FirstSteps(): ReactElement | null {
   const navigation = useNavigation();
-  const needsAsset = usePersonal(
+  const needsAsset = useStoreSelector(
     state => state.assets.complete === true && assetsOf(state).length === 0,
   );
-  const alone = usePersonal(state => state.directory.people?.length === 1);
+  const alone = useStoreSelector(state => state.directory.people?.length === 1);
   return needsAsset || alone ? (
     <GlassPanel gap="sm">
-      <Txt kind="section" heading={2}>
+      <AppText kind="section" heading={2}>
         Get your plant started
-      </Txt>
+      </AppText>
       <OptionRow
         flush
         label={needsAsset ? 'Add your first machine' : 'Add another machine'}
         detail="Give it a tag, so that anyone can scan it."
         leading={
-          needsAsset ? <GlyphTile shape={Factory} /> : <GlyphTile shape={Check} tone="green" />
+          needsAsset ? <IconTile shape={Factory} /> : <IconTile shape={Check} tone="green" />
         }
         onPress={() => navigation.navigate('AssetForm')}
       />
@@ -33,7 +33,7 @@ export function FirstSteps(): ReactElement | null {
         flush
         label="Invite your team"
         detail="Operators report problems, and technicians fix them."
-        leading={alone ? <GlyphTile shape={UserPlus} /> : <GlyphTile shape={Check} tone="green" />}
+        leading={alone ? <IconTile shape={UserPlus} /> : <IconTile shape={Check} tone="green" />}
         onPress={() => navigation.navigate('Invite')}
       />
     </GlassPanel>

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, Row, useWide} from '../../../components/ui/Flex';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {colors} from '../../../theme/tokens';
 
 interface HeroWordsProps {
@@ -18,20 +18,20 @@ export function HeroWords({eyebrow, title, message, children}: HeroWordsProps): 
     <Column gap="lg" style={wide && styles.across}>
       <Column gap="xs" fill={wide}>
         {eyebrow && (
-          <Txt kind="strong" color={colors.white}>
+          <AppText kind="strong" color={colors.white}>
             {eyebrow}
-          </Txt>
+          </AppText>
         )}
         {typeof title === 'string' ? (
-          <Txt kind="bar" color={colors.white} numberOfLines={3}>
+          <AppText kind="bar" color={colors.white} numberOfLines={3}>
             {title}
-          </Txt>
+          </AppText>
         ) : (
           title
         )}
-        <Txt kind="small" color={colors.white}>
+        <AppText kind="small" color={colors.white}>
           {message}
-        </Txt>
+        </AppText>
       </Column>
       <Row wrap>{children}</Row>
     </Column>

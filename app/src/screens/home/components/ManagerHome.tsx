@@ -6,12 +6,12 @@ import {useGoToSection} from '../../../components/plant/routing';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Buttons';
 import {Row} from '../../../components/ui/Flex';
-import {ClipboardList, Clock, TriangleAlert, Users} from '../../../components/ui/glyphs';
+import {ClipboardList, Clock, TriangleAlert, Users} from '../../../components/ui/icons';
 import {ActionTile} from '../../../components/ui/Hero';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {useOverview} from '../../../data/directoryHooks';
 import {useTimer} from '../../../data/timerHooks';
-import {useMe, useOnline, usePersonal} from '../../../data/workspaceHooks';
+import {useMe, useOnline, useStoreSelector} from '../../../data/sessionHooks';
 import {counted} from '../../../format/words';
 import {assetsOf} from '../../../sync/lookups';
 import {DuePlans} from '../../plans/DuePlans';
@@ -32,7 +32,7 @@ export function ManagerHome(): ReactElement {
   const {timer} = useTimer();
   const online = useOnline();
   const overview = useOverview();
-  const down = usePersonal(
+  const down = useStoreSelector(
     state =>
       state.assets.complete && assetsOf(state).filter(asset => asset.status === 'down').length,
   );
@@ -50,20 +50,20 @@ export function ManagerHome(): ReactElement {
         <ActionTile
           label="Machines down"
           figure={down}
-          glyph={TriangleAlert}
+          icon={TriangleAlert}
           tone="red"
           onPress={() => goToSection('Assets', {status: 'down'})}
         />
         <ActionTile
           label="Unassigned"
           figure={overview?.byStatus.open}
-          glyph={ClipboardList}
+          icon={ClipboardList}
           onPress={() => openList(UNASSIGNED)}
         />
         <ActionTile
           label="Overdue"
           figure={overview?.overdue}
-          glyph={Clock}
+          icon={Clock}
           tone="amber"
           onPress={() => openList(OVERDUE)}
         />
@@ -72,7 +72,7 @@ export function ManagerHome(): ReactElement {
       {stranded + strandedPlans > 0 && (
         <Banner
           tone="amber"
-          glyph={Users}
+          icon={Users}
           title="Work needs reassigning"
           message="It is with someone who can no longer take it."
         >
@@ -102,7 +102,9 @@ export function ManagerHome(): ReactElement {
           overview && !anyOrder ? (
             <NoRequests />
           ) : (
-            <Txt quiet>{online ? 'Every request has a technician.' : 'None on this device.'}</Txt>
+            <AppText quiet>
+              {online ? 'Every request has a technician.' : 'None on this device.'}
+            </AppText>
           )
         }
       />

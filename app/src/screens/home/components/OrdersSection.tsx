@@ -6,7 +6,7 @@ import {useGoToSection} from '../../../components/plant/routing';
 import {Button} from '../../../components/ui/Buttons';
 import {Section} from '../../../components/ui/Section';
 import {type OrderList, useOrderList} from '../../../data/orderHooks';
-import {NO_FILTERS} from '../../orders/listParams';
+import {NO_FILTERS} from '../../orderList/listParams';
 
 export const HOME_PAGE_SIZE = 20;
 

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoRequests} from '../../../components/plant/NoRequests';
 import {Button} from '../../../components/ui/Buttons';
-import {ScanLine} from '../../../components/ui/glyphs';
+import {ScanLine} from '../../../components/ui/icons';
 import {Hero} from '../../../components/ui/Hero';
 import {useOrderList} from '../../../data/orderHooks';
 import {HeroWords} from './HeroWords';
@@ -29,7 +29,7 @@ export function RequesterHome(): ReactElement {
             grow
             look="white"
             label="Scan a machine"
-            glyph={ScanLine}
+            icon={ScanLine}
             onPress={() => navigation.navigate('Scan', {use: 'request'})}
           />
         </HeroWords>

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Row, useWide} from '../../../components/ui/Flex';
 import {Hero} from '../../../components/ui/Hero';
-import {Tap} from '../../../components/ui/Tap';
-import {Txt} from '../../../components/ui/Txt';
+import {Touchable} from '../../../components/ui/Touchable';
+import {AppText} from '../../../components/ui/AppText';
 import {colors, radii, space} from '../../../theme/tokens';
 import {useOpenList} from './OrdersSection';
 
@@ -17,19 +17,19 @@ export function StatusCounts({counts}: {counts?: Overview['byStatus']}): ReactEl
         {STATUSES.map(status => {
           const count = counts?.[status].toLocaleString() ?? '–';
           return (
-            <Tap
+            <Touchable
               key={status}
               aria-label={`${count} ${STATUS_NAMES[status]}`}
               onPress={() => openList({status: [status]})}
               style={[styles.count, wide && styles.even]}
             >
-              <Txt kind="greeting" color={colors.white}>
+              <AppText kind="greeting" color={colors.white}>
                 {count}
-              </Txt>
-              <Txt kind="meta" color={colors.white}>
+              </AppText>
+              <AppText kind="meta" color={colors.white}>
                 {STATUS_NAMES[status]}
-              </Txt>
-            </Tap>
+              </AppText>
+            </Touchable>
           );
         })}
       </Row>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useSyncNews} from '../../../components/plant/SyncStrip';
 import {GlassPanel} from '../../../components/ui/Glass';
-import {GlyphTile} from '../../../components/ui/Glyph';
+import {IconTile} from '../../../components/ui/AppIcon';
 import {OptionRow} from '../../../components/ui/OptionRow';
 
 /** Home's fuller form of the strip that other screens show. */
@@ -15,7 +15,7 @@ export function SyncPanel(): ReactElement | null {
         flush
         label={news.title}
         detail={news.message}
-        leading={<GlyphTile shape={news.glyph} tone={news.tone} />}
+        leading={<IconTile shape={news.icon} tone={news.tone} />}
         onPress={() => navigation.navigate('Sync')}
       />
     </GlassPanel>

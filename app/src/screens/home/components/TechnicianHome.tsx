@@ -3,11 +3,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoRequests} from '../../../components/plant/NoRequests';
 import {Button} from '../../../components/ui/Buttons';
-import {ScanLine} from '../../../components/ui/glyphs';
+import {ScanLine} from '../../../components/ui/icons';
 import {Hero} from '../../../components/ui/Hero';
 import {useOrderList} from '../../../data/orderHooks';
 import {useTimer} from '../../../data/timerHooks';
-import {useMe} from '../../../data/workspaceHooks';
+import {useMe} from '../../../data/sessionHooks';
 import {whenText} from '../../../format/dates';
 import {subjectOf} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
@@ -29,7 +29,7 @@ function NextJobHero({job, loading}: {job?: ShownOrder; loading: boolean}): Reac
       grow
       look={job ? 'onHero' : 'white'}
       label="Scan a machine"
-      glyph={ScanLine}
+      icon={ScanLine}
       onPress={() => navigation.navigate('Scan')}
     />
   );

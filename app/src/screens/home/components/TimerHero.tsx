@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {Stopwatch} from '../../../components/plant/Stopwatch';
 import {Button} from '../../../components/ui/Buttons';
-import {Square} from '../../../components/ui/glyphs';
+import {Square} from '../../../components/ui/icons';
 import {Hero} from '../../../components/ui/Hero';
-import {lazily, Nothing} from '../../../components/ui/lazily';
+import {lazyComponent, Nothing} from '../../../components/ui/lazyComponent';
 import type {RunningTimer} from '../../../redux/draftsSlice';
 import {colors} from '../../../theme/tokens';
 import {HeroWords} from './HeroWords';
 
-const StopTimerSheet = lazily(
+const StopTimerSheet = lazyComponent(
   async () => (await import('../../../components/plant/entries/StopTimerSheet')).StopTimerSheet,
   Nothing,
 );
@@ -35,7 +35,7 @@ export function TimerHero({timer}: {timer: RunningTimer}): ReactElement {
           grow
           look="white"
           label="Stop timer"
-          glyph={Square}
+          icon={Square}
           onPress={() => setStopping(true)}
         />
       </HeroWords>

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/ui/Buttons';
 import {Row, useWide} from '../../../components/ui/Flex';
-import {Txt} from '../../../components/ui/Txt';
-import {useMe} from '../../../data/workspaceHooks';
+import {AppText} from '../../../components/ui/AppText';
+import {useMe} from '../../../data/sessionHooks';
 import type {ShownOrder} from '../../../sync/replay';
 import type {Offer, OrderActions} from '../useOrderActions';
 
@@ -33,9 +33,9 @@ export function ActionBar({
   return (
     <Row wrap style={styles.bar}>
       {asked && (
-        <Txt kind="lead" style={wide ? styles.beside : styles.above}>
+        <AppText kind="lead" style={wide ? styles.beside : styles.above}>
           Is it fixed?
-        </Txt>
+        </AppText>
       )}
       {offers.map(offer => (
         <Button

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoteSheet} from '../../../components/plant/entries/NoteSheet';
 import {StopTimerSheet} from '../../../components/plant/entries/StopTimerSheet';
-import {AskSheet} from '../../../components/ui/Sheet';
+import {ConfirmSheet} from '../../../components/ui/Sheet';
 import {orderName} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
 import type {OrderActions} from '../useOrderActions';
@@ -35,7 +35,7 @@ export function ActionSheets({
   switch (asking?.action) {
     case 'start':
       return (
-        <AskSheet
+        <ConfirmSheet
           title="Verify the machine first?"
           message={`Scan its tag to be sure that you are at\n${order.asset.name} (${order.asset.tag}).`}
           onClose={dismiss}
@@ -72,7 +72,7 @@ export function ActionSheets({
       );
     case 'close':
       return (
-        <AskSheet
+        <ConfirmSheet
           title={`Close ${orderName(order)}?`}
           message="Closing is final. Its time and cost can no longer be changed."
           onClose={dismiss}
@@ -84,11 +84,11 @@ export function ActionSheets({
           }}
         >
           <TotalsTable order={order} />
-        </AskSheet>
+        </ConfirmSheet>
       );
     case 'cancel':
       return (
-        <AskSheet
+        <ConfirmSheet
           title="Cancel this order?"
           message="Cancelling is final. If the problem comes back, it takes a new request."
           onClose={dismiss}

@@ -1,15 +1,15 @@
 import {mayAttend} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {failureText} from '../../../api/Http';
+import {failureText} from '../../../api/ApiClient';
 import {Column} from '../../../components/ui/Flex';
 import {OptionRow} from '../../../components/ui/OptionRow';
 import {Section} from '../../../components/ui/Section';
 import {showToast} from '../../../components/ui/toasts';
-import {useMe, useWorkspace} from '../../../data/workspaceHooks';
+import {useMe, useUserSession} from '../../../data/sessionHooks';
 import type {ShownOrder} from '../../../sync/replay';
 
 export function ChecklistSection({order}: {order: ShownOrder}): ReactElement | null {
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const locked = !mayAttend(order, useMe());
   const {checklist} = order;
   const tick = (index: number, done: boolean): Promise<void> =>

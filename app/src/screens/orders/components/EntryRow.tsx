@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {GlyphButton} from '../../../components/ui/Buttons';
+import {IconButton} from '../../../components/ui/Buttons';
 import {Column, Row} from '../../../components/ui/Flex';
-import {Pencil} from '../../../components/ui/glyphs';
+import {Pencil} from '../../../components/ui/icons';
 import {TwoStepButton} from '../../../components/ui/TwoStepButton';
-import {Txt} from '../../../components/ui/Txt';
-import {useAttempt} from '../../../data/useAttempt';
+import {AppText} from '../../../components/ui/AppText';
+import {useAsyncAction} from '../../../data/useAsyncAction';
 import {colors} from '../../../theme/tokens';
 
 interface EntryRowProps {
@@ -21,18 +21,18 @@ export function EntryRow({title, detail, cost, onEdit, children}: EntryRowProps)
   return (
     <Row>
       <Column gap="none" fill>
-        <Txt>{title}</Txt>
-        <Txt kind="meta" quiet>
+        <AppText>{title}</AppText>
+        <AppText kind="meta" quiet>
           {detail}
-        </Txt>
+        </AppText>
         {children}
       </Column>
-      <Txt kind="strong">{cost}</Txt>
+      <AppText kind="strong">{cost}</AppText>
       {onEdit && (
-        <GlyphButton
+        <IconButton
           bare
           label={`Edit ${title}`}
-          glyph={Pencil}
+          icon={Pencil}
           color={colors.primary}
           onPress={onEdit}
         />
@@ -48,7 +48,7 @@ export function DeleteEntry({
   what: string;
   onDelete(): Promise<void>;
 }): ReactElement {
-  const {run} = useAttempt();
+  const {run} = useAsyncAction();
   return (
     <TwoStepButton
       label={`Delete this ${what}`}

@@ -9,11 +9,11 @@ import {
 import {type ReactElement, useState} from 'react';
 import {LogSheet} from '../../../components/plant/entries/LogSheet';
 import {Button} from '../../../components/ui/Buttons';
-import {Plus} from '../../../components/ui/glyphs';
+import {Plus} from '../../../components/ui/icons';
 import {Section} from '../../../components/ui/Section';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {useNameOf} from '../../../data/directoryHooks';
-import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
+import {useMe, useMoney, useUserSession} from '../../../data/sessionHooks';
 import {newId} from '../../../device/ids';
 import {whenText} from '../../../format/dates';
 import {subjectOf} from '../../../format/words';
@@ -23,7 +23,7 @@ import {TimerControl} from './TimerControl';
 import {ZeroRate} from './ZeroRate';
 
 export function LogsSection({order}: {order: ShownOrder}): ReactElement {
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const me = useMe();
   const nameOf = useNameOf();
   const money = useMoney();
@@ -44,7 +44,7 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
       title="Time"
       action={
         mayEditEntry(order, me) && (
-          <Button look="link" label="Log time" glyph={Plus} onPress={() => setEditing('new')} />
+          <Button look="link" label="Log time" icon={Plus} onPress={() => setEditing('new')} />
         )
       }
     >
@@ -57,14 +57,14 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
           cost={money(logCost(log))}
           onEdit={mayEditEntry(order, me, log.technicianId) ? () => setEditing(log) : undefined}
         >
-          {log.note ? <Txt kind="small">{log.note}</Txt> : null}
+          {log.note ? <AppText kind="small">{log.note}</AppText> : null}
           {manager && log.rateSnapshot === 0 && <ZeroRate order={order} log={log} />}
         </EntryRow>
       ))}
       {order.logs.length === 0 && (
-        <Txt kind="small" quiet>
+        <AppText kind="small" quiet>
           No time logged yet.
-        </Txt>
+        </AppText>
       )}
       {editing === 'new' && (
         <LogSheet

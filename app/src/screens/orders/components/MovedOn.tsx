@@ -2,9 +2,9 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {PlantPage} from '../../../components/plant/PlantPage';
 import {useStandingLine} from '../../../components/plant/standing';
-import {Blank} from '../../../components/ui/Blank';
+import {EmptyView} from '../../../components/ui/EmptyView';
 import {Button} from '../../../components/ui/Buttons';
-import {Clock} from '../../../components/ui/glyphs';
+import {Clock} from '../../../components/ui/icons';
 import {useNow} from '../../../data/useNow';
 import {subjectOf} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
@@ -16,13 +16,13 @@ export function MovedOn({title, order}: {title: string; order: ShownOrder}): Rea
   const message = standingLine(order, useNow());
   return (
     <PlantPage title={title} subtitle={subjectOf(order)}>
-      <Blank glyph={Clock} title="This can’t be done now" message={message}>
+      <EmptyView icon={Clock} title="This can’t be done now" message={message}>
         <Button
           look="tinted"
           label="Open the order"
           onPress={() => navigation.dispatch(StackActions.popTo('Order', {id: order.id}))}
         />
-      </Blank>
+      </EmptyView>
     </PlantPage>
   );
 }

@@ -1,10 +1,10 @@
 import {isActive, isOverdue} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {PendingMark, PriorityMark, StatusMark} from '../../../components/plant/Marks';
+import {PendingBadge, PriorityBadge, OrderStatusBadge} from '../../../components/plant/Badges';
 import {Column, Row} from '../../../components/ui/Flex';
-import {CalendarClock, Clock} from '../../../components/ui/glyphs';
+import {CalendarClock, Clock} from '../../../components/ui/icons';
 import {Pill} from '../../../components/ui/Pill';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {useNow} from '../../../data/useNow';
 import {orderName} from '../../../format/words';
 import type {ShownOrder} from '../../../sync/replay';
@@ -16,19 +16,19 @@ export function OrderHeading({order}: {order: ShownOrder}): ReactElement {
     <Column gap="lg">
       <Column gap="sm" testID="order-heading">
         <Row wrap spread>
-          <Txt kind="title">{orderName(order)}</Txt>
-          {order.pending && <PendingMark />}
+          <AppText kind="title">{orderName(order)}</AppText>
+          {order.pending && <PendingBadge />}
         </Row>
-        <Txt kind="section" heading={2} selectable>
+        <AppText kind="section" heading={2} selectable>
           {order.title}
-        </Txt>
+        </AppText>
         <Row wrap>
-          <StatusMark status={order.status} />
-          <PriorityMark priority={order.priority} />
+          <OrderStatusBadge status={order.status} />
+          <PriorityBadge priority={order.priority} />
           {order.machineDown && isActive(order.status) && <Pill label="Machine down" tone="red" />}
-          {overdue && <Pill label="Overdue" tone="red" glyph={Clock} />}
+          {overdue && <Pill label="Overdue" tone="red" icon={Clock} />}
           {order.source === 'preventive' && (
-            <Pill label="Preventive" tone="blue" glyph={CalendarClock} />
+            <Pill label="Preventive" tone="blue" icon={CalendarClock} />
           )}
         </Row>
       </Column>

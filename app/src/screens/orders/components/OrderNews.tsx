@@ -1,21 +1,21 @@
-import {canTakeWork, isActive, type NoticeKind, UNNUMBERED} from '@mmt/domain';
+import {canTakeWork, isActive, type NotificationKind, UNNUMBERED} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Banner} from '../../../components/ui/Banner';
 import {Button} from '../../../components/ui/Buttons';
-import {CloudOff, MessageSquare, Users} from '../../../components/ui/glyphs';
-import {useMembers, useNameOf} from '../../../data/directoryHooks';
+import {CloudOff, MessageSquare, Users} from '../../../components/ui/icons';
+import {useUsers, useNameOf} from '../../../data/directoryHooks';
 import {useQueued} from '../../../data/queueHooks';
-import {useSettled} from '../../../data/useSettled';
-import {useOnline, usePersonal} from '../../../data/workspaceHooks';
+import {useDebouncedValue} from '../../../data/useDebouncedValue';
+import {useOnline, useStoreSelector} from '../../../data/sessionHooks';
 import {listed} from '../../../format/words';
 import {changeTitle} from '../../../sync/changeWords';
 import type {ShownOrder} from '../../../sync/replay';
-import {useOrderNotices} from '../../inbox/useOrderNotices';
+import {useOrderNotifications} from '../../inbox/useOrderNotifications';
 import {StatusNews} from './StatusNews';
 
 /** Notifications whose words would otherwise be far down the page, or not on it. */
-const MESSAGE_NAMES: Partial<Record<NoticeKind, string>> = {
+const MESSAGE_NAMES: Partial<Record<NotificationKind, string>> = {
   comment: 'New comment',
   late_entry: 'Late entry',
 };
@@ -29,7 +29,7 @@ function Unsent({machineDown}: {machineDown: boolean}): ReactElement {
   return (
     <Banner
       tone="amber"
-      glyph={CloudOff}
+      icon={CloudOff}
       title={machineDown ? 'Maintenance has not been told yet' : 'Saved on this device'}
       message={`It is sent as soon as there is a connection.${machineDown ? ' If it can’t wait, call them now.' : ''}`}
     />
@@ -40,16 +40,16 @@ function Unsent({machineDown}: {machineDown: boolean}): ReactElement {
 export function OrderNews({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
-  const waited = useSettled(true, UNSENT_AFTER_MS, false);
+  const waited = useDebouncedValue(true, UNSENT_AFTER_MS, false);
   const refused = useQueued(order.id).filter(
     entry => entry.state === 'refused' && !entry.blockedBy,
   );
-  const gone = useMembers().members.filter(
+  const gone = useUsers().members.filter(
     member => order.assigneeIds.includes(member.id) && !canTakeWork(member),
   );
-  const begun = usePersonal(state => Boolean(state.drafts[`resolve:${order.id}`]));
+  const begun = useStoreSelector(state => Boolean(state.drafts[`resolve:${order.id}`]));
   const nameOf = useNameOf();
-  const messages = useOrderNotices(order.id).filter(({kind}) => kind in MESSAGE_NAMES);
+  const messages = useOrderNotifications(order.id).filter(({kind}) => kind in MESSAGE_NAMES);
   const latest = refused.at(-1);
   return (
     <>
@@ -79,7 +79,7 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
         <Banner
           key={id}
           tone="blue"
-          glyph={MessageSquare}
+          icon={MessageSquare}
           title={`${MESSAGE_NAMES[kind]} from ${nameOf(byUserId ?? '')}`}
           message={text}
         />
@@ -87,7 +87,7 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
       {gone.length > 0 && isActive(order.status) && (
         <Banner
           tone="amber"
-          glyph={Users}
+          icon={Users}
           title="Needs reassigning"
           message={`${listed(gone.map(member => member.name))} can no longer take work.`}
         />

@@ -2,10 +2,10 @@ import {type Change, mayEditEntry, type PartUsage, usageCost} from '@mmt/domain'
 import {type ReactElement, useState} from 'react';
 import {PartSheet} from '../../../components/plant/entries/PartSheet';
 import {Button} from '../../../components/ui/Buttons';
-import {Plus} from '../../../components/ui/glyphs';
+import {Plus} from '../../../components/ui/icons';
 import {Section} from '../../../components/ui/Section';
-import {Txt} from '../../../components/ui/Txt';
-import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
+import {AppText} from '../../../components/ui/AppText';
+import {useMe, useMoney, useUserSession} from '../../../data/sessionHooks';
 import {newId} from '../../../device/ids';
 import {figureText} from '../../../format/numbers';
 import {subjectOf} from '../../../format/words';
@@ -13,7 +13,7 @@ import type {ShownOrder} from '../../../sync/replay';
 import {DeleteEntry, EntryRow} from './EntryRow';
 
 export function PartsSection({order}: {order: ShownOrder}): ReactElement {
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const me = useMe();
   const money = useMoney();
   const [editing, setEditing] = useState<PartUsage | 'new'>();
@@ -28,7 +28,7 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
       title="Parts used"
       action={
         mayEditEntry(order, me) && (
-          <Button look="link" label="Add part" glyph={Plus} onPress={() => setEditing('new')} />
+          <Button look="link" label="Add part" icon={Plus} onPress={() => setEditing('new')} />
         )
       }
     >
@@ -44,9 +44,9 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
         />
       ))}
       {order.parts.length === 0 && (
-        <Txt kind="small" quiet>
+        <AppText kind="small" quiet>
           No parts used.
-        </Txt>
+        </AppText>
       )}
       {editing === 'new' && (
         <PartSheet

@@ -15,14 +15,14 @@ import {
   StoredPicture,
   ThumbFrame,
 } from '../../../components/plant/photos/PhotoThumb';
-import {Button, GlyphButton} from '../../../components/ui/Buttons';
+import {Button, IconButton} from '../../../components/ui/Buttons';
 import {Column, Row} from '../../../components/ui/Flex';
-import {Camera, ChevronLeft, ChevronRight} from '../../../components/ui/glyphs';
+import {Camera, ChevronLeft, ChevronRight} from '../../../components/ui/icons';
 import {Section} from '../../../components/ui/Section';
-import {Tap} from '../../../components/ui/Tap';
-import {Txt} from '../../../components/ui/Txt';
+import {Touchable} from '../../../components/ui/Touchable';
+import {AppText} from '../../../components/ui/AppText';
 import {useQueued} from '../../../data/queueHooks';
-import {useMe, usePersonal, useWorkspace} from '../../../data/workspaceHooks';
+import {useMe, useStoreSelector, useUserSession} from '../../../data/sessionHooks';
 import {PhotoPager} from '../../../device/PhotoPager';
 import type {QueueEntry} from '../../../redux/queueSlice';
 import type {ShownOrder} from '../../../sync/replay';
@@ -49,8 +49,8 @@ function OrderPicture({photo, label, entry, whole}: Shown & {whole?: boolean}): 
 }
 
 function UploadState({photo, entry}: Shown): ReactElement | null {
-  const {queue} = useWorkspace();
-  const share = usePersonal(state => state.connection.uploads[photo.id]);
+  const {queue} = useUserSession();
+  const share = useStoreSelector(state => state.connection.uploads[photo.id]);
   if (photo.uploadState === 'uploaded') {
     return null;
   }
@@ -58,9 +58,9 @@ function UploadState({photo, entry}: Shown): ReactElement | null {
   const going = share === undefined ? 'Pending' : `${Math.round(share * 100)}%`;
   return (
     <>
-      <Txt kind="pill" centred color={stuck ? colors.error : colors.pending}>
+      <AppText kind="pill" centred color={stuck ? colors.error : colors.pending}>
         {stuck ? 'Failed' : entry ? going : 'On its way'}
-      </Txt>
+      </AppText>
       {entry?.state === 'failed' && (
         <Button look="link" label="Retry" onPress={() => queue.retry(entry)} />
       )}
@@ -69,7 +69,7 @@ function UploadState({photo, entry}: Shown): ReactElement | null {
 }
 
 export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null {
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const me = useMe();
   const entries = useQueued(order.id);
   const [viewing, setViewing] = useState<number>();
@@ -100,25 +100,28 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
       action={
         room > 0 &&
         !adding && (
-          <Button look="link" label="Add photo" glyph={Camera} onPress={() => setAdding(true)} />
+          <Button look="link" label="Add photo" icon={Camera} onPress={() => setAdding(true)} />
         )
       }
     >
       {PHOTO_KINDS.filter(kind => all.some(({photo}) => photo.kind === kind)).map(kind => (
         <Column key={kind} gap="xs">
-          <Txt kind="meta" quiet>
+          <AppText kind="meta" quiet>
             {KIND_NAMES[kind]}
-          </Txt>
+          </AppText>
           <Row wrap top>
             {all.map(
               (shown, index) =>
                 shown.photo.kind === kind && (
                   <Column key={shown.photo.id} gap="none">
-                    <Tap aria-label={`View photo ${index + 1}`} onPress={() => setViewing(index)}>
+                    <Touchable
+                      aria-label={`View photo ${index + 1}`}
+                      onPress={() => setViewing(index)}
+                    >
                       <ThumbFrame>
                         <OrderPicture {...shown} />
                       </ThumbFrame>
-                    </Tap>
+                    </Touchable>
                     <UploadState {...shown} />
                   </Column>
                 ),
@@ -144,17 +147,17 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
           controls={
             all.length > 1 && (
               <>
-                <GlyphButton
+                <IconButton
                   bare
                   label="Previous photo"
-                  glyph={ChevronLeft}
+                  icon={ChevronLeft}
                   color={colors.white}
                   onPress={() => turn(-1)}
                 />
-                <GlyphButton
+                <IconButton
                   bare
                   label="Next photo"
-                  glyph={ChevronRight}
+                  icon={ChevronRight}
                   color={colors.white}
                   onPress={() => turn(1)}
                 />

@@ -2,9 +2,9 @@ import {type Status, STATUS_NAMES} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Column, Row} from '../../../components/ui/Flex';
-import {Glyph} from '../../../components/ui/Glyph';
-import {Check, Pause} from '../../../components/ui/glyphs';
-import {Txt} from '../../../components/ui/Txt';
+import {AppIcon} from '../../../components/ui/AppIcon';
+import {Check, Pause} from '../../../components/ui/icons';
+import {AppText} from '../../../components/ui/AppText';
 import {colors, radii, tones} from '../../../theme/tokens';
 
 const STOPS: Status[] = ['open', 'assigned', 'in_progress', 'resolved', 'closed'];
@@ -39,7 +39,7 @@ export function ProgressTrack({status}: {status: Status}): ReactElement {
                 ]}
               >
                 {(passed || paused) && (
-                  <Glyph shape={paused ? Pause : Check} size={14} color={colors.white} />
+                  <AppIcon shape={paused ? Pause : Check} size={14} color={colors.white} />
                 )}
               </View>
               <View
@@ -50,9 +50,9 @@ export function ProgressTrack({status}: {status: Status}): ReactElement {
                 ]}
               />
             </Row>
-            <Txt kind={here ? 'pill' : 'meta'} quiet={!here} centred fixed="small">
+            <AppText kind={here ? 'pill' : 'meta'} quiet={!here} centred fixed="small">
               {STATUS_NAMES[here ? status : stop]}
-            </Txt>
+            </AppText>
           </Column>
         );
       })}

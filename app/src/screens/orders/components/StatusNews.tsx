@@ -1,9 +1,9 @@
 import {UNNUMBERED} from '@mmt/domain';
 import type {ComponentProps, ReactElement} from 'react';
 import {Banner} from '../../../components/ui/Banner';
-import {CircleCheck, CirclePause, RotateCcw, X} from '../../../components/ui/glyphs';
+import {CircleCheck, CirclePause, RotateCcw, X} from '../../../components/ui/icons';
 import {useNameOf} from '../../../data/directoryHooks';
-import {useMe} from '../../../data/workspaceHooks';
+import {useMe} from '../../../data/sessionHooks';
 import {whenText} from '../../../format/dates';
 import type {ShownOrder} from '../../../sync/replay';
 
@@ -23,7 +23,7 @@ function newsOf(
         order.source === 'request' &&
         order.requesterId === readerId && {
           tone: 'green',
-          glyph: CircleCheck,
+          icon: CircleCheck,
           title: 'Maintenance has your request',
           message: 'It is waiting to be assigned.',
         }
@@ -32,7 +32,7 @@ function newsOf(
       return (
         reopen && {
           tone: 'amber',
-          glyph: RotateCcw,
+          icon: RotateCcw,
           title: `Reopened by ${nameOf(reopen.byUserId)}, ${whenText(reopen.at)}`,
           message: reopen.note,
         }
@@ -40,7 +40,7 @@ function newsOf(
     case 'on_hold':
       return {
         tone: 'amber',
-        glyph: CirclePause,
+        icon: CirclePause,
         title: `On hold since ${whenText(order.statusAt)}`,
         message: order.holdNote,
       };
@@ -48,7 +48,7 @@ function newsOf(
       return (
         last?.to === 'cancelled' && {
           tone: 'grey',
-          glyph: X,
+          icon: X,
           title: `Cancelled by ${nameOf(last.byUserId)}, ${whenText(last.at)}`,
           message: last.note,
         }
@@ -57,7 +57,7 @@ function newsOf(
       return (
         order.resolvedAt !== null && {
           tone: 'green',
-          glyph: CircleCheck,
+          icon: CircleCheck,
           title: `Resolved ${whenText(order.resolvedAt)}`,
           message: order.resolutionNote,
         }

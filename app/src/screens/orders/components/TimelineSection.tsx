@@ -5,12 +5,12 @@ import {FormProblem, FormText} from '../../../components/plant/FormFields';
 import {useForm} from '../../../components/plant/useForm';
 import {Button} from '../../../components/ui/Buttons';
 import {Column, Row} from '../../../components/ui/Flex';
-import {GlyphTile} from '../../../components/ui/Glyph';
-import {CircleDot, MessageSquare, Pencil, Send} from '../../../components/ui/glyphs';
+import {IconTile} from '../../../components/ui/AppIcon';
+import {CircleDot, MessageSquare, Pencil, Send} from '../../../components/ui/icons';
 import {Section} from '../../../components/ui/Section';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {useNameOf} from '../../../data/directoryHooks';
-import {useMe, useMoney, useWorkspace} from '../../../data/workspaceHooks';
+import {useMe, useMoney, useUserSession} from '../../../data/sessionHooks';
 import {newId} from '../../../device/ids';
 import {draftChanged} from '../../../redux/draftsSlice';
 import type {ShownOrder} from '../../../sync/replay';
@@ -21,7 +21,7 @@ import {type Moment, timelineOf} from '../timeline';
 const FIRST_SHOWN = 25;
 
 function CommentBox({orderId}: {orderId: string}): ReactElement {
-  const {queue, store} = useWorkspace();
+  const {queue, store} = useUserSession();
   const draftKey = `comment:${orderId}` as const;
   const [draft = ''] = useState(() => store.getState().drafts[draftKey]);
   const form = useForm({
@@ -50,7 +50,7 @@ function CommentBox({orderId}: {orderId: string}): ReactElement {
       />
       <FormProblem form={form} />
       {text !== '' && (
-        <Button look="tinted" label="Send comment" glyph={Send} onPress={form.submit} />
+        <Button look="tinted" label="Send comment" icon={Send} onPress={form.submit} />
       )}
     </Column>
   );
@@ -62,7 +62,7 @@ function MomentRow({moment, last}: {moment: Moment; last: boolean}): ReactElemen
   return (
     <Row gap="md" style={styles.moment}>
       <View style={styles.rail}>
-        <GlyphTile
+        <IconTile
           shape={shape}
           tone={status ? STATUS_TONES[status] : quote ? 'blue' : 'grey'}
           size={32}
@@ -70,15 +70,15 @@ function MomentRow({moment, last}: {moment: Moment; last: boolean}): ReactElemen
         {!last && <View style={styles.thread} />}
       </View>
       <Column gap="xs" fill style={!last && styles.words}>
-        <Txt kind="small">{moment.sentence}</Txt>
+        <AppText kind="small">{moment.sentence}</AppText>
         {quote ? (
-          <Txt selectable style={styles.quote}>
+          <AppText selectable style={styles.quote}>
             {quote}
-          </Txt>
+          </AppText>
         ) : null}
-        <Txt kind="meta" quiet>
+        <AppText kind="meta" quiet>
           {moment.when}
-        </Txt>
+        </AppText>
       </Column>
     </Row>
   );

@@ -4,17 +4,17 @@ import {StopTimerSheet} from '../../../components/plant/entries/StopTimerSheet';
 import {Stopwatch} from '../../../components/plant/Stopwatch';
 import {Button} from '../../../components/ui/Buttons';
 import {Row} from '../../../components/ui/Flex';
-import {Play, Square} from '../../../components/ui/glyphs';
+import {Play, Square} from '../../../components/ui/icons';
 import {useTimer} from '../../../data/timerHooks';
-import {useAttempt} from '../../../data/useAttempt';
-import {useMe} from '../../../data/workspaceHooks';
+import {useAsyncAction} from '../../../data/useAsyncAction';
+import {useMe} from '../../../data/sessionHooks';
 import type {RunningTimer} from '../../../redux/draftsSlice';
 import type {ShownOrder} from '../../../sync/replay';
 
 /** A person has one timer, so starting it here first asks to save one that runs elsewhere. */
 export function TimerControl({order}: {order: ShownOrder}): ReactElement {
   const {timer, start} = useTimer();
-  const {run} = useAttempt();
+  const {run} = useAsyncAction();
   const working = stands(order, useMe(), 'assignee') && order.status === 'in_progress';
   const here = timer?.orderId === order.id;
   const [stopping, setStopping] = useState<RunningTimer>();
@@ -29,7 +29,7 @@ export function TimerControl({order}: {order: ShownOrder}): ReactElement {
             look="tinted"
             grow={!here}
             label={here ? 'Stop timer' : 'Start timer'}
-            glyph={here ? Square : Play}
+            icon={here ? Square : Play}
             onPress={() => (timer ? setStopping(timer) : begin())}
           />
         </Row>

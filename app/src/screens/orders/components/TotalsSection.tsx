@@ -2,18 +2,18 @@ import {durationText, minutesOnHold} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {Column, Hairline, Row} from '../../../components/ui/Flex';
 import {Section} from '../../../components/ui/Section';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {useNow} from '../../../data/useNow';
-import {useMoney} from '../../../data/workspaceHooks';
+import {useMoney} from '../../../data/sessionHooks';
 import type {ShownOrder} from '../../../sync/replay';
 
 function Line({label, value, sum}: {label: string; value: string; sum?: boolean}): ReactElement {
   return (
     <Row spread accessible testID={`total-${label}`}>
-      <Txt kind={sum ? 'lead' : 'body'} quiet={!sum}>
+      <AppText kind={sum ? 'lead' : 'body'} quiet={!sum}>
         {label}
-      </Txt>
-      <Txt kind={sum ? 'lead' : 'body'}>{value}</Txt>
+      </AppText>
+      <AppText kind={sum ? 'lead' : 'body'}>{value}</AppText>
     </Row>
   );
 }

@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useReducer, useState} from 'react';
 import {PlantPage} from '../../../components/plant/PlantPage';
 import {UnsavedForms} from '../../../components/plant/unsaved';
-import {Blank, LoadFailed} from '../../../components/ui/Blank';
+import {EmptyView, LoadFailed} from '../../../components/ui/EmptyView';
 import {Button} from '../../../components/ui/Buttons';
-import {CircleAlert, Search} from '../../../components/ui/glyphs';
-import {Placeholders} from '../../../components/ui/Placeholders';
+import {CircleAlert, Search} from '../../../components/ui/icons';
+import {SkeletonCards} from '../../../components/ui/SkeletonCards';
 import {useOrder} from '../../../data/orderHooks';
 import {isUnsentRequest, useQueued} from '../../../data/queueHooks';
-import type {Fetching} from '../../../data/useMirrored';
+import type {Fetching} from '../../../data/useCachedTopic';
 import {OFF_THE_ORDER} from '../../../sync/changeWords';
 import type {ShownOrder} from '../../../sync/replay';
 
@@ -23,14 +23,14 @@ interface WithOrderProps {
 function UnsentRequest({reason}: {reason?: string}): ReactElement {
   const navigation = useNavigation();
   return (
-    <Blank
-      glyph={CircleAlert}
+    <EmptyView
+      icon={CircleAlert}
       tone="red"
       title="Maintenance has not been told"
       message={`This request was not sent. ${reason}`}
     >
       <Button label="Review it" onPress={() => navigation.navigate('Sync')} />
-    </Blank>
+    </EmptyView>
   );
 }
 
@@ -53,8 +53,8 @@ export function WithOrder({id, title, early, children}: WithOrderProps): ReactEl
       {unsent ? (
         <UnsentRequest reason={unsent.reason} />
       ) : missing ? (
-        <Blank
-          glyph={Search}
+        <EmptyView
+          icon={Search}
           title="This order isn’t available"
           message={last?.number ? OFF_THE_ORDER : 'It does not exist, or it is not one of yours.'}
         />
@@ -66,5 +66,5 @@ export function WithOrder({id, title, early, children}: WithOrderProps): ReactEl
 }
 
 export function NotYetHere({error, refresh}: Fetching): ReactElement {
-  return error ? <LoadFailed message={error} onRetry={refresh} /> : <Placeholders count={2} />;
+  return error ? <LoadFailed message={error} onRetry={refresh} /> : <SkeletonCards count={2} />;
 }

@@ -1,15 +1,15 @@
-import {mayEditEntry, memberPatch, type WorkLog} from '@mmt/domain';
+import {mayEditEntry, userPatch, type WorkLog} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {changeMember} from '../../../api/people/peopleCalls';
+import {updateUser} from '../../../api/users/userCalls';
 import {FormNumber} from '../../../components/plant/FormFields';
 import {FormSheet} from '../../../components/plant/FormFrames';
 import {useForm} from '../../../components/plant/useForm';
 import {Button} from '../../../components/ui/Buttons';
 import {Row} from '../../../components/ui/Flex';
-import {TriangleAlert} from '../../../components/ui/glyphs';
+import {TriangleAlert} from '../../../components/ui/icons';
 import {Pill} from '../../../components/ui/Pill';
-import {useMembers} from '../../../data/directoryHooks';
-import {useMe, useWorkspace} from '../../../data/workspaceHooks';
+import {useUsers} from '../../../data/directoryHooks';
+import {useMe, useUserSession} from '../../../data/sessionHooks';
 import {fieldText, typedValue} from '../../../format/numbers';
 import type {ShownOrder} from '../../../sync/replay';
 
@@ -19,16 +19,16 @@ interface ZeroRateProps {
 }
 
 function RerateSheet({order, log, onClose}: ZeroRateProps & {onClose(): void}): ReactElement {
-  const {queue, http, mirror} = useWorkspace();
-  const worker = useMembers().members.find(member => member.id === log.technicianId);
+  const {queue, client, cacheSync} = useUserSession();
+  const worker = useUsers().members.find(member => member.id === log.technicianId);
   const form = useForm({
     initial: {hourlyRate: fieldText(worker?.hourlyRate || undefined)},
-    schema: memberPatch,
+    schema: userPatch,
     toInput: ({hourlyRate}) => ({hourlyRate: typedValue(hourlyRate) ?? NaN}),
     async onSubmit(data) {
       if (data.hourlyRate !== worker?.hourlyRate) {
-        await changeMember(http, log.technicianId, data);
-        await mirror.refreshQuietly('people', 'profile');
+        await updateUser(client, log.technicianId, data);
+        await cacheSync.refreshQuietly('people', 'profile');
       }
       await queue.submit(order.id, {type: 'editLog', entryId: log.id, body: {rerate: true}});
       onClose();
@@ -52,7 +52,7 @@ export function ZeroRate({order, log}: ZeroRateProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <Row wrap>
-      <Pill label="No hourly rate" tone="amber" glyph={TriangleAlert} />
+      <Pill label="No hourly rate" tone="amber" icon={TriangleAlert} />
       {mayEditEntry(order, useMe(), log.technicianId) && (
         <Button look="link" label="Re-rate" onPress={() => setOpen(true)} />
       )}

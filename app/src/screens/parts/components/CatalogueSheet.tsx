@@ -1,27 +1,27 @@
 import {type Part, partInput} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {partWriter} from '../../../api/parts/partCalls';
-import {AskThenCall} from '../../../components/plant/AskThenCall';
+import {ConfirmAction} from '../../../components/plant/ConfirmAction';
 import {FormNumber, FormText} from '../../../components/plant/FormFields';
 import {FormSheet} from '../../../components/plant/FormFrames';
 import {useForm} from '../../../components/plant/useForm';
 import {Button} from '../../../components/ui/Buttons';
-import {Trash} from '../../../components/ui/glyphs';
+import {Trash} from '../../../components/ui/icons';
 import {showToast} from '../../../components/ui/toasts';
-import {useOrganization, useWorkspace} from '../../../data/workspaceHooks';
+import {useOrganization, useUserSession} from '../../../data/sessionHooks';
 import {fieldText, typedValue} from '../../../format/numbers';
 import {changedFields} from '../../orders/changedFields';
 
 /** Adds a part to the catalogue, or edits the one that is given. */
 export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}): ReactElement {
-  const {http, mirror} = useWorkspace();
+  const {client, cacheSync} = useUserSession();
   const {currency} = useOrganization();
-  const [writer] = useState(() => partWriter(http));
+  const [writer] = useState(() => partWriter(client));
   const [deleting, setDeleting] = useState(false);
 
   async function finish(write: Promise<unknown>, title: string): Promise<void> {
     await write;
-    await mirror.refreshQuietly('parts');
+    await cacheSync.refreshQuietly('parts');
     onClose();
     showToast({tone: 'success', title});
   }
@@ -43,7 +43,7 @@ export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}):
 
   if (part && deleting) {
     return (
-      <AskThenCall
+      <ConfirmAction
         title={`Delete ${part.name}?`}
         message="It leaves the catalogue. Work orders that used it keep its name and cost."
         label="Delete"
@@ -77,12 +77,7 @@ export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}):
         hint={`In ${currency}. Past orders keep the cost that they were given.`}
       />
       {part && (
-        <Button
-          look="caution"
-          label="Delete part"
-          glyph={Trash}
-          onPress={() => setDeleting(true)}
-        />
+        <Button look="caution" label="Delete part" icon={Trash} onPress={() => setDeleting(true)} />
       )}
     </FormSheet>
   );

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {PeopleMark, PriorityMark} from '../../../components/plant/Marks';
+import {AssigneesBadge, PriorityBadge} from '../../../components/plant/Badges';
 import {RecordTile, RecordName} from '../../../components/plant/RecordTile';
-import {LoadFailed} from '../../../components/ui/Blank';
+import {LoadFailed} from '../../../components/ui/EmptyView';
 import {type TableColumn, TableHead, TableRow} from '../../../components/ui/DataTable';
 import {Column, Row, useWide} from '../../../components/ui/Flex';
-import {TriangleAlert} from '../../../components/ui/glyphs';
+import {TriangleAlert} from '../../../components/ui/icons';
 import {Pill} from '../../../components/ui/Pill';
-import {Placeholders} from '../../../components/ui/Placeholders';
+import {SkeletonCards} from '../../../components/ui/SkeletonCards';
 import {Facts} from '../../../components/ui/Section';
-import type {Fetching} from '../../../data/useMirrored';
+import type {Fetching} from '../../../data/useCachedTopic';
 import type {Tone} from '../../../theme/tokens';
 import type {ShownPlan} from '../planHooks';
 import {intervalText, nextDueText} from '../planWords';
@@ -28,8 +28,8 @@ export function PlanMark({plan}: {plan: ShownPlan}): ReactElement {
 export function PlanTechnician({plan}: {plan: ShownPlan}): ReactElement {
   return (
     <Row wrap>
-      <PeopleMark names={plan.technicianName ? [plan.technicianName] : []} />
-      {plan.stranded && <Pill label="Reassign" tone="amber" glyph={TriangleAlert} />}
+      <AssigneesBadge names={plan.technicianName ? [plan.technicianName] : []} />
+      {plan.stranded && <Pill label="Reassign" tone="amber" icon={TriangleAlert} />}
     </Row>
   );
 }
@@ -42,7 +42,7 @@ export const PLAN_COLUMNS: TableColumn<ShownPlan>[] = [
   {title: 'Next due', flex: 2, cell: nextDueText},
   {title: 'Interval', flex: 2, cell: intervalText},
   {title: 'Technician', flex: 3, cell: plan => <PlanTechnician plan={plan} />},
-  {title: 'Priority', flex: 1.6, cell: plan => <PriorityMark priority={plan.priority} />},
+  {title: 'Priority', flex: 1.6, cell: plan => <PriorityBadge priority={plan.priority} />},
   {title: 'Status', flex: 2, cell: plan => <PlanMark plan={plan} />},
 ];
 
@@ -61,7 +61,7 @@ export function PlanTile({plan}: {plan: ShownPlan}): ReactElement {
         facts={[
           {label: 'Next due', value: nextDueText(plan)},
           {label: 'Interval', value: intervalText(plan)},
-          {label: 'Priority', value: <PriorityMark priority={plan.priority} />},
+          {label: 'Priority', value: <PriorityBadge priority={plan.priority} />},
         ]}
       />
       <PlanTechnician plan={plan} />
@@ -82,7 +82,7 @@ export function PlanStack({plans, empty, loading, error, refresh}: PlanStackProp
     if (error) {
       return <LoadFailed message={error} onRetry={refresh} />;
     }
-    return loading ? <Placeholders count={1} /> : <>{empty}</>;
+    return loading ? <SkeletonCards count={1} /> : <>{empty}</>;
   }
   return wide ? (
     <Column gap="xs">

@@ -2,7 +2,7 @@ import {type Asset, LIMITS} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {FormNumber} from '../../../components/plant/FormFields';
 import type {Form} from '../../../components/plant/useForm';
-import {DateBox} from '../../../components/ui/DateBox';
+import {DateInputField} from '../../../components/ui/DateInputField';
 import {GlassPanel} from '../../../components/ui/Glass';
 import {Segments} from '../../../components/ui/Toggles';
 import {fieldText, meterText, typedValue} from '../../../format/numbers';
@@ -54,7 +54,7 @@ export function ScheduleFields({
             label="Interval in days"
             hint={`From 1 to ${LIMITS.intervalDays}.`}
           />
-          <DateBox
+          <DateInputField
             required
             label="Next due"
             mode="datetime"

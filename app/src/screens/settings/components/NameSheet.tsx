@@ -1,18 +1,18 @@
-import {selfPatch} from '@mmt/domain';
+import {profilePatch} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {changeSelf} from '../../../api/account/profileCalls';
 import {FormText} from '../../../components/plant/FormFields';
 import {FormSheet} from '../../../components/plant/FormFrames';
 import {useForm} from '../../../components/plant/useForm';
-import {useMe, useWorkspace} from '../../../data/workspaceHooks';
+import {useMe, useUserSession} from '../../../data/sessionHooks';
 
 export function NameSheet({onClose}: {onClose(): void}): ReactElement {
-  const {http, mirror} = useWorkspace();
+  const {client, cacheSync} = useUserSession();
   const form = useForm({
     initial: {name: useMe().name},
-    schema: selfPatch,
+    schema: profilePatch,
     async onSubmit(patch) {
-      mirror.takeProfile(await changeSelf(http, patch));
+      cacheSync.takeProfile(await changeSelf(client, patch));
       onClose();
     },
   });

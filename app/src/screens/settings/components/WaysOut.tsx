@@ -1,21 +1,21 @@
 import {type ReactElement, useState} from 'react';
 import {leavePlant} from '../../../api/account/profileCalls';
-import {AskThenCall} from '../../../components/plant/AskThenCall';
+import {ConfirmAction} from '../../../components/plant/ConfirmAction';
 import {useGoToSection} from '../../../components/plant/routing';
 import {Button} from '../../../components/ui/Buttons';
 import {Column} from '../../../components/ui/Flex';
-import {LogOut} from '../../../components/ui/glyphs';
-import {AskSheet} from '../../../components/ui/Sheet';
+import {LogOut} from '../../../components/ui/icons';
+import {ConfirmSheet} from '../../../components/ui/Sheet';
 import {useTimer} from '../../../data/timerHooks';
-import {useOrganization, usePersonal, useSignedIn} from '../../../data/workspaceHooks';
+import {useOrganization, useStoreSelector, useSignedIn} from '../../../data/sessionHooks';
 import {counted} from '../../../format/words';
 
 /** Signing out, and leaving the organization. `unsent` counts the changes in the queue. */
 export function WaysOut({unsent}: {unsent: number}): ReactElement {
-  const {workspace, signOut} = useSignedIn();
+  const {session, signOut} = useSignedIn();
   const goToSection = useGoToSection();
   const {name} = useOrganization();
-  const alone = usePersonal(state => state.directory.people?.length === 1);
+  const alone = useStoreSelector(state => state.directory.people?.length === 1);
   const {timer} = useTimer();
   const [asking, setAsking] = useState<'signOut' | 'leave'>();
   const close = (): void => setAsking(undefined);
@@ -31,9 +31,9 @@ export function WaysOut({unsent}: {unsent: number}): ReactElement {
     if (unsent > 0) {
       throw new Error('Send or discard your unsent changes first, under Sync.');
     }
-    await leavePlant(workspace.http);
+    await leavePlant(session.client);
     goToSection('Home');
-    await workspace.mirror.refreshQuietly('profile');
+    await session.cacheSync.refreshQuietly('profile');
   }
 
   return (
@@ -42,12 +42,12 @@ export function WaysOut({unsent}: {unsent: number}): ReactElement {
         large
         look="white"
         label="Sign out"
-        glyph={LogOut}
+        icon={LogOut}
         onPress={() => (unsent > 0 || timer ? setAsking('signOut') : endSignIn())}
       />
       <Button look="link" label="Leave organization" onPress={() => setAsking('leave')} />
       {asking === 'signOut' && (
-        <AskSheet
+        <ConfirmSheet
           title={unsent > 0 ? `${counted(unsent, 'change')} not sent yet` : 'Your timer is running'}
           message="Unsent work and a timer stay on this device, and no one hears of them until you sign in here again."
           onClose={close}
@@ -56,7 +56,7 @@ export function WaysOut({unsent}: {unsent: number}): ReactElement {
         />
       )}
       {asking === 'leave' && (
-        <AskThenCall
+        <ConfirmAction
           title={`Leave ${name}?`}
           message={
             alone

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {LogSheet} from '../../../components/plant/entries/LogSheet';
 import {NoteSheet} from '../../../components/plant/entries/NoteSheet';
 import {PartSheet} from '../../../components/plant/entries/PartSheet';
-import {useWorkspace} from '../../../data/workspaceHooks';
+import {useUserSession} from '../../../data/sessionHooks';
 import {capitalized} from '../../../format/words';
 import type {QueueEntry} from '../../../redux/queueSlice';
 import {changeTitle} from '../../../sync/changeWords';
@@ -24,7 +24,7 @@ export function CorrectionSheet({
   entry: QueueEntry;
   onClose(): void;
 }): ReactElement {
-  const {queue} = useWorkspace();
+  const {queue} = useUserSession();
   const {change} = entry;
   const sheet = {title: changeTitle(change), onClose};
   const resend = (edits: object): Promise<void> => queue.resubmit(entry, edits);

@@ -5,14 +5,14 @@ import {KeptPicture, ThumbFrame} from '../../../components/plant/photos/PhotoThu
 import {Button} from '../../../components/ui/Buttons';
 import {Column, Row} from '../../../components/ui/Flex';
 import {GlassPanel} from '../../../components/ui/Glass';
-import {CircleAlert} from '../../../components/ui/glyphs';
-import {GlyphLine, Pill} from '../../../components/ui/Pill';
-import {AskSheet} from '../../../components/ui/Sheet';
+import {CircleAlert} from '../../../components/ui/icons';
+import {IconLine, Pill} from '../../../components/ui/Pill';
+import {ConfirmSheet} from '../../../components/ui/Sheet';
 import {showToast} from '../../../components/ui/toasts';
-import {Txt} from '../../../components/ui/Txt';
+import {AppText} from '../../../components/ui/AppText';
 import {useHeldOrder} from '../../../data/orderHooks';
-import {useAttempt} from '../../../data/useAttempt';
-import {useWorkspace} from '../../../data/workspaceHooks';
+import {useAsyncAction} from '../../../data/useAsyncAction';
+import {useUserSession} from '../../../data/sessionHooks';
 import {whenText} from '../../../format/dates';
 import {listed} from '../../../format/words';
 import type {QueueEntry} from '../../../redux/queueSlice';
@@ -35,8 +35,8 @@ const worthTelling = (change: Change): boolean =>
 
 function Remedies({entry}: {entry: QueueEntry}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useWorkspace();
-  const {busy, run} = useAttempt();
+  const {queue} = useUserSession();
+  const {busy, run} = useAsyncAction();
   const [open, setOpen] = useState<'edit' | 'discard'>();
   const close = (): void => setOpen(undefined);
   const {change} = entry;
@@ -82,7 +82,7 @@ function Remedies({entry}: {entry: QueueEntry}): ReactElement {
       <Button grow look="grey" label="Discard" onPress={() => setOpen('discard')} />
       {open === 'edit' && <CorrectionSheet entry={entry} onClose={close} />}
       {open === 'discard' && (
-        <AskSheet
+        <ConfirmSheet
           title="Discard this change?"
           message="It is deleted from this device, with anything kept with it, and is never sent."
           onClose={close}
@@ -116,16 +116,16 @@ export function QueuedPanel({
     <GlassPanel testID="queued-change">
       <Column gap="xs">
         <Row spread top>
-          <Txt kind="lead" fill>
+          <AppText kind="lead" fill>
             {changeTitle(change)}
-          </Txt>
+          </AppText>
           <Pill {...STATES[state]} />
         </Row>
-        <Txt kind="meta" quiet>
+        <AppText kind="meta" quiet>
           {entry.subject} · {whenText(change.body.occurredAt ?? entry.place)}
-        </Txt>
+        </AppText>
       </Column>
-      {text ? <Txt selectable>{text}</Txt> : null}
+      {text ? <AppText selectable>{text}</AppText> : null}
       {photoIds.length > 0 && (
         <Row wrap>
           {photoIds.map((id, index) => (
@@ -136,14 +136,14 @@ export function QueuedPanel({
         </Row>
       )}
       {others.length > 0 && (
-        <Txt kind="small" quiet>
+        <AppText kind="small" quiet>
           Kept with it: {listed(others)}
-        </Txt>
+        </AppText>
       )}
       {reason ? (
-        <GlyphLine glyph={CircleAlert} color={colors.error}>
+        <IconLine icon={CircleAlert} color={colors.error}>
           {reason}
-        </GlyphLine>
+        </IconLine>
       ) : null}
       {state !== 'waiting' && <Remedies entry={entry} />}
     </GlassPanel>

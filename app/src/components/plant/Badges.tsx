@@ -1,0 +1,46 @@
+import {type AssetStatus, type Priority, type Status, STATUS_NAMES} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {capitalized} from '../../format/words';
+import {ASSET_TONES, PRIORITY_TONES, STATUS_TONES} from '../../theme/statusTones';
+import {colors} from '../../theme/tokens';
+import {Row} from '../ui/Flex';
+import {CloudOff} from '../ui/icons';
+import {Avatar, IconLine, Pill} from '../ui/Pill';
+import {AppText} from '../ui/AppText';
+
+export function OrderStatusBadge({status}: {status: Status}): ReactElement {
+  return <Pill label={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />;
+}
+
+export function PriorityBadge({priority}: {priority: Priority}): ReactElement {
+  return <Pill label={capitalized(priority)} tone={PRIORITY_TONES[priority]} />;
+}
+
+export function AssetStatusBadge({status}: {status: AssetStatus}): ReactElement {
+  return <Pill label={capitalized(status)} tone={ASSET_TONES[status]} />;
+}
+
+export function PendingBadge(): ReactElement {
+  return (
+    <IconLine icon={CloudOff} color={colors.pending}>
+      Pending sync
+    </IconLine>
+  );
+}
+
+/** The first of some people, and how many more there are. */
+export function AssigneesBadge({names}: {names: string[]}): ReactElement {
+  const [first] = names;
+  return (
+    <Row gap="xs" style={styles.fit}>
+      {first !== undefined && <Avatar name={first} size={22} />}
+      <AppText kind="small" quiet={first === undefined} numberOfLines={1}>
+        {first ?? 'Unassigned'}
+      </AppText>
+      {names.length > 1 && <AppText kind="pill">+{names.length - 1}</AppText>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({fit: {flexShrink: 1, maxWidth: '100%'}});

@@ -1,0 +1,47 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {space, type Tone} from '../../theme/tokens';
+import {Button} from './Buttons';
+import {Column} from './Flex';
+import {type IconShape, IconTile} from './AppIcon';
+import {RotateCcw, TriangleAlert} from './icons';
+import {AppText} from './AppText';
+
+interface BlankProps {
+  icon: IconShape;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** A button for what to do next. */
+  children?: ReactNode;
+}
+
+/** Stands in for content when there is none. */
+export function EmptyView({icon, title, message, tone, children}: BlankProps): ReactElement {
+  return (
+    <Column style={styles.blank}>
+      <IconTile shape={icon} tone={tone} size={64} />
+      <AppText kind="section" centred>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText kind="small" quiet centred>
+          {message}
+        </AppText>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
+
+export function LoadFailed({message, onRetry}: {message?: string; onRetry(): void}): ReactElement {
+  return (
+    <EmptyView icon={TriangleAlert} tone="amber" title="Couldn’t load this" message={message}>
+      <Button label="Retry" look="tinted" icon={RotateCcw} onPress={onRetry} />
+    </EmptyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  blank: {alignItems: 'center', alignSelf: 'center', maxWidth: 420, padding: space.xxl},
+});

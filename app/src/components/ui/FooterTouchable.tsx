@@ -1,0 +1,37 @@
+import {type ReactElement, useId, useSyncExternalStore} from 'react';
+import {Touchable, type TouchableProps} from './Touchable';
+
+const DOUBLE_TAP_MS = 600;
+
+const listeners = new Set<() => void>();
+let justTapped: string | undefined;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function noteTap(id: string | undefined): void {
+  justTapped = id;
+  clearTimeout(timer);
+  timer = id ? setTimeout(() => noteTap(undefined), DOUBLE_TAP_MS) : undefined;
+  listeners.forEach(listener => listener());
+}
+
+function watchTaps(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/**
+ * For the main buttons at the foot of screens and sheets, which take each other's place. Just after
+ * one is tapped the others are off, so the second half of a double tap does nothing.
+ */
+export function FooterTouchable({disabled, ...tap}: TouchableProps): ReactElement {
+  const id = useId();
+  const off = useSyncExternalStore(watchTaps, () => justTapped !== undefined && justTapped !== id);
+  return (
+    <Touchable
+      {...tap}
+      disabled={disabled || off}
+      // A press by key has no place on the page, and on the web no native event.
+      onPressOut={({nativeEvent}) => nativeEvent?.pageX && noteTap(id)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import {useCallback, useEffect, useState} from 'react';
+import {failureText} from '../api/ApiClient';
+import type {CachedTopic} from '../sync/CacheSync';
+import {useUserSession} from './sessionHooks';
+
+export interface Fetching {
+  loading: boolean;
+  error?: string;
+  refresh(): void;
+}
+
+/** The loading and error states of something that the device keeps, for as long as it lacks it. */
+export function useCachedTopic(topic: CachedTopic, present: boolean): Fetching {
+  const {cacheSync} = useUserSession();
+  const [error, setError] = useState<string>();
+  const refresh = useCallback(() => {
+    setError(undefined);
+    cacheSync.refresh(topic).catch(failure => setError(failureText(failure)));
+  }, [cacheSync, topic]);
+  useEffect(() => {
+    if (!present) {
+      refresh();
+    }
+  }, [present, refresh]);
+  return {loading: !present && !error, error: present ? undefined : error, refresh};
+}

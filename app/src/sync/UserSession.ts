@@ -1,0 +1,201 @@
+import {isActive, type Profile} from '@mmt/domain';
+import {endsSignIn, type Failure, ApiClient} from '../api/ApiClient';
+import {plantApi} from '../api/plantApi';
+import {subjectOf} from '../format/words';
+import {StorePersistor} from '../redux/StorePersistor';
+import {copiesDropped} from '../redux/profileSlice';
+import {ChangeQueue} from './ChangeQueue';
+import {OFF_THE_ORDER} from './changeWords';
+import {ChangeUploader} from './ChangeUploader';
+import type {DevicePorts} from './devicePorts';
+import {type LiveEvent, LiveLink} from './LiveLink';
+import {CacheSync} from './CacheSync';
+import {createUserStore, type UserStore} from './userStore';
+import {localPush, type PushGateway, socketPush} from './pushGateways';
+import {PROBE_URL, Reachability} from './Reachability';
+import {Replayer} from './replay';
+import {Sender} from './Sender';
+import {sweepSparePhotos} from './sparePhotos';
+
+export interface SignInKeys {
+  address: string;
+  token: string;
+  userId: string;
+  /** As it was at sign-in. It serves only until the disk or the server has a later one. */
+  profile?: Profile;
+}
+
+/** Everything that belongs to one person's sign-in on this device. */
+export class UserSession {
+  readonly client: ApiClient;
+  readonly store: UserStore;
+  readonly replayer = new Replayer();
+  readonly queue: ChangeQueue;
+  readonly cacheSync: CacheSync;
+  readonly push: PushGateway;
+  private readonly storePersistor: StorePersistor;
+  private readonly reachability: Reachability;
+  private readonly sender: Sender;
+  private readonly live: LiveLink;
+  private readonly undo: (() => void)[] = [];
+  private membership?: string;
+  private closed = false;
+
+  constructor(
+    private readonly keys: SignInKeys,
+    private readonly ports: DevicePorts,
+    private readonly onEnded: (failure: Failure) => void,
+  ) {
+    const client = new ApiClient(keys.address, keys.token, (failure, call) =>
+      this.failed(failure, call.url),
+    );
+    const storePersistor = new StorePersistor(ports.storageOf(keys.userId), () =>
+      ports.tellOtherTabs(keys.userId),
+    );
+    const store = createUserStore(client, storePersistor);
+    this.client = client;
+    this.storePersistor = storePersistor;
+    this.store = store;
+    this.reachability = new Reachability(client, store, ports, () => this.connect());
+    this.sender = new Sender(
+      store,
+      new ChangeUploader(client, store, ports),
+      this.reachability,
+      ports,
+    );
+    this.queue = new ChangeQueue({
+      store,
+      storePersistor,
+      client,
+      ports,
+      replayer: this.replayer,
+      sender: this.sender,
+    });
+    this.cacheSync = new CacheSync(client, store);
+    this.live = new LiveLink(client, ports);
+    this.push = localPush(socketPush(this.live, keys.userId), ports.toast);
+  }
+
+  /** Resolves once the disk has been read. It never waits for the network. */
+  async open(profile?: Profile): Promise<void> {
+    await this.storePersistor.load(this.store, this.ports.readWholeStorage(this.keys.userId));
+    if (this.closed) {
+      return;
+    }
+    const known = profile ?? this.store.getState().profile.current ?? this.keys.profile;
+    if (known) {
+      this.cacheSync.takeProfile(known);
+    }
+    this.undo.push(
+      this.live.listen(event => this.hear(event)),
+      this.ports.watchNetwork(() => void this.syncNow()),
+      this.ports.watchOtherTabs(
+        this.keys.userId,
+        () => void this.storePersistor.reload().then(() => this.sender.wake()),
+      ),
+    );
+    // The first screen is drawn before the calls go out.
+    setTimeout(() => {
+      this.undo.push(this.store.subscribe(() => this.followMembership()));
+      this.followMembership();
+      void this.cacheSync.refreshQuietly('profile');
+      sweepSparePhotos(this.store, this.ports).catch(() => undefined);
+    });
+  }
+
+  /** Tries the server at once, whatever waits are running. */
+  async syncNow(): Promise<void> {
+    // Coming back online connects by itself. Otherwise the socket may be dead without knowing it.
+    const wasOnline = this.store.getState().connection.online;
+    if (!this.closed && (await this.reachability.checkAfresh()) && wasOnline) {
+      this.connect();
+    }
+  }
+
+  /** Puts drafts on disk now, for those that must survive the app being killed. */
+  flush(): Promise<void> {
+    return this.storePersistor.flush();
+  }
+
+  /** `forget` also wipes the copies of the server's data. The queue always stays. */
+  async close(forget: boolean): Promise<void> {
+    this.closed = true;
+    this.undo.splice(0).forEach(undo => undo());
+    this.sender.stop();
+    this.reachability.stop();
+    this.live.close();
+    if (forget) {
+      this.store.dispatch(copiesDropped());
+    }
+    await this.storePersistor.close();
+  }
+
+  private followMembership(): void {
+    const user = this.store.getState().profile.current?.user;
+    const membership = user?.orgId ? `${user.orgId} ${user.role}` : undefined;
+    if (this.closed || membership === this.membership) {
+      return;
+    }
+    const first = this.membership === undefined;
+    this.membership = membership;
+    if (!first) {
+      this.store.dispatch(plantApi.util.resetApiState());
+    }
+    this.connect();
+    if (membership) {
+      void this.cacheSync.refreshQuietly('people', 'overview');
+      void this.registerPush();
+    }
+  }
+
+  private connect(): void {
+    const {connection, profile} = this.store.getState();
+    this.live.close();
+    if (this.closed || !connection.online) {
+      return;
+    }
+    if (profile.current?.user.orgId) {
+      this.live.open();
+      this.sender.hurry();
+    } else {
+      void this.cacheSync.refreshQuietly('profile');
+    }
+  }
+
+  private hear(event: LiveEvent): void {
+    if (event.type === 'lost') {
+      // The same calls tell a dead network or an ended sign-in from a proxy that drops sockets.
+      void this.reachability
+        .check()
+        .then(online => (online && !this.closed ? this.cacheSync.catchUp() : undefined));
+    }
+    const lost = event.type === 'orderGone' && this.store.getState().orders[event.id]?.order;
+    if (lost && isActive(lost.status) && lost.assigneeIds.includes(this.keys.userId)) {
+      this.ports.toast({tone: 'info', title: subjectOf(lost), message: OFF_THE_ORDER});
+    }
+    this.cacheSync.hear(event);
+  }
+
+  private async registerPush(): Promise<void> {
+    try {
+      const pushToken = await this.push.register();
+      if (pushToken !== this.store.getState().profile.current?.user.pushToken) {
+        await this.client.call({method: 'PATCH', url: '/me', data: {pushToken}});
+      }
+    } catch {
+      // The inbox and live updates need no push token.
+    }
+  }
+
+  private failed(failure: Failure, url?: string): void {
+    if (this.closed || url === PROBE_URL) {
+      return;
+    }
+    if (endsSignIn(failure)) {
+      this.sender.stop();
+      this.onEnded(failure);
+    } else if (failure.status === 0) {
+      void this.reachability.check();
+    }
+  }
+}

@@ -1,0 +1,158 @@
+import * as z from 'zod';
+import {LIMITS} from '../limits';
+import {
+  ACTIONS,
+  CATEGORIES,
+  ORDER_SORTS,
+  PRIORITIES,
+  STATUSES,
+  VERIFY_METHODS,
+} from '../vocabulary';
+import {
+  dayField,
+  flagParam,
+  idField,
+  instantField,
+  numberField,
+  optionalTextField,
+  pageQuery,
+  priceField,
+  RANGE_BACKWARDS,
+  runsForward,
+  searchParam,
+  tagField,
+  textField,
+} from '../fields';
+
+/** Every change to an order may say when it was done. */
+export const timedInput = z.object({occurredAt: instantField.optional()});
+
+const title = textField('Title', LIMITS.titleMin, LIMITS.titleMax);
+const description = optionalTextField('Description', LIMITS.longText);
+const category = z.enum(CATEGORIES, 'Choose a category.');
+const note = optionalTextField('The note', LIMITS.longText);
+const assigneeIds = z.array(idField).max(LIMITS.assignees).optional();
+const priority = z.enum(PRIORITIES, 'Choose a priority.').optional();
+const dueAt = instantField.nullish();
+const photoIds = z
+  .array(idField)
+  .max(LIMITS.photosPerKind, `At most ${LIMITS.photosPerKind} photos can be added.`)
+  .optional();
+const minutes = numberField('Minutes', 1, LIMITS.logMinutes, 0);
+const quantity = numberField('Quantity', LIMITS.quantityMin, LIMITS.quantityMax, 2);
+const unitCost = priceField('Unit cost').optional();
+const partName = textField('Part name', 1, LIMITS.name).optional();
+
+export const raiseInput = timedInput.extend({
+  id: idField.optional(),
+  assetId: z.string('Choose the machine.').min(1, 'Choose the machine.').pipe(idField),
+  title,
+  description,
+  category,
+  machineDown: z.boolean(),
+  photoIds,
+});
+export type RaiseInput = z.infer<typeof raiseInput>;
+
+export const orderPatch = timedInput
+  .extend({
+    title: title.optional(),
+    description,
+    category: category.optional(),
+    machineDown: z.boolean().optional(),
+    assigneeIds,
+    replaces: assigneeIds.describe('The assignees that the sender knows of'),
+    priority,
+    dueAt,
+  })
+  .strict();
+export type OrderPatch = z.infer<typeof orderPatch>;
+
+export const statusInput = timedInput.extend({
+  to: z.enum(STATUSES),
+  action: z.enum(ACTIONS).optional(),
+  reopens: z.int().min(0).optional(),
+  note,
+  assigneeIds,
+  priority,
+  dueAt,
+  photoIds,
+});
+export type StatusInput = z.infer<typeof statusInput>;
+
+export const verifyInput = timedInput.extend({tag: tagField, method: z.enum(VERIFY_METHODS)});
+export type VerifyInput = z.infer<typeof verifyInput>;
+
+export const logInput = timedInput.extend({
+  id: idField.optional(),
+  technicianId: idField.optional().describe('A manager may log for an assignee'),
+  minutes,
+  note,
+});
+export type LogInput = z.infer<typeof logInput>;
+
+export const logPatch = timedInput.extend({
+  minutes: minutes.optional(),
+  note,
+  rerate: z.boolean().optional().describe("Give a log at rate 0 its technician's present rate"),
+});
+export type LogPatch = z.infer<typeof logPatch>;
+
+export const usageInput = timedInput
+  .extend({id: idField.optional(), partId: idField.nullish(), name: partName, quantity, unitCost})
+  .refine(usage => usage.partId || usage.name, {path: ['name'], error: 'Choose or name a part.'});
+export type UsageInput = z.infer<typeof usageInput>;
+
+export const usagePatch = timedInput.extend({
+  name: partName,
+  quantity: quantity.optional(),
+  unitCost,
+});
+export type UsagePatch = z.infer<typeof usagePatch>;
+
+export const commentInput = timedInput.extend({
+  id: idField.optional(),
+  text: textField('The comment', 1, LIMITS.longText),
+});
+export type CommentInput = z.infer<typeof commentInput>;
+
+export const tickInput = timedInput.extend({index: z.int().min(0), done: z.boolean()});
+export type TickInput = z.infer<typeof tickInput>;
+
+/** A log or part that came too late for its order, on its way to the managers. */
+export const lateEntryInput = z.object({
+  workOrderId: idField,
+  text: textField('The entry', 1, 2 * LIMITS.longText),
+});
+export type LateEntryInput = z.infer<typeof lateEntryInput>;
+
+const commaList = <T extends string>(
+  values: readonly [T, ...T[]],
+): z.ZodOptional<z.ZodType<T[], string>> =>
+  z
+    .string()
+    .transform(list => list.split(',').map(value => value.trim().toLowerCase()))
+    .pipe(z.array(z.enum(values)).max(20))
+    .optional();
+
+/** A day in the organization's time zone, or an exact time. Both ends are included. */
+const bound = z.union([dayField, instantField], 'Give a date, such as 2027-03-01.').optional();
+
+export const orderQuery = pageQuery
+  .extend({
+    status: commaList(STATUSES),
+    priority: commaList(PRIORITIES),
+    assetId: idField.optional(),
+    assigneeId: idField.optional(),
+    requesterId: idField.optional(),
+    from: bound,
+    to: bound,
+    q: searchParam,
+    overdue: flagParam.optional(),
+    stranded: flagParam.optional().describe('Active, with an assignee who cannot take work'),
+    sort: z.enum(ORDER_SORTS).default('newest'),
+    full: flagParam.optional().describe('Answer with whole orders'),
+  })
+  .refine(({from, to}) => runsForward({from: from?.slice(0, to?.length), to}), RANGE_BACKWARDS);
+export type OrderQuery = z.infer<typeof orderQuery>;
+export type OrderFilter = Partial<Omit<OrderQuery, 'limit' | 'cursor' | 'full'>>;

@@ -1,0 +1,125 @@
+import {type UserNotification, notFound} from '@mmt/domain';
+import {scopeToOrg} from './scopeToOrg';
+import {dialectOf} from './dialects';
+import type {Engine} from './engine';
+import {prepared, preparedWrite} from './prepared';
+import type {Signal} from './signals';
+import type {OrgDb, Row, UnscopedDb} from './tables';
+
+export type OrgFacts = Pick<Row<'organizations'>, 'orgId' | 'slot' | 'timeZone'>;
+
+/** One organization's data, inside one transaction. */
+export interface OrgContext extends OrgFacts {
+  db: OrgDb;
+  /** Those whom `usersById` has read in this transaction, as they were then. */
+  people: Map<string, Row<'users'>>;
+}
+
+export interface PushMessage {
+  orgId: string;
+  userId: string;
+  pushToken: string | null;
+  /** The notice's place in this person's inbox. */
+  position: number;
+  notice: UserNotification;
+}
+
+/** Where notifications leave the server, once they are stored. */
+export interface PushGateway {
+  post(message: PushMessage): void;
+}
+
+type Counters = Pick<Row<'organizations'>, 'lastNumber' | 'assetRevision'>;
+
+export interface OrgWrite extends OrgContext {
+  /** As they stand in this transaction. `nextCount` moves them. */
+  counters: Counters;
+  now: string;
+  signals: Signal[];
+  pushes: PushMessage[];
+}
+
+/** What a write needs from the running server. */
+export interface Backend {
+  engine: Engine;
+  clock(): Date;
+  push: PushGateway;
+}
+
+export function readOrg<T>(
+  engine: Engine,
+  facts: OrgFacts,
+  work: (org: OrgContext) => Promise<T>,
+): Promise<T> {
+  return engine.read(db => work({...facts, db: scopeToOrg(db, facts.orgId), people: new Map()}));
+}
+
+const lockedRow = prepared((db: UnscopedDb, orgId: string) =>
+  db
+    .selectFrom('organizations')
+    .select(['slot', 'timeZone', 'lastNumber', 'assetRevision'])
+    .where('orgId', '=', orgId)
+    .modifyEnd(dialectOf(db).rowLock),
+);
+
+/** An organization's writes take turns on its row, which rules out races and deadlocks. */
+export async function lockOrg(
+  db: UnscopedDb,
+  orgId: string,
+): Promise<OrgFacts & {counters: Counters}> {
+  const [row] = await lockedRow(db, orgId);
+  if (!row) {
+    throw notFound('organization');
+  }
+  const {slot, timeZone, ...counters} = row;
+  return {orgId, slot, timeZone, counters};
+}
+
+/** `look` may only read. Its queries follow the lock at once, and `work` gets what they found. */
+export async function writeOrg<T, Found>(
+  {engine, clock, push}: Backend,
+  orgId: string,
+  work: (org: OrgWrite, whole: UnscopedDb, found: Found) => Promise<T>,
+  look?: (org: Pick<OrgContext, 'db' | 'people'>, whole: UnscopedDb) => Promise<Found>,
+): Promise<T> {
+  const pushes: PushMessage[] = [];
+  const result = await engine.write(async (whole, signals) => {
+    const view = {db: scopeToOrg(whole, orgId), people: new Map()};
+    const [facts, found] = await Promise.all([lockOrg(whole, orgId), look?.(view, whole)]);
+    const now = clock().toISOString();
+    return work({...facts, ...view, now, signals, pushes}, whole, found as Found);
+  });
+  pushes.forEach(message => push.post(message));
+  return result;
+}
+
+export interface AccountWrite {
+  db: UnscopedDb;
+  now: string;
+  signals: Signal[];
+}
+
+/** For what comes before or between organizations: codes, sessions, joining and leaving. */
+export function writeAccounts<T>(
+  {engine, clock}: Backend,
+  work: (write: AccountWrite) => Promise<T>,
+): Promise<T> {
+  return engine.write(async (db, signals) => {
+    await engine.lockAccounts(db);
+    return work({db, signals, now: clock().toISOString()});
+  });
+}
+
+const setCounters = preparedWrite((db: OrgDb, counters: Counters) =>
+  db.updateTable('organizations').set(counters),
+);
+
+/** Moves one of the organization's counters on, and gives its new value. */
+export async function nextCount(
+  {db, counters}: OrgWrite,
+  counter: keyof Counters,
+): Promise<number> {
+  const next = ++counters[counter];
+  await setCounters(db, counters);
+  return next;
+}

@@ -1,0 +1,145 @@
+import type {OrderSort, Priority, Span, Status} from '@mmt/domain';
+import {
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
+import {dialectOf} from '../../db/dialects';
+import {Fixed, prepared} from '../../db/prepared';
+import type {OrgDb, OrgTables} from '../../db/tables';
+import {strandedPeople, type ParticipantFilter} from './participants';
+import type {NumberRange} from './orderDays';
+import {wholeOrders} from '../orders/orderEntries';
+import {type StoredOrder, storedOrders} from '../orders/orderRows';
+import {keyColumn, type Search, type Wanted, indexScansFor} from './indexScans';
+
+/** Each sort is by its key, if it has one, and then by number. */
+export const SORTS: Record<OrderSort, {key?: Wanted['key']; direction: 'asc' | 'desc'}> = {
+  newest: {direction: 'desc'},
+  oldest: {direction: 'asc'},
+  due: {key: 'dueKey', direction: 'asc'},
+  urgency: {key: 'urgencyKey', direction: 'asc'},
+};
+
+/** The choices that decide the text of a page's query. */
+export interface PageForm {
+  statuses: Status[];
+  priorities?: Priority[];
+  stranded: boolean;
+  sort: OrderSort;
+  count: number;
+  whole: boolean;
+}
+
+/** The values that it is run with. Numbers of orders have the search's offset added. */
+export interface PageValues {
+  search?: Search;
+  assetId?: string;
+  span?: Span;
+  stretch?: NumberRange;
+  after?: {key: number; number: number};
+  dueBefore?: number;
+}
+
+type FixedTie = {userId: string; as: Fixed<ParticipantFilter['as']>};
+
+const eb = expressionBuilder<OrgTables, 'orders'>();
+
+const big = (value: number): Expression<number> => sql`cast(${value} as bigint)`;
+
+function filtersOf(
+  db: OrgDb,
+  {statuses, stranded}: PageForm,
+  {span}: PageValues,
+): Expression<SqlBool>[] {
+  const {among} = dialectOf(db);
+  return [
+    span && [eb('orders.createdAt', '>=', span.start), eb('orders.createdAt', '<', span.end)],
+    stranded &&
+      among(
+        'orders.number',
+        expressionBuilder<OrgTables, never>()
+          .selectFrom('orderPeople')
+          .select('orderPeople.number')
+          .where('orderPeople.status', 'in', statuses)
+          .where(among('orderPeople.userId', strandedPeople()))
+          .where('orderPeople.assigned', '=', 1),
+      ),
+  ].flatMap(condition => condition || []);
+}
+
+function pageQuery(
+  db: OrgDb,
+  {value: form}: Fixed<PageForm>,
+  ties: FixedTie[],
+  values: PageValues,
+): SelectQueryBuilder<OrgTables, 'orders' | 'assets', StoredOrder> {
+  const {search, assetId, stretch, after, dueBefore} = values;
+  const {key, direction} = SORTS[form.sort];
+  const count = sql.lit(form.count);
+  const walks = indexScansFor(db, {
+    statuses: form.statuses,
+    priorities: form.priorities,
+    search,
+    assetId,
+    ties: ties.map(({userId, as}) => ({userId, as: as.value})),
+    key,
+    filters: filtersOf(db, form, values),
+  });
+  const heads = walks.map(({rows, by, keys}) => {
+    const [index, rank] = [sql.ref(by), keyColumn(keys, key ?? 'number')];
+    const narrowing = [
+      stretch && sql<SqlBool>`${index} between ${big(stretch.first)} and ${big(stretch.last)}`,
+      after && sql<SqlBool>`(${rank}, ${index}) > (${big(after.key)}, ${big(after.number)})`,
+      dueBefore !== undefined && sql<SqlBool>`${keyColumn(keys, 'dueKey')} < ${dueBefore}`,
+    ];
+    const head = rows
+      .select([sql.ref(`${keys}.number`).as('number'), rank.as('rank')])
+      .where(eb.and(narrowing.flatMap(condition => condition || [])))
+      .orderBy(key ? sql`${rank}, ${index}` : index, direction)
+      .limit(count);
+    return sql`select * from ${head} as head`;
+  });
+  const order = sql.raw(direction);
+  const numbers = sql<number>`(select number from (${sql.join(heads, sql` union all `)}) as heads
+    order by rank ${order}, number ${order} limit ${count})`;
+  return (form.whole ? wholeOrders(db) : storedOrders(db)).where(
+    dialectOf(db).among('orders.number', numbers),
+  );
+}
+
+const lowestOfEach = prepared((db: OrgDb, {value: statuses}: Fixed<Status[]>) =>
+  db.selectNoFrom(
+    statuses.map(status =>
+      expressionBuilder<OrgTables, never>()
+        .selectFrom('orders')
+        .select(({fn}) => fn.min<number | null>('number').as('lowest'))
+        .where('status', '=', sql.lit(status))
+        .as(status),
+    ),
+  ),
+);
+
+/** The lowest number of an order with any of these statuses, or Infinity when there is none. */
+export async function lowestNumber(db: OrgDb, statuses: Status[]): Promise<number> {
+  const [lowest = {}] = await lowestOfEach(db, new Fixed(statuses));
+  return Math.min(...Object.values<number | null>(lowest).map(number => number ?? Infinity));
+}
+
+const preparedPage = prepared(pageQuery);
+
+/** The first `count` orders of a list, in no order. */
+export function pageRows(
+  db: OrgDb,
+  form: PageForm,
+  ties: ParticipantFilter[],
+  values: PageValues,
+): Promise<StoredOrder[]> {
+  const fixedTies = ties.map(({userId, as}) => ({userId, as: new Fixed(as)}));
+  // A search is built afresh, since its best plan depends on how common its words are.
+  return values.search
+    ? pageQuery(db, new Fixed(form), fixedTies, values).execute()
+    : preparedPage(db, new Fixed(form), fixedTies, values);
+}
