@@ -32,6 +32,16 @@ const zones = [
   ...APP_LAYERS.slice(1).map((target, index) => ({target, from: APP_LAYERS.slice(0, index + 1)})),
 ];
 
+/** `@/` is the source folder of the app in its files, and that of the server elsewhere. */
+const resolvedAs = (part, files) => ({
+  files,
+  settings: {
+    'import-x/resolver-next': [
+      createTypeScriptImportResolver({project: `${import.meta.dirname}/${part}/tsconfig.json`}),
+    ],
+  },
+});
+
 export default [
   {ignores: ['**/dist/', '**/build/', 'app/android/', 'app/ios/', 'data/', 'test-results/']},
   // The Flow block is for JavaScript with Flow types, of which there is none.
@@ -50,13 +60,14 @@ export default [
     languageOptions: {globals: {...globals.browser, ...globals.jest}},
     rules: {'no-undef': 'error'},
   },
+  resolvedAs('server', ['**/*.ts']),
+  resolvedAs('app', ['app/**/*.{ts,tsx}', 'demo/app/**/*.{ts,tsx}']),
   {
     files: SOURCE,
     plugins: {'import-x': importX},
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
       'import-x/parsers': {'@typescript-eslint/parser': ['.ts', '.tsx']},
-      'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
       'import-x/no-cycle': ['error', {ignoreExternal: true}],

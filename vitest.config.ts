@@ -1,8 +1,14 @@
+import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vitest/config';
 import {postgresIsAvailable} from './testing/tempPostgres.ts';
 
+const sourceOf = (part: string) => ({
+  alias: {'@': fileURLToPath(new URL(`${part}/src`, import.meta.url))},
+});
+
 /** The API tests run once on each database, along with those that only that database has. */
 const onDatabase = (name: string, ownFolder: string, ...globalSetup: string[]) => ({
+  resolve: sourceOf('server'),
   test: {
     name,
     include: [`server/test/{api,${ownFolder}}/*.test.ts`],
@@ -20,6 +26,7 @@ export default defineConfig({
     projects: [
       {test: {name: 'domain', include: ['domain/test/**/*.test.ts']}},
       {
+        resolve: sourceOf('app'),
         test: {
           name: 'app',
           include: ['app/test/**/*.test.ts'],

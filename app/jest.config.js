@@ -16,6 +16,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/aroundTests.ts'],
   moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
     '^@bam.tech/react-native-image-resizer$': fake('resizer'),
     '^@dr.pogodin/react-native-fs$': fake('fileSystem'),
     '^@react-native-async-storage/async-storage$': fake('asyncStorage'),

@@ -52,6 +52,7 @@ export default defineConfig(({mode}) => ({
   resolve: {
     extensions,
     alias: [
+      {find: '@', replacement: here('src')},
       {find: /^react-native$/, replacement: reactNativeWeb},
       // The same icons as plain SVG, which keeps react-native-svg out of the first download.
       {find: 'lucide-react-native', replacement: 'lucide-react'},

@@ -10,7 +10,7 @@ export default defineConfig(environment =>
     build: {outDir: here('../dist/demo')},
     resolve: {
       alias: {
-        '../screens/entry/SignInScreen': here('app/DemoSignIn.tsx'),
+        '@/screens/entry/SignInScreen': here('app/DemoSignIn.tsx'),
         './SettingsScreen': here('app/DemoSettings.tsx'),
       },
     },

@@ -1,6 +1,6 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {PagedList} from '../src/components/ui/PagedList';
+import {PagedList} from '@/components/ui/PagedList';
 
 const listOf = (count: number) => (
   <PagedList

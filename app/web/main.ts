@@ -1,7 +1,7 @@
 import './jitless';
-import {withStoragePreloaded} from '../src/device/userStorage.web';
-import {readSecret} from '../src/device/secureStore';
-import type {SignInKeys} from '../src/sync/UserSession';
+import {withStoragePreloaded} from '@/device/userStorage.web';
+import {readSecret} from '@/device/secureStore';
+import type {SignInKeys} from '@/sync/UserSession';
 
 // This file is small, so it runs while the browser is still fetching and compiling the app.
 // With the disk read by then, the app starts and draws its first screen without a pause.

@@ -1,8 +1,8 @@
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
-import {MaintenanceApp} from '../src/MaintenanceApp';
-import {preloadScreenAt} from '../src/navigation/routeTable';
+import {MaintenanceApp} from '@/MaintenanceApp';
+import {preloadScreenAt} from '@/navigation/routeTable';
 
 /** The service worker fetches the whole app, so it waits until the first screen has loaded. */
 const INSTALL_AFTER_MS = 3000;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {SettingsScreen as PlainSettings} from '../../app/src/screens/settings/SettingsScreen';
+import {SettingsScreen as PlainSettings} from '@/screens/settings/SettingsScreen';
 import {FaultSwitch} from './FaultSwitch';
 
 export function SettingsScreen(): ReactElement {

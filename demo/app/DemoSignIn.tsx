@@ -1,10 +1,10 @@
 import {ROLES} from '@mmt/domain';
 import type {ComponentProps, ReactElement} from 'react';
-import {Button} from '../../app/src/components/ui/Buttons';
-import {GlassPanel} from '../../app/src/components/ui/Glass';
-import {AppText} from '../../app/src/components/ui/AppText';
-import {useAsyncAction} from '../../app/src/data/useAsyncAction';
-import {SignInScreen as PlainSignIn} from '../../app/src/screens/entry/SignInScreen';
+import {Button} from '@/components/ui/Buttons';
+import {GlassPanel} from '@/components/ui/Glass';
+import {AppText} from '@/components/ui/AppText';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {SignInScreen as PlainSignIn} from '@/screens/entry/SignInScreen';
 import {enterDemo} from './demoCalls';
 
 /** Sign in, with one tap for each role. */

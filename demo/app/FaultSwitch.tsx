@@ -1,13 +1,13 @@
 import {type ReactElement, useCallback, useEffect, useState} from 'react';
-import {failureText} from '../../app/src/api/ApiClient';
-import {LoadFailed} from '../../app/src/components/ui/EmptyView';
-import type {Choice} from '../../app/src/components/ui/ChoiceSheet';
-import {GlassPanel} from '../../app/src/components/ui/Glass';
-import {PickerField} from '../../app/src/components/ui/PickerField';
-import {SkeletonCards} from '../../app/src/components/ui/SkeletonCards';
-import {Section} from '../../app/src/components/ui/Section';
-import {Toggle} from '../../app/src/components/ui/Toggles';
-import {useUserSession} from '../../app/src/data/sessionHooks';
+import {failureText} from '@/api/ApiClient';
+import {LoadFailed} from '@/components/ui/EmptyView';
+import type {Choice} from '@/components/ui/ChoiceSheet';
+import {GlassPanel} from '@/components/ui/Glass';
+import {PickerField} from '@/components/ui/PickerField';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {Section} from '@/components/ui/Section';
+import {Toggle} from '@/components/ui/Toggles';
+import {useUserSession} from '@/data/sessionHooks';
 import type {Faults} from '../faults';
 import {changeFaults, readFaults} from './demoCalls';
 

@@ -1,5 +1,5 @@
 import type {Role, SignedIn} from '@mmt/domain';
-import {ApiClient} from '../../app/src/api/ApiClient';
+import {ApiClient} from '@/api/ApiClient';
 import type {Faults} from '../faults';
 
 export const enterDemo = (address: string, role: Role): Promise<SignedIn> =>

@@ -1,5 +1,5 @@
 import {KEPT_REFUSALS} from '@mmt/domain';
-import {newId} from '../device/ids';
+import {newId} from '@/device/ids';
 import {failureOf, type ApiClient} from './ApiClient';
 
 /** The server repeats such a refusal for as long as the key is the same, so it ends the key's use. */

@@ -1,10 +1,10 @@
 import type {Profile, SignedIn} from '@mmt/domain';
-import type {Failure} from '../api/ApiClient';
-import {hideAllToasts} from '../components/ui/toasts';
-import {readSecret, writeSecret} from '../device/secureStore';
-import {readAddress, writeAddress} from '../device/serverAddress';
-import {revokeToken} from '../sync/revokeToken';
-import {type SignInKeys, UserSession} from '../sync/UserSession';
+import type {Failure} from '@/api/ApiClient';
+import {hideAllToasts} from '@/components/ui/toasts';
+import {readSecret, writeSecret} from '@/device/secureStore';
+import {readAddress, writeAddress} from '@/device/serverAddress';
+import {revokeToken} from '@/sync/revokeToken';
+import {type SignInKeys, UserSession} from '@/sync/UserSession';
 import {thisDevice} from './thisDevice';
 
 export type SessionState =

@@ -1,8 +1,8 @@
 import {type Asset, assetSearchText, searcher, searchKey} from '@mmt/domain';
 import {useCallback, useDeferredValue, useMemo} from 'react';
-import {askForTag} from '../api/assets/assetCalls';
-import {assetsSeen, shelvedAsset} from '../redux/assetsSlice';
-import {assetsOf, assetWithTag} from '../sync/lookups';
+import {askForTag} from '@/api/assets/assetCalls';
+import {assetsSeen, shelvedAsset} from '@/redux/assetsSlice';
+import {assetsOf, assetWithTag} from '@/sync/lookups';
 import {byName} from './directoryHooks';
 import {type Fetching, useCachedTopic} from './useCachedTopic';
 import {useStoreSelector, useUserSession} from './sessionHooks';

@@ -1,6 +1,6 @@
 import type {UserRecord, Overview, Part, UserSummary} from '@mmt/domain';
 import {useCallback, useMemo} from 'react';
-import {usersOf} from '../sync/lookups';
+import {usersOf} from '@/sync/lookups';
 import {type Fetching, useCachedTopic} from './useCachedTopic';
 import {useStoreSelector} from './sessionHooks';
 

@@ -1,4 +1,4 @@
-import {failureText} from '../api/ApiClient';
+import {failureText} from '@/api/ApiClient';
 import type {Fetching} from './useCachedTopic';
 
 interface QueryState {

@@ -8,10 +8,10 @@ import {
   UNNUMBERED,
 } from '@mmt/domain';
 import {useEffect, useMemo} from 'react';
-import {failureOf, failureText} from '../api/ApiClient';
-import {useOrderPagesInfiniteQuery, useWholeOrderQuery} from '../api/orders/orderCalls';
-import {usersOf} from '../sync/lookups';
-import type {ShownOrder} from '../sync/replay';
+import {failureOf, failureText} from '@/api/ApiClient';
+import {useOrderPagesInfiniteQuery, useWholeOrderQuery} from '@/api/orders/orderCalls';
+import {usersOf} from '@/sync/lookups';
+import type {ShownOrder} from '@/sync/replay';
 import type {Fetching} from './useCachedTopic';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';

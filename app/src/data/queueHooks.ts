@@ -1,6 +1,6 @@
 import {shallowEqual} from 'react-redux';
-import type {QueueEntry} from '../redux/queueSlice';
-import {queueOf} from '../sync/lookups';
+import type {QueueEntry} from '@/redux/queueSlice';
+import {queueOf} from '@/sync/lookups';
 import {useStoreSelector} from './sessionHooks';
 
 /** The queue's entries for one order, or all of them. */

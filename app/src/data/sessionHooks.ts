@@ -1,9 +1,9 @@
 import type {Organization, CurrentUser} from '@mmt/domain';
 import {createContext, useCallback, useContext} from 'react';
 import {useSelector} from 'react-redux';
-import {moneyText} from '../format/numbers';
-import type {StoreState} from '../sync/userStore';
-import type {UserSession} from '../sync/UserSession';
+import {moneyText} from '@/format/numbers';
+import type {StoreState} from '@/sync/userStore';
+import type {UserSession} from '@/sync/UserSession';
 
 export interface SignedInAs {
   session: UserSession;

@@ -1,10 +1,10 @@
-import {showToast} from '../components/ui/toasts';
-import {newId} from '../device/ids';
-import {watchNetwork} from '../device/network';
-import {tellOtherTabs, watchOtherTabs} from '../device/otherTabs';
-import {storageOf, readWholeStorage} from '../device/userStorage';
-import {dropPhoto, photoPart} from '../device/photoFiles';
-import type {DevicePorts} from '../sync/devicePorts';
+import {showToast} from '@/components/ui/toasts';
+import {newId} from '@/device/ids';
+import {watchNetwork} from '@/device/network';
+import {tellOtherTabs, watchOtherTabs} from '@/device/otherTabs';
+import {storageOf, readWholeStorage} from '@/device/userStorage';
+import {dropPhoto, photoPart} from '@/device/photoFiles';
+import type {DevicePorts} from '@/sync/devicePorts';
 
 export const thisDevice: DevicePorts = {
   storageOf,

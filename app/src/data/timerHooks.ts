@@ -1,6 +1,6 @@
 import type {OrderRow} from '@mmt/domain';
-import {subjectOf} from '../format/words';
-import {draftsChanged, type RunningTimer} from '../redux/draftsSlice';
+import {subjectOf} from '@/format/words';
+import {draftsChanged, type RunningTimer} from '@/redux/draftsSlice';
 import {useStoreSelector, useUserSession} from './sessionHooks';
 
 interface TimerControls {

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
-import {failureText} from '../api/ApiClient';
-import {showToast} from '../components/ui/toasts';
+import {failureText} from '@/api/ApiClient';
+import {showToast} from '@/components/ui/toasts';
 
 export interface AsyncAction {
   busy: boolean;

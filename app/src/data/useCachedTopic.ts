@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
-import {failureText} from '../api/ApiClient';
-import type {CachedTopic} from '../sync/CacheSync';
+import {failureText} from '@/api/ApiClient';
+import type {CachedTopic} from '@/sync/CacheSync';
 import {useUserSession} from './sessionHooks';
 
 export interface Fetching {

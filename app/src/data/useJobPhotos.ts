@@ -1,8 +1,8 @@
 import {isActive} from '@mmt/domain';
 import {useEffect, useRef} from 'react';
-import {photoUrl} from '../api/orders/photoUrl';
-import {cachePhoto} from '../device/photoFiles';
-import {keptValues} from '../redux/StorePersistor';
+import {photoUrl} from '@/api/orders/photoUrl';
+import {cachePhoto} from '@/device/photoFiles';
+import {keptValues} from '@/redux/StorePersistor';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
 
 /** Fetches the photos of a person's jobs ahead, one at a time, for when they are in a dead zone. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
-import {colors} from '../theme/tokens';
+import {colors} from '@/theme/tokens';
 import {barPicture, type Bar, type BarChartProps} from './chart/barPicture';
 
 export type {Bar};

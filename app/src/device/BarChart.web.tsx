@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {Text} from 'react-native';
-import {colors, type} from '../theme/tokens';
+import {colors, type} from '@/theme/tokens';
 import {barPicture, type Bar, type BarChartProps} from './chart/barPicture';
 
 export type {Bar};

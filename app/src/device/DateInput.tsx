@@ -1,7 +1,7 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useState, type ReactElement} from 'react';
 import {Keyboard, Platform, Pressable, StyleSheet, Text, View} from 'react-native';
-import {colors} from '../theme/tokens';
+import {colors} from '@/theme/tokens';
 import type {DateInputProps} from './twinProps';
 
 export function DateInput(props: DateInputProps): ReactElement {

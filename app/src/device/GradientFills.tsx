@@ -1,7 +1,7 @@
 import {type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, RadialGradient, Rect, Stop} from 'react-native-svg';
-import {GLOW_OPACITY} from '../theme/tokens';
+import {GLOW_OPACITY} from '@/theme/tokens';
 import type {GlowProps, RampProps} from './twinProps';
 
 function Wash({children}: {children: ReactNode}): ReactElement {

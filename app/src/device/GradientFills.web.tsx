@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {GLOW_OPACITY} from '../theme/tokens';
+import {GLOW_OPACITY} from '@/theme/tokens';
 import type {GlowProps, RampProps} from './twinProps';
 
 const OVER_PARENT = {position: 'absolute', inset: 0, pointerEvents: 'none'} as const;

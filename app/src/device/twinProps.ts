@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import type {StyleProp, TextStyle, ViewStyle} from 'react-native';
-import type {Ramp} from '../theme/tokens';
+import type {Ramp} from '@/theme/tokens';
 
 export interface RampProps {
   ramp: Ramp;

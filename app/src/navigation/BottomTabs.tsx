@@ -1,14 +1,14 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Column} from '../components/ui/Flex';
-import {AppIcon, IconTile} from '../components/ui/AppIcon';
-import {Ellipsis} from '../components/ui/icons';
-import {OptionRow} from '../components/ui/OptionRow';
-import {Sheet} from '../components/ui/Sheet';
-import {Touchable} from '../components/ui/Touchable';
-import {AppText} from '../components/ui/AppText';
-import {colors, radii, shadows, space} from '../theme/tokens';
+import {Column} from '@/components/ui/Flex';
+import {AppIcon, IconTile} from '@/components/ui/AppIcon';
+import {Ellipsis} from '@/components/ui/icons';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {Sheet} from '@/components/ui/Sheet';
+import {Touchable} from '@/components/ui/Touchable';
+import {AppText} from '@/components/ui/AppText';
+import {colors, radii, shadows, space} from '@/theme/tokens';
 import {type MenuEntry, useMenu} from './menuEntries';
 
 function Tab({

@@ -6,13 +6,13 @@ import {
 
 import {type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {AnyRoute} from '../components/plant/routing';
-import {useWide} from '../components/ui/Flex';
-import {preloadEverything} from '../components/ui/lazyComponent';
-import {useOpenNotification} from '../screens/inbox/useOpenNotification';
-import {useJobPhotos} from '../data/useJobPhotos';
-import {useMe, useUserSession} from '../data/sessionHooks';
-import {Stack} from '../device/pushStack';
+import type {AnyRoute} from '@/components/plant/routing';
+import {useWide} from '@/components/ui/Flex';
+import {preloadEverything} from '@/components/ui/lazyComponent';
+import {useOpenNotification} from '@/screens/inbox/useOpenNotification';
+import {useJobPhotos} from '@/data/useJobPhotos';
+import {useMe, useUserSession} from '@/data/sessionHooks';
+import {Stack} from '@/device/pushStack';
 import {linksFor} from './links';
 import {componentOf, routesFor, sectionOver} from './routeTable';
 import {SectionTabsNavigator as Tabs} from './SectionNavigator';

@@ -8,8 +8,8 @@ import {
 } from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useWide} from '../components/ui/Flex';
-import {Scene} from '../device/Scene';
+import {useWide} from '@/components/ui/Flex';
+import {Scene} from '@/device/Scene';
 import {BottomTabs} from './BottomTabs';
 
 type Props = DefaultNavigatorOptions<

@@ -1,27 +1,27 @@
 import {type ReactElement, useMemo, useState, useSyncExternalStore} from 'react';
 import {Provider} from 'react-redux';
-import {LoadFailed} from '../components/ui/EmptyView';
-import {Button} from '../components/ui/Buttons';
-import {Backdrop} from '../components/ui/Gradients';
-import {SessionManager} from '../data/SessionManager';
-import {useCachedTopic} from '../data/useCachedTopic';
-import {SignedInContext, useStoreSelector, useSignedIn} from '../data/sessionHooks';
-import {EntryFrame} from '../screens/entry/EntryFrame';
-import type {UserSession} from '../sync/UserSession';
-import {lazyComponent} from '../components/ui/lazyComponent';
+import {LoadFailed} from '@/components/ui/EmptyView';
+import {Button} from '@/components/ui/Buttons';
+import {Backdrop} from '@/components/ui/Gradients';
+import {SessionManager} from '@/data/SessionManager';
+import {useCachedTopic} from '@/data/useCachedTopic';
+import {SignedInContext, useStoreSelector, useSignedIn} from '@/data/sessionHooks';
+import {EntryFrame} from '@/screens/entry/EntryFrame';
+import type {UserSession} from '@/sync/UserSession';
+import {lazyComponent} from '@/components/ui/lazyComponent';
 import {PlantNavigator} from './PlantNavigator';
 
 const AddressScreen = lazyComponent(
-  async () => (await import('../screens/entry/AddressScreen')).AddressScreen,
+  async () => (await import('@/screens/entry/AddressScreen')).AddressScreen,
 );
 const SignInScreen = lazyComponent(
-  async () => (await import('../screens/entry/SignInScreen')).SignInScreen,
+  async () => (await import('@/screens/entry/SignInScreen')).SignInScreen,
 );
 const NameScreen = lazyComponent(
-  async () => (await import('../screens/entry/NameScreen')).NameScreen,
+  async () => (await import('@/screens/entry/NameScreen')).NameScreen,
 );
 const JoinScreen = lazyComponent(
-  async () => (await import('../screens/entry/JoinScreen')).JoinScreen,
+  async () => (await import('@/screens/entry/JoinScreen')).JoinScreen,
 );
 
 function AwaitProfile(): ReactElement {

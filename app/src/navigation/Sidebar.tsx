@@ -2,16 +2,16 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Button} from '../components/ui/Buttons';
-import {Column, Row} from '../components/ui/Flex';
-import {AppIcon, IconTile} from '../components/ui/AppIcon';
-import {Plus, Wrench} from '../components/ui/icons';
-import {Avatar} from '../components/ui/Pill';
-import {Touchable} from '../components/ui/Touchable';
-import {AppText} from '../components/ui/AppText';
-import {useMe, useOrganization} from '../data/sessionHooks';
-import {capitalized} from '../format/words';
-import {colors, radii, sizes, space} from '../theme/tokens';
+import {Button} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {AppIcon, IconTile} from '@/components/ui/AppIcon';
+import {Plus, Wrench} from '@/components/ui/icons';
+import {Avatar} from '@/components/ui/Pill';
+import {Touchable} from '@/components/ui/Touchable';
+import {AppText} from '@/components/ui/AppText';
+import {useMe, useOrganization} from '@/data/sessionHooks';
+import {capitalized} from '@/format/words';
+import {colors, radii, sizes, space} from '@/theme/tokens';
 import {useMenu} from './menuEntries';
 
 export function Sidebar({current}: {current: string}): ReactElement {

@@ -1,7 +1,7 @@
 import type {Role} from '@mmt/domain';
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Linking, Platform} from 'react-native';
-import type {ModuleRoutes, PushedParams} from '../components/plant/routing';
+import type {ModuleRoutes, PushedParams} from '@/components/plant/routing';
 import {routesFor} from './routeTable';
 
 /** The link that opened the app, or that came while no one was signed in. */

@@ -1,7 +1,7 @@
 import type {Role} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useGoToSection} from '../components/plant/routing';
-import type {IconShape} from '../components/ui/AppIcon';
+import {useGoToSection} from '@/components/plant/routing';
+import type {IconShape} from '@/components/ui/AppIcon';
 import {
   CalendarClock,
   ChartColumn,
@@ -12,8 +12,8 @@ import {
   ScanLine,
   Settings,
   Users,
-} from '../components/ui/icons';
-import {useMe} from '../data/sessionHooks';
+} from '@/components/ui/icons';
+import {useMe} from '@/data/sessionHooks';
 import {routesFor} from './routeTable';
 
 type Destination = keyof SectionParams | 'Scan';

@@ -1,19 +1,19 @@
 import type {Role} from '@mmt/domain';
 import type {ComponentType} from 'react';
-import type {AnyRoute, ModuleRoutes} from '../components/plant/routing';
-import {type LazyComponent, lazyComponent} from '../components/ui/lazyComponent';
-import {analyticsRoutes} from '../screens/analytics/analyticsRoutes';
-import {assetRoutes} from '../screens/assets/assetRoutes';
-import {homeRoutes} from '../screens/home/homeRoutes';
-import {inboxRoutes} from '../screens/inbox/inboxRoutes';
-import {labelRoutes} from '../screens/labels/labelRoutes';
-import {orderRoutes} from '../screens/orders/orderRoutes';
-import {partRoutes} from '../screens/parts/partRoutes';
-import {userRoutes} from '../screens/users/userRoutes';
-import {planRoutes} from '../screens/plans/planRoutes';
-import {scanRoutes} from '../screens/scan/scanRoutes';
-import {settingsRoutes} from '../screens/settings/settingsRoutes';
-import {syncRoutes} from '../screens/sync/syncRoutes';
+import type {AnyRoute, ModuleRoutes} from '@/components/plant/routing';
+import {type LazyComponent, lazyComponent} from '@/components/ui/lazyComponent';
+import {analyticsRoutes} from '@/screens/analytics/analyticsRoutes';
+import {assetRoutes} from '@/screens/assets/assetRoutes';
+import {homeRoutes} from '@/screens/home/homeRoutes';
+import {inboxRoutes} from '@/screens/inbox/inboxRoutes';
+import {labelRoutes} from '@/screens/labels/labelRoutes';
+import {orderRoutes} from '@/screens/orders/orderRoutes';
+import {partRoutes} from '@/screens/parts/partRoutes';
+import {userRoutes} from '@/screens/users/userRoutes';
+import {planRoutes} from '@/screens/plans/planRoutes';
+import {scanRoutes} from '@/screens/scan/scanRoutes';
+import {settingsRoutes} from '@/screens/settings/settingsRoutes';
+import {syncRoutes} from '@/screens/sync/syncRoutes';
 
 const MODULES: ModuleRoutes[] = [
   homeRoutes,

@@ -1,4 +1,4 @@
-import type {KeyValueStorage, StoredTexts} from '../device/keyValueStorage';
+import type {KeyValueStorage, StoredTexts} from '@/device/keyValueStorage';
 
 /** The keys of one slice. Undefined stands for a key that is gone. */
 export type Entries = Record<string, unknown>;

@@ -7,7 +7,7 @@ import {
   persistReducer,
   persistStore,
 } from 'redux-persist';
-import type {KeyValueStorage, StoredTexts} from '../device/keyValueStorage';
+import type {KeyValueStorage, StoredTexts} from '@/device/keyValueStorage';
 import {type Entries, KeyedStorage} from './KeyedStorage';
 
 /**

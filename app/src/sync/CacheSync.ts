@@ -13,14 +13,14 @@ import {
   type Profile,
   stands,
 } from '@mmt/domain';
-import type {ApiClient} from '../api/ApiClient';
-import {filterParams} from '../api/orders/orderRequests';
-import {plantApi, TOPICS} from '../api/plantApi';
-import {assetChangesSeen, assetsSeen} from '../redux/assetsSlice';
-import {directorySeen} from '../redux/directorySlice';
-import {keptValues} from '../redux/StorePersistor';
-import {ordersForgotten, ordersSeen} from '../redux/ordersSlice';
-import {copiesDropped, profileSeen} from '../redux/profileSlice';
+import type {ApiClient} from '@/api/ApiClient';
+import {filterParams} from '@/api/orders/orderRequests';
+import {plantApi, TOPICS} from '@/api/plantApi';
+import {assetChangesSeen, assetsSeen} from '@/redux/assetsSlice';
+import {directorySeen} from '@/redux/directorySlice';
+import {keptValues} from '@/redux/StorePersistor';
+import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
+import {copiesDropped, profileSeen} from '@/redux/profileSlice';
 import type {LiveEvent} from './LiveLink';
 import {queueOf} from './lookups';
 import type {UserStore} from './userStore';

@@ -1,8 +1,8 @@
 import {type Change, isFinal, type Order, DomainError} from '@mmt/domain';
-import type {ApiClient} from '../api/ApiClient';
-import {subjectOf} from '../format/words';
-import type {StorePersistor} from '../redux/StorePersistor';
-import {queueChanged, type QueueEntry} from '../redux/queueSlice';
+import type {ApiClient} from '@/api/ApiClient';
+import {subjectOf} from '@/format/words';
+import type {StorePersistor} from '@/redux/StorePersistor';
+import {queueChanged, type QueueEntry} from '@/redux/queueSlice';
 import {changeText, changeTitle, refusalText} from './changeWords';
 import {announcedPhotos, refusedWith, yieldingTo} from './dependence';
 import type {DevicePorts} from './devicePorts';

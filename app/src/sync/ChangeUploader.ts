@@ -1,10 +1,10 @@
 import type {Order, PhotoInput} from '@mmt/domain';
 import type {AxiosRequestConfig} from 'axios';
-import {ApiCallError, failureOf, type ApiClient} from '../api/ApiClient';
-import {callFor} from '../api/orders/orderRequests';
-import {uploadMoved} from '../redux/connectionSlice';
-import {ordersForgotten, ordersSeen} from '../redux/ordersSlice';
-import type {QueueEntry} from '../redux/queueSlice';
+import {ApiCallError, failureOf, type ApiClient} from '@/api/ApiClient';
+import {callFor} from '@/api/orders/orderRequests';
+import {uploadMoved} from '@/redux/connectionSlice';
+import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
+import type {QueueEntry} from '@/redux/queueSlice';
 import type {DevicePorts} from './devicePorts';
 import type {UserStore} from './userStore';
 

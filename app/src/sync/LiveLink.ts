@@ -1,5 +1,5 @@
 import {LIVE_BEAT_MS, type LiveMessage} from '@mmt/domain';
-import type {ApiClient} from '../api/ApiClient';
+import type {ApiClient} from '@/api/ApiClient';
 import {type DevicePorts, retryDelay} from './devicePorts';
 
 export type LiveEvent = LiveMessage | {type: 'lost'};

@@ -1,5 +1,5 @@
-import {failureOf, type ApiClient} from '../api/ApiClient';
-import {onlineChanged} from '../redux/connectionSlice';
+import {failureOf, type ApiClient} from '@/api/ApiClient';
+import {onlineChanged} from '@/redux/connectionSlice';
 import {type DevicePorts, retryDelay} from './devicePorts';
 import type {UserStore} from './userStore';
 

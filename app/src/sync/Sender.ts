@@ -1,5 +1,5 @@
-import {endsSignIn, type Failure, failureOf} from '../api/ApiClient';
-import {queueChanged, type QueueEntry} from '../redux/queueSlice';
+import {endsSignIn, type Failure, failureOf} from '@/api/ApiClient';
+import {queueChanged, type QueueEntry} from '@/redux/queueSlice';
 import {changeTitle, refusalText} from './changeWords';
 import type {ChangeUploader} from './ChangeUploader';
 import {refusedWith, sendable} from './dependence';

@@ -1,9 +1,9 @@
 import {isActive, type Profile} from '@mmt/domain';
-import {endsSignIn, type Failure, ApiClient} from '../api/ApiClient';
-import {plantApi} from '../api/plantApi';
-import {subjectOf} from '../format/words';
-import {StorePersistor} from '../redux/StorePersistor';
-import {copiesDropped} from '../redux/profileSlice';
+import {endsSignIn, type Failure, ApiClient} from '@/api/ApiClient';
+import {plantApi} from '@/api/plantApi';
+import {subjectOf} from '@/format/words';
+import {StorePersistor} from '@/redux/StorePersistor';
+import {copiesDropped} from '@/redux/profileSlice';
 import {ChangeQueue} from './ChangeQueue';
 import {OFF_THE_ORDER} from './changeWords';
 import {ChangeUploader} from './ChangeUploader';

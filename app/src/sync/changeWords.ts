@@ -1,6 +1,6 @@
 import {type Change, durationText, LIFECYCLE, notFound} from '@mmt/domain';
-import {failureText} from '../api/ApiClient';
-import {figureText} from '../format/numbers';
+import {failureText} from '@/api/ApiClient';
+import {figureText} from '@/format/numbers';
 
 /** A queued change in a few words. */
 export function changeTitle(change: Change): string {

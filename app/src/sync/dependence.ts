@@ -1,5 +1,5 @@
 import {type Change, isFinal} from '@mmt/domain';
-import type {QueueEntry} from '../redux/queueSlice';
+import type {QueueEntry} from '@/redux/queueSlice';
 
 export const announcedPhotos = (change: Change): string[] =>
   (change.type === 'raise' || change.type === 'status' ? change.body.photoIds : undefined) ?? [];

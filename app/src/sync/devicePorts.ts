@@ -1,5 +1,5 @@
-import type {ToastMessage} from '../components/ui/toasts';
-import type {KeyValueStorage, StoredTexts} from '../device/keyValueStorage';
+import type {ToastMessage} from '@/components/ui/toasts';
+import type {KeyValueStorage, StoredTexts} from '@/device/keyValueStorage';
 
 /** All that syncing needs from the device that it runs on. */
 export interface DevicePorts {

@@ -7,9 +7,9 @@ import {
   tagKey,
 } from '@mmt/domain';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {allShelved} from '../redux/assetsSlice';
-import {keptValues} from '../redux/StorePersistor';
-import type {QueueEntry} from '../redux/queueSlice';
+import {allShelved} from '@/redux/assetsSlice';
+import {keptValues} from '@/redux/StorePersistor';
+import type {QueueEntry} from '@/redux/queueSlice';
 import type {StoreState} from './userStore';
 
 type Lookup<T> = (state: StoreState) => T;

@@ -9,9 +9,9 @@ import {
   UNNUMBERED,
 } from '@mmt/domain';
 import {shallowEqual} from 'react-redux';
-import {shelvedAsset} from '../redux/assetsSlice';
-import {keptValues} from '../redux/StorePersistor';
-import type {QueueEntry} from '../redux/queueSlice';
+import {shelvedAsset} from '@/redux/assetsSlice';
+import {keptValues} from '@/redux/StorePersistor';
+import type {QueueEntry} from '@/redux/queueSlice';
 import {assetScannedFor, usersOf, queueOf} from './lookups';
 import type {StoreState} from './userStore';
 

@@ -1,4 +1,4 @@
-import {failureOf, ApiClient} from '../api/ApiClient';
+import {failureOf, ApiClient} from '@/api/ApiClient';
 import {type DevicePorts, retryDelay} from './devicePorts';
 
 /** Tries until the server has answered. It holds the token in memory only, away from the next user. */

@@ -1,5 +1,5 @@
 import {DAY_MS} from '@mmt/domain';
-import {draftChanged} from '../redux/draftsSlice';
+import {draftChanged} from '@/redux/draftsSlice';
 import type {DevicePorts} from './devicePorts';
 import type {UserStore} from './userStore';
 

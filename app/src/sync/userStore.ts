@@ -6,16 +6,16 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type {ApiClient} from '../api/ApiClient';
-import {plantApi} from '../api/plantApi';
-import {assetsSlice} from '../redux/assetsSlice';
-import {connectionSlice} from '../redux/connectionSlice';
-import {directorySlice} from '../redux/directorySlice';
-import {draftsSlice} from '../redux/draftsSlice';
-import type {StorePersistor} from '../redux/StorePersistor';
-import {ordersSlice} from '../redux/ordersSlice';
-import {profileSlice} from '../redux/profileSlice';
-import {queueSlice} from '../redux/queueSlice';
+import type {ApiClient} from '@/api/ApiClient';
+import {plantApi} from '@/api/plantApi';
+import {assetsSlice} from '@/redux/assetsSlice';
+import {connectionSlice} from '@/redux/connectionSlice';
+import {directorySlice} from '@/redux/directorySlice';
+import {draftsSlice} from '@/redux/draftsSlice';
+import type {StorePersistor} from '@/redux/StorePersistor';
+import {ordersSlice} from '@/redux/ordersSlice';
+import {profileSlice} from '@/redux/profileSlice';
+import {queueSlice} from '@/redux/queueSlice';
 
 type StateOf<Slice extends {getInitialState(): unknown}> = ReturnType<Slice['getInitialState']>;
 

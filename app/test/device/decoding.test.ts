@@ -5,8 +5,8 @@ import sharp, {type Sharp} from 'sharp';
 import {describe, expect, test} from 'vitest';
 import * as reader from 'zxing-wasm/reader';
 import * as writer from 'zxing-wasm/writer';
-import {startAgreement} from '../../src/device/barcodes/agreement';
-import {decodeFrame, decodePhoto} from '../../src/device/barcodes/decoding';
+import {startAgreement} from '@/device/barcodes/agreement';
+import {decodeFrame, decodePhoto} from '@/device/barcodes/decoding';
 
 const wasm = (part: string) => {
   const file = createRequire(import.meta.url).resolve(`zxing-wasm/${part}/zxing_${part}.wasm`);

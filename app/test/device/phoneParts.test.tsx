@@ -1,13 +1,13 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {Text} from 'react-native';
-import {BarChart} from '../../src/device/BarChart';
-import {type CameraHandle, CameraView} from '../../src/device/CameraView';
-import {DateInput} from '../../src/device/DateInput';
-import {pickFromGallery} from '../../src/device/gallery';
-import {dropPhoto, keepPhoto, photoPart} from '../../src/device/photoFiles';
-import {PhotoPager} from '../../src/device/PhotoPager';
-import {boundShift, indexAfterSwipe} from '../../src/device/photos/zoomRules';
+import {BarChart} from '@/device/BarChart';
+import {type CameraHandle, CameraView} from '@/device/CameraView';
+import {DateInput} from '@/device/DateInput';
+import {pickFromGallery} from '@/device/gallery';
+import {dropPhoto, keepPhoto, photoPart} from '@/device/photoFiles';
+import {PhotoPager} from '@/device/PhotoPager';
+import {boundShift, indexAfterSwipe} from '@/device/photos/zoomRules';
 import {phone, writeTemporary} from '../support/hardware';
 
 test('a shot moves out of the cache, and is gone once dropped', async () => {

@@ -7,10 +7,10 @@ import {
   startServer,
   type TestPerson,
 } from '../../../testing/harness';
-import {hideAllToasts} from '../../src/components/ui/toasts';
-import {writeSecret} from '../../src/device/secureStore';
-import {writeAddress} from '../../src/device/serverAddress';
-import {MaintenanceApp} from '../../src/MaintenanceApp';
+import {hideAllToasts} from '@/components/ui/toasts';
+import {writeSecret} from '@/device/secureStore';
+import {writeAddress} from '@/device/serverAddress';
+import {MaintenanceApp} from '@/MaintenanceApp';
 import {phone} from './hardware';
 
 export {phone, setOnline} from './hardware';

@@ -3,7 +3,7 @@ import {actionsFor, isFinal, mayEditEntry, mayEditRequest, photoRoom} from '@mmt
 import {afterAll, expect, test} from 'vitest';
 import {dice} from '../../../testing/dice';
 import {createPlant, startServer} from '../../../testing/harness';
-import {statusChange} from '../../src/data/statusChange';
+import {statusChange} from '@/data/statusChange';
 import {keepPhotos} from './support/changes';
 import {startFaultyLink} from './support/faultyLink';
 import {SimulatedDevice} from './support/simulatedDevice';

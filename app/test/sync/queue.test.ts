@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {afterAll, afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {createPlant, eventually, signInAs, startServer} from '../../../testing/harness';
-import {statusChange} from '../../src/data/statusChange';
+import {statusChange} from '@/data/statusChange';
 import {JPEG, keepPhotos, raiseOn} from './support/changes';
 import {startFaultyLink} from './support/faultyLink';
 import {SimulatedDevice} from './support/simulatedDevice';

@@ -3,8 +3,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {afterAll, describe, expect, test} from 'vitest';
 import {createPlant, startServer} from '../../../testing/harness';
-import {STORED_FORMAT} from '../../src/redux/StorePersistor';
-import {draftFor} from '../../src/screens/orders/requestDrafts';
+import {STORED_FORMAT} from '@/redux/StorePersistor';
+import {draftFor} from '@/screens/orders/requestDrafts';
 import {JPEG} from './support/changes';
 import {startFaultyLink} from './support/faultyLink';
 import {SimulatedDevice} from './support/simulatedDevice';

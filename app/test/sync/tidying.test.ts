@@ -1,9 +1,9 @@
 import {afterAll, afterEach, expect, test, vi} from 'vitest';
 import {createPlant, startServer} from '../../../testing/harness';
-import {ApiClient} from '../../src/api/ApiClient';
-import {draftChanged} from '../../src/redux/draftsSlice';
-import {revokeToken} from '../../src/sync/revokeToken';
-import {sparePhoto} from '../../src/sync/sparePhotos';
+import {ApiClient} from '@/api/ApiClient';
+import {draftChanged} from '@/redux/draftsSlice';
+import {revokeToken} from '@/sync/revokeToken';
+import {sparePhoto} from '@/sync/sparePhotos';
 import {JPEG} from './support/changes';
 import {startFaultyLink} from './support/faultyLink';
 import {SimulatedDevice} from './support/simulatedDevice';

@@ -1,6 +1,6 @@
 import {resolve} from 'node:path';
-import {causeOf} from '../dataFolder';
-import {readSettings, StartupError} from '../settings';
+import {causeOf} from '@/dataFolder';
+import {readSettings, StartupError} from '@/settings';
 import {restoreBackup} from './restoreBackup';
 import {writeBackup} from './writeBackup';
 

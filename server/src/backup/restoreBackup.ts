@@ -5,9 +5,9 @@ import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {createGunzip} from 'node:zlib';
 import {extract} from 'tar';
-import {databaseFileIn, openDatabase, photoDirIn, prepareDataDir} from '../dataFolder';
-import {flushFile, flushFolder} from '../flush';
-import {StartupError} from '../settings';
+import {databaseFileIn, openDatabase, photoDirIn, prepareDataDir} from '@/dataFolder';
+import {flushFile, flushFolder} from '@/flush';
+import {StartupError} from '@/settings';
 
 async function unpack(file: string, folder: string): Promise<void> {
   const damaged = new StartupError(`${file} is not a backup, or is damaged. Nothing was restored.`);

@@ -3,11 +3,11 @@ import {mkdtemp, rename, rm} from 'node:fs/promises';
 import {dirname, join, relative, sep} from 'node:path';
 import {sql} from 'kysely';
 import {create} from 'tar';
-import {databaseFileIn, photoDirIn} from '../dataFolder';
-import {openSqlite} from '../db/sqlite';
-import {photoPath} from '../features/photos/photoFiles';
-import {flushFile, flushFolder} from '../flush';
-import {StartupError} from '../settings';
+import {databaseFileIn, photoDirIn} from '@/dataFolder';
+import {openSqlite} from '@/db/sqlite';
+import {photoPath} from '@/features/photos/photoFiles';
+import {flushFile, flushFolder} from '@/flush';
+import {StartupError} from '@/settings';
 
 /** One moment of the database, taken while the server goes on writing. Gives its photos' keys. */
 async function takeSnapshot(databaseFile: string, snapshot: string): Promise<string[]> {

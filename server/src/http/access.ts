@@ -1,6 +1,6 @@
 import {type Actor, forbidden, DomainError} from '@mmt/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import {type UsersById, usersById} from '../db/users';
+import {type UsersById, usersById} from '@/db/users';
 import {
   type Backend,
   type OrgContext,
@@ -8,8 +8,8 @@ import {
   type OrgWrite,
   readOrg,
   writeOrg,
-} from '../db/orgContext';
-import type {Row} from '../db/tables';
+} from '@/db/orgContext';
+import type {Row} from '@/db/tables';
 import {
   type StoredReply,
   type IdempotencyKey,

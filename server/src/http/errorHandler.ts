@@ -1,8 +1,8 @@
 import {KEPT_REFUSALS, messagesByField, type Problem, DomainError} from '@mmt/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type * as z from 'zod';
-import {type Backend, writeAccounts, writeOrg} from '../db/orgContext';
-import type {UnscopedDb} from '../db/tables';
+import {type Backend, writeAccounts, writeOrg} from '@/db/orgContext';
+import type {UnscopedDb} from '@/db/tables';
 import {StoredReply, replyOnce} from './idempotency';
 
 export const BODY_BYTES = 256 * 1024;

@@ -1,7 +1,7 @@
 import {idField, DomainError} from '@mmt/domain';
 import type {FastifyRequest} from 'fastify';
-import {prepared, preparedWrite} from '../db/prepared';
-import type {Row, UnscopedDb} from '../db/tables';
+import {prepared, preparedWrite} from '@/db/prepared';
+import type {Row, UnscopedDb} from '@/db/tables';
 
 /** Whose write this is, and the key that they gave it. */
 export interface IdempotencyKey {

@@ -1,8 +1,8 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {type Actor, DAY_MS, HOUR_MS, DomainError} from '@mmt/domain';
-import type {AccountWrite, Backend, OrgFacts} from '../db/orgContext';
-import {prepared} from '../db/prepared';
-import type {UnscopedDb} from '../db/tables';
+import type {AccountWrite, Backend, OrgFacts} from '@/db/orgContext';
+import {prepared} from '@/db/prepared';
+import type {UnscopedDb} from '@/db/tables';
 import {StoredReply} from './idempotency';
 
 const IDLE_MS = 30 * DAY_MS;

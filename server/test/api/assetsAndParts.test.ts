@@ -1,8 +1,8 @@
 import {brotliDecompressSync} from 'node:zlib';
 import {assetSchema, partSchema} from '@mmt/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import {writeOrg} from '../../src/db/orgContext';
-import {createAsset} from '../../src/features/assets/assetWrites';
+import {writeOrg} from '@/db/orgContext';
+import {createAsset} from '@/features/assets/assetWrites';
 import {createPlant, type TestPlant} from '../../../testing/harness';
 import {sharedBed} from '../support/bed';
 

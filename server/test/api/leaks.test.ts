@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {scopeToOrg} from '../../src/db/scopeToOrg';
-import {prepared} from '../../src/db/prepared';
+import {scopeToOrg} from '@/db/scopeToOrg';
+import {prepared} from '@/db/prepared';
 import {type ApiCaller, createPlant, freshEmail, signInAs} from '../../../testing/harness';
 import {listenLive} from '../../../testing/liveListener';
 import {sharedBed} from '../support/bed';

@@ -1,6 +1,6 @@
 import {notificationSchema} from '@mmt/domain';
 import {beforeEach, describe, expect, test} from 'vitest';
-import type {PushMessage} from '../../src/db/orgContext';
+import type {PushMessage} from '@/db/orgContext';
 import {
   createPlant,
   freshEmail,

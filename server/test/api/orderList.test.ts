@@ -16,8 +16,8 @@ import {
 } from '@mmt/domain';
 import {beforeAll, beforeEach, expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {readOrg} from '../../src/db/orgContext';
-import {overviewOf} from '../../src/features/orderLists/overview';
+import {readOrg} from '@/db/orgContext';
+import {overviewOf} from '@/features/orderLists/overview';
 import {sharedBed} from '../support/bed';
 import {busyPlant} from '../support/busyPlant';
 import {dice} from '../../../testing/dice';

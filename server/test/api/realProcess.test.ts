@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, onTestFinished, test} from 'vitest';
-import {openDatabase} from '../../src/dataFolder';
+import {openDatabase} from '@/dataFolder';
 import {ApiCaller, createPlant, startServer} from '../../../testing/harness';
 import {listenLive} from '../../../testing/liveListener';
 import {databaseEnv} from '../support/bed';

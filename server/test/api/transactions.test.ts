@@ -1,8 +1,8 @@
 import {expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {scopeToOrg} from '../../src/db/scopeToOrg';
-import {preparedWrite} from '../../src/db/prepared';
-import type {OrgDb} from '../../src/db/tables';
+import {scopeToOrg} from '@/db/scopeToOrg';
+import {preparedWrite} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
 import {sharedBed} from '../support/bed';
 
 const bed = sharedBed();

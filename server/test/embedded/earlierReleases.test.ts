@@ -3,9 +3,9 @@ import {join} from 'node:path';
 import {isActive, isOverdue, type Order, STATUSES} from '@mmt/domain';
 import {expect, test} from 'vitest';
 import {repositoryRoot, signInAs} from '../../../testing/harness';
-import {openDatabase} from '../../src/dataFolder';
-import {readOrg} from '../../src/db/orgContext';
-import {overviewOf} from '../../src/features/orderLists/overview';
+import {openDatabase} from '@/dataFolder';
+import {readOrg} from '@/db/orgContext';
+import {overviewOf} from '@/features/orderLists/overview';
 import {runCommand, scratchFolder, serveForTest} from '../support/command';
 import {colourAt} from '../support/pictures';
 

@@ -10,7 +10,7 @@ import {SMTPServer} from 'smtp-server';
 import {expect, onTestFinished, test} from 'vitest';
 import {ApiCaller, createPlant, freshEmail, signInAs} from '../../../testing/harness';
 import {freePort} from '../../../testing/tempPostgres';
-import {openDatabase} from '../../src/dataFolder';
+import {openDatabase} from '@/dataFolder';
 import {openBed} from '../support/bed';
 import {scratchFolder, serveForTest} from '../support/command';
 import {smallJpeg} from '../support/pictures';

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {Worker} from 'node:worker_threads';
 import {expect, test} from 'vitest';
-import {sideWorker} from '../../src/sideWorker';
+import {sideWorker} from '@/sideWorker';
 
 const DOUBLER = `
   const {parentPort} = require('node:worker_threads');

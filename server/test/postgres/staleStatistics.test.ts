@@ -3,9 +3,9 @@ import {orderQuery} from '@mmt/domain';
 import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {readOrg} from '../../src/db/orgContext';
-import {listOrders} from '../../src/features/orderLists/listOrders';
-import {overviewOf} from '../../src/features/orderLists/overview';
+import {readOrg} from '@/db/orgContext';
+import {listOrders} from '@/features/orderLists/listOrders';
+import {overviewOf} from '@/features/orderLists/overview';
 import {openBed} from '../support/bed';
 
 const ORDERS = 150;

@@ -5,9 +5,9 @@ import {pathToFileURL} from 'node:url';
 import {afterAll, beforeAll, beforeEach, inject} from 'vitest';
 import {ApiCaller, repositoryRoot} from '../../../testing/harness';
 import {createDatabase} from '../../../testing/tempPostgres';
-import {type AppOptions, buildApp} from '../../src/buildApp';
-import {openDatabase, photoDirIn, prepareDataDir} from '../../src/dataFolder';
-import {runPreventiveJob} from '../../src/features/plans/preventiveJob';
+import {type AppOptions, buildApp} from '@/buildApp';
+import {openDatabase, photoDirIn, prepareDataDir} from '@/dataFolder';
+import {runPreventiveJob} from '@/features/plans/preventiveJob';
 
 /** The setting for a new, empty database of the kind that this run is on. */
 export async function databaseEnv(): Promise<{DATABASE_URL?: string}> {

@@ -1,6 +1,6 @@
 import type {NotificationPage} from '@mmt/domain';
-import type {ApiClient} from '../ApiClient';
-import {plantApi} from '../plantApi';
+import type {ApiClient} from '@/api/ApiClient';
+import {plantApi} from '@/api/plantApi';
 
 export const markAsRead = (client: ApiClient, ids?: string[]): Promise<void> =>
   client.call({method: 'POST', url: '/notifications/read', data: {ids}});

@@ -1,5 +1,5 @@
 import type {OrganizationInput, Profile, ProfilePatch} from '@mmt/domain';
-import type {ApiClient} from '../ApiClient';
+import type {ApiClient} from '@/api/ApiClient';
 
 export const changeSelf = (client: ApiClient, data: ProfilePatch): Promise<Profile> =>
   client.call({method: 'PATCH', url: '/me', data});

@@ -1,5 +1,5 @@
 import type {SignedIn} from '@mmt/domain';
-import {ApiClient} from '../ApiClient';
+import {ApiClient} from '@/api/ApiClient';
 
 export const askHealth = (address: string): Promise<{status: 'ok'}> =>
   new ApiClient(address).call({url: '/health'});

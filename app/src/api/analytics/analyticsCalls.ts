@@ -1,5 +1,5 @@
 import type {Analytics, AnalyticsQuery} from '@mmt/domain';
-import {plantApi} from '../plantApi';
+import {plantApi} from '@/api/plantApi';
 
 export const {usePlantFiguresQuery} = plantApi.injectEndpoints({
   endpoints: build => ({

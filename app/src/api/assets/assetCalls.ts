@@ -1,6 +1,6 @@
 import type {Asset, AssetPatch, MeterInput, Page} from '@mmt/domain';
-import type {ApiClient} from '../ApiClient';
-import {RecordWriter} from '../RecordWriter';
+import type {ApiClient} from '@/api/ApiClient';
+import {RecordWriter} from '@/api/RecordWriter';
 
 export const assetWriter = (client: ApiClient): RecordWriter<Asset, AssetPatch> =>
   new RecordWriter(client, '/assets');

@@ -1,6 +1,6 @@
 import type {Order, OrderFilter, OrderRow, Page} from '@mmt/domain';
-import {ordersForgotten, ordersSeen} from '../../redux/ordersSlice';
-import {plantApi} from '../plantApi';
+import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
+import {plantApi} from '@/api/plantApi';
 import {filterParams} from './orderRequests';
 
 export interface OrderListRequest {

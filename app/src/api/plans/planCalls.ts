@@ -1,7 +1,7 @@
 import {DAY_MS, LIMITS, type Order, type Page, type Plan, type PlanPatch} from '@mmt/domain';
-import type {ApiClient} from '../ApiClient';
-import {plantApi} from '../plantApi';
-import {RecordWriter} from '../RecordWriter';
+import type {ApiClient} from '@/api/ApiClient';
+import {plantApi} from '@/api/plantApi';
+import {RecordWriter} from '@/api/RecordWriter';
 
 export interface PlanScope {
   assetId?: string;

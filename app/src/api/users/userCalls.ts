@@ -1,7 +1,7 @@
 import type {Invite, InviteInput, UserRecord, UserPatch} from '@mmt/domain';
-import {failureOf, type ApiClient} from '../ApiClient';
-import {plantApi} from '../plantApi';
-import {RecordWriter} from '../RecordWriter';
+import {failureOf, type ApiClient} from '@/api/ApiClient';
+import {plantApi} from '@/api/plantApi';
+import {RecordWriter} from '@/api/RecordWriter';
 
 export const {usePendingInvitesQuery} = plantApi.injectEndpoints({
   endpoints: build => ({

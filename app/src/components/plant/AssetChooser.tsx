@@ -1,14 +1,14 @@
 import type {Asset} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {useAssets} from '../../data/assetHooks';
-import {EmptyView, LoadFailed} from '../ui/EmptyView';
-import {Column} from '../ui/Flex';
-import {Factory, Search} from '../ui/icons';
-import {OptionRow} from '../ui/OptionRow';
-import {SkeletonCards} from '../ui/SkeletonCards';
-import {Sheet} from '../ui/Sheet';
-import {SearchField} from '../ui/InputField';
-import {AppText} from '../ui/AppText';
+import {useAssets} from '@/data/assetHooks';
+import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {Column} from '@/components/ui/Flex';
+import {Factory, Search} from '@/components/ui/icons';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {Sheet} from '@/components/ui/Sheet';
+import {SearchField} from '@/components/ui/InputField';
+import {AppText} from '@/components/ui/AppText';
 import {useBackCloses} from './leaving';
 import {AssetStatusBadge} from './Badges';
 

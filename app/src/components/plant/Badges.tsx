@@ -1,13 +1,13 @@
 import {type AssetStatus, type Priority, type Status, STATUS_NAMES} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {capitalized} from '../../format/words';
-import {ASSET_TONES, PRIORITY_TONES, STATUS_TONES} from '../../theme/statusTones';
-import {colors} from '../../theme/tokens';
-import {Row} from '../ui/Flex';
-import {CloudOff} from '../ui/icons';
-import {Avatar, IconLine, Pill} from '../ui/Pill';
-import {AppText} from '../ui/AppText';
+import {capitalized} from '@/format/words';
+import {ASSET_TONES, PRIORITY_TONES, STATUS_TONES} from '@/theme/statusTones';
+import {colors} from '@/theme/tokens';
+import {Row} from '@/components/ui/Flex';
+import {CloudOff} from '@/components/ui/icons';
+import {Avatar, IconLine, Pill} from '@/components/ui/Pill';
+import {AppText} from '@/components/ui/AppText';
 
 export function OrderStatusBadge({status}: {status: Status}): ReactElement {
   return <Pill label={STATUS_NAMES[status]} tone={STATUS_TONES[status]} />;

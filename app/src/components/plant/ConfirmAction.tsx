@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
-import {failureText} from '../../api/ApiClient';
-import {Banner} from '../ui/Banner';
-import {ConfirmSheet} from '../ui/Sheet';
+import {failureText} from '@/api/ApiClient';
+import {Banner} from '@/components/ui/Banner';
+import {ConfirmSheet} from '@/components/ui/Sheet';
 
 interface AskThenCallProps {
   title: string;

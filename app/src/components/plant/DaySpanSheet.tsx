@@ -1,11 +1,11 @@
 import {dayField, dayIn, RANGE_BACKWARDS, runsForward} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {useNow} from '../../data/useNow';
-import {useOrganization} from '../../data/sessionHooks';
-import {type DaySpan, daysBefore} from '../../format/dates';
-import {Chip, ChipCloud} from '../ui/Chips';
-import {DateInputField} from '../ui/DateInputField';
-import {Sheet} from '../ui/Sheet';
+import {useNow} from '@/data/useNow';
+import {useOrganization} from '@/data/sessionHooks';
+import {type DaySpan, daysBefore} from '@/format/dates';
+import {Chip, ChipCloud} from '@/components/ui/Chips';
+import {DateInputField} from '@/components/ui/DateInputField';
+import {Sheet} from '@/components/ui/Sheet';
 
 const monthUntil = (day: string): DaySpan => ({from: `${day.slice(0, 8)}01`, to: day});
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {readingHint} from '../../format/numbers';
-import {Banner} from '../ui/Banner';
-import {PickerField, type PickerFieldProps} from '../ui/PickerField';
-import {InputField, type InputFieldProps} from '../ui/InputField';
+import {readingHint} from '@/format/numbers';
+import {Banner} from '@/components/ui/Banner';
+import {PickerField, type PickerFieldProps} from '@/components/ui/PickerField';
+import {InputField, type InputFieldProps} from '@/components/ui/InputField';
 import type {Form} from './useForm';
 
 /** The names of a form's values that are of one type. */

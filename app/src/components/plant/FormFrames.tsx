@@ -1,9 +1,9 @@
 import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {useReloadWarning} from '../../device/pageAddress';
-import {Button, type ButtonLook} from '../ui/Buttons';
-import {useWide} from '../ui/Flex';
-import {ConfirmSheet, Sheet, type SheetProps} from '../ui/Sheet';
+import {useReloadWarning} from '@/device/pageAddress';
+import {Button, type ButtonLook} from '@/components/ui/Buttons';
+import {useWide} from '@/components/ui/Flex';
+import {ConfirmSheet, Sheet, type SheetProps} from '@/components/ui/Sheet';
 import {FormProblem} from './FormFields';
 import {PlantPage, type PlantPageProps} from './PlantPage';
 import {useStayOpen} from './unsaved';

@@ -3,17 +3,17 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type Ref, useState} from 'react';
 import type {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {useAsset} from '../../data/assetHooks';
-import {useOrderList} from '../../data/orderHooks';
-import {useStoreSelector} from '../../data/sessionHooks';
-import {subjectOf} from '../../format/words';
-import {shelvedAsset} from '../../redux/assetsSlice';
-import {Banner} from '../ui/Banner';
-import {Button} from '../ui/Buttons';
-import {Chip, ChipStrip} from '../ui/Chips';
-import {Column} from '../ui/Flex';
-import {ScanLine, TriangleAlert} from '../ui/icons';
-import {SelectField} from '../ui/SelectField';
+import {useAsset} from '@/data/assetHooks';
+import {useOrderList} from '@/data/orderHooks';
+import {useStoreSelector} from '@/data/sessionHooks';
+import {subjectOf} from '@/format/words';
+import {shelvedAsset} from '@/redux/assetsSlice';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {Chip, ChipStrip} from '@/components/ui/Chips';
+import {Column} from '@/components/ui/Flex';
+import {ScanLine, TriangleAlert} from '@/components/ui/icons';
+import {SelectField} from '@/components/ui/SelectField';
 import {AssetChooser} from './AssetChooser';
 
 function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {

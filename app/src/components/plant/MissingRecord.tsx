@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import type {Fetching} from '../../data/useCachedTopic';
-import {EmptyView, LoadFailed} from '../ui/EmptyView';
-import {Search} from '../ui/icons';
-import {SkeletonCards} from '../ui/SkeletonCards';
+import type {Fetching} from '@/data/useCachedTopic';
+import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {Search} from '@/components/ui/icons';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {PlantPage} from './PlantPage';
 
 /** The page of an asset or plan that is on its way, could not be loaded, or does not exist. */

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {EmptyView} from '../ui/EmptyView';
-import {ClipboardList} from '../ui/icons';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {ClipboardList} from '@/components/ui/icons';
 
 export function NoRequests(): ReactElement {
   return (

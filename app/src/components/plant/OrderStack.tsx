@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
-import type {OrderList} from '../../data/orderHooks';
-import {useNow} from '../../data/useNow';
-import {LoadFailed} from '../ui/EmptyView';
-import {TableHead, TableRow} from '../ui/DataTable';
-import {Column, useWide} from '../ui/Flex';
-import {SkeletonCards} from '../ui/SkeletonCards';
+import type {OrderList} from '@/data/orderHooks';
+import {useNow} from '@/data/useNow';
+import {LoadFailed} from '@/components/ui/EmptyView';
+import {TableHead, TableRow} from '@/components/ui/DataTable';
+import {Column, useWide} from '@/components/ui/Flex';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {OrderCard} from './OrderCard';
 import {useOrderColumns} from './orderColumns';
 

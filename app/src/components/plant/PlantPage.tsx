@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button, FloatingButton} from '../ui/Buttons';
-import {useWide} from '../ui/Flex';
-import {Plus} from '../ui/icons';
-import {PageFrame, type PageFrameProps} from '../ui/PageFrame';
+import {Button, FloatingButton} from '@/components/ui/Buttons';
+import {useWide} from '@/components/ui/Flex';
+import {Plus} from '@/components/ui/icons';
+import {PageFrame, type PageFrameProps} from '@/components/ui/PageFrame';
 import {SyncStrip} from './SyncStrip';
 
 export interface PlantPageProps extends Omit<PageFrameProps, 'floating' | 'onBack'> {

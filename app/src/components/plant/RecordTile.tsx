@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {colors} from '../../theme/tokens';
-import {Column, Row} from '../ui/Flex';
-import {GlassTouchable} from '../ui/Glass';
-import {AppText} from '../ui/AppText';
+import {colors} from '@/theme/tokens';
+import {Column, Row} from '@/components/ui/Flex';
+import {GlassTouchable} from '@/components/ui/Glass';
+import {AppText} from '@/components/ui/AppText';
 
 interface NamedProps {
   name: string;

@@ -1,10 +1,10 @@
 import {CATEGORIES, type Category, LIMITS} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {choicesOf} from '../../format/words';
-import {colors} from '../../theme/tokens';
-import {Chip, ChipStrip} from '../ui/Chips';
-import {Column} from '../ui/Flex';
-import {Toggle} from '../ui/Toggles';
+import {choicesOf} from '@/format/words';
+import {colors} from '@/theme/tokens';
+import {Chip, ChipStrip} from '@/components/ui/Chips';
+import {Column} from '@/components/ui/Flex';
+import {Toggle} from '@/components/ui/Toggles';
 import {FormPicker, FormText} from './FormFields';
 import {namesSymptom, SYMPTOMS, toggleSymptom} from './symptoms';
 import type {Form} from './useForm';

@@ -1,7 +1,7 @@
 import {LIMITS, type RaiseInput, raiseInput} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import type {RequestDraft} from '../../redux/draftsSlice';
-import {GlassPanel} from '../ui/Glass';
+import type {RequestDraft} from '@/redux/draftsSlice';
+import {GlassPanel} from '@/components/ui/Glass';
 import {MachineField} from './MachineField';
 import {PhotoField, STILL_PREPARING} from './photos/PhotoField';
 import {DetailFields, ProblemFields} from './RequestFields';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useNow} from '../../data/useNow';
-import {stopwatchText} from '../../format/dates';
-import {AppText} from '../ui/AppText';
+import {useNow} from '@/data/useNow';
+import {stopwatchText} from '@/format/dates';
+import {AppText} from '@/components/ui/AppText';
 
 export function Stopwatch({since, color}: {since: string; color?: string}): ReactElement {
   return (

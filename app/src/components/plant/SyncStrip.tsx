@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useQueueCounts} from '../../data/queueHooks';
-import {useDebouncedValue} from '../../data/useDebouncedValue';
-import {useOnline} from '../../data/sessionHooks';
-import {counted} from '../../format/words';
-import {radii, space, tones} from '../../theme/tokens';
-import {Row} from '../ui/Flex';
-import {AppIcon, type IconShape} from '../ui/AppIcon';
-import {ChevronRight, CircleAlert, CloudUpload, WifiOff} from '../ui/icons';
-import {IconLine} from '../ui/Pill';
-import {Touchable} from '../ui/Touchable';
+import {useQueueCounts} from '@/data/queueHooks';
+import {useDebouncedValue} from '@/data/useDebouncedValue';
+import {useOnline} from '@/data/sessionHooks';
+import {counted} from '@/format/words';
+import {radii, space, tones} from '@/theme/tokens';
+import {Row} from '@/components/ui/Flex';
+import {AppIcon, type IconShape} from '@/components/ui/AppIcon';
+import {ChevronRight, CircleAlert, CloudUpload, WifiOff} from '@/components/ui/icons';
+import {IconLine} from '@/components/ui/Pill';
+import {Touchable} from '@/components/ui/Touchable';
 
 /** Sending that takes less than this is not worth a notice that moves the page. */
 const SLOW_MS = 4000;

@@ -1,13 +1,13 @@
 import {isActive, isOverdue} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useNameOf} from '../../data/directoryHooks';
-import {ageText, whenText} from '../../format/dates';
-import {orderName} from '../../format/words';
-import type {ShownOrder} from '../../sync/replay';
-import {colors} from '../../theme/tokens';
-import type {TableColumn} from '../ui/DataTable';
-import {AppText} from '../ui/AppText';
+import {useNameOf} from '@/data/directoryHooks';
+import {ageText, whenText} from '@/format/dates';
+import {orderName} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
+import {colors} from '@/theme/tokens';
+import type {TableColumn} from '@/components/ui/DataTable';
+import {AppText} from '@/components/ui/AppText';
 import {PendingBadge, AssigneesBadge, PriorityBadge, OrderStatusBadge} from './Badges';
 import {useStandingLine} from './standing';
 

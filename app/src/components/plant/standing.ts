@@ -1,8 +1,8 @@
 import {type OrderRow, UNNUMBERED} from '@mmt/domain';
-import {useNameOf} from '../../data/directoryHooks';
-import {useMe} from '../../data/sessionHooks';
-import {whenText} from '../../format/dates';
-import {capitalized, listed} from '../../format/words';
+import {useNameOf} from '@/data/directoryHooks';
+import {useMe} from '@/data/sessionHooks';
+import {whenText} from '@/format/dates';
+import {capitalized, listed} from '@/format/words';
 
 interface Reader {
   id: string;

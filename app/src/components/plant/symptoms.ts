@@ -1,5 +1,5 @@
 import type {Category} from '@mmt/domain';
-import {capitalized} from '../../format/words';
+import {capitalized} from '@/format/words';
 
 /** Common symptoms, each with the category that it suggests. */
 export const SYMPTOMS = new Map<string, Category>([

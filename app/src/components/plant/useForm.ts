@@ -2,7 +2,7 @@ import {messagesByField} from '@mmt/domain';
 import {type FormikErrors, useFormik} from 'formik';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {ZodType} from 'zod';
-import {failureOf, failureText} from '../../api/ApiClient';
+import {failureOf, failureText} from '@/api/ApiClient';
 
 type Messages = Record<string, string | undefined>;
 

@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, sizes, type Tone, tones} from '../../theme/tokens';
+import {colors, sizes, type Tone, tones} from '@/theme/tokens';
 
 export type IconShape = LucideIcon;
 

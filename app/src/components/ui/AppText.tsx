@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {colors, fixedType, type} from '../../theme/tokens';
+import {colors, fixedType, type} from '@/theme/tokens';
 
 export interface AppTextProps extends TextProps {
   kind?: keyof typeof type;

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {radii, space, type Tone, tones} from '../../theme/tokens';
+import {radii, space, type Tone, tones} from '@/theme/tokens';
 import {Column, Row} from './Flex';
 import {AppIcon, type IconShape} from './AppIcon';
 import {CircleAlert, Info} from './icons';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {colors, radii, ramps, shadows, sizes, space, tones} from '../../theme/tokens';
+import {colors, radii, ramps, shadows, sizes, space, tones} from '@/theme/tokens';
 import {FooterTouchable} from './FooterTouchable';
 import {glass} from './Glass';
 import {AppIcon, type IconShape} from './AppIcon';

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {colors, radii, space, textWidth} from '../../theme/tokens';
+import {colors, radii, space, textWidth} from '@/theme/tokens';
 import {IconButton} from './Buttons';
 import {Row, useWide} from './Flex';
 import {glass} from './Glass';

@@ -1,6 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {colors, type} from '../../theme/tokens';
+import {colors, type} from '@/theme/tokens';
 import {fieldLook} from './FieldFrame';
 import {Row} from './Flex';
 import {AppText} from './AppText';

@@ -1,6 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {forgetAddress} from '../../device/pageAddress';
+import {forgetAddress} from '@/device/pageAddress';
 import {EmptyView} from './EmptyView';
 import {Button} from './Buttons';
 import {TriangleAlert} from './icons';

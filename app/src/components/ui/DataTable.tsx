@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, space} from '../../theme/tokens';
+import {colors, radii, space} from '@/theme/tokens';
 import {Row} from './Flex';
 import {glass} from './Glass';
 import {Touchable} from './Touchable';

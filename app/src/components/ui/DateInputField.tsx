@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {DateInput} from '../../device/DateInput';
-import {dayOf, noonOn} from '../../format/dates';
+import {DateInput} from '@/device/DateInput';
+import {dayOf, noonOn} from '@/format/dates';
 import {FieldFrame, fieldLook, type FieldProps} from './FieldFrame';
 
 export interface DateInputFieldProps extends FieldProps {

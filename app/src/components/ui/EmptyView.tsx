@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {space, type Tone} from '../../theme/tokens';
+import {space, type Tone} from '@/theme/tokens';
 import {Button} from './Buttons';
 import {Column} from './Flex';
 import {type IconShape, IconTile} from './AppIcon';

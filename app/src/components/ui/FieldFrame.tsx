@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, radii, shadows, sizes, space, tones, type} from '../../theme/tokens';
+import {colors, radii, shadows, sizes, space, tones, type} from '@/theme/tokens';
 import {Column} from './Flex';
 import {AppText} from './AppText';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View, type ViewProps} from 'react-native';
-import {colors, sizes, space} from '../../theme/tokens';
+import {colors, sizes, space} from '@/theme/tokens';
 
 export interface FlexProps extends ViewProps {
   gap?: keyof typeof space | 'none';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, radii, shadows, space} from '../../theme/tokens';
+import {colors, radii, shadows, space} from '@/theme/tokens';
 import {Column, type FlexProps} from './Flex';
 import {Touchable, type TouchableProps} from './Touchable';
 

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
-import {Glow, RampFill} from '../../device/GradientFills';
-import {glows, ramps} from '../../theme/tokens';
+import {Glow, RampFill} from '@/device/GradientFills';
+import {glows, ramps} from '@/theme/tokens';
 
 export {RampFill};
 

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, radii, ramps, shadows, space, type Tone} from '../../theme/tokens';
+import {colors, radii, ramps, shadows, space, type Tone} from '@/theme/tokens';
 import {Column} from './Flex';
 import {type IconShape, IconTile} from './AppIcon';
 import {RampFill} from './Gradients';

@@ -1,6 +1,6 @@
 import {type ReactElement, type ReactNode, type Ref, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {colors, radii, sizes, space} from '../../theme/tokens';
+import {colors, radii, sizes, space} from '@/theme/tokens';
 import {IconButton} from './Buttons';
 import {FieldFrame, fieldLook, type FieldProps} from './FieldFrame';
 import {Row} from './Flex';

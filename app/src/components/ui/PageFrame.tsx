@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, shadows, sizes, space, textWidth} from '../../theme/tokens';
+import {colors, shadows, sizes, space, textWidth} from '@/theme/tokens';
 import {FLOATING_CLEARANCE, IconButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
 import {ChevronLeft, X} from './icons';

@@ -1,7 +1,7 @@
 import type {FlashListProps} from '@shopify/flash-list';
 import {type ComponentType, Fragment, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../theme/tokens';
+import {space} from '@/theme/tokens';
 import {EmptyView, LoadFailed} from './EmptyView';
 import {Button, FLOATING_CLEARANCE} from './Buttons';
 import {type TableColumn, TableHead, TableRow} from './DataTable';

@@ -1,7 +1,7 @@
 import {Picker} from '@react-native-picker/picker';
 import {type ReactElement, useState} from 'react';
 import {Platform, type StyleProp, StyleSheet, type TextStyle, View} from 'react-native';
-import {colors, sizes, space} from '../../theme/tokens';
+import {colors, sizes, space} from '@/theme/tokens';
 import type {Choice} from './ChoiceSheet';
 import {FieldFrame, fieldLook, type FieldProps} from './FieldFrame';
 import {AppIcon} from './AppIcon';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, space, type Tone, tones} from '../../theme/tokens';
+import {colors, radii, space, type Tone, tones} from '@/theme/tokens';
 import {Row} from './Flex';
 import {AppIcon, type IconShape} from './AppIcon';
 import {AppText, type AppTextProps} from './AppText';

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, space, textWidth} from '../../theme/tokens';
+import {colors, space, textWidth} from '@/theme/tokens';
 import {Column, Row} from './Flex';
 import {AppText} from './AppText';
 

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode, Ref} from 'react';
 import {StyleSheet, type View} from 'react-native';
-import {colors, space} from '../../theme/tokens';
+import {colors, space} from '@/theme/tokens';
 import {FieldFrame, fieldLook, type FieldProps} from './FieldFrame';
 import {Row} from './Flex';
 import {AppIcon} from './AppIcon';

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AnimatedView} from '../../device/AnimatedView';
-import {useOnstage} from '../../device/Scene';
-import {useFocusReturn} from '../../device/useFocusReturn';
-import {colors, radii, shadows, sizes, space} from '../../theme/tokens';
+import {AnimatedView} from '@/device/AnimatedView';
+import {useOnstage} from '@/device/Scene';
+import {useFocusReturn} from '@/device/useFocusReturn';
+import {colors, radii, shadows, sizes, space} from '@/theme/tokens';
 import {Button, type ButtonLook, IconButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
 import {X} from './icons';

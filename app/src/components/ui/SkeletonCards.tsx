@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AnimatedView} from '../../device/AnimatedView';
-import {colors, radii, space} from '../../theme/tokens';
+import {AnimatedView} from '@/device/AnimatedView';
+import {colors, radii, space} from '@/theme/tokens';
 import {Row} from './Flex';
 import {GlassPanel} from './Glass';
 

@@ -1,8 +1,8 @@
 import {type ReactElement, useEffect, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AnimatedView} from '../../device/AnimatedView';
-import {colors, radii, shadows, sizes, space, tones} from '../../theme/tokens';
+import {AnimatedView} from '@/device/AnimatedView';
+import {colors, radii, shadows, sizes, space, tones} from '@/theme/tokens';
 import {Button, IconButton} from './Buttons';
 import {Column} from './Flex';
 import {IconTile} from './AppIcon';

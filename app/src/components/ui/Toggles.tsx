@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, space} from '../../theme/tokens';
+import {colors, radii, space} from '@/theme/tokens';
 import type {Choice} from './ChoiceSheet';
 import {FieldFrame, fieldLook, FieldNote, type FieldProps} from './FieldFrame';
 import {Column, Row} from './Flex';

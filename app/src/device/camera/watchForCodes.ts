@@ -1,7 +1,7 @@
-import {startAgreement} from '../barcodes/agreement';
-import {readFrame} from '../barcodes/decoderLink';
-import {FRAME_EDGE} from '../barcodes/greyPicture';
-import {blankSheet} from '../photos/drawUpright';
+import {startAgreement} from '@/device/barcodes/agreement';
+import {readFrame} from '@/device/barcodes/decoderLink';
+import {FRAME_EDGE} from '@/device/barcodes/greyPicture';
+import {blankSheet} from '@/device/photos/drawUpright';
 
 const RETRY_MS = 3000;
 

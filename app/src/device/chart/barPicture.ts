@@ -1,4 +1,4 @@
-import {colors, fonts} from '../../theme/tokens';
+import {colors, fonts} from '@/theme/tokens';
 
 export interface Bar {
   label: string;

@@ -1,4 +1,4 @@
-import {colors} from '../../theme/tokens';
+import {colors} from '@/theme/tokens';
 import {failWith, refuseHeavyPhoto, refuseHugePhoto, UNREADABLE, UNREADABLE_HEIC} from './refusals';
 
 /** Loading an image reads its header alone, so a huge one is refused before it takes memory. */

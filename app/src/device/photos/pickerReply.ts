@@ -1,5 +1,5 @@
 import type {ImagePickerResponse} from 'react-native-image-picker';
-import type {PhotoSource} from '../photoFiles';
+import type {PhotoSource} from '@/device/photoFiles';
 
 export function sourcesOf({assets = [], errorCode}: ImagePickerResponse): PhotoSource[] {
   if (errorCode) {

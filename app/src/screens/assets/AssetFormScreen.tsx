@@ -1,16 +1,16 @@
 import {type Asset, assetInput} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {MissingRecord} from '../../components/plant/MissingRecord';
-import {FormText} from '../../components/plant/FormFields';
-import {FormPage} from '../../components/plant/FormFrames';
-import type {PushedProps} from '../../components/plant/routing';
-import {useForm} from '../../components/plant/useForm';
-import {Button} from '../../components/ui/Buttons';
-import {GlassPanel} from '../../components/ui/Glass';
-import {ScanLine} from '../../components/ui/icons';
-import {showToast} from '../../components/ui/toasts';
-import {useAsset} from '../../data/assetHooks';
-import {changedFields} from '../orders/changedFields';
+import {MissingRecord} from '@/components/plant/MissingRecord';
+import {FormText} from '@/components/plant/FormFields';
+import {FormPage} from '@/components/plant/FormFrames';
+import type {PushedProps} from '@/components/plant/routing';
+import {useForm} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {GlassPanel} from '@/components/ui/Glass';
+import {ScanLine} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {useAsset} from '@/data/assetHooks';
+import {changedFields} from '@/screens/orders/changedFields';
 import {useAssetWrites} from './useAssetWrites';
 
 type Props = PushedProps<'AssetForm'>;

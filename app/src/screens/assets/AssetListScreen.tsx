@@ -1,24 +1,24 @@
 import {type Asset, ASSET_STATUSES, type AssetStatus} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
-import {assetLine} from '../../components/plant/AssetChooser';
-import {AssetStatusBadge} from '../../components/plant/Badges';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {RecordTile} from '../../components/plant/RecordTile';
-import type {SectionProps} from '../../components/plant/routing';
-import {EmptyView} from '../../components/ui/EmptyView';
-import {Button, IconButton} from '../../components/ui/Buttons';
-import {Chip, ChipStrip} from '../../components/ui/Chips';
-import type {TableColumn} from '../../components/ui/DataTable';
-import {Row, useWide} from '../../components/ui/Flex';
-import {IconTile} from '../../components/ui/AppIcon';
-import {Factory, Printer} from '../../components/ui/icons';
-import {PagedList} from '../../components/ui/PagedList';
-import {SearchField} from '../../components/ui/InputField';
-import {AppText} from '../../components/ui/AppText';
-import {useAssets} from '../../data/assetHooks';
-import {useMe} from '../../data/sessionHooks';
-import {capitalized, counted} from '../../format/words';
+import {assetLine} from '@/components/plant/AssetChooser';
+import {AssetStatusBadge} from '@/components/plant/Badges';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {RecordTile} from '@/components/plant/RecordTile';
+import type {SectionProps} from '@/components/plant/routing';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {Button, IconButton} from '@/components/ui/Buttons';
+import {Chip, ChipStrip} from '@/components/ui/Chips';
+import type {TableColumn} from '@/components/ui/DataTable';
+import {Row, useWide} from '@/components/ui/Flex';
+import {IconTile} from '@/components/ui/AppIcon';
+import {Factory, Printer} from '@/components/ui/icons';
+import {PagedList} from '@/components/ui/PagedList';
+import {SearchField} from '@/components/ui/InputField';
+import {AppText} from '@/components/ui/AppText';
+import {useAssets} from '@/data/assetHooks';
+import {useMe} from '@/data/sessionHooks';
+import {capitalized, counted} from '@/format/words';
 
 const COLUMNS: TableColumn<Asset>[] = [
   {title: 'Name', flex: 4, cell: ({name}) => <AppText numberOfLines={2}>{name}</AppText>},

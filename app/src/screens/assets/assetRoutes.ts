@@ -1,5 +1,5 @@
 import type {AssetStatus, VerifyMethod} from '@mmt/domain';
-import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
+import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 
 declare global {
   interface SectionParams {

@@ -1,8 +1,8 @@
 import type {Asset, AssetInput, AssetPatch, MeterInput} from '@mmt/domain';
 import {useState} from 'react';
-import {assetWriter, sendMeterReading} from '../../api/assets/assetCalls';
-import {useUserSession} from '../../data/sessionHooks';
-import {assetDeleted, assetsSeen} from '../../redux/assetsSlice';
+import {assetWriter, sendMeterReading} from '@/api/assets/assetCalls';
+import {useUserSession} from '@/data/sessionHooks';
+import {assetDeleted, assetsSeen} from '@/redux/assetsSlice';
 
 export interface AssetWrites {
   create(input: AssetInput): Promise<Asset>;

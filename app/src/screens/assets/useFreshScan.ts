@@ -1,6 +1,6 @@
 import {MINUTE_MS, type VerifyInput} from '@mmt/domain';
 import {useEffect, useState} from 'react';
-import type {PushedProps} from '../../components/plant/routing';
+import type {PushedProps} from '@/components/plant/routing';
 
 /** After this, the person may well be standing at another machine. */
 const FRESH_FOR_MS = 5 * MINUTE_MS;

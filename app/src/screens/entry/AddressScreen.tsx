@@ -1,10 +1,10 @@
 import {unmet} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import * as z from 'zod';
-import {askHealth} from '../../api/account/signInCalls';
-import {FormText} from '../../components/plant/FormFields';
-import {useForm} from '../../components/plant/useForm';
-import {Server} from '../../components/ui/icons';
+import {askHealth} from '@/api/account/signInCalls';
+import {FormText} from '@/components/plant/FormFields';
+import {useForm} from '@/components/plant/useForm';
+import {Server} from '@/components/ui/icons';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 import {serverCandidates} from './serverCandidates';

@@ -1,15 +1,15 @@
 import {codeInput, type SignedIn, unmet} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {askForCode, redeemCode} from '../../api/account/signInCalls';
-import {failureOf} from '../../api/ApiClient';
-import {useForm} from '../../components/plant/useForm';
-import {Button} from '../../components/ui/Buttons';
-import {CodeInput} from '../../components/ui/CodeInput';
-import {FieldNote} from '../../components/ui/FieldFrame';
-import {ShieldCheck} from '../../components/ui/icons';
-import {AppText} from '../../components/ui/AppText';
-import {useAsyncAction} from '../../data/useAsyncAction';
-import {useNow} from '../../data/useNow';
+import {askForCode, redeemCode} from '@/api/account/signInCalls';
+import {failureOf} from '@/api/ApiClient';
+import {useForm} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {CodeInput} from '@/components/ui/CodeInput';
+import {FieldNote} from '@/components/ui/FieldFrame';
+import {ShieldCheck} from '@/components/ui/icons';
+import {AppText} from '@/components/ui/AppText';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useNow} from '@/data/useNow';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 

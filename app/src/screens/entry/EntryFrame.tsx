@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {Column} from '../../components/ui/Flex';
-import {type IconShape, IconTile} from '../../components/ui/AppIcon';
-import {Wrench} from '../../components/ui/icons';
-import {Backdrop} from '../../components/ui/Gradients';
-import {AppText} from '../../components/ui/AppText';
-import {space} from '../../theme/tokens';
+import {Column} from '@/components/ui/Flex';
+import {type IconShape, IconTile} from '@/components/ui/AppIcon';
+import {Wrench} from '@/components/ui/icons';
+import {Backdrop} from '@/components/ui/Gradients';
+import {AppText} from '@/components/ui/AppText';
+import {space} from '@/theme/tokens';
 
 interface EntryFrameProps {
   title: string;

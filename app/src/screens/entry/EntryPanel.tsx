@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {FormProblem} from '../../components/plant/FormFields';
-import type {Form} from '../../components/plant/useForm';
-import {Button} from '../../components/ui/Buttons';
-import {GlassPanel} from '../../components/ui/Glass';
+import {FormProblem} from '@/components/plant/FormFields';
+import type {Form} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {GlassPanel} from '@/components/ui/Glass';
 
 interface EntryPanelProps {
   form: Pick<Form<unknown>, 'problem' | 'busy' | 'submit'>;

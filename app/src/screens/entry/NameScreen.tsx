@@ -1,10 +1,10 @@
 import {type Profile, profilePatch} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {changeSelf} from '../../api/account/profileCalls';
-import {FormText} from '../../components/plant/FormFields';
-import {useForm} from '../../components/plant/useForm';
-import {Button} from '../../components/ui/Buttons';
-import {useSignedIn} from '../../data/sessionHooks';
+import {changeSelf} from '@/api/account/profileCalls';
+import {FormText} from '@/components/plant/FormFields';
+import {useForm} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {useSignedIn} from '@/data/sessionHooks';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 

@@ -1,11 +1,11 @@
 import {codeRequestInput, type SignedIn} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {askForCode} from '../../api/account/signInCalls';
-import {FormText} from '../../components/plant/FormFields';
-import {useForm} from '../../components/plant/useForm';
-import {Banner} from '../../components/ui/Banner';
-import {Button} from '../../components/ui/Buttons';
-import {addressIsAsked} from '../../device/serverAddress';
+import {askForCode} from '@/api/account/signInCalls';
+import {FormText} from '@/components/plant/FormFields';
+import {useForm} from '@/components/plant/useForm';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {addressIsAsked} from '@/device/serverAddress';
 import {CodeStep} from './CodeStep';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';

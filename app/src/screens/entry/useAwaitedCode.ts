@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@mmt/domain';
 import {useEffect, useState} from 'react';
-import {deviceStorage} from '../../device/deviceStorage';
+import {deviceStorage} from '@/device/deviceStorage';
 
 const KEY = 'awaitedCode';
 const CODE_LASTS_MS = 10 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {useMe, useUserSession} from '../../data/sessionHooks';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {useMe, useUserSession} from '@/data/sessionHooks';
 import {DraftPanel} from './components/DraftPanel';
 import {Greeting, HomeTopBar} from './components/HomeTopBar';
 import {ManagerHome} from './components/ManagerHome';

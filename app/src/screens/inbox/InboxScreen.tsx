@@ -1,13 +1,13 @@
 import type {UserNotification, NotificationKind} from '@mmt/domain';
 import {skipToken} from '@reduxjs/toolkit/query';
 import type {ReactElement} from 'react';
-import {useOlderNoticesInfiniteQuery} from '../../api/account/notificationCalls';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {EmptyView} from '../../components/ui/EmptyView';
-import {Button} from '../../components/ui/Buttons';
-import {Column, Row} from '../../components/ui/Flex';
-import {GlassTouchable} from '../../components/ui/Glass';
-import {type IconShape, IconTile} from '../../components/ui/AppIcon';
+import {useOlderNoticesInfiniteQuery} from '@/api/account/notificationCalls';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {Button} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {GlassTouchable} from '@/components/ui/Glass';
+import {type IconShape, IconTile} from '@/components/ui/AppIcon';
 import {
   Bell,
   CalendarClock,
@@ -18,17 +18,17 @@ import {
   TriangleAlert,
   Wrench,
   X,
-} from '../../components/ui/icons';
-import {PagedList} from '../../components/ui/PagedList';
-import {Pill} from '../../components/ui/Pill';
-import {AppText} from '../../components/ui/AppText';
-import {useNameOf} from '../../data/directoryHooks';
-import {useAsyncAction} from '../../data/useAsyncAction';
-import {useCachedTopic} from '../../data/useCachedTopic';
-import {useStoreSelector, useUserSession} from '../../data/sessionHooks';
-import {whenText} from '../../format/dates';
-import {notificationHeadline, notificationSubject} from '../../sync/notificationWords';
-import type {Tone} from '../../theme/tokens';
+} from '@/components/ui/icons';
+import {PagedList} from '@/components/ui/PagedList';
+import {Pill} from '@/components/ui/Pill';
+import {AppText} from '@/components/ui/AppText';
+import {useNameOf} from '@/data/directoryHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useCachedTopic} from '@/data/useCachedTopic';
+import {useStoreSelector, useUserSession} from '@/data/sessionHooks';
+import {whenText} from '@/format/dates';
+import {notificationHeadline, notificationSubject} from '@/sync/notificationWords';
+import type {Tone} from '@/theme/tokens';
 import {markRead, useOpenNotification} from './useOpenNotification';
 
 const LOOKS: Record<NotificationKind, {shape: IconShape; tone: Tone}> = {

@@ -1,9 +1,9 @@
 import type {UserNotification} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {markAsRead} from '../../api/account/notificationCalls';
-import {useUserSession} from '../../data/sessionHooks';
-import type {UserSession} from '../../sync/UserSession';
+import {markAsRead} from '@/api/account/notificationCalls';
+import {useUserSession} from '@/data/sessionHooks';
+import type {UserSession} from '@/sync/UserSession';
 
 /** With no ids, all of them. */
 export async function markRead({client, cacheSync}: UserSession, ids?: string[]): Promise<void> {

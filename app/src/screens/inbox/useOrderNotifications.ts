@@ -1,6 +1,6 @@
 import type {UserNotification} from '@mmt/domain';
 import {useEffect, useState} from 'react';
-import {useUserSession} from '../../data/sessionHooks';
+import {useUserSession} from '@/data/sessionHooks';
 import {markRead} from './useOpenNotification';
 
 /** The notifications about an order that were unread when it was opened, which reads them. */

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {EmptyView, LoadFailed} from '../../components/ui/EmptyView';
-import {Column} from '../../components/ui/Flex';
-import {Factory} from '../../components/ui/icons';
-import {SkeletonCards} from '../../components/ui/SkeletonCards';
-import {AppText} from '../../components/ui/AppText';
-import {useAsset} from '../../data/assetHooks';
-import {colors, radii, shadows, space} from '../../theme/tokens';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {Column} from '@/components/ui/Flex';
+import {Factory} from '@/components/ui/icons';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {AppText} from '@/components/ui/AppText';
+import {useAsset} from '@/data/assetHooks';
+import {colors, radii, shadows, space} from '@/theme/tokens';
 import {PrintControls} from './PrintControls';
 import {TagCode} from './TagCode';
 

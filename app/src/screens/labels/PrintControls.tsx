@@ -1,13 +1,13 @@
 import type {Asset} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {Button} from '../../components/ui/Buttons';
-import {Printer} from '../../components/ui/icons';
-import {showToast} from '../../components/ui/toasts';
-import {Segments} from '../../components/ui/Toggles';
-import {AppText} from '../../components/ui/AppText';
-import {useOrganization} from '../../data/sessionHooks';
-import {openPrintDialog} from '../../device/PrintOut';
-import {choicesOf, counted} from '../../format/words';
+import {Button} from '@/components/ui/Buttons';
+import {Printer} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {Segments} from '@/components/ui/Toggles';
+import {AppText} from '@/components/ui/AppText';
+import {useOrganization} from '@/data/sessionHooks';
+import {openPrintDialog} from '@/device/PrintOut';
+import {choicesOf, counted} from '@/format/words';
 import {inSheets, LABELS_A_SHEET, type PaperName, PAPERS, usualPaper} from './papers';
 import {PrintedLabels} from './PrintedLabels';
 

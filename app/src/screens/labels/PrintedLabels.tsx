@@ -2,8 +2,8 @@ import type {Asset} from '@mmt/domain';
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {PrintOut} from '../../device/PrintOut';
-import {colors, fonts} from '../../theme/tokens';
+import {PrintOut} from '@/device/PrintOut';
+import {colors, fonts} from '@/theme/tokens';
 import {inSheets, labelCorner, type Paper} from './papers';
 import {TagCode} from './TagCode';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import {colors} from '../../theme/tokens';
+import {colors} from '@/theme/tokens';
 
 /** Four modules of the coarsest QR, which is 21 across, and so at least four of any other. */
 const QUIET_ZONE = 4 / 21;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {PushedProps} from '../../components/plant/routing';
+import type {PushedProps} from '@/components/plant/routing';
 import {ManyLabels} from './ManyLabels';
 import {OneLabel} from './OneLabel';
 

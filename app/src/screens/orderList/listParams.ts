@@ -1,5 +1,5 @@
 import {ORDER_SORTS, type OrderFilter, PRIORITIES, STATUSES} from '@mmt/domain';
-import {dayOf, noonOn} from '../../format/dates';
+import {dayOf, noonOn} from '@/format/dates';
 
 /** The list's filters as text, which is how they stand in the URL. */
 export type ListParams = Partial<Record<keyof OrderFilter, string>>;

@@ -1,13 +1,13 @@
 import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {FormPage} from '../../components/plant/FormFrames';
-import {RequestSections, useRequestForm} from '../../components/plant/RequestForm';
-import type {PushedProps} from '../../components/plant/routing';
-import {Button} from '../../components/ui/Buttons';
-import {ConfirmSheet} from '../../components/ui/Sheet';
-import {useUserSession} from '../../data/sessionHooks';
-import {newId} from '../../device/ids';
-import {draftChanged, draftsChanged} from '../../redux/draftsSlice';
-import {sparePhoto} from '../../sync/sparePhotos';
+import {FormPage} from '@/components/plant/FormFrames';
+import {RequestSections, useRequestForm} from '@/components/plant/RequestForm';
+import type {PushedProps} from '@/components/plant/routing';
+import {Button} from '@/components/ui/Buttons';
+import {ConfirmSheet} from '@/components/ui/Sheet';
+import {useUserSession} from '@/data/sessionHooks';
+import {newId} from '@/device/ids';
+import {draftChanged, draftsChanged} from '@/redux/draftsSlice';
+import {sparePhoto} from '@/sync/sparePhotos';
 import {blankDraft, draftFor, isAllIn, isBegun, raisedAs} from './requestDrafts';
 
 const RECENT_MACHINES = 6;

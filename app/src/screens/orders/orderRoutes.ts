@@ -1,6 +1,6 @@
-import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
-import type {ListParams} from '../orderList/listParams';
-import {OrderListScreen} from '../orderList/OrderListScreen';
+import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
+import type {ListParams} from '@/screens/orderList/listParams';
+import {OrderListScreen} from '@/screens/orderList/OrderListScreen';
 
 declare global {
   interface SectionParams {

@@ -1,7 +1,7 @@
 import type {RaiseInput} from '@mmt/domain';
-import type {KeptRequest, RequestDraft} from '../../redux/draftsSlice';
-import {queueOf} from '../../sync/lookups';
-import type {StoreState} from '../../sync/userStore';
+import type {KeptRequest, RequestDraft} from '@/redux/draftsSlice';
+import {queueOf} from '@/sync/lookups';
+import type {StoreState} from '@/sync/userStore';
 
 export const blankDraft = (id: string): RequestDraft => ({
   id,

@@ -9,9 +9,9 @@ import {
   type Status,
   type StatusEvent,
 } from '@mmt/domain';
-import {dateTimeText, whenText} from '../../format/dates';
-import {figureText} from '../../format/numbers';
-import {capitalized, listed} from '../../format/words';
+import {dateTimeText, whenText} from '@/format/dates';
+import {figureText} from '@/format/numbers';
+import {capitalized, listed} from '@/format/words';
 
 /** One thing that someone did, in a plain sentence. */
 export interface Moment {

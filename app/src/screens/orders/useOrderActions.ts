@@ -1,12 +1,12 @@
 import {type Action, actionsFor, LIFECYCLE, mayReassign} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {statusChange} from '../../data/statusChange';
-import {useTimer} from '../../data/timerHooks';
-import {useAsyncAction} from '../../data/useAsyncAction';
-import {useMe, useUserSession} from '../../data/sessionHooks';
-import type {RunningTimer} from '../../redux/draftsSlice';
-import type {ShownOrder} from '../../sync/replay';
+import {statusChange} from '@/data/statusChange';
+import {useTimer} from '@/data/timerHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useMe, useUserSession} from '@/data/sessionHooks';
+import type {RunningTimer} from '@/redux/draftsSlice';
+import type {ShownOrder} from '@/sync/replay';
 
 export type Offer = Action | 'reassign';
 

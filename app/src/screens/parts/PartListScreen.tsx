@@ -1,19 +1,19 @@
 import {type Part, partSearchText, searcher, searchKey} from '@mmt/domain';
 import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {RecordTile} from '../../components/plant/RecordTile';
-import {EmptyView} from '../../components/ui/EmptyView';
-import {Button} from '../../components/ui/Buttons';
-import type {TableColumn} from '../../components/ui/DataTable';
-import {Row} from '../../components/ui/Flex';
-import {IconTile} from '../../components/ui/AppIcon';
-import {Package} from '../../components/ui/icons';
-import {PagedList} from '../../components/ui/PagedList';
-import {SearchField} from '../../components/ui/InputField';
-import {AppText} from '../../components/ui/AppText';
-import {useCatalogue} from '../../data/directoryHooks';
-import {useMoney} from '../../data/sessionHooks';
-import {counted} from '../../format/words';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {RecordTile} from '@/components/plant/RecordTile';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {Button} from '@/components/ui/Buttons';
+import type {TableColumn} from '@/components/ui/DataTable';
+import {Row} from '@/components/ui/Flex';
+import {IconTile} from '@/components/ui/AppIcon';
+import {Package} from '@/components/ui/icons';
+import {PagedList} from '@/components/ui/PagedList';
+import {SearchField} from '@/components/ui/InputField';
+import {AppText} from '@/components/ui/AppText';
+import {useCatalogue} from '@/data/directoryHooks';
+import {useMoney} from '@/data/sessionHooks';
+import {counted} from '@/format/words';
 import {CatalogueSheet} from './components/CatalogueSheet';
 
 const columnsWith = (money: (amount: number) => string): TableColumn<Part>[] => [

@@ -1,10 +1,10 @@
 import type {Asset} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Button} from '../../components/ui/Buttons';
-import {Plus} from '../../components/ui/icons';
-import {Section} from '../../components/ui/Section';
-import {AppText} from '../../components/ui/AppText';
+import {Button} from '@/components/ui/Buttons';
+import {Plus} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
 import {PlanStack} from './components/PlanRows';
 import {usePlans} from './planHooks';
 

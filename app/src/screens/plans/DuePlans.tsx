@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useGoToSection} from '../../components/plant/routing';
-import {Button} from '../../components/ui/Buttons';
-import {Section} from '../../components/ui/Section';
-import {AppText} from '../../components/ui/AppText';
-import {useOnline} from '../../data/sessionHooks';
+import {useGoToSection} from '@/components/plant/routing';
+import {Button} from '@/components/ui/Buttons';
+import {Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
+import {useOnline} from '@/data/sessionHooks';
 import {PlanStack} from './components/PlanRows';
 import {usePlans} from './planHooks';
 

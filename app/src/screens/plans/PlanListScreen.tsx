@@ -1,16 +1,16 @@
 import {searcher, searchKey} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useMemo, useState} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {EmptyView} from '../../components/ui/EmptyView';
-import {Button} from '../../components/ui/Buttons';
-import {Chip} from '../../components/ui/Chips';
-import {Row} from '../../components/ui/Flex';
-import {CalendarClock, TriangleAlert} from '../../components/ui/icons';
-import {PagedList} from '../../components/ui/PagedList';
-import {SearchField} from '../../components/ui/InputField';
-import {AppText} from '../../components/ui/AppText';
-import {counted} from '../../format/words';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {Button} from '@/components/ui/Buttons';
+import {Chip} from '@/components/ui/Chips';
+import {Row} from '@/components/ui/Flex';
+import {CalendarClock, TriangleAlert} from '@/components/ui/icons';
+import {PagedList} from '@/components/ui/PagedList';
+import {SearchField} from '@/components/ui/InputField';
+import {AppText} from '@/components/ui/AppText';
+import {counted} from '@/format/words';
 import {PLAN_COLUMNS, PlanTile} from './components/PlanRows';
 import {type ShownPlan, usePlans} from './planHooks';
 

@@ -1,13 +1,13 @@
 import {type Asset, canTakeWork, meterReached, type Plan} from '@mmt/domain';
 import {useMemo} from 'react';
-import {failureOf} from '../../api/ApiClient';
-import {type PlanScope, useOnePlanQuery, usePlanListQuery} from '../../api/plans/planCalls';
-import {fetchingOf} from '../../data/fetchingOf';
-import type {Fetching} from '../../data/useCachedTopic';
-import {useNow} from '../../data/useNow';
-import {useStoreSelector} from '../../data/sessionHooks';
-import {shelvedAsset} from '../../redux/assetsSlice';
-import {usersOf} from '../../sync/lookups';
+import {failureOf} from '@/api/ApiClient';
+import {type PlanScope, useOnePlanQuery, usePlanListQuery} from '@/api/plans/planCalls';
+import {fetchingOf} from '@/data/fetchingOf';
+import type {Fetching} from '@/data/useCachedTopic';
+import {useNow} from '@/data/useNow';
+import {useStoreSelector} from '@/data/sessionHooks';
+import {shelvedAsset} from '@/redux/assetsSlice';
+import {usersOf} from '@/sync/lookups';
 
 /** A plan with what the device knows of its machine and its technician. */
 export interface ShownPlan extends Plan {

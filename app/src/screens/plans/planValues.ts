@@ -1,5 +1,5 @@
 import {DAY_MS, type Plan, type PlanInput, planInput, type Priority} from '@mmt/domain';
-import {fieldText, typedValue} from '../../format/numbers';
+import {fieldText, typedValue} from '@/format/numbers';
 
 /** A plan as its form holds it. Both kinds of interval are kept, so switching loses nothing. */
 export interface PlanValues {

@@ -1,7 +1,7 @@
 import type {Plan} from '@mmt/domain';
-import {dateText} from '../../format/dates';
-import {meterText} from '../../format/numbers';
-import {counted} from '../../format/words';
+import {dateText} from '@/format/dates';
+import {meterText} from '@/format/numbers';
+import {counted} from '@/format/words';
 
 export const intervalText = ({intervalDays, intervalHours}: Plan): string =>
   intervalDays === 1

@@ -1,9 +1,9 @@
 import {type Asset, tagField} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {AssetChooser} from '../../components/plant/AssetChooser';
-import type {PushedProps} from '../../components/plant/routing';
-import {useTagLookup} from '../../data/assetHooks';
+import {AssetChooser} from '@/components/plant/AssetChooser';
+import type {PushedProps} from '@/components/plant/routing';
+import {useTagLookup} from '@/data/assetHooks';
 import {Scanner} from './Scanner';
 import {type Scan, useScanning} from './useScanning';
 import {severalTags, uncheckedTag, unknownTag, withTag} from './verdicts';

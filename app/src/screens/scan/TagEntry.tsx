@@ -1,10 +1,10 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {Keyboard, Platform, StyleSheet, type TextInput} from 'react-native';
-import {Button} from '../../components/ui/Buttons';
-import {FieldNote} from '../../components/ui/FieldFrame';
-import {Column, Row} from '../../components/ui/Flex';
-import {InputField} from '../../components/ui/InputField';
-import {useStrayKeys} from '../../device/useStrayKeys';
+import {Button} from '@/components/ui/Buttons';
+import {FieldNote} from '@/components/ui/FieldFrame';
+import {Column, Row} from '@/components/ui/Flex';
+import {InputField} from '@/components/ui/InputField';
+import {useStrayKeys} from '@/device/useStrayKeys';
 
 interface TagEntryProps {
   submitLabel: string;

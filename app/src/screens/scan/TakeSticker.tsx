@@ -1,7 +1,7 @@
 import {tagField, tagKey} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import type {PushedParams, PushedProps} from '../../components/plant/routing';
+import type {PushedParams, PushedProps} from '@/components/plant/routing';
 import {Scanner} from './Scanner';
 import {type Scan, useScanning} from './useScanning';
 import {quoted, severalTags} from './verdicts';

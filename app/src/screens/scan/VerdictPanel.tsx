@@ -1,11 +1,11 @@
 import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, ActivityIndicator, StyleSheet} from 'react-native';
-import {Button} from '../../components/ui/Buttons';
-import {Column, Row} from '../../components/ui/Flex';
-import {AppIcon} from '../../components/ui/AppIcon';
-import {CircleAlert, CircleCheck, TriangleAlert} from '../../components/ui/icons';
-import {AppText} from '../../components/ui/AppText';
-import {colors, space, tones} from '../../theme/tokens';
+import {Button} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {CircleAlert, CircleCheck, TriangleAlert} from '@/components/ui/icons';
+import {AppText} from '@/components/ui/AppText';
+import {colors, space, tones} from '@/theme/tokens';
 import type {Verdict} from './verdicts';
 
 const LOOKS = {

@@ -1,12 +1,12 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, IconButton} from '../../components/ui/Buttons';
-import {Column} from '../../components/ui/Flex';
-import {AppIcon} from '../../components/ui/AppIcon';
-import {CameraOff, Flashlight} from '../../components/ui/icons';
-import {AppText} from '../../components/ui/AppText';
-import {type CameraState, CameraView, openCameraSettings} from '../../device/CameraView';
-import {colors, radii, space} from '../../theme/tokens';
+import {Button, IconButton} from '@/components/ui/Buttons';
+import {Column} from '@/components/ui/Flex';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {CameraOff, Flashlight} from '@/components/ui/icons';
+import {AppText} from '@/components/ui/AppText';
+import {type CameraState, CameraView, openCameraSettings} from '@/device/CameraView';
+import {colors, radii, space} from '@/theme/tokens';
 import {VerdictPanel} from './VerdictPanel';
 import type {Verdict} from './verdicts';
 

@@ -1,9 +1,9 @@
 import type {Asset, VerifyInput} from '@mmt/domain';
 import {useEffect, useRef, useState} from 'react';
-import {failureText} from '../../api/ApiClient';
-import {useUserSession} from '../../data/sessionHooks';
-import {vibrate} from '../../device/vibrate';
-import {assetWithTag} from '../../sync/lookups';
+import {failureText} from '@/api/ApiClient';
+import {useUserSession} from '@/data/sessionHooks';
+import {vibrate} from '@/device/vibrate';
+import {assetWithTag} from '@/sync/lookups';
 import type {Verdict} from './verdicts';
 
 export type Method = VerifyInput['method'];

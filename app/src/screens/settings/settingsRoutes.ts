@@ -1,4 +1,4 @@
-import {type ModuleRoutes} from '../../components/plant/routing';
+import {type ModuleRoutes} from '@/components/plant/routing';
 
 declare global {
   interface SectionParams {

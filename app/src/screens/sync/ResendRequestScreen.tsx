@@ -1,15 +1,15 @@
 import type {RaiseInput} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {FormPage} from '../../components/plant/FormFrames';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {RequestSections, useRequestForm} from '../../components/plant/RequestForm';
-import type {PushedProps} from '../../components/plant/routing';
-import {Banner} from '../../components/ui/Banner';
-import {EmptyView} from '../../components/ui/EmptyView';
-import {CircleCheck} from '../../components/ui/icons';
-import {useUserSession} from '../../data/sessionHooks';
-import type {QueueEntry} from '../../redux/queueSlice';
+import {FormPage} from '@/components/plant/FormFrames';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {RequestSections, useRequestForm} from '@/components/plant/RequestForm';
+import type {PushedProps} from '@/components/plant/routing';
+import {Banner} from '@/components/ui/Banner';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {CircleCheck} from '@/components/ui/icons';
+import {useUserSession} from '@/data/sessionHooks';
+import type {QueueEntry} from '@/redux/queueSlice';
 
 function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}): ReactElement {
   const navigation = useNavigation();

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
-import {PlantPage} from '../../components/plant/PlantPage';
-import {Banner} from '../../components/ui/Banner';
-import {EmptyView} from '../../components/ui/EmptyView';
-import {Button} from '../../components/ui/Buttons';
-import {CircleCheck, WifiOff} from '../../components/ui/icons';
-import {PagedList} from '../../components/ui/PagedList';
-import {needsAttention, useQueued} from '../../data/queueHooks';
-import {useAsyncAction} from '../../data/useAsyncAction';
-import {useOnline, useUserSession} from '../../data/sessionHooks';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {Banner} from '@/components/ui/Banner';
+import {EmptyView} from '@/components/ui/EmptyView';
+import {Button} from '@/components/ui/Buttons';
+import {CircleCheck, WifiOff} from '@/components/ui/icons';
+import {PagedList} from '@/components/ui/PagedList';
+import {needsAttention, useQueued} from '@/data/queueHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useOnline, useUserSession} from '@/data/sessionHooks';
 import {QueuedPanel} from './components/QueuedPanel';
 
 export function SyncScreen(): ReactElement {

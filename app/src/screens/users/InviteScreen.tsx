@@ -1,15 +1,15 @@
 import {inviteInput, type Role} from '@mmt/domain';
 import {type ReactElement, useRef} from 'react';
-import {sendInvite} from '../../api/users/userCalls';
-import {isKeptRefusal} from '../../api/RecordWriter';
-import {FormText} from '../../components/plant/FormFields';
-import {FormPage} from '../../components/plant/FormFrames';
-import type {PushedProps} from '../../components/plant/routing';
-import {useForm} from '../../components/plant/useForm';
-import {GlassPanel} from '../../components/ui/Glass';
-import {showToast} from '../../components/ui/toasts';
-import {useUserSession} from '../../data/sessionHooks';
-import {newId} from '../../device/ids';
+import {sendInvite} from '@/api/users/userCalls';
+import {isKeptRefusal} from '@/api/RecordWriter';
+import {FormText} from '@/components/plant/FormFields';
+import {FormPage} from '@/components/plant/FormFrames';
+import type {PushedProps} from '@/components/plant/routing';
+import {useForm} from '@/components/plant/useForm';
+import {GlassPanel} from '@/components/ui/Glass';
+import {showToast} from '@/components/ui/toasts';
+import {useUserSession} from '@/data/sessionHooks';
+import {newId} from '@/device/ids';
 import {RoleFields, withRate} from './components/RoleFields';
 
 export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement {

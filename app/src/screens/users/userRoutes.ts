@@ -1,4 +1,4 @@
-import {MANAGERS, type ModuleRoutes} from '../../components/plant/routing';
+import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 
 declare global {
   interface SectionParams {

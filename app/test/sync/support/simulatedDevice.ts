@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import WebSocket from 'ws';
 import {eventually} from '../../../../testing/harness';
-import type {DevicePorts} from '../../../src/sync/devicePorts';
-import {queueOf} from '../../../src/sync/lookups';
-import {UserSession} from '../../../src/sync/UserSession';
+import type {DevicePorts} from '@/sync/devicePorts';
+import {queueOf} from '@/sync/lookups';
+import {UserSession} from '@/sync/UserSession';
 
 /** A phone's hardware in memory, under the app's real queue, store and sender. */
 export class SimulatedDevice {

@@ -1,8 +1,8 @@
 import {randomBytes, randomInt} from 'node:crypto';
 import {HOUR_MS, MINUTE_MS, DomainError} from '@mmt/domain';
-import type {AccountWrite} from '../../db/orgContext';
-import type {UnscopedDb} from '../../db/tables';
-import {digestOf} from '../../http/sessions';
+import type {AccountWrite} from '@/db/orgContext';
+import type {UnscopedDb} from '@/db/tables';
+import {digestOf} from '@/http/sessions';
 
 const LIFE_MS = 10 * MINUTE_MS;
 const TRIES = 5;

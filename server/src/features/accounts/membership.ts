@@ -1,9 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {notFound, type Organization, type OrganizationInput, DomainError} from '@mmt/domain';
-import {scopeToOrg} from '../../db/scopeToOrg';
-import {type AccountWrite, lockOrg} from '../../db/orgContext';
-import type {Row} from '../../db/tables';
-import {activeManagerIds} from '../users/userRows';
+import {scopeToOrg} from '@/db/scopeToOrg';
+import {type AccountWrite, lockOrg} from '@/db/orgContext';
+import type {Row} from '@/db/tables';
+import {activeManagerIds} from '@/features/users/userRows';
 import {accountById} from './profiles';
 
 type Place = Pick<Row<'users'>, 'orgId' | 'role' | 'hourlyRate'>;

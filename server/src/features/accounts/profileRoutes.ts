@@ -6,10 +6,10 @@ import {
   profilePatch,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
-import {type AccountWrite, type Backend, writeAccounts} from '../../db/orgContext';
-import {replyOnce} from '../../http/idempotency';
-import {ANY_ACCOUNT, type Api, byId} from '../../http/schemas';
-import {namedAs} from '../users/userRows';
+import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
+import {replyOnce} from '@/http/idempotency';
+import {ANY_ACCOUNT, type Api, byId} from '@/http/schemas';
+import {namedAs} from '@/features/users/userRows';
 import {acceptInvite, foundOrganization, leaveOrganization} from './membership';
 import {profileOf} from './profiles';
 

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {Profile} from '@mmt/domain';
-import {sortKeyOf} from '../../db/paging';
-import type {AccountWrite} from '../../db/orgContext';
-import type {Row, UnscopedDb} from '../../db/tables';
-import {toCurrentUser} from '../users/userRows';
+import {sortKeyOf} from '@/db/paging';
+import type {AccountWrite} from '@/db/orgContext';
+import type {Row, UnscopedDb} from '@/db/tables';
+import {toCurrentUser} from '@/features/users/userRows';
 
 export const accountById = (db: UnscopedDb, id: string): Promise<Row<'users'>> =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();

@@ -1,8 +1,8 @@
 import {codeInput, codeRequestInput, DomainError, type SignedIn, signedInSchema} from '@mmt/domain';
-import {type AccountWrite, type Backend, writeAccounts} from '../../db/orgContext';
-import {deactivated, openSession} from '../../http/sessions';
-import {ANY_ACCOUNT, type Api, NO_CONTENT, PUBLIC} from '../../http/schemas';
-import type {Mailer} from '../../mail';
+import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
+import {deactivated, openSession} from '@/http/sessions';
+import {ANY_ACCOUNT, type Api, NO_CONTENT, PUBLIC} from '@/http/schemas';
+import type {Mailer} from '@/mail';
 import {issueCode, spendCode, withdrawCode} from './codes';
 import {acceptInvite} from './membership';
 import {accountFor, invitesFor, profileOf} from './profiles';

@@ -1,6 +1,6 @@
 import {analyticsQuery, analyticsSchema} from '@mmt/domain';
-import {orgOf} from '../../http/access';
-import {type Api, MANAGERS} from '../../http/schemas';
+import {orgOf} from '@/http/access';
+import {type Api, MANAGERS} from '@/http/schemas';
 import {buildReport} from './report';
 import type {ReportThread} from './reportThread';
 

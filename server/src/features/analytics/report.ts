@@ -12,8 +12,8 @@ import {
   STATUSES,
 } from '@mmt/domain';
 import {type Expression, sql, type SqlBool} from 'kysely';
-import type {OrgContext} from '../../db/orgContext';
-import {type PeriodTally, dayTallyOf} from '../orders/orderTallies';
+import type {OrgContext} from '@/db/orgContext';
+import {type PeriodTally, dayTallyOf} from '@/features/orders/orderTallies';
 
 const AMOUNTS = ['count', 'cents', 'resolved', 'resolutionMinutes'] as const;
 type Amount = (typeof AMOUNTS)[number];

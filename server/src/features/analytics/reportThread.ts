@@ -1,8 +1,8 @@
 import {Worker} from 'node:worker_threads';
 import {type Analytics, type AnalyticsQuery, MINUTE_MS} from '@mmt/domain';
-import type {OrgFacts} from '../../db/orgContext';
-import {type SideWorker, sideWorker} from '../../sideWorker';
-import {keepHeapSmall} from '../../smallHeap';
+import type {OrgFacts} from '@/db/orgContext';
+import {type SideWorker, sideWorker} from '@/sideWorker';
+import {keepHeapSmall} from '@/smallHeap';
 
 export interface ReportJob {
   facts: OrgFacts;

@@ -1,6 +1,6 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {readOrg} from '../../db/orgContext';
-import {openSqlite} from '../../db/sqlite';
+import {readOrg} from '@/db/orgContext';
+import {openSqlite} from '@/db/sqlite';
 import {buildReport} from './report';
 import type {ReportJob} from './reportThread';
 

@@ -9,8 +9,8 @@ import {
   textField,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {hasWords, sortedPage} from '../../db/paging';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
+import {hasWords, sortedPage} from '@/db/paging';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {assetByTag, assetChanges, loadAsset, toAsset} from './assetRows';
 import {changeAsset, createAsset, recordMeter, removeAsset} from './assetWrites';
 

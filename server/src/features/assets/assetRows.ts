@@ -9,10 +9,10 @@ import {
   tagCandidates,
   tagKey,
 } from '@mmt/domain';
-import {sortKeyOf} from '../../db/paging';
-import {nextCount, type OrgContext, type OrgWrite} from '../../db/orgContext';
-import {prepared, preparedWrite} from '../../db/prepared';
-import {flag, type OrgDb, type Row} from '../../db/tables';
+import {sortKeyOf} from '@/db/paging';
+import {nextCount, type OrgContext, type OrgWrite} from '@/db/orgContext';
+import {prepared, preparedWrite} from '@/db/prepared';
+import {flag, type OrgDb, type Row} from '@/db/tables';
 
 const CHANGES_A_PAGE = 2000;
 

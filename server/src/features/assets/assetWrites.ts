@@ -11,9 +11,9 @@ import {
   taken,
   unmet,
 } from '@mmt/domain';
-import {nextCount, type OrgWrite} from '../../db/orgContext';
-import {reindexAsset} from '../orderLists/searchIndex';
-import {generateMeterPlans} from '../plans/generate';
+import {nextCount, type OrgWrite} from '@/db/orgContext';
+import {reindexAsset} from '@/features/orderLists/searchIndex';
+import {generateMeterPlans} from '@/features/plans/generate';
 import {loadAsset, saveAsset, withOrderState} from './assetRows';
 
 async function assertFreeTag({db}: OrgWrite, {id, tag}: Asset): Promise<void> {

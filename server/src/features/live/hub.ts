@@ -7,12 +7,12 @@ import {
 } from '@mmt/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import type {WebSocket} from 'ws';
-import {type Backend, type OrgContext, readOrg} from '../../db/orgContext';
-import type {Signal, SignalListener} from '../../db/signals';
-import {type Caller, identify} from '../../http/sessions';
-import {findAsset} from '../assets/assetRows';
-import {notificationsUpTo} from '../notifications/inbox';
-import {findOrder} from '../orders/loadOrder';
+import {type Backend, type OrgContext, readOrg} from '@/db/orgContext';
+import type {Signal, SignalListener} from '@/db/signals';
+import {type Caller, identify} from '@/http/sessions';
+import {findAsset} from '@/features/assets/assetRows';
+import {notificationsUpTo} from '@/features/notifications/inbox';
+import {findOrder} from '@/features/orders/loadOrder';
 
 const TRY_AGAIN_LATER = 1013;
 

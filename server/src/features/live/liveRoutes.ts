@@ -1,8 +1,8 @@
 import {LIVE_BEAT_MS, LIVE_SIGNED_OUT, liveHello} from '@mmt/domain';
 import type {RawData, WebSocket} from 'ws';
-import type {Backend} from '../../db/orgContext';
-import {digestOf} from '../../http/sessions';
-import {type Api, PUBLIC} from '../../http/schemas';
+import type {Backend} from '@/db/orgContext';
+import {digestOf} from '@/http/sessions';
+import {type Api, PUBLIC} from '@/http/schemas';
 import {LiveHub} from './hub';
 
 const HELLO_MS = 10_000;

@@ -1,8 +1,8 @@
 import type {Actor, UserNotification, NotificationPage} from '@mmt/domain';
 import * as z from 'zod';
-import {pageOf, type PageRequest, readCursor} from '../../db/paging';
-import type {OrgContext} from '../../db/orgContext';
-import {hasParticipant, visibilityFilters} from '../orderLists/participants';
+import {pageOf, type PageRequest, readCursor} from '@/db/paging';
+import type {OrgContext} from '@/db/orgContext';
+import {hasParticipant, visibilityFilters} from '@/features/orderLists/participants';
 
 /** A notice goes out of sight with its order, and a late entry with the manager's role. */
 function visibleNotices({db}: OrgContext, actor: Actor) {

@@ -1,6 +1,6 @@
 import {idField, lateEntryInput, LIMITS, notificationSchema, pageQuery} from '@mmt/domain';
 import * as z from 'zod';
-import {type Api, NO_CONTENT, pageSchema} from '../../http/schemas';
+import {type Api, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {inboxPage} from './inbox';
 import {sendLateEntry} from './notify';
 

@@ -6,11 +6,11 @@ import {
   notificationsFor,
   type Order,
 } from '@mmt/domain';
-import {usersById} from '../../db/users';
-import type {OrgWrite} from '../../db/orgContext';
-import {prepared} from '../../db/prepared';
-import type {OrgDb, Row} from '../../db/tables';
-import {activeManagerIds} from '../users/userRows';
+import {usersById} from '@/db/users';
+import type {OrgWrite} from '@/db/orgContext';
+import {prepared} from '@/db/prepared';
+import type {OrgDb, Row} from '@/db/tables';
+import {activeManagerIds} from '@/features/users/userRows';
 
 type Subject = Pick<Order, 'id' | 'number' | 'title'>;
 

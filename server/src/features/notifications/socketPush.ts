@@ -1,6 +1,6 @@
 import type {FastifyBaseLogger} from 'fastify';
-import type {Engine} from '../../db/engine';
-import type {PushGateway} from '../../db/orgContext';
+import type {Engine} from '@/db/engine';
+import type {PushGateway} from '@/db/orgContext';
 
 /** Push with no vendor: a notice goes to its person's open sockets, in whichever process. */
 export const socketPush = (engine: Engine, log: FastifyBaseLogger): PushGateway => ({

@@ -7,15 +7,15 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
-import {dialectOf} from '../../db/dialects';
-import type {OrgDb, OrgTables} from '../../db/tables';
+import {dialectOf} from '@/db/dialects';
+import type {OrgDb, OrgTables} from '@/db/tables';
 import {
   hasParticipant,
   isParticipantFilter,
   type ParticipantFilter,
   participantExists,
 } from './participants';
-import {urgencyKeysOf} from '../orders/orderRows';
+import {urgencyKeysOf} from '@/features/orders/orderRows';
 
 const eb = expressionBuilder<OrgTables, 'orders'>();
 const subquery = expressionBuilder<OrgTables, never>();

@@ -12,13 +12,13 @@ import {
   STATUSES,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {pageOf, readCursor} from '../../db/paging';
-import type {OrgContext} from '../../db/orgContext';
+import {pageOf, readCursor} from '@/db/paging';
+import type {OrgContext} from '@/db/orgContext';
 import {type ParticipantFilter, visibilityFilters} from './participants';
 import {type NumberRange, numberRangeOf} from './orderDays';
-import {toOrder, type WholeOrder} from '../orders/orderEntries';
+import {toOrder, type WholeOrder} from '@/features/orders/orderEntries';
 import {lowestNumber, pageRows, SORTS} from './orderPage';
-import {toOrderRow} from '../orders/orderRows';
+import {toOrderRow} from '@/features/orders/orderRows';
 import {firstSearchKey, shortened} from './searchIndex';
 
 const EVERY_NUMBER: NumberRange = {first: 1, last: 2 ** 31 - 1};

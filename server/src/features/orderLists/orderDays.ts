@@ -1,7 +1,7 @@
 import type {OrderRow, Span} from '@mmt/domain';
-import type {OrgContext, OrgWrite} from '../../db/orgContext';
-import {preparedWrite} from '../../db/prepared';
-import type {OrgDb} from '../../db/tables';
+import type {OrgContext, OrgWrite} from '@/db/orgContext';
+import {preparedWrite} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
 
 /** The orders numbered `first` to `last`. */
 export interface NumberRange {

@@ -6,13 +6,13 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
-import {dialectOf} from '../../db/dialects';
-import {Fixed, prepared} from '../../db/prepared';
-import type {OrgDb, OrgTables} from '../../db/tables';
+import {dialectOf} from '@/db/dialects';
+import {Fixed, prepared} from '@/db/prepared';
+import type {OrgDb, OrgTables} from '@/db/tables';
 import {strandedPeople, type ParticipantFilter} from './participants';
 import type {NumberRange} from './orderDays';
-import {wholeOrders} from '../orders/orderEntries';
-import {type StoredOrder, storedOrders} from '../orders/orderRows';
+import {wholeOrders} from '@/features/orders/orderEntries';
+import {type StoredOrder, storedOrders} from '@/features/orders/orderRows';
 import {keyColumn, type Search, type Wanted, indexScansFor} from './indexScans';
 
 /** Each sort is by its key, if it has one, and then by number. */

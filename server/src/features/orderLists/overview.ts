@@ -1,7 +1,7 @@
 import {ACTIVE_STATUSES, type Overview, STATUSES} from '@mmt/domain';
-import type {OrgContext} from '../../db/orgContext';
-import {prepared} from '../../db/prepared';
-import type {OrgDb} from '../../db/tables';
+import type {OrgContext} from '@/db/orgContext';
+import {prepared} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
 import {strandedPeople, unableToWork} from './participants';
 import {dayOf} from './orderDays';
 

@@ -6,7 +6,7 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
-import type {OrgTables} from '../../db/tables';
+import type {OrgTables} from '@/db/tables';
 
 /** A person's tie to an order. With no `as`, raising it and being assigned both count. */
 export interface ParticipantFilter {

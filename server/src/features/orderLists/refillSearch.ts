@@ -1,6 +1,6 @@
 import {assetSearchText, partSearchText, searchKey} from '@mmt/domain';
-import {scopeToOrg} from '../../db/scopeToOrg';
-import type {UnscopedDb} from '../../db/tables';
+import {scopeToOrg} from '@/db/scopeToOrg';
+import type {UnscopedDb} from '@/db/tables';
 import {indexOrders} from './searchIndex';
 
 const BATCH = 500;

@@ -1,7 +1,7 @@
 import {type Asset, findableWords, orderSearchText} from '@mmt/domain';
-import type {OrgContext, OrgWrite} from '../../db/orgContext';
-import {preparedWrite} from '../../db/prepared';
-import type {OrgDb, Row} from '../../db/tables';
+import type {OrgContext, OrgWrite} from '@/db/orgContext';
+import {preparedWrite} from '@/db/prepared';
+import type {OrgDb, Row} from '@/db/tables';
 
 /** An order's key in the search index is its organization's first key plus its number. */
 const KEYS_PER_PLANT = 2 ** 32;

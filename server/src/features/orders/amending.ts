@@ -6,7 +6,7 @@ import {
   type Order,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
-import {badInput} from '../../http/errorHandler';
+import {badInput} from '@/http/errorHandler';
 import {changeOrder} from './orderWrites';
 
 /** The body with its `occurredAt` on the server's clock, when the device says what its own shows. */

@@ -8,7 +8,7 @@ import {
   usagePatch,
   workLogSchema,
 } from '@mmt/domain';
-import {type Api, byId, NO_CONTENT} from '../../http/schemas';
+import {type Api, byId, NO_CONTENT} from '@/http/schemas';
 import {amend} from './amending';
 
 const params = byId.extend({entryId: idField});

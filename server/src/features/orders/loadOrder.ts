@@ -1,7 +1,7 @@
 import {type Actor, maySee, notFound, type Order} from '@mmt/domain';
-import type {OrgContext} from '../../db/orgContext';
-import {prepared} from '../../db/prepared';
-import type {OrgDb} from '../../db/tables';
+import type {OrgContext} from '@/db/orgContext';
+import {prepared} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
 import {toOrder, wholeOrders} from './orderEntries';
 
 const rowsById = prepared((db: OrgDb, id: string) => wholeOrders(db).where('orders.id', '=', id));

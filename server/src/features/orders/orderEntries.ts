@@ -1,9 +1,9 @@
 import {type Activity, type Order, orderSchema} from '@mmt/domain';
 import {expressionBuilder, type SelectQueryBuilder} from 'kysely';
-import {dialectOf} from '../../db/dialects';
-import type {OrgWrite} from '../../db/orgContext';
-import {preparedWrite} from '../../db/prepared';
-import type {OrgDb, OrgTables, Row} from '../../db/tables';
+import {dialectOf} from '@/db/dialects';
+import type {OrgWrite} from '@/db/orgContext';
+import {preparedWrite} from '@/db/prepared';
+import type {OrgDb, OrgTables, Row} from '@/db/tables';
 import {type StoredOrder, storedOrders, toOrderRow} from './orderRows';
 
 /** The table behind each of an order's lists. */

@@ -13,12 +13,12 @@ import {
   verifyInput,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {type Api, byId, MANAGERS, pageSchema} from '../../http/schemas';
+import {type Api, byId, MANAGERS, pageSchema} from '@/http/schemas';
 import {amend, onServerClock} from './amending';
-import {listOrders} from '../orderLists/listOrders';
+import {listOrders} from '@/features/orderLists/listOrders';
 import {visibleOrder} from './loadOrder';
 import {createOrder} from './orderWrites';
-import {overviewOf} from '../orderLists/overview';
+import {overviewOf} from '@/features/orderLists/overview';
 
 const ONE_ORDER = {params: byId, response: {200: orderSchema}};
 

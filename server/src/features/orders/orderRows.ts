@@ -7,7 +7,7 @@ import {
   toCents,
 } from '@mmt/domain';
 import type {SelectQueryBuilder} from 'kysely';
-import {flag, type OrgDb, type OrgTables, type Row} from '../../db/tables';
+import {flag, type OrgDb, type OrgTables, type Row} from '@/db/tables';
 
 /** Later than any due date, so that orders without one sort last. */
 const NEVER_DUE = 1e13 - 1;

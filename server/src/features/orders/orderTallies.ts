@@ -1,9 +1,9 @@
 import {dayIn, isActive, type OrderRow, toCents} from '@mmt/domain';
 import {type InsertObject, sql} from 'kysely';
-import type {OrgWrite} from '../../db/orgContext';
-import {preparedWrite} from '../../db/prepared';
-import type {OrgDb, OrgTables, Row} from '../../db/tables';
-import {dayOf} from '../orderLists/orderDays';
+import type {OrgWrite} from '@/db/orgContext';
+import {preparedWrite} from '@/db/prepared';
+import type {OrgDb, OrgTables, Row} from '@/db/tables';
+import {dayOf} from '@/features/orderLists/orderDays';
 
 export type PeriodTally = Omit<Row<'periodTallies'>, 'orgId'>;
 

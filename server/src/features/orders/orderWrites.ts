@@ -9,13 +9,13 @@ import {
   raiseOrder,
   taken,
 } from '@mmt/domain';
-import {usersById} from '../../db/users';
-import {nextCount, type OrgContext, type OrgWrite} from '../../db/orgContext';
-import {prepared} from '../../db/prepared';
-import type {OrgDb} from '../../db/tables';
-import {assetByTag, loadAsset} from '../assets/assetRows';
-import {findPart} from '../parts/catalogue';
-import {toUser} from '../users/userRows';
+import {usersById} from '@/db/users';
+import {nextCount, type OrgContext, type OrgWrite} from '@/db/orgContext';
+import {prepared} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
+import {assetByTag, loadAsset} from '@/features/assets/assetRows';
+import {findPart} from '@/features/parts/catalogue';
+import {toUser} from '@/features/users/userRows';
 import {visibleOrder} from './loadOrder';
 import {saveOrder} from './saveOrder';
 

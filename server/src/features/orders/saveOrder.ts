@@ -1,14 +1,14 @@
 import {isActive, keepsAssetDown, type Order, orderSearchText} from '@mmt/domain';
-import type {OrgWrite} from '../../db/orgContext';
-import {preparedWrite} from '../../db/prepared';
-import type {OrgDb, Row} from '../../db/tables';
-import {followOrders} from '../assets/assetRows';
-import {notifyOfChange} from '../notifications/notify';
-import {noteDay} from '../orderLists/orderDays';
+import type {OrgWrite} from '@/db/orgContext';
+import {preparedWrite} from '@/db/prepared';
+import type {OrgDb, Row} from '@/db/tables';
+import {followOrders} from '@/features/assets/assetRows';
+import {notifyOfChange} from '@/features/notifications/notify';
+import {noteDay} from '@/features/orderLists/orderDays';
 import {saveEntries} from './orderEntries';
 import {orderColumns, peopleRows} from './orderRows';
 import {recount} from './orderTallies';
-import {indexOrders, reindexOrders} from '../orderLists/searchIndex';
+import {indexOrders, reindexOrders} from '@/features/orderLists/searchIndex';
 
 /** What the `orderPeople` rows are made from. */
 const PEOPLE_FIELDS = ['status', 'assigneeIds', 'priority', 'dueAt'] as const;

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {type Part, type PartInput, partSearchText, searchKey} from '@mmt/domain';
-import {sortKeyOf} from '../../db/paging';
-import type {OrgContext, OrgWrite} from '../../db/orgContext';
-import {flag, type Row} from '../../db/tables';
+import {sortKeyOf} from '@/db/paging';
+import type {OrgContext, OrgWrite} from '@/db/orgContext';
+import {flag, type Row} from '@/db/tables';
 
 export const toPart = ({sortKey: _sortKey, words: _words, ...row}: Row<'parts'>): Part => ({
   ...row,

@@ -7,9 +7,9 @@ import {
   partSchema,
   searchParam,
 } from '@mmt/domain';
-import {hasWords, sortedPage} from '../../db/paging';
-import type {OrgContext} from '../../db/orgContext';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
+import {hasWords, sortedPage} from '@/db/paging';
+import type {OrgContext} from '@/db/orgContext';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {createPart, findPart, savePart, toPart} from './catalogue';
 
 async function listedPart(org: OrgContext, id: string): Promise<Part> {

@@ -1,6 +1,6 @@
 import {fork} from 'node:child_process';
 import {LIMITS, DomainError} from '@mmt/domain';
-import {sideWorker} from '../../sideWorker';
+import {sideWorker} from '@/sideWorker';
 import type {NormalPhoto, PhotoFault, PhotoJob} from './photoWorker';
 
 /** Long enough for the photos of one request to share a process. */

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {mkdir, rm} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
-import {flushFile, flushFolder} from '../../flush';
+import {flushFile, flushFolder} from '@/flush';
 import type {NormalPhoto} from './photoWorker';
 
 export type PhotoSize = 'full' | 'thumb';

@@ -17,12 +17,12 @@ import {
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
-import {orgOf} from '../../http/access';
-import {StoredReply} from '../../http/idempotency';
-import {type Api, byId, NO_CONTENT} from '../../http/schemas';
-import {amend} from '../orders/amending';
-import {visibleOrder} from '../orders/loadOrder';
-import {bareContext, contextFor} from '../orders/orderWrites';
+import {orgOf} from '@/http/access';
+import {StoredReply} from '@/http/idempotency';
+import {type Api, byId, NO_CONTENT} from '@/http/schemas';
+import {amend} from '@/features/orders/amending';
+import {visibleOrder} from '@/features/orders/loadOrder';
+import {bareContext, contextFor} from '@/features/orders/orderWrites';
 import {startPhotoProcessor} from './normalize';
 import {photoPath, removePhoto, storePhoto} from './photoFiles';
 import {receiveUpload, UPLOAD_LIMITS, uploadFields} from './receive';

@@ -3,7 +3,7 @@ import {pipeline} from 'node:stream/promises';
 import {idField, LIMITS, PHOTO_KINDS, timedInput} from '@mmt/domain';
 import type {FastifyRequest} from 'fastify';
 import * as z from 'zod';
-import {badInput, parseInput} from '../../http/errorHandler';
+import {badInput, parseInput} from '@/http/errorHandler';
 import {badPhoto} from './normalize';
 
 export const UPLOAD_LIMITS = {fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1000};

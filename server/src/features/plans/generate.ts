@@ -12,10 +12,10 @@ import {
   type Plan,
   raiseOrder,
 } from '@mmt/domain';
-import {nextCount, type OrgWrite} from '../../db/orgContext';
-import {loadAsset} from '../assets/assetRows';
-import {bareContext, contextFor} from '../orders/orderWrites';
-import {saveOrder} from '../orders/saveOrder';
+import {nextCount, type OrgWrite} from '@/db/orgContext';
+import {loadAsset} from '@/features/assets/assetRows';
+import {bareContext, contextFor} from '@/features/orders/orderWrites';
+import {saveOrder} from '@/features/orders/saveOrder';
 import {savePlan, toPlan} from './planRows';
 
 /** Why a plan generates nothing at present, or null when it can. */

@@ -7,8 +7,8 @@ import {
   planPatch,
   planSchema,
 } from '@mmt/domain';
-import {sortedPage} from '../../db/paging';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
+import {sortedPage} from '@/db/paging';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {generateOrder} from './generate';
 import {loadPlan, toPlan} from './planRows';
 import {changePlan, createPlan} from './planWrites';

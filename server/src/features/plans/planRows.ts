@@ -1,7 +1,7 @@
 import {notFound, type Plan} from '@mmt/domain';
-import {sortKeyOf} from '../../db/paging';
-import type {OrgContext, OrgWrite} from '../../db/orgContext';
-import {flag, type Row} from '../../db/tables';
+import {sortKeyOf} from '@/db/paging';
+import type {OrgContext, OrgWrite} from '@/db/orgContext';
+import {flag, type Row} from '@/db/tables';
 
 export const toPlan = ({sortKey: _sortKey, ...row}: Row<'plans'>): Plan => ({
   ...row,

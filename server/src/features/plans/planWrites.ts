@@ -7,11 +7,11 @@ import {
   scheduleFaults,
   unmet,
 } from '@mmt/domain';
-import {usersById} from '../../db/users';
-import type {OrgWrite} from '../../db/orgContext';
-import {badInput} from '../../http/errorHandler';
-import {loadAsset} from '../assets/assetRows';
-import {toUser} from '../users/userRows';
+import {usersById} from '@/db/users';
+import type {OrgWrite} from '@/db/orgContext';
+import {badInput} from '@/http/errorHandler';
+import {loadAsset} from '@/features/assets/assetRows';
+import {toUser} from '@/features/users/userRows';
 import {loadPlan, savePlan} from './planRows';
 
 const DEFAULT_LEAD_DAYS = 3;

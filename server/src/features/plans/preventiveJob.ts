@@ -1,8 +1,8 @@
 import {setImmediate as letOthersRun} from 'node:timers/promises';
 import {DAY_MS, LIMITS, planIsDue} from '@mmt/domain';
 import type {FastifyBaseLogger} from 'fastify';
-import {type Backend, type OrgWrite, writeOrg} from '../../db/orgContext';
-import {loadAsset} from '../assets/assetRows';
+import {type Backend, type OrgWrite, writeOrg} from '@/db/orgContext';
+import {loadAsset} from '@/features/assets/assetRows';
 import {generateOrder, reasonToSkip} from './generate';
 import {loadPlan} from './planRows';
 

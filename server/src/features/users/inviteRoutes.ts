@@ -1,7 +1,7 @@
 import {inviteInput, inviteSchema, notFound, pageQuery} from '@mmt/domain';
-import {sortedPage} from '../../db/paging';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '../../http/schemas';
-import type {Mailer} from '../../mail';
+import {sortedPage} from '@/db/paging';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
+import type {Mailer} from '@/mail';
 import {invitePerson, toInvite} from './invites';
 
 export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promise<void> {

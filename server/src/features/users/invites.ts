@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {type Invite, type InviteInput, taken} from '@mmt/domain';
-import type {OrgWrite} from '../../db/orgContext';
-import type {Row} from '../../db/tables';
+import type {OrgWrite} from '@/db/orgContext';
+import type {Row} from '@/db/tables';
 
 export const toInvite = ({sortKey: _sortKey, ...invite}: Row<'invites'>): Invite => invite;
 

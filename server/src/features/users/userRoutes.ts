@@ -7,10 +7,10 @@ import {
   DomainError,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {sortedPage} from '../../db/paging';
-import {usersById} from '../../db/users';
-import {flag} from '../../db/tables';
-import {type Api, byId, MANAGERS, pageSchema} from '../../http/schemas';
+import {sortedPage} from '@/db/paging';
+import {usersById} from '@/db/users';
+import {flag} from '@/db/tables';
+import {type Api, byId, MANAGERS, pageSchema} from '@/http/schemas';
 import {activeManagerIds, namedAs, toUser} from './userRows';
 
 export async function userRoutes(app: Api): Promise<void> {

@@ -1,8 +1,8 @@
 import type {UserRecord, CurrentUser} from '@mmt/domain';
-import {sortKeyOf} from '../../db/paging';
-import type {OrgContext} from '../../db/orgContext';
-import {prepared} from '../../db/prepared';
-import type {OrgDb, Row} from '../../db/tables';
+import {sortKeyOf} from '@/db/paging';
+import type {OrgContext} from '@/db/orgContext';
+import {prepared} from '@/db/prepared';
+import type {OrgDb, Row} from '@/db/tables';
 
 export const toUser = (row: Row<'users'>): UserRecord => ({
   id: row.id,

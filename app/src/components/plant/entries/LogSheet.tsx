@@ -1,12 +1,12 @@
 import {LIMITS, type LogInput, logInput} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {fieldText, typedValue} from '../../../format/numbers';
-import {Button} from '../../ui/Buttons';
-import type {Choice} from '../../ui/ChoiceSheet';
-import type {SheetAction} from '../../ui/Sheet';
-import {FormNumber, FormPicker, FormText} from '../FormFields';
-import {FormSheet} from '../FormFrames';
-import {useForm} from '../useForm';
+import {fieldText, typedValue} from '@/format/numbers';
+import {Button} from '@/components/ui/Buttons';
+import type {Choice} from '@/components/ui/ChoiceSheet';
+import type {SheetAction} from '@/components/ui/Sheet';
+import {FormNumber, FormPicker, FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
 import {MinuteChips} from './MinuteChips';
 
 interface LogSheetProps {

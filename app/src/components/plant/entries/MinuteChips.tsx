@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Chip, ChipCloud} from '../../ui/Chips';
+import {Chip, ChipCloud} from '@/components/ui/Chips';
 
 const COMMON_MINUTES = ['15', '30', '60', '90'];
 

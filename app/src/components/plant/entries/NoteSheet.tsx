@@ -1,10 +1,10 @@
 import {LIMITS, textField} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import * as z from 'zod';
-import {Chip, ChipCloud} from '../../ui/Chips';
-import {FormText} from '../FormFields';
-import {FormSheet} from '../FormFrames';
-import {useForm} from '../useForm';
+import {Chip, ChipCloud} from '@/components/ui/Chips';
+import {FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
 
 const noteInput = z.object({note: textField('A note', 1, LIMITS.longText)});
 

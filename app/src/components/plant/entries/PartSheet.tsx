@@ -7,15 +7,15 @@ import {
   usageInput,
 } from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {useCatalogue} from '../../../data/directoryHooks';
-import {useMoney} from '../../../data/sessionHooks';
-import {fieldText, typedValue} from '../../../format/numbers';
-import {Column, Row} from '../../ui/Flex';
-import {OptionRow} from '../../ui/OptionRow';
-import {AppText} from '../../ui/AppText';
-import {FormNumber, FormText} from '../FormFields';
-import {FormSheet} from '../FormFrames';
-import {useForm} from '../useForm';
+import {useCatalogue} from '@/data/directoryHooks';
+import {useMoney} from '@/data/sessionHooks';
+import {fieldText, typedValue} from '@/format/numbers';
+import {Column, Row} from '@/components/ui/Flex';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {AppText} from '@/components/ui/AppText';
+import {FormNumber, FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
 
 const SUGGESTIONS = 4;
 

@@ -1,14 +1,14 @@
 import {type Change, type LogInput, timerMinutes} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {useTimer} from '../../../data/timerHooks';
-import {useAsyncAction} from '../../../data/useAsyncAction';
-import {useUserSession} from '../../../data/sessionHooks';
-import {newId} from '../../../device/ids';
-import {whenText} from '../../../format/dates';
-import type {RunningTimer} from '../../../redux/draftsSlice';
-import {showToast} from '../../ui/toasts';
-import {TwoStepButton} from '../../ui/TwoStepButton';
-import {AppText} from '../../ui/AppText';
+import {useTimer} from '@/data/timerHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useUserSession} from '@/data/sessionHooks';
+import {newId} from '@/device/ids';
+import {whenText} from '@/format/dates';
+import type {RunningTimer} from '@/redux/draftsSlice';
+import {showToast} from '@/components/ui/toasts';
+import {TwoStepButton} from '@/components/ui/TwoStepButton';
+import {AppText} from '@/components/ui/AppText';
 import {LogSheet} from './LogSheet';
 
 interface StopTimerSheetProps {

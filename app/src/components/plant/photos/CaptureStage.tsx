@@ -1,10 +1,10 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {CameraState, Shutter} from '../../../device/camera/contract';
-import {CameraView} from '../../../device/CameraView';
-import type {PhotoSource} from '../../../device/photoFiles';
-import {colors, radii} from '../../../theme/tokens';
-import {FooterTouchable} from '../../ui/FooterTouchable';
+import type {CameraState, Shutter} from '@/device/camera/contract';
+import {CameraView} from '@/device/CameraView';
+import type {PhotoSource} from '@/device/photoFiles';
+import {colors, radii} from '@/theme/tokens';
+import {FooterTouchable} from '@/components/ui/FooterTouchable';
 import {FullScreen} from './FullScreen';
 
 export type CameraTrouble = Exclude<CameraState, 'starting' | 'live'>;

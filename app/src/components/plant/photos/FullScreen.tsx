@@ -1,13 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useOnstage} from '../../../device/Scene';
-import {colors, sizes, space} from '../../../theme/tokens';
-import {IconButton} from '../../ui/Buttons';
-import {Row} from '../../ui/Flex';
-import {X} from '../../ui/icons';
-import {AppText} from '../../ui/AppText';
-import {useBackCloses} from '../leaving';
+import {useOnstage} from '@/device/Scene';
+import {colors, sizes, space} from '@/theme/tokens';
+import {IconButton} from '@/components/ui/Buttons';
+import {Row} from '@/components/ui/Flex';
+import {X} from '@/components/ui/icons';
+import {AppText} from '@/components/ui/AppText';
+import {useBackCloses} from '@/components/plant/leaving';
 
 interface FullScreenProps {
   title: string;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii} from '../../../theme/tokens';
-import {FieldFrame} from '../../ui/FieldFrame';
-import {AppIcon} from '../../ui/AppIcon';
-import {X} from '../../ui/icons';
-import {Touchable} from '../../ui/Touchable';
+import {colors, radii} from '@/theme/tokens';
+import {FieldFrame} from '@/components/ui/FieldFrame';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {X} from '@/components/ui/icons';
+import {Touchable} from '@/components/ui/Touchable';
 import {PhotoSources} from './PhotoSources';
 import {KeptPicture, ThumbFrame} from './PhotoThumb';
 

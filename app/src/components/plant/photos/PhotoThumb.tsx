@@ -1,13 +1,13 @@
 import type {Attachment} from '@mmt/domain';
 import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
-import {photoUrl} from '../../../api/orders/photoUrl';
-import {useOnline, useUserSession} from '../../../data/sessionHooks';
-import {useKeptPhoto, useRemotePhoto} from '../../../device/photoFiles';
-import {colors, radii} from '../../../theme/tokens';
-import {AppIcon} from '../../ui/AppIcon';
-import {Image as ImageGlyph, WifiOff} from '../../ui/icons';
-import {AppText} from '../../ui/AppText';
+import {photoUrl} from '@/api/orders/photoUrl';
+import {useOnline, useUserSession} from '@/data/sessionHooks';
+import {useKeptPhoto, useRemotePhoto} from '@/device/photoFiles';
+import {colors, radii} from '@/theme/tokens';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {Image as ImageGlyph, WifiOff} from '@/components/ui/icons';
+import {AppText} from '@/components/ui/AppText';
 
 export const THUMB = 72;
 

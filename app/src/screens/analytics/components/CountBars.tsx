@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Column, Row} from '../../../components/ui/Flex';
-import {AppText} from '../../../components/ui/AppText';
-import {figureText} from '../../../format/numbers';
-import {colors, radii} from '../../../theme/tokens';
+import {Column, Row} from '@/components/ui/Flex';
+import {AppText} from '@/components/ui/AppText';
+import {figureText} from '@/format/numbers';
+import {colors, radii} from '@/theme/tokens';
 
 interface Count {
   name: string;

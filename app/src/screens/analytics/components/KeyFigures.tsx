@@ -1,12 +1,12 @@
 import {type Analytics, durationText} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Row, useWide} from '../../../components/ui/Flex';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {AppText} from '../../../components/ui/AppText';
-import {useMoney} from '../../../data/sessionHooks';
-import {figureText} from '../../../format/numbers';
-import {colors, textWidth} from '../../../theme/tokens';
+import {Row, useWide} from '@/components/ui/Flex';
+import {GlassPanel} from '@/components/ui/Glass';
+import {AppText} from '@/components/ui/AppText';
+import {useMoney} from '@/data/sessionHooks';
+import {figureText} from '@/format/numbers';
+import {colors, textWidth} from '@/theme/tokens';
 
 const NONE = '—';
 

@@ -1,13 +1,13 @@
 import {type Asset, mayReadMeter} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Button} from '../../../components/ui/Buttons';
-import {Row, useWide} from '../../../components/ui/Flex';
-import {Gauge, Printer} from '../../../components/ui/icons';
-import {Facts, Section} from '../../../components/ui/Section';
-import {useMe} from '../../../data/sessionHooks';
-import {dateText} from '../../../format/dates';
-import {meterText} from '../../../format/numbers';
+import {Button} from '@/components/ui/Buttons';
+import {Row, useWide} from '@/components/ui/Flex';
+import {Gauge, Printer} from '@/components/ui/icons';
+import {Facts, Section} from '@/components/ui/Section';
+import {useMe} from '@/data/sessionHooks';
+import {dateText} from '@/format/dates';
+import {meterText} from '@/format/numbers';
 import {MeterSheet} from './MeterSheet';
 
 export function AssetFacts({asset}: {asset: Asset}): ReactElement {

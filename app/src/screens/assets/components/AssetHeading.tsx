@@ -1,19 +1,19 @@
 import type {Asset, AssetStatus} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {assetLine} from '../../../components/plant/AssetChooser';
-import {Button} from '../../../components/ui/Buttons';
-import {Column, Row} from '../../../components/ui/Flex';
-import {AppIcon, type IconShape} from '../../../components/ui/AppIcon';
-import {Archive, CircleCheck, RotateCcw, TriangleAlert} from '../../../components/ui/icons';
-import {showToast} from '../../../components/ui/toasts';
-import {AppText} from '../../../components/ui/AppText';
-import {useAsyncAction} from '../../../data/useAsyncAction';
-import {useMe, useOnline} from '../../../data/sessionHooks';
-import {capitalized} from '../../../format/words';
-import {ASSET_TONES} from '../../../theme/statusTones';
-import {radii, space, tones} from '../../../theme/tokens';
-import {useAssetWrites} from '../useAssetWrites';
+import {assetLine} from '@/components/plant/AssetChooser';
+import {Button} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {AppIcon, type IconShape} from '@/components/ui/AppIcon';
+import {Archive, CircleCheck, RotateCcw, TriangleAlert} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {AppText} from '@/components/ui/AppText';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useMe, useOnline} from '@/data/sessionHooks';
+import {capitalized} from '@/format/words';
+import {ASSET_TONES} from '@/theme/statusTones';
+import {radii, space, tones} from '@/theme/tokens';
+import {useAssetWrites} from '@/screens/assets/useAssetWrites';
 
 const STATES: Record<AssetStatus, {icon: IconShape; meaning: string}> = {
   running: {icon: CircleCheck, meaning: 'No one has reported it as stopped.'},

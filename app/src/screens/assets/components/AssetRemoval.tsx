@@ -1,12 +1,12 @@
 import type {Asset} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {ConfirmAction} from '../../../components/plant/ConfirmAction';
-import {Button} from '../../../components/ui/Buttons';
-import {Row} from '../../../components/ui/Flex';
-import {Archive, Trash} from '../../../components/ui/icons';
-import {showToast} from '../../../components/ui/toasts';
-import {useAssetWrites} from '../useAssetWrites';
+import {ConfirmAction} from '@/components/plant/ConfirmAction';
+import {Button} from '@/components/ui/Buttons';
+import {Row} from '@/components/ui/Flex';
+import {Archive, Trash} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {useAssetWrites} from '@/screens/assets/useAssetWrites';
 
 const ARCHIVING =
   'It has work orders, so it is archived rather than deleted. It keeps its history and tag, takes no new requests, and its plans stop. You can restore it.';

@@ -1,13 +1,13 @@
 import {type Asset, meterInput} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {FormNumber} from '../../../components/plant/FormFields';
-import {FormSheet} from '../../../components/plant/FormFrames';
-import {useForm} from '../../../components/plant/useForm';
-import {showToast} from '../../../components/ui/toasts';
-import {Toggle} from '../../../components/ui/Toggles';
-import {useMe} from '../../../data/sessionHooks';
-import {meterText, typedValue} from '../../../format/numbers';
-import {useAssetWrites} from '../useAssetWrites';
+import {FormNumber} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
+import {showToast} from '@/components/ui/toasts';
+import {Toggle} from '@/components/ui/Toggles';
+import {useMe} from '@/data/sessionHooks';
+import {meterText, typedValue} from '@/format/numbers';
+import {useAssetWrites} from '@/screens/assets/useAssetWrites';
 
 export function MeterSheet({asset, onClose}: {asset: Asset; onClose(): void}): ReactElement {
   const writes = useAssetWrites();

@@ -1,19 +1,19 @@
 import {actionsFor, type Actor, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {PriorityBadge} from '../../../components/plant/Badges';
-import {Button} from '../../../components/ui/Buttons';
-import {Row} from '../../../components/ui/Flex';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {Play, ShieldCheck} from '../../../components/ui/icons';
-import {showToast} from '../../../components/ui/toasts';
-import {AppText} from '../../../components/ui/AppText';
-import {statusChange} from '../../../data/statusChange';
-import {useAsyncAction} from '../../../data/useAsyncAction';
-import {useMe, useUserSession} from '../../../data/sessionHooks';
-import {subjectOf} from '../../../format/words';
-import type {ShownOrder} from '../../../sync/replay';
-import type {FreshScan} from '../useFreshScan';
+import {PriorityBadge} from '@/components/plant/Badges';
+import {Button} from '@/components/ui/Buttons';
+import {Row} from '@/components/ui/Flex';
+import {GlassPanel} from '@/components/ui/Glass';
+import {Play, ShieldCheck} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {AppText} from '@/components/ui/AppText';
+import {statusChange} from '@/data/statusChange';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useMe, useUserSession} from '@/data/sessionHooks';
+import {subjectOf} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
+import type {FreshScan} from '@/screens/assets/useFreshScan';
 
 /** Among a machine's active orders, those that this person is to work on. */
 export const jobsToVerify = (active: ShownOrder[], me: Actor): ShownOrder[] =>

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {IconTile} from '../../../components/ui/AppIcon';
-import {Check, Factory, UserPlus} from '../../../components/ui/icons';
-import {OptionRow} from '../../../components/ui/OptionRow';
-import {AppText} from '../../../components/ui/AppText';
-import {useStoreSelector} from '../../../data/sessionHooks';
-import {assetsOf} from '../../../sync/lookups';
+import {GlassPanel} from '@/components/ui/Glass';
+import {IconTile} from '@/components/ui/AppIcon';
+import {Check, Factory, UserPlus} from '@/components/ui/icons';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {AppText} from '@/components/ui/AppText';
+import {useStoreSelector} from '@/data/sessionHooks';
+import {assetsOf} from '@/sync/lookups';
 
 /** Leads a new manager to a first machine and a first invite, and goes once both are there. */
 export function FirstSteps(): ReactElement | null {

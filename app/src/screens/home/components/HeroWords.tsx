@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Column, Row, useWide} from '../../../components/ui/Flex';
-import {AppText} from '../../../components/ui/AppText';
-import {colors} from '../../../theme/tokens';
+import {Column, Row, useWide} from '@/components/ui/Flex';
+import {AppText} from '@/components/ui/AppText';
+import {colors} from '@/theme/tokens';
 
 interface HeroWordsProps {
   eyebrow?: string;

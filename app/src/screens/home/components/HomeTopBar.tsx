@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useGoToSection} from '../../../components/plant/routing';
-import {IconButton} from '../../../components/ui/Buttons';
-import {Row, useWide} from '../../../components/ui/Flex';
-import {Bell, Check, WifiOff} from '../../../components/ui/icons';
-import {Avatar, Pill} from '../../../components/ui/Pill';
-import {Touchable} from '../../../components/ui/Touchable';
-import {AppText} from '../../../components/ui/AppText';
-import {useNow} from '../../../data/useNow';
-import {useMe, useOnline, useOrganization, useStoreSelector} from '../../../data/sessionHooks';
+import {useGoToSection} from '@/components/plant/routing';
+import {IconButton} from '@/components/ui/Buttons';
+import {Row, useWide} from '@/components/ui/Flex';
+import {Bell, Check, WifiOff} from '@/components/ui/icons';
+import {Avatar, Pill} from '@/components/ui/Pill';
+import {Touchable} from '@/components/ui/Touchable';
+import {AppText} from '@/components/ui/AppText';
+import {useNow} from '@/data/useNow';
+import {useMe, useOnline, useOrganization, useStoreSelector} from '@/data/sessionHooks';
 
 export function HomeTopBar(): ReactElement {
   const navigation = useNavigation();

@@ -1,12 +1,12 @@
 import type {OrderFilter} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {filterParams} from '../../../api/orders/orderRequests';
-import {OrderStack} from '../../../components/plant/OrderStack';
-import {useGoToSection} from '../../../components/plant/routing';
-import {Button} from '../../../components/ui/Buttons';
-import {Section} from '../../../components/ui/Section';
-import {type OrderList, useOrderList} from '../../../data/orderHooks';
-import {NO_FILTERS} from '../../orderList/listParams';
+import {filterParams} from '@/api/orders/orderRequests';
+import {OrderStack} from '@/components/plant/OrderStack';
+import {useGoToSection} from '@/components/plant/routing';
+import {Button} from '@/components/ui/Buttons';
+import {Section} from '@/components/ui/Section';
+import {type OrderList, useOrderList} from '@/data/orderHooks';
+import {NO_FILTERS} from '@/screens/orderList/listParams';
 
 export const HOME_PAGE_SIZE = 20;
 

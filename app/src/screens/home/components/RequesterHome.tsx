@@ -1,11 +1,11 @@
 import {isFinal, LIVE_STATUSES, STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {NoRequests} from '../../../components/plant/NoRequests';
-import {Button} from '../../../components/ui/Buttons';
-import {ScanLine} from '../../../components/ui/icons';
-import {Hero} from '../../../components/ui/Hero';
-import {useOrderList} from '../../../data/orderHooks';
+import {NoRequests} from '@/components/plant/NoRequests';
+import {Button} from '@/components/ui/Buttons';
+import {ScanLine} from '@/components/ui/icons';
+import {Hero} from '@/components/ui/Hero';
+import {useOrderList} from '@/data/orderHooks';
 import {HeroWords} from './HeroWords';
 import {HOME_PAGE_SIZE, ListedSection} from './OrdersSection';
 import {SyncPanel} from './SyncPanel';

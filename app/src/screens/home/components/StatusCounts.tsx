@@ -1,11 +1,11 @@
 import {type Overview, STATUS_NAMES, STATUSES} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Row, useWide} from '../../../components/ui/Flex';
-import {Hero} from '../../../components/ui/Hero';
-import {Touchable} from '../../../components/ui/Touchable';
-import {AppText} from '../../../components/ui/AppText';
-import {colors, radii, space} from '../../../theme/tokens';
+import {Row, useWide} from '@/components/ui/Flex';
+import {Hero} from '@/components/ui/Hero';
+import {Touchable} from '@/components/ui/Touchable';
+import {AppText} from '@/components/ui/AppText';
+import {colors, radii, space} from '@/theme/tokens';
 import {useOpenList} from './OrdersSection';
 
 export function StatusCounts({counts}: {counts?: Overview['byStatus']}): ReactElement {

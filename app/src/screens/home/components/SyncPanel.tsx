@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useSyncNews} from '../../../components/plant/SyncStrip';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {IconTile} from '../../../components/ui/AppIcon';
-import {OptionRow} from '../../../components/ui/OptionRow';
+import {useSyncNews} from '@/components/plant/SyncStrip';
+import {GlassPanel} from '@/components/ui/Glass';
+import {IconTile} from '@/components/ui/AppIcon';
+import {OptionRow} from '@/components/ui/OptionRow';
 
 /** Home's fuller form of the strip that other screens show. */
 export function SyncPanel(): ReactElement | null {

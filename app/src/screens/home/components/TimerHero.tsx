@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Stopwatch} from '../../../components/plant/Stopwatch';
-import {Button} from '../../../components/ui/Buttons';
-import {Square} from '../../../components/ui/icons';
-import {Hero} from '../../../components/ui/Hero';
-import {lazyComponent, Nothing} from '../../../components/ui/lazyComponent';
-import type {RunningTimer} from '../../../redux/draftsSlice';
-import {colors} from '../../../theme/tokens';
+import {Stopwatch} from '@/components/plant/Stopwatch';
+import {Button} from '@/components/ui/Buttons';
+import {Square} from '@/components/ui/icons';
+import {Hero} from '@/components/ui/Hero';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
+import type {RunningTimer} from '@/redux/draftsSlice';
+import {colors} from '@/theme/tokens';
 import {HeroWords} from './HeroWords';
 
 const StopTimerSheet = lazyComponent(
-  async () => (await import('../../../components/plant/entries/StopTimerSheet')).StopTimerSheet,
+  async () => (await import('@/components/plant/entries/StopTimerSheet')).StopTimerSheet,
   Nothing,
 );
 

@@ -1,21 +1,21 @@
 import {ACTIVE_STATUSES, type OrderFilter, PRIORITIES, STATUS_NAMES, STATUSES} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 
-import {Chip, ChipStrip, FilterChip} from '../../../components/ui/Chips';
-import {ChoiceSheet} from '../../../components/ui/ChoiceSheet';
-import {lazyComponent, Nothing} from '../../../components/ui/lazyComponent';
-import {useAsset} from '../../../data/assetHooks';
-import {useNameOf, usePossibleAssignees} from '../../../data/directoryHooks';
-import {spanText} from '../../../format/dates';
-import {capitalized, choicesOf} from '../../../format/words';
-import type {ListParams} from '../listParams';
+import {Chip, ChipStrip, FilterChip} from '@/components/ui/Chips';
+import {ChoiceSheet} from '@/components/ui/ChoiceSheet';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
+import {useAsset} from '@/data/assetHooks';
+import {useNameOf, usePossibleAssignees} from '@/data/directoryHooks';
+import {spanText} from '@/format/dates';
+import {capitalized, choicesOf} from '@/format/words';
+import type {ListParams} from '@/screens/orderList/listParams';
 
 const AssetChooser = lazyComponent(
-  async () => (await import('../../../components/plant/AssetChooser')).AssetChooser,
+  async () => (await import('@/components/plant/AssetChooser')).AssetChooser,
   Nothing,
 );
 const DaySpanSheet = lazyComponent(
-  async () => (await import('../../../components/plant/DaySpanSheet')).DaySpanSheet,
+  async () => (await import('@/components/plant/DaySpanSheet')).DaySpanSheet,
   Nothing,
 );
 

@@ -1,12 +1,12 @@
 import {type Action, LIFECYCLE, stands} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../../components/ui/Buttons';
-import {Row, useWide} from '../../../components/ui/Flex';
-import {AppText} from '../../../components/ui/AppText';
-import {useMe} from '../../../data/sessionHooks';
-import type {ShownOrder} from '../../../sync/replay';
-import type {Offer, OrderActions} from '../useOrderActions';
+import {Button} from '@/components/ui/Buttons';
+import {Row, useWide} from '@/components/ui/Flex';
+import {AppText} from '@/components/ui/AppText';
+import {useMe} from '@/data/sessionHooks';
+import type {ShownOrder} from '@/sync/replay';
+import type {Offer, OrderActions} from '@/screens/orders/useOrderActions';
 
 const ANSWERS: Partial<Record<Offer, string>> = {close: 'Yes, close', reopen: 'No, reopen'};
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {NoteSheet} from '../../../components/plant/entries/NoteSheet';
-import {StopTimerSheet} from '../../../components/plant/entries/StopTimerSheet';
-import {ConfirmSheet} from '../../../components/ui/Sheet';
-import {orderName} from '../../../format/words';
-import type {ShownOrder} from '../../../sync/replay';
-import type {OrderActions} from '../useOrderActions';
+import {NoteSheet} from '@/components/plant/entries/NoteSheet';
+import {StopTimerSheet} from '@/components/plant/entries/StopTimerSheet';
+import {ConfirmSheet} from '@/components/ui/Sheet';
+import {orderName} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
+import type {OrderActions} from '@/screens/orders/useOrderActions';
 import {TotalsTable} from './TotalsSection';
 
 const HOLD_REASONS = ['Waiting for parts', 'Shift handover', 'Waiting for access'];

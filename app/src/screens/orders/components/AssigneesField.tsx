@@ -1,15 +1,15 @@
 import {canTakeWork, matchesSearch} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Button} from '../../../components/ui/Buttons';
-import {toggled} from '../../../components/ui/ChoiceSheet';
-import {FieldFrame, FieldNote} from '../../../components/ui/FieldFrame';
-import {UserPlus} from '../../../components/ui/icons';
-import {OptionRow} from '../../../components/ui/OptionRow';
-import {Avatar} from '../../../components/ui/Pill';
-import {SearchField} from '../../../components/ui/InputField';
-import {useUsers, useOverview} from '../../../data/directoryHooks';
-import {counted} from '../../../format/words';
+import {Button} from '@/components/ui/Buttons';
+import {toggled} from '@/components/ui/ChoiceSheet';
+import {FieldFrame, FieldNote} from '@/components/ui/FieldFrame';
+import {UserPlus} from '@/components/ui/icons';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {Avatar} from '@/components/ui/Pill';
+import {SearchField} from '@/components/ui/InputField';
+import {useUsers, useOverview} from '@/data/directoryHooks';
+import {counted} from '@/format/words';
 
 const SEARCH_FROM = 9;
 

@@ -1,12 +1,12 @@
 import {mayAttend} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {failureText} from '../../../api/ApiClient';
-import {Column} from '../../../components/ui/Flex';
-import {OptionRow} from '../../../components/ui/OptionRow';
-import {Section} from '../../../components/ui/Section';
-import {showToast} from '../../../components/ui/toasts';
-import {useMe, useUserSession} from '../../../data/sessionHooks';
-import type {ShownOrder} from '../../../sync/replay';
+import {failureText} from '@/api/ApiClient';
+import {Column} from '@/components/ui/Flex';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {Section} from '@/components/ui/Section';
+import {showToast} from '@/components/ui/toasts';
+import {useMe, useUserSession} from '@/data/sessionHooks';
+import type {ShownOrder} from '@/sync/replay';
 
 export function ChecklistSection({order}: {order: ShownOrder}): ReactElement | null {
   const {queue} = useUserSession();

@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {IconButton} from '../../../components/ui/Buttons';
-import {Column, Row} from '../../../components/ui/Flex';
-import {Pencil} from '../../../components/ui/icons';
-import {TwoStepButton} from '../../../components/ui/TwoStepButton';
-import {AppText} from '../../../components/ui/AppText';
-import {useAsyncAction} from '../../../data/useAsyncAction';
-import {colors} from '../../../theme/tokens';
+import {IconButton} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {Pencil} from '@/components/ui/icons';
+import {TwoStepButton} from '@/components/ui/TwoStepButton';
+import {AppText} from '@/components/ui/AppText';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {colors} from '@/theme/tokens';
 
 interface EntryRowProps {
   title: string;

@@ -7,17 +7,17 @@ import {
   type WorkLog,
 } from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {LogSheet} from '../../../components/plant/entries/LogSheet';
-import {Button} from '../../../components/ui/Buttons';
-import {Plus} from '../../../components/ui/icons';
-import {Section} from '../../../components/ui/Section';
-import {AppText} from '../../../components/ui/AppText';
-import {useNameOf} from '../../../data/directoryHooks';
-import {useMe, useMoney, useUserSession} from '../../../data/sessionHooks';
-import {newId} from '../../../device/ids';
-import {whenText} from '../../../format/dates';
-import {subjectOf} from '../../../format/words';
-import type {ShownOrder} from '../../../sync/replay';
+import {LogSheet} from '@/components/plant/entries/LogSheet';
+import {Button} from '@/components/ui/Buttons';
+import {Plus} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
+import {useNameOf} from '@/data/directoryHooks';
+import {useMe, useMoney, useUserSession} from '@/data/sessionHooks';
+import {newId} from '@/device/ids';
+import {whenText} from '@/format/dates';
+import {subjectOf} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
 import {DeleteEntry, EntryRow} from './EntryRow';
 import {TimerControl} from './TimerControl';
 import {ZeroRate} from './ZeroRate';

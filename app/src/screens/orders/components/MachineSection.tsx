@@ -1,20 +1,20 @@
 import {mayAttend} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {assetLine} from '../../../components/plant/AssetChooser';
-import {AssetStatusBadge} from '../../../components/plant/Badges';
-import {Button} from '../../../components/ui/Buttons';
-import {IconTile} from '../../../components/ui/AppIcon';
-import {Factory, ScanLine, ShieldCheck} from '../../../components/ui/icons';
-import {OptionRow} from '../../../components/ui/OptionRow';
-import {IconLine} from '../../../components/ui/Pill';
-import {Section} from '../../../components/ui/Section';
-import {useAsset} from '../../../data/assetHooks';
-import {useNameOf} from '../../../data/directoryHooks';
-import {useMe} from '../../../data/sessionHooks';
-import {whenText} from '../../../format/dates';
-import type {ShownOrder} from '../../../sync/replay';
-import {tones} from '../../../theme/tokens';
+import {assetLine} from '@/components/plant/AssetChooser';
+import {AssetStatusBadge} from '@/components/plant/Badges';
+import {Button} from '@/components/ui/Buttons';
+import {IconTile} from '@/components/ui/AppIcon';
+import {Factory, ScanLine, ShieldCheck} from '@/components/ui/icons';
+import {OptionRow} from '@/components/ui/OptionRow';
+import {IconLine} from '@/components/ui/Pill';
+import {Section} from '@/components/ui/Section';
+import {useAsset} from '@/data/assetHooks';
+import {useNameOf} from '@/data/directoryHooks';
+import {useMe} from '@/data/sessionHooks';
+import {whenText} from '@/format/dates';
+import type {ShownOrder} from '@/sync/replay';
+import {tones} from '@/theme/tokens';
 
 export function MachineSection({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();

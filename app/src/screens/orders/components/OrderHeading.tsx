@@ -1,13 +1,13 @@
 import {isActive, isOverdue} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {PendingBadge, PriorityBadge, OrderStatusBadge} from '../../../components/plant/Badges';
-import {Column, Row} from '../../../components/ui/Flex';
-import {CalendarClock, Clock} from '../../../components/ui/icons';
-import {Pill} from '../../../components/ui/Pill';
-import {AppText} from '../../../components/ui/AppText';
-import {useNow} from '../../../data/useNow';
-import {orderName} from '../../../format/words';
-import type {ShownOrder} from '../../../sync/replay';
+import {PendingBadge, PriorityBadge, OrderStatusBadge} from '@/components/plant/Badges';
+import {Column, Row} from '@/components/ui/Flex';
+import {CalendarClock, Clock} from '@/components/ui/icons';
+import {Pill} from '@/components/ui/Pill';
+import {AppText} from '@/components/ui/AppText';
+import {useNow} from '@/data/useNow';
+import {orderName} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
 import {ProgressTrack} from './ProgressTrack';
 
 export function OrderHeading({order}: {order: ShownOrder}): ReactElement {

@@ -1,17 +1,17 @@
 import {canTakeWork, isActive, type NotificationKind, UNNUMBERED} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Banner} from '../../../components/ui/Banner';
-import {Button} from '../../../components/ui/Buttons';
-import {CloudOff, MessageSquare, Users} from '../../../components/ui/icons';
-import {useUsers, useNameOf} from '../../../data/directoryHooks';
-import {useQueued} from '../../../data/queueHooks';
-import {useDebouncedValue} from '../../../data/useDebouncedValue';
-import {useOnline, useStoreSelector} from '../../../data/sessionHooks';
-import {listed} from '../../../format/words';
-import {changeTitle} from '../../../sync/changeWords';
-import type {ShownOrder} from '../../../sync/replay';
-import {useOrderNotifications} from '../../inbox/useOrderNotifications';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {CloudOff, MessageSquare, Users} from '@/components/ui/icons';
+import {useUsers, useNameOf} from '@/data/directoryHooks';
+import {useQueued} from '@/data/queueHooks';
+import {useDebouncedValue} from '@/data/useDebouncedValue';
+import {useOnline, useStoreSelector} from '@/data/sessionHooks';
+import {listed} from '@/format/words';
+import {changeTitle} from '@/sync/changeWords';
+import type {ShownOrder} from '@/sync/replay';
+import {useOrderNotifications} from '@/screens/inbox/useOrderNotifications';
 import {StatusNews} from './StatusNews';
 
 /** Notifications whose words would otherwise be far down the page, or not on it. */

@@ -1,15 +1,15 @@
 import {type Change, mayEditEntry, type PartUsage, usageCost} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {PartSheet} from '../../../components/plant/entries/PartSheet';
-import {Button} from '../../../components/ui/Buttons';
-import {Plus} from '../../../components/ui/icons';
-import {Section} from '../../../components/ui/Section';
-import {AppText} from '../../../components/ui/AppText';
-import {useMe, useMoney, useUserSession} from '../../../data/sessionHooks';
-import {newId} from '../../../device/ids';
-import {figureText} from '../../../format/numbers';
-import {subjectOf} from '../../../format/words';
-import type {ShownOrder} from '../../../sync/replay';
+import {PartSheet} from '@/components/plant/entries/PartSheet';
+import {Button} from '@/components/ui/Buttons';
+import {Plus} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
+import {useMe, useMoney, useUserSession} from '@/data/sessionHooks';
+import {newId} from '@/device/ids';
+import {figureText} from '@/format/numbers';
+import {subjectOf} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
 import {DeleteEntry, EntryRow} from './EntryRow';
 
 export function PartsSection({order}: {order: ShownOrder}): ReactElement {

@@ -7,26 +7,26 @@ import {
   suppliesPhotos,
 } from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {FullScreen} from '../../../components/plant/photos/FullScreen';
-import {PhotoSources} from '../../../components/plant/photos/PhotoSources';
+import {FullScreen} from '@/components/plant/photos/FullScreen';
+import {PhotoSources} from '@/components/plant/photos/PhotoSources';
 import {
   KeptPicture,
   NoPicture,
   StoredPicture,
   ThumbFrame,
-} from '../../../components/plant/photos/PhotoThumb';
-import {Button, IconButton} from '../../../components/ui/Buttons';
-import {Column, Row} from '../../../components/ui/Flex';
-import {Camera, ChevronLeft, ChevronRight} from '../../../components/ui/icons';
-import {Section} from '../../../components/ui/Section';
-import {Touchable} from '../../../components/ui/Touchable';
-import {AppText} from '../../../components/ui/AppText';
-import {useQueued} from '../../../data/queueHooks';
-import {useMe, useStoreSelector, useUserSession} from '../../../data/sessionHooks';
-import {PhotoPager} from '../../../device/PhotoPager';
-import type {QueueEntry} from '../../../redux/queueSlice';
-import type {ShownOrder} from '../../../sync/replay';
-import {colors} from '../../../theme/tokens';
+} from '@/components/plant/photos/PhotoThumb';
+import {Button, IconButton} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {Camera, ChevronLeft, ChevronRight} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {Touchable} from '@/components/ui/Touchable';
+import {AppText} from '@/components/ui/AppText';
+import {useQueued} from '@/data/queueHooks';
+import {useMe, useStoreSelector, useUserSession} from '@/data/sessionHooks';
+import {PhotoPager} from '@/device/PhotoPager';
+import type {QueueEntry} from '@/redux/queueSlice';
+import type {ShownOrder} from '@/sync/replay';
+import {colors} from '@/theme/tokens';
 
 const KIND_NAMES: Record<PhotoKind, string> = {issue: 'The problem', after: 'After the work'};
 

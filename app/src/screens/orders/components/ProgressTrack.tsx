@@ -1,11 +1,11 @@
 import {type Status, STATUS_NAMES} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Column, Row} from '../../../components/ui/Flex';
-import {AppIcon} from '../../../components/ui/AppIcon';
-import {Check, Pause} from '../../../components/ui/icons';
-import {AppText} from '../../../components/ui/AppText';
-import {colors, radii, tones} from '../../../theme/tokens';
+import {Column, Row} from '@/components/ui/Flex';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {Check, Pause} from '@/components/ui/icons';
+import {AppText} from '@/components/ui/AppText';
+import {colors, radii, tones} from '@/theme/tokens';
 
 const STOPS: Status[] = ['open', 'assigned', 'in_progress', 'resolved', 'closed'];
 

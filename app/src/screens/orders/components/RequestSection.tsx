@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {AssigneesBadge} from '../../../components/plant/Badges';
-import {Facts, Section} from '../../../components/ui/Section';
-import {AppText} from '../../../components/ui/AppText';
-import {useNameOf} from '../../../data/directoryHooks';
-import {whenText} from '../../../format/dates';
-import {capitalized} from '../../../format/words';
-import type {ShownOrder} from '../../../sync/replay';
+import {AssigneesBadge} from '@/components/plant/Badges';
+import {Facts, Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
+import {useNameOf} from '@/data/directoryHooks';
+import {whenText} from '@/format/dates';
+import {capitalized} from '@/format/words';
+import type {ShownOrder} from '@/sync/replay';
 
 export function RequestSection({order}: {order: ShownOrder}): ReactElement {
   const nameOf = useNameOf();

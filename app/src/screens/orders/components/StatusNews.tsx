@@ -1,11 +1,11 @@
 import {UNNUMBERED} from '@mmt/domain';
 import type {ComponentProps, ReactElement} from 'react';
-import {Banner} from '../../../components/ui/Banner';
-import {CircleCheck, CirclePause, RotateCcw, X} from '../../../components/ui/icons';
-import {useNameOf} from '../../../data/directoryHooks';
-import {useMe} from '../../../data/sessionHooks';
-import {whenText} from '../../../format/dates';
-import type {ShownOrder} from '../../../sync/replay';
+import {Banner} from '@/components/ui/Banner';
+import {CircleCheck, CirclePause, RotateCcw, X} from '@/components/ui/icons';
+import {useNameOf} from '@/data/directoryHooks';
+import {useMe} from '@/data/sessionHooks';
+import {whenText} from '@/format/dates';
+import type {ShownOrder} from '@/sync/replay';
 
 type News = ComponentProps<typeof Banner>;
 

@@ -1,22 +1,22 @@
 import {commentInput, mayComment} from '@mmt/domain';
 import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {FormProblem, FormText} from '../../../components/plant/FormFields';
-import {useForm} from '../../../components/plant/useForm';
-import {Button} from '../../../components/ui/Buttons';
-import {Column, Row} from '../../../components/ui/Flex';
-import {IconTile} from '../../../components/ui/AppIcon';
-import {CircleDot, MessageSquare, Pencil, Send} from '../../../components/ui/icons';
-import {Section} from '../../../components/ui/Section';
-import {AppText} from '../../../components/ui/AppText';
-import {useNameOf} from '../../../data/directoryHooks';
-import {useMe, useMoney, useUserSession} from '../../../data/sessionHooks';
-import {newId} from '../../../device/ids';
-import {draftChanged} from '../../../redux/draftsSlice';
-import type {ShownOrder} from '../../../sync/replay';
-import {STATUS_TONES} from '../../../theme/statusTones';
-import {colors, radii, space} from '../../../theme/tokens';
-import {type Moment, timelineOf} from '../timeline';
+import {FormProblem, FormText} from '@/components/plant/FormFields';
+import {useForm} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {IconTile} from '@/components/ui/AppIcon';
+import {CircleDot, MessageSquare, Pencil, Send} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
+import {useNameOf} from '@/data/directoryHooks';
+import {useMe, useMoney, useUserSession} from '@/data/sessionHooks';
+import {newId} from '@/device/ids';
+import {draftChanged} from '@/redux/draftsSlice';
+import type {ShownOrder} from '@/sync/replay';
+import {STATUS_TONES} from '@/theme/statusTones';
+import {colors, radii, space} from '@/theme/tokens';
+import {type Moment, timelineOf} from '@/screens/orders/timeline';
 
 const FIRST_SHOWN = 25;
 

@@ -1,11 +1,11 @@
 import {durationText, minutesOnHold} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {Column, Hairline, Row} from '../../../components/ui/Flex';
-import {Section} from '../../../components/ui/Section';
-import {AppText} from '../../../components/ui/AppText';
-import {useNow} from '../../../data/useNow';
-import {useMoney} from '../../../data/sessionHooks';
-import type {ShownOrder} from '../../../sync/replay';
+import {Column, Hairline, Row} from '@/components/ui/Flex';
+import {Section} from '@/components/ui/Section';
+import {AppText} from '@/components/ui/AppText';
+import {useNow} from '@/data/useNow';
+import {useMoney} from '@/data/sessionHooks';
+import type {ShownOrder} from '@/sync/replay';
 
 function Line({label, value, sum}: {label: string; value: string; sum?: boolean}): ReactElement {
   return (

@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useReducer, useState} from 'react';
-import {PlantPage} from '../../../components/plant/PlantPage';
-import {UnsavedForms} from '../../../components/plant/unsaved';
-import {EmptyView, LoadFailed} from '../../../components/ui/EmptyView';
-import {Button} from '../../../components/ui/Buttons';
-import {CircleAlert, Search} from '../../../components/ui/icons';
-import {SkeletonCards} from '../../../components/ui/SkeletonCards';
-import {useOrder} from '../../../data/orderHooks';
-import {isUnsentRequest, useQueued} from '../../../data/queueHooks';
-import type {Fetching} from '../../../data/useCachedTopic';
-import {OFF_THE_ORDER} from '../../../sync/changeWords';
-import type {ShownOrder} from '../../../sync/replay';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {UnsavedForms} from '@/components/plant/unsaved';
+import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {Button} from '@/components/ui/Buttons';
+import {CircleAlert, Search} from '@/components/ui/icons';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {useOrder} from '@/data/orderHooks';
+import {isUnsentRequest, useQueued} from '@/data/queueHooks';
+import type {Fetching} from '@/data/useCachedTopic';
+import {OFF_THE_ORDER} from '@/sync/changeWords';
+import type {ShownOrder} from '@/sync/replay';
 
 interface WithOrderProps {
   id: string;

@@ -1,17 +1,17 @@
 import {mayEditEntry, userPatch, type WorkLog} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {updateUser} from '../../../api/users/userCalls';
-import {FormNumber} from '../../../components/plant/FormFields';
-import {FormSheet} from '../../../components/plant/FormFrames';
-import {useForm} from '../../../components/plant/useForm';
-import {Button} from '../../../components/ui/Buttons';
-import {Row} from '../../../components/ui/Flex';
-import {TriangleAlert} from '../../../components/ui/icons';
-import {Pill} from '../../../components/ui/Pill';
-import {useUsers} from '../../../data/directoryHooks';
-import {useMe, useUserSession} from '../../../data/sessionHooks';
-import {fieldText, typedValue} from '../../../format/numbers';
-import type {ShownOrder} from '../../../sync/replay';
+import {updateUser} from '@/api/users/userCalls';
+import {FormNumber} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {Row} from '@/components/ui/Flex';
+import {TriangleAlert} from '@/components/ui/icons';
+import {Pill} from '@/components/ui/Pill';
+import {useUsers} from '@/data/directoryHooks';
+import {useMe, useUserSession} from '@/data/sessionHooks';
+import {fieldText, typedValue} from '@/format/numbers';
+import type {ShownOrder} from '@/sync/replay';
 
 interface ZeroRateProps {
   order: ShownOrder;

@@ -1,16 +1,16 @@
 import {type Part, partInput} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {partWriter} from '../../../api/parts/partCalls';
-import {ConfirmAction} from '../../../components/plant/ConfirmAction';
-import {FormNumber, FormText} from '../../../components/plant/FormFields';
-import {FormSheet} from '../../../components/plant/FormFrames';
-import {useForm} from '../../../components/plant/useForm';
-import {Button} from '../../../components/ui/Buttons';
-import {Trash} from '../../../components/ui/icons';
-import {showToast} from '../../../components/ui/toasts';
-import {useOrganization, useUserSession} from '../../../data/sessionHooks';
-import {fieldText, typedValue} from '../../../format/numbers';
-import {changedFields} from '../../orders/changedFields';
+import {partWriter} from '@/api/parts/partCalls';
+import {ConfirmAction} from '@/components/plant/ConfirmAction';
+import {FormNumber, FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
+import {Button} from '@/components/ui/Buttons';
+import {Trash} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {useOrganization, useUserSession} from '@/data/sessionHooks';
+import {fieldText, typedValue} from '@/format/numbers';
+import {changedFields} from '@/screens/orders/changedFields';
 
 /** Adds a part to the catalogue, or edits the one that is given. */
 export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}): ReactElement {

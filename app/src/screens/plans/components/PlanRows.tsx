@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {AssigneesBadge, PriorityBadge} from '../../../components/plant/Badges';
-import {RecordTile, RecordName} from '../../../components/plant/RecordTile';
-import {LoadFailed} from '../../../components/ui/EmptyView';
-import {type TableColumn, TableHead, TableRow} from '../../../components/ui/DataTable';
-import {Column, Row, useWide} from '../../../components/ui/Flex';
-import {TriangleAlert} from '../../../components/ui/icons';
-import {Pill} from '../../../components/ui/Pill';
-import {SkeletonCards} from '../../../components/ui/SkeletonCards';
-import {Facts} from '../../../components/ui/Section';
-import type {Fetching} from '../../../data/useCachedTopic';
-import type {Tone} from '../../../theme/tokens';
-import type {ShownPlan} from '../planHooks';
-import {intervalText, nextDueText} from '../planWords';
+import {AssigneesBadge, PriorityBadge} from '@/components/plant/Badges';
+import {RecordTile, RecordName} from '@/components/plant/RecordTile';
+import {LoadFailed} from '@/components/ui/EmptyView';
+import {type TableColumn, TableHead, TableRow} from '@/components/ui/DataTable';
+import {Column, Row, useWide} from '@/components/ui/Flex';
+import {TriangleAlert} from '@/components/ui/icons';
+import {Pill} from '@/components/ui/Pill';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {Facts} from '@/components/ui/Section';
+import type {Fetching} from '@/data/useCachedTopic';
+import type {Tone} from '@/theme/tokens';
+import type {ShownPlan} from '@/screens/plans/planHooks';
+import {intervalText, nextDueText} from '@/screens/plans/planWords';
 
 const STATES: Record<ShownPlan['state'], {label: string; tone: Tone}> = {
   upcoming: {label: 'Active', tone: 'green'},

@@ -1,12 +1,12 @@
 import {type Asset, LIMITS} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
-import {FormNumber} from '../../../components/plant/FormFields';
-import type {Form} from '../../../components/plant/useForm';
-import {DateInputField} from '../../../components/ui/DateInputField';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {Segments} from '../../../components/ui/Toggles';
-import {fieldText, meterText, typedValue} from '../../../format/numbers';
-import {nextDueOf, type PlanValues} from '../planValues';
+import {FormNumber} from '@/components/plant/FormFields';
+import type {Form} from '@/components/plant/useForm';
+import {DateInputField} from '@/components/ui/DateInputField';
+import {GlassPanel} from '@/components/ui/Glass';
+import {Segments} from '@/components/ui/Toggles';
+import {fieldText, meterText, typedValue} from '@/format/numbers';
+import {nextDueOf, type PlanValues} from '@/screens/plans/planValues';
 
 const BASES = [
   {value: 'days', label: 'Days'},

@@ -1,10 +1,10 @@
 import {profilePatch} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {changeSelf} from '../../../api/account/profileCalls';
-import {FormText} from '../../../components/plant/FormFields';
-import {FormSheet} from '../../../components/plant/FormFrames';
-import {useForm} from '../../../components/plant/useForm';
-import {useMe, useUserSession} from '../../../data/sessionHooks';
+import {changeSelf} from '@/api/account/profileCalls';
+import {FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
+import {useMe, useUserSession} from '@/data/sessionHooks';
 
 export function NameSheet({onClose}: {onClose(): void}): ReactElement {
   const {client, cacheSync} = useUserSession();

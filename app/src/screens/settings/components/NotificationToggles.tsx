@@ -1,13 +1,13 @@
 import {MUTABLE_KINDS, type Role, ROLES, type CurrentUser} from '@mmt/domain';
 import {type ReactElement, useRef, useState} from 'react';
-import {changeSelf} from '../../../api/account/profileCalls';
-import {failureText} from '../../../api/ApiClient';
-import {MANAGERS} from '../../../components/plant/routing';
-import {GlassPanel} from '../../../components/ui/Glass';
-import {Section} from '../../../components/ui/Section';
-import {showToast} from '../../../components/ui/toasts';
-import {Toggle} from '../../../components/ui/Toggles';
-import {useMe, useUserSession} from '../../../data/sessionHooks';
+import {changeSelf} from '@/api/account/profileCalls';
+import {failureText} from '@/api/ApiClient';
+import {MANAGERS} from '@/components/plant/routing';
+import {GlassPanel} from '@/components/ui/Glass';
+import {Section} from '@/components/ui/Section';
+import {showToast} from '@/components/ui/toasts';
+import {Toggle} from '@/components/ui/Toggles';
+import {useMe, useUserSession} from '@/data/sessionHooks';
 
 type Muted = CurrentUser['mutedNotices'];
 

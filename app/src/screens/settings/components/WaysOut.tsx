@@ -1,14 +1,14 @@
 import {type ReactElement, useState} from 'react';
-import {leavePlant} from '../../../api/account/profileCalls';
-import {ConfirmAction} from '../../../components/plant/ConfirmAction';
-import {useGoToSection} from '../../../components/plant/routing';
-import {Button} from '../../../components/ui/Buttons';
-import {Column} from '../../../components/ui/Flex';
-import {LogOut} from '../../../components/ui/icons';
-import {ConfirmSheet} from '../../../components/ui/Sheet';
-import {useTimer} from '../../../data/timerHooks';
-import {useOrganization, useStoreSelector, useSignedIn} from '../../../data/sessionHooks';
-import {counted} from '../../../format/words';
+import {leavePlant} from '@/api/account/profileCalls';
+import {ConfirmAction} from '@/components/plant/ConfirmAction';
+import {useGoToSection} from '@/components/plant/routing';
+import {Button} from '@/components/ui/Buttons';
+import {Column} from '@/components/ui/Flex';
+import {LogOut} from '@/components/ui/icons';
+import {ConfirmSheet} from '@/components/ui/Sheet';
+import {useTimer} from '@/data/timerHooks';
+import {useOrganization, useStoreSelector, useSignedIn} from '@/data/sessionHooks';
+import {counted} from '@/format/words';
 
 /** Signing out, and leaving the organization. `unsent` counts the changes in the queue. */
 export function WaysOut({unsent}: {unsent: number}): ReactElement {

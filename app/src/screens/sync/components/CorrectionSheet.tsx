@@ -1,12 +1,12 @@
 import type {Change} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {LogSheet} from '../../../components/plant/entries/LogSheet';
-import {NoteSheet} from '../../../components/plant/entries/NoteSheet';
-import {PartSheet} from '../../../components/plant/entries/PartSheet';
-import {useUserSession} from '../../../data/sessionHooks';
-import {capitalized} from '../../../format/words';
-import type {QueueEntry} from '../../../redux/queueSlice';
-import {changeTitle} from '../../../sync/changeWords';
+import {LogSheet} from '@/components/plant/entries/LogSheet';
+import {NoteSheet} from '@/components/plant/entries/NoteSheet';
+import {PartSheet} from '@/components/plant/entries/PartSheet';
+import {useUserSession} from '@/data/sessionHooks';
+import {capitalized} from '@/format/words';
+import type {QueueEntry} from '@/redux/queueSlice';
+import {changeTitle} from '@/sync/changeWords';
 
 const NOTE_FIELDS = ['note', 'text', 'description', 'title'] as const;
 

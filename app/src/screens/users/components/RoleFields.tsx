@@ -1,10 +1,10 @@
 import {type Role, ROLES} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {FormNumber, FormPicker} from '../../../components/plant/FormFields';
-import type {Form} from '../../../components/plant/useForm';
-import {useOrganization} from '../../../data/sessionHooks';
-import {typedValue} from '../../../format/numbers';
-import {choicesOf} from '../../../format/words';
+import {FormNumber, FormPicker} from '@/components/plant/FormFields';
+import type {Form} from '@/components/plant/useForm';
+import {useOrganization} from '@/data/sessionHooks';
+import {typedValue} from '@/format/numbers';
+import {choicesOf} from '@/format/words';
 
 export interface RoleValues {
   role: Role;

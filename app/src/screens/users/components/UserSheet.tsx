@@ -1,18 +1,18 @@
 import {type UserRecord, type UserPatch, userPatch} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {updateUser} from '../../../api/users/userCalls';
-import {ConfirmAction} from '../../../components/plant/ConfirmAction';
-import {FormText} from '../../../components/plant/FormFields';
-import {FormSheet} from '../../../components/plant/FormFrames';
-import {useForm} from '../../../components/plant/useForm';
-import {Banner} from '../../../components/ui/Banner';
-import {Button} from '../../../components/ui/Buttons';
-import {showToast} from '../../../components/ui/toasts';
-import {useOverview} from '../../../data/directoryHooks';
-import {useMe, useUserSession} from '../../../data/sessionHooks';
-import {fieldText} from '../../../format/numbers';
-import {counted} from '../../../format/words';
-import {changedFields} from '../../orders/changedFields';
+import {updateUser} from '@/api/users/userCalls';
+import {ConfirmAction} from '@/components/plant/ConfirmAction';
+import {FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {showToast} from '@/components/ui/toasts';
+import {useOverview} from '@/data/directoryHooks';
+import {useMe, useUserSession} from '@/data/sessionHooks';
+import {fieldText} from '@/format/numbers';
+import {counted} from '@/format/words';
+import {changedFields} from '@/screens/orders/changedFields';
 import {RoleFields, withRate} from './RoleFields';
 
 /** `member` is as they were when the sheet opened, so that only what is touched is sent. */
