@@ -1,5 +1,5 @@
 import type {OrderRow} from './orders/schemas';
-import type {UserRecord} from './schemas/plantRecords';
+import type {UserRecord} from './accounts/schemas';
 import {isActive, isFinal, type PhotoKind} from './vocabulary';
 
 export type Actor = Pick<UserRecord, 'id' | 'role'>;

@@ -58,23 +58,3 @@ export const ACTIONS = [
   'cancel',
 ] as const;
 export type Action = (typeof ACTIONS)[number];
-
-/** The kinds of notification that a person can switch off. */
-export const MUTABLE_KINDS = [
-  'assigned',
-  'resolved',
-  'critical',
-  'preventive',
-  'machine_down',
-  'reopened',
-  'cancelled',
-  'comment',
-] as const;
-
-/** A late entry always arrives: the notification is its only copy on the server. */
-export const NOTIFICATION_KINDS = [...MUTABLE_KINDS, 'late_entry'] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
-
-/** `urgency` is by priority, then due date. Orders with no due date sort last. */
-export const ORDER_SORTS = ['newest', 'oldest', 'urgency', 'due'] as const;
-export type OrderSort = (typeof ORDER_SORTS)[number];

@@ -1,6 +1,6 @@
 import {TZDate} from '@date-fns/tz';
 import Big from 'big.js';
-import type {Analytics} from '../schemas/plantRecords';
+import type {Analytics} from './schemas';
 
 /** From `start` up to, and not including, `end`. */
 export interface Span {

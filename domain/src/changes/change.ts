@@ -11,7 +11,9 @@ import type {
   VerifyInput,
 } from '../orders/inputs';
 import type {Actor} from '../permissions';
-import type {Asset, UserRecord, Part, UserSummary} from '../schemas/plantRecords';
+import type {UserRecord, UserSummary} from '../accounts/schemas';
+import type {Asset} from '../assets/schemas';
+import type {Part} from '../parts/schemas';
 import type {PhotoKind} from '../vocabulary';
 
 interface Timed {

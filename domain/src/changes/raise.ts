@@ -2,7 +2,7 @@ import {defaultPriority} from '../lifecycle';
 import {notAllowed} from '../errors';
 import type {RaiseInput} from '../orders/inputs';
 import type {Order} from '../orders/schemas';
-import type {Asset} from '../schemas/plantRecords';
+import type {Asset} from '../assets/schemas';
 import type {ChangeContext} from './change';
 import {OrderDraft} from './draft';
 import {announcePhotos} from './photos';

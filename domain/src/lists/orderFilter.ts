@@ -1,9 +1,9 @@
 import {dayIn} from '../calendar';
 import {isOverdue} from '../lifecycle';
-import type {OrderFilter} from '../orders/inputs';
+import type {OrderFilter, OrderSort} from './schemas';
 import type {OrderRow} from '../orders/schemas';
 import {matchesSearch} from './search';
-import {isActive, type OrderSort, PRIORITIES} from '../vocabulary';
+import {isActive, PRIORITIES} from '../vocabulary';
 
 /** "#12" asks for that one order, where "12" also finds order 120 and a machine tagged 12. */
 export function searchedNumber(search = ''): number | undefined {

@@ -1,4 +1,5 @@
-import type {Asset, Part} from '../schemas/plantRecords';
+import type {Asset} from '../assets/schemas';
+import type {Part} from '../parts/schemas';
 
 /** Scripts that put no spaces between words, so that any of their letters may begin one. */
 const UNSPACED = /[\u0e00-\u0eff\u3041-\u30fa\u3400-\u9fff]/g;

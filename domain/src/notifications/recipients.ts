@@ -1,5 +1,5 @@
 import type {Order} from '../orders/schemas';
-import type {NotificationKind} from '../vocabulary';
+import type {NotificationKind} from './kinds';
 
 export interface DueNotification {
   kind: NotificationKind;

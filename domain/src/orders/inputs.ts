@@ -1,28 +1,15 @@
 import * as z from 'zod';
-import {LIMITS} from '../limits';
 import {
-  ACTIONS,
-  CATEGORIES,
-  ORDER_SORTS,
-  PRIORITIES,
-  STATUSES,
-  VERIFY_METHODS,
-} from '../vocabulary';
-import {
-  dayField,
-  flagParam,
   idField,
   instantField,
   numberField,
   optionalTextField,
-  pageQuery,
   priceField,
-  RANGE_BACKWARDS,
-  runsForward,
-  searchParam,
   tagField,
   textField,
 } from '../fields';
+import {LIMITS} from '../limits';
+import {ACTIONS, CATEGORIES, PRIORITIES, STATUSES, VERIFY_METHODS} from '../vocabulary';
 
 /** Every change to an order may say when it was done. */
 export const timedInput = z.object({occurredAt: instantField.optional()});
@@ -118,41 +105,3 @@ export type CommentInput = z.infer<typeof commentInput>;
 
 export const tickInput = timedInput.extend({index: z.int().min(0), done: z.boolean()});
 export type TickInput = z.infer<typeof tickInput>;
-
-/** A log or part that came too late for its order, on its way to the managers. */
-export const lateEntryInput = z.object({
-  workOrderId: idField,
-  text: textField('The entry', 1, 2 * LIMITS.longText),
-});
-export type LateEntryInput = z.infer<typeof lateEntryInput>;
-
-const commaList = <T extends string>(
-  values: readonly [T, ...T[]],
-): z.ZodOptional<z.ZodType<T[], string>> =>
-  z
-    .string()
-    .transform(list => list.split(',').map(value => value.trim().toLowerCase()))
-    .pipe(z.array(z.enum(values)).max(20))
-    .optional();
-
-/** A day in the organization's time zone, or an exact time. Both ends are included. */
-const bound = z.union([dayField, instantField], 'Give a date, such as 2027-03-01.').optional();
-
-export const orderQuery = pageQuery
-  .extend({
-    status: commaList(STATUSES),
-    priority: commaList(PRIORITIES),
-    assetId: idField.optional(),
-    assigneeId: idField.optional(),
-    requesterId: idField.optional(),
-    from: bound,
-    to: bound,
-    q: searchParam,
-    overdue: flagParam.optional(),
-    stranded: flagParam.optional().describe('Active, with an assignee who cannot take work'),
-    sort: z.enum(ORDER_SORTS).default('newest'),
-    full: flagParam.optional().describe('Answer with whole orders'),
-  })
-  .refine(({from, to}) => runsForward({from: from?.slice(0, to?.length), to}), RANGE_BACKWARDS);
-export type OrderQuery = z.infer<typeof orderQuery>;
-export type OrderFilter = Partial<Omit<OrderQuery, 'limit' | 'cursor' | 'full'>>;

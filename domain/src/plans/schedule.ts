@@ -2,7 +2,7 @@ import {TZDate} from '@date-fns/tz';
 import Big from 'big.js';
 import {dayIn} from '../calendar';
 import {suggestedDue} from '../lifecycle';
-import type {Plan} from '../schemas/plantRecords';
+import type {Plan} from './schemas';
 
 export type Schedule = Pick<Plan, 'intervalDays' | 'nextDueAt' | 'intervalHours' | 'nextDueHours'>;
 

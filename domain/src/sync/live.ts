@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type {Order} from '../orders/schemas';
-import type {Asset, UserNotification} from '../schemas/plantRecords';
+import type {Asset} from '../assets/schemas';
+import type {UserNotification} from '../notifications/schemas';
 
 /** The first message on `/live`. A browser cannot set headers on a WebSocket, and URLs get logged. */
 export const liveHello = z.object({token: z.string().max(200)});

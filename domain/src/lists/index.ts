@@ -1,0 +1,3 @@
+export * from './orderFilter';
+export * from './schemas';
+export * from './search';
