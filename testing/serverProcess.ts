@@ -32,7 +32,7 @@ export interface ServerOptions {
 
 /** The server's settings, which a test's server never takes from the developer's own shell. */
 const SETTINGS =
-  /^(PORT|HOST|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|TLS_\w+|LOG_LEVEL|RATE_LIMIT)$/;
+  /^(PORT|HOST|DATA_DIR|DATABASE_URL|SMTP_URL|MAIL_FROM|NEW_ORGANIZATIONS|PUBLIC_URL|WEBHOOK_\w+|TLS_\w+|LOG_LEVEL|RATE_LIMIT)$/;
 
 export function repositoryRoot(from = process.cwd()): string {
   if (existsSync(join(from, 'server/build.mjs'))) {

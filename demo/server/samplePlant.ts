@@ -219,7 +219,7 @@ export async function fillSamplePlant(backend: Backend): Promise<void> {
           .set({...namedAs(name), orgId: org.id, role, hourlyRate})
           .where('id', '=', id)
           .execute();
-        return {id, role};
+        return {id, role, settings: org};
       },
     );
     return {orgId: org.id, cast: actors};

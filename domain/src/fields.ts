@@ -48,6 +48,9 @@ export function numberField(label: string, min: number, max: number, places: num
 
 export const priceField = (label: string): z.ZodNumber => numberField(label, 0, LIMITS.price, 4);
 
+/** A rate or an amount in a reply. */
+export const moneySchema = z.number().nullable().describe('Null for someone who may not see costs');
+
 const inEra = (iso: string): boolean => iso >= '1970' && iso < '2200';
 const OUT_OF_ERA = 'The date must be between 1970 and 2199.';
 

@@ -11,10 +11,10 @@ const sum = (amounts: Big[]): Big => amounts.reduce((all, one) => all.plus(one),
 
 /** Dividing once, after the sum, keeps three thirds of an hour a whole hour. */
 const exactLabour = (logs: Timed[]): Big =>
-  sum(logs.map(log => new Big(log.rateSnapshot).times(log.minutes))).div(60);
+  sum(logs.map(log => new Big(log.rateSnapshot ?? 0).times(log.minutes))).div(60);
 
 const exactParts = (parts: Counted[]): Big =>
-  sum(parts.map(part => new Big(part.unitCostSnapshot).times(part.quantity)));
+  sum(parts.map(part => new Big(part.unitCostSnapshot ?? 0).times(part.quantity)));
 
 export const logCost = (log: Timed): number => rounded(exactLabour([log]));
 

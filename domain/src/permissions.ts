@@ -1,60 +1,103 @@
+import type {PlantSettings, UserRecord} from './accounts';
 import type {OrderRow} from './orders/schemas';
-import type {UserRecord} from './accounts/schemas';
 import {isActive, isFinal, type PhotoKind} from './vocabulary';
 
-export type Actor = Pick<UserRecord, 'id' | 'role'>;
+/** A user, under the settings of their plant. */
+export interface Actor
+  extends Pick<UserRecord, 'id' | 'role'>, Partial<Pick<UserRecord, 'shared' | 'guest'>> {
+  settings: PlantSettings;
+}
 
-/** How a person stands to one order. `requester` is whoever raised it, whatever their role. */
-export type Standing = 'manager' | 'requester' | 'assignee';
+/**
+ * How a user stands to one order. `requester` is whoever raised it, whatever their role, and `taker`
+ * is someone to whom it is on offer.
+ */
+export type Standing = 'manager' | 'requester' | 'assignee' | 'taker';
 
-type People = Pick<OrderRow, 'requesterId' | 'assigneeIds'>;
-type Staffed = People & Pick<OrderRow, 'status'>;
+/** What decides who may see an order and act on it. */
+export type OrderAccess = Pick<
+  OrderRow,
+  'status' | 'requesterId' | 'assigneeIds' | 'source' | 'imported' | 'handedOver' | 'duplicateCount'
+>;
 
-export function stands(order: People, actor: Actor, ...any: readonly Standing[]): boolean {
+/** A plan's order and imported history name a manager as requester, who gains nothing by it. */
+export const wasReported = (order: Pick<OrderRow, 'source' | 'imported'>): boolean =>
+  order.source === 'request' && !order.imported;
+
+export const isOnOffer = (order: Pick<OrderRow, 'status' | 'handedOver'>): boolean =>
+  order.status === 'open' || order.handedOver;
+
+export const takesWork = ({role, settings}: Actor): boolean =>
+  role !== 'requester' && settings.techniciansTakeWork;
+
+export const seesCosts = ({role, settings}: Actor): boolean =>
+  role !== 'requester' || settings.requestersSeeCosts;
+
+export function stands(order: OrderAccess, actor: Actor, ...any: readonly Standing[]): boolean {
   const held: Record<Standing, boolean> = {
     manager: actor.role === 'manager',
-    requester: order.requesterId === actor.id,
+    requester: order.requesterId === actor.id && wasReported(order),
     assignee: actor.role !== 'requester' && order.assigneeIds.includes(actor.id),
+    taker: takesWork(actor) && isOnOffer(order),
   };
   return any.some(standing => held[standing]);
 }
 
-export const canTakeWork = (member: Pick<UserRecord, 'role' | 'active'>): boolean =>
-  member.active && member.role !== 'requester';
+export const canTakeWork = (user: Pick<UserRecord, 'role' | 'active'>): boolean =>
+  user.active && user.role !== 'requester';
 
-export const maySee = (order: People, actor: Actor): boolean =>
-  stands(order, actor, 'manager', 'requester', 'assignee');
+export const maySee = (order: OrderAccess, actor: Actor): boolean =>
+  stands(order, actor, 'manager', 'requester', 'assignee', 'taker');
 
-export const mayEditRequest = (order: Staffed, actor: Actor): boolean =>
+export const mayReadDuplicates = (order: OrderAccess, actor: Actor): boolean =>
+  stands(order, actor, 'manager', 'assignee', 'taker');
+
+export const mayEditRequest = (order: OrderAccess, actor: Actor): boolean =>
   isActive(order.status) && stands(order, actor, 'manager', 'requester');
 
-export const mayReassign = (order: Staffed, actor: Actor): boolean =>
+/** Its requester says that a machine runs only before work starts, and only for their own report. */
+export const maySetMachineDown = (order: OrderAccess, actor: Actor, down: boolean): boolean =>
+  mayAttend(order, actor) ||
+  (mayEditRequest(order, actor) &&
+    (down || (['open', 'assigned'].includes(order.status) && order.duplicateCount === 0)));
+
+/** Moving a request to another machine. */
+export const mayMove = (order: OrderAccess, actor: Actor): boolean =>
+  order.source === 'request' &&
+  ((stands(order, actor, 'manager') && !isFinal(order.status)) ||
+    mayAttend(order, actor) ||
+    (stands(order, actor, 'requester') &&
+      !actor.guest &&
+      order.status === 'open' &&
+      order.duplicateCount === 0));
+
+export const mayReassign = (order: OrderAccess, actor: Actor): boolean =>
   isActive(order.status) && stands(order, actor, 'manager');
 
 /** Verifying the machine and ticking the checklist. */
-export const mayAttend = (order: Staffed, actor: Actor): boolean =>
+export const mayAttend = (order: OrderAccess, actor: Actor): boolean =>
   isActive(order.status) && stands(order, actor, 'manager', 'assignee');
 
-export const mayComment = (order: Staffed, actor: Actor): boolean =>
+export const mayComment = (order: OrderAccess, actor: Actor): boolean =>
   !isFinal(order.status) && maySee(order, actor);
 
-export const entriesAreOpen = (order: Staffed, actor: Actor): boolean =>
+export const entriesAreOpen = (order: OrderAccess, actor: Actor): boolean =>
   order.status === 'in_progress' ||
   order.status === 'on_hold' ||
   (order.status === 'resolved' && actor.role === 'manager');
 
 /** Adding, changing or deleting a log or part that belongs to `ownerId`. */
-export const mayEditEntry = (order: Staffed, actor: Actor, ownerId = actor.id): boolean =>
+export const mayEditEntry = (order: OrderAccess, actor: Actor, ownerId = actor.id): boolean =>
   entriesAreOpen(order, actor) &&
   (stands(order, actor, 'manager') || (stands(order, actor, 'assignee') && ownerId === actor.id));
 
-export const suppliesPhotos = (order: People, actor: Actor, kind: PhotoKind): boolean =>
+export const suppliesPhotos = (order: OrderAccess, actor: Actor, kind: PhotoKind): boolean =>
   stands(order, actor, 'manager', kind === 'issue' ? 'requester' : 'assignee');
 
 export const mayReadMeter = (actor: Actor): boolean => actor.role !== 'requester';
 
 /** Whose time a person may log, the likeliest first: their own if the job is theirs. */
-export function loggableFor(order: People, actor: Actor): string[] {
+export function loggableFor(order: OrderAccess, actor: Actor): string[] {
   const others = actor.role === 'manager' ? order.assigneeIds.filter(id => id !== actor.id) : [];
   return stands(order, actor, 'assignee') ? [actor.id, ...others] : [...others, actor.id];
 }

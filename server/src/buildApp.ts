@@ -13,6 +13,7 @@ import {assetRoutes} from './features/assets/assetRoutes';
 import {liveRoutes} from './features/live/liveRoutes';
 import {socketPush} from './features/notifications/socketPush';
 import {notificationRoutes} from './features/notifications/notificationRoutes';
+import {orderListRoutes} from './features/orderLists/orderListRoutes';
 import {entryRoutes} from './features/orders/entryRoutes';
 import {orderRoutes} from './features/orders/orderRoutes';
 import {partRoutes} from './features/parts/partRoutes';
@@ -93,7 +94,8 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await app.register(assetRoutes);
   await app.register(partRoutes);
   await app.register(planRoutes);
-  await app.register(orderRoutes, {clock});
+  await app.register(orderListRoutes, {clock});
+  await app.register(orderRoutes);
   await app.register(entryRoutes);
   await app.register(photoRoutes, {
     root: options.photoDir,

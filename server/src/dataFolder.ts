@@ -1,11 +1,10 @@
 import {accessSync, constants, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Engine} from './db/engine';
-import {migrate} from './db/migrate';
+import {migrate} from './migrations/migrate';
 import {openPostgres} from './db/postgres';
 import {openSqlite} from './db/sqlite';
 import {type Settings, StartupError} from './settings';
-import {refillSearch} from './features/orderLists/refillSearch';
 
 export const databaseFileIn = (dataDir: string): string => join(dataDir, 'maintenance.sqlite');
 export const photoDirIn = (dataDir: string): string => join(dataDir, 'photos');
@@ -36,7 +35,7 @@ export async function openDatabase(
   let engine: Engine | undefined;
   try {
     engine = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(file);
-    await migrate(engine, refillSearch);
+    await migrate(engine);
     return engine;
   } catch (error) {
     await engine?.close();

@@ -18,6 +18,8 @@ const whole = (min: number, max: number): z.ZodType<number, string> => {
     .pipe(z.number().min(min, message).max(max, message));
 };
 
+const webAddress = z.url({protocol: /^https?$/, error: 'must start with http:// or https://'});
+
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
 const variables = z
@@ -36,6 +38,14 @@ const variables = z
       .url({protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587'})
       .optional(),
     MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+    NEW_ORGANIZATIONS: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['open', 'closed'], 'must be open or closed'))
+      .optional(),
+    PUBLIC_URL: webAddress.transform(url => new URL(url).origin).optional(),
+    WEBHOOK_URL: webAddress.optional(),
+    WEBHOOK_SECRET: z.string().optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
     LOG_LEVEL: z

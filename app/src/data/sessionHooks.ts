@@ -1,7 +1,8 @@
-import type {Organization, CurrentUser} from '@mmt/domain';
+import type {Actor, Organization, CurrentUser} from '@mmt/domain';
 import {createContext, useCallback, useContext} from 'react';
 import {useSelector} from 'react-redux';
 import {moneyText} from '@/format/numbers';
+import {currentActor} from '@/sync/lookups';
 import type {StoreState} from '@/sync/userStore';
 import type {UserSession} from '@/sync/UserSession';
 
@@ -25,11 +26,8 @@ export const useUserSession = (): UserSession => useSignedIn().session;
 
 export const useStoreSelector = useSelector.withTypes<StoreState>();
 
-export const useMe = (): CurrentUser =>
-  present(
-    useStoreSelector(state => state.profile.current?.user),
-    'a profile',
-  );
+export const useMe = (): CurrentUser & Actor =>
+  present(useStoreSelector(currentActor), 'a profile');
 
 export const useOrganization = (): Organization =>
   present(
@@ -39,8 +37,8 @@ export const useOrganization = (): Organization =>
 
 export const useOnline = (): boolean => useStoreSelector(state => state.connection.online);
 
-/** Writes an amount in the organization's currency. */
-export function useMoney(): (amount: number) => string {
+/** Writes an amount in the organization's currency, and a hidden one as nothing. */
+export function useMoney(): (amount: number | null) => string {
   const {currency} = useOrganization();
-  return useCallback(amount => moneyText(amount, currency), [currency]);
+  return useCallback(amount => (amount === null ? '' : moneyText(amount, currency)), [currency]);
 }

@@ -10,7 +10,15 @@ export interface HeldOrder {
   seenAt: number;
 }
 
-const NO_DETAIL = {checklist: [], events: [], activity: [], logs: [], parts: [], attachments: []};
+const NO_DETAIL = {
+  checklist: [],
+  duplicates: [],
+  events: [],
+  activity: [],
+  logs: [],
+  parts: [],
+  attachments: [],
+};
 
 function merged(held: HeldOrder | undefined, seen: OrderRow | Order, seenAt: number): HeldOrder {
   // Replies overtake each other only briefly. Long after, a lower version is a restored backup.

@@ -22,7 +22,7 @@ import {keptValues} from '@/redux/StorePersistor';
 import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
 import {copiesDropped, profileSeen} from '@/redux/profileSlice';
 import type {LiveEvent} from './LiveLink';
-import {queueOf} from './lookups';
+import {currentActor, queueOf} from './lookups';
 import type {UserStore} from './userStore';
 
 export type CachedTopic = LiveTopic | 'overview' | 'orders';
@@ -141,7 +141,7 @@ export class CacheSync {
 
   /** The orders that a person may need to work on without a connection, in full. */
   private async fetchOwnOrders(): Promise<void> {
-    const me = this.store.getState().profile.current?.user;
+    const me = currentActor(this.store.getState());
     if (!me) {
       return;
     }

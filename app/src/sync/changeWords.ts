@@ -11,6 +11,15 @@ export function changeTitle(change: Change): string {
       return 'Edit to the order';
     case 'status':
       return change.body.action ? LIFECYCLE[change.body.action].label : 'Change of status';
+    case 'seen':
+      return 'Seen';
+    case 'answer':
+      return 'On my way';
+    case 'take':
+    case 'handover':
+      return LIFECYCLE[change.type].label;
+    case 'duplicate':
+      return 'Marking as a duplicate';
     case 'verify':
       return `Verification of ${change.body.tag}`;
     case 'addLog':
@@ -34,7 +43,7 @@ export function changeTitle(change: Change): string {
     case 'photo':
       return 'Photo';
     case 'abandonPhoto':
-      return 'Withdrawal of a photo';
+      return 'Removal of a photo';
   }
 }
 

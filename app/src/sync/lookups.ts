@@ -1,4 +1,5 @@
 import {
+  DEFAULT_SETTINGS,
   type Asset,
   matchTag,
   type UserRecord,
@@ -56,3 +57,9 @@ export const assetScannedFor = (
   matchTag(text, key =>
     order && key === tagKey(order.asset.tag) ? {id: order.assetId, ...order.asset} : undefined,
   );
+
+/** The signed-in user, as the domain's rules take them. */
+export const currentActor = createSelector(
+  (state: StoreState) => state.profile.current,
+  profile => profile && {...profile.user, settings: {...DEFAULT_SETTINGS, ...profile.organization}},
+);

@@ -2,6 +2,7 @@ import {
   amendOrder,
   type Change,
   type ChangeContext,
+  DEFAULT_SETTINGS,
   notFound,
   type Order,
   raiseOrder,
@@ -12,7 +13,7 @@ import {shallowEqual} from 'react-redux';
 import {shelvedAsset} from '@/redux/assetsSlice';
 import {keptValues} from '@/redux/StorePersistor';
 import type {QueueEntry} from '@/redux/queueSlice';
-import {assetScannedFor, usersOf, queueOf} from './lookups';
+import {assetScannedFor, currentActor, usersOf, queueOf} from './lookups';
 import type {StoreState} from './userStore';
 
 /** An order as the screens show it: the server's last word with the queue replayed over it. */
@@ -31,10 +32,12 @@ function contextFor(
 ): ChangeContext {
   let made = 0;
   return {
-    actor: state.profile.current?.user ?? {id: '', role: 'requester'},
+    actor: currentActor(state) ?? {id: '', role: 'requester', settings: DEFAULT_SETTINGS},
     now,
     newId: () => `${id}-${made++}`,
-    person: personId => usersOf(state).get(personId),
+    user: userId => usersOf(state).get(userId),
+    asset: assetId => shelvedAsset(state.assets, assetId),
+    order: orderId => state.orders[orderId]?.order,
     part: partId => state.directory.parts?.find(part => part.id === partId),
     assetByTag: text => assetScannedFor(state, order, text),
   };

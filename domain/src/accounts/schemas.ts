@@ -1,11 +1,13 @@
 import * as z from 'zod';
+import {moneySchema} from '../fields';
 import {MUTABLE_KINDS} from '../notifications/kinds';
 import {ROLES} from '../vocabulary';
+import {plantSettingsSchema} from './settings';
 
 const id = z.string();
 const time = z.iso.datetime();
 
-export const organizationSchema = z.object({
+export const organizationSchema = plantSettingsSchema.extend({
   id,
   name: z.string(),
   currency: z.string(),
@@ -24,8 +26,10 @@ export const userSchema = userSummarySchema.extend({
   authId: id,
   email: z.string(),
   role: z.enum(ROLES),
-  hourlyRate: z.number(),
+  hourlyRate: moneySchema,
   active: z.boolean(),
+  shared: z.boolean().describe("A line's tablet, which several people use"),
+  guest: z.boolean().describe("Someone who came by a machine's poster"),
 });
 export type UserRecord = z.infer<typeof userSchema>;
 

@@ -33,7 +33,8 @@ export function monthsOf(from: string, to: string): {month: string; from: string
   return months;
 }
 
-export const toCents = (amount: number): number => new Big(amount).times(100).toNumber();
+export const toCents = (amount: number | null): number =>
+  new Big(amount ?? 0).times(100).toNumber();
 
 export const fromCents = (cents: number): number => cents / 100;
 

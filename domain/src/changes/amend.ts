@@ -2,7 +2,10 @@ import {maySee} from '../permissions';
 import {notFound} from '../errors';
 import type {Order} from '../orders/schemas';
 import type {Amendment, ChangeContext} from './change';
-import {addComment, editOrder, tickItem, verifyAsset} from './details';
+import {answerCall, handOver, markSeen, takeOrder} from './calls';
+import {markDuplicate} from './duplicates';
+import {editOrder} from './edit';
+import {addComment, tickItem, verifyAsset} from './details';
 import {OrderDraft} from './draft';
 import {addLog, deleteLog, editLog} from './logs';
 import {abandonPhoto, attachPhoto} from './photos';
@@ -15,6 +18,16 @@ function run(draft: OrderDraft, change: Amendment): void {
       return editOrder(draft, change.body);
     case 'status':
       return changeStatus(draft, change.body);
+    case 'seen':
+      return markSeen(draft);
+    case 'answer':
+      return answerCall(draft);
+    case 'take':
+      return takeOrder(draft);
+    case 'handover':
+      return handOver(draft, change.body);
+    case 'duplicate':
+      return markDuplicate(draft, change.body);
     case 'verify':
       return verifyAsset(draft, change.body);
     case 'addLog':
@@ -41,7 +54,7 @@ function run(draft: OrderDraft, change: Amendment): void {
 }
 
 /**
- * The order after a change, or a thrown Refusal. Whatever did not change keeps its identity: the
+ * The order after a change, or a thrown DomainError. Whatever did not change keeps its identity: the
  * order itself, its lists and their entries. `events` and `activity` only ever grow.
  */
 export function amendOrder(order: Order, change: Amendment, context: ChangeContext): Order {

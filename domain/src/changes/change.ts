@@ -1,5 +1,7 @@
 import type {
   CommentInput,
+  DuplicateInput,
+  HandoverInput,
   LogInput,
   LogPatch,
   OrderPatch,
@@ -10,6 +12,8 @@ import type {
   UsagePatch,
   VerifyInput,
 } from '../orders/inputs';
+import type {RateHistory} from '../accounts/rates';
+import type {OrderRow} from '../orders/schemas';
 import type {Actor} from '../permissions';
 import type {UserRecord, UserSummary} from '../accounts/schemas';
 import type {Asset} from '../assets/schemas';
@@ -31,6 +35,11 @@ export interface PhotoInput extends Timed {
 export type Amendment =
   | {type: 'edit'; body: OrderPatch}
   | {type: 'status'; body: StatusInput}
+  | {type: 'seen'; body: Timed}
+  | {type: 'answer'; body: Timed}
+  | {type: 'take'; body: Timed}
+  | {type: 'handover'; body: HandoverInput}
+  | {type: 'duplicate'; body: DuplicateInput}
   | {type: 'verify'; body: VerifyInput}
   | {type: 'addLog'; body: LogInput}
   | {type: 'editLog'; entryId: string; body: LogPatch}
@@ -45,14 +54,20 @@ export type Amendment =
 
 export type Change = {type: 'raise'; body: RaiseInput} | Amendment;
 
+export type RaisedOn = Pick<Asset, 'id' | 'orgId' | 'name' | 'tag' | 'location' | 'status'>;
+
 /** What the rules need to know beyond the order. The server and each device supply their own. */
 export interface ChangeContext {
   actor: Actor;
   /** When the change arrives. */
   now: string;
+  /** The change starts no call. */
+  quiet?: boolean;
   newId(): string;
   /** A device that is not a manager's knows only names. */
-  person(id: string): UserSummary | UserRecord | undefined;
+  user(id: string): UserSummary | (UserRecord & RateHistory) | undefined;
+  asset(id: string): RaisedOn | undefined;
+  order(id: string): OrderRow | undefined;
   part(id: string): Part | undefined;
   assetByTag(text: string): Pick<Asset, 'id' | 'name' | 'tag'> | undefined;
 }

@@ -1,14 +1,23 @@
+import {rateAt} from '../accounts/rates';
 import {LIMITS} from '../limits';
 import {forbidden, unmet} from '../errors';
 import type {LogInput, LogPatch} from '../orders/inputs';
-import type {WorkLog} from '../orders/schemas';
+import type {Order, WorkLog} from '../orders/schemas';
 import type {OrderDraft} from './draft';
 import {assertEditable, findEntry, replacing, withEntry} from './entries';
 
-function rateOf(draft: OrderDraft, userId: string): number {
-  const person = draft.context.person(userId);
-  return person && 'hourlyRate' in person ? person.hourlyRate : 0;
+function rateOf(draft: OrderDraft, userId: string, at: string): number {
+  const user = draft.context.user(userId);
+  return user && 'hourlyRate' in user ? rateAt(user, at) : 0;
 }
+
+const wasAssigned = ({assigneeIds, activity}: Order, userId: string): boolean =>
+  assigneeIds.includes(userId) ||
+  activity.some(({detail, byUserId}) =>
+    detail.kind === 'assignees'
+      ? detail.ids.includes(userId)
+      : detail.kind === 'taken' && byUserId === userId,
+  );
 
 function save(
   draft: OrderDraft,
@@ -34,7 +43,8 @@ export function addLog(draft: OrderDraft, input: LogInput): void {
   const {order, context} = draft;
   const {technicianId = context.actor.id} = input;
   assertEditable(draft, technicianId);
-  if (technicianId !== context.actor.id && !order.assigneeIds.includes(technicianId)) {
+  const worked = input.lateEntry ? context.user(technicianId) : wasAssigned(order, technicianId);
+  if (technicianId !== context.actor.id && !worked) {
     throw unmet('technicianId', 'Time can be logged only for an assignee.');
   }
   const log: WorkLog = {
@@ -42,7 +52,7 @@ export function addLog(draft: OrderDraft, input: LogInput): void {
     workOrderId: order.id,
     technicianId,
     minutes: input.minutes,
-    rateSnapshot: rateOf(draft, technicianId),
+    rateSnapshot: rateOf(draft, technicianId, draft.at),
     note: input.note ?? null,
     loggedAt: draft.at,
   };
@@ -58,7 +68,9 @@ export function editLog(draft: OrderDraft, id: string, patch: LogPatch): void {
     throw unmet('rerate', 'Only a work log at rate 0 can be re-rated.');
   }
   const {minutes = log.minutes, note = log.note} = patch;
-  const rateSnapshot = patch.rerate ? rateOf(draft, log.technicianId) : log.rateSnapshot;
+  const rateSnapshot = patch.rerate
+    ? rateOf(draft, log.technicianId, draft.context.now)
+    : log.rateSnapshot;
   if (minutes !== log.minutes || note !== log.note || rateSnapshot !== log.rateSnapshot) {
     const next = {...log, minutes, note, rateSnapshot};
     save(draft, replacing(draft.order.logs, log, next), log, next);

@@ -46,7 +46,10 @@ export function attachPhoto(draft: OrderDraft, {id, kind, stored}: PhotoInput): 
   if (!announced && isFinal(draft.order.status)) {
     throw draft.overtaken();
   }
-  if (announced?.uploadState === 'failed') {
+  const removed = draft.order.activity.some(
+    ({detail}) => detail.kind === 'photoRemoved' && detail.photoId === id,
+  );
+  if (removed || announced?.uploadState === 'failed') {
     throw notAllowed('This photo was given up.');
   }
   if (announced && announced.kind !== kind) {
@@ -68,7 +71,7 @@ export function attachPhoto(draft: OrderDraft, {id, kind, stored}: PhotoInput): 
   }
 }
 
-/** Says that an announced photo will never come, which frees its place. */
+/** Removes a photo, or says that an announced one will never come. Either frees its place. */
 export function abandonPhoto(draft: OrderDraft, id: string): void {
   const {order, context} = draft;
   if (isFinal(order.status)) {
@@ -76,11 +79,14 @@ export function abandonPhoto(draft: OrderDraft, id: string): void {
   }
   const photo = findEntry(order.attachments, id, 'photo');
   if (photo.addedById !== context.actor.id && context.actor.role !== 'manager') {
-    throw forbidden('Only whoever announced a photo, or a manager, can give it up.');
+    throw forbidden('Only whoever sent a photo, or a manager, can remove it.');
   }
   if (photo.uploadState === 'pending') {
     draft.set({
       attachments: replacing(order.attachments, photo, {...photo, uploadState: 'failed'}),
     });
+  } else if (photo.uploadState === 'uploaded') {
+    draft.set({attachments: replacing(order.attachments, photo, null)});
+    draft.record({kind: 'photoRemoved', photoId: id});
   }
 }

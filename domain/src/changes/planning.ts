@@ -1,41 +1,76 @@
 import {canTakeWork} from '../permissions';
-import {notAllowed, unmet} from '../errors';
-import type {OrderPatch} from '../orders/inputs';
+import {type DomainError, notAllowed, unmet} from '../errors';
+import type {PlanningInput} from '../orders/inputs';
+import {PRIORITIES, type Priority} from '../vocabulary';
 import type {OrderDraft} from './draft';
 
 function checkAssignee(draft: OrderDraft, id: string): void {
-  const person = draft.context.person(id);
-  if (!person || !('role' in person)) {
+  const user = draft.context.user(id);
+  if (!user || !('role' in user)) {
     throw unmet('assigneeIds', 'This person is not in your organization.');
   }
-  if (!canTakeWork(person)) {
-    const why = person.active ? 'is a requester' : 'is deactivated';
-    throw unmet('assigneeIds', `${person.name} ${why} and cannot be assigned.`);
+  if (!canTakeWork(user)) {
+    const why = user.active ? 'is a requester' : 'is deactivated';
+    throw unmet('assigneeIds', `${user.name} ${why} and cannot be assigned.`);
   }
 }
 
 const sameCrew = (one: string[], other: string[]): boolean =>
   one.every(id => other.includes(id)) && other.every(id => one.includes(id));
 
-/** Refuses a reassignment that would undo one which its author had not seen. */
-export function assertKnownAssignees(
-  draft: OrderDraft,
-  {assigneeIds, replaces}: Pick<OrderPatch, 'assigneeIds' | 'replaces'>,
-): void {
-  const {assigneeIds: crew, activity} = draft.order;
-  if (assigneeIds && replaces && !sameCrew(replaces, crew) && !sameCrew(assigneeIds, crew)) {
-    const last = activity.filter(entry => entry.detail.kind === 'assignees').at(-1);
-    const names = crew.map(id => draft.nameOf(id)).join(' and ') || 'no one';
-    throw notAllowed(`Already reassigned to ${names} by ${draft.nameOf(last?.byUserId)}.`);
+/** The refusal for a change made without knowing who has the order now. */
+export function reassigned(draft: OrderDraft): DomainError {
+  const names = draft.order.assigneeIds.map(id => draft.nameOf(id)).join(' and ') || 'no one';
+  const last = draft.last('assignees', 'taken');
+  return notAllowed(
+    last?.detail.kind === 'taken'
+      ? `Already taken by ${names}.`
+      : `Already reassigned to ${names} by ${draft.nameOf(last?.byUserId)}.`,
+  );
+}
+
+/** Whether writing `wanted` would undo a `present` value that is not the `known` one. */
+const undoes = <T>(
+  present: T,
+  known?: T,
+  wanted?: T,
+  same: (a: T, b: T) => boolean = Object.is,
+): boolean =>
+  known !== undefined && wanted !== undefined && !same(known, present) && !same(wanted, present);
+
+function assertUndoesNothing(draft: OrderDraft, input: PlanningInput): void {
+  const {assigneeIds, priority, dueAt} = draft.order;
+  const author = (kind: 'priority' | 'due'): string => draft.nameOf(draft.last(kind)?.byUserId);
+  if (undoes(assigneeIds, input.replaces, input.assigneeIds, sameCrew)) {
+    throw reassigned(draft);
+  }
+  if (undoes(priority, input.replacesPriority, input.priority)) {
+    throw notAllowed(`${author('priority')} has made its priority ${priority} in the meantime.`);
+  }
+  if (undoes(dueAt, input.replacesDueAt, input.dueAt)) {
+    throw notAllowed(`${author('due')} has changed its due date in the meantime.`);
+  }
+}
+
+function setPriority(draft: OrderDraft, to: Priority): void {
+  const from = draft.order.priority;
+  if (to !== from) {
+    draft.set({priority: to});
+    draft.record({kind: 'priority', from, to});
+  }
+}
+
+export function raisePriority(draft: OrderDraft, least: Priority): void {
+  if (PRIORITIES.indexOf(least) > PRIORITIES.indexOf(draft.order.priority)) {
+    setPriority(draft, least);
   }
 }
 
 /** Sets who does the work, how urgently and by when. What is left out stays. */
-export function replan(
-  draft: OrderDraft,
-  {assigneeIds, priority, dueAt}: Pick<OrderPatch, 'assigneeIds' | 'priority' | 'dueAt'>,
-): void {
+export function replan(draft: OrderDraft, input: PlanningInput): void {
+  const {assigneeIds, priority, dueAt} = input;
   const before = draft.order;
+  assertUndoesNothing(draft, input);
   if (assigneeIds) {
     const ids = [...new Set(assigneeIds)];
     if (ids.length === 0 && before.status !== 'open') {
@@ -43,13 +78,15 @@ export function replan(
     }
     ids.forEach(id => checkAssignee(draft, id));
     if (!sameCrew(ids, before.assigneeIds)) {
-      draft.set({assigneeIds: ids});
+      draft.set({assigneeIds: ids, handedOver: false});
       draft.record({kind: 'assignees', ids});
     }
   }
-  if (priority && priority !== before.priority) {
-    draft.set({priority});
-    draft.record({kind: 'priority', from: before.priority, to: priority});
+  if (priority) {
+    setPriority(draft, priority);
+  }
+  if (priority && !before.prioritySet) {
+    draft.set({prioritySet: true});
   }
   if (dueAt !== undefined && dueAt !== before.dueAt) {
     draft.set({dueAt});

@@ -1,2 +1,4 @@
 export * from './inputs';
 export * from './schemas';
+export * from './calls';
+export * from './progress';

@@ -21,6 +21,9 @@ const note = optionalTextField('The note', LIMITS.longText);
 const assigneeIds = z.array(idField).max(LIMITS.assignees).optional();
 const priority = z.enum(PRIORITIES, 'Choose a priority.').optional();
 const dueAt = instantField.nullish();
+const reason = optionalTextField('The reason', LIMITS.reason);
+const reporterName = optionalTextField('Your name', LIMITS.name).describe('On a shared tablet');
+const assetId = z.string('Choose the machine.').min(1, 'Choose the machine.').pipe(idField);
 const photoIds = z
   .array(idField)
   .max(LIMITS.photosPerKind, `At most ${LIMITS.photosPerKind} photos can be added.`)
@@ -32,47 +35,68 @@ const partName = textField('Part name', 1, LIMITS.name).optional();
 
 export const raiseInput = timedInput.extend({
   id: idField.optional(),
-  assetId: z.string('Choose the machine.').min(1, 'Choose the machine.').pipe(idField),
+  assetId,
   title,
   description,
   category,
   machineDown: z.boolean(),
   photoIds,
+  reporterName,
+  followsId: idField.optional(),
 });
 export type RaiseInput = z.infer<typeof raiseInput>;
 
-export const orderPatch = timedInput
+/** Who does the work, how urgently and by when, each beside the value that the sender knows of. */
+const planningInput = timedInput.extend({
+  assigneeIds,
+  replaces: assigneeIds.describe('The assignees that the sender knows of'),
+  priority,
+  replacesPriority: priority,
+  dueAt,
+  replacesDueAt: dueAt,
+});
+export type PlanningInput = z.infer<typeof planningInput>;
+
+export const orderPatch = planningInput
   .extend({
     title: title.optional(),
     description,
     category: category.optional(),
     machineDown: z.boolean().optional(),
-    assigneeIds,
-    replaces: assigneeIds.describe('The assignees that the sender knows of'),
-    priority,
-    dueAt,
+    assetId: assetId.optional(),
   })
   .strict();
 export type OrderPatch = z.infer<typeof orderPatch>;
 
-export const statusInput = timedInput.extend({
+export const statusInput = planningInput.extend({
+  id: idField.optional().describe('For the status event'),
   to: z.enum(STATUSES),
   action: z.enum(ACTIONS).optional(),
   reopens: z.int().min(0).optional(),
+  holdId: idField.optional().describe('The hold that a Resume lifts'),
+  crew: assigneeIds.describe('The assignees for whom a manager resumes or resolves'),
   note,
-  assigneeIds,
-  priority,
-  dueAt,
   photoIds,
 });
 export type StatusInput = z.infer<typeof statusInput>;
 
-export const verifyInput = timedInput.extend({tag: tagField, method: z.enum(VERIFY_METHODS)});
+export const handoverInput = timedInput.extend({id: idField.optional(), note});
+export type HandoverInput = z.infer<typeof handoverInput>;
+
+export const duplicateInput = timedInput.extend({ofId: idField});
+export type DuplicateInput = z.infer<typeof duplicateInput>;
+
+export const verifyInput = timedInput.extend({
+  tag: tagField,
+  method: z.enum(VERIFY_METHODS),
+  reason,
+});
 export type VerifyInput = z.infer<typeof verifyInput>;
 
 export const logInput = timedInput.extend({
   id: idField.optional(),
-  technicianId: idField.optional().describe('A manager may log for an assignee'),
+  technicianId: idField.optional().describe('A manager may log for an assignee, past or present'),
+  lateEntry: z.boolean().optional().describe('It was sent to a manager, by whoever in the plant'),
   minutes,
   note,
 });
@@ -100,8 +124,13 @@ export type UsagePatch = z.infer<typeof usagePatch>;
 export const commentInput = timedInput.extend({
   id: idField.optional(),
   text: textField('The comment', 1, LIMITS.longText),
+  reporterName,
 });
 export type CommentInput = z.infer<typeof commentInput>;
 
-export const tickInput = timedInput.extend({index: z.int().min(0), done: z.boolean()});
+export const tickInput = timedInput.extend({
+  index: z.int().min(0),
+  done: z.boolean(),
+  reason: reason.describe('Skips an item that is not done'),
+});
 export type TickInput = z.infer<typeof tickInput>;

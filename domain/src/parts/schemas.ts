@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {optionalTextField, priceField, textField} from '../fields';
+import {moneySchema, optionalTextField, priceField, textField} from '../fields';
 import {LIMITS} from '../limits';
 
 const id = z.string();
@@ -11,7 +11,7 @@ export const partSchema = z.object({
   name: z.string(),
   partNumber: z.string().nullable(),
   unit: z.string(),
-  unitCost: z.number(),
+  unitCost: moneySchema,
   deleted: z.boolean(),
 });
 export type Part = z.infer<typeof partSchema>;

@@ -1,4 +1,4 @@
-import {type UserNotification, notFound} from '@mmt/domain';
+import {DEFAULT_SETTINGS, notFound, type PlantSettings, type UserNotification} from '@mmt/domain';
 import {scopeToOrg} from './scopeToOrg';
 import {dialectOf} from './dialects';
 import type {Engine} from './engine';
@@ -6,13 +6,26 @@ import {prepared, preparedWrite} from './prepared';
 import type {Signal} from './signals';
 import type {OrgDb, Row, UnscopedDb} from './tables';
 
-export type OrgFacts = Pick<Row<'organizations'>, 'orgId' | 'slot' | 'timeZone'>;
+export interface OrgFacts extends Pick<Row<'organizations'>, 'orgId' | 'slot' | 'timeZone'> {
+  settings: PlantSettings;
+}
+
+export const toOrgFacts = (row: Pick<Row<'organizations'>, keyof OrgFacts>): OrgFacts => ({
+  orgId: row.orgId,
+  slot: row.slot,
+  timeZone: row.timeZone,
+  settings: {...DEFAULT_SETTINGS, ...JSON.parse(row.settings)},
+});
+
+export async function allOrgs(db: UnscopedDb): Promise<OrgFacts[]> {
+  return (await db.selectFrom('organizations').selectAll().execute()).map(toOrgFacts);
+}
 
 /** One organization's data, inside one transaction. */
 export interface OrgContext extends OrgFacts {
   db: OrgDb;
   /** Those whom `usersById` has read in this transaction, as they were then. */
-  people: Map<string, Row<'users'>>;
+  users: Map<string, Row<'users'>>;
 }
 
 export interface PushMessage {
@@ -46,18 +59,24 @@ export interface Backend {
   push: PushGateway;
 }
 
+export const orgContext = (db: UnscopedDb, facts: OrgFacts): OrgContext => ({
+  ...facts,
+  db: scopeToOrg(db, facts.orgId),
+  users: new Map(),
+});
+
 export function readOrg<T>(
   engine: Engine,
   facts: OrgFacts,
   work: (org: OrgContext) => Promise<T>,
 ): Promise<T> {
-  return engine.read(db => work({...facts, db: scopeToOrg(db, facts.orgId), people: new Map()}));
+  return engine.read(db => work(orgContext(db, facts)));
 }
 
 const lockedRow = prepared((db: UnscopedDb, orgId: string) =>
   db
     .selectFrom('organizations')
-    .select(['slot', 'timeZone', 'lastNumber', 'assetRevision'])
+    .select(['orgId', 'slot', 'timeZone', 'settings', 'lastNumber', 'assetRevision'])
     .where('orgId', '=', orgId)
     .modifyEnd(dialectOf(db).rowLock),
 );
@@ -71,8 +90,8 @@ export async function lockOrg(
   if (!row) {
     throw notFound('organization');
   }
-  const {slot, timeZone, ...counters} = row;
-  return {orgId, slot, timeZone, counters};
+  const {lastNumber, assetRevision} = row;
+  return {...toOrgFacts(row), counters: {lastNumber, assetRevision}};
 }
 
 /** `look` may only read. Its queries follow the lock at once, and `work` gets what they found. */
@@ -80,11 +99,11 @@ export async function writeOrg<T, Found>(
   {engine, clock, push}: Backend,
   orgId: string,
   work: (org: OrgWrite, whole: UnscopedDb, found: Found) => Promise<T>,
-  look?: (org: Pick<OrgContext, 'db' | 'people'>, whole: UnscopedDb) => Promise<Found>,
+  look?: (org: Pick<OrgContext, 'db' | 'users'>, whole: UnscopedDb) => Promise<Found>,
 ): Promise<T> {
   const pushes: PushMessage[] = [];
   const result = await engine.write(async (whole, signals) => {
-    const view = {db: scopeToOrg(whole, orgId), people: new Map()};
+    const view = {db: scopeToOrg(whole, orgId), users: new Map()};
     const [facts, found] = await Promise.all([lockOrg(whole, orgId), look?.(view, whole)]);
     const now = clock().toISOString();
     return work({...facts, ...view, now, signals, pushes}, whole, found as Found);

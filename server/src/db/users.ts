@@ -1,8 +1,14 @@
+import type {Actor, PlantSettings} from '@mmt/domain';
 import type {OrgContext} from './orgContext';
 import {prepared} from './prepared';
 import type {OrgDb, Row} from './tables';
 
 export type UsersById = ReadonlyMap<string, Row<'users'>>;
+
+export const toActor = (
+  {id, role, shared, guest}: Pick<Row<'users'>, 'id' | 'role' | 'shared' | 'guest'>,
+  settings: PlantSettings,
+): Actor => ({id, role, shared: shared === 1, guest: guest === 1, settings});
 
 const rowsById = prepared((db: OrgDb, ids: string[]) =>
   db.selectFrom('users').selectAll().where('id', 'in', ids),
@@ -13,11 +19,11 @@ const rowsById = prepared((db: OrgDb, ids: string[]) =>
  * show a change that it has made to them since.
  */
 export async function usersById(
-  {db, people}: Pick<OrgContext, 'db' | 'people'>,
+  {db, users}: Pick<OrgContext, 'db' | 'users'>,
   ids: Iterable<string>,
 ): Promise<UsersById> {
-  const unread = [...new Set(ids)].filter(id => !people.has(id));
+  const unread = [...new Set(ids)].filter(id => !users.has(id));
   const rows = unread.length > 0 ? await rowsById(db, unread) : [];
-  rows.forEach(row => people.set(row.id, row));
-  return people;
+  rows.forEach(row => users.set(row.id, row));
+  return users;
 }

@@ -1,6 +1,6 @@
 import {type Actor, forbidden, DomainError} from '@mmt/domain';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import {type UsersById, usersById} from '@/db/users';
+import {toActor, type UsersById, usersById} from '@/db/users';
 import {
   type Backend,
   type OrgContext,
@@ -53,19 +53,23 @@ export function orgOf(request: FastifyRequest): OrgFacts {
 const accessOf = (request: FastifyRequest): Access =>
   request.is404 ? 'public' : (request.routeOptions.config.access ?? 'member');
 
-function assertRole(request: FastifyRequest, {role}: Actor): void {
+function assertRole(request: FastifyRequest, {role}: Pick<Actor, 'role'>): void {
   if (accessOf(request) === 'manager' && role !== 'manager') {
     throw forbidden('Only a manager can do this.');
   }
 }
 
 /** The caller as they are now that the write has its turn, which may be after losing a role. */
-function actorNow(request: FastifyRequest, actor: Row<'users'> | undefined): Actor {
+function actorNow(
+  request: FastifyRequest,
+  {settings}: OrgFacts,
+  actor: Row<'users'> | undefined,
+): Actor {
   if (!actor?.active) {
     throw actor ? deactivated() : noOrganization();
   }
   assertRole(request, actor);
-  return {id: actor.id, role: actor.role};
+  return toActor(actor, settings);
 }
 
 /** Guards every route of `app`, and gives routes their only way to the database. */
@@ -117,7 +121,7 @@ export function guardRoutes(app: FastifyInstance, backend: Backend): void {
           {db, now: org.now, first},
           idempotencyKey,
           () => this.statusCode,
-          () => work(org, actorNow(request, people.get(caller.id))),
+          () => work(org, actorNow(request, org, people.get(caller.id))),
         ),
       (org, db) => Promise.all([findStoredReply(db, idempotencyKey), usersById(org, [caller.id])]),
     );

@@ -1,8 +1,9 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {type Actor, DAY_MS, HOUR_MS, DomainError} from '@mmt/domain';
-import type {AccountWrite, Backend, OrgFacts} from '@/db/orgContext';
+import {type Actor, DAY_MS, DEFAULT_SETTINGS, HOUR_MS, DomainError} from '@mmt/domain';
+import {type AccountWrite, type Backend, type OrgFacts, toOrgFacts} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
 import type {UnscopedDb} from '@/db/tables';
+import {toActor} from '@/db/users';
 import {StoredReply} from './idempotency';
 
 const IDLE_MS = 30 * DAY_MS;
@@ -39,7 +40,8 @@ const holdersOf = prepared((db: UnscopedDb, tokenHash: string, key?: string) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('organizations', 'organizations.orgId', 'users.orgId')
-    .select(['usedAt', 'id', 'role', 'active', 'users.orgId', 'slot', 'timeZone'])
+    .select(['usedAt', 'id', 'role', 'active', 'shared', 'guest'])
+    .select(['users.orgId', 'slot', 'timeZone', 'settings'])
     .$if(key !== undefined, query =>
       query
         .leftJoin('answers', join =>
@@ -81,8 +83,10 @@ export async function identify(
   if (row.status) {
     throw new StoredReply(row.status, row.body ?? null);
   }
-  const {id, role, orgId, slot, timeZone} = row;
-  return {id, role, tokenHash, org: orgId && slot && timeZone ? {orgId, slot, timeZone} : null};
+  const {orgId, slot, timeZone, settings} = row;
+  const org =
+    orgId && slot && timeZone && settings ? toOrgFacts({orgId, slot, timeZone, settings}) : null;
+  return {...toActor(row, org?.settings ?? DEFAULT_SETTINGS), tokenHash, org};
 }
 
 export async function forgetIdleSessions(db: UnscopedDb, now: Date): Promise<void> {

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import {problemSchema, DomainError, SERVER_HEADER} from '@mmt/domain';
+import {problemSchema, redactFor, DomainError, SERVER_HEADER} from '@mmt/domain';
 import type {FastifyInstance} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import type * as z from 'zod';
@@ -92,9 +92,15 @@ export async function applySchemas(app: FastifyInstance): Promise<void> {
       return {error: error as DomainError};
     }
   });
-  // Replies are built field by field from typed rows. Their schemas describe and type them, and
-  // checking each one again would cost more than the query did.
-  app.setSerializerCompiler(() => data => JSON.stringify(data));
+  // Parsing a reply leaves only its schema's fields in it.
+  app.setSerializerCompiler<z.ZodType>(
+    ({schema}) =>
+      data =>
+        JSON.stringify(schema.parse(data)),
+  );
+  app.addHook('preSerialization', async ({caller}, _reply, payload) =>
+    caller ? redactFor(caller, payload) : payload,
+  );
 
   await app.register(swagger, {
     openapi: {

@@ -8,6 +8,11 @@ export const filterParams = (filter: OrderFilter): Record<string, string | undef
 const ROUTES: Record<Exclude<Change['type'], 'raise'>, [method: string, path: string]> = {
   edit: ['PATCH', ''],
   status: ['POST', '/status'],
+  seen: ['POST', '/seen'],
+  answer: ['POST', '/answer'],
+  take: ['POST', '/take'],
+  handover: ['POST', '/handover'],
+  duplicate: ['POST', '/duplicate'],
   verify: ['POST', '/verify'],
   addLog: ['POST', '/logs'],
   editLog: ['PATCH', '/logs'],

@@ -2,6 +2,7 @@ import {
   canTakeWork,
   DUE_HOURS,
   isActive,
+  DEFAULT_SETTINGS,
   missingFor,
   type OrderPatch,
   orderPatch,
@@ -51,7 +52,7 @@ function AssignForm({order}: {order: ShownOrder}): ReactElement {
       dueAt: opened.dueAt,
     },
     schema: orderPatch,
-    check: ({assigneeIds}) => missingFor('assign', opened, {assigneeIds}),
+    check: ({assigneeIds}) => missingFor('assign', opened, {assigneeIds}, DEFAULT_SETTINGS),
     async onSubmit(plan) {
       const changed = changedFields(plan, opened);
       if (first) {

@@ -60,7 +60,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
   const logged = order.logs.length > 0;
   const late = gone || order.status !== 'in_progress';
   const timing = useTimer().timer?.orderId === order.id;
-  const noLog = late ? undefined : missingFor('resolve', order, {}).logs;
+  const noLog = late ? undefined : missingFor('resolve', order, {}, me.settings).logs;
 
   const resolved = useRef(false);
   const form = useForm({
@@ -74,7 +74,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
     schema: resolveInput,
     toInput: values => ({...values, minutes: typedValue(values.minutes)}),
     check: ({note, minutes}) => ({
-      ...(!late && missingFor('resolve', order, {note})),
+      ...(!late && missingFor('resolve', order, {note}, me.settings)),
       logs: undefined,
       ...(noLog && minutes.trim() === '' && {minutes: 'Enter the minutes worked.'}),
       ...(timing && {minutes: 'Stop your timer first, so that its time is counted.'}),

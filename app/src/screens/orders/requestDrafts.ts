@@ -23,7 +23,13 @@ export function raisedAs(state: StoreState, id: string): Partial<RaiseInput> | u
   if (change?.type === 'raise') {
     return change.body;
   }
-  return order && {...order, photoIds: order.attachments.map(photo => photo.id)};
+  return (
+    order && {
+      ...order,
+      followsId: order.followsId ?? undefined,
+      photoIds: order.attachments.map(photo => photo.id),
+    }
+  );
 }
 
 /** The latest draft, but never one about another machine than the one that is being reported. */

@@ -24,7 +24,7 @@ export interface Moment {
 
 interface Wording {
   nameOf(id: string): string;
-  money(amount: number): string;
+  money(amount: number | null): string;
 }
 
 const DEEDS: Record<Action, string> = {
@@ -88,6 +88,18 @@ function deedOf(detail: ActivityDetail, byUserId: string, {nameOf, money}: Wordi
       return `${detail.done ? 'ticked' : 'unticked'} “${detail.item}”`;
     case 'comment':
       return 'commented';
+    case 'answered':
+      return 'said “On my way”';
+    case 'taken':
+      return 'took the job';
+    case 'handedOver':
+      return 'handed it over';
+    case 'moved':
+      return `moved it from ${detail.from.name} to ${detail.to.name}`;
+    case 'duplicateAdded':
+      return `marked #${detail.number} as its duplicate`;
+    case 'photoRemoved':
+      return 'removed a photo';
   }
 }
 

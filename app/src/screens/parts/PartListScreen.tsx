@@ -16,7 +16,7 @@ import {useMoney} from '@/data/sessionHooks';
 import {counted} from '@/format/words';
 import {CatalogueSheet} from './components/CatalogueSheet';
 
-const columnsWith = (money: (amount: number) => string): TableColumn<Part>[] => [
+const columnsWith = (money: (amount: number | null) => string): TableColumn<Part>[] => [
   {title: 'Name', flex: 5, cell: ({name}) => <AppText numberOfLines={2}>{name}</AppText>},
   {title: 'Part number', flex: 3, cell: part => part.partNumber},
   {title: 'Unit', flex: 2, cell: part => part.unit},

@@ -1,5 +1,11 @@
 import {randomBytes} from 'node:crypto';
-import {notFound, type Organization, type OrganizationInput, DomainError} from '@mmt/domain';
+import {
+  DEFAULT_SETTINGS,
+  notFound,
+  type Organization,
+  type OrganizationInput,
+  DomainError,
+} from '@mmt/domain';
 import {scopeToOrg} from '@/db/scopeToOrg';
 import {type AccountWrite, lockOrg} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
@@ -45,7 +51,7 @@ export async function foundOrganization(
     .values({...facts, orgId, slot: (slot ?? 0) + 1, lastNumber: 0, assetRevision: 0})
     .execute();
   await move(write, user, {orgId, role: 'manager', hourlyRate: 0});
-  return {id: orgId, ...facts};
+  return {id: orgId, ...facts, ...DEFAULT_SETTINGS};
 }
 
 export async function acceptInvite(write: AccountWrite, userId: string, id: string): Promise<void> {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Profile} from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
-import type {AccountWrite} from '@/db/orgContext';
+import {type AccountWrite, toOrgFacts} from '@/db/orgContext';
 import type {Row, UnscopedDb} from '@/db/tables';
 import {toCurrentUser} from '@/features/users/userRows';
 
@@ -52,10 +52,12 @@ export async function profileOf(db: UnscopedDb, userId: string): Promise<Profile
   if (!user.orgId) {
     return {user, organization: null, invites: await invitesFor(db, user.email)};
   }
-  const organization = await db
+  const row = await db
     .selectFrom('organizations')
-    .select(['orgId as id', 'name', 'currency', 'timeZone', 'createdAt'])
+    .selectAll()
     .where('orgId', '=', user.orgId)
     .executeTakeFirstOrThrow();
+  const {orgId: id, name, currency, timeZone, createdAt} = row;
+  const organization = {id, name, currency, timeZone, createdAt, ...toOrgFacts(row).settings};
   return {user, organization, invites: []};
 }

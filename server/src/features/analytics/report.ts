@@ -13,7 +13,7 @@ import {
 } from '@mmt/domain';
 import {type Expression, sql, type SqlBool} from 'kysely';
 import type {OrgContext} from '@/db/orgContext';
-import {type PeriodTally, dayTallyOf} from '@/features/orders/orderTallies';
+import {type PeriodTally, dayTallyOf} from './tallies';
 
 const AMOUNTS = ['count', 'cents', 'resolved', 'resolutionMinutes'] as const;
 type Amount = (typeof AMOUNTS)[number];

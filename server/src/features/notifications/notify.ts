@@ -6,7 +6,7 @@ import {
   notificationsFor,
   type Order,
 } from '@mmt/domain';
-import {usersById} from '@/db/users';
+import {toActor, usersById} from '@/db/users';
 import type {OrgWrite} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
 import type {OrgDb, Row} from '@/db/tables';
@@ -51,7 +51,7 @@ async function deliver(
     if (
       !person?.active ||
       JSON.parse(person.mutedNotices).includes(kind) ||
-      (entitled && !maySee(entitled, person))
+      (entitled && !maySee(entitled, toActor(person, org.settings)))
     ) {
       continue;
     }

@@ -53,6 +53,7 @@ export function toOrder(row: WholeOrder): Order {
   // Adding to the row is many times quicker than spreading it into a second copy.
   return Object.assign(toOrderRow(row), {
     checklist: JSON.parse(row.checklist),
+    duplicates: JSON.parse(row.duplicates),
     events: JSON.parse(row.events),
     activity: activity.map(entry => Object.assign(entry, {detail: JSON.parse(entry.detail)})),
     logs: JSON.parse(row.logs),

@@ -1,52 +1,33 @@
 import {
   activitySchema,
   commentInput,
+  duplicateInput,
+  handoverInput,
   type Order,
   orderPatch,
-  orderQuery,
-  orderRowSchema,
   orderSchema,
-  overviewSchema,
   raiseInput,
   statusInput,
   tickInput,
+  timedInput,
   verifyInput,
 } from '@mmt/domain';
-import * as z from 'zod';
-import {type Api, byId, MANAGERS, pageSchema} from '@/http/schemas';
+import {type Api, byId, MANAGERS} from '@/http/schemas';
 import {amend, onServerClock} from './amending';
-import {listOrders} from '@/features/orderLists/listOrders';
-import {visibleOrder} from './loadOrder';
+import {readableOrder} from './loadOrder';
 import {createOrder} from './orderWrites';
-import {overviewOf} from '@/features/orderLists/overview';
 
 const ONE_ORDER = {params: byId, response: {200: orderSchema}};
 
+const BARE_ACTIONS = [
+  ['seen', 'Note the first look by a manager or technician'],
+  ['answer', 'Say "On my way"'],
+  ['take', 'Take an open or handed-over order'],
+] as const;
+
 const whole = (order: Order): Order => order;
 
-export async function orderRoutes(app: Api, {clock}: {clock(): Date}): Promise<void> {
-  app.get(
-    '/workorders',
-    {
-      schema: {
-        summary: 'The orders that I may see',
-        querystring: orderQuery,
-        response: {200: pageSchema(z.union([orderSchema, orderRowSchema]))},
-      },
-    },
-    request =>
-      request.read(org => listOrders(org, request.caller, request.query, clock().toISOString())),
-  );
-
-  app.get(
-    '/overview',
-    {
-      config: MANAGERS,
-      schema: {summary: "Counts for a manager's Home", response: {200: overviewSchema}},
-    },
-    request => request.read(org => overviewOf(org, clock().toISOString())),
-  );
-
+export async function orderRoutes(app: Api): Promise<void> {
   app.post(
     '/workorders',
     {schema: {summary: 'Raise a request', body: raiseInput, response: {201: orderSchema}}},
@@ -57,7 +38,7 @@ export async function orderRoutes(app: Api, {clock}: {clock(): Date}): Promise<v
   );
 
   app.get('/workorders/:id', {schema: {summary: 'One whole order', ...ONE_ORDER}}, request =>
-    request.read(org => visibleOrder(org, request.caller, request.params.id)),
+    request.read(org => readableOrder(org, request.caller, request.params.id)),
   );
 
   app.patch(
@@ -70,6 +51,39 @@ export async function orderRoutes(app: Api, {clock}: {clock(): Date}): Promise<v
     '/workorders/:id/status',
     {schema: {summary: 'Take a lifecycle action', body: statusInput, ...ONE_ORDER}},
     ({params, body}, reply) => amend(reply, params.id, {type: 'status', body}, whole),
+  );
+
+  for (const [type, summary] of BARE_ACTIONS) {
+    app.post(
+      `/workorders/:id/${type}`,
+      {schema: {summary, body: timedInput, ...ONE_ORDER}},
+      ({params, body}, reply) => amend(reply, params.id, {type, body}, whole),
+    );
+  }
+
+  app.post(
+    '/workorders/:id/handover',
+    {
+      schema: {
+        summary: 'Hold it, and offer it to the other technicians',
+        body: handoverInput,
+        ...ONE_ORDER,
+      },
+    },
+    ({params, body}, reply) => amend(reply, params.id, {type: 'handover', body}, whole),
+  );
+
+  app.post(
+    '/workorders/:id/duplicate',
+    {
+      config: MANAGERS,
+      schema: {
+        summary: 'Cancel it as a duplicate of another order',
+        body: duplicateInput,
+        ...ONE_ORDER,
+      },
+    },
+    ({params, body}, reply) => amend(reply, params.id, {type: 'duplicate', body}, whole),
   );
 
   app.post(

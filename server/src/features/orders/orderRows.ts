@@ -45,20 +45,43 @@ export const toOrderRow = (row: StoredOrder): OrderRow => ({
   category: row.category,
   machineDown: row.machineDown === 1,
   priority: row.priority,
+  prioritySet: row.prioritySet === 1,
   status: row.status,
   statusAt: row.statusAt,
   holdNote: row.holdNote,
+  holdId: row.holdId,
+  handedOver: row.handedOver === 1,
   reopens: row.reopens,
   source: row.source,
   planId: row.planId,
+  followsId: row.followsId,
+  imported: row.imported === 1,
+  reference: row.reference,
+  duplicateOfId: row.duplicateOfId,
+  duplicateOf: row.duplicateOf && JSON.parse(row.duplicateOf),
+  duplicateCount: row.duplicateCount,
   requesterId: row.requesterId,
+  reporterName: row.reporterName,
+  fromGuest: row.fromGuest === 1,
   assigneeIds: JSON.parse(row.assigneeIds),
   dueAt: row.dueAt,
   assetVerifiedAt: row.assetVerifiedAt,
   assetVerifiedById: row.assetVerifiedById,
   assetVerifiedMethod: row.assetVerifiedMethod,
+  assetVerifiedReason: row.assetVerifiedReason,
+  checklistTotal: row.checklistTotal,
+  checklistDone: row.checklistDone,
+  photoId: row.photoId,
   resolutionNote: row.resolutionNote,
   createdAt: row.createdAt,
+  calledAt: row.calledAt,
+  seenAt: row.seenAt,
+  seenById: row.seenById,
+  seenByName: row.seenByName,
+  answeredAt: row.answeredAt,
+  answeredById: row.answeredById,
+  answeredByName: row.answeredByName,
+  answerSeconds: row.answerSeconds,
   startedAt: row.startedAt,
   resolvedAt: row.resolvedAt,
   closedAt: row.closedAt,
@@ -79,7 +102,7 @@ export function urgencyKeysOf(priority: Priority): [number, number] {
   return [lowest, lowest + NEVER_DUE];
 }
 
-function sortKeysOf({dueAt, priority}: OrderRow): {dueKey: number; urgencyKey: number} {
+export function sortKeysOf({dueAt, priority}: OrderRow): {dueKey: number; urgencyKey: number} {
   const dueKey = dueAt ? Date.parse(dueAt) : NEVER_DUE;
   return {dueKey, urgencyKey: urgencyKeysOf(priority)[0] + dueKey};
 }
@@ -99,6 +122,12 @@ export function orderColumns(order: Order): Row<'orders'> {
     ...own,
     ...sortKeysOf(order),
     machineDown: flag(order.machineDown),
+    prioritySet: flag(order.prioritySet),
+    handedOver: flag(order.handedOver),
+    imported: flag(order.imported),
+    fromGuest: flag(order.fromGuest),
+    duplicateOf: order.duplicateOf && JSON.stringify(order.duplicateOf),
+    duplicates: JSON.stringify(order.duplicates),
     assigneeIds: JSON.stringify(order.assigneeIds),
     checklist: JSON.stringify(order.checklist),
     minutes: totals.minutes,
@@ -108,14 +137,3 @@ export function orderColumns(order: Order): Row<'orders'> {
     resolutionMinutes: totals.resolutionMinutes,
   };
 }
-
-export const peopleRows = (order: OrderRow): Row<'orderPeople'>[] =>
-  [...new Set([order.requesterId, ...order.assigneeIds])].map(userId => ({
-    orgId: order.orgId,
-    status: order.status,
-    userId,
-    number: order.number,
-    assigned: flag(order.assigneeIds.includes(userId)),
-    requested: flag(order.requesterId === userId),
-    ...sortKeysOf(order),
-  }));

@@ -1,17 +1,15 @@
-import {isActive, keepsAssetDown, type Order, orderSearchText} from '@mmt/domain';
+import {followOriginal, type Order} from '@mmt/domain';
 import type {OrgWrite} from '@/db/orgContext';
 import {preparedWrite} from '@/db/prepared';
 import type {OrgDb, Row} from '@/db/tables';
-import {followOrders} from '@/features/assets/assetRows';
+import {updateAnalytics} from '@/features/analytics/tallies';
+import {updateAssetState} from '@/features/assets/assetState';
+import {publishOrder} from '@/features/live/publishOrder';
 import {notifyOfChange} from '@/features/notifications/notify';
-import {noteDay} from '@/features/orderLists/orderDays';
+import {addToLists, updateLists} from '@/features/orderLists/listIndexes';
+import {findOrder} from './loadOrder';
 import {saveEntries} from './orderEntries';
-import {orderColumns, peopleRows} from './orderRows';
-import {recount} from './orderTallies';
-import {indexOrders, reindexOrders} from '@/features/orderLists/searchIndex';
-
-/** What the `orderPeople` rows are made from. */
-const PEOPLE_FIELDS = ['status', 'assigneeIds', 'priority', 'dueAt'] as const;
+import {orderColumns} from './orderRows';
 
 const insertOrder = preparedWrite((db: OrgDb, row: Row<'orders'>) =>
   db.insertInto('orders').values(row),
@@ -19,19 +17,6 @@ const insertOrder = preparedWrite((db: OrgDb, row: Row<'orders'>) =>
 
 const updateOrder = preparedWrite((db: OrgDb, number: number, changed: Partial<Row<'orders'>>) =>
   db.updateTable('orders').set(changed).where('number', '=', number),
-);
-
-const deletePeople = preparedWrite(
-  (db: OrgDb, status: Order['status'], userIds: string[], number: number) =>
-    db
-      .deleteFrom('orderPeople')
-      .where('status', '=', status)
-      .where('userId', 'in', userIds)
-      .where('number', '=', number),
-);
-
-const insertPeople = preparedWrite((db: OrgDb, rows: Row<'orderPeople'>[]) =>
-  db.insertInto('orderPeople').values(rows),
 );
 
 const giveHistory = preparedWrite((db: OrgDb, userIds: string[]) =>
@@ -42,24 +27,53 @@ const giveHistory = preparedWrite((db: OrgDb, userIds: string[]) =>
     .where('hasHistory', '=', 0),
 );
 
-async function saveRow(org: OrgWrite, before: Order | null, after: Order): Promise<void> {
-  const columns = orderColumns(after);
-  if (!before) {
-    await insertOrder(org.db, columns);
-    await noteDay(org, after);
-    return indexOrders(org, [after]);
-  }
-  // Naming only what changed spares the indexes on the rest.
-  const old: Record<string, unknown> = orderColumns(before);
-  const changed = Object.entries(columns).filter(([column, value]) => value !== old[column]);
-  await updateOrder(org.db, after.number, Object.fromEntries(changed));
-  if (orderSearchText(before) !== orderSearchText(after)) {
-    await reindexOrders(org, [after]);
+async function noteHistory({db, users}: OrgWrite, userIds: (string | null)[]): Promise<void> {
+  const newcomers = [...new Set(userIds)]
+    .filter(id => id !== null)
+    .filter(id => !users.get(id)?.hasHistory);
+  if (newcomers.length > 0) {
+    await giveHistory(db, newcomers);
   }
 }
 
-const bearingOnAsset = (order: Order | null): number =>
-  order ? Number(isActive(order.status)) + Number(keepsAssetDown(order)) : 0;
+/**
+ * Stores new orders, a few hundred at most, where lists and analytics find them. It tells no one and
+ * leaves their assets alone, so by itself it is for history.
+ */
+export async function insertOrders(org: OrgWrite, orders: Order[]): Promise<void> {
+  for (const order of orders) {
+    await insertOrder(org.db, orderColumns(order));
+    await saveEntries(org, null, order);
+  }
+  await addToLists(org, orders);
+  await updateAnalytics(org, [], orders);
+  await noteHistory(
+    org,
+    orders.flatMap(order => [order.requesterId, ...order.assigneeIds]),
+  );
+}
+
+async function storeChange(
+  org: OrgWrite,
+  before: Order,
+  after: Order,
+  actorId: string | null,
+): Promise<void> {
+  // Naming only what changed spares the indexes on the rest.
+  const old: Record<string, unknown> = orderColumns(before);
+  const changed = Object.entries(orderColumns(after)).filter(
+    ([column, value]) => value !== old[column],
+  );
+  await updateOrder(org.db, after.number, Object.fromEntries(changed));
+  await saveEntries(org, before, after);
+  await updateLists(org, before, after);
+  await updateAnalytics(org, [before], [after]);
+  await noteHistory(org, [
+    actorId,
+    ...after.assigneeIds,
+    ...after.logs.map(log => log.technicianId),
+  ]);
+}
 
 /**
  * Stores the step from `before` (null for a new order) to `after`, with all that follows from it.
@@ -74,31 +88,15 @@ export async function saveOrder(
   if (before === after) {
     return after;
   }
-  const {db} = org;
-  await saveRow(org, before, after);
-  await saveEntries(org, before, after);
-  await recount(org, before ? [before] : [], [after]);
-  if (PEOPLE_FIELDS.some(field => before?.[field] !== after[field])) {
-    if (before) {
-      await deletePeople(
-        db,
-        before.status,
-        [before.requesterId, ...before.assigneeIds],
-        before.number,
-      );
-    }
-    await insertPeople(db, peopleRows(after));
-  }
-  const named = new Set([actorId ?? after.requesterId, after.requesterId, ...after.assigneeIds]);
-  const newcomers = [...named].filter(id => !org.people.get(id)?.hasHistory);
-  if (newcomers.length > 0) {
-    await giveHistory(db, newcomers);
-  }
-  const formerAssigneeIds = before?.assigneeIds.filter(id => !after.assigneeIds.includes(id)) ?? [];
-  org.signals.push({kind: 'order', orgId: org.orgId, id: after.id, formerAssigneeIds});
-  if (bearingOnAsset(before) !== bearingOnAsset(after)) {
-    await followOrders(org, after.assetId);
-  }
+  await (before ? storeChange(org, before, after, actorId) : insertOrders(org, [after]));
+  await publishOrder(org, before, after);
+  await updateAssetState(org, before, after);
   await notifyOfChange(org, before, after, actorId);
+  for (const {id} of after.duplicates) {
+    const duplicate = await findOrder(org, id);
+    if (duplicate?.duplicateOfId) {
+      await saveOrder(org, duplicate, followOriginal(duplicate, after, org.now), actorId);
+    }
+  }
   return after;
 }

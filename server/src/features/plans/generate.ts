@@ -53,7 +53,7 @@ export async function generateOrder(
     throw notAllowed(reason);
   }
   // The plan acts with the authority of the manager who made it, whatever became of them.
-  const base = bareContext({id: plan.createdById, role: 'manager'}, now);
+  const base = bareContext({id: plan.createdById, role: 'manager', settings: org.settings}, now);
   let order = raiseOrder(
     {assetId: asset.id, title: plan.title, category: 'other', machineDown: false},
     asset,
@@ -73,7 +73,7 @@ export async function generateOrder(
       body: {to: 'assigned', assigneeIds: [plan.technicianId]},
     };
     const context = await contextFor(org, base, order, assign);
-    const technician = context.person(plan.technicianId);
+    const technician = context.user(plan.technicianId);
     if (technician && 'role' in technician && canTakeWork(technician)) {
       order = amendOrder(order, assign, context);
     }

@@ -2,6 +2,7 @@ import {
   userPatch,
   userSchema,
   notFound,
+  pastRatesAfter,
   pageQuery,
   userSummarySchema,
   DomainError,
@@ -48,13 +49,16 @@ export async function userRoutes(app: Api): Promise<void> {
         if (!before) {
           throw notFound('person');
         }
-        const {role, hourlyRate, active} = {...toUser(before), ...body};
+        const {role, active} = {...toUser(before), ...body};
+        const {hourlyRate = before.hourlyRate} = body;
+        const history = {...before, pastRates: JSON.parse(before.pastRates)};
         const after = await org.db
           .updateTable('users')
           .set({
             ...namedAs(body.name),
             role,
             hourlyRate,
+            pastRates: JSON.stringify(pastRatesAfter(history, hourlyRate, org.now)),
             active: flag(active),
             pushToken: active ? undefined : null,
           })

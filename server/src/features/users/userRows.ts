@@ -13,6 +13,8 @@ export const toUser = (row: Row<'users'>): UserRecord => ({
   role: row.role,
   hourlyRate: row.hourlyRate,
   active: row.active === 1,
+  shared: row.shared === 1,
+  guest: row.guest === 1,
 });
 
 export const toCurrentUser = (row: Row<'users'>): CurrentUser => ({

@@ -61,7 +61,7 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
           initial={{
             name: editing.nameSnapshot,
             quantity: editing.quantity,
-            unitCost: editing.unitCostSnapshot,
+            unitCost: editing.unitCostSnapshot ?? 0,
           }}
           onSave={({name, quantity, unitCost}) =>
             save({type: 'editPart', entryId: editing.id, body: {name, quantity, unitCost}})

@@ -1,35 +1,21 @@
-import type {Engine} from './engine';
+import {big, type Ddl, decimal, flag, index, int, ofAsset, ofOrder, unique} from './ddl';
 
-const quoted = (names: string): string => names.replace(/\w+/g, '"$&"');
-
-const index = (table: string, name: string, columns: string, where = ''): string =>
-  `create index "${table}_${name}" on "${table}" (${quoted(columns)}) ${where}`;
-
-const unique = (...parts: Parameters<typeof index>): string =>
-  index(...parts).replace('create', 'create unique');
+const FOR_SQLITE = [
+  'create virtual table "orderWords" using fts5vocab("orderSearch", instance)',
+  // Left to guess, SQLite takes an organization to have ten orders, and reads them all to check a
+  // foreign key whenever an asset is deleted. Analyzing the schema's own table makes the table of
+  // statistics, and then has it read.
+  'analyze sqlite_schema',
+  `insert into sqlite_stat1 values ('orders', 'orders', '1000000 1000 1')`,
+  'analyze sqlite_schema',
+];
 
 /**
  * Every key of an organization's table starts with `orgId`. Times are ISO 8601 text in UTC, which
  * sorts as time does.
  */
 // prettier-ignore
-export function firstSchema({ddl}: Engine): string[] {
-  const maybeText = ddl.text;
-  const text = `${maybeText} not null`;
-  const int = 'integer not null';
-  const big = 'bigint not null';
-  const decimal = 'numeric not null';
-  const flag = 'smallint not null';
-  const ofOrder = 'foreign key ("orgId", number) references orders ("orgId", number)';
-  const ofAsset = 'foreign key ("orgId", "assetId") references assets ("orgId", id)';
-
-  const table = (name: string, key: string, columns: Record<string, string>, ...rules: string[]): string => {
-    const fields = Object.entries(columns).map(([column, type]) => `"${column}" ${type}`);
-    const parts = [...fields, `primary key (${quoted(key)})`, ...rules];
-    return `create table "${name}" (${parts.join(', ')}) ${ddl.tableOptions}`;
-  };
-  const owned = (name: string, key: string, columns: Record<string, string>, ...rules: string[]): string =>
-    table(name, `orgId, ${key}`, {orgId: `${text} references organizations on delete cascade`, ...columns}, ...rules);
+export function schema2({kind, text, maybeText, table, owned, searchTable}: Ddl): string[] {
   const entries = (name: string, columns: Record<string, string>): string =>
     table(name, 'orgId, number, position', {orgId: text, number: int, position: int, id: text, ...columns}, ofOrder);
   const happening = {byUserId: text, at: text, receivedAt: text, step: int};
@@ -96,9 +82,10 @@ export function firstSchema({ddl}: Engine): string[] {
     }, ofAsset),
     unique('orders', 'id', 'orgId, id'),
     index('orders', 'status', 'orgId, status, number, priority, createdAt'),
-    index('orders', 'due', 'orgId, status, dueKey, number'),
+    index('orders', 'priority', 'orgId, status, priority, number, createdAt'),
+    index('orders', 'due', 'orgId, status, dueKey, number, urgencyKey, priority'),
     index('orders', 'urgency', 'orgId, status, urgencyKey, number'),
-    index('orders', 'asset', 'orgId, assetId, status, number, machineDown'),
+    index('orders', 'asset', 'orgId, assetId, status, number, machineDown, dueKey, urgencyKey'),
     index('orders', 'assetCost', 'orgId, assetId, createdAt, totalCents'),
     index('orders', 'preventive', 'orgId, dueAt, resolvedAt, assetId, planId', 'where "planId" is not null'),
     index('orders', 'plan', 'orgId, planId, status', 'where "planId" is not null'),
@@ -106,15 +93,15 @@ export function firstSchema({ddl}: Engine): string[] {
       orgId: text, status: text, userId: text, number: int, assigned: flag, requested: flag,
       dueKey: big, urgencyKey: big,
     }, ofOrder),
-    owned('orderCounts', 'status', {status: text, count: int}),
-    owned('workloads', 'userId', {userId: text, count: int}),
+    owned('homeCounts', 'kind, key', {kind: text, key: text, count: int}),
     owned('periodTallies', 'period, status, priority', {
       period: text, status: text, priority: text, count: int, cents: big, resolved: int,
       resolutionMinutes: big,
     }),
     owned('assetTallies', 'assetId, month', {assetId: text, month: text, count: int, cents: big}),
     owned('orderDays', 'day', {day: text, first: int, last: int}),
-    ...ddl.searchTable,
+    ...searchTable,
+    ...(kind === 'sqlite' ? FOR_SQLITE : []),
 
     entries('statusEvents', {...happening, from: maybeText, to: text, note: maybeText}),
     entries('activity', {...happening, detail: text}),

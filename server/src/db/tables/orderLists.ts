@@ -1,0 +1,20 @@
+import type {Status} from '@mmt/domain';
+import type {Flag, Owned} from './columns';
+
+export interface OrderListTables {
+  /** Who raised or is assigned to each order, arranged for "this person's orders in this status". */
+  orderPeople: Owned<{
+    status: Status;
+    userId: string;
+    number: number;
+    assigned: Flag;
+    requested: Flag;
+    dueKey: number;
+    urgencyKey: number;
+  }>;
+  /** How many orders have each status, and how many active ones each assignee and due day (in UTC). */
+  homeCounts: Owned<{kind: 'status' | 'assignee' | 'due'; key: string; count: number}>;
+  /** The lowest and highest number among the orders raised on each day, in UTC. */
+  orderDays: Owned<{day: string; first: number; last: number}>;
+  orderSearch: {rowid: number; words: string};
+}

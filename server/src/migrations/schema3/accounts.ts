@@ -1,0 +1,12 @@
+import {addColumns, flag, type Upgrade} from '@/migrations/ddl';
+
+export const accounts: Upgrade = {
+  statements: ({text}) => [
+    ...addColumns('organizations', {settings: `${text} default '{}'`}),
+    ...addColumns('users', {
+      pastRates: `${text} default '[]'`,
+      shared: `${flag} default 0`,
+      guest: `${flag} default 0`,
+    }),
+  ],
+};

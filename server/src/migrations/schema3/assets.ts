@@ -1,0 +1,3 @@
+import type {Upgrade} from '@/migrations/ddl';
+
+export const assets: Upgrade = {statements: () => []};

@@ -1,0 +1,24 @@
+import type {Upgrade} from '@/migrations/ddl';
+import {accounts} from './accounts';
+import {analytics} from './analytics';
+import {assets} from './assets';
+import {imports} from './imports';
+import {notifications} from './notifications';
+import {orderLists} from './orderLists';
+import {orders} from './orders';
+import {parts} from './parts';
+import {plans} from './plans';
+import {sync} from './sync';
+
+export const schema3: Upgrade[] = [
+  accounts,
+  orders,
+  assets,
+  parts,
+  plans,
+  orderLists,
+  analytics,
+  notifications,
+  imports,
+  sync,
+];
