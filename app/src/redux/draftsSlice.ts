@@ -22,6 +22,8 @@ export interface ResolveDraft {
   minutes: string;
   /** How many logs its author had on the order when the minutes were typed. */
   logCount?: number;
+  /** Whose time the minutes are. */
+  technicianId?: string;
   photoIds: string[];
 }
 
@@ -38,6 +40,7 @@ export interface Drafts {
   [key: `request:${string}`]: KeptRequest | undefined;
   [key: `comment:${string}`]: string | undefined;
   [key: `resolve:${string}`]: ResolveDraft | undefined;
+  [key: `form:${string}`]: object | undefined;
   /** When a photo was taken out of a draft. */
   [key: `sparePhoto:${string}`]: number | undefined;
 }

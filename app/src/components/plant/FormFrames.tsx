@@ -1,6 +1,7 @@
 import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useReloadWarning} from '@/device/pageAddress';
+import {Banner} from '@/components/ui/Banner';
 import {Button, type ButtonLook} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
 import {ConfirmSheet, Sheet, type SheetProps} from '@/components/ui/Sheet';
@@ -10,14 +11,23 @@ import {useStayOpen} from './unsaved';
 import type {Form} from './useForm';
 
 interface Submitting {
-  form: Pick<Form<unknown>, 'problem' | 'busy' | 'dirty' | 'submit' | 'focus'>;
+  form: Pick<
+    Form<unknown>,
+    'problem' | 'busy' | 'dirty' | 'restored' | 'submit' | 'discard' | 'focus'
+  >;
   submitLabel: string;
   submitLook?: ButtonLook;
 }
 
 interface FormPageProps extends Submitting, Omit<PlantPageProps, 'form'> {
-  /** What is typed is kept as a draft, so leaving loses nothing and asks nothing. */
+  /** Leaving keeps the form's draft, and so asks nothing. */
   keepsDraft?: boolean;
+}
+
+function RestoredNote({form}: Pick<Submitting, 'form'>): ReactElement | null {
+  return form.restored ? (
+    <Banner tone="amber" title="What you entered earlier is not saved yet" />
+  ) : null;
 }
 
 /** A form that fills the screen, with its submit button pinned at the foot. */
@@ -51,6 +61,7 @@ export function FormPage({
         </>
       }
     >
+      {!keepsDraft && <RestoredNote form={form} />}
       {children}
       {leaving && (
         <ConfirmSheet
@@ -58,7 +69,14 @@ export function FormPage({
           message="What you entered here has not been saved."
           onClose={() => setLeaving(undefined)}
           dismiss={{label: 'Keep editing', onPress: () => setLeaving(undefined)}}
-          confirm={{label: 'Discard', look: 'danger', onPress: () => navigation.dispatch(leaving)}}
+          confirm={{
+            label: 'Discard',
+            look: 'danger',
+            onPress() {
+              form.discard();
+              navigation.dispatch(leaving);
+            },
+          }}
         />
       )}
     </PlantPage>
@@ -75,7 +93,8 @@ export function FormSheet({
 }: Submitting & SheetProps): ReactElement {
   const [leaving, setLeaving] = useState(false);
   const ask = (): void => setLeaving(true);
-  usePreventRemove(form.dirty && !form.busy, ask);
+  const unsaved = form.dirty && !form.busy;
+  usePreventRemove(unsaved, ask);
   useReloadWarning(form.dirty);
   useStayOpen(form.dirty);
   // On a phone the keyboard would cover the one-tap answers.
@@ -83,7 +102,14 @@ export function FormSheet({
   const buttons: Partial<SheetProps> = leaving
     ? {
         dismiss: {label: 'Keep editing', onPress: () => setLeaving(false)},
-        confirm: {label: 'Discard', look: 'danger', onPress: sheet.onClose},
+        confirm: {
+          label: 'Discard',
+          look: 'danger',
+          onPress() {
+            form.discard();
+            sheet.onClose();
+          },
+        },
       }
     : {confirm: {label: submitLabel, look: submitLook, busy: form.busy, onPress: form.submit}};
   return (
@@ -91,10 +117,11 @@ export function FormSheet({
       {...sheet}
       {...buttons}
       onShow={onShow}
-      onClose={form.dirty ? ask : sheet.onClose}
+      onClose={unsaved ? ask : sheet.onClose}
       warning={leaving ? 'Discard what you entered?' : undefined}
     >
       <FormProblem form={form} />
+      <RestoredNote form={form} />
       {children}
     </Sheet>
   );

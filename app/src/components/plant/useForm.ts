@@ -1,22 +1,30 @@
-import {messagesByField} from '@mmt/domain';
 import {type FormikErrors, useFormik} from 'formik';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import type {ZodType} from 'zod';
 import {failureOf, failureText} from '@/api/ApiClient';
+import {showToast} from '@/components/ui/toasts';
+import type {DraftSlot} from '@/data/draftHooks';
+import {changesOf, editsOf, type FormRules, inputOf, type Messages, messagesOf} from './formValues';
+import {useOutcome} from './useOutcome';
 
-type Messages = Record<string, string | undefined>;
+export interface Submission<Values, Input> {
+  /** Only what was changed here. An edit sends this, so it never undoes someone else's. */
+  changes: Partial<Input>;
+  values: Values;
+}
 
-interface FormSetup<Values, Input> {
-  /** Named as the schema names them, so that each message finds its field. */
+export interface FormSetup<Values, Input, Result> extends FormRules<Values, Input> {
+  /** Named as the schema names them, so that each message finds its field. It is read once. */
   initial: Values;
-  /** The schema that the server also uses. */
-  schema: ZodType<Input>;
-  /** Turns what was typed into what the schema expects. Without it, they are the same. */
-  toInput?(values: Values): unknown;
-  /** Rules that the schema cannot see. */
-  check?(values: Values): Messages;
-  /** What it throws is shown at its field, or else beside the submit button. */
-  onSubmit(input: Input, values: Values): Promise<unknown>;
+  /** Keeps what is typed until it is saved or discarded, for when the form is next opened. */
+  draft?: NoInfer<DraftSlot<Values>>;
+  /** Only writes. What it throws is shown at its field, or else beside the submit button. */
+  onSubmit(input: Input, submission: Submission<Values, Input>): Promise<Result>;
+  /** Navigates or closes. It waits while the form is covered, and is dropped if it was closed. */
+  onDone?(result: Result): void;
+  /** The title of a toast for success. */
+  savedTitle?: string;
+  /** The title of the toast for a failure that comes after the form was left. */
+  failedTitle?: string;
 }
 
 export interface Form<Values> {
@@ -26,9 +34,15 @@ export interface Form<Values> {
   problem?: string;
   busy: boolean;
   dirty: boolean;
+  /** It opened with a draft. */
+  restored: boolean;
   set<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
-  setMany(values: Partial<Values>): void;
+  /** A function gets the values as they are by then, for work that took a while. */
+  setMany(values: Partial<Values> | ((values: Values) => Partial<Values>)): void;
+  /** Starts afresh, without the draft. */
   reset(values?: Values): void;
+  /** Drops the draft of a form that is about to close. */
+  discard(): void;
   submit(): void;
   /** Sets values and submits, for an answer given in one tap. */
   submitWith(values: Partial<Values>): void;
@@ -38,20 +52,17 @@ export interface Form<Values> {
   anchor(name: string): (field: {focus(): void} | null) => void;
 }
 
+const KEPT = 'What you entered is kept in its form.';
+
 /** A formik form whose submit is always pressable and points at what is wrong. */
-export function useForm<Values extends object, Input>(
-  setup: FormSetup<Values, Input>,
+export function useForm<Values extends object, Input, Result = unknown>(
+  setup: FormSetup<Values, Input, Result>,
 ): Form<Values> {
+  const {draft} = setup;
+  const outcome = useOutcome();
   const anchors = useRef(new Map<string, {focus(): void} | null>());
   const submitting = useRef(false);
-  const parse = (values: Values): ReturnType<ZodType<Input>['safeParse']> =>
-    setup.schema.safeParse(setup.toInput?.(values) ?? values);
-
-  function messagesFor(values: Values): Messages {
-    const {error} = parse(values);
-    const all = {...(error && messagesByField(error)), ...setup.check?.(values)};
-    return Object.fromEntries(Object.entries(all).filter(([, message]) => message));
-  }
+  const [start, setStart] = useState(() => ({initial: setup.initial, kept: draft?.read()}));
 
   function pointAt(messages: Messages): void {
     const first = Object.keys(setup.initial).find(name => messages[name]);
@@ -59,12 +70,24 @@ export function useForm<Values extends object, Input>(
   }
 
   const formik = useFormik<Values>({
-    initialValues: setup.initial,
-    validate: values => messagesFor(values) as FormikErrors<Values>,
+    initialValues: {...start.initial, ...start.kept},
+    validate: values => messagesOf(setup, values) as FormikErrors<Values>,
     async onSubmit(values, {setErrors, setStatus}) {
       try {
-        await setup.onSubmit(parse(values).data as Input, values);
+        const changes = changesOf(setup, values, start.initial);
+        const result = await setup.onSubmit(inputOf(setup, values) as Input, {changes, values});
+        if (!outcome.isClosed()) {
+          draft?.write();
+        }
+        if (setup.savedTitle) {
+          showToast({tone: 'success', title: setup.savedTitle});
+        }
+        await outcome.whenInFront(() => setup.onDone?.(result));
       } catch (error) {
+        if (outcome.isClosed()) {
+          draft?.write(editsOf(values, start.initial));
+        }
+        outcome.tellIfAway(setup.failedTitle ?? 'That was not saved', error, draft && KEPT);
         const {fields = {}} = failureOf(error);
         setErrors(fields as FormikErrors<Values>);
         pointAt(fields);
@@ -75,32 +98,57 @@ export function useForm<Values extends object, Input>(
     },
   });
 
-  const setMany = (some: Partial<Values>): void =>
-    void formik.setValues(values => ({...values, ...some}));
+  const edits = editsOf(formik.values, start.initial);
+  const dirty = Object.keys(edits).length > 0;
+  useOnChange(edits, () => draft?.write(dirty ? edits : undefined));
+  // What is being saved must not be offered for saving again. A failure puts it back.
+  const close = useEffectEvent(() => void (submitting.current && draft?.write()));
+  useEffect(() => () => close(), []);
+
+  const setMany: Form<Values>['setMany'] = some =>
+    void formik.setValues(values => ({
+      ...values,
+      ...(typeof some === 'function' ? some(values) : some),
+    }));
 
   function submit(): void {
     if (!submitting.current) {
       submitting.current = true;
       formik.setStatus(undefined);
-      pointAt(messagesFor(formik.values));
+      pointAt(messagesOf(setup, formik.values));
       void formik.submitForm().finally(() => (submitting.current = false));
     }
   }
 
+  // `check` also reads what is outside the values, so a message can end without anything typed.
+  const checked = useRef<string>(undefined);
+  useEffect(() => {
+    const messages = JSON.stringify(setup.check?.(formik.values));
+    if (messages !== checked.current && formik.submitCount > 0 && !submitting.current) {
+      void formik.validateForm();
+    }
+    checked.current = messages;
+  });
+
   // formik submits the values of the last render, so an answer given in one tap waits for the next.
   const [answers, setAnswers] = useState(0);
-  const submitAnswer = useEffectEvent(submit);
-  useEffect(() => (answers > 0 ? submitAnswer() : undefined), [answers]);
+  useOnChange(answers, submit);
 
   return {
     values: formik.values,
     errors: formik.submitCount > 0 ? (formik.errors as Messages) : {},
     problem: formik.status as string | undefined,
     busy: formik.isSubmitting,
-    dirty: formik.dirty,
+    dirty,
+    restored: dirty && start.kept !== undefined,
     set: (name, value) => void formik.setFieldValue(name, value),
     setMany,
-    reset: values => formik.resetForm(values && {values}),
+    reset(values = start.initial) {
+      draft?.write();
+      setStart({initial: values, kept: undefined});
+      formik.resetForm({values});
+    },
+    discard: () => draft?.write(),
     focus: () => [...anchors.current.values()][0]?.focus(),
     anchor: name => field => void anchors.current.set(name, field),
     submit,
@@ -109,4 +157,17 @@ export function useForm<Values extends object, Input>(
       setAnswers(count => count + 1);
     },
   };
+}
+
+/** Calls `react` whenever the content of `value` has changed, and not at first. */
+function useOnChange(value: unknown, react: () => void): void {
+  const content = JSON.stringify(value);
+  const last = useRef(content);
+  const onChange = useEffectEvent(react);
+  useEffect(() => {
+    if (content !== last.current) {
+      last.current = content;
+      onChange();
+    }
+  }, [content]);
 }

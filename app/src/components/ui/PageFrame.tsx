@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, shadows, sizes, space, textWidth} from '@/theme/tokens';
+import {colors, radii, shadows, sizes, space, textWidth} from '@/theme/tokens';
 import {FLOATING_CLEARANCE, IconButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
+import {glass} from './Glass';
 import {ChevronLeft, X} from './icons';
 import {Backdrop} from './Gradients';
 import {AppText} from './AppText';
@@ -15,6 +16,8 @@ export interface PageFrameProps {
   onBack?(): void;
   /** A form: at most 640 wide, with a cross in place of the back arrow. */
   form?: boolean;
+  /** It sits inside another page, and `onBack` closes it. */
+  pane?: boolean;
   /** At most as wide as a form. */
   narrow?: boolean;
   /** Takes the place of the title's line. */
@@ -38,6 +41,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
     subtitle,
     onBack,
     form,
+    pane,
     footer,
     floating,
     scroll = true,
@@ -53,21 +57,31 @@ export function PageFrame(props: PageFrameProps): ReactElement {
   const clearance = floating ? FLOATING_CLEARANCE : space.lg + (footer ? 0 : homeBar);
   return (
     <View
-      role="main"
-      style={[
-        styles.page,
-        {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right},
-        wide && styles.widePage,
-      ]}
+      {...(pane ? {role: 'region', 'aria-label': title} : {role: 'main'})}
+      style={
+        pane
+          ? [glass.surface, styles.pane]
+          : [
+              styles.page,
+              {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right},
+              wide && styles.widePage,
+            ]
+      }
     >
-      <Backdrop />
+      {!pane && <Backdrop />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Column gap="sm" style={[lane, styles.top]}>
           {props.masthead ?? (
             <Row wrap gap="md" style={styles.bar}>
-              {onBack && <IconButton label="Back" icon={form ? X : ChevronLeft} onPress={onBack} />}
+              {onBack && (
+                <IconButton
+                  label={pane ? `Hide ${title.toLowerCase()}` : 'Back'}
+                  icon={form || pane ? X : ChevronLeft}
+                  onPress={onBack}
+                />
+              )}
               <Column gap="none" fill style={styles.titles}>
-                <AppText kind={onBack ? 'bar' : 'title'} heading={1} numberOfLines={2}>
+                <AppText kind={onBack ? 'bar' : 'title'} heading={pane ? 2 : 1} numberOfLines={2}>
                   {title}
                 </AppText>
                 {subtitle ? (
@@ -121,6 +135,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.page},
+  pane: {flex: 1, overflow: 'hidden', borderRadius: radii.card},
   widePage: {paddingTop: space.lg},
   fill: {flex: 1},
   lane: {width: '100%', maxWidth: sizes.page, alignSelf: 'center', paddingHorizontal: space.lg},

@@ -2,7 +2,6 @@ import {isActive, mayEditRequest, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row, useWide} from '@/components/ui/Flex';
@@ -15,6 +14,7 @@ import {ActionSheets} from './components/ActionSheets';
 import {ChecklistSection} from './components/ChecklistSection';
 import {LogsSection} from './components/LogsSection';
 import {MachineSection} from './components/MachineSection';
+import {OrderFrame} from './components/OrderFrame';
 import {OrderHeading} from './components/OrderHeading';
 import {OrderNews} from './components/OrderNews';
 import {PartsSection} from './components/PartsSection';
@@ -25,10 +25,18 @@ import {TotalsSection} from './components/TotalsSection';
 import {NotYetHere, WithOrder} from './components/WithOrder';
 import {useOrderActions} from './useOrderActions';
 
-function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): ReactElement {
+function LoadedOrder({
+  order,
+  fetching,
+  onClose,
+}: {
+  order: ShownOrder;
+  fetching: Fetching;
+  onClose?(): void;
+}): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
-  const wide = useWide();
+  const wide = useWide() && !onClose;
   const actions = useOrderActions(order);
   const {whole} = order;
   // Pinned alone, Cancel would lie under the finger that has just pressed Submit.
@@ -68,7 +76,8 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
   );
 
   return (
-    <PlantPage
+    <OrderFrame
+      onClose={onClose}
       title="Work order"
       onRefresh={fetching.refresh}
       actions={
@@ -106,16 +115,21 @@ function OrderPage({order, fetching}: {order: ShownOrder; fetching: Fetching}): 
         )}
       </Row>
       <ActionSheets order={order} actions={actions} />
-    </PlantPage>
+    </OrderFrame>
+  );
+}
+
+/** An order with all its actions. With `onClose` it is a pane, which fills its parent. */
+export function OrderPage({id, onClose}: {id: string; onClose?(): void}): ReactElement {
+  return (
+    <WithOrder early key={id} id={id} title="Work order" onClose={onClose}>
+      {(order, fetching) => <LoadedOrder order={order} fetching={fetching} onClose={onClose} />}
+    </WithOrder>
   );
 }
 
 export function OrderScreen({route}: PushedProps<'Order'>): ReactElement {
-  return (
-    <WithOrder early key={route.params.id} id={route.params.id} title="Work order">
-      {(order, fetching) => <OrderPage order={order} fetching={fetching} />}
-    </WithOrder>
-  );
+  return <OrderPage id={route.params.id} />;
 }
 
 const styles = StyleSheet.create({

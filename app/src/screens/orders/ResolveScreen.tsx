@@ -80,7 +80,7 @@ function ResolveForm({order}: {order: ShownOrder}): ReactElement {
       ...(timing && {minutes: 'Stop your timer first, so that its time is counted.'}),
       ...(preparing && {photoIds: STILL_PREPARING}),
     }),
-    async onSubmit({note, photoIds, minutes}, {technicianId}) {
+    async onSubmit({note, photoIds, minutes}, {values: {technicianId}}) {
       const about = {orderId: order.id, subject: subjectOf(order)};
       if (minutes) {
         await queue.submitSpent(about, {

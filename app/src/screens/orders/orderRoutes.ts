@@ -8,7 +8,7 @@ declare global {
   }
   namespace ReactNavigation {
     interface RootParamList {
-      NewRequest: {assetId?: string} | undefined;
+      NewRequest: {assetId?: string; followsId?: string} | undefined;
       Order: {id: string};
       Assign: {id: string};
       Resolve: {id: string};

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useReducer, useState} from 'react';
-import {PlantPage} from '@/components/plant/PlantPage';
 import {UnsavedForms} from '@/components/plant/unsaved';
 import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
 import {Button} from '@/components/ui/Buttons';
@@ -11,12 +10,15 @@ import {isUnsentRequest, useQueued} from '@/data/queueHooks';
 import type {Fetching} from '@/data/useCachedTopic';
 import {OFF_THE_ORDER} from '@/sync/changeWords';
 import type {ShownOrder} from '@/sync/replay';
+import {OrderFrame} from './OrderFrame';
 
 interface WithOrderProps {
   id: string;
   title: string;
   /** Draws as soon as the order's list row is known, without waiting for the rest. */
   early?: boolean;
+  /** Given, it is a pane beside a list. */
+  onClose?(): void;
   children(order: ShownOrder, fetching: Fetching): ReactElement;
 }
 
@@ -35,7 +37,7 @@ function UnsentRequest({reason}: {reason?: string}): ReactElement {
 }
 
 /** The loading, error and not-found states of every screen that is about one order. */
-export function WithOrder({id, title, early, children}: WithOrderProps): ReactElement {
+export function WithOrder({id, title, early, onClose, children}: WithOrderProps): ReactElement {
   const {order, missing, ...fetching} = useOrder(id);
   const unsent = useQueued(id).find(isUnsentRequest);
   const [unsavedForms, countForm] = useReducer((count: number, by: number) => count + by, 0);
@@ -49,7 +51,7 @@ export function WithOrder({id, title, early, children}: WithOrderProps): ReactEl
     return <UnsavedForms value={countForm}>{children(shown, fetching)}</UnsavedForms>;
   }
   return (
-    <PlantPage title={title}>
+    <OrderFrame title={title} onClose={onClose}>
       {unsent ? (
         <UnsentRequest reason={unsent.reason} />
       ) : missing ? (
@@ -61,7 +63,7 @@ export function WithOrder({id, title, early, children}: WithOrderProps): ReactEl
       ) : (
         <NotYetHere {...fetching} />
       )}
-    </PlantPage>
+    </OrderFrame>
   );
 }
 
