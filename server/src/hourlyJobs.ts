@@ -1,3 +1,4 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {Cron} from 'croner';
 import type {FastifyBaseLogger} from 'fastify';
 import type {Backend} from './db/orgContext';
@@ -5,14 +6,19 @@ import {forgetOldCodes} from './features/accounts/codes';
 import {runPreventiveJob} from './features/plans/preventiveJob';
 import {forgetIdleSessions} from './http/sessions';
 
-/** Runs the jobs now and then every hour. Gives the way to stop, which waits for a run to end. */
+/** A usual first run ends within this. A longer one goes on while the server answers calls. */
+const FIRST_RUN_WAIT_MS = 300;
+
+/** Runs the jobs now and then every hour. Gives the way to stop, which cuts a run short. */
 export async function startHourlyJobs(
   backend: Backend,
   log: FastifyBaseLogger,
 ): Promise<() => Promise<void>> {
+  const stopping = new AbortController();
+
   async function runAll(): Promise<void> {
     try {
-      await runPreventiveJob(backend, log);
+      await runPreventiveJob(backend, log, stopping.signal);
       await forgetOldCodes(backend.engine.db, backend.clock());
       await forgetIdleSessions(backend.engine.db, backend.clock());
     } catch (error) {
@@ -21,10 +27,11 @@ export async function startHourlyJobs(
   }
 
   let running = runAll();
-  await running;
+  await Promise.race([running, pause(FIRST_RUN_WAIT_MS)]);
   const timer = new Cron('@hourly', {protect: true}, () => (running = runAll()));
   return async () => {
     timer.stop();
+    stopping.abort();
     await running;
   };
 }

@@ -1,2 +1,4 @@
+export * from './advance';
+export * from './edit';
 export * from './schedule';
 export * from './schemas';

@@ -1,6 +1,6 @@
-import type {Plan} from '@mmt/domain';
+import type {StoredPlan} from '@mmt/domain';
 import type {Flag, Json, Owned, Sorted} from './columns';
 
 export interface PlanTables {
-  plans: Owned<Omit<Plan, 'checklist' | 'active'> & Sorted & {checklist: Json; active: Flag}>;
+  plans: Owned<Omit<StoredPlan, 'checklist' | 'active'> & Sorted & {checklist: Json; active: Flag}>;
 }

@@ -1,6 +1,7 @@
 import {
   ACTIVE_STATUSES,
-  advanceSchedule,
+  afterGenerating,
+  afterReading,
   type Amendment,
   amendOrder,
   type Asset,
@@ -11,6 +12,7 @@ import {
   type Order,
   type Plan,
   raiseOrder,
+  type StoredPlan,
 } from '@mmt/domain';
 import {nextCount, type OrgWrite} from '@/db/orgContext';
 import {loadAsset} from '@/features/assets/assetRows';
@@ -43,7 +45,7 @@ export async function reasonToSkip(
 /** Makes the plan's next order and advances it. `actorId` is null unless a manager asked. */
 export async function generateOrder(
   org: OrgWrite,
-  plan: Plan,
+  plan: StoredPlan,
   actorId: string | null,
 ): Promise<Order> {
   const {now, timeZone} = org;
@@ -78,17 +80,22 @@ export async function generateOrder(
       order = amendOrder(order, assign, context);
     }
   }
-  await savePlan(org, {...advanceSchedule(plan, timeZone), lastGeneratedAt: now});
+  await savePlan(org, afterGenerating(plan, asset.meterHours, now, timeZone));
   return saveOrder(org, null, order, actorId);
 }
 
+/** Brings a machine's plans into line with its new reading, which may be a correction. */
 export async function generateMeterPlans(org: OrgWrite, asset: Asset): Promise<void> {
   const rows = await org.db
     .selectFrom('plans')
     .selectAll()
     .where('assetId', '=', asset.id)
     .execute();
-  for (const plan of rows.map(toPlan)) {
+  for (const before of rows.map(toPlan)) {
+    const plan = afterReading(before, asset.meterHours);
+    if (plan !== before) {
+      await savePlan(org, plan);
+    }
     if (meterReached(plan, asset.meterHours) && !(await reasonToSkip(org, plan, asset))) {
       await generateOrder(org, plan, null);
     }

@@ -3,6 +3,8 @@ import {
   instantField,
   orderSchema,
   pageQuery,
+  planBatchInput,
+  planBatchSchema,
   planInput,
   planPatch,
   planSchema,
@@ -11,7 +13,7 @@ import {sortedPage} from '@/db/paging';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {generateOrder} from './generate';
 import {loadPlan, toPlan} from './planRows';
-import {changePlan, createPlan} from './planWrites';
+import {changePlan, createPlan, createPlans} from './planWrites';
 
 const config = MANAGERS;
 const ONE_PLAN = {params: byId, response: {200: planSchema}};
@@ -54,6 +56,19 @@ export async function planRoutes(app: Api): Promise<void> {
     '/plans',
     {config, schema: {summary: 'Add a plan', body: planInput, response: {201: planSchema}}},
     ({body}, reply) => reply.code(201).commit((org, actor) => createPlan(org, actor.id, body)),
+  );
+
+  app.post(
+    '/plans/batch',
+    {
+      config,
+      schema: {
+        summary: 'Add the same plan to many machines',
+        body: planBatchInput,
+        response: {201: planBatchSchema},
+      },
+    },
+    ({body}, reply) => reply.code(201).commit((org, actor) => createPlans(org, actor.id, body)),
   );
 
   app.patch(

@@ -1,23 +1,31 @@
-import {notFound, type Plan} from '@mmt/domain';
+import {notFound, type StoredPlan} from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {flag, type Row} from '@/db/tables';
 
-export const toPlan = ({sortKey: _sortKey, ...row}: Row<'plans'>): Plan => ({
+export const toPlan = ({sortKey: _sortKey, ...row}: Row<'plans'>): StoredPlan => ({
   ...row,
   checklist: JSON.parse(row.checklist),
   active: row.active === 1,
 });
 
-export async function loadPlan({db}: OrgContext, id: string): Promise<Plan> {
+export async function findPlan({db}: OrgContext, id: string): Promise<StoredPlan | undefined> {
   const row = await db.selectFrom('plans').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row) {
-    throw notFound('plan');
-  }
-  return toPlan(row);
+  return row && toPlan(row);
 }
 
-export async function savePlan({db, orgId, signals}: OrgWrite, plan: Plan): Promise<Plan> {
+export async function loadPlan(org: OrgContext, id: string): Promise<StoredPlan> {
+  const plan = await findPlan(org, id);
+  if (!plan) {
+    throw notFound('plan');
+  }
+  return plan;
+}
+
+export async function savePlan(
+  {db, orgId, signals}: OrgWrite,
+  plan: StoredPlan,
+): Promise<StoredPlan> {
   const row = {
     ...plan,
     checklist: JSON.stringify(plan.checklist),

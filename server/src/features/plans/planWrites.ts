@@ -1,10 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import {
   canTakeWork,
+  firstDueHours,
+  patchedPlan,
   type Plan,
+  type PlanBatch,
+  type PlanBatchInput,
+  planFromInput,
   type PlanInput,
   type PlanPatch,
   scheduleFaults,
+  type StoredPlan,
   unmet,
 } from '@mmt/domain';
 import {usersById} from '@/db/users';
@@ -14,11 +20,7 @@ import {loadAsset} from '@/features/assets/assetRows';
 import {toUser} from '@/features/users/userRows';
 import {loadPlan, savePlan} from './planRows';
 
-const DEFAULT_LEAD_DAYS = 3;
-const NO_DAYS = {intervalDays: null, nextDueAt: null};
-const NO_HOURS = {intervalHours: null, nextDueHours: null};
-
-async function saveChecked(org: OrgWrite, before: Plan | null, plan: Plan): Promise<Plan> {
+async function saveChecked(org: OrgWrite, before: Plan | null, plan: StoredPlan): Promise<Plan> {
   const faults = scheduleFaults(plan);
   if (Object.keys(faults).length > 0) {
     throw badInput(faults);
@@ -30,35 +32,39 @@ async function saveChecked(org: OrgWrite, before: Plan | null, plan: Plan): Prom
     }
   }
   if (plan.technicianId && plan.technicianId !== before?.technicianId) {
-    const person = (await usersById(org, [plan.technicianId])).get(plan.technicianId);
-    if (!person || !canTakeWork(toUser(person))) {
+    const user = (await usersById(org, [plan.technicianId])).get(plan.technicianId);
+    if (!user || !canTakeWork(toUser(user))) {
       throw unmet('technicianId', 'Choose an active technician of your organization.');
     }
   }
-  return savePlan(org, {...plan, ...(plan.intervalDays === null ? NO_DAYS : NO_HOURS)});
+  return savePlan(org, plan);
 }
 
 export const createPlan = (org: OrgWrite, createdById: string, input: PlanInput): Promise<Plan> =>
-  saveChecked(org, null, {
-    id: randomUUID(),
-    orgId: org.orgId,
-    ...NO_DAYS,
-    ...NO_HOURS,
-    technicianId: null,
-    leadDays: DEFAULT_LEAD_DAYS,
-    active: true,
-    ...input,
-    lastGeneratedAt: null,
-    createdById,
-  });
+  saveChecked(org, null, planFromInput(input, {id: randomUUID(), orgId: org.orgId, createdById}));
 
-/** Giving an interval of the other kind switches the plan to it. */
+export async function createPlans(
+  org: OrgWrite,
+  createdById: string,
+  {assetIds, ...input}: PlanBatchInput,
+): Promise<PlanBatch> {
+  const namesakes = await org.db
+    .selectFrom('plans')
+    .select('assetId')
+    .where('assetId', 'in', assetIds)
+    .where('title', '=', input.title)
+    .execute();
+  const planned = new Set(namesakes.map(plan => plan.assetId));
+  const unplanned = [...new Set(assetIds)].filter(id => !planned.has(id));
+  for (const assetId of unplanned) {
+    const {meterHours} = await loadAsset(org, assetId);
+    const nextDueHours = input.nextDueHours ?? firstDueHours(meterHours, input.intervalHours ?? 0);
+    await createPlan(org, createdById, {...input, assetId, nextDueHours});
+  }
+  return {created: unplanned.length, existing: planned.size};
+}
+
 export async function changePlan(org: OrgWrite, id: string, patch: PlanPatch): Promise<Plan> {
   const before = await loadPlan(org, id);
-  return saveChecked(org, before, {
-    ...before,
-    ...(patch.intervalDays ? NO_HOURS : {}),
-    ...(patch.intervalHours ? NO_DAYS : {}),
-    ...patch,
-  });
+  return saveChecked(org, before, patchedPlan(before, patch));
 }
