@@ -53,6 +53,8 @@ export async function launch(
     tls,
     photoDir: photoDirIn(settings.DATA_DIR),
     mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : consoleMailer,
+    newOrganizations: settings.NEW_ORGANIZATIONS ?? (SMTP_URL ? 'closed' : 'open'),
+    publicUrl: settings.PUBLIC_URL,
     requestsPerMinute: settings.RATE_LIMIT,
     logLevel: settings.LOG_LEVEL,
   });

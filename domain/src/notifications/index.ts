@@ -1,3 +1,6 @@
+export * from './board';
 export * from './kinds';
+export * from './links';
 export * from './recipients';
 export * from './schemas';
+export * from './shifts';

@@ -33,6 +33,7 @@ export async function openBed(options: Partial<AppOptions> = {}) {
       },
       async sendInvite() {},
     },
+    newOrganizations: 'open',
     requestsPerMinute: 1e9,
     logLevel: 'error',
     workerDir: pathToFileURL(join(repositoryRoot(), 'dist/server/')),

@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import {PRIORITIES, STAGES} from '../vocabulary';
+
+const time = z.iso.datetime();
+
+const boardEntrySchema = z.object({
+  number: z.int(),
+  title: z.string(),
+  asset: z.object({name: z.string(), tag: z.string(), location: z.string()}),
+  machineDown: z.boolean().describe('False for a Critical call on a machine that runs'),
+  priority: z.enum(PRIORITIES),
+  since: time.describe('When the machine stopped, or else when the call began'),
+  calledAt: time.nullable(),
+  stage: z.enum(STAGES),
+  handedOver: z.boolean(),
+  names: z.array(z.string()).describe('Who has it'),
+});
+export type BoardEntry = z.infer<typeof boardEntrySchema>;
+
+export const boardSchema = z.object({
+  organization: z.object({name: z.string(), timeZone: z.string(), phone: z.string().nullable()}),
+  now: time,
+  items: z
+    .array(boardEntrySchema)
+    .describe('One for each machine that is stopped or has a call. Calls first, then the oldest'),
+});
+export type Board = z.infer<typeof boardSchema>;
+
+export const boardLinkSchema = z.object({key: z.string(), url: z.string()});
+export type BoardLink = z.infer<typeof boardLinkSchema>;
