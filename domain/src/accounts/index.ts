@@ -1,4 +1,5 @@
 export * from './inputs';
 export * from './schemas';
 export * from './rates';
+export * from './roles';
 export * from './settings';

@@ -1,14 +1,20 @@
 import * as z from 'zod';
 import {isTimeZone} from '../calendar';
 import {CURRENCIES} from '../currencies';
-import {emailField, optionalTextField, priceField, textField} from '../fields';
+import {emailField, numberField, optionalTextField, priceField, textField} from '../fields';
 import {LIMITS} from '../limits';
 import {MUTABLE_KINDS} from '../notifications/kinds';
 import {ROLES} from '../vocabulary';
+import type {PlantSettings} from './settings';
 
 const name = textField('Name', 1, LIMITS.name);
 const role = z.enum(ROLES, 'Choose a role.');
 const hourlyRate = priceField('Hourly rate');
+const timeZone = z
+  .string('Time zone is required.')
+  .trim()
+  .max(64)
+  .refine(isTimeZone, 'Unknown time zone. Use a name such as Europe/Berlin.');
 
 export const codeRequestInput = z.object({email: emailField});
 
@@ -26,14 +32,28 @@ export const organizationInput = z.object({
     .trim()
     .toUpperCase()
     .refine(code => CURRENCIES.includes(code), 'Unknown currency. Use a code such as EUR or USD.'),
-  timeZone: z
-    .string()
-    .trim()
-    .max(64)
-    .refine(isTimeZone, 'Unknown time zone. Use a name such as Europe/Berlin.')
-    .optional(),
+  timeZone: timeZone.optional(),
 });
 export type OrganizationInput = z.infer<typeof organizationInput>;
+
+const choice = z.boolean('Use true or false.');
+
+export const organizationPatch = z
+  .object({
+    name,
+    timeZone,
+    requestersSeeCosts: choice,
+    techniciansTakeWork: choice,
+    remindAfterMinutes: numberField('Minutes between reminders', 0, 240, 0),
+    phone: optionalTextField('The phone number', 40).refine(
+      phone => !phone || /^\P{Cc}*\d\P{Cc}*$/u.test(phone),
+      'Enter a phone number, such as +49 30 123456 or 2200.',
+    ),
+    requireScan: choice,
+    requireChecklist: choice,
+  } satisfies Record<keyof PlantSettings | 'name' | 'timeZone', z.ZodType>)
+  .partial();
+export type OrganizationPatch = z.infer<typeof organizationPatch>;
 
 export const profilePatch = z
   .object({
@@ -46,6 +66,15 @@ export type ProfilePatch = z.infer<typeof profilePatch>;
 
 export const inviteInput = z.object({email: emailField, role, hourlyRate: hourlyRate.optional()});
 export type InviteInput = z.infer<typeof inviteInput>;
+
+/** Someone with no e-mail address, or a line's tablet. */
+export const userInput = z.object({
+  name,
+  role,
+  hourlyRate: hourlyRate.optional(),
+  shared: choice.optional(),
+});
+export type UserInput = z.infer<typeof userInput>;
 
 export const userPatch = z.object({name, role, hourlyRate, active: z.boolean()}).partial();
 export type UserPatch = z.infer<typeof userPatch>;

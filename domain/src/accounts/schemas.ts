@@ -24,7 +24,7 @@ export type UserSummary = z.infer<typeof userSummarySchema>;
 export const userSchema = userSummarySchema.extend({
   orgId: id.nullable(),
   authId: id,
-  email: z.string(),
+  email: z.string().nullable(),
   role: z.enum(ROLES),
   hourlyRate: moneySchema,
   active: z.boolean(),

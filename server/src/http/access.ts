@@ -22,10 +22,14 @@ import {type Caller, deactivated, digestOf, identify, signedOut} from './session
 /** Who may call a route: anyone, anyone signed in, an organization's people, or its managers. */
 export type Access = 'public' | 'account' | 'member' | 'manager';
 
+export const GUESTS_TOO = {guests: true} as const;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route that says nothing is for members. */
     access?: Access;
+    /** A route that says nothing is closed to guests. */
+    guests?: boolean;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -92,6 +96,9 @@ export function guardRoutes(app: FastifyInstance, backend: Backend): void {
       digestOf(token),
       key instanceof DomainError ? undefined : key,
     );
+    if (request.caller.guest && !request.routeOptions.config.guests) {
+      throw forbidden('A guest can only report a machine, and follow their own requests.');
+    }
     if (key instanceof DomainError) {
       throw key;
     }

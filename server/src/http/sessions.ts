@@ -11,7 +11,12 @@ const IDLE_MS = 30 * DAY_MS;
 export interface Caller extends Actor {
   tokenHash: string;
   org: OrgFacts | null;
+  /** The machines whose posters a guest came by. Anyone else sees them all. */
+  guestAssetIds?: string[];
 }
+
+export const maySeeAsset = ({guestAssetIds}: Caller, assetId: string): boolean =>
+  guestAssetIds?.includes(assetId) ?? true;
 
 export const digestOf = (secret: string): string =>
   createHash('sha256').update(secret).digest('base64url');

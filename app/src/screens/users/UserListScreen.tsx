@@ -30,7 +30,7 @@ const joined = (seat: Seat): seat is UserRecord => 'active' in seat;
 
 const namesOf = (seat: Seat): {name: string; detail: string} =>
   joined(seat)
-    ? {name: seat.name, detail: seat.email}
+    ? {name: seat.name, detail: seat.email ?? 'No e-mail'}
     : {name: seat.email, detail: `Invited on ${dateText(seat.createdAt)}`};
 
 const faceOf = (seat: Seat): ReactElement =>

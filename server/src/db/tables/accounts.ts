@@ -20,7 +20,7 @@ interface UsersTable extends Sorted {
   id: string;
   orgId: string | null;
   authId: string;
-  email: string;
+  email: string | null;
   name: string;
   named: Flag;
   role: Role;

@@ -11,6 +11,7 @@ import {replyOnce} from '@/http/idempotency';
 import {ANY_ACCOUNT, type Api, byId} from '@/http/schemas';
 import {namedAs} from '@/features/users/userRows';
 import {acceptInvite, foundOrganization, leaveOrganization} from './membership';
+import {organizationRoutes} from './organizationRoutes';
 import {profileOf} from './profiles';
 
 const response = {200: profileSchema};
@@ -33,6 +34,8 @@ export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Pr
       await work(write);
       return profileOf(write.db, reply.request.caller.id);
     });
+
+  await app.register(organizationRoutes);
 
   app.get('/me', {config: ANY_ACCOUNT, schema: {summary: 'My profile', response}}, ({caller}) =>
     profileOf(backend.engine.db, caller.id),

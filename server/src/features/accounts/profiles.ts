@@ -1,9 +1,7 @@
-import {randomUUID} from 'node:crypto';
-import type {Profile} from '@mmt/domain';
-import {sortKeyOf} from '@/db/paging';
+import type {Organization, Profile} from '@mmt/domain';
 import {type AccountWrite, toOrgFacts} from '@/db/orgContext';
 import type {Row, UnscopedDb} from '@/db/tables';
-import {toCurrentUser} from '@/features/users/userRows';
+import {newUserRow, toCurrentUser} from '@/features/users/userRows';
 
 export const accountById = (db: UnscopedDb, id: string): Promise<Row<'users'>> =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
@@ -19,25 +17,13 @@ export async function accountFor({db}: AccountWrite, email: string): Promise<Row
     known ??
     db
       .insertInto('users')
-      .values({
-        id: randomUUID(),
-        authId: randomUUID(),
-        email,
-        name: email,
-        named: 0,
-        sortKey: sortKeyOf(email),
-        role: 'requester',
-        hourlyRate: 0,
-        active: 1,
-        hasHistory: 0,
-        mutedNotices: '[]',
-      })
+      .values({...newUserRow(email), email, named: 0})
       .returningAll()
       .executeTakeFirstOrThrow()
   );
 }
 
-export const invitesFor = (db: UnscopedDb, email: string): Promise<Profile['invites']> =>
+export const invitesFor = (db: UnscopedDb, email: string | null): Promise<Profile['invites']> =>
   db
     .selectFrom('invites')
     .innerJoin('organizations', 'organizations.orgId', 'invites.orgId')
@@ -46,6 +32,11 @@ export const invitesFor = (db: UnscopedDb, email: string): Promise<Profile['invi
     .where('acceptedAt', 'is', null)
     .orderBy('invites.createdAt')
     .execute();
+
+export function toOrganization(row: Row<'organizations'>): Organization {
+  const {orgId: id, name, currency, timeZone, createdAt} = row;
+  return {id, name, currency, timeZone, createdAt, ...toOrgFacts(row).settings};
+}
 
 export async function profileOf(db: UnscopedDb, userId: string): Promise<Profile> {
   const user = toCurrentUser(await accountById(db, userId));
@@ -57,7 +48,5 @@ export async function profileOf(db: UnscopedDb, userId: string): Promise<Profile
     .selectAll()
     .where('orgId', '=', user.orgId)
     .executeTakeFirstOrThrow();
-  const {orgId: id, name, currency, timeZone, createdAt} = row;
-  const organization = {id, name, currency, timeZone, createdAt, ...toOrgFacts(row).settings};
-  return {user, organization, invites: []};
+  return {user, organization: toOrganization(row), invites: []};
 }

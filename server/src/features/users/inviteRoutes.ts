@@ -2,7 +2,7 @@ import {inviteInput, inviteSchema, notFound, pageQuery} from '@mmt/domain';
 import {sortedPage} from '@/db/paging';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import type {Mailer} from '@/mail';
-import {invitePerson, toInvite} from './invites';
+import {inviteUser, toInvite} from './invites';
 
 export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promise<void> {
   app.get(
@@ -39,7 +39,7 @@ export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promis
           .where('users.id', '=', request.caller.id)
           .executeTakeFirstOrThrow(),
       );
-      const invite = await reply.code(201).commit(org => invitePerson(org, request.body));
+      const invite = await reply.code(201).commit(org => inviteUser(org, request.body));
       const proxiedTls = request.headers['x-forwarded-proto'] === 'https';
       const appUrl = `${proxiedTls ? 'https' : request.protocol}://${request.host}/app/`;
       // The invite holds without its mail, since signing in with the address accepts it.

@@ -6,7 +6,7 @@ import type {Row} from '@/db/tables';
 export const toInvite = ({sortKey: _sortKey, ...invite}: Row<'invites'>): Invite => invite;
 
 /** Inviting an address again changes its pending invite. */
-export async function invitePerson(
+export async function inviteUser(
   {db, now, orgId, signals}: OrgWrite,
   {email, role, hourlyRate = 0}: InviteInput,
 ): Promise<Invite> {

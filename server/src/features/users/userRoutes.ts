@@ -1,18 +1,9 @@
-import {
-  userPatch,
-  userSchema,
-  notFound,
-  pastRatesAfter,
-  pageQuery,
-  userSummarySchema,
-  DomainError,
-} from '@mmt/domain';
+import {pageQuery, userInput, userPatch, userSchema, userSummarySchema} from '@mmt/domain';
 import * as z from 'zod';
 import {sortedPage} from '@/db/paging';
-import {usersById} from '@/db/users';
-import {flag} from '@/db/tables';
 import {type Api, byId, MANAGERS, pageSchema} from '@/http/schemas';
-import {activeManagerIds, namedAs, toUser} from './userRows';
+import {selectMembers, toUser} from './userRows';
+import {addUser, changeUser} from './userWrites';
 
 export async function userRoutes(app: Api): Promise<void> {
   app.get(
@@ -26,10 +17,23 @@ export async function userRoutes(app: Api): Promise<void> {
     },
     request =>
       request.read(({db}) =>
-        sortedPage(db.selectFrom('users').selectAll(), request.query, row =>
+        sortedPage(selectMembers(db), request.query, row =>
           request.caller.role === 'manager' ? toUser(row) : {id: row.id, name: row.name},
         ),
       ),
+  );
+
+  app.post(
+    '/users',
+    {
+      config: MANAGERS,
+      schema: {
+        summary: 'Add someone without e-mail, or a shared tablet',
+        body: userInput,
+        response: {201: userSchema},
+      },
+    },
+    ({body}, reply) => reply.code(201).commit(org => addUser(org, body)),
   );
 
   app.patch(
@@ -43,37 +47,7 @@ export async function userRoutes(app: Api): Promise<void> {
         response: {200: userSchema},
       },
     },
-    ({params: {id}, body}, reply) =>
-      reply.commit(async org => {
-        const before = (await usersById(org, [id])).get(id);
-        if (!before) {
-          throw notFound('person');
-        }
-        const {role, active} = {...toUser(before), ...body};
-        const {hourlyRate = before.hourlyRate} = body;
-        const history = {...before, pastRates: JSON.parse(before.pastRates)};
-        const after = await org.db
-          .updateTable('users')
-          .set({
-            ...namedAs(body.name),
-            role,
-            hourlyRate,
-            pastRates: JSON.stringify(pastRatesAfter(history, hourlyRate, org.now)),
-            active: flag(active),
-            pushToken: active ? undefined : null,
-          })
-          .where('id', '=', id)
-          .returningAll()
-          .executeTakeFirstOrThrow();
-        if ((await activeManagerIds(org)).length === 0) {
-          const message = 'The last active manager cannot be deactivated or given another role.';
-          throw new DomainError(409, 'last_manager', message);
-        }
-        org.signals.push(
-          {kind: 'account', userId: id},
-          {kind: 'stale', orgId: org.orgId, topic: 'people'},
-        );
-        return toUser(after);
-      }),
+    ({params, body}, reply) =>
+      reply.commit((org, actor) => changeUser(org, actor, params.id, body)),
   );
 }

@@ -1,8 +1,10 @@
+import {randomUUID} from 'node:crypto';
+import type {Insertable, SelectQueryBuilder} from 'kysely';
 import type {UserRecord, CurrentUser} from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
 import type {OrgContext} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
-import type {OrgDb, Row} from '@/db/tables';
+import type {OrgDb, OrgTables, Row} from '@/db/tables';
 
 export const toUser = (row: Row<'users'>): UserRecord => ({
   id: row.id,
@@ -27,6 +29,25 @@ export const toCurrentUser = (row: Row<'users'>): CurrentUser => ({
 /** The columns that change with a name, when one is given. */
 export const namedAs = (name: string | undefined): Partial<Row<'users'>> =>
   name === undefined ? {} : {name, named: 1, sortKey: sortKeyOf(name)};
+
+/** A requester with no address, who belongs nowhere until the row says more. */
+export const newUserRow = (name: string): Insertable<OrgTables['users']> => ({
+  id: randomUUID(),
+  authId: randomUUID(),
+  email: null,
+  name,
+  named: 1,
+  sortKey: sortKeyOf(name),
+  role: 'requester',
+  hourlyRate: 0,
+  active: 1,
+  hasHistory: 0,
+  mutedNotices: '[]',
+});
+
+/** The users that a list may show, which guests are not among. */
+export const selectMembers = (db: OrgDb): SelectQueryBuilder<OrgTables, 'users', Row<'users'>> =>
+  db.selectFrom('users').selectAll().where('guest', '=', 0);
 
 const activeManagers = prepared((db: OrgDb) =>
   db.selectFrom('users').select('id').where('role', '=', 'manager').where('active', '=', 1),

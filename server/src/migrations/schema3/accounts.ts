@@ -8,5 +8,7 @@ export const accounts: Upgrade = {
       shared: `${flag} default 0`,
       guest: `${flag} default 0`,
     }),
+    // SQLite has this from 3.53.
+    'alter table users alter column email drop not null',
   ],
 };

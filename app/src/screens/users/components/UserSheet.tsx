@@ -52,7 +52,7 @@ export function UserSheet({member, onClose}: {member: UserRecord; onClose(): voi
   }
   return (
     <FormSheet title="Edit user" form={form} submitLabel="Save user" onClose={onClose}>
-      <FormText required form={form} name="name" label="Name" hint={member.email} />
+      <FormText required form={form} name="name" label="Name" hint={member.email ?? undefined} />
       <RoleFields form={form} />
       {myself && form.values.role !== 'manager' && (
         <Banner
