@@ -30,8 +30,8 @@ export const isOnOffer = (order: Pick<OrderRow, 'status' | 'handedOver'>): boole
 export const takesWork = ({role, settings}: Actor): boolean =>
   role !== 'requester' && settings.techniciansTakeWork;
 
-export const seesCosts = ({role, settings}: Actor): boolean =>
-  role !== 'requester' || settings.requestersSeeCosts;
+export const seesCosts = ({role, guest, settings}: Actor): boolean =>
+  role !== 'requester' || (settings.requestersSeeCosts && !guest);
 
 export function stands(order: OrderAccess, actor: Actor, ...any: readonly Standing[]): boolean {
   const held: Record<Standing, boolean> = {

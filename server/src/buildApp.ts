@@ -1,8 +1,7 @@
 import websocket from '@fastify/websocket';
-import {SERVER_HEADER} from '@mmt/domain';
+import {type Channel, SERVER_HEADER} from '@mmt/domain';
 import Fastify, {LogController} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
-import * as z from 'zod';
 import type {Engine} from './db/engine';
 import type {Backend, PushGateway} from './db/orgContext';
 import {profileRoutes} from './features/accounts/profileRoutes';
@@ -10,6 +9,7 @@ import {signInRoutes} from './features/accounts/signInRoutes';
 import {analyticsRoutes} from './features/analytics/analyticsRoutes';
 import {reportThread} from './features/analytics/reportThread';
 import {assetRoutes} from './features/assets/assetRoutes';
+import {lateEntryRoutes} from './features/lateEntries/lateEntryRoutes';
 import {liveRoutes} from './features/live/liveRoutes';
 import {socketPush} from './features/notifications/socketPush';
 import {notificationRoutes} from './features/notifications/notificationRoutes';
@@ -20,12 +20,19 @@ import {partRoutes} from './features/parts/partRoutes';
 import {inviteRoutes} from './features/users/inviteRoutes';
 import {userRoutes} from './features/users/userRoutes';
 import {photoRoutes} from './features/photos/photoRoutes';
+import {openPhotoStore} from './features/photos/photoStore';
 import {planRoutes} from './features/plans/planRoutes';
 import {guardRoutes} from './http/access';
 import {registerErrorHandler, BODY_BYTES, sendError} from './http/errorHandler';
 import {type Api, PUBLIC} from './http/schemas';
 import {webApp} from './http/webApp';
-import {addHeaders, limitRate, applySchemas} from './http/wire';
+import {addHeaders} from './http/headers';
+import {healthRoute} from './http/health';
+import {readIdempotencyKeys} from './http/idempotency';
+import {describeRoutes} from './http/openApi';
+import {trackPublicUrl} from './http/publicUrl';
+import {limitRate} from './http/rateLimit';
+import {applySchemas} from './http/validation';
 import type {Mailer} from './mail';
 
 export interface AppOptions {
@@ -35,6 +42,10 @@ export interface AppOptions {
   mailer: Mailer;
   requestsPerMinute: number;
   logLevel: string;
+  newOrganizations: 'open' | 'closed';
+  publicUrl?: string;
+  /** Those that are set up. Notifications are queued in the outbox for each. */
+  channels?: Channel[];
   clock?: () => Date;
   push?: PushGateway;
   webDir?: string;
@@ -44,8 +55,6 @@ export interface AppOptions {
   /** Adds to the server. Its hooks run before a caller's token is checked. */
   extend?(app: Api, backend: Backend): Promise<void>;
 }
-
-const healthSchema = z.object({status: z.literal('ok')});
 
 function createFastify({logLevel, tls}: AppOptions): Api {
   const app = Fastify({
@@ -72,21 +81,25 @@ function createFastify({logLevel, tls}: AppOptions): Api {
 
 /** The whole server, ready to listen. */
 export async function buildApp(options: AppOptions): Promise<{app: Api; backend: Backend}> {
-  const {engine, mailer, workerDir, clock = () => new Date()} = options;
+  const {engine, mailer, workerDir, channels, newOrganizations, clock = () => new Date()} = options;
   const app = createFastify(options);
-  const backend = {engine, clock, push: options.push ?? socketPush(engine, app.log)};
+  const backend = {engine, clock, channels, push: options.push ?? socketPush(engine, app.log)};
 
   await addHeaders(app);
-  await applySchemas(app);
+  applySchemas(app);
+  await describeRoutes(app);
   await app.register(websocket, {options: {maxPayload: 1024}});
   registerErrorHandler(app, backend);
   await options.extend?.(app, backend);
   guardRoutes(app, backend);
+  readIdempotencyKeys(app);
+  trackPublicUrl(app, backend, options.publicUrl);
   await limitRate(app, options.requestsPerMinute);
+  healthRoute(app, engine);
 
-  // Only these three are handed the backend, which reaches every organization.
-  await app.register(signInRoutes, {backend, mailer});
-  await app.register(profileRoutes, {backend});
+  // The backend reaches every organization, so a plugin gets it only for work outside of one.
+  await app.register(signInRoutes, {backend, mailer, newOrganizations});
+  await app.register(profileRoutes, {backend, newOrganizations});
   await app.register(liveRoutes, {backend});
 
   await app.register(userRoutes);
@@ -97,32 +110,24 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await app.register(orderListRoutes, {clock});
   await app.register(orderRoutes);
   await app.register(entryRoutes);
-  await app.register(photoRoutes, {
-    root: options.photoDir,
-    clock,
-    script: new URL('photoWorker.js', workerDir),
-  });
-  await app.register(notificationRoutes);
+  const photos = openPhotoStore(
+    app,
+    backend,
+    options.photoDir,
+    new URL('photoWorker.js', workerDir),
+  );
+  await app.register(photoRoutes, {photos, clock});
+  await app.register(notificationRoutes, {backend, mailer});
   await app.register(analyticsRoutes, {
     thread: engine.file
       ? reportThread(new URL('reportWorker.js', workerDir), engine.file)
       : undefined,
   });
+  await app.register(lateEntryRoutes, {photos});
   if (options.webDir) {
     await app.register(webApp, {root: options.webDir});
   }
 
-  app.get(
-    '/health',
-    {
-      config: PUBLIC,
-      schema: {summary: 'Answers when the database does', response: {200: healthSchema}},
-    },
-    async () => {
-      await engine.db.selectFrom('schemaVersions').select('version').execute();
-      return {status: 'ok' as const};
-    },
-  );
   app.get('/openapi.json', {config: PUBLIC, schema: {summary: 'This description'}}, async () =>
     app.swagger(),
   );

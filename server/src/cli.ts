@@ -16,6 +16,10 @@ Settings, as environment variables:
   DATA_DIR             the embedded database and the photos (./data)
   DATABASE_URL         PostgreSQL in place of the embedded database
   SMTP_URL, MAIL_FROM  the plant's mail server; without it, sign-in codes are printed
+  PUBLIC_URL           the start of links in mail and on posters (where a manager opens the app)
+  NEW_ORGANIZATIONS    open or closed (closed with SMTP_URL, else open)
+  WEBHOOK_URL, WEBHOOK_SECRET
+                       where every notification is also posted, and what signs it
   TLS_CERT, TLS_KEY    PEM files, to serve HTTPS
   LOG_LEVEL            debug, info, warn, error or silent (info)
   RATE_LIMIT           requests a minute for each person (200000)

@@ -1,9 +1,9 @@
-import {accessSync, constants, mkdirSync} from 'node:fs';
+import {accessSync, constants, existsSync, mkdirSync, readdirSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Engine} from './db/engine';
 import {migrate} from './migrations/migrate';
 import {openPostgres} from './db/postgres';
-import {openSqlite} from './db/sqlite';
+import {lockFile, openSqlite} from './db/sqlite';
 import {type Settings, StartupError} from './settings';
 
 export const databaseFileIn = (dataDir: string): string => join(dataDir, 'maintenance.sqlite');
@@ -27,11 +27,42 @@ export function prepareDataDir(dataDir: string): void {
   }
 }
 
+/** Keeps a second server off an embedded database, since neither would hear of the other's changes. */
+export function lockDataDir({
+  DATABASE_URL,
+  DATA_DIR,
+}: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>): void {
+  if (!DATABASE_URL) {
+    const lock = lockFile(join(DATA_DIR, 'server.lock'));
+    if (!lock) {
+      throw new StartupError(
+        `Another server is already using ${DATA_DIR}. Stop it first, or set DATABASE_URL to run several.`,
+      );
+    }
+    process.once('exit', () => lock.close());
+  }
+}
+
+/** A lost database must not pass for a new plant. It is checked unopened, since opening writes. */
+export function assertDatabaseIsThere(dataDir: string): void {
+  const [file, photos] = [databaseFileIn(dataDir), photoDirIn(dataDir)];
+  const size = statSync(file, {throwIfNoEntry: false})?.size;
+  const used = existsSync(`${file}-wal`) || (existsSync(photos) && readdirSync(photos).length > 0);
+  if (size === 0 || (size === undefined && used)) {
+    throw new StartupError(
+      `The database ${file} is ${size === 0 ? 'empty' : 'missing, beside other data'}. Restore a backup, or set DATA_DIR to an empty folder for a new plant.`,
+    );
+  }
+}
+
 /** The database that the settings name, with its schema up to date. */
 export async function openDatabase(
   {DATABASE_URL, DATA_DIR}: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>,
   file = databaseFileIn(DATA_DIR),
 ): Promise<Engine> {
+  if (!DATABASE_URL) {
+    assertDatabaseIsThere(DATA_DIR);
+  }
   let engine: Engine | undefined;
   try {
     engine = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(file);

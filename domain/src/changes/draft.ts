@@ -95,7 +95,7 @@ export class OrderDraft {
   /** Who is speaking, where the account does not say. */
   reporterName(typed?: string | null): string | null {
     const {id, guest, shared} = this.context.actor;
-    return guest ? this.nameOf(id) : (shared && typed) || null;
+    return ((guest || shared) && typed) || (guest ? this.nameOf(id) : null);
   }
 
   /** The refusal for coming too late, which names whoever gave the order its status. */

@@ -52,7 +52,7 @@ export function addLog(draft: OrderDraft, input: LogInput): void {
     workOrderId: order.id,
     technicianId,
     minutes: input.minutes,
-    rateSnapshot: rateOf(draft, technicianId, draft.at),
+    rateSnapshot: rateOf(draft, technicianId, draft.claimedAt),
     note: input.note ?? null,
     loggedAt: draft.at,
   };

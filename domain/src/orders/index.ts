@@ -2,3 +2,4 @@ export * from './inputs';
 export * from './schemas';
 export * from './calls';
 export * from './progress';
+export * from './lateEntries';

@@ -3,7 +3,7 @@ import {mkdtemp, rename, rm} from 'node:fs/promises';
 import {dirname, join, relative, sep} from 'node:path';
 import {sql} from 'kysely';
 import {create} from 'tar';
-import {databaseFileIn, photoDirIn} from '@/dataFolder';
+import {assertDatabaseIsThere, databaseFileIn, photoDirIn} from '@/dataFolder';
 import {openSqlite} from '@/db/sqlite';
 import {photoPath} from '@/features/photos/photoFiles';
 import {flushFile, flushFolder} from '@/flush';
@@ -17,6 +17,7 @@ async function takeSnapshot(databaseFile: string, snapshot: string): Promise<str
   const rows = await copy.db
     .selectFrom('attachments')
     .select('storageKey')
+    .union(copy.db.selectFrom('lateEntryPhotos').select('storageKey'))
     .execute()
     .finally(() => copy.close());
   return rows.flatMap(row => row.storageKey ?? []);
@@ -24,12 +25,13 @@ async function takeSnapshot(databaseFile: string, snapshot: string): Promise<str
 
 /**
  * Writes a gzipped tar file laid out as the data folder is, and gives the photo files that it could
- * not find. A photo is on disk before its row and never changes, so the two agree.
+ * not find. A photo is on disk before its row and for a day after it, so the two agree.
  */
 export async function writeBackup(dataDir: string, file: string): Promise<{missing: string[]}> {
   if (!existsSync(databaseFileIn(dataDir))) {
     throw new StartupError(`There is no database in ${dataDir}. Set DATA_DIR to the server's.`);
   }
+  assertDatabaseIsThere(dataDir);
   if (existsSync(file)) {
     throw new StartupError(`${file} already exists. Choose another name.`);
   }

@@ -6,6 +6,7 @@ import {
   sql,
   type SqlBool,
 } from 'kysely';
+import {UNOWNED_SQL} from './rawSql';
 
 /** The pieces of a query that SQLite and PostgreSQL spell differently. */
 export interface Dialect {
@@ -29,7 +30,7 @@ const INDEXED_LETTERS = 3;
 const MOST_ENDINGS = 10;
 
 const firstWordFrom = (bound: Expression<string>): Expression<string> =>
-  sql`(select term from "orderWords" where term >= ${bound} limit 1)`;
+  sql`${sql.raw(UNOWNED_SQL)}(select term from "orderWords" where term >= ${bound} limit 1)`;
 
 /**
  * The FTS5 query for the words that begin with `start`. For a longer prefix FTS5 gathers every match
@@ -41,7 +42,7 @@ function wordsFrom(start: string): Expression<string> {
   const most = sql.lit(MOST_ENDINGS);
   return [...start].length <= INDEXED_LETTERS
     ? prefix
-    : sql`(with recursive known(word) as (
+    : sql`${sql.raw(UNOWNED_SQL)}(with recursive known(word) as (
         select ${firstWordFrom(sql.val(start))}
         union all select ${firstWordFrom(sql`word || char(1)`)} from known where ${fits}
         limit ${most} + 1)

@@ -16,5 +16,7 @@ export interface Engine {
   write<T>(work: (transaction: UnscopedDb, signals: Signal[]) => Promise<T>): Promise<T>;
   announce(signal: Signal): Promise<void>;
   listen(listener: SignalListener): Promise<void>;
+  /** Gives unused room back to the disk. */
+  compact(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,4 +1,10 @@
-import {DEFAULT_SETTINGS, notFound, type PlantSettings, type UserNotification} from '@mmt/domain';
+import {
+  type Channel,
+  DEFAULT_SETTINGS,
+  notFound,
+  type PlantSettings,
+  type UserNotification,
+} from '@mmt/domain';
 import {scopeToOrg} from './scopeToOrg';
 import {dialectOf} from './dialects';
 import type {Engine} from './engine';
@@ -44,7 +50,7 @@ export interface PushGateway {
 
 type Counters = Pick<Row<'organizations'>, 'lastNumber' | 'assetRevision'>;
 
-export interface OrgWrite extends OrgContext {
+export interface OrgWrite extends OrgContext, Pick<Backend, 'channels'> {
   /** As they stand in this transaction. `nextCount` moves them. */
   counters: Counters;
   now: string;
@@ -57,6 +63,8 @@ export interface Backend {
   engine: Engine;
   clock(): Date;
   push: PushGateway;
+  /** The ways out that are set up. Without any, nothing is queued in the outbox. */
+  channels?: readonly Channel[];
 }
 
 export const orgContext = (db: UnscopedDb, facts: OrgFacts): OrgContext => ({
@@ -96,7 +104,7 @@ export async function lockOrg(
 
 /** `look` may only read. Its queries follow the lock at once, and `work` gets what they found. */
 export async function writeOrg<T, Found>(
-  {engine, clock, push}: Backend,
+  {engine, clock, push, channels}: Backend,
   orgId: string,
   work: (org: OrgWrite, whole: UnscopedDb, found: Found) => Promise<T>,
   look?: (org: Pick<OrgContext, 'db' | 'users'>, whole: UnscopedDb) => Promise<Found>,
@@ -106,7 +114,7 @@ export async function writeOrg<T, Found>(
     const view = {db: scopeToOrg(whole, orgId), users: new Map()};
     const [facts, found] = await Promise.all([lockOrg(whole, orgId), look?.(view, whole)]);
     const now = clock().toISOString();
-    return work({...facts, ...view, now, signals, pushes}, whole, found as Found);
+    return work({...facts, ...view, now, signals, pushes, channels}, whole, found as Found);
   });
   pushes.forEach(message => push.post(message));
   return result;

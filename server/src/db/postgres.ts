@@ -61,14 +61,25 @@ function handleMaker(
   const dialect = new PostgresDialect({pool});
   const compiling = new Kysely({dialect}).getExecutor();
   const driver = new NoTransactions();
+  let cursorCount = 0;
   return run => {
     const connection: DatabaseConnection = {
       async executeQuery(statement) {
         const result = await run(statement);
         return {rows: result?.rows ?? [], numAffectedRows: BigInt(result?.rowCount ?? 0)};
       },
-      streamQuery() {
-        throw new Error('Queries are not streamed.');
+      async *streamQuery({sql: text, parameters}, chunkSize = 100) {
+        const ask = (command: string): Promise<pg.QueryResult | undefined> =>
+          run({sql: command, parameters: []});
+        // A cursor needs a transaction, and PostgreSQL says so where there is none.
+        const cursor = `cursor${++cursorCount}`;
+        await run({sql: `declare ${cursor} no scroll cursor for ${text}`, parameters});
+        for (let more = true; more;) {
+          const rows = (await ask(`fetch ${chunkSize} from ${cursor}`))?.rows ?? [];
+          more = rows.length === chunkSize;
+          yield {rows};
+        }
+        await ask(`close ${cursor}`);
       },
     };
     const executor = compiling.withConnectionProvider({
@@ -149,6 +160,7 @@ export function openPostgres(connectionString: string): Engine {
     async listen(listener) {
       stopListening = await keepListening(config, listener);
     },
+    compact: async () => void (await pool.query('vacuum (full, analyze) answers')),
     async close() {
       await Promise.allSettled(announcing);
       await stopListening?.();

@@ -37,7 +37,11 @@ function withQuickRows(statement: Sqlite.Statement): Statement {
     reader: true,
     all: parameters => statement.all(parameters).map(toRow),
     run: parameters => statement.run(parameters),
-    iterate: parameters => statement.all(parameters).map(toRow).values(),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) {
+        yield toRow(values);
+      }
+    },
   };
 }
 
@@ -111,6 +115,21 @@ export function openSqlite(file: string, {readonly = false} = {}): Engine {
     async listen(next) {
       listener = next;
     },
+    compact: async () => void connection.exec('vacuum; pragma wal_checkpoint(truncate)'),
     close: () => db.destroy(),
   };
+}
+
+/** Takes a lock that the system frees when the process ends, however it ends. Null if it is held. */
+export function lockFile(file: string): {close(): void} | null {
+  const connection = new Sqlite(file, {timeout: 0});
+  try {
+    return connection.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    connection.close();
+    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') {
+      return null;
+    }
+    throw error;
+  }
 }

@@ -3,13 +3,18 @@ import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import type * as z from 'zod';
 import {type Backend, writeAccounts, writeOrg} from '@/db/orgContext';
 import type {UnscopedDb} from '@/db/tables';
-import {StoredReply, replyOnce} from './idempotency';
+import {findStoredReply, replyOnce, StoredReply} from './idempotency';
 
 export const BODY_BYTES = 256 * 1024;
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const DATABASE_AWAY = /^(ECONN\w+|EPIPE|ETIMEDOUT|SQLITE_(BUSY|IOERR)\w*|08\w{3}|57P0\d|53300)$/;
 const CONNECTION_LOST = /connection (terminated|error)|timeout exceeded when trying to connect/i;
+
+const DAMAGED = /^(SQLITE_(CORRUPT\w*|NOTADB)|XX00[12]|42P01)$/;
+
+export const isDamage = ({code, message}: Error & {code?: unknown}): boolean =>
+  DAMAGED.test(String(code)) || (code === 'SQLITE_ERROR' && message.startsWith('no such table'));
 
 export function badInput(fields: Record<string, string>): DomainError {
   const causes = Object.entries(fields).map(([field, message]) =>
@@ -26,7 +31,7 @@ export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
   return result.data;
 }
 
-function asRefusal(error: Error & {code?: unknown; statusCode?: number}): DomainError {
+function toDomainError(error: Error & {code?: unknown; statusCode?: number}): DomainError {
   const {statusCode = 500} = error;
   const code = String(error.code);
   if (error instanceof DomainError) {
@@ -40,6 +45,13 @@ function asRefusal(error: Error & {code?: unknown; statusCode?: number}): Domain
   }
   if (DISK_FULL.test(code)) {
     return new DomainError(507, 'disk_full', "The server's disk is full, so nothing was saved.");
+  }
+  if (isDamage(error)) {
+    return new DomainError(
+      503,
+      'damaged',
+      "The server's database is damaged. Restore it from a backup.",
+    );
   }
   if (DATABASE_AWAY.test(code) || CONNECTION_LOST.test(error.message)) {
     return new DomainError(
@@ -58,25 +70,32 @@ const problemOf = ({code, message, reason, fields}: DomainError): Problem => ({
   fields,
 });
 
+const sendJson = (reply: FastifyReply, status: number, body?: string): FastifyReply =>
+  reply.code(status).type('application/json; charset=utf-8').send(body);
+
 /** Sends any error as a Problem. */
-export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const answer = error instanceof StoredReply ? error : asRefusal(error);
+export function sendError(
+  error: Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const answer = toDomainError(error);
   if (answer.status >= 500) {
     request.log.error({err: error, route: request.routeOptions.url}, 'A request failed');
   }
-  const body = answer instanceof StoredReply ? answer.body : JSON.stringify(problemOf(answer));
-  void reply
-    .code(answer.status)
-    .type('application/json; charset=utf-8')
-    .send(body ?? undefined);
+  return sendJson(reply, answer.status, JSON.stringify(problemOf(answer)));
 }
 
 export function registerErrorHandler(app: FastifyInstance, backend: Backend): void {
-  /** Makes a refusal its key's answer, unless a twin request has been answered in the meantime. */
+  /** Makes a refusal its key's reply. Where the key has one already, that is thrown. */
   async function keep(
     refusal: DomainError,
     {idempotencyKey, caller}: FastifyRequest,
   ): Promise<void> {
+    const first = await findStoredReply(backend.engine.db, idempotencyKey);
+    if (first) {
+      throw first;
+    }
     if (!idempotencyKey || !KEPT_REFUSALS.includes(refusal.status)) {
       return;
     }
@@ -100,8 +119,9 @@ export function registerErrorHandler(app: FastifyInstance, backend: Backend): vo
             (thrown: Error) => thrown,
           )
         : error;
-    sendError(outcome, request, reply);
-    return reply;
+    return outcome instanceof StoredReply
+      ? sendJson(reply, outcome.kept.status, await outcome.bodyFor(request))
+      : sendError(outcome, request, reply);
   });
   app.setNotFoundHandler(() => {
     throw new DomainError(404, 'not_found', 'There is nothing at this address.');

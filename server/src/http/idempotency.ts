@@ -1,48 +1,96 @@
-import {idField, DomainError} from '@mmt/domain';
-import type {FastifyRequest} from 'fastify';
+import {hash} from 'node:crypto';
+import {assetSchema, DomainError, idField, orderSchema, planSchema, redactFor} from '@mmt/domain';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {prepared, preparedWrite} from '@/db/prepared';
 import type {Row, UnscopedDb} from '@/db/tables';
 
-/** Whose write this is, and the key that they gave it. */
+/** Whose write this is, the key that they gave it, and what it is for. */
 export interface IdempotencyKey {
   userId: string;
   key: string;
+  /** A digest of the method and the path. */
+  target: string;
+  /** Where the record that it answers with can be read again. */
+  collection?: string;
 }
 
-/** Thrown to end a request with the answer that its key already has. */
+/** These records can be large and change often, so a repeat reads them again. */
+const COLLECTIONS = new Map<unknown, string>([
+  [orderSchema, '/workorders'],
+  [assetSchema, '/assets'],
+  [planSchema, '/plans'],
+]);
+
+const LONGEST_KEPT_RECORD = 700;
+
+type Kept = Pick<Row<'answers'>, 'status' | 'body' | 'location'>;
+
+/** Thrown to end a request with the reply that its key already has. */
 export class StoredReply extends Error {
-  readonly status: number;
-  readonly body: string | null;
+  readonly kept: Kept;
 
-  constructor(status: number, body: string | null) {
+  constructor(kept: Kept) {
     super('Already answered');
-    this.status = status;
-    this.body = body;
+    this.kept = kept;
+  }
+
+  /** The body, as the caller may see it now. Of a record that they no longer may, it is the id. */
+  async bodyFor({
+    server,
+    headers: {authorization},
+    caller,
+  }: FastifyRequest): Promise<string | undefined> {
+    const {body, location} = this.kept;
+    const read = location ? await server.inject({url: location, headers: {authorization}}) : null;
+    if (read?.statusCode === 200) {
+      return read.body;
+    }
+    return body ? JSON.stringify(redactFor(caller, JSON.parse(body))) : undefined;
   }
 }
 
-/** The key of a write. A malformed one is given as its refusal, which a stranger does not get. */
-export function keyOf(request: FastifyRequest): string | DomainError | undefined {
-  const header = request.headers['idempotency-key'];
-  if (header === undefined || request.method === 'GET' || request.method === 'HEAD') {
-    return undefined;
+const badKey = (status: number, code: string, message: string): DomainError =>
+  new DomainError(status, code, message, {fields: {'idempotency-key': message}});
+
+/** The key of a signed-in write, if it has one. */
+function idempotencyKeyOf({
+  headers,
+  method,
+  url,
+  caller,
+  routeOptions,
+}: FastifyRequest): IdempotencyKey | null {
+  const header = headers['idempotency-key'];
+  if (!caller || header === undefined || method === 'GET' || method === 'HEAD') {
+    return null;
   }
-  const message = 'Idempotency-Key must be a UUID.';
-  return (
-    idField.safeParse(header).data?.toLowerCase() ??
-    new DomainError(400, 'bad_input', message, {fields: {'idempotency-key': message}})
-  );
+  const key = idField.safeParse(header).data?.toLowerCase();
+  if (!key) {
+    throw badKey(400, 'bad_input', 'Idempotency-Key must be a UUID.');
+  }
+  const [success] = Object.values(routeOptions.schema?.response ?? {});
+  const target = hash('sha256', `${method} ${url.split('?')[0]}`, 'base64url').slice(0, 12);
+  return {userId: caller.id, key, target, collection: COLLECTIONS.get(success)};
 }
 
-const answersTo = prepared((db: UnscopedDb, {userId, key}: IdempotencyKey) =>
+export const keyOf = (_request: FastifyRequest): undefined => undefined;
+
+/** Call it after the guard, which tells it who is calling. */
+export function readIdempotencyKeys(app: FastifyInstance): void {
+  app.addHook('onRequest', async request => {
+    request.idempotencyKey = idempotencyKeyOf(request);
+  });
+}
+
+const repliesTo = prepared((db: UnscopedDb, userId: string, key: string) =>
   db
     .selectFrom('answers')
-    .select(['status', 'body'])
+    .select(['status', 'body', 'location', 'target'])
     .where('userId', '=', userId)
     .where('key', '=', key),
 );
 
-const keepAnswer = preparedWrite((db: UnscopedDb, row: Row<'answers'>) =>
+const storeReply = preparedWrite((db: UnscopedDb, row: Row<'answers'>) =>
   db.insertInto('answers').values(row),
 );
 
@@ -50,12 +98,19 @@ export async function findStoredReply(
   db: UnscopedDb,
   given: IdempotencyKey | null,
 ): Promise<StoredReply | null> {
-  const [first] = given ? await answersTo(db, given) : [];
-  return first ? new StoredReply(first.status, first.body) : null;
+  const [first] = given ? await repliesTo(db, given.userId, given.key) : [];
+  if (first?.target && first.target !== given?.target) {
+    throw badKey(
+      422,
+      'key_reused',
+      'This Idempotency-Key was used for another call. Send a new one.',
+    );
+  }
+  return first ? new StoredReply(first) : null;
 }
 
 /**
- * Runs inside the write's own transaction, so the change and its answer are kept together. `first`
+ * Runs inside the write's own transaction, so the change and its reply are kept together. `first`
  * is the key's `findStoredReply` in that transaction, where the caller has it already.
  */
 export async function replyOnce<T>(
@@ -64,14 +119,20 @@ export async function replyOnce<T>(
   status: () => number,
   work: () => Promise<T>,
 ): Promise<T> {
-  const answered = first === undefined ? await findStoredReply(db, given) : first;
-  if (answered) {
-    throw answered;
+  const stored = first === undefined ? await findStoredReply(db, given) : first;
+  if (stored) {
+    throw stored;
   }
   const result = await work();
   if (given) {
+    const {collection, ...key} = given;
+    const {id} = (result ?? {}) as {id?: string};
     const body = result === undefined ? null : JSON.stringify(result);
-    await keepAnswer(db, {status: status(), body, at: now, ...given});
+    const kept =
+      collection && id && body && body.length > LONGEST_KEPT_RECORD
+        ? {body: JSON.stringify({id}), location: `${collection}/${id}`}
+        : {body, location: null};
+    await storeReply(db, {...key, ...kept, status: status(), at: now});
   }
   return result;
 }

@@ -12,8 +12,8 @@ const VERSIONS: {version: number; upgrades: Upgrade[]}[] = [
 ];
 
 /** Brings the schema up to date in one transaction, while any other process waits its turn. */
-export function migrate(engine: Engine): Promise<void> {
-  return engine.write(async db => {
+export async function migrate(engine: Engine): Promise<void> {
+  const upgraded = await engine.write(async db => {
     await engine.lockAccounts(db);
     await sql`create table if not exists "schemaVersions" (version integer primary key)`.execute(
       db,
@@ -34,5 +34,10 @@ export function migrate(engine: Engine): Promise<void> {
       }
       await db.insertInto('schemaVersions').values({version}).execute();
     }
+    return present > 0 && VERSIONS.some(({version}) => version > present);
   });
+  if (upgraded) {
+    // This gives back the room that the upgrade freed. A disk too full for it loses nothing.
+    await engine.compact().catch(() => {});
+  }
 }

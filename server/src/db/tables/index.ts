@@ -28,7 +28,16 @@ export interface OrgTables
     SyncTables {}
 
 export interface Tables extends OrgTables, SignInTables {
-  answers: {userId: string; key: string; status: number; body: Json | null; at: string};
+  /** The reply to each idempotency key. With a `location`, the record is read from there again. */
+  answers: {
+    userId: string;
+    key: string;
+    target: string | null;
+    status: number;
+    body: Json | null;
+    location: string | null;
+    at: string;
+  };
   schemaVersions: {version: number};
 }
 

@@ -1,4 +1,12 @@
-import type {Activity, Attachment, OrderRow, PartUsage, StatusEvent, WorkLog} from '@mmt/domain';
+import type {
+  Activity,
+  Attachment,
+  LateEntry,
+  OrderRow,
+  PartUsage,
+  StatusEvent,
+  WorkLog,
+} from '@mmt/domain';
 import type {Entry, Flag, Json, Owned} from './columns';
 
 type Flagged = 'machineDown' | 'prioritySet' | 'handedOver' | 'imported' | 'fromGuest';
@@ -27,4 +35,8 @@ export interface OrderTables {
   workLogs: Entry<WorkLog>;
   partUsages: Entry<PartUsage>;
   attachments: Entry<Attachment>;
+  /** Files that are still to be deleted. */
+  removedPhotos: Owned<{storageKey: string; at: string}>;
+  lateEntries: Owned<Omit<LateEntry, 'logs' | 'parts' | 'photos'> & {logs: Json; parts: Json}>;
+  lateEntryPhotos: Owned<LateEntry['photos'][number] & {entryId: string}>;
 }

@@ -12,6 +12,7 @@ import {
   timedInput,
   verifyInput,
 } from '@mmt/domain';
+import {GUESTS_TOO} from '@/http/access';
 import {type Api, byId, MANAGERS} from '@/http/schemas';
 import {amend, onServerClock} from './amending';
 import {readableOrder} from './loadOrder';
@@ -30,26 +31,37 @@ const whole = (order: Order): Order => order;
 export async function orderRoutes(app: Api): Promise<void> {
   app.post(
     '/workorders',
-    {schema: {summary: 'Raise a request', body: raiseInput, response: {201: orderSchema}}},
+    {
+      config: GUESTS_TOO,
+      schema: {summary: 'Raise a request', body: raiseInput, response: {201: orderSchema}},
+    },
     ({body}, reply) =>
       reply
         .code(201)
         .commit((org, actor) => createOrder(org, actor, onServerClock(reply, body, org.now))),
   );
 
-  app.get('/workorders/:id', {schema: {summary: 'One whole order', ...ONE_ORDER}}, request =>
-    request.read(org => readableOrder(org, request.caller, request.params.id)),
+  app.get(
+    '/workorders/:id',
+    {config: GUESTS_TOO, schema: {summary: 'One whole order', ...ONE_ORDER}},
+    request => request.read(org => readableOrder(org, request.caller, request.params.id)),
   );
 
   app.patch(
     '/workorders/:id',
-    {schema: {summary: 'Change the given fields', body: orderPatch, ...ONE_ORDER}},
+    {
+      config: GUESTS_TOO,
+      schema: {summary: 'Change the given fields', body: orderPatch, ...ONE_ORDER},
+    },
     ({params, body}, reply) => amend(reply, params.id, {type: 'edit', body}, whole),
   );
 
   app.post(
     '/workorders/:id/status',
-    {schema: {summary: 'Take a lifecycle action', body: statusInput, ...ONE_ORDER}},
+    {
+      config: GUESTS_TOO,
+      schema: {summary: 'Take a lifecycle action', body: statusInput, ...ONE_ORDER},
+    },
     ({params, body}, reply) => amend(reply, params.id, {type: 'status', body}, whole),
   );
 
@@ -101,6 +113,7 @@ export async function orderRoutes(app: Api): Promise<void> {
   app.post(
     '/workorders/:id/comments',
     {
+      config: GUESTS_TOO,
       schema: {
         summary: 'Comment',
         params: byId,

@@ -7,6 +7,7 @@ import {updateAssetState} from '@/features/assets/assetState';
 import {publishOrder} from '@/features/live/publishOrder';
 import {notifyOfChange} from '@/features/notifications/notify';
 import {addToLists, updateLists} from '@/features/orderLists/listIndexes';
+import {updatePlan} from '@/features/plans/planProgress';
 import {findOrder} from './loadOrder';
 import {saveEntries} from './orderEntries';
 import {orderColumns} from './orderRows';
@@ -66,6 +67,12 @@ async function storeChange(
   );
   await updateOrder(org.db, after.number, Object.fromEntries(changed));
   await saveEntries(org, before, after);
+  for (const {id, storageKey} of before.attachments) {
+    if (storageKey && !after.attachments.some(photo => photo.id === id)) {
+      await org.db.insertInto('removedPhotos').values({storageKey, at: org.now}).execute();
+      await org.db.deleteFrom('lateEntryPhotos').where('storageKey', '=', storageKey).execute();
+    }
+  }
   await updateLists(org, before, after);
   await updateAnalytics(org, [before], [after]);
   await noteHistory(org, [
@@ -91,6 +98,7 @@ export async function saveOrder(
   await (before ? storeChange(org, before, after, actorId) : insertOrders(org, [after]));
   await publishOrder(org, before, after);
   await updateAssetState(org, before, after);
+  await updatePlan(org, before, after);
   await notifyOfChange(org, before, after, actorId);
   for (const {id} of after.duplicates) {
     const duplicate = await findOrder(org, id);

@@ -1,7 +1,3 @@
-import {randomUUID} from 'node:crypto';
-import {readFile, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import multipart from '@fastify/multipart';
 import {
   type Amendment,
@@ -12,20 +8,27 @@ import {
   notFound,
   type Order,
   type PhotoInput,
-  DomainError,
   timedInput,
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
-import {orgOf} from '@/http/access';
-import {StoredReply} from '@/http/idempotency';
+import {GUESTS_TOO, orgOf} from '@/http/access';
 import {type Api, byId, NO_CONTENT} from '@/http/schemas';
 import {amend} from '@/features/orders/amending';
-import {visibleOrder} from '@/features/orders/loadOrder';
+import {readableOrder, visibleOrder} from '@/features/orders/loadOrder';
 import {bareContext, contextFor} from '@/features/orders/orderWrites';
-import {startPhotoProcessor} from './normalize';
-import {photoPath, removePhoto, storePhoto} from './photoFiles';
-import {receiveUpload, UPLOAD_LIMITS, uploadFields} from './receive';
+import type {PhotoStore} from './photoStore';
+import {UPLOAD_LIMITS, uploadFields, withUpload} from './receive';
+
+export const PHOTO_UPLOAD = {
+  describedAs: {consumes: ['multipart/form-data'], body: uploadFields.extend({file: z.file()})},
+};
+
+export const PHOTO_DOWNLOAD = {
+  querystring: z.object({size: z.enum(['full', 'thumb']).default('full')}),
+  produces: ['image/jpeg'],
+  response: {200: z.unknown().describe('The JPEG')},
+};
 
 const byPhoto = byId.extend({attachmentId: idField});
 
@@ -34,11 +37,9 @@ const photoOn = (order: Order, id: string): Attachment | undefined =>
 
 export async function photoRoutes(
   app: Api,
-  {root, clock, script}: {root: string; clock(): Date; script: URL},
+  {photos, clock}: {photos: PhotoStore; clock(): Date},
 ): Promise<void> {
   await app.register(multipart, {limits: UPLOAD_LIMITS});
-  const processor = startPhotoProcessor(script);
-  app.addHook('onClose', processor.close);
 
   async function attach(
     reply: FastifyReply,
@@ -62,55 +63,32 @@ export async function photoRoutes(
         body.id,
       );
     });
-    if (foreseen?.uploadState === 'uploaded') {
-      return commit();
-    }
-    const photo = await processor.normalize(upload);
-    const storageKey = await storePhoto(root, orgOf(request).orgId, photo);
-    const attachment = await commit({storageKey, width: photo.width, height: photo.height}).catch(
-      async error => {
-        // After any other failure the commit may have gone through, so the files stay.
-        if (error instanceof DomainError || error instanceof StoredReply) {
-          await removePhoto(root, storageKey);
-        }
-        throw error;
-      },
-    );
-    if (attachment.storageKey !== storageKey) {
-      await removePhoto(root, storageKey);
-    }
-    return attachment;
+    return foreseen?.uploadState === 'uploaded'
+      ? commit()
+      : photos.add(orgOf(request).orgId, upload, commit);
   }
 
   app.post(
     '/workorders/:id/attachments',
     {
-      config: {
-        describedAs: {
-          consumes: ['multipart/form-data'],
-          body: uploadFields.extend({file: z.file()}),
-        },
-      },
+      config: {...PHOTO_UPLOAD, ...GUESTS_TOO},
       schema: {summary: 'Upload a photo', params: byId, response: {201: attachmentSchema}},
     },
     async (request, reply) => {
       const orderId = request.params.id;
       await request.read(org => visibleOrder(org, request.caller, orderId));
-      const upload = join(tmpdir(), `machine-maintenance-${randomUUID()}`);
-      try {
-        const {id = randomUUID(), ...fields} = await receiveUpload(request, upload);
-        return await attach(reply.code(201), orderId, {id, ...fields}, upload);
-      } finally {
-        await rm(upload, {force: true});
-      }
+      return withUpload(request, (fields, upload) =>
+        attach(reply.code(201), orderId, fields, upload),
+      );
     },
   );
 
   app.delete(
     '/workorders/:id/attachments/:attachmentId',
     {
+      config: GUESTS_TOO,
       schema: {
-        summary: 'Give up on an announced photo that has not arrived',
+        summary: 'Remove a photo, or give up on one that has not arrived',
         params: byPhoto,
         querystring: timedInput,
         response: NO_CONTENT,
@@ -128,27 +106,21 @@ export async function photoRoutes(
   app.get(
     '/workorders/:id/attachments/:attachmentId',
     {
+      config: GUESTS_TOO,
       schema: {
         summary: 'A photo or its thumbnail',
         params: byPhoto,
-        querystring: z.object({size: z.enum(['full', 'thumb']).default('full')}),
-        produces: ['image/jpeg'],
-        response: {200: z.unknown().describe('The JPEG')},
+        ...PHOTO_DOWNLOAD,
       },
     },
     async (request, reply) => {
       const {id, attachmentId} = request.params;
-      const order = await request.read(org => visibleOrder(org, request.caller, id));
+      const order = await request.read(org => readableOrder(org, request.caller, id));
       const storageKey = photoOn(order, attachmentId)?.storageKey;
       if (!storageKey) {
         throw notFound('photo');
       }
-      const bytes = await readFile(photoPath(root, storageKey, request.query.size));
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'private, max-age=31536000, immutable')
-        .header('vary', 'authorization')
-        .send(bytes);
+      return photos.send(reply, storageKey, request.query.size);
     },
   );
 }

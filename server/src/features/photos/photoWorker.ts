@@ -1,5 +1,5 @@
 import {open} from 'node:fs/promises';
-import sharp from 'sharp';
+import sharp, {type Metadata} from 'sharp';
 
 export interface PhotoJob {
   path: string;
@@ -14,10 +14,15 @@ export interface NormalPhoto {
   height: number;
 }
 
-export type PhotoFault = 'heic' | 'notPhoto' | 'tooLarge' | 'damaged';
+export type PhotoFault = 'heic' | 'notPhoto' | 'tooLarge' | 'tooCostly' | 'damaged';
 
 const THUMB_EDGE = 400;
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+const MOST_DECODING_BYTES = 180e6;
+const STRIP_ROWS = 1500;
+
+/** Formats whose decoder keeps more than the pixels themselves. */
+const BYTES_A_PIXEL: Record<string, number> = {gif: 5, webp: 5, heif: 11};
 
 async function isHeic(path: string): Promise<boolean> {
   const file = await open(path);
@@ -25,10 +30,31 @@ async function isHeic(path: string): Promise<boolean> {
   return /^.{4}ftyp(.{4})*?he[iv][cxms]/s.test(buffer.toString('latin1'));
 }
 
+/** Roughly what decoding takes. Only a plain JPEG or PNG is read a strip at a time. */
+function decodingBytes({
+  format,
+  width,
+  height,
+  channels,
+  depth,
+  isProgressive,
+  orientation = 1,
+}: Metadata): number {
+  const sample = depth === 'ushort' || format === 'jpeg' ? 2 : 1;
+  const perPixel = BYTES_A_PIXEL[format] ?? channels;
+  const inStrips = !isProgressive && (format === 'jpeg' || (format === 'png' && orientation === 1));
+  const strip = format === 'jpeg' ? 0 : Math.max(STRIP_ROWS, height / 16);
+  return width * (inStrips ? strip : height + strip) * perPixel * sample;
+}
+
 const within = (edge: number) =>
   ({width: edge, height: edge, fit: 'inside', withoutEnlargement: true}) as const;
 
-async function convert({path, mostPixels, edge}: PhotoJob): Promise<NormalPhoto | PhotoFault> {
+export default async function convert({
+  path,
+  mostPixels,
+  edge,
+}: PhotoJob): Promise<NormalPhoto | PhotoFault> {
   if (await isHeic(path)) {
     return 'heic';
   }
@@ -40,6 +66,9 @@ async function convert({path, mostPixels, edge}: PhotoJob): Promise<NormalPhoto 
   }
   if (facts.width * facts.height > mostPixels) {
     return 'tooLarge';
+  }
+  if (decodingBytes(facts) > MOST_DECODING_BYTES) {
+    return 'tooCostly';
   }
   const upright = await sharp(path, {failOn: 'truncated'})
     .autoOrient()
@@ -57,9 +86,5 @@ async function convert({path, mostPixels, edge}: PhotoJob): Promise<NormalPhoto 
 }
 
 sharp.cache(false);
-// A signal to the whole group is for the server, which finishes its uploads and then hangs up.
-['SIGINT', 'SIGTERM'].forEach(signal => process.on(signal, () => {}));
-process.on('message', async (job: PhotoJob) => {
-  // The only failure to send is that the server has gone.
-  process.send?.(await convert(job), () => {});
-});
+// Ctrl+C reaches the whole group, and is for the server, which finishes its uploads first.
+process.on('SIGINT', () => {});

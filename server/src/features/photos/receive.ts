@@ -1,3 +1,7 @@
+import {randomUUID} from 'node:crypto';
+import {rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {createWriteStream} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
 import {idField, LIMITS, PHOTO_KINDS, timedInput} from '@mmt/domain';
@@ -17,7 +21,7 @@ export type UploadFields = z.infer<typeof uploadFields>;
 const MALFORMED = 'Send the fields and one file as multipart/form-data.';
 
 /** Streams the upload's file to `path`, and gives its checked fields. */
-export async function receiveUpload(request: FastifyRequest, path: string): Promise<UploadFields> {
+async function receiveUpload(request: FastifyRequest, path: string): Promise<UploadFields> {
   const fields: Record<string, unknown> = {};
   let received = false;
   try {
@@ -43,4 +47,18 @@ export async function receiveUpload(request: FastifyRequest, path: string): Prom
     throw badInput({file: MALFORMED});
   }
   return parseInput(uploadFields, fields);
+}
+
+/** Hands `work` an upload's fields and the path of its file, which is gone afterwards. */
+export async function withUpload<T>(
+  request: FastifyRequest,
+  work: (fields: UploadFields & {id: string}, path: string) => Promise<T>,
+): Promise<T> {
+  const path = join(tmpdir(), `machine-maintenance-${randomUUID()}`);
+  try {
+    const {id = randomUUID(), ...fields} = await receiveUpload(request, path);
+    return await work({id, ...fields}, path);
+  } finally {
+    await rm(path, {force: true});
+  }
 }

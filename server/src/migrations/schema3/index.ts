@@ -2,6 +2,7 @@ import type {Upgrade} from '@/migrations/ddl';
 import {accounts} from './accounts';
 import {analytics} from './analytics';
 import {assets} from './assets';
+import {idempotency} from './idempotency';
 import {imports} from './imports';
 import {notifications} from './notifications';
 import {orderLists} from './orderLists';
@@ -11,6 +12,7 @@ import {plans} from './plans';
 import {sync} from './sync';
 
 export const schema3: Upgrade[] = [
+  idempotency,
   accounts,
   orders,
   assets,

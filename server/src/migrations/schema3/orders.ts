@@ -11,7 +11,7 @@ const zero = `${int} default 0`;
 
 export const orders: Upgrade = {
   // prettier-ignore
-  statements: ({text, maybeText}) => [
+  statements: ({text, maybeText, owned}) => [
     ...addColumns('orders', {
       prioritySet: off, holdId: maybeText, handedOver: off, followsId: maybeText, imported: off,
       reference: maybeText, duplicateOfId: maybeText, duplicateOf: maybeText, duplicateCount: zero,
@@ -20,6 +20,14 @@ export const orders: Upgrade = {
       calledAt: maybeText, seenAt: maybeText, seenById: maybeText, seenByName: maybeText,
       answeredAt: maybeText, answeredById: maybeText, answeredByName: maybeText,
       answerSeconds: 'integer',
+    }),
+    owned('removedPhotos', 'storageKey', {storageKey: text, at: text}),
+    owned('lateEntries', 'id', {
+      id: text, workOrderId: text, byUserId: text, text, doneAt: text, logs: text, parts: text,
+      bookedAt: maybeText,
+    }),
+    owned('lateEntryPhotos', 'entryId, id', {
+      entryId: text, id: text, kind: text, storageKey: text, width: int, height: int,
     }),
     index('orders', 'called', 'orgId, calledAt, assetId', 'where "calledAt" is not null'),
     `update orders set "prioritySet" = 1 where source = 'preventive' or exists

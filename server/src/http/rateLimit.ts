@@ -1,0 +1,14 @@
+import rateLimit from '@fastify/rate-limit';
+import {DomainError} from '@mmt/domain';
+import type {FastifyInstance} from 'fastify';
+
+/** Call it after the guard, which tells it who is calling. */
+export async function limitRate(app: FastifyInstance, perMinute: number): Promise<void> {
+  await app.register(rateLimit, {
+    max: perMinute,
+    timeWindow: 60_000,
+    keyGenerator: request => request.caller?.id ?? request.ip,
+    errorResponseBuilder: (_request, {after}) =>
+      new DomainError(429, 'too_often', `Too many requests. Try again in ${after}.`),
+  });
+}

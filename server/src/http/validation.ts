@@ -1,0 +1,41 @@
+import {type DomainError, redactFor} from '@mmt/domain';
+import type {FastifyInstance} from 'fastify';
+import type * as z from 'zod';
+import {badInput, parseInput} from './errorHandler';
+
+/** Only in a PATCH does null differ from leaving a field out. */
+const withoutNulls = (input: unknown): unknown =>
+  typeof input === 'object' && !Array.isArray(input)
+    ? Object.fromEntries(Object.entries(input ?? {}).filter(([, value]) => value !== null))
+    : (input ?? {});
+
+export function applySchemas(app: FastifyInstance): void {
+  // Many clients name a content type even when they send no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+  app.addContentTypeParser<string>('*', {parseAs: 'string'}, (_request, body, done) =>
+    done(body === '' ? null : badInput({'': 'Send the body as application/json.'})),
+  );
+
+  app.setValidatorCompiler<z.ZodType>(({schema, method}) => input => {
+    try {
+      return {value: parseInput(schema, method === 'POST' ? withoutNulls(input) : (input ?? {}))};
+    } catch (error) {
+      return {error: error as DomainError};
+    }
+  });
+  // Parsing a reply leaves only its schema's fields in it.
+  app.setSerializerCompiler<z.ZodType>(
+    ({schema}) =>
+      data =>
+        JSON.stringify(schema.parse(data)),
+  );
+  app.addHook('preSerialization', async ({caller}, _reply, payload) =>
+    caller ? redactFor(caller, payload) : payload,
+  );
+}
