@@ -1,10 +1,13 @@
 /** Browser only: the file dialog, or on a phone with `capture` its camera app. */
 export function chooseFiles(options: {
-  multiple: boolean;
+  multiple?: boolean;
+  /** Pictures, unless it says otherwise. */
+  accept?: string;
   capture?: 'environment';
 }): Promise<Blob[]> {
   const input = document.createElement('input');
-  Object.assign(input, {type: 'file', accept: 'image/*', hidden: true, multiple: options.multiple});
+  const {accept = 'image/*', multiple = false} = options;
+  Object.assign(input, {type: 'file', accept, hidden: true, multiple});
   if (options.capture) {
     input.setAttribute('capture', options.capture);
   }

@@ -1,0 +1,105 @@
+import {type ExportKind, FILE_FORMATS, type FileFormat, type ImportKind} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Upload from 'lucide-react-native/icons/upload';
+import {type ReactElement, useState} from 'react';
+import {Button, IconButton} from '@/components/ui/Buttons';
+import {useWide} from '@/components/ui/Flex';
+import {PickerField} from '@/components/ui/PickerField';
+import {Sheet} from '@/components/ui/Sheet';
+import {useExport} from '@/data/exportHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {spreadsheetFiles} from '@/device/spreadsheets';
+import {choicesOf} from '@/format/words';
+
+interface ImportExportProps {
+  kind: ImportKind | 'downtime';
+  /** The query of the list's own route, as the list is filtered now. */
+  filters?: object;
+}
+
+const FORMAT_NAMES: Record<FileFormat, string> = {xlsx: 'Excel workbook (.xlsx)', csv: 'CSV'};
+
+const OF_ORDERS: {value: ExportKind; label: string}[] = [
+  {value: 'orders', label: 'The orders'},
+  {value: 'logs', label: 'Their work logs'},
+  {value: 'usages', label: 'The parts used on them'},
+];
+
+function ExportSheet({
+  kind,
+  filters,
+  onImport,
+  onClose,
+}: ImportExportProps & {onImport?(): void; onClose(): void}): ReactElement {
+  const [what, setWhat] = useState<ExportKind>(kind);
+  const [format, setFormat] = useState<FileFormat>('xlsx');
+  const save = useExport();
+  const {busy, run} = useAsyncAction();
+  const onPress = (): Promise<void> =>
+    run('Couldn’t export this list', () => save(what, format, filters).then(onClose));
+  return (
+    <Sheet
+      title={onImport ? 'Import or export' : 'Export'}
+      onClose={onClose}
+      confirm={{label: 'Download', busy, onPress}}
+    >
+      {onImport && (
+        <Button
+          look="tinted"
+          icon={Upload}
+          label="Import a spreadsheet"
+          onPress={() => {
+            onClose();
+            onImport();
+          }}
+        />
+      )}
+      {kind === 'orders' && (
+        <PickerField label="What to export" choices={OF_ORDERS} value={what} onChange={setWhat} />
+      )}
+      <PickerField
+        label="Export as"
+        hint="The list as it is filtered now, with times in the plant’s time zone."
+        choices={choicesOf(FILE_FORMATS, each => FORMAT_NAMES[each])}
+        value={format}
+        onChange={setFormat}
+      />
+    </Sheet>
+  );
+}
+
+/** A manager's Import and Export, for the `actions` of a list's page. The phone app has neither. */
+export function ImportExport({kind, filters}: ImportExportProps): ReactElement | null {
+  const navigation = useNavigation();
+  const wide = useWide();
+  const [open, setOpen] = useState(false);
+  if (!spreadsheetFiles) {
+    return null;
+  }
+  const onImport = kind === 'downtime' ? undefined : () => navigation.navigate('Import', {kind});
+  const label = onImport ? 'Export' : 'Export stops';
+  return (
+    <>
+      {wide && onImport && <Button look="white" icon={Upload} label="Import" onPress={onImport} />}
+      {wide ? (
+        <Button look="white" icon={Download} label={label} onPress={() => setOpen(true)} />
+      ) : (
+        <IconButton
+          icon={FileSpreadsheet}
+          label={onImport ? 'Import or export' : label}
+          onPress={() => setOpen(true)}
+        />
+      )}
+      {open && (
+        <ExportSheet
+          kind={kind}
+          filters={filters}
+          onImport={wide ? undefined : onImport}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
