@@ -3,6 +3,14 @@ import axios, {type AxiosInstance, type AxiosRequestConfig, type AxiosResponse} 
 
 const TIMEOUT_MS = 15_000;
 
+/** For a call that carries a file. */
+export const FILE_TIMEOUT_MS = 120_000;
+
+export interface Download {
+  name: string;
+  blob: Blob;
+}
+
 /** Why a call did not succeed. A status of 0 means that our server did not answer. */
 export interface Failure extends Problem {
   status: number;
@@ -69,24 +77,20 @@ export class ApiClient {
     });
   }
 
-  /** Answers with the reply's body, or throws CallFailed. */
+  /** Answers with the reply's body, or throws an ApiCallError. */
   async call<T>(call: AxiosRequestConfig): Promise<T> {
-    const headers = {
-      ...call.headers,
-      ...(call.method && {[DEVICE_TIME_HEADER]: new Date().toISOString()}),
-    };
-    let failure: Failure;
-    try {
-      const reply = await this.axios.request({...call, headers});
-      if (isOurs(reply) && reply.status < 300) {
-        return reply.data as T;
-      }
-      failure = isOurs(reply) ? {...NO_ANSWER, ...reply.data, status: reply.status} : NO_ANSWER;
-    } catch (error) {
-      failure = axios.isAxiosError(error) && error.code === 'ECONNABORTED' ? TIMED_OUT : NO_ANSWER;
-    }
-    this.onFailure?.(failure, call);
-    throw new ApiCallError(failure);
+    return ((await this.send(call)).data || undefined) as T;
+  }
+
+  async download(url: string, params?: object): Promise<Download> {
+    const {data, headers} = await this.send({
+      url,
+      params,
+      responseType: 'blob',
+      timeout: FILE_TIMEOUT_MS,
+    });
+    const name = /filename="?([^";]+)/.exec(headers['content-disposition'])?.[1] ?? 'download';
+    return {name, blob: data};
   }
 
   /** Every page of a list. */
@@ -99,6 +103,29 @@ export class ApiClient {
       cursor = page.nextCursor;
     } while (cursor);
     return items;
+  }
+
+  private async send(call: AxiosRequestConfig): Promise<AxiosResponse> {
+    const headers = {
+      ...(call.method && {[DEVICE_TIME_HEADER]: new Date().toISOString()}),
+      ...call.headers,
+    };
+    let failure = NO_ANSWER;
+    try {
+      const reply = await this.axios.request({...call, headers});
+      if (isOurs(reply)) {
+        const {status, data} = reply;
+        if (status < 300) {
+          return reply;
+        }
+        const problem = call.responseType === 'blob' ? JSON.parse(await data.text()) : data;
+        failure = {...NO_ANSWER, ...problem, status};
+      }
+    } catch (error) {
+      failure = axios.isAxiosError(error) && error.code === 'ECONNABORTED' ? TIMED_OUT : NO_ANSWER;
+    }
+    this.onFailure?.(failure, call);
+    throw new ApiCallError(failure);
   }
 }
 

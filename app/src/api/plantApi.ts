@@ -1,21 +1,61 @@
+import {SYNC_KINDS} from '@mmt/domain';
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 import type {AxiosRequestConfig} from 'axios';
-import {type Failure, failureOf, type ApiClient} from './ApiClient';
+import {replyKept} from '@/redux/repliesSlice';
+import {type ApiClient, type Failure, failureOf} from './ApiClient';
 
-/** Everything that a screen fetches has one of these, so that it can be fetched again. */
-export const TOPICS = ['orders', 'plans', 'invites', 'analytics', 'notices'] as const;
+/**
+ * What a query provides and a mutation or a live message invalidates. A tag that names one of the
+ * device's copies brings that up to date as well.
+ */
+export const TAGS = [
+  ...SYNC_KINDS,
+  'profile',
+  'notices',
+  'overview',
+  'analytics',
+  'fixes',
+  'invites',
+  'posters',
+  'board',
+  'channels',
+  'imports',
+  'lateEntries',
+] as const;
+export type Tag = (typeof TAGS)[number];
 
-const overHttp: BaseQueryFn<AxiosRequestConfig, unknown, Failure> = (call, {extra}) =>
-  (extra as ApiClient).call(call).then(
-    data => ({data}),
-    error => ({error: failureOf(error)}),
-  );
+export interface ApiRequest extends AxiosRequestConfig {
+  /** Answers with the items of every page of a list. */
+  allPages?: boolean;
+}
 
-/** Each feature adds its endpoints to this. */
+interface QueryOptions {
+  /** The last answer stays on the device, where `useOfflineQuery` reads it. */
+  offline?: boolean;
+}
+
+export type BaseQuery = BaseQueryFn<ApiRequest, unknown, Failure, QueryOptions>;
+
+const overHttp: BaseQuery = async ({allPages, ...request}, api, options) => {
+  const client = api.extra as ApiClient;
+  try {
+    const data = await (allPages
+      ? client.all(request.url ?? '', request.params)
+      : client.call(request));
+    if (options?.offline && api.queryCacheKey) {
+      api.dispatch(replyKept({key: api.queryCacheKey, data}));
+    }
+    return {data};
+  } catch (error) {
+    return {error: failureOf(error)};
+  }
+};
+
+/** Each feature's hooks file adds its endpoints to this. */
 export const plantApi = createApi({
   reducerPath: 'calls',
   baseQuery: overHttp,
-  tagTypes: TOPICS,
+  tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });

@@ -1,11 +1,17 @@
 import {failureText} from '@/api/ApiClient';
-import type {Fetching} from './useCachedTopic';
+
+export interface Fetching {
+  loading: boolean;
+  error?: string;
+  refresh(): void;
+}
 
 interface QueryState {
   currentData?: unknown;
   error?: unknown;
   isError: boolean;
   isFetching: boolean;
+  isUninitialized: boolean;
   refetch(): unknown;
 }
 
@@ -15,6 +21,6 @@ export function fetchingOf(query: QueryState): Fetching {
   return {
     loading: query.currentData === undefined && !failed,
     error: failed ? failureText(query.error) : undefined,
-    refresh: () => void query.refetch(),
+    refresh: () => void (query.isUninitialized || query.refetch()),
   };
 }

@@ -16,6 +16,9 @@ import type {Fetching} from './useCachedTopic';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
+export {filterParams} from '@/api/orders/orderRequests';
+export type {ShownOrder};
+
 export interface OrderList extends Fetching {
   orders: ShownOrder[];
   /** Given while the server has more pages. */

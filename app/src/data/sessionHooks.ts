@@ -1,4 +1,4 @@
-import type {Actor, Organization, CurrentUser} from '@mmt/domain';
+import type {Actor, Organization, CurrentUser, Profile} from '@mmt/domain';
 import {createContext, useCallback, useContext} from 'react';
 import {useSelector} from 'react-redux';
 import {moneyText} from '@/format/numbers';
@@ -34,6 +34,20 @@ export const useOrganization = (): Organization =>
     useStoreSelector(state => state.profile.current?.organization),
     'an organization',
   );
+
+/** Undefined only on a device that has not heard from the server since signing in. */
+export const useProfile = (): Profile | undefined =>
+  useStoreSelector(state => state.profile.current);
+
+export const useSignOut = (): SignedInAs['signOut'] => useSignedIn().signOut;
+
+export const useServerAddress = (): string => useUserSession().client.address;
+
+/** Tries the server at once, whatever waits are running. */
+export function useSyncNow(): () => Promise<void> {
+  const session = useUserSession();
+  return useCallback(() => session.syncNow(), [session]);
+}
 
 export const useOnline = (): boolean => useStoreSelector(state => state.connection.online);
 

@@ -1,9 +1,8 @@
 import {type Action, type Change, LIFECYCLE, type OrderRow, type StatusInput} from '@mmt/domain';
-import {newId} from '@/device/ids';
 
 /**
- * A status change names its action and the reopens, hold and assignees that its author knew of, so that one which
- * arrives late is never taken for another.
+ * A status change names its action and the reopens, hold and assignees that its author knew of, so
+ * that one which arrives late is never taken for another.
  */
 export const statusChange = (
   order: Pick<OrderRow, 'reopens' | 'holdId' | 'assigneeIds'>,
@@ -15,7 +14,6 @@ export const statusChange = (
     ...more,
     to: LIFECYCLE[action].to,
     action,
-    id: newId(),
     reopens: order.reopens,
     holdId: order.holdId ?? undefined,
     crew: order.assigneeIds,

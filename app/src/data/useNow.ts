@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 
-/** The time as an ISO string, which moves on by itself. */
-export function useNow(everyMs = 30_000): string {
+/** The device's own time, for a stopwatch that was started on it. */
+export function useDeviceNow(everyMs = 30_000): string {
   const [now, setNow] = useState(() => new Date().toISOString());
   useEffect(() => {
     const timer = setInterval(() => setNow(new Date().toISOString()), everyMs);
@@ -9,3 +9,6 @@ export function useNow(everyMs = 30_000): string {
   }, [everyMs]);
   return now;
 }
+
+/** The server's time as an ISO string, which moves on by itself. */
+export const useNow = useDeviceNow;

@@ -69,7 +69,12 @@ export function useKeptPhoto(id: string): string | undefined {
 export const cachePhoto = (url: string, token: string): Promise<unknown> =>
   Image.getSizeWithHeaders(url, {Authorization: `Bearer ${token}`});
 
-export function useRemotePhoto(url: string, token: string): ImageSourcePropType | undefined {
+/** The system's Image fetches it, and is the one to try again. */
+export function useRemotePhoto(
+  url: string,
+  token: string,
+  _round = 0,
+): ImageSourcePropType | undefined {
   // Android's Image sends headers only when the source is a list.
   return useMemo(() => [{uri: url, headers: {Authorization: `Bearer ${token}`}}], [url, token]);
 }

@@ -1,6 +1,6 @@
 import {LIMITS} from '@mmt/domain';
 import {openDB, type IDBPDatabase} from 'idb';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import type {ImageSourcePropType} from 'react-native';
 import {drawUpright, toJpeg} from './photos/drawUpright';
 import {failWith, JPEG_QUALITY, NO_ROOM} from './photos/refusals';
@@ -37,21 +37,26 @@ export function dropPhoto(id: string): Promise<void> {
   return inAlbum(album => album.delete('photos', id));
 }
 
-/** Stays undefined while the picture can't be had, and tries again when the network returns. */
-function useBlobUrl(load: (signal: AbortSignal) => Promise<Blob | null>): string | undefined {
+/** Stays undefined while the picture can't be had, and tries again with each new `round`. */
+function useBlobUrl(
+  load: (signal: AbortSignal) => Promise<Blob | null>,
+  round = 0,
+): string | undefined {
   const [shown, setShown] = useState<{load: typeof load; uri: string}>();
+  const tryAgain = useRef<() => void>(undefined);
   useEffect(() => {
     const leaving = new AbortController();
     let uri: string | undefined;
     const attempt = async (): Promise<void> => {
-      const blob = uri ? null : await load(leaving.signal).catch(() => null);
+      const blob =
+        uri || leaving.signal.aborted ? null : await load(leaving.signal).catch(() => null);
       if (blob && !uri && !leaving.signal.aborted) {
         uri = URL.createObjectURL(blob);
         setShown({load, uri});
       }
     };
-    void attempt();
-    window.addEventListener('online', attempt, {signal: leaving.signal});
+    let last = Promise.resolve();
+    tryAgain.current = () => void (last = last.then(attempt));
     return () => {
       leaving.abort();
       if (uri) {
@@ -59,6 +64,7 @@ function useBlobUrl(load: (signal: AbortSignal) => Promise<Blob | null>): string
       }
     };
   }, [load]);
+  useEffect(() => tryAgain.current?.(), [load, round]);
   return shown?.load === load ? shown.uri : undefined;
 }
 
@@ -73,7 +79,14 @@ async function download(url: string, token: string, signal?: AbortSignal): Promi
 
 export const cachePhoto: (url: string, token: string) => Promise<unknown> = download;
 
-export function useRemotePhoto(url: string, token: string): ImageSourcePropType | undefined {
-  const uri = useBlobUrl(useCallback(signal => download(url, token, signal), [url, token]));
+export function useRemotePhoto(
+  url: string,
+  token: string,
+  round = 0,
+): ImageSourcePropType | undefined {
+  const uri = useBlobUrl(
+    useCallback(signal => download(url, token, signal), [url, token]),
+    round,
+  );
   return useMemo(() => (uri ? {uri} : undefined), [uri]);
 }

@@ -1,4 +1,4 @@
-import type {UserRecord, NotificationPage, Overview, Part, UserSummary} from '@mmt/domain';
+import type {UserRecord, NotificationPage, Overview, Part, Plan, UserSummary} from '@mmt/domain';
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {copiesDropped, keepingIdentity} from './profileSlice';
 
@@ -6,6 +6,7 @@ import {copiesDropped, keepingIdentity} from './profileSlice';
 export interface Directory {
   people?: (UserSummary | UserRecord)[];
   parts?: Part[];
+  plans?: Plan[];
   overview?: Overview;
   notices?: NotificationPage;
 }

@@ -9,14 +9,16 @@ import {
   type Overview,
   type Page,
   type Part,
+  type Plan,
   type UserSummary,
   type Profile,
   stands,
 } from '@mmt/domain';
 import type {ApiClient} from '@/api/ApiClient';
 import {filterParams} from '@/api/orders/orderRequests';
-import {plantApi, TOPICS} from '@/api/plantApi';
+import {plantApi, type Tag, TAGS} from '@/api/plantApi';
 import {assetChangesSeen, assetsSeen} from '@/redux/assetsSlice';
+import {reconnected} from '@/redux/connectionSlice';
 import {directorySeen} from '@/redux/directorySlice';
 import {keptValues} from '@/redux/StorePersistor';
 import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
@@ -25,7 +27,8 @@ import type {LiveEvent} from './LiveLink';
 import {currentActor, queueOf} from './lookups';
 import type {UserStore} from './userStore';
 
-export type CachedTopic = LiveTopic | 'overview' | 'orders';
+export type CachedTopic =
+  Exclude<LiveTopic, 'board' | 'channels'> | 'overview' | 'orders' | 'users';
 
 /** Beside a person's own unfinished orders, the device keeps this many that it saw last. */
 const OTHER_ORDERS_KEPT = 300;
@@ -65,9 +68,14 @@ export class CacheSync {
     await Promise.allSettled(topics.map(topic => this.refresh(topic)));
   }
 
+  /** Brings up to date those of the device's copies that these tags name. */
+  readonly refreshCopies = (tags: Tag[]): Promise<void> =>
+    this.refreshQuietly(...(tags.filter(tag => tag in this.fetchers) as CachedTopic[]));
+
   /** After a time without live updates, anything may have changed. */
   async catchUp(): Promise<void> {
-    this.store.dispatch(plantApi.util.invalidateTags([...TOPICS]));
+    this.store.dispatch(reconnected());
+    this.store.dispatch(plantApi.util.invalidateTags([...TAGS]));
     // The profile comes first, since the role decides what the rest holds.
     await this.refreshQuietly('profile');
     // What a screen is waiting for goes before what is only kept in stock.
@@ -89,7 +97,9 @@ export class CacheSync {
       case 'notice':
         return void this.refreshQuietly('notices');
       case 'stale':
-        return void this.refreshQuietly(event.topic, 'overview');
+        return event.topic === 'board' || event.topic === 'channels'
+          ? void dispatch(plantApi.util.invalidateTags([event.topic]))
+          : void this.refreshQuietly(event.topic, 'overview');
       case 'ready':
         return void this.catchUp();
     }
@@ -114,7 +124,11 @@ export class CacheSync {
     },
     parts: async () =>
       void this.store.dispatch(directorySeen({parts: await this.client.all<Part>('/parts')})),
-    plans: async () => void this.store.dispatch(plantApi.util.invalidateTags(['plans'])),
+    users: () => this.fetchers.people(),
+    plans: async () => {
+      this.store.dispatch(plantApi.util.invalidateTags(['plans']));
+      this.store.dispatch(directorySeen({plans: await this.client.all<Plan>('/plans')}));
+    },
     notices: async () => {
       this.store.dispatch(plantApi.util.invalidateTags(['notices']));
       this.store.dispatch(
@@ -122,6 +136,7 @@ export class CacheSync {
       );
     },
     overview: async () => {
+      this.store.dispatch(plantApi.util.invalidateTags(['overview', 'analytics', 'fixes']));
       if (this.store.getState().profile.current?.user.role === 'manager') {
         this.store.dispatch(
           directorySeen({overview: await this.client.call<Overview>({url: '/overview'})}),

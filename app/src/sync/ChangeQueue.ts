@@ -176,7 +176,9 @@ export class ChangeQueue {
     let order: Order | undefined = this.orderOf(orderId);
     return this.inLine(
       changes.map(given => {
-        const change = {...given, body: {occurredAt, ...given.body}} as Change;
+        // A Resume names its hold by this id, also while that hold is still in the queue.
+        const event = ['status', 'handover'].includes(given.type) && {id: this.parts.ports.newId()};
+        const change = {...given, body: {occurredAt, ...event, ...given.body}} as Change;
         order = previewChange(state, order, orderId, change);
         return [{orderId, subject: subjectOf(order)}, change];
       }),

@@ -4,6 +4,8 @@ import {
   matchTag,
   type UserRecord,
   type OrderRow,
+  type SyncKind,
+  type SyncRecords,
   type UserSummary,
   tagKey,
 } from '@mmt/domain';
@@ -63,3 +65,24 @@ export const currentActor = createSelector(
   (state: StoreState) => state.profile.current,
   profile => profile && {...profile.user, settings: {...DEFAULT_SETTINGS, ...profile.organization}},
 );
+
+export type ListKind = Exclude<SyncKind, 'orders'>;
+
+const NONE: never[] = [];
+
+const listOf = (state: StoreState, kind: ListKind): {id: string}[] | undefined =>
+  kind === 'assets' ? assetsOf(state) : state.directory[kind === 'users' ? 'people' : kind];
+
+export const hasCopyOf = (state: StoreState, kind: ListKind): boolean =>
+  kind === 'assets' ? state.assets.complete === true : listOf(state, kind) !== undefined;
+
+export const recordsOf = <Kind extends ListKind>(
+  state: StoreState,
+  kind: Kind,
+): SyncRecords[Kind][] => (listOf(state, kind) ?? NONE) as SyncRecords[Kind][];
+
+export const recordOf = <Kind extends ListKind>(
+  state: StoreState,
+  kind: Kind,
+  id: string,
+): SyncRecords[Kind] | undefined => recordsOf(state, kind).find(record => record.id === id);

@@ -16,6 +16,7 @@ import type {StorePersistor} from '@/redux/StorePersistor';
 import {ordersSlice} from '@/redux/ordersSlice';
 import {profileSlice} from '@/redux/profileSlice';
 import {queueSlice} from '@/redux/queueSlice';
+import {repliesSlice} from '@/redux/repliesSlice';
 
 type StateOf<Slice extends {getInitialState(): unknown}> = ReturnType<Slice['getInitialState']>;
 
@@ -24,6 +25,7 @@ export interface StoreState {
   orders: StateOf<typeof ordersSlice>;
   assets: StateOf<typeof assetsSlice>;
   directory: StateOf<typeof directorySlice>;
+  replies: StateOf<typeof repliesSlice>;
   queue: StateOf<typeof queueSlice>;
   drafts: StateOf<typeof draftsSlice>;
   connection: StateOf<typeof connectionSlice>;
@@ -41,6 +43,7 @@ export function createUserStore(client: ApiClient, storePersistor: StorePersisto
     orders: storePersistor.keep(ordersSlice),
     assets: storePersistor.keep(assetsSlice),
     directory: storePersistor.keep(directorySlice),
+    replies: storePersistor.keep(repliesSlice),
     queue: storePersistor.keep(queueSlice),
     drafts: storePersistor.keep(draftsSlice),
     connection: connectionSlice.reducer,

@@ -7,7 +7,8 @@ import type {UserNotification} from '../notifications/schemas';
 export const liveHello = z.object({token: z.string().max(200)});
 
 /** Lists that changed and are small enough to fetch again. */
-export type LiveTopic = 'profile' | 'people' | 'parts' | 'plans' | 'assets' | 'notices';
+export type LiveTopic =
+  'profile' | 'people' | 'parts' | 'plans' | 'assets' | 'notices' | 'board' | 'channels';
 
 export type LiveMessage =
   | {type: 'ready'}

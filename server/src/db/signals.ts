@@ -1,4 +1,4 @@
-import type {LiveTopic} from '@mmt/domain';
+import type {LiveTopic, SyncKind} from '@mmt/domain';
 
 /**
  * Word of a committed change, for every server process. It names what changed and carries none of
@@ -6,6 +6,7 @@ import type {LiveTopic} from '@mmt/domain';
  */
 export type Signal =
   | {kind: 'order'; orgId: string; id: string; formerAssigneeIds: string[]}
+  | {kind: 'changed'; orgId: string; of: SyncKind}
   | {kind: 'asset'; orgId: string; id: string}
   | {kind: 'notice'; orgId: string; userId: string; position: number}
   | {kind: 'stale'; orgId: string; topic: LiveTopic; userId?: string}

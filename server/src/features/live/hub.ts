@@ -119,7 +119,8 @@ export class LiveHub implements SignalListener {
       }
     } else if (signal.kind === 'stale') {
       const entitled = audience.filter(
-        ([, {role}]) => signal.topic !== 'plans' || role === 'manager',
+        ([, {role}]) =>
+          !['plans', 'board', 'channels'].includes(signal.topic) || role === 'manager',
       );
       tell(entitled, {type: 'stale', topic: signal.topic});
     } else if (listener?.org) {

@@ -1,0 +1,17 @@
+import type {UserRecord, UserSummary} from '../accounts/schemas';
+import type {Asset} from '../assets/schemas';
+import type {Order} from '../orders/schemas';
+import type {Part} from '../parts/schemas';
+import type {Plan} from '../plans/schemas';
+
+/** What a device keeps a copy of, in the order in which it needs them. */
+export const SYNC_KINDS = ['users', 'orders', 'assets', 'parts', 'plans'] as const;
+export type SyncKind = (typeof SYNC_KINDS)[number];
+
+export interface SyncRecords {
+  users: UserRecord | UserSummary;
+  orders: Order;
+  assets: Asset;
+  parts: Part;
+  plans: Plan;
+}
