@@ -1,3 +1,5 @@
 export * from './orderFilter';
+export * from './recordSearch';
 export * from './schemas';
 export * from './search';
+export * from './words';

@@ -1,9 +1,13 @@
-import {dayIn} from '../calendar';
-import {isOverdue} from '../lifecycle';
-import type {OrderFilter, OrderSort} from './schemas';
+import {dayIn, HOUR_MS} from '../calendar';
+import {DUE_HOURS, isOverdue} from '../lifecycle';
+import {isCall} from '../orders/calls';
 import type {OrderRow} from '../orders/schemas';
-import {matchesSearch} from './search';
-import {isActive, PRIORITIES} from '../vocabulary';
+import {isOnOffer, wasReported} from '../permissions';
+import {isActive, PRIORITIES, type Priority} from '../vocabulary';
+import {recordSearch} from './recordSearch';
+import type {OrderFilter, OrderSort} from './schemas';
+import {type NamesMachine, searcher} from './search';
+import {locationKey} from './words';
 
 /** "#12" asks for that one order, where "12" also finds order 120 and a machine tagged 12. */
 export function searchedNumber(search = ''): number | undefined {
@@ -11,41 +15,80 @@ export function searchedNumber(search = ''): number | undefined {
   return digits ? Number(digits) : undefined;
 }
 
+export type SearchedOrder = Pick<
+  OrderRow,
+  'number' | 'title' | 'description' | 'resolutionNote' | 'asset'
+>;
+
 /** What a search for an order looks through. */
-export const orderSearchText = (
-  order: Pick<OrderRow, 'number' | 'title' | 'description'> & {asset: {name: string; tag: string}},
-): string =>
-  [order.number, order.title, order.description, order.asset.name, order.asset.tag].join(' ');
+export const orderSearchText = ({asset, ...order}: SearchedOrder): string =>
+  [
+    order.title,
+    order.number,
+    order.description,
+    order.resolutionNote,
+    asset.name,
+    asset.tag,
+    asset.location,
+  ].join('\n');
+
+const orderSearch = recordSearch(orderSearchText);
+
+/** An Open request of this priority that was raised before then has waited too long. */
+export const longWaitStart = (priority: Priority, now: string): string =>
+  new Date(Date.parse(now) - DUE_HOURS[priority] * HOUR_MS).toISOString();
+
+export const hasWaitedLong = (order: OrderRow, now: string): boolean =>
+  order.status === 'open' &&
+  order.source === 'request' &&
+  order.createdAt < longWaitStart(order.priority, now);
 
 export interface FilterSetting {
   now: string;
   timeZone: string;
   canTakeWork(userId: string): boolean;
+  namesMachine?: NamesMachine;
 }
 
-/** The list's filters for one order in hand, which is how a device filters while offline. */
-export function matchesFilter(
-  order: OrderRow,
+/** The list's filters for orders in hand, which is how a device filters while offline. */
+export function orderMatcher(
   filter: OrderFilter,
   setting: FilterSetting,
-): boolean {
-  const raised = (bound: string): string =>
-    bound.includes('T') ? order.createdAt : dayIn(order.createdAt, setting.timeZone);
-  return (
+): (order: OrderRow) => boolean {
+  const like = (time: string, bound: string): string =>
+    bound.includes('T') ? time : dayIn(time, setting.timeZone);
+  const within = (time: string | null, from?: string, to?: string): boolean =>
+    (!from || (time !== null && like(time, from) >= from)) &&
+    (!to || (time !== null && like(time, to) <= to));
+  const location = locationKey(filter.location ?? '');
+  const number = searchedNumber(filter.q);
+  const hasWords = searcher(filter.q ?? '', setting.namesMachine);
+  return order =>
     (!filter.status || filter.status.includes(order.status)) &&
     (!filter.priority || filter.priority.includes(order.priority)) &&
+    (!filter.category || filter.category.includes(order.category)) &&
+    (!filter.source || filter.source.includes(order.source)) &&
     (!filter.assetId || filter.assetId === order.assetId) &&
     (!filter.assigneeId || order.assigneeIds.includes(filter.assigneeId)) &&
-    (!filter.requesterId || filter.requesterId === order.requesterId) &&
+    (!filter.requesterId || (filter.requesterId === order.requesterId && wasReported(order))) &&
+    (!filter.calls || isCall(order)) &&
+    (!filter.offered || isOnOffer(order)) &&
+    (!filter.waitedLong || hasWaitedLong(order, setting.now)) &&
     (!filter.overdue || isOverdue(order, setting.now)) &&
     (!filter.stranded ||
       (isActive(order.status) && !order.assigneeIds.every(setting.canTakeWork))) &&
-    (!filter.from || raised(filter.from) >= filter.from) &&
-    (!filter.to || raised(filter.to) <= filter.to) &&
-    (searchedNumber(filter.q) ?? order.number) === order.number &&
-    (!filter.q || matchesSearch(orderSearchText(order), filter.q))
-  );
+    (!location || location === locationKey(order.asset.location)) &&
+    within(order.createdAt, filter.from, filter.to) &&
+    within(order.dueAt, filter.dueFrom, filter.dueTo) &&
+    (number ?? order.number) === order.number &&
+    (!filter.q || hasWords(orderSearch.keyOf(order)));
 }
+
+export const matchesFilter = (
+  order: OrderRow,
+  filter: OrderFilter,
+  setting: FilterSetting,
+): boolean => orderMatcher(filter, setting)(order);
 
 type Comparison = (a: OrderRow, b: OrderRow) => number;
 

@@ -8,8 +8,10 @@ import {
   RANGE_BACKWARDS,
   runsForward,
   searchParam,
+  textField,
 } from '../fields';
-import {PRIORITIES, STATUSES} from '../vocabulary';
+import {LIMITS} from '../limits';
+import {CATEGORIES, PRIORITIES, STATUSES} from '../vocabulary';
 
 const id = z.string();
 
@@ -29,6 +31,16 @@ const commaList = <T extends string>(
 /** A day in the organization's time zone, or an exact time. Both ends are included. */
 const bound = z.union([dayField, instantField], 'Give a date, such as 2027-03-01.').optional();
 
+/** An empty one, like an empty search, narrows nothing. */
+export const locationParam = textField('The location', 0, LIMITS.name)
+  .optional()
+  .describe('The whole text, whatever its letter case and spacing');
+
+export const ORDER_SOURCES = ['request', 'preventive'] as const;
+
+const inOrder = (from?: string, to?: string): boolean =>
+  runsForward({from: from?.slice(0, to?.length), to});
+
 export const orderQuery = pageQuery
   .extend({
     status: commaList(STATUSES),
@@ -36,15 +48,26 @@ export const orderQuery = pageQuery
     assetId: idField.optional(),
     assigneeId: idField.optional(),
     requesterId: idField.optional(),
+    location: locationParam,
+    category: commaList(CATEGORIES),
+    source: commaList(ORDER_SOURCES),
     from: bound,
     to: bound,
+    dueFrom: bound,
+    dueTo: bound,
     q: searchParam,
     overdue: flagParam.optional(),
     stranded: flagParam.optional().describe('Active, with an assignee who cannot take work'),
+    calls: flagParam.optional().describe('Machine-down or Critical, and not answered'),
+    offered: flagParam.optional().describe('Open, or handed over'),
+    waitedLong: flagParam
+      .optional()
+      .describe("Open requests that are older than their priority's suggested time"),
     sort: z.enum(ORDER_SORTS).default('newest'),
     full: flagParam.optional().describe('Answer with whole orders'),
   })
-  .refine(({from, to}) => runsForward({from: from?.slice(0, to?.length), to}), RANGE_BACKWARDS);
+  .refine(({from, to}) => inOrder(from, to), RANGE_BACKWARDS)
+  .refine(({dueFrom, dueTo}) => inOrder(dueFrom, dueTo), {...RANGE_BACKWARDS, path: ['dueTo']});
 export type OrderQuery = z.infer<typeof orderQuery>;
 export type OrderFilter = Partial<Omit<OrderQuery, 'limit' | 'cursor' | 'full'>>;
 
@@ -53,6 +76,7 @@ const byStatus = z.record(z.enum(STATUSES), z.int());
 export const overviewSchema = z.object({
   byStatus,
   overdue: z.int(),
+  nextDueAt: z.iso.datetime().nullable().describe('When the next active order falls due'),
   stranded: z.int().describe('Active orders with an assignee who can no longer take work'),
   strandedPlans: z.int(),
   load: z.record(id, z.int()).describe('Active orders for each assignee'),

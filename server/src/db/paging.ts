@@ -1,4 +1,11 @@
-import {type Page, DomainError, searchTerms, searchWords} from '@mmt/domain';
+import {
+  DomainError,
+  type NamesMachine,
+  type Page,
+  possibleNames,
+  searchTerms,
+  searchWords,
+} from '@mmt/domain';
 import {
   type Expression,
   expressionBuilder,
@@ -7,6 +14,8 @@ import {
   type SqlBool,
 } from 'kysely';
 import * as z from 'zod';
+import {prepared} from './prepared';
+import type {OrgDb} from './tables';
 
 export interface PageRequest {
   limit: number;
@@ -64,8 +73,30 @@ export function sortKeyOf(name: string): string {
   return [...padded].slice(0, 120).join('');
 }
 
-/** Every word of the search begins a word of the row's `words`, which hold its `searchKey`. */
-export const hasWords = (search = ''): Expression<SqlBool> =>
+const beginning = (start: string): string => `% ${start}%`;
+
+const assetsLike = prepared((db: OrgDb, patterns: string[]) =>
+  db.selectNoFrom(eb =>
+    patterns.map((pattern, place) =>
+      eb
+        .selectFrom('assets')
+        .select('id')
+        .where('words', 'like', pattern)
+        .limit(sql.lit(1))
+        .as(`like${place}`),
+    ),
+  ),
+);
+
+/** Which names in a search, such as "Press 2" or "Hall C", are those of the plant's machines. */
+export async function machineNames(db: OrgDb, search = ''): Promise<NamesMachine> {
+  const asked = possibleNames(search);
+  const [found] = asked.length > 0 ? await assetsLike(db, asked.map(beginning)) : [];
+  return start => Boolean(found?.[`like${asked.indexOf(start)}`]);
+}
+
+/** Every term of the search begins a word of the row's `words`, which hold its `searchKey`. */
+export const hasWords = (search?: string, namesMachine?: NamesMachine): Expression<SqlBool> =>
   expressionBuilder().and(
-    searchTerms(search).map(start => sql<SqlBool>`words like ${`% ${start}%`}`),
+    searchTerms(search, namesMachine).map(term => sql<SqlBool>`words like ${beginning(term)}`),
   );

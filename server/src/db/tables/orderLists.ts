@@ -16,5 +16,7 @@ export interface OrderListTables {
   homeCounts: Owned<{kind: 'status' | 'assignee' | 'due'; key: string; count: number}>;
   /** The lowest and highest number among the orders raised on each day, in UTC. */
   orderDays: Owned<{day: string; first: number; last: number}>;
+  /** The same for the orders that are, or once were, due on each day. */
+  dueDays: Owned<{day: string; first: number; last: number}>;
   orderSearch: {rowid: number; words: string};
 }

@@ -9,9 +9,10 @@ import {
 } from 'kysely';
 import {dialectOf} from '@/db/dialects';
 import type {OrgDb, OrgTables} from '@/db/tables';
+import {isOneOf, type OrderNumbers} from './facets';
 import {
   hasParticipant,
-  isParticipantFilter,
+  isParticipant,
   type ParticipantFilter,
   participantExists,
 } from './participants';
@@ -32,7 +33,10 @@ export interface Wanted {
   priorities?: Priority[];
   search?: Search;
   assetId?: string;
-  ties: ParticipantFilter[];
+  /** The few orders that one of the filters leaves. */
+  few?: OrderNumbers;
+  offered?: boolean;
+  participants: ParticipantFilter[];
   /** What the list is sorted by before the orders' numbers. */
   key?: 'dueKey' | 'urgencyKey';
   /** Further conditions on the orders' own columns. */
@@ -45,11 +49,23 @@ export interface IndexScan {
   by: string;
   /** The table to take an order's number and sort keys from. */
   keys: 'orders' | 'orderPeople' | 'ofAsset';
+  /** It sorts its few orders, and must not turn to an index that has all orders in that order. */
+  sorts?: boolean;
 }
 
-/** Written out, so that PostgreSQL knows how common each is when it plans a walk once for all. */
-const isOneOf = (column: string, values: string[]): Expression<SqlBool> =>
-  sql`${sql.ref(column)} in (${sql.join(values.map(value => sql.lit(value)))})`;
+/** A condition that is checked, and never decides which index is used. */
+export const unindexed = (condition: Expression<SqlBool>): Expression<SqlBool> =>
+  sql`(${condition}) is true`;
+
+const IS_HANDED_OVER = sql<SqlBool>`orders."handedOver" = 1`;
+const IS_ON_OFFER = eb.or([isOneOf('orders.status', ['open']), IS_HANDED_OVER]);
+
+const numbersWhere = (...conditions: Expression<SqlBool>[]): OrderNumbers =>
+  subquery.selectFrom('orders').select('orders.number').where(eb.and(conditions));
+
+const OFFERED_NUMBERS = numbersWhere(isOneOf('orders.status', ['open'])).unionAll(
+  numbersWhere(isOneOf('orders.status', ['on_hold']), IS_HANDED_OVER),
+);
 
 const ownFilters = ({priorities, filters}: Wanted): Expression<SqlBool>[] =>
   priorities ? [isOneOf('orders.priority', priorities), ...filters] : filters;
@@ -60,39 +76,67 @@ function isAsUrgent(column: RawBuilder<number>, priority: Priority): Expression<
   return sql`${column} between ${sql.lit(lowest)} and ${sql.lit(highest)}`;
 }
 
-/** Adding 0 keeps an asset's walk from turning to an index that has all orders by that key. */
-export const keyColumn = (keys: IndexScan['keys'], name: string): RawBuilder<number> =>
-  sql`${sql.ref(`${keys}.${name}`)}${sql.raw(keys === 'ofAsset' ? ' + 0' : '')}`;
+/** No index holds a column with 0 added. */
+export const keyColumn = (
+  {keys, sorts}: Pick<IndexScan, 'keys' | 'sorts'>,
+  name: string,
+): RawBuilder<number> =>
+  sorts ? sql`${sql.ref(`${keys}.${name}`)} + 0` : sql.ref(`${keys}.${name}`);
+
+/** All that is wanted of an order, but for its participants. */
+const conditionsOf = (wanted: Wanted): Expression<SqlBool>[] => [
+  isOneOf('orders.status', wanted.statuses),
+  ...(wanted.assetId ? [eb('orders.assetId', '=', wanted.assetId)] : []),
+  ...(wanted.offered ? [IS_ON_OFFER] : []),
+  ...ownFilters(wanted),
+];
+
+const orOffered = (
+  user: ParticipantFilter,
+  own: Expression<SqlBool>,
+  offered: Expression<SqlBool> = IS_ON_OFFER,
+): Expression<SqlBool> => (user.as === 'taker' ? eb.or([offered, own]) : own);
 
 function throughSearch(db: OrgDb, wanted: Wanted, {words, offset}: Search): IndexScan {
-  const {statuses, assetId, ties} = wanted;
+  const {statuses, participants} = wanted;
   const number = sql<number>`"orderSearch".rowid - ${offset}`;
   const dialect = dialectOf(db);
-  // Asked of the match before the join, a tie spares reading the many orders of other people.
-  const isTied = (tie: ParticipantFilter): Expression<SqlBool> =>
+  // Asked of the match before the join, this spares reading the many orders of other people.
+  const isMet = (user: ParticipantFilter): Expression<SqlBool> =>
     dialect.keepsJoinOrder
-      ? participantExists(tie, isOneOf('tied.status', statuses), sql`tied.number = ${number}`)
-      : hasParticipant(tie);
+      ? orOffered(
+          user,
+          participantExists(
+            user,
+            isOneOf('participant.status', statuses),
+            sql`participant.number = ${number}`,
+          ),
+          sql`${number} in ${OFFERED_NUMBERS}`,
+        )
+      : orOffered(user, hasParticipant(user));
   const rows = subquery
     .selectFrom('orderSearch')
     .crossJoin('orders')
     .where(dialect.matching(words))
     .where('orders.number', '=', number)
-    .where(
-      eb.and([
-        isOneOf('orders.status', statuses),
-        ...(assetId ? [eb('orders.assetId', '=', assetId)] : []),
-        ...ties.map(isTied),
-        ...ownFilters(wanted),
-      ]),
-    );
+    .where(eb.and([...conditionsOf(wanted), ...participants.map(isMet)]));
   return {rows: rows as IndexScan['rows'], by: 'orderSearch.rowid', keys: 'orders'};
 }
 
-/** A walk that reads the orders themselves only when a filter needs them. */
-function walkOf(keys: IndexScan['keys'], index: unknown, {priorities, filters}: Wanted): IndexScan {
+function throughFew(db: OrgDb, wanted: Wanted, few: OrderNumbers): IndexScan {
+  const met = wanted.participants.map(user => orOffered(user, hasParticipant(user)));
+  const rows = subquery
+    .selectFrom('orders')
+    .where(dialectOf(db).among('orders.number', few))
+    .where(unindexed(eb.and([...conditionsOf(wanted), ...met])));
+  return {rows, by: 'orders.number', keys: 'orders', sorts: true};
+}
+
+/** A scan that reads the orders themselves only when a filter needs them. */
+function scanOf(keys: IndexScan['keys'], index: unknown, {priorities, filters}: Wanted): IndexScan {
   const all = index as SelectQueryBuilder<OrgTables, never, object>;
-  const urgency = keyColumn(keys, 'urgencyKey');
+  const sorts = keys === 'ofAsset';
+  const urgency = keyColumn({keys, sorts}, 'urgencyKey');
   const own = priorities
     ? all.where(eb.or(priorities.map(each => isAsUrgent(urgency, each))))
     : all;
@@ -103,7 +147,7 @@ function walkOf(keys: IndexScan['keys'], index: unknown, {priorities, filters}: 
           .where('orders.number', '=', sql.ref<number>(`${keys}.number`))
           .where(eb.and(filters))
       : own;
-  return {rows: rows as IndexScan['rows'], by: `${keys}.number`, keys};
+  return {rows: rows as IndexScan['rows'], by: `${keys}.number`, keys, sorts};
 }
 
 function throughAsset(assetId: string, status: Status, wanted: Wanted): IndexScan {
@@ -111,18 +155,18 @@ function throughAsset(assetId: string, status: Status, wanted: Wanted): IndexSca
     .selectFrom('orders as ofAsset')
     .where('ofAsset.assetId', '=', assetId)
     .where(isOneOf('ofAsset.status', [status]))
-    .where(eb.and(wanted.ties.map(tie => hasParticipant(tie, 'ofAsset'))));
-  return walkOf('ofAsset', index, wanted);
+    .where(eb.and(wanted.participants.map(user => hasParticipant(user, 'ofAsset'))));
+  return scanOf('ofAsset', index, wanted);
 }
 
-function throughPerson(tie: ParticipantFilter, status: Status, wanted: Wanted): IndexScan {
-  const otherTies = wanted.ties.filter(other => other !== tie);
+function throughUser(user: ParticipantFilter, status: Status, wanted: Wanted): IndexScan {
+  const others = wanted.participants.filter(other => other !== user);
   const index = subquery
     .selectFrom('orderPeople')
     .where(isOneOf('orderPeople.status', [status]))
-    .where(isParticipantFilter(tie))
-    .where(eb.and(otherTies.map(other => hasParticipant(other, 'orderPeople'))));
-  return walkOf('orderPeople', index, wanted);
+    .where(isParticipant(user))
+    .where(eb.and(others.map(other => hasParticipant(other, 'orderPeople'))));
+  return scanOf('orderPeople', index, wanted);
 }
 
 function throughStatus(status: Status, filters: Expression<SqlBool>[]): IndexScan {
@@ -134,38 +178,51 @@ function throughStatus(status: Status, filters: Expression<SqlBool>[]): IndexSca
 
 function throughPriority(priority: Priority, status: Status, {key, filters}: Wanted): IndexScan {
   const own = key
-    ? isAsUrgent(keyColumn('orders', 'urgencyKey'), priority)
+    ? isAsUrgent(keyColumn({keys: 'orders'}, 'urgencyKey'), priority)
     : isOneOf('orders.priority', [priority]);
   return throughStatus(status, [own, ...filters]);
 }
 
+function scansOfStatus(status: Status, wanted: Wanted): IndexScan[] {
+  const {priorities, assetId, participants, key, filters} = wanted;
+  if (assetId) {
+    return [throughAsset(assetId, status, wanted)];
+  }
+  if (participants[0]) {
+    return [throughUser(participants[0], status, wanted)];
+  }
+  const inOrderByPriority = !key || (key === 'urgencyKey' && filters.length === 0);
+  return priorities && inOrderByPriority
+    ? priorities.map(priority => throughPriority(priority, status, wanted))
+    : [throughStatus(status, ownFilters(wanted))];
+}
+
+/** Those of a status that are on offer. A taker sees them whatever their part in them. */
+function scansOnOffer(status: Status, wanted: Wanted): IndexScan[] {
+  const participants = wanted.participants.filter(user => user.as !== 'taker');
+  const filters = status === 'open' ? wanted.filters : [IS_HANDED_OVER, ...wanted.filters];
+  return status === 'open' || status === 'on_hold'
+    ? scansOfStatus(status, {...wanted, participants, filters})
+    : [];
+}
+
 /**
- * Starts from whatever narrows the list most: the search index, one asset's orders, one person's,
- * one priority's, or all of them. All but the first take one walk for each status, since their
- * indexes are in order only within a status. A cross join makes SQLite keep to that start.
+ * Starts from whatever narrows the list most: the search index, the few orders of a rare filter, one
+ * asset's, one user's, one priority's, or all of them. The last four take one scan for each status,
+ * since their indexes are in order only within a status. A cross join makes SQLite keep to that
+ * start. An order may come out of two scans.
  */
 export function indexScansFor(db: OrgDb, wanted: Wanted): IndexScan[] {
-  const {
-    search,
-    statuses,
-    priorities,
-    assetId,
-    ties: [tie],
-    key,
-  } = wanted;
+  const {search, few, statuses, offered, participants} = wanted;
   if (search) {
     return [throughSearch(db, wanted, search)];
   }
-  const inOrderByPriority = !key || (key === 'urgencyKey' && wanted.filters.length === 0);
-  return statuses.flatMap(status => {
-    if (assetId) {
-      return throughAsset(assetId, status, wanted);
-    }
-    if (tie) {
-      return throughPerson(tie, status, wanted);
-    }
-    return priorities && inOrderByPriority
-      ? priorities.map(priority => throughPriority(priority, status, wanted))
-      : throughStatus(status, ownFilters(wanted));
-  });
+  if (few) {
+    return [throughFew(db, wanted, few)];
+  }
+  const withOffered = offered || participants.some(user => user.as === 'taker');
+  return statuses.flatMap(status => [
+    ...(offered ? [] : scansOfStatus(status, wanted)),
+    ...(withOffered ? scansOnOffer(status, wanted) : []),
+  ]);
 }

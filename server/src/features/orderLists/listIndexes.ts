@@ -60,7 +60,8 @@ async function addPeople(db: OrgDb, orders: Order[]): Promise<void> {
 /** Adds orders that have just been stored to the tables behind lists, search and Home. */
 export async function addToLists(org: OrgWrite, orders: Order[]): Promise<void> {
   for (const order of orders) {
-    await noteDay(org, order);
+    await noteDay(org.db, 'orderDays', order.createdAt, order.number);
+    await noteDay(org.db, 'dueDays', order.dueAt, order.number);
   }
   await indexOrders(org, orders);
   await addPeople(org.db, orders);
@@ -71,6 +72,9 @@ export async function updateLists(org: OrgWrite, before: Order, after: Order): P
   const {db} = org;
   if (orderSearchText(before) !== orderSearchText(after)) {
     await reindexOrders(org, [after]);
+  }
+  if (before.dueAt !== after.dueAt) {
+    await noteDay(db, 'dueDays', after.dueAt, after.number);
   }
   if (PEOPLE_FIELDS.some(field => before[field] !== after[field])) {
     await deletePeople(

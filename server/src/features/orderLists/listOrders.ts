@@ -1,6 +1,10 @@
 import {
   type Actor,
+  CATEGORIES,
   isActive,
+  locationKey,
+  longWaitStart,
+  ORDER_SOURCES,
   type OrderQuery,
   type OrderRow,
   type Page,
@@ -9,41 +13,71 @@ import {
   searchTerms,
   type Span,
   spanOfDays,
+  type Status,
   STATUSES,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {pageOf, readCursor} from '@/db/paging';
 import type {OrgContext} from '@/db/orgContext';
-import {type ParticipantFilter, visibilityFilters} from './participants';
-import {type NumberRange, numberRangeOf} from './orderDays';
+import {machineNames, pageOf, readCursor} from '@/db/paging';
 import {toOrder, type WholeOrder} from '@/features/orders/orderEntries';
-import {lowestNumber, pageRows, SORTS} from './orderPage';
 import {toOrderRow} from '@/features/orders/orderRows';
+import {rareFacet} from './facets';
+import {type NumberRange, numberRangeOf} from './orderDays';
+import {lowestNumber, type PageForm, pageRows, type PageValues, SORTS} from './orderPage';
+import {type ParticipantFilter, visibilityFilters} from './participants';
 import {firstSearchKey, shortened} from './searchIndex';
 
-const EVERY_NUMBER: NumberRange = {first: 1, last: 2 ** 31 - 1};
+const HIGHEST_NUMBER = 2 ** 31 - 1;
+
+/** Wider than the dates that can be stored, in any time zone. */
+const ALL_TIME: Span = {start: '1969-01-01T00:00:00.000Z', end: '2201-01-01T00:00:00.000Z'};
 
 const place = z.tuple([z.int(), z.int32()]);
 
 /** Either end is a day in the plant's time zone or an exact time, and is included. */
-function spanOf({timeZone}: OrgContext, {from, to}: OrderQuery): Span | undefined {
+function spanOf({timeZone}: OrgContext, from?: string, to?: string): Span | undefined {
   const covered = (bound: string): Span =>
     bound.includes('T')
       ? {start: bound, end: new Date(Date.parse(bound) + 1).toISOString()}
       : spanOfDays(bound, bound, timeZone);
   return from || to
-    ? {start: from ? covered(from).start : '0', end: to ? covered(to).end : '9'}
+    ? {start: (from ? covered(from) : ALL_TIME).start, end: (to ? covered(to) : ALL_TIME).end}
     : undefined;
 }
 
-function tiesOf(actor: Actor, {assigneeId, requesterId}: OrderQuery): ParticipantFilter[] {
+function participantsOf(actor: Actor, {assigneeId, requesterId}: OrderQuery): ParticipantFilter[] {
   const asked: ParticipantFilter[] = [
     ...(assigneeId ? [{userId: assigneeId, as: 'assigned' as const}] : []),
     ...(requesterId ? [{userId: requesterId, as: 'requested' as const}] : []),
   ];
   const implied = ({userId, as}: ParticipantFilter): boolean =>
-    asked.some(tie => tie.userId === userId && tie.as === (as ?? tie.as));
-  return [...asked, ...visibilityFilters(actor).filter(tie => !implied(tie))];
+    asked.some(each => each.userId === userId && (as !== 'requested' || each.as === as));
+  return [...asked, ...visibilityFilters(actor).filter(each => !implied(each))];
+}
+
+/** In one order and without repeats, so that equal choices make the same query. */
+const chosen = <T>(all: readonly T[], asked?: T[]): T[] | undefined =>
+  asked && all.filter(each => asked.includes(each));
+
+function formOf(query: OrderQuery): PageForm {
+  const {overdue, stranded, calls, offered, waitedLong} = query;
+  const possible = (status: Status): boolean =>
+    (query.status?.includes(status) ?? true) &&
+    (!(overdue || stranded || calls) || isActive(status)) &&
+    (!offered || status === 'open' || status === 'on_hold') &&
+    (!waitedLong || (status === 'open' && (query.source?.includes('request') ?? true)));
+  return {
+    statuses: STATUSES.filter(possible),
+    priorities: chosen(PRIORITIES, query.priority),
+    categories: chosen(CATEGORIES, query.category),
+    sources: waitedLong ? ['request'] : chosen(ORDER_SOURCES, query.source),
+    stranded,
+    calls,
+    offered,
+    sort: query.sort,
+    count: query.limit + 1,
+    whole: query.full ?? false,
+  };
 }
 
 export async function listOrders(
@@ -52,59 +86,51 @@ export async function listOrders(
   query: OrderQuery,
   now: string,
 ): Promise<Page<OrderRow>> {
-  const {limit} = query;
+  const {db} = org;
   const {key, direction} = SORTS[query.sort];
   const after = query.cursor ? readCursor(query.cursor, place) : undefined;
-  const statuses = STATUSES.filter(
-    status =>
-      (query.status?.includes(status) ?? true) &&
-      (isActive(status) || !(query.overdue || query.stranded)),
-  );
-  const span = spanOf(org, query);
-  let {first, last} = span ? await numberRangeOf(org, span) : EVERY_NUMBER;
-  const only = searchedNumber(query.q);
-  if (only) {
-    [first, last] = [Math.max(first, only), Math.min(last, only)];
-  }
-  if (after && !key) {
-    first = direction === 'asc' ? Math.max(first, after[1] + 1) : first;
-    last = direction === 'desc' ? Math.min(last, after[1] - 1) : last;
-  }
-  const words = searchTerms(query.q).map(shortened);
-  if (words.length > 0 && statuses.length > 0 && !statuses.includes('closed')) {
-    // Most matches are long closed, and each would be read to find that out.
-    first = Math.max(first, await lowestNumber(org.db, statuses));
-  }
-  if (statuses.length === 0 || last < Math.max(first, 1)) {
+  const form = formOf(query);
+  const {statuses} = form;
+  if (statuses.length === 0) {
     return {items: [], nextCursor: null};
   }
+  const span = spanOf(org, query.from, query.to);
+  const due = spanOf(org, query.dueFrom, query.dueTo);
+  const only = searchedNumber(query.q);
+  const words = searchTerms(query.q, await machineNames(db, query.q)).map(shortened);
   const search = words.length > 0 ? {words, offset: firstSearchKey(org)} : undefined;
+
+  const limits: Partial<NumberRange>[] = [
+    span && (await numberRangeOf(org, 'orderDays', span)),
+    due && (await numberRangeOf(org, 'dueDays', due)),
+    only && {first: only, last: only},
+    after && !key && (direction === 'asc' ? {first: after[1] + 1} : {last: after[1] - 1}),
+    // A range keeps the shared search index to this organization, and spares it long-closed matches.
+    search && {first: statuses.includes('closed') ? 1 : await lowestNumber(db, statuses)},
+  ].flatMap(limit => limit || []);
+  const first = Math.max(1, ...limits.map(limit => limit.first ?? 1));
+  const last = Math.min(HIGHEST_NUMBER, ...limits.map(limit => limit.last ?? HIGHEST_NUMBER));
+  if (last < first) {
+    return {items: [], nextCursor: null};
+  }
+
   const offset = search?.offset ?? 0;
-  // The search index is shared, and the stretch is what keeps it to the organization's own keys.
-  const bounded = search || span || only || (after && !key);
-  const found = await pageRows(
-    org.db,
-    {
-      statuses,
-      priorities: query.priority && PRIORITIES.filter(each => query.priority?.includes(each)),
-      stranded: query.stranded ?? false,
-      sort: query.sort,
-      count: limit + 1,
-      whole: query.full ?? false,
-    },
-    tiesOf(actor, query),
-    {
-      search,
-      assetId: query.assetId,
-      span,
-      stretch: bounded ? {first: first + offset, last: last + offset} : undefined,
-      after: after && key && {key: after[0], number: after[1] + offset},
-      dueBefore: query.overdue ? Date.parse(now) : undefined,
-    },
-  );
+  const values: PageValues = {
+    search,
+    assetId: query.assetId,
+    locationKey: locationKey(query.location ?? '') || undefined,
+    span,
+    due: due && {lowest: Date.parse(due.start), highest: Date.parse(due.end) - 1},
+    range: limits.length > 0 ? {first: first + offset, last: last + offset} : undefined,
+    after: after && key && {key: after[0], number: after[1] + offset},
+    dueBefore: query.overdue ? Date.parse(now) : undefined,
+    raisedBefore: query.waitedLong ? PRIORITIES.map(each => longWaitStart(each, now)) : undefined,
+  };
+  const rare = await rareFacet(db, form, values);
+  const found = await pageRows(db, {...form, rare}, participantsOf(actor, query), values);
   const sign = direction === 'asc' ? 1 : -1;
   found.sort((a, b) => sign * ((key ? a[key] - b[key] : 0) || a.number - b.number));
-  const {items, nextCursor} = pageOf(found, limit, row => [key ? row[key] : 0, row.number]);
+  const {items, nextCursor} = pageOf(found, query.limit, row => [key ? row[key] : 0, row.number]);
   return {
     items: query.full ? (items as WholeOrder[]).map(toOrder) : items.map(toOrderRow),
     nextCursor,

@@ -1,4 +1,4 @@
-import type {OrderSort, Priority, Span, Status} from '@mmt/domain';
+import {type OrderSort, PRIORITIES, type Priority, type Span, type Status} from '@mmt/domain';
 import {
   type Expression,
   expressionBuilder,
@@ -13,7 +13,8 @@ import {strandedPeople, type ParticipantFilter} from './participants';
 import type {NumberRange} from './orderDays';
 import {wholeOrders} from '@/features/orders/orderEntries';
 import {type StoredOrder, storedOrders} from '@/features/orders/orderRows';
-import {keyColumn, type Search, type Wanted, indexScansFor} from './indexScans';
+import {big, type Facet, type FacetForm, facetsOf, type FacetValues} from './facets';
+import {indexScansFor, keyColumn, type Search, unindexed, type Wanted} from './indexScans';
 
 /** Each sort is by its key, if it has one, and then by number. */
 export const SORTS: Record<OrderSort, {key?: Wanted['key']; direction: 'asc' | 'desc'}> = {
@@ -24,39 +25,49 @@ export const SORTS: Record<OrderSort, {key?: Wanted['key']; direction: 'asc' | '
 };
 
 /** The choices that decide the text of a page's query. */
-export interface PageForm {
-  statuses: Status[];
+export interface PageForm extends FacetForm {
+  rare?: Facet;
+  offered?: boolean;
   priorities?: Priority[];
-  stranded: boolean;
+  stranded?: boolean;
   sort: OrderSort;
   count: number;
   whole: boolean;
 }
 
 /** The values that it is run with. Numbers of orders have the search's offset added. */
-export interface PageValues {
+export interface PageValues extends FacetValues {
   search?: Search;
   assetId?: string;
   span?: Span;
-  stretch?: NumberRange;
+  range?: NumberRange;
   after?: {key: number; number: number};
   dueBefore?: number;
+  /** One time for each priority, from the lowest. */
+  raisedBefore?: string[];
 }
 
-type FixedTie = {userId: string; as: Fixed<ParticipantFilter['as']>};
+type FixedParticipant = {userId: string; as: Fixed<ParticipantFilter['as']>};
 
 const eb = expressionBuilder<OrgTables, 'orders'>();
-
-const big = (value: number): Expression<number> => sql`cast(${value} as bigint)`;
 
 function filtersOf(
   db: OrgDb,
   {statuses, stranded}: PageForm,
-  {span}: PageValues,
+  {span, raisedBefore}: PageValues,
 ): Expression<SqlBool>[] {
   const {among} = dialectOf(db);
   return [
     span && [eb('orders.createdAt', '>=', span.start), eb('orders.createdAt', '<', span.end)],
+    raisedBefore &&
+      unindexed(
+        eb.or(
+          raisedBefore.map(
+            (time, place) =>
+              sql<SqlBool>`(orders.priority = ${sql.lit(PRIORITIES[place])} and orders."createdAt" < ${time})`,
+          ),
+        ),
+      ),
     stranded &&
       among(
         'orders.number',
@@ -73,27 +84,34 @@ function filtersOf(
 function pageQuery(
   db: OrgDb,
   {value: form}: Fixed<PageForm>,
-  ties: FixedTie[],
+  participants: FixedParticipant[],
   values: PageValues,
 ): SelectQueryBuilder<OrgTables, 'orders' | 'assets', StoredOrder> {
-  const {search, assetId, stretch, after, dueBefore} = values;
+  const {search, assetId, range, after, dueBefore} = values;
   const {key, direction} = SORTS[form.sort];
   const count = sql.lit(form.count);
-  const walks = indexScansFor(db, {
+  const facets = facetsOf(db, form, values);
+  const ofFacets = facets.map(({name, condition}) =>
+    name === 'due' && key === 'dueKey' ? condition : unindexed(condition),
+  );
+  const scans = indexScansFor(db, {
     statuses: form.statuses,
     priorities: form.priorities,
     search,
     assetId,
-    ties: ties.map(({userId, as}) => ({userId, as: as.value})),
+    participants: participants.map(({userId, as}) => ({userId, as: as.value})),
+    few: facets.find(({name}) => name === form.rare)?.numbers,
+    offered: form.offered,
     key,
-    filters: filtersOf(db, form, values),
+    filters: [...ofFacets, ...filtersOf(db, form, values)],
   });
-  const heads = walks.map(({rows, by, keys}) => {
-    const [index, rank] = [sql.ref(by), keyColumn(keys, key ?? 'number')];
+  const heads = scans.map(scan => {
+    const {rows, by, keys} = scan;
+    const [index, rank] = [sql.ref(by), keyColumn(scan, key ?? 'number')];
     const narrowing = [
-      stretch && sql<SqlBool>`${index} between ${big(stretch.first)} and ${big(stretch.last)}`,
+      range && sql<SqlBool>`${index} between ${big(range.first)} and ${big(range.last)}`,
       after && sql<SqlBool>`(${rank}, ${index}) > (${big(after.key)}, ${big(after.number)})`,
-      dueBefore !== undefined && sql<SqlBool>`${keyColumn(keys, 'dueKey')} < ${dueBefore}`,
+      dueBefore !== undefined && sql<SqlBool>`${keyColumn(scan, 'dueKey')} < ${dueBefore}`,
     ];
     const head = rows
       .select([sql.ref(`${keys}.number`).as('number'), rank.as('rank')])
@@ -103,7 +121,7 @@ function pageQuery(
     return sql`select * from ${head} as head`;
   });
   const order = sql.raw(direction);
-  const numbers = sql<number>`(select number from (${sql.join(heads, sql` union all `)}) as heads
+  const numbers = sql<number>`(select number from (${sql.join(heads, sql` union `)}) as heads
     order by rank ${order}, number ${order} limit ${count})`;
   return (form.whole ? wholeOrders(db) : storedOrders(db)).where(
     dialectOf(db).among('orders.number', numbers),
@@ -134,12 +152,12 @@ const preparedPage = prepared(pageQuery);
 export function pageRows(
   db: OrgDb,
   form: PageForm,
-  ties: ParticipantFilter[],
+  participants: ParticipantFilter[],
   values: PageValues,
 ): Promise<StoredOrder[]> {
-  const fixedTies = ties.map(({userId, as}) => ({userId, as: new Fixed(as)}));
+  const fixed = participants.map(({userId, as}) => ({userId, as: new Fixed(as)}));
   // A search is built afresh, since its best plan depends on how common its words are.
   return values.search
-    ? pageQuery(db, new Fixed(form), fixedTies, values).execute()
-    : preparedPage(db, new Fixed(form), fixedTies, values);
+    ? pageQuery(db, new Fixed(form), fixed, values).execute()
+    : preparedPage(db, new Fixed(form), fixed, values);
 }

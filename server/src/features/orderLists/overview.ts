@@ -1,4 +1,5 @@
 import {ACTIVE_STATUSES, type Overview, STATUSES} from '@mmt/domain';
+import {sql} from 'kysely';
 import type {OrgContext} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
 import type {OrgDb} from '@/db/tables';
@@ -46,11 +47,27 @@ const otherCounts = prepared((db: OrgDb, today: string, midnight: number, now: n
   ]);
 });
 
+const nextDueOfEach = prepared((db: OrgDb, now: number) =>
+  db.selectNoFrom(eb =>
+    ACTIVE_STATUSES.map(status =>
+      eb
+        .selectFrom('orders')
+        .select('dueAt')
+        .where('status', '=', sql.lit(status))
+        .where('dueKey', '>=', now)
+        .orderBy('dueKey')
+        .limit(sql.lit(1))
+        .as(status),
+    ),
+  ),
+);
+
 export async function overviewOf({db}: OrgContext, now: string): Promise<Overview> {
   const today = dayOf(now);
-  const [kept, [other]] = await Promise.all([
+  const [kept, [other], [nextDue = {}]] = await Promise.all([
     keptCounts(db),
     otherCounts(db, today, Date.parse(today), Date.parse(now)),
+    nextDueOfEach(db, Date.parse(now)),
   ]);
   const countsBy = (wanted: 'status' | 'assignee'): Record<string, number> =>
     Object.fromEntries(kept.filter(({kind}) => kind === wanted).map(row => [row.key, row.count]));
@@ -58,6 +75,7 @@ export async function overviewOf({db}: OrgContext, now: string): Promise<Overvie
   return {
     byStatus: {...none, ...countsBy('status')},
     overdue: (other?.dueEarlier ?? 0) + (other?.dueToday ?? 0),
+    nextDueAt: Object.values<string | null>(nextDue).filter(Boolean).sort()[0] ?? null,
     stranded: other?.stranded ?? 0,
     strandedPlans: other?.strandedPlans ?? 0,
     load: countsBy('assignee'),

@@ -1,4 +1,4 @@
-import type {Actor} from '@mmt/domain';
+import {type Actor, takesWork} from '@mmt/domain';
 import {
   type Expression,
   expressionBuilder,
@@ -8,54 +8,62 @@ import {
 } from 'kysely';
 import type {OrgTables} from '@/db/tables';
 
-/** A person's tie to an order. With no `as`, raising it and being assigned both count. */
+/** A user's part in an order. With no `as`, raising it and being assigned both count. */
 export interface ParticipantFilter {
   userId: string;
-  as?: 'assigned' | 'requested';
+  /** For a `taker` those two count, and so does every order that is on offer. */
+  as?: 'assigned' | 'requested' | 'taker';
 }
 
 const eb = expressionBuilder<
-  OrgTables & {tied: OrgTables['orderPeople']; ofAsset: OrgTables['orders']},
-  'orders' | 'orderPeople' | 'tied' | 'ofAsset'
+  OrgTables & {participant: OrgTables['orderPeople']; ofAsset: OrgTables['orders']},
+  'orders' | 'orderPeople' | 'participant' | 'ofAsset'
 >();
 
-/** The domain's `maySee` as ties: a manager needs none. */
-export const visibilityFilters = ({id, role}: Actor): ParticipantFilter[] =>
-  role === 'manager' ? [] : [{userId: id, as: role === 'requester' ? 'requested' : undefined}];
+/** The domain's `maySee` as filters: a manager needs none. */
+export function visibilityFilters(actor: Actor): ParticipantFilter[] {
+  const crew = takesWork(actor) ? 'taker' : undefined;
+  return actor.role === 'manager'
+    ? []
+    : [{userId: actor.id, as: actor.role === 'requester' ? 'requested' : crew}];
+}
 
-/** True of an `orderPeople` row that is this tie. */
-export const isParticipantFilter = (
+/** True of an `orderPeople` row that meets this filter. */
+export const isParticipant = (
   {userId, as}: ParticipantFilter,
-  table: 'orderPeople' | 'tied' = 'orderPeople',
+  table: 'orderPeople' | 'participant' = 'orderPeople',
 ): Expression<SqlBool> =>
-  eb.and([eb(`${table}.userId`, '=', userId), ...(as ? [eb(`${table}.${as}`, '=', 1)] : [])]);
+  eb.and([
+    eb(`${table}.userId`, '=', userId),
+    ...(as && as !== 'taker' ? [eb(`${table}.${as}`, '=', 1)] : []),
+  ]);
 
 /**
  * The offset makes PostgreSQL look each one up and stop with the page, where it might read all of
  * the person's orders for each.
  */
 export const participantExists = (
-  tie: ParticipantFilter,
+  filter: ParticipantFilter,
   ...ofOrder: Expression<SqlBool>[]
 ): Expression<SqlBool> =>
   eb.exists(
     eb
-      .selectFrom('orderPeople as tied')
-      .select('tied.number')
-      .where(eb.and([...ofOrder, isParticipantFilter(tie, 'tied')]))
+      .selectFrom('orderPeople as participant')
+      .select('participant.number')
+      .where(eb.and([...ofOrder, isParticipant(filter, 'participant')]))
       .limit(sql.lit(1))
       .offset(sql.lit(0)),
   );
 
-/** True of a row of `table` whose order has this tie. */
+/** True of a row of `table` whose order meets this filter. */
 export const hasParticipant = (
-  tie: ParticipantFilter,
+  filter: ParticipantFilter,
   table: 'orders' | 'orderPeople' | 'ofAsset' = 'orders',
 ): Expression<SqlBool> =>
   participantExists(
-    tie,
-    eb('tied.status', '=', eb.ref(`${table}.status`)),
-    eb('tied.number', '=', eb.ref(`${table}.number`)),
+    filter,
+    eb('participant.status', '=', eb.ref(`${table}.status`)),
+    eb('participant.number', '=', eb.ref(`${table}.number`)),
   );
 
 /** The people of whom the domain's `canTakeWork` is false. */

@@ -1,42 +1,45 @@
 import {assetSearchText, partSearchText, searchKey} from '@mmt/domain';
-import {scopeToOrg} from '@/db/scopeToOrg';
-import type {UnscopedDb} from '@/db/tables';
+import type {OrgContext} from '@/db/orgContext';
+import {sortKeyOf} from '@/db/paging';
+import {Fixed, preparedWrite} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
 import {indexOrders} from './searchIndex';
 
 const BATCH = 500;
 
-/** Stores anew the words that every asset, part and order is found by. */
-export async function refillSearch(whole: UnscopedDb): Promise<void> {
-  await whole.deleteFrom('orderSearch').execute();
-  for (const org of await whole.selectFrom('organizations').selectAll().execute()) {
-    const db = scopeToOrg(whole, org.orgId);
-    for (const part of await db.selectFrom('parts').selectAll().execute()) {
-      await db
-        .updateTable('parts')
-        .set({words: searchKey(partSearchText(part))})
-        .where('id', '=', part.id)
-        .execute();
-    }
-    for (const asset of await db.selectFrom('assets').selectAll().execute()) {
-      await db
-        .updateTable('assets')
-        .set({words: searchKey(assetSearchText(asset))})
-        .where('id', '=', asset.id)
-        .execute();
-    }
-    for (let done = 0; done < org.lastNumber; done += BATCH) {
-      const rows = await db
-        .selectFrom('orders')
-        .innerJoin('assets', 'assets.id', 'orders.assetId')
-        .select(['number', 'title', 'description', 'name', 'tag'])
-        .where('number', '>', done)
-        .where('number', '<=', done + BATCH)
-        .orderBy('number')
-        .execute();
-      await indexOrders(
-        {db, slot: org.slot},
-        rows.map(row => ({...row, asset: row})),
-      );
-    }
+const storeWords = preparedWrite(
+  (db: OrgDb, table: Fixed<'assets' | 'parts'>, id: string, sortKey: string, words: string) =>
+    db.updateTable(table.value).set({sortKey, words}).where('id', '=', id),
+);
+
+/** Stores anew the words that assets, parts and orders are found by, once `orderSearch` is emptied. */
+export async function refillSearch(org: OrgContext): Promise<void> {
+  const {db} = org;
+  for (const part of await db.selectFrom('parts').selectAll().execute()) {
+    const words = searchKey(partSearchText(part));
+    await storeWords(db, new Fixed('parts'), part.id, sortKeyOf(part.name), words);
+  }
+  for (const asset of await db.selectFrom('assets').selectAll().execute()) {
+    const words = searchKey(assetSearchText(asset));
+    await storeWords(db, new Fixed('assets'), asset.id, sortKeyOf(asset.name), words);
+  }
+  const {lastNumber} = await db
+    .selectFrom('organizations')
+    .select('lastNumber')
+    .executeTakeFirstOrThrow();
+  for (let done = 0; done < lastNumber; done += BATCH) {
+    const rows = await db
+      .selectFrom('orders')
+      .crossJoin('assets')
+      .whereRef('assets.id', '=', 'orders.assetId')
+      .select(['number', 'title', 'description', 'resolutionNote', 'name', 'tag', 'location'])
+      .where('number', '>', done)
+      .where('number', '<=', done + BATCH)
+      .orderBy('number')
+      .execute();
+    await indexOrders(
+      org,
+      rows.map(row => ({...row, asset: row})),
+    );
   }
 }

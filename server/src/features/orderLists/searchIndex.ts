@@ -1,4 +1,4 @@
-import {type Asset, findableWords, orderSearchText} from '@mmt/domain';
+import {type Asset, findableWords, orderSearchText, type SearchedOrder} from '@mmt/domain';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {preparedWrite} from '@/db/prepared';
 import type {OrgDb, Row} from '@/db/tables';
@@ -14,8 +14,6 @@ const BATCH = 200;
 export const shortened = (word: string): string =>
   word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word;
 
-type Searchable = Parameters<typeof orderSearchText>[0];
-
 /** Both databases split the words at spaces, and take each as it is. */
 const insertWords = preparedWrite((db: OrgDb, rows: Row<'orderSearch'>[]) =>
   db.insertInto('orderSearch').values(rows),
@@ -23,22 +21,24 @@ const insertWords = preparedWrite((db: OrgDb, rows: Row<'orderSearch'>[]) =>
 
 export async function indexOrders(
   org: Pick<OrgContext, 'db' | 'slot'>,
-  orders: Searchable[],
+  orders: SearchedOrder[],
 ): Promise<void> {
   const rows = orders.map(order => ({
     rowid: firstSearchKey(org) + order.number,
     words: findableWords(orderSearchText(order)).map(shortened).join(' '),
   }));
-  await insertWords(org.db, rows);
+  if (rows.length > 0) {
+    await insertWords(org.db, rows);
+  }
 }
 
-export async function reindexOrders(org: OrgWrite, orders: Searchable[]): Promise<void> {
+export async function reindexOrders(org: OrgWrite, orders: SearchedOrder[]): Promise<void> {
   const keys = orders.map(order => firstSearchKey(org) + order.number);
   await org.db.deleteFrom('orderSearch').where('rowid', 'in', keys).execute();
   await indexOrders(org, orders);
 }
 
-/** Orders are found by their asset's name and tag, so those follow a change. */
+/** Orders are found by their asset's name, tag and location, so those follow a change. */
 export async function reindexAsset(org: OrgWrite, asset: Asset): Promise<void> {
   const numbers = await org.db
     .selectFrom('orders')
@@ -49,7 +49,7 @@ export async function reindexAsset(org: OrgWrite, asset: Asset): Promise<void> {
   for (let start = 0; start < all.length; start += BATCH) {
     const rows = await org.db
       .selectFrom('orders')
-      .select(['number', 'title', 'description'])
+      .select(['number', 'title', 'description', 'resolutionNote'])
       .where('number', 'in', all.slice(start, start + BATCH))
       .orderBy('number')
       .execute();

@@ -1,3 +1,22 @@
-import type {Upgrade} from '@/migrations/ddl';
+import {refillSearch} from '@/features/orderLists/refillSearch';
+import {index, int, type Upgrade} from '@/migrations/ddl';
 
-export const orderLists: Upgrade = {statements: () => []};
+/** The indexes that lists walk also hold these, so that filtering by them reads no order. */
+const FACETS = 'source, category, assetId';
+
+export const orderLists: Upgrade = {
+  statements: ({text, owned}) => [
+    ...['status', 'due', 'urgency'].map(name => `drop index "orders_${name}"`),
+    index('orders', 'status', `orgId, status, number, priority, createdAt, dueKey, ${FACETS}`),
+    index('orders', 'due', `orgId, status, dueKey, number, urgencyKey, priority, ${FACETS}`),
+    index('orders', 'urgency', `orgId, status, urgencyKey, number, dueKey, ${FACETS}`),
+    index('orders', 'kind', 'orgId, source, category, number'),
+    index('orders', 'handedOver', 'orgId, status, handedOver, number', 'where "handedOver" = 1'),
+    owned('dueDays', 'day', {day: text, first: int, last: int}),
+    `insert into "dueDays" ("orgId", day, first, last)
+       select "orgId", substr("dueAt", 1, 10), min(number), max(number) from orders
+       where "dueAt" is not null group by "orgId", substr("dueAt", 1, 10)`,
+    'delete from "orderSearch"',
+  ],
+  fill: refillSearch,
+};
