@@ -12,6 +12,9 @@ import type {OrgDb, OrgTables} from '@/db/tables';
 import {isOneOf, type OrderNumbers} from './facets';
 import {
   hasParticipant,
+  IS_HANDED_OVER,
+  IS_ON_OFFER,
+  orOffered,
   isParticipant,
   type ParticipantFilter,
   participantExists,
@@ -57,9 +60,6 @@ export interface IndexScan {
 export const unindexed = (condition: Expression<SqlBool>): Expression<SqlBool> =>
   sql`(${condition}) is true`;
 
-const IS_HANDED_OVER = sql<SqlBool>`orders."handedOver" = 1`;
-const IS_ON_OFFER = eb.or([isOneOf('orders.status', ['open']), IS_HANDED_OVER]);
-
 const numbersWhere = (...conditions: Expression<SqlBool>[]): OrderNumbers =>
   subquery.selectFrom('orders').select('orders.number').where(eb.and(conditions));
 
@@ -90,12 +90,6 @@ const conditionsOf = (wanted: Wanted): Expression<SqlBool>[] => [
   ...(wanted.offered ? [IS_ON_OFFER] : []),
   ...ownFilters(wanted),
 ];
-
-const orOffered = (
-  user: ParticipantFilter,
-  own: Expression<SqlBool>,
-  offered: Expression<SqlBool> = IS_ON_OFFER,
-): Expression<SqlBool> => (user.as === 'taker' ? eb.or([offered, own]) : own);
 
 function throughSearch(db: OrgDb, wanted: Wanted, {words, offset}: Search): IndexScan {
   const {statuses, participants} = wanted;

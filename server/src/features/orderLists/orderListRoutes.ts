@@ -1,4 +1,5 @@
 import {orderQuery, orderRowSchema, orderSchema, overviewSchema} from '@mmt/domain';
+import {GUESTS_TOO} from '@/http/access';
 import {type Api, MANAGERS, pageSchema} from '@/http/schemas';
 import {listOrders} from './listOrders';
 import {overviewOf} from './overview';
@@ -10,6 +11,7 @@ export async function orderListRoutes(app: Api, {clock}: {clock(): Date}): Promi
   app.get(
     '/workorders',
     {
+      config: GUESTS_TOO,
       schema: {
         summary: 'The orders that I may see',
         querystring: orderQuery,

@@ -66,6 +66,20 @@ export const hasParticipant = (
     eb('participant.number', '=', eb.ref(`${table}.number`)),
   );
 
+export const IS_HANDED_OVER = sql<SqlBool>`orders."handedOver" = 1`;
+export const IS_ON_OFFER = sql<SqlBool>`(orders.status = 'open' or ${IS_HANDED_OVER})`;
+
+/** A user's `own` orders, and for a taker those on offer too. */
+export const orOffered = (
+  {as}: ParticipantFilter,
+  own: Expression<SqlBool>,
+  offered: Expression<SqlBool> = IS_ON_OFFER,
+): Expression<SqlBool> => (as === 'taker' ? eb.or([offered, own]) : own);
+
+/** True of an `orders` row that this user may see. */
+export const visibleTo = (actor: Actor): Expression<SqlBool> =>
+  eb.and(visibilityFilters(actor).map(filter => orOffered(filter, hasParticipant(filter))));
+
 /** The people of whom the domain's `canTakeWork` is false. */
 export const unableToWork = (): SelectQueryBuilder<OrgTables, 'users', {id: string}> =>
   expressionBuilder<OrgTables, never>()
