@@ -1,8 +1,12 @@
 import {readFileSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
 import {createSecureContext} from 'node:tls';
+import {CHANNELS} from '@mmt/domain';
 import {type AppOptions, buildApp} from './buildApp';
 import {causeOf, openDatabase, photoDirIn, prepareDataDir} from './dataFolder';
+import {startCallJobs} from './features/calls/callJobs';
+import {OutboxSender} from './features/outbox/OutboxSender';
+import {webhookPoster} from './features/outbox/webhook';
 import {startHourlyJobs} from './hourlyJobs';
 import {consoleMailer, smtpMailer} from './mail';
 import {type Settings, StartupError} from './settings';
@@ -43,7 +47,9 @@ export async function launch(
   settings: Settings,
   {databaseFile, ...options}: LaunchOptions,
 ): Promise<AddressInfo> {
-  const {SMTP_URL, MAIL_FROM} = settings;
+  const {SMTP_URL, MAIL_FROM, WEBHOOK_URL, WEBHOOK_SECRET} = settings;
+  const mailer = SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : consoleMailer;
+  const postWebhook = WEBHOOK_URL ? webhookPoster(WEBHOOK_URL, WEBHOOK_SECRET) : undefined;
   const tls = readTls(settings);
   prepareDataDir(settings.DATA_DIR);
   const engine = await openDatabase(settings, databaseFile);
@@ -52,7 +58,9 @@ export async function launch(
     engine,
     tls,
     photoDir: photoDirIn(settings.DATA_DIR),
-    mailer: SMTP_URL && MAIL_FROM ? smtpMailer(SMTP_URL, MAIL_FROM) : consoleMailer,
+    mailer,
+    postWebhook,
+    channels: CHANNELS.filter(channel => (channel === 'mail' ? mailer.send : postWebhook)),
     newOrganizations: settings.NEW_ORGANIZATIONS ?? (SMTP_URL ? 'closed' : 'open'),
     publicUrl: settings.PUBLIC_URL,
     requestsPerMinute: settings.RATE_LIMIT,
@@ -66,13 +74,15 @@ export async function launch(
     throw listenFailure(error, settings);
   });
   app.log.level = settings.LOG_LEVEL;
+  const outbox = new OutboxSender(backend, {mailer, postWebhook, publicUrlOf: app.publicUrlOf});
+  const stopCallJobs = startCallJobs(backend, outbox, app.log);
 
   async function stop(): Promise<void> {
     setTimeout(() => {
       app.server.closeAllConnections();
       app.websocketServer.clients.forEach(socket => socket.terminate());
     }, GRACE_MS);
-    await Promise.all([stopJobs(), app.close()]);
+    await Promise.all([stopJobs(), stopCallJobs(), app.close()]);
     await engine.close();
     process.exit(0);
   }

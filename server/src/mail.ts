@@ -1,17 +1,27 @@
 import type {Role} from '@mmt/domain';
 import {createTransport} from 'nodemailer';
 
-export interface InviteMail {
-  to: string;
+export interface InviteMail extends Pick<Mail, 'to' | 'id'> {
   orgName: string;
   inviterName: string;
   role: Role;
   appUrl: string;
 }
 
+/** Plain text, so that nothing a user typed can become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  paragraphs: string[];
+  /** The same each time that the same mail is tried. */
+  id?: string;
+}
+
 export interface Mailer {
   sendCode(to: string, code: string): Promise<void>;
   sendInvite(invite: InviteMail): Promise<void>;
+  /** Absent where there is no mail server. */
+  send?(mail: Mail): Promise<void>;
 }
 
 export const consoleMailer: Mailer = {
@@ -26,28 +36,37 @@ const PATIENCE = {connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout:
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({url, ...PATIENCE});
-  const send = async (address: string, subject: string, ...paragraphs: string[]): Promise<void> => {
+  const send = async ({to, subject, paragraphs, id}: Mail): Promise<void> => {
     await transport.sendMail({
       from,
-      to: {name: '', address},
+      to: {name: '', address: to},
       subject,
       text: paragraphs.join('\n\n'),
+      messageId: id && `<${id}@machine-maintenance>`,
+      // Keeps out-of-office replies away.
+      headers: {'Auto-Submitted': 'auto-generated'},
     });
   };
   return {
+    send,
     sendCode: (to, code) =>
-      send(
+      send({
         to,
-        'Your Machine Maintenance sign-in code',
-        `Your sign-in code is ${code}`,
-        'It works once, for 10 minutes. If you did not ask for it, ignore this message.',
-      ),
-    sendInvite: ({to, orgName, inviterName, role, appUrl}) =>
-      send(
+        subject: 'Your Machine Maintenance sign-in code',
+        paragraphs: [
+          `Your sign-in code is ${code}`,
+          'It works once, for 10 minutes. If you did not ask for it, ignore this message.',
+        ],
+      }),
+    sendInvite: ({to, id, orgName, inviterName, role, appUrl}) =>
+      send({
         to,
-        'You are invited to Machine Maintenance',
-        `${inviterName} invited you to join ${orgName} as a ${role}.`,
-        `To accept, sign in with this e-mail address at ${appUrl}`,
-      ),
+        id,
+        subject: 'You are invited to Machine Maintenance',
+        paragraphs: [
+          `${inviterName} invited you to join ${orgName} as a ${role}.`,
+          `To accept, sign in with this e-mail address at ${appUrl}`,
+        ],
+      }),
   };
 }

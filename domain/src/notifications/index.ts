@@ -4,3 +4,5 @@ export * from './links';
 export * from './recipients';
 export * from './schemas';
 export * from './shifts';
+export * from './timing';
+export * from './words';

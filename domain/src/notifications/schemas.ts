@@ -17,12 +17,35 @@ export const notificationSchema = z.object({
   orderNumber: z.int().nullable(),
   orderTitle: z.string().nullable(),
   text: z.string().nullable().describe('The comment, note or late entry that it carries'),
+  lateEntryId: id.nullable(),
+  asset: z.object({name: z.string(), tag: z.string(), location: z.string()}).nullable(),
+  machineDown: z.boolean().describe('Its order holds the machine down now'),
+  call: z.boolean().describe('It asks for an answer to a call that still waits for one'),
+  awaitsClose: z.boolean().describe("Its order is this person's request, and is resolved"),
 });
 export type UserNotification = z.infer<typeof notificationSchema>;
 
 export interface NotificationPage extends Page<UserNotification> {
   unread: number;
 }
+
+const channelStatusSchema = z.object({
+  configured: z.boolean(),
+  failing: z.boolean().describe('Its last attempt failed'),
+  sentAt: time.nullable(),
+  failedAt: time.nullable(),
+  failure: z.string().nullable(),
+  waiting: z.int().describe('Notifications that it has yet to send'),
+});
+export type ChannelStatus = z.infer<typeof channelStatusSchema>;
+
+export const channelsSchema = z.object({
+  mail: channelStatusSchema,
+  webhook: channelStatusSchema,
+  callsAreMailed: z.boolean().describe('Someone who hears of a new call has its mail switched on'),
+  publicUrl: z.string().describe('The start of the links in mail'),
+});
+export type Channels = z.infer<typeof channelsSchema>;
 
 /** A log or part that came too late for its order, on its way to the managers. */
 export const lateEntryInput = z.object({

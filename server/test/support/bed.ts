@@ -7,6 +7,8 @@ import {ApiCaller, repositoryRoot} from '../../../testing/harness';
 import {createDatabase} from '../../../testing/tempPostgres';
 import {type AppOptions, buildApp} from '@/buildApp';
 import {openDatabase, photoDirIn, prepareDataDir} from '@/dataFolder';
+import {sendReminders} from '@/features/calls/reminders';
+import {OutboxSender} from '@/features/outbox/OutboxSender';
 import {runPreventiveJob} from '@/features/plans/preventiveJob';
 
 /** The setting for a new, empty database of the kind that this run is on. */
@@ -23,7 +25,7 @@ export async function openBed(options: Partial<AppOptions> = {}) {
   const codes = new Map<string, string>();
   let frozen: number | null = null;
   const clock = () => new Date(frozen ?? Date.now());
-  const {app, backend} = await buildApp({
+  const appOptions: AppOptions = {
     engine,
     clock,
     photoDir: photoDirIn(DATA_DIR),
@@ -38,7 +40,9 @@ export async function openBed(options: Partial<AppOptions> = {}) {
     logLevel: 'error',
     workerDir: pathToFileURL(join(repositoryRoot(), 'dist/server/')),
     ...options,
-  });
+  };
+  const {app, backend} = await buildApp(appOptions);
+  const outbox = new OutboxSender(backend, {...appOptions, publicUrlOf: app.publicUrlOf});
   const url = await app.listen({host: '127.0.0.1', port: 0});
   return {
     url,
@@ -55,6 +59,12 @@ export async function openBed(options: Partial<AppOptions> = {}) {
       frozen = clock().getTime() + ms;
     },
     runJob: (log = app.log) => runPreventiveJob(backend, log),
+    sendReminders: () => sendReminders(backend),
+    /** One round of the outbox, for at most five recipients. It needs the option `channels`. */
+    async sendOutbox() {
+      await outbox.startDue();
+      await outbox.settled();
+    },
     async close() {
       await app.close();
       await engine.close();

@@ -1,5 +1,5 @@
 import type {Channel, UserNotification} from '@mmt/domain';
-import type {Generated} from 'kysely';
+import type {Generated, Selectable} from 'kysely';
 import type {Flag, Json, Owned} from './columns';
 
 /** Columns of `users`. */
@@ -9,37 +9,43 @@ export interface UserCallColumns {
 }
 
 /** What is stored of a notification. The rest is read from its order. */
-export interface NotificationFacts extends Pick<
+interface NotificationColumns extends Pick<
   UserNotification,
   'id' | 'kind' | 'at' | 'byUserId' | 'text'
 > {
   userId: string;
   number: number | null;
   lateEntryId: string | null;
+  /** It asked for an answer to a call. */
+  call: Generated<Flag>;
 }
 
-interface OutboxTable extends NotificationFacts {
+export type NotificationFacts = Selectable<NotificationColumns>;
+
+interface OutboxTable extends Pick<NotificationFacts, 'id' | 'at' | 'number' | 'call'> {
   channel: Channel;
-  /** It asks for an answer to a call. */
-  call: Flag;
-  dueAt: string;
+  /** A user, or an invite. */
+  recipientId: string;
+  /** An `OutboxContent`. */
+  content: Json;
+  /** Null for an invite's mail that was given up. */
+  dueAt: string | null;
   attempts: number;
-  /** The id of the message in which it was first tried, which a retry keeps. */
-  messageId: string | null;
 }
 
 interface ChannelsTable {
   channel: Channel;
   /** The one process that may send, until `heldUntil`. */
   holder: string | null;
-  heldUntil: string | null;
+  heldUntil: Generated<string>;
+  failing: Flag;
   sentAt: string | null;
   failedAt: string | null;
   failure: string | null;
 }
 
 export interface NotificationTables {
-  notices: Owned<NotificationFacts & {position: number; read: Flag}>;
+  notices: Owned<NotificationColumns & {position: number; read: Flag}>;
   outbox: Owned<OutboxTable>;
   channels: Owned<ChannelsTable>;
   lastMails: Owned<{userId: string; sentAt: string; call: Flag}>;

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import {pageOf, type PageRequest, readCursor} from '@/db/paging';
 import type {OrgContext} from '@/db/orgContext';
 import {hasParticipant, visibilityFilters} from '@/features/orderLists/participants';
+import {ordersOf, toNotification} from './notificationRows';
 
 /** A notice goes out of sight with its order, and a late entry with the manager's role. */
 function visibleNotices({db}: OrgContext, actor: Actor) {
@@ -22,34 +23,31 @@ export async function notificationsUpTo(
   actor: Actor,
   last: number,
   limit: number,
+  unreadOf?: string,
 ): Promise<{position: number; notice: UserNotification}[]> {
   const rows = await visibleNotices(org, actor)
-    .select([
-      'position',
-      'notices.id',
-      'kind',
-      'at',
-      'read',
-      'byUserId',
-      'text',
-      'orders.id as workOrderId',
-      'orders.number as orderNumber',
-      'orders.title as orderTitle',
-    ])
+    .selectAll('notices')
+    .$if(unreadOf !== undefined, query =>
+      query.where('read', '=', 0).where('orders.id', '=', unreadOf ?? ''),
+    )
     .where('position', '<=', last)
     .orderBy('position', 'desc')
     .limit(limit)
     .execute();
-  return rows.map(({position, ...row}) => ({position, notice: {...row, read: row.read === 1}}));
+  const orders = await ordersOf(org.db, rows);
+  return rows.map(row => ({
+    position: row.position,
+    notice: toNotification(row, orders.get(row.number), row.read === 1),
+  }));
 }
 
 export async function inboxPage(
   org: OrgContext,
   actor: Actor,
-  {limit, cursor}: PageRequest,
+  {limit, cursor, unreadOf}: PageRequest & {unreadOf?: string},
 ): Promise<NotificationPage> {
   const last = cursor ? readCursor(cursor, z.int32()) : 2 ** 31 - 1;
-  const rows = await notificationsUpTo(org, actor, last, limit + 1);
+  const rows = await notificationsUpTo(org, actor, last, limit + 1, unreadOf);
   const {items, nextCursor} = pageOf(rows, limit, row => row.position - 1);
   const {unread} = await visibleNotices(org, actor)
     .select(eb => eb.fn.countAll<number>().as('unread'))

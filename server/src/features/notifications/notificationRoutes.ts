@@ -1,20 +1,35 @@
 import {idField, lateEntryInput, LIMITS, notificationSchema, pageQuery} from '@mmt/domain';
 import * as z from 'zod';
+import type {Backend} from '@/db/orgContext';
+import {boardRoutes} from '@/features/board/boardRoutes';
+import {findOrder} from '@/features/orders/loadOrder';
+import {channelRoutes} from '@/features/outbox/channelRoutes';
+import type {Transports} from '@/features/outbox/messages';
+import {GUESTS_TOO} from '@/http/access';
 import {type Api, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {inboxPage} from './inbox';
-import {sendLateEntry} from './notify';
+import {notifyOfLateEntry} from './notify';
 
 const readInput = z.object({
   ids: z.array(idField).max(LIMITS.pageMax).optional().describe('All of them when left out'),
 });
 
-export async function notificationRoutes(app: Api): Promise<void> {
+export async function notificationRoutes(
+  app: Api,
+  {backend, mailer, postWebhook}: {backend: Backend} & Omit<Transports, 'publicUrlOf'>,
+): Promise<void> {
+  await app.register(channelRoutes, {mailer, postWebhook});
+  await app.register(boardRoutes, {backend});
+
   app.get(
     '/notifications',
     {
+      config: GUESTS_TOO,
       schema: {
         summary: 'My notifications, newest first',
-        querystring: pageQuery,
+        querystring: pageQuery.extend({
+          unreadOf: idField.optional().describe('Only the unread ones of this work order'),
+        }),
         response: {200: pageSchema(notificationSchema).extend({unread: z.int()})},
       },
     },
@@ -23,7 +38,10 @@ export async function notificationRoutes(app: Api): Promise<void> {
 
   app.post(
     '/notifications/read',
-    {schema: {summary: 'Mark notifications as read', body: readInput, response: NO_CONTENT}},
+    {
+      config: GUESTS_TOO,
+      schema: {summary: 'Mark notifications as read', body: readInput, response: NO_CONTENT},
+    },
     ({body: {ids}}, reply) =>
       reply.code(204).commit(async ({db, orgId, signals}, actor) => {
         if (ids?.length === 0) {
@@ -58,6 +76,16 @@ export async function notificationRoutes(app: Api): Promise<void> {
         response: NO_CONTENT,
       },
     },
-    ({body}, reply) => reply.code(204).commit((org, actor) => sendLateEntry(org, actor.id, body)),
+    ({body}, reply) =>
+      reply
+        .code(204)
+        .commit(async (org, actor) =>
+          notifyOfLateEntry(org, {
+            lateEntryId: null,
+            byUserId: actor.id,
+            text: body.text,
+            order: await findOrder(org, body.workOrderId),
+          }),
+        ),
   );
 }

@@ -1,70 +1,98 @@
 import {randomUUID} from 'node:crypto';
 import {
-  type LateEntryInput,
-  maySee,
   type DueNotification,
+  isOnOffer,
+  isOnShift,
+  maySee,
+  type NotificationKind,
   notificationsFor,
   type Order,
+  type OrderRow,
+  type Role,
+  type Staff,
 } from '@mmt/domain';
-import {toActor, usersById} from '@/db/users';
 import type {OrgWrite} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
-import type {OrgDb, Row} from '@/db/tables';
-import {activeManagerIds} from '@/features/users/userRows';
+import {flag, type OrgDb, type Row} from '@/db/tables';
+import type {NotificationFacts} from '@/db/tables/notifications';
+import {toActor, usersById} from '@/db/users';
+import {queueNotification} from '@/features/outbox/outboxRows';
+import {toNotification} from './notificationRows';
 
-type Subject = Pick<Order, 'id' | 'number' | 'title'>;
-
-const ANY_MANAGER = 'a manager';
-
-const appendNotice = prepared(
-  (db: OrgDb, row: Omit<Row<'notices'>, 'orgId' | 'position' | 'read'>) =>
-    db
-      .insertInto('notices')
-      .values(eb => ({
-        ...row,
-        read: 0,
-        position: eb
-          .selectFrom('notices')
-          .select(last =>
-            last(last.fn.coalesce(last.fn.max('position'), last.lit(0)), '+', 1).as('next'),
-          )
-          .where('userId', '=', row.userId),
-      }))
-      .returning('position'),
+const appendToInbox = prepared((db: OrgDb, facts: NotificationFacts) =>
+  db
+    .insertInto('notices')
+    .values(eb => ({
+      ...facts,
+      read: 0,
+      position: eb
+        .selectFrom('notices')
+        .select(last =>
+          last(last.fn.coalesce(last.fn.max('position'), last.lit(0)), '+', 1).as('next'),
+        )
+        .where('userId', '=', facts.userId),
+    }))
+    .returning('position'),
 );
 
-/** Stores each notice for those who want it, and queues it for the push gateway. */
-async function deliver(
+const activeInRole = prepared((db: OrgDb, role: Role) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'shiftEndsAt'])
+    .where('role', '=', role)
+    .where('active', '=', 1),
+);
+
+export async function staffFor({db, settings, now}: OrgWrite, order: OrderRow): Promise<Staff> {
+  const offered = settings.techniciansTakeWork && isOnOffer(order);
+  const managers = await activeInRole(db, 'manager');
+  const technicians = offered ? await activeInRole(db, 'technician') : [];
+  return {
+    managerIds: managers.map(({id}) => id),
+    technicians: technicians.map(row => ({id: row.id, onShift: isOnShift(row, now)})),
+  };
+}
+
+/** In the app and by mail, a person gets the first of their `reasons` that they have switched on. */
+async function notifyUser(
+  org: OrgWrite,
+  user: Row<'users'>,
+  reasons: NotificationFacts[],
+  order: OrderRow | undefined,
+): Promise<void> {
+  const muted: NotificationKind[] = JSON.parse(user.mutedNotices);
+  const mailed: NotificationKind[] = user.email ? JSON.parse(user.mailedNotices) : [];
+  const inApp = reasons.find(({kind}) => !muted.includes(kind));
+  const byMail = reasons.find(({kind}) => mailed.includes(kind));
+  if (inApp) {
+    const push = {orgId: org.orgId, userId: user.id, pushToken: user.pushToken};
+    for (const {position} of await appendToInbox(org.db, inApp)) {
+      org.pushes.push({...push, position, notice: toNotification(inApp, order)});
+    }
+    await queueNotification(org, 'webhook', inApp);
+  }
+  if (byMail) {
+    await queueNotification(org, 'mail', byMail);
+  }
+}
+
+export async function notify(
   org: OrgWrite,
   due: DueNotification[],
-  order: Subject | undefined,
-  byUserId: string | null,
-  entitled: Parameters<typeof maySee>[0] | null,
+  order: OrderRow | undefined,
+  lateEntryId: string | null = null,
 ): Promise<void> {
-  const {db, orgId, now: at} = org;
-  const people = await usersById(
-    org,
-    due.map(each => each.userId),
-  );
-  for (const {userId, kind, text} of due) {
-    const person = people.get(userId);
-    if (
-      !person?.active ||
-      JSON.parse(person.mutedNotices).includes(kind) ||
-      (entitled && !maySee(entitled, toActor(person, org.settings)))
-    ) {
-      continue;
+  const userIds = new Set(due.map(({userId}) => userId));
+  const users = await usersById(org, userIds);
+  for (const userId of userIds) {
+    const user = users.get(userId);
+    if (user?.active && (!order || maySee(order, toActor(user, org.settings)))) {
+      const shared = {id: randomUUID(), at: org.now, number: order?.number ?? null, lateEntryId};
+      const reasons = due
+        .filter(reason => reason.userId === userId)
+        .map(reason => ({...reason, ...shared, call: flag(reason.call)}));
+      await notifyUser(org, user, reasons, order);
     }
-    const facts = {id: randomUUID(), kind, at, byUserId, text};
-    const stored = await appendNotice(db, {userId, number: order?.number ?? null, ...facts});
-    const about = {
-      workOrderId: order?.id ?? null,
-      orderNumber: order?.number ?? null,
-      orderTitle: order?.title ?? null,
-    };
-    const notice = {...facts, ...about, read: false};
-    const {pushToken} = person;
-    org.pushes.push(...stored.map(({position}) => ({orgId, userId, pushToken, position, notice})));
   }
 }
 
@@ -74,33 +102,25 @@ export async function notifyOfChange(
   after: Order,
   actorId: string | null,
 ): Promise<void> {
-  const dueTo = (managerIds: string[]): DueNotification[] =>
-    notificationsFor(before, after, actorId, managerIds);
-  // Few changes concern the managers, so a stand-in shows whether to look them up.
-  const draft = dueTo([ANY_MANAGER]);
-  const due = draft.some(({userId}) => userId === ANY_MANAGER)
-    ? dueTo(await activeManagerIds(org))
-    : draft;
-  await deliver(org, due, after, actorId, after);
+  if (before?.calledAt && before.calledAt !== after.calledAt) {
+    await org.db.deleteFrom('reminders').where('number', '=', after.number).execute();
+  }
+  await notify(org, notificationsFor(before, after, actorId, await staffFor(org, after)), after);
 }
 
-/** It works the same whether or not the order exists, so the sender learns nothing from it. */
-export async function sendLateEntry(
+interface LateEntryNews extends Pick<NotificationFacts, 'lateEntryId' | 'byUserId' | 'text'> {
+  order: OrderRow | undefined;
+}
+
+export async function notifyOfLateEntry(
   org: OrgWrite,
-  senderId: string,
-  {workOrderId, text}: LateEntryInput,
+  {lateEntryId, byUserId, text, order}: LateEntryNews,
 ): Promise<void> {
-  const order = await org.db
-    .selectFrom('orders')
-    .select(['id', 'number', 'title'])
-    .where('id', '=', workOrderId)
-    .executeTakeFirst();
-  const managerIds = await activeManagerIds(org);
-  await deliver(
+  const managers = await activeInRole(org.db, 'manager');
+  await notify(
     org,
-    managerIds.map(userId => ({kind: 'late_entry', userId, text})),
+    managers.map(({id}) => ({kind: 'late_entry', userId: id, byUserId, text, call: false})),
     order,
-    senderId,
-    null,
+    lateEntryId,
   );
 }

@@ -10,16 +10,15 @@ export const notifications: Upgrade = {
         shiftEndsAt: maybeText,
         mailedNotices: `${text} default '${JSON.stringify(MAILED_BY_DEFAULT)}'`,
       }),
-      ...addColumns('notices', {lateEntryId: maybeText}),
-      owned('outbox', 'channel, userId, id', {
-        channel: text, userId: text, id: text, kind: text, number: 'integer', at: text,
-        byUserId: maybeText, text: maybeText, lateEntryId: maybeText, call: flag, dueAt: text,
-        attempts: int, messageId: maybeText,
+      ...addColumns('notices', {lateEntryId: maybeText, call: `${flag} default 0`}),
+      owned('outbox', 'channel, recipientId, id', {
+        channel: text, recipientId: text, id: text, at: text, number: 'integer', call: flag,
+        content: text, dueAt: maybeText, attempts: int,
       }),
       index('outbox', 'due', 'dueAt'),
       owned('channels', 'channel', {
-        channel: text, holder: maybeText, heldUntil: maybeText, sentAt: maybeText,
-        failedAt: maybeText, failure: maybeText,
+        channel: text, holder: maybeText, heldUntil: `${text} default ''`, failing: flag,
+        sentAt: maybeText, failedAt: maybeText, failure: maybeText,
       }),
       owned('lastMails', 'userId', {userId: text, sentAt: text, call: flag}),
       owned('reminders', 'number', {number: int, count: int, lastAt: text}),
@@ -27,5 +26,18 @@ export const notifications: Upgrade = {
       table('boardLinks', 'orgId', {orgId, key: text, tokenHash: text}),
       unique('boardLinks', 'token', 'tokenHash'),
     ];
+  },
+
+  /** What someone had switched off does not start to come by mail. */
+  async fill({db}) {
+    const choices = await db.selectFrom('users').select('mutedNotices').distinct().execute();
+    for (const {mutedNotices} of choices) {
+      const mailed = MAILED_BY_DEFAULT.filter(kind => !JSON.parse(mutedNotices).includes(kind));
+      await db
+        .updateTable('users')
+        .set({mailedNotices: JSON.stringify(mailed)})
+        .where('mutedNotices', '=', mutedNotices)
+        .execute();
+    }
   },
 };
