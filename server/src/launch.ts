@@ -3,7 +3,7 @@ import type {AddressInfo} from 'node:net';
 import {createSecureContext} from 'node:tls';
 import {CHANNELS} from '@mmt/domain';
 import {type AppOptions, buildApp} from './buildApp';
-import {causeOf, openDatabase, photoDirIn, prepareDataDir} from './dataFolder';
+import {causeOf, lockDataDir, openDatabase, photoDirIn, prepareDataDir} from './dataFolder';
 import {startCallJobs} from './features/calls/callJobs';
 import {OutboxSender} from './features/outbox/OutboxSender';
 import {webhookPoster} from './features/outbox/webhook';
@@ -52,6 +52,7 @@ export async function launch(
   const postWebhook = WEBHOOK_URL ? webhookPoster(WEBHOOK_URL, WEBHOOK_SECRET) : undefined;
   const tls = readTls(settings);
   prepareDataDir(settings.DATA_DIR);
+  lockDataDir(settings);
   const engine = await openDatabase(settings, databaseFile);
   const {app, backend} = await buildApp({
     ...options,

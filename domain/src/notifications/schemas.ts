@@ -1,6 +1,4 @@
 import * as z from 'zod';
-import {idField, textField} from '../fields';
-import {LIMITS} from '../limits';
 import {NOTIFICATION_KINDS} from './kinds';
 import type {Page} from '../protocol';
 
@@ -46,10 +44,3 @@ export const channelsSchema = z.object({
   publicUrl: z.string().describe('The start of the links in mail'),
 });
 export type Channels = z.infer<typeof channelsSchema>;
-
-/** A log or part that came too late for its order, on its way to the managers. */
-export const lateEntryInput = z.object({
-  workOrderId: idField,
-  text: textField('The entry', 1, 2 * LIMITS.longText),
-});
-export type LateEntryInput = z.infer<typeof lateEntryInput>;

@@ -2,19 +2,17 @@ import type {Actor, UserNotification, NotificationPage} from '@mmt/domain';
 import * as z from 'zod';
 import {pageOf, type PageRequest, readCursor} from '@/db/paging';
 import type {OrgContext} from '@/db/orgContext';
-import {hasParticipant, visibilityFilters} from '@/features/orderLists/participants';
+import {visibleTo} from '@/features/orderLists/participants';
 import {ordersOf, toNotification} from './notificationRows';
 
 /** A notice goes out of sight with its order, and a late entry with the manager's role. */
 function visibleNotices({db}: OrgContext, actor: Actor) {
-  const own = db
+  return db
     .selectFrom('notices')
     .leftJoin('orders', 'orders.number', 'notices.number')
-    .where('notices.userId', '=', actor.id);
-  return visibilityFilters(actor).reduce(
-    (rest, tie) => rest.where('kind', '!=', 'late_entry').where(hasParticipant(tie)),
-    own,
-  );
+    .where('notices.userId', '=', actor.id)
+    .where(visibleTo(actor))
+    .$if(actor.role !== 'manager', query => query.where('kind', '!=', 'late_entry'));
 }
 
 /** The newest notices at or before a position in the inbox. */

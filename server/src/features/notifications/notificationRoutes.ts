@@ -1,14 +1,12 @@
-import {idField, lateEntryInput, LIMITS, notificationSchema, pageQuery} from '@mmt/domain';
+import {idField, LIMITS, notificationSchema, pageQuery} from '@mmt/domain';
 import * as z from 'zod';
 import type {Backend} from '@/db/orgContext';
 import {boardRoutes} from '@/features/board/boardRoutes';
-import {findOrder} from '@/features/orders/loadOrder';
 import {channelRoutes} from '@/features/outbox/channelRoutes';
 import type {Transports} from '@/features/outbox/messages';
 import {GUESTS_TOO} from '@/http/access';
 import {type Api, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {inboxPage} from './inbox';
-import {notifyOfLateEntry} from './notify';
 
 const readInput = z.object({
   ids: z.array(idField).max(LIMITS.pageMax).optional().describe('All of them when left out'),
@@ -65,27 +63,5 @@ export async function notificationRoutes(
           signals.push({kind: 'stale', orgId, topic: 'notices', userId: actor.id});
         }
       }),
-  );
-
-  app.post(
-    '/late-entries',
-    {
-      schema: {
-        summary: 'Send the managers a log or part that came too late',
-        body: lateEntryInput,
-        response: NO_CONTENT,
-      },
-    },
-    ({body}, reply) =>
-      reply
-        .code(204)
-        .commit(async (org, actor) =>
-          notifyOfLateEntry(org, {
-            lateEntryId: null,
-            byUserId: actor.id,
-            text: body.text,
-            order: await findOrder(org, body.workOrderId),
-          }),
-        ),
   );
 }
