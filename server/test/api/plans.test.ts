@@ -21,6 +21,9 @@ const planBody = (fields: object) => ({
   ...fields,
 });
 const addPlan = (fields = {}) => plant.manager.post('/plans', planBody(fields));
+const addMeterPlan = (intervalHours: number, nextDueHours: number) =>
+  addPlan({intervalDays: null, nextDueAt: null, intervalHours, nextDueHours});
+const read = (hours: number) => plant.technician.post(`/assets/${plant.press.id}/meter`, {hours});
 const generated = () => plant.manager.all('/workorders?full=true&sort=oldest');
 const reread = (plan: {id: string}) => plant.manager.get(`/plans/${plan.id}`);
 const generateNow = (plan: {id: string}) =>
@@ -58,19 +61,70 @@ test('a plan generates at its lead time, once, and moves on by its interval', as
   expect(await plant.technician.all('/notifications')).toMatchObject([{kind: 'preventive'}]);
 });
 
-test('after weeks with the server off there is one order, due on the missed date, and one a day at most', async () => {
-  await addPlan();
-  bed.setTime('2027-01-27T08:00:00Z');
-  await bed.runJob();
-  const [first, ...more] = await generated();
-  expect([first.dueAt, more]).toEqual(['2027-01-04T08:00:00.000Z', []]);
-  await plant.advance(first, 'resolved');
-  bed.pass(14 * HOUR_MS);
-  await bed.runJob();
-  expect(await generated()).toHaveLength(1);
-  bed.pass(HOUR_MS);
-  await bed.runJob();
-  expect(await generated()).toHaveLength(2);
+test.each(['resolved', 'cancelled'] as const)(
+  'a weekly plan resumed after 26 weeks raises one order, and once that is %s is due on a coming Monday',
+  async ending => {
+    const plan = await addPlan({active: false});
+    for (let weeks = 0; weeks < 26; weeks += 2) {
+      bed.pass(14 * DAY_MS);
+      await Promise.all([plant.manager.get('/me'), plant.technician.get('/me')]);
+    }
+    bed.setTime('2027-07-06T10:00:00Z');
+    await plant.manager.patch(`/plans/${plan.id}`, {active: true});
+    await bed.runJob();
+    const [order] = await generated();
+    await plant.advance(order, ending);
+    expect(await reread(plan)).toMatchObject({
+      nextDueAt: '2027-07-12T07:00:00.000Z',
+      skipped: 26,
+      skippedAt: bed.now(),
+    });
+    bed.pass(DAY_MS);
+    await bed.runJob();
+    expect(await generated()).toMatchObject([{dueAt: plan.nextDueAt}]);
+  },
+);
+
+test('a daily plan that is done each weekday does not fall behind', async () => {
+  const plan = await addPlan({intervalDays: 1, leadDays: 0});
+  bed.setTime('2027-01-04T10:00:00Z');
+  for (let day = 0; day < 35; day++, bed.pass(DAY_MS)) {
+    await bed.runJob();
+    if (day % 7 < 5) {
+      const [order] = await plant.manager.all('/workorders?status=assigned');
+      await plant.advance(order, 'resolved');
+      const {nextDueAt} = await reread(plan);
+      expect(Date.parse(nextDueAt) - Date.parse(bed.now())).toBe(22 * HOUR_MS);
+    }
+  }
+});
+
+test('a Resolve that arrives late skips only the dates that had passed when it was made', async () => {
+  const plan = await addPlan();
+  const {body: order} = await generateNow(plan);
+  await plant.advance(order, 'in_progress');
+  await plant.technician.post(`/workorders/${order.id}/logs`, {minutes: 5});
+  bed.setTime('2027-01-19T08:00:00Z');
+  await plant.technician.post(`/workorders/${order.id}/status`, {
+    to: 'resolved',
+    note: 'Checked everything.',
+    occurredAt: '2027-01-12T08:00:00Z',
+  });
+  expect(await reread(plan)).toMatchObject({skipped: 1, nextDueAt: '2027-01-18T08:00:00.000Z'});
+});
+
+test('a monthly plan keeps the 31st, and its Critical order starts no call', async () => {
+  const plan = await addPlan({
+    intervalDays: null,
+    intervalMonths: 1,
+    nextDueAt: '2027-01-31T08:00:00+01:00',
+    priority: 'critical',
+  });
+  for (const next of ['2027-02-28T07:00:00.000Z', '2027-03-31T06:00:00.000Z']) {
+    const {body: order} = await generateNow(plan);
+    await plant.advance(order, 'cancelled');
+    expect([order.calledAt, (await reread(plan)).nextDueAt]).toEqual([null, next]);
+  }
 });
 
 test('an unfinished order skips the run and keeps the date, and the next starts clean', async () => {
@@ -134,23 +188,76 @@ test('a plan that is off, archived or broken generates nothing, and does not sto
 });
 
 test('a meter plan generates at its threshold, which advances from the last threshold', async () => {
-  const plan = await addPlan({
-    intervalDays: null,
-    nextDueAt: null,
-    intervalHours: 250.1,
-    nextDueHours: 500.2,
-  });
-  const read = (hours: number) => plant.technician.post(`/assets/${plant.press.id}/meter`, {hours});
+  const plan = await addMeterPlan(250.1, 500.2);
   expect((await read(500.19)).hasActiveOrder).toBe(false);
   expect((await read(620)).hasActiveOrder).toBe(true);
   await read(800);
   const [order, ...more] = await generated();
   expect([order.dueAt, more]).toEqual(['2027-01-02T08:00:00.000Z', []]);
   expect((await reread(plan)).nextDueHours).toBe(750.3);
-  await plant.advance(order, 'resolved');
+});
+
+test('a reading that passes three thresholds raises one order', async () => {
+  const plan = await addMeterPlan(100, 600);
+  await read(850);
+  await plant.advance((await generated())[0], 'resolved');
   bed.pass(DAY_MS);
   await bed.runJob();
-  expect(await generated()).toHaveLength(2);
+  await read(860);
+  expect(await generated()).toHaveLength(1);
+  expect(await reread(plan)).toMatchObject({nextDueHours: 900, skipped: 2});
+});
+
+test.each([
+  [[12500, 1250, 'cancelled'], 1500],
+  [[12500, 'cancelled', 1250], 1500],
+  [[12500, 'cancelled', 13100, 'cancelled', 1250], 1500],
+  [[1510, 'resolved', 16000, 'cancelled', 1600], 2000],
+  [[1505, 'resolved', 1495], 2000],
+  [[1505, 1495, 'resolved'], 2000],
+  [[12500, 'resolved', 1250], 2000],
+  [['early', 'resolved', 1100], 2000],
+  [[100], 1500],
+] as const)(
+  'every 500 h from 1,500, after %j, a plan is due at %d',
+  async (steps, nextDueHours) => {
+    const plan = await addMeterPlan(500, 1500);
+    await read(1200);
+    for (const step of steps) {
+      if (typeof step === 'number') {
+        await plant.manager.post(`/assets/${plant.press.id}/meter`, {
+          hours: step,
+          correction: true,
+        });
+      } else {
+        await (step === 'early'
+          ? generateNow(plan)
+          : plant.advance((await generated()).at(-1), step));
+      }
+    }
+    expect(await reread(plan)).toMatchObject({nextDueHours});
+    expect((await read(nextDueHours)).hasActiveOrder).toBe(true);
+  },
+);
+
+test('one plan goes to many machines, each from its own meter, and to all or none', async () => {
+  const {manager, press, otherPress} = plant;
+  const lathe = await manager.post('/assets', {name: 'Lathe', tag: 'L-1'});
+  const addTo = (...assets: {id: string}[]) =>
+    manager.send('POST', '/plans/batch', {
+      ...planBody({intervalDays: null, intervalHours: 250, assetId: undefined}),
+      assetIds: assets.map(asset => asset.id),
+    });
+  await read(1000.5);
+  await manager.patch(`/assets/${lathe.id}`, {archived: true});
+  expect((await addTo(press, lathe)).body.message).toContain('Lathe is archived');
+  expect((await addTo(press, press)).body).toEqual({created: 1, existing: 0});
+  expect((await addTo(press, otherPress)).body).toEqual({created: 1, existing: 1});
+  const plans = await manager.all('/plans');
+  expect(Object.fromEntries(plans.map(plan => [plan.assetId, plan.nextDueHours]))).toEqual({
+    [press.id]: 1250.5,
+    [otherPress.id]: 250,
+  });
 });
 
 test('plans list soonest first, switch between days and hours, and leave their orders behind', async () => {
@@ -180,6 +287,8 @@ test.each([
   [{intervalDays: 366}, 'intervalDays'],
   [{intervalDays: null}, 'intervalDays'],
   [{intervalHours: 10, nextDueHours: 10}, 'intervalDays'],
+  [{intervalMonths: 1}, 'intervalDays'],
+  [{intervalDays: null, intervalMonths: 121}, 'intervalMonths'],
   [{nextDueAt: null}, 'nextDueAt'],
   [{leadDays: 31}, 'leadDays'],
   [{technicianId: 'nobody'}, 'technicianId'],

@@ -10,6 +10,7 @@ import {
   planSchema,
 } from '@mmt/domain';
 import {sortedPage} from '@/db/paging';
+import {recordChanges} from '@/features/sync/changeLog';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {generateOrder} from './generate';
 import {loadPlan, toPlan} from './planRows';
@@ -85,9 +86,9 @@ export async function planRoutes(app: Api): Promise<void> {
     },
     ({params}, reply) =>
       reply.code(204).commit(async org => {
-        const {id, orgId} = await loadPlan(org, params.id);
+        const {id} = await loadPlan(org, params.id);
         await org.db.deleteFrom('plans').where('id', '=', id).execute();
-        org.signals.push({kind: 'stale', orgId, topic: 'plans'});
+        await recordChanges(org, 'plans', [id]);
       }),
   );
 

@@ -2,6 +2,7 @@ import {notFound, type StoredPlan} from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {flag, type Row} from '@/db/tables';
+import {recordChanges} from '@/features/sync/changeLog';
 
 export const toPlan = ({sortKey: _sortKey, ...row}: Row<'plans'>): StoredPlan => ({
   ...row,
@@ -22,10 +23,7 @@ export async function loadPlan(org: OrgContext, id: string): Promise<StoredPlan>
   return plan;
 }
 
-export async function savePlan(
-  {db, orgId, signals}: OrgWrite,
-  plan: StoredPlan,
-): Promise<StoredPlan> {
+export async function savePlan(org: OrgWrite, plan: StoredPlan): Promise<StoredPlan> {
   const row = {
     ...plan,
     checklist: JSON.stringify(plan.checklist),
@@ -33,11 +31,11 @@ export async function savePlan(
     // Meter plans have no date, and come after those that do.
     sortKey: plan.nextDueAt ?? `~${sortKeyOf(plan.title)}`,
   };
-  await db
+  await org.db
     .insertInto('plans')
     .values(row)
     .onConflict(conflict => conflict.columns(['orgId', 'id']).doUpdateSet(row))
     .execute();
-  signals.push({kind: 'stale', orgId, topic: 'plans'});
+  await recordChanges(org, 'plans', [plan.id]);
   return plan;
 }
