@@ -1,2 +1,3 @@
 export * from './live';
 export * from './records';
+export * from './RecordPacker';

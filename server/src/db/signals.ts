@@ -5,8 +5,7 @@ import type {LiveTopic, SyncKind} from '@mmt/domain';
  * it, since PostgreSQL's NOTIFY takes only 8,000 bytes.
  */
 export type Signal =
-  | {kind: 'order'; orgId: string; id: string; formerAssigneeIds: string[]}
-  | {kind: 'changed'; orgId: string; of: SyncKind}
+  | {kind: 'changed'; orgId: string; of: SyncKind; since: number}
   | {kind: 'asset'; orgId: string; id: string}
   | {kind: 'notice'; orgId: string; userId: string; position: number}
   | {kind: 'stale'; orgId: string; topic: LiveTopic; userId?: string}

@@ -1,58 +1,94 @@
+import {setImmediate} from 'node:timers/promises';
 import {
+  DomainError,
   LIVE_DEACTIVATED,
   LIVE_SIGNED_OUT,
-  type LiveMessage,
-  maySee,
-  DomainError,
+  type LiveTopic,
+  type SyncKind,
 } from '@mmt/domain';
 import type {FastifyBaseLogger} from 'fastify';
 import type {WebSocket} from 'ws';
-import {type Backend, type OrgContext, readOrg} from '@/db/orgContext';
+import {type Backend, readOrg} from '@/db/orgContext';
 import type {Signal, SignalListener} from '@/db/signals';
-import {type Caller, identify} from '@/http/sessions';
-import {findAsset} from '@/features/assets/assetRows';
+import {identify} from '@/http/sessions';
 import {notificationsUpTo} from '@/features/notifications/inbox';
-import {findOrder} from '@/features/orders/loadOrder';
+import {lastRevision, logSince} from '@/features/sync/changeLog';
+import {readBatch, syncStatusOf} from '@/features/sync/readChanges';
+import {SOURCES} from '@/features/sync/sources';
+import {Subscriber} from './Subscriber';
 
 const TRY_AGAIN_LATER = 1013;
 
-/** A client this far behind is dropped. It catches up when it connects again. */
-const BACKLOG_BYTES = 4 * 1024 * 1024;
+/** When more than this changes at once, devices are left to fetch it. */
+const ROWS_A_BATCH = 100;
 
-type Audience = [WebSocket, Caller][];
+const MANAGERS_TOPICS: LiveTopic[] = ['plans', 'board', 'channels'];
 
-function tell(audience: Audience, message: LiveMessage): void {
-  const text = audience.length > 0 ? JSON.stringify(message) : '';
-  for (const [socket] of audience) {
-    if (socket.bufferedAmount > BACKLOG_BYTES) {
-      socket.terminate();
-    } else {
-      socket.send(text);
-    }
-  }
-}
+type SignalOf<Kind> = Extract<Signal, {kind: Kind}>;
 
-/** Turns signals into messages for the sockets of this process, each by what its person may see. */
+/** Turns signals into messages for the sockets of this process, each by what its user may see. */
 export class LiveHub implements SignalListener {
-  private readonly sockets = new Map<WebSocket, Caller>();
+  private readonly subscribers = new Map<WebSocket, Subscriber>();
   private readonly backend: Backend;
   private readonly log: FastifyBaseLogger;
   private linked = true;
   /** One thing at a time, so that a lost role applies before whatever was committed after it. */
   private lastInLine: Promise<void> = Promise.resolve();
+  /** The logs whose reading waits in line, and will also cover what is signalled until then. */
+  private readonly unread = new Set<string>();
+  private accessChangesInLine = 0;
 
   constructor(backend: Backend, log: FastifyBaseLogger) {
     this.backend = backend;
     this.log = log;
   }
 
-  admit(socket: WebSocket, tokenHash: string): void {
-    socket.once('close', () => this.sockets.delete(socket));
-    this.inTurn(() => this.recognize(socket, tokenHash, {type: 'ready'}));
+  admit(socket: WebSocket, tokenHash: string, syncs: boolean): void {
+    socket.once('close', () => this.subscribers.delete(socket));
+    this.inTurn(() => this.recognize(socket, tokenHash, syncs));
+  }
+
+  /** Nothing more is read from the socket until it has its answer, so it cannot fill the line. */
+  ping(socket: WebSocket, ping: number): void {
+    const subscriber = this.subscribers.get(socket);
+    if (subscriber?.syncs && !socket.isPaused) {
+      socket.pause();
+      const own = (): Subscriber[] => (this.subscribers.has(socket) ? [subscriber] : []);
+      this.inTurn(async () => {
+        socket.resume();
+        await this.passChanges('orders', subscriber.position('orders'), own, () =>
+          subscriber.send({type: 'pong', ping}),
+        );
+      });
+    }
   }
 
   hear(signal: Signal): void {
-    this.inTurn(() => this.pass(signal));
+    if (signal.kind === 'changed') {
+      this.hearChange(signal);
+    } else if (signal.kind === 'notice') {
+      this.inTurn(() => this.passNotification(signal));
+    } else if (
+      signal.kind === 'account' ||
+      (signal.kind === 'stale' && signal.topic === 'profile')
+    ) {
+      this.accessChangesInLine++;
+      this.inTurn(async () => {
+        this.accessChangesInLine--;
+        for (const {socket, caller, syncs} of this.audienceOf(signal)) {
+          await this.recognize(socket, caller.tokenHash, syncs);
+        }
+      });
+    } else if (signal.kind === 'stale') {
+      const {topic} = signal;
+      this.inTurn(async () =>
+        this.audienceOf(signal)
+          .filter(({caller}) =>
+            MANAGERS_TOPICS.includes(topic) ? caller.role === 'manager' : !caller.guest,
+          )
+          .forEach(subscriber => subscriber.send({type: 'stale', topic})),
+      );
+    }
   }
 
   linkChanged(up: boolean): void {
@@ -63,17 +99,19 @@ export class LiveHub implements SignalListener {
   }
 
   beat(): void {
-    tell([...this.sockets], {type: 'beat'});
+    this.subscribers.forEach(subscriber => subscriber.send({type: 'beat'}));
   }
 
-  settled(): Promise<void> {
-    return this.lastInLine;
+  async settled(): Promise<void> {
+    for (let last; last !== this.lastInLine;) {
+      await (last = this.lastInLine);
+    }
   }
 
   /** Clients that may have missed something reconnect, and so catch up. */
   private dismissAll(): void {
-    this.sockets.forEach((_caller, socket) => socket.close(TRY_AGAIN_LATER));
-    this.sockets.clear();
+    this.subscribers.forEach(({socket}) => socket.close(TRY_AGAIN_LATER));
+    this.subscribers.clear();
   }
 
   private inTurn(step: () => Promise<void>): void {
@@ -83,21 +121,29 @@ export class LiveHub implements SignalListener {
     });
   }
 
-  private async recognize(
-    socket: WebSocket,
-    tokenHash: string,
-    greeting: LiveMessage,
-  ): Promise<void> {
+  private audienceOf({orgId, userId}: {orgId?: string; userId?: string}): Subscriber[] {
+    return [...this.subscribers.values()].filter(
+      ({caller}) => (!userId || caller.id === userId) && (!orgId || caller.org?.orgId === orgId),
+    );
+  }
+
+  private async recognize(socket: WebSocket, tokenHash: string, syncs: boolean): Promise<void> {
     try {
       const caller = await identify(this.backend, tokenHash);
-      if (this.linked && socket.readyState === socket.OPEN) {
-        this.sockets.set(socket, caller);
-        tell([[socket, caller]], greeting);
-      } else {
-        socket.close(TRY_AGAIN_LATER);
+      const status =
+        syncs && caller.org
+          ? await readOrg(this.backend.engine, caller.org, org => syncStatusOf(org, caller))
+          : undefined;
+      if (!this.linked || socket.readyState !== socket.OPEN) {
+        return socket.close(TRY_AGAIN_LATER);
       }
+      const known = this.subscribers.get(socket);
+      const subscriber = known ?? new Subscriber(socket, caller, syncs);
+      this.subscribers.set(socket, subscriber);
+      subscriber.send(known ? {type: 'stale', topic: 'profile'} : {type: 'ready'});
+      subscriber.resume(caller, status);
     } catch (error) {
-      this.sockets.delete(socket);
+      this.subscribers.delete(socket);
       if (error instanceof DomainError) {
         socket.close(error.status === 401 ? LIVE_SIGNED_OUT : LIVE_DEACTIVATED);
       } else {
@@ -106,58 +152,60 @@ export class LiveHub implements SignalListener {
     }
   }
 
-  private async pass(signal: Signal): Promise<void> {
-    const userId = 'userId' in signal ? signal.userId : undefined;
-    const audience = [...this.sockets].filter(
-      ([, {id, org}]) =>
-        id === (userId ?? id) && (signal.kind === 'account' || org?.orgId === signal.orgId),
-    );
-    const listener = audience[0]?.[1];
-    if (signal.kind === 'account') {
-      for (const [socket, {tokenHash}] of audience) {
-        await this.recognize(socket, tokenHash, {type: 'stale', topic: 'profile'});
-      }
-    } else if (signal.kind === 'stale') {
-      const entitled = audience.filter(
-        ([, {role}]) =>
-          !['plans', 'board', 'channels'].includes(signal.topic) || role === 'manager',
-      );
-      tell(entitled, {type: 'stale', topic: signal.topic});
-    } else if (listener?.org) {
-      await readOrg(this.backend.engine, listener.org, org =>
-        this.passRecord(org, signal, audience, listener),
-      );
+  private hearChange(signal: SignalOf<'changed'>): void {
+    const name = `${signal.orgId} ${signal.of}`;
+    if (!this.unread.has(name)) {
+      this.unread.add(name);
+      this.inTurn(() => {
+        this.unread.delete(name);
+        return this.passChanges(signal.of, signal.since, () => this.audienceOf(signal));
+      });
     }
   }
 
-  private async passRecord(
-    org: OrgContext,
-    signal: Signal,
-    audience: Audience,
-    listener: Caller,
+  /** Passes on one batch, and gets in line again for what is left. */
+  private async passChanges(
+    kind: SyncKind,
+    since: number,
+    listeners: () => Subscriber[],
+    done?: () => void,
   ): Promise<void> {
-    if (signal.kind === 'order') {
-      const order = await findOrder(org, signal.id);
-      if (order) {
-        const lost = ([, caller]: Audience[number]): boolean =>
-          caller.role !== 'requester' &&
-          signal.formerAssigneeIds.includes(caller.id) &&
-          !maySee(order, caller);
-        tell(
-          audience.filter(([, caller]) => maySee(order, caller)),
-          {type: 'order', order},
-        );
-        tell(audience.filter(lost), {type: 'orderGone', id: order.id});
+    let audience = listeners().filter(({caller}) => SOURCES[kind].isFor(caller));
+    const facts = audience[0]?.caller.org;
+    if (!facts) {
+      return;
+    }
+    const batch = await readOrg(this.backend.engine, facts, async org => {
+      const rows = await logSince(org.db, kind, since, ROWS_A_BATCH);
+      if (rows.length === ROWS_A_BATCH) {
+        const last = await lastRevision(org.db, kind);
+        audience.filter(({syncs}) => syncs).forEach(subscriber => subscriber.skipTo(kind, last));
+        audience = audience.filter(({syncs}) => !syncs);
       }
-    } else if (signal.kind === 'asset') {
-      const asset = await findAsset(org, signal.id);
-      if (asset) {
-        tell(audience, {type: 'asset', asset});
-      }
-    } else if (signal.kind === 'notice') {
-      const [found] = await notificationsUpTo(org, listener, signal.position, 1);
+      const viewers = audience.map(({caller}) => caller);
+      return readBatch(org, kind, viewers.length > 0 ? rows : [], viewers);
+    });
+    // What was just read may have been committed after someone lost the right to see it.
+    if (this.accessChangesInLine > 0) {
+      return this.inTurn(() => this.passChanges(kind, since, listeners, done));
+    }
+    audience.forEach(subscriber => subscriber.deliver(batch));
+    const edge = batch.rows[ROWS_A_BATCH - 1]?.revision;
+    if (edge === undefined) {
+      return done?.();
+    }
+    this.inTurn(() => setImmediate().then(() => this.passChanges(kind, edge, listeners, done)));
+  }
+
+  private async passNotification(signal: SignalOf<'notice'>): Promise<void> {
+    const audience = this.audienceOf(signal);
+    const caller = audience[0]?.caller;
+    if (caller?.org) {
+      const [found] = await readOrg(this.backend.engine, caller.org, org =>
+        notificationsUpTo(org, caller, signal.position, 1),
+      );
       if (found?.position === signal.position) {
-        tell(audience, {type: 'notice', notice: found.notice});
+        audience.forEach(subscriber => subscriber.send({type: 'notice', notice: found.notice}));
       }
     }
   }

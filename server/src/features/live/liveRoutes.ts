@@ -1,15 +1,19 @@
-import {LIVE_BEAT_MS, LIVE_SIGNED_OUT, liveHello} from '@mmt/domain';
+import {LIVE_BEAT_MS, LIVE_SIGNED_OUT, liveHello, livePing} from '@mmt/domain';
 import type {RawData, WebSocket} from 'ws';
+import type {ZodType} from 'zod';
 import type {Backend} from '@/db/orgContext';
 import {digestOf} from '@/http/sessions';
 import {type Api, PUBLIC} from '@/http/schemas';
+import {BoardSockets} from '@/features/board/BoardSockets';
+import {isBoardToken} from '@/features/board/boardTokens';
+import {syncRoutes} from '@/features/sync/syncRoutes';
 import {LiveHub} from './hub';
 
 const HELLO_MS = 10_000;
 
-function tokenIn(data: RawData): string | undefined {
+function parsed<T>(schema: ZodType<T>, data: RawData): T | undefined {
   try {
-    return liveHello.parse(JSON.parse(data.toString())).token;
+    return schema.parse(JSON.parse(data.toString()));
   } catch {
     return undefined;
   }
@@ -17,7 +21,15 @@ function tokenIn(data: RawData): string | undefined {
 
 export async function liveRoutes(app: Api, {backend}: {backend: Backend}): Promise<void> {
   const hub = new LiveHub(backend, app.log);
-  await backend.engine.listen(hub);
+  const boards = new BoardSockets(backend.engine.db);
+  await backend.engine.listen({
+    hear(signal) {
+      hub.hear(signal);
+      boards.hear(signal);
+    },
+    linkChanged: up => hub.linkChanged(up),
+  });
+  await app.register(syncRoutes);
 
   const unanswered = new WeakSet<WebSocket>();
   const beats = setInterval(() => {
@@ -30,6 +42,7 @@ export async function liveRoutes(app: Api, {backend}: {backend: Backend}): Promi
       }
     }
     hub.beat();
+    boards.beat();
   }, LIVE_BEAT_MS).unref();
   app.addHook('onClose', async () => {
     clearInterval(beats);
@@ -50,12 +63,18 @@ export async function liveRoutes(app: Api, {backend}: {backend: Backend}): Promi
       socket.once('close', () => clearTimeout(silence));
       socket.once('message', data => {
         clearTimeout(silence);
-        const token = tokenIn(data);
-        if (token) {
-          hub.admit(socket, digestOf(token));
-        } else {
-          socket.close(LIVE_SIGNED_OUT);
+        const {token, sync = false} = parsed(liveHello, data) ?? {};
+        if (!token) {
+          return socket.close(LIVE_SIGNED_OUT);
         }
+        if (isBoardToken(token)) {
+          return boards.admit(socket, digestOf(token));
+        }
+        hub.admit(socket, digestOf(token), sync);
+        socket.on('message', later => {
+          const message = parsed(livePing, later);
+          return message && hub.ping(socket, message.ping);
+        });
       });
     },
   );

@@ -29,6 +29,16 @@ const putRows = preparedWrite((db: OrgDb, kind: SyncKind, rows: LogRow[]) =>
     ),
 );
 
+export const logSince = prepared((db: OrgDb, kind: SyncKind, since: number, limit: number) =>
+  db
+    .selectFrom('changeLog')
+    .select(['id', 'lostBy', 'revision'])
+    .where('kind', '=', kind)
+    .where('revision', '>', since)
+    .orderBy('revision')
+    .limit(limit),
+);
+
 export async function lastRevision(db: OrgDb, kind: SyncKind): Promise<number> {
   return (await lastRevisions(db, kind))[0]?.revision ?? 0;
 }
@@ -43,8 +53,11 @@ export async function appendToLog(
   for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
     await putRows(db, kind, rows.slice(start, start + ROWS_A_STATEMENT));
   }
-  if (!signals.some(each => each.kind === 'changed' && each.orgId === orgId && each.of === kind)) {
-    signals.push({kind: 'changed', orgId, of: kind});
+  const signalled = signals.some(
+    each => each.kind === 'changed' && each.orgId === orgId && each.of === kind,
+  );
+  if (rows.length > 0 && !signalled) {
+    signals.push({kind: 'changed', orgId, of: kind, since: first - 1});
   }
   return first;
 }
