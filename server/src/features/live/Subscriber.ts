@@ -12,6 +12,7 @@ import {
 import type {WebSocket} from 'ws';
 import type {Caller} from '@/http/sessions';
 import {type Batch, shareOf} from '@/features/sync/readChanges';
+import {SOURCES} from '@/features/sync/sources';
 
 /** A client this far behind is dropped. It catches up when it connects again. */
 const BACKLOG_BYTES = 4 * 1024 * 1024;
@@ -77,6 +78,15 @@ export class Subscriber {
       this.scope = status.scope;
       this.send({type: 'status', status});
     }
+  }
+
+  /** One that keeps no copies follows a kind from the first change that is signalled. */
+  startAt(kind: SyncKind, revision: number): void {
+    this.passed[kind] ??= revision;
+  }
+
+  follows(kind: SyncKind): boolean {
+    return kind in this.passed && SOURCES[kind].isFor(this.caller);
   }
 
   position(kind: SyncKind): number {

@@ -14,7 +14,6 @@ import {identify} from '@/http/sessions';
 import {notificationsUpTo} from '@/features/notifications/inbox';
 import {lastRevision, logSince} from '@/features/sync/changeLog';
 import {readBatch, syncStatusOf} from '@/features/sync/readChanges';
-import {SOURCES} from '@/features/sync/sources';
 import {Subscriber} from './Subscriber';
 
 const TRY_AGAIN_LATER = 1013;
@@ -56,9 +55,7 @@ export class LiveHub implements SignalListener {
       const own = (): Subscriber[] => (this.subscribers.has(socket) ? [subscriber] : []);
       this.inTurn(async () => {
         socket.resume();
-        await this.passChanges('orders', subscriber.position('orders'), own, () =>
-          subscriber.send({type: 'pong', ping}),
-        );
+        await this.passChanges('orders', own, () => subscriber.send({type: 'pong', ping}));
       });
     }
   }
@@ -158,7 +155,8 @@ export class LiveHub implements SignalListener {
       this.unread.add(name);
       this.inTurn(() => {
         this.unread.delete(name);
-        return this.passChanges(signal.of, signal.since, () => this.audienceOf(signal));
+        this.audienceOf(signal).forEach(subscriber => subscriber.startAt(signal.of, signal.since));
+        return this.passChanges(signal.of, () => this.audienceOf(signal));
       });
     }
   }
@@ -166,15 +164,15 @@ export class LiveHub implements SignalListener {
   /** Passes on one batch, and gets in line again for what is left. */
   private async passChanges(
     kind: SyncKind,
-    since: number,
     listeners: () => Subscriber[],
     done?: () => void,
   ): Promise<void> {
-    let audience = listeners().filter(({caller}) => SOURCES[kind].isFor(caller));
+    let audience = listeners().filter(subscriber => subscriber.follows(kind));
     const facts = audience[0]?.caller.org;
     if (!facts) {
       return;
     }
+    const since = Math.min(...audience.map(subscriber => subscriber.position(kind)));
     const batch = await readOrg(this.backend.engine, facts, async org => {
       const rows = await logSince(org.db, kind, since, ROWS_A_BATCH);
       if (rows.length === ROWS_A_BATCH) {
@@ -186,15 +184,15 @@ export class LiveHub implements SignalListener {
       return readBatch(org, kind, viewers.length > 0 ? rows : [], viewers);
     });
     // What was just read may have been committed after someone lost the right to see it.
-    if (this.accessChangesInLine > 0) {
-      return this.inTurn(() => this.passChanges(kind, since, listeners, done));
+    const doubtful = this.accessChangesInLine > 0;
+    if (!doubtful) {
+      audience.forEach(subscriber => subscriber.deliver(batch));
     }
-    audience.forEach(subscriber => subscriber.deliver(batch));
-    const edge = batch.rows[ROWS_A_BATCH - 1]?.revision;
-    if (edge === undefined) {
-      return done?.();
+    if (doubtful || batch.rows.length === ROWS_A_BATCH) {
+      this.inTurn(() => setImmediate().then(() => this.passChanges(kind, listeners, done)));
+    } else {
+      done?.();
     }
-    this.inTurn(() => setImmediate().then(() => this.passChanges(kind, edge, listeners, done)));
   }
 
   private async passNotification(signal: SignalOf<'notice'>): Promise<void> {
