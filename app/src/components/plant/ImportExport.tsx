@@ -57,9 +57,14 @@ function ExportSheet({
         />
       )}
       {kind === 'orders' && (
-        <PickerField label="What to export" choices={OF_ORDERS} value={what} onChange={setWhat} />
+        <PickerField<ExportKind>
+          label="What to export"
+          choices={OF_ORDERS}
+          value={what}
+          onChange={setWhat}
+        />
       )}
-      <PickerField
+      <PickerField<FileFormat>
         label="Export as"
         hint="The list as it is filtered now, with times in the plant’s time zone."
         choices={choicesOf(FILE_FORMATS, each => FORMAT_NAMES[each])}

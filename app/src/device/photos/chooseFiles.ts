@@ -4,7 +4,7 @@ export function chooseFiles(options: {
   /** Pictures, unless it says otherwise. */
   accept?: string;
   capture?: 'environment';
-}): Promise<Blob[]> {
+}): Promise<File[]> {
   const input = document.createElement('input');
   const {accept = 'image/*', multiple = false} = options;
   Object.assign(input, {type: 'file', accept, hidden: true, multiple});
@@ -13,7 +13,7 @@ export function chooseFiles(options: {
   }
   // Safari sends no event from an input that is outside the page.
   document.body.append(input);
-  return new Promise<Blob[]>(resolve => {
+  return new Promise<File[]>(resolve => {
     input.addEventListener('change', () => resolve([...(input.files ?? [])]));
     input.addEventListener('cancel', () => resolve([]));
     input.click();
