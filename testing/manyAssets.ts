@@ -7,9 +7,10 @@ export function addManyAssets(server: RunningServer, orgId: string, count: numbe
   const db = new Database(join(server.dataDir, 'maintenance.sqlite'));
   const insert = db.prepare(`
     INSERT INTO assets
-      (id, orgId, name, tag, tagKey, sortKey, words, location, status, hasActiveOrder, revision, createdAt)
-    SELECT @id, orgId, 'Machine ' || @n, 'M-' || @n, 'm-' || @n, format('machine %08d', @n), ' machine ' || @n,
-      'Hall B', 'running', 0, assetRevision + @n, createdAt
+      (id, orgId, name, tag, tagKey, tagSkeleton, sortKey, words, location, locationKey, status,
+       hasActiveOrder, revision, createdAt)
+    SELECT @id, orgId, 'Machine ' || @n, 'M-' || @n, 'm-' || @n, 'm-' || @n, format('machine %08d', @n),
+      ' machine ' || @n, 'Hall B', 'hall b', 'running', 0, assetRevision + @n, createdAt
     FROM organizations WHERE orgId = @orgId`);
   const advance = db.prepare(
     'UPDATE organizations SET assetRevision = assetRevision + ? WHERE orgId = ?',

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {tagCandidates, tagKey} from '@mmt/domain';
+import {tagReader} from '@mmt/domain';
 import sharp, {type Sharp} from 'sharp';
 import {describe, expect, test} from 'vitest';
 import * as reader from 'zxing-wasm/reader';
@@ -42,7 +42,7 @@ describe('a photo of a label', {timeout: 60_000}, () => {
   ] as const)('in %s finds the tag %s', async (format, tag) => {
     const texts = await decodePhoto(await pixels(await label(tag, format)));
     expect(texts).toHaveLength(1);
-    expect(texts.flatMap(tagCandidates)).toContain(tagKey(tag));
+    expect(texts.map(tagReader([{id: 'press', tag}]))).toEqual([{id: 'press', tag}]);
   });
 
   test('is read when its bar code lies diagonally', async () => {

@@ -1,2 +1,6 @@
+export {usCharacter} from './keyboards';
+export * from './locations';
 export * from './schemas';
+export * from './state';
 export * from './tags';
+export * from './warnings';

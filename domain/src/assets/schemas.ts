@@ -1,11 +1,23 @@
 import * as z from 'zod';
 import {numberField, optionalTextField, tagField, textField} from '../fields';
 import {LIMITS} from '../limits';
+import {progressSchema} from '../orders/schemas';
 import {ASSET_STATUSES} from '../vocabulary';
+import {posterAssetId} from './tags';
+
+export const ASSET_LIMITS = {notes: 4000, warning: 500} as const;
 
 const id = z.string();
 const time = z.iso.datetime();
 const name = textField('Name', 1, LIMITS.name);
+
+const warningSchema = z.object({id, text: z.string(), byName: z.string(), at: time});
+export type AssetWarning = z.infer<typeof warningSchema>;
+
+export const warningEventSchema = warningSchema
+  .omit({id: true})
+  .extend({kind: z.enum(['set', 'cleared']), byUserId: id});
+export type WarningEvent = z.infer<typeof warningEventSchema>;
 
 export const assetSchema = z.object({
   id,
@@ -15,11 +27,18 @@ export const assetSchema = z.object({
   location: z.string(),
   model: z.string().nullable(),
   serial: z.string().nullable(),
+  notes: z.string().nullable().describe('Null for a guest'),
+  warning: warningSchema.nullable(),
   status: z.enum(ASSET_STATUSES),
+  downSince: time.nullable(),
   hasActiveOrder: z.boolean(),
+  progress: progressSchema.nullable().describe('How far its furthest active request has got'),
+  work: progressSchema.nullable().describe('The same for started work, preventive work included'),
   meterHours: z.number().nullable(),
+  meterReadAt: time.nullable(),
   revision: z.int().describe("The organization's asset revision when this one last changed"),
   createdAt: time,
+  archivedAt: time.nullable(),
 });
 export type Asset = z.infer<typeof assetSchema>;
 
@@ -32,14 +51,35 @@ export const assetChangesSchema = z.object({
 });
 export type AssetChanges = z.infer<typeof assetChangesSchema>;
 
+export const locationSchema = z.object({location: z.string(), count: z.int()});
+export type PlantLocation = z.infer<typeof locationSchema>;
+
+/** What was done in a finished order, without its money. */
+export const fixSchema = z.object({
+  id: id.describe("The order's"),
+  number: z.int(),
+  title: z.string(),
+  resolutionNote: z.string().nullable(),
+  resolvedAt: time.describe('When it was raised, for imported history that lacks this'),
+  byNames: z.array(z.string()).describe('Its assignees'),
+  partNames: z.array(z.string()),
+});
+export type Fix = z.infer<typeof fixSchema>;
+
+export const assetTagField = tagField.refine(
+  tag => !posterAssetId(tag),
+  'This is the link of a poster, which already leads to its machine.',
+);
+
 const location = textField('Location', 0, LIMITS.name);
 
 export const assetInput = z.object({
   name,
-  tag: tagField,
+  tag: assetTagField,
   location: location.default(''),
   model: optionalTextField('Model', LIMITS.name),
   serial: optionalTextField('Serial', LIMITS.name),
+  notes: optionalTextField('The notes', ASSET_LIMITS.notes),
 });
 export type AssetInput = z.infer<typeof assetInput>;
 

@@ -30,8 +30,36 @@ describe('tags', () => {
       '',
       '',
     ]);
-    await add('0036000291452');
-    expect(await scan('0036000291452')).toBe('0036000291452');
+  });
+
+  test('a sticker never changes machines, however it is read', async () => {
+    const {manager, otherPress} = plant;
+    await add('036000291452', 'Saw');
+    const readings = {
+      '0036000291452': 'Saw as 036000291452',
+      'Р3‑001': 'Press 3 as P3-001',
+      P3ß001: 'Press 3 as P3-001',
+      'https://assets.example.com/ht/P3-001': 'Press 3 as P3-001',
+    };
+    for (const [tag, holder] of Object.entries(readings)) {
+      const clash = {status: 409, body: {fields: {tag: `This tag is already on ${holder}.`}}};
+      expect(await manager.send('POST', '/assets', {name: 'Lathe', tag})).toMatchObject(clash);
+      expect(await manager.send('PATCH', `/assets/${otherPress.id}`, {tag})).toMatchObject(clash);
+      expect(await scan(tag)).toBe(holder.split(' as ')[0]);
+    }
+  });
+
+  test("a poster's link finds and verifies its machine, and cannot become a tag", async () => {
+    const {manager, technician, press, otherPress} = plant;
+    const link = (id: string) => `https://plant.example.com/app/report/${id}#${'k'.repeat(32)}`;
+    expect(await scan(link(press.id))).toBe('Press 3');
+    const {id} = await plant.orderIn('assigned');
+    const verify = (tag: string) =>
+      technician.send('POST', `/workorders/${id}/verify`, {tag, method: 'scanned'});
+    expect((await verify(link(otherPress.id))).status).toBe(422);
+    expect((await verify(link(press.id))).body.assetVerifiedMethod).toBe('scanned');
+    const asTag = await manager.send('PATCH', `/assets/${press.id}`, {tag: link(press.id)});
+    expect(asTag.body.fields.tag).toMatch(/link of a poster/);
   });
 
   test('a tag in use is refused at its field, and a changed one is free again', async () => {

@@ -1,12 +1,18 @@
-import type {Asset} from '@mmt/domain';
-import type {Flag, Owned, Searched} from './columns';
+import type {Asset, WarningEvent} from '@mmt/domain';
+import type {Flag, Json, Owned, Searched} from './columns';
 
-interface AssetsTable extends Omit<Asset, 'hasActiveOrder'>, Searched {
+type Nested = 'warning' | 'progress' | 'work';
+
+interface AssetsTable
+  extends Omit<Asset, 'hasActiveOrder' | Nested>, Record<Nested, Json | null>, Searched {
   hasActiveOrder: Flag;
   tagKey: string;
+  tagSkeleton: string;
+  locationKey: string;
 }
 
 export interface AssetTables {
   assets: Owned<AssetsTable>;
   deletedAssets: Owned<{id: string; revision: number}>;
+  warningEvents: Owned<WarningEvent & {assetId: string; revision: number}>;
 }

@@ -3,26 +3,29 @@ import {
   assetInput,
   assetPatch,
   assetSchema,
+  fixSchema,
+  locationSchema,
+  locationsOf,
   meterInput,
+  notFound,
   pageQuery,
-  searchParam,
-  textField,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {hasWords, sortedPage} from '@/db/paging';
+import {GUESTS_TOO} from '@/http/access';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
-import {assetByTag, assetChanges, loadAsset, toAsset} from './assetRows';
+import {maySeeAsset} from '@/http/sessions';
+import {assetChanges, loadAsset} from './assetRows';
 import {changeAsset, createAsset, recordMeter, removeAsset} from './assetWrites';
+import {listFixes} from './fixes';
+import {assetQuery, listAssets} from './listAssets';
+import {warningRoutes} from './warningRoutes';
 
-/** A scanned code may hold far more than a tag can, and is then simply unknown. */
-const assetQuery = pageQuery.extend({
-  q: searchParam,
-  tag: textField('The tag', 0, 4000).optional(),
-});
 const changesQuery = z.object({since: z.coerce.number().int().min(0).default(0)});
 const response = {200: assetSchema};
 
 export async function assetRoutes(app: Api): Promise<void> {
+  await app.register(warningRoutes);
+
   app.get(
     '/assets',
     {
@@ -32,15 +35,7 @@ export async function assetRoutes(app: Api): Promise<void> {
         response: {200: pageSchema(assetSchema)},
       },
     },
-    request =>
-      request.read(async org => {
-        const {tag, q} = request.query;
-        let assets = org.db.selectFrom('assets').selectAll().where(hasWords(q));
-        if (tag !== undefined) {
-          assets = assets.where('id', '=', (await assetByTag(org, tag))?.id ?? '');
-        }
-        return sortedPage(assets, request.query, toAsset);
-      }),
+    request => request.read(org => listAssets(org, request.query)),
   );
 
   app.get(
@@ -55,8 +50,45 @@ export async function assetRoutes(app: Api): Promise<void> {
     request => request.read(org => assetChanges(org, request.query.since)),
   );
 
-  app.get('/assets/:id', {schema: {summary: 'One asset', params: byId, response}}, request =>
-    request.read(org => loadAsset(org, request.params.id)),
+  app.get(
+    '/assets/:id',
+    {config: GUESTS_TOO, schema: {summary: 'One asset', params: byId, response}},
+    async request => {
+      const {caller, params} = request;
+      if (!maySeeAsset(caller, params.id)) {
+        throw notFound('asset');
+      }
+      return request.read(org => loadAsset(org, params.id));
+    },
+  );
+
+  app.get(
+    '/assets/:id/fixes',
+    {
+      schema: {
+        summary: 'Its resolved and closed orders, newest first and without money',
+        params: byId,
+        querystring: pageQuery,
+        response: {200: pageSchema(fixSchema)},
+      },
+    },
+    request =>
+      request.read(org => listFixes(org, request.caller, request.params.id, request.query)),
+  );
+
+  app.get(
+    '/locations',
+    {
+      schema: {
+        summary: 'Every location with its number of assets, on one page',
+        response: {200: pageSchema(locationSchema)},
+      },
+    },
+    request =>
+      request.read(async ({db}) => ({
+        items: locationsOf(await db.selectFrom('assets').select('location').execute()),
+        nextCursor: null,
+      })),
   );
 
   app.post(

@@ -1,13 +1,15 @@
 import {
-  ACTIVE_STATUSES,
   type Asset,
   type AssetChanges,
   assetSearchText,
-  matchTag,
+  locationKey,
   notFound,
+  posterAssetId,
   searchKey,
-  tagCandidates,
+  skeletonsFor,
   tagKey,
+  tagReader,
+  tagSkeleton,
 } from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
 import {nextCount, type OrgContext, type OrgWrite} from '@/db/orgContext';
@@ -15,6 +17,9 @@ import {prepared, preparedWrite} from '@/db/prepared';
 import {flag, type OrgDb, type Row} from '@/db/tables';
 
 const CHANGES_A_PAGE = 2000;
+
+const toJson = (value: object | null): string | null => value && JSON.stringify(value);
+const fromJson = <T>(text: string | null): T | null => JSON.parse(text ?? 'null');
 
 export const toAsset = (row: Row<'assets'>): Asset => ({
   id: row.id,
@@ -24,19 +29,39 @@ export const toAsset = (row: Row<'assets'>): Asset => ({
   location: row.location,
   model: row.model,
   serial: row.serial,
+  notes: row.notes,
+  warning: fromJson(row.warning),
   status: row.status,
+  downSince: row.downSince,
   hasActiveOrder: row.hasActiveOrder === 1,
+  progress: fromJson(row.progress),
+  work: fromJson(row.work),
   meterHours: row.meterHours,
+  meterReadAt: row.meterReadAt,
   revision: row.revision,
   createdAt: row.createdAt,
+  archivedAt: row.archivedAt,
+});
+
+export const assetColumns = (asset: Asset): Row<'assets'> => ({
+  ...asset,
+  warning: toJson(asset.warning),
+  hasActiveOrder: flag(asset.hasActiveOrder),
+  progress: toJson(asset.progress),
+  work: toJson(asset.work),
+  tagKey: tagKey(asset.tag),
+  tagSkeleton: tagSkeleton(asset.tag),
+  locationKey: locationKey(asset.location),
+  sortKey: sortKeyOf(asset.name),
+  words: searchKey(assetSearchText(asset)),
 });
 
 const rowsById = prepared((db: OrgDb, id: string) =>
   db.selectFrom('assets').selectAll().where('id', '=', id),
 );
 
-const rowsByTag = prepared((db: OrgDb, keys: string[]) =>
-  db.selectFrom('assets').selectAll().where('tagKey', 'in', keys),
+const rowsBySkeleton = prepared((db: OrgDb, skeletons: string[]) =>
+  db.selectFrom('assets').selectAll().where('tagSkeleton', 'in', skeletons),
 );
 
 const insertAsset = preparedWrite((db: OrgDb, row: Row<'assets'>) =>
@@ -45,15 +70,6 @@ const insertAsset = preparedWrite((db: OrgDb, row: Row<'assets'>) =>
 
 const updateAsset = preparedWrite((db: OrgDb, id: string, fields: Partial<Row<'assets'>>) =>
   db.updateTable('assets').set(fields).where('id', '=', id),
-);
-
-/** Null when the asset has no active order. */
-const worstActiveOrder = prepared((db: OrgDb, assetId: string) =>
-  db
-    .selectFrom('orders')
-    .select(eb => eb.fn.max<number | null>('machineDown').as('down'))
-    .where('assetId', '=', assetId)
-    .where('status', 'in', ACTIVE_STATUSES),
 );
 
 export async function findAsset({db}: OrgContext, id: string): Promise<Asset | undefined> {
@@ -69,12 +85,16 @@ export async function loadAsset(org: OrgContext, id: string): Promise<Asset> {
   return asset;
 }
 
-/** The asset that scanned or typed text stands for. */
-export async function assetByTag({db}: OrgContext, text: string): Promise<Asset | undefined> {
-  const rows = await rowsByTag(db, tagCandidates(text));
-  const row = matchTag(text, key => rows.find(each => each.tagKey === key));
-  return row && toAsset(row);
+/** Every asset that some reading of scanned or typed text leads to. */
+export async function assetsLike({db}: OrgContext, text: string): Promise<Asset[]> {
+  const id = posterAssetId(text);
+  const rows = await (id ? rowsById(db, id) : rowsBySkeleton(db, skeletonsFor(text)));
+  return rows.map(toAsset);
 }
+
+/** The asset that scanned or typed text stands for. */
+export const assetByTag = async (org: OrgContext, text: string): Promise<Asset | undefined> =>
+  tagReader(await assetsLike(org, text))(text);
 
 /** Every change to an asset goes through here, so that its revision moves and devices hear of it. */
 export async function saveAsset(
@@ -86,38 +106,10 @@ export async function saveAsset(
     return changed;
   }
   const asset = {...changed, revision: await nextCount(org, 'assetRevision')};
-  const {id, orgId, ...fields} = asset;
-  const row = {
-    ...fields,
-    hasActiveOrder: flag(asset.hasActiveOrder),
-    tagKey: tagKey(asset.tag),
-    sortKey: sortKeyOf(asset.name),
-    words: searchKey(assetSearchText(asset)),
-  };
+  const {id, orgId, ...row} = assetColumns(asset);
   await (before ? updateAsset(org.db, id, row) : insertAsset(org.db, {id, orgId, ...row}));
   org.signals.push({kind: 'asset', orgId, id});
   return asset;
-}
-
-function inOrderState(asset: Asset, [worst]: {down: number | null}[]): Asset {
-  const down = worst?.down ?? null;
-  const working = down ? 'down' : 'running';
-  return {
-    ...asset,
-    status: asset.status === 'archived' ? 'archived' : working,
-    hasActiveOrder: down !== null,
-  };
-}
-
-/** The asset with the status that its orders give it. Archived overrides them. */
-export async function withOrderState({db}: OrgContext, asset: Asset): Promise<Asset> {
-  return inOrderState(asset, await worstActiveOrder(db, asset.id));
-}
-
-/** Brings a stored asset into line with its orders. */
-export async function followOrders(org: OrgWrite, id: string): Promise<void> {
-  const [asset, worst] = await Promise.all([loadAsset(org, id), worstActiveOrder(org.db, id)]);
-  await saveAsset(org, asset, inOrderState(asset, worst));
 }
 
 export async function assetChanges({db}: OrgContext, asked: number): Promise<AssetChanges> {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  activityOf,
   type Actor,
   type Asset,
   type AssetInput,
@@ -7,6 +8,7 @@ import {
   forbidden,
   mayReadMeter,
   type MeterInput,
+  tagHolder,
   tagKey,
   taken,
   unmet,
@@ -14,33 +16,36 @@ import {
 import {nextCount, type OrgWrite} from '@/db/orgContext';
 import {reindexAsset} from '@/features/orderLists/searchIndex';
 import {generateMeterPlans} from '@/features/plans/generate';
-import {loadAsset, saveAsset, withOrderState} from './assetRows';
+import {assetsLike, loadAsset, saveAsset} from './assetRows';
+import {statusOf} from './assetState';
 
-async function assertFreeTag({db}: OrgWrite, {id, tag}: Asset): Promise<void> {
-  const holder = await db
-    .selectFrom('assets')
-    .select(['name', 'status'])
-    .where('tagKey', '=', tagKey(tag))
-    .where('id', '!=', id)
-    .executeTakeFirst();
+async function assertFreeTag(org: OrgWrite, {id, tag}: Asset): Promise<void> {
+  const others = (await assetsLike(org, tag)).filter(other => other.id !== id);
+  const holder = tagHolder(tag, others);
   if (holder) {
+    const spelling = tagKey(holder.tag) === tagKey(tag) ? '' : ` as ${holder.tag}`;
     const archived = holder.status === 'archived' ? ', which is archived' : '';
-    throw taken('tag', `This tag is already on ${holder.name}${archived}.`);
+    throw taken('tag', `This tag is already on ${holder.name}${spelling}${archived}.`);
   }
 }
 
 export async function createAsset(org: OrgWrite, input: AssetInput): Promise<Asset> {
   const asset: Asset = {
+    ...input,
     id: randomUUID(),
     orgId: org.orgId,
-    model: null,
-    serial: null,
-    ...input,
+    model: input.model ?? null,
+    serial: input.serial ?? null,
+    notes: input.notes ?? null,
+    warning: null,
     status: 'running',
-    hasActiveOrder: false,
+    downSince: null,
+    ...activityOf([]),
     meterHours: null,
+    meterReadAt: null,
     revision: 0,
     createdAt: org.now,
+    archivedAt: null,
   };
   await assertFreeTag(org, asset);
   return saveAsset(org, null, asset);
@@ -49,13 +54,21 @@ export async function createAsset(org: OrgWrite, input: AssetInput): Promise<Ass
 export async function changeAsset(org: OrgWrite, id: string, patch: AssetPatch): Promise<Asset> {
   const before = await loadAsset(org, id);
   const {status = before.status, archived = status === 'archived', ...fields} = patch;
-  const after = await withOrderState(org, {
+  const after: Asset = {
     ...before,
     ...fields,
-    status: archived ? 'archived' : 'running',
-  });
-  await assertFreeTag(org, after);
-  if (after.name !== before.name || after.tag !== before.tag) {
+    status: statusOf(archived, before.downSince),
+    archivedAt: archived ? (before.archivedAt ?? org.now) : null,
+  };
+  // Look-alikes that are already stored keep their tags.
+  if (tagKey(after.tag) !== tagKey(before.tag)) {
+    await assertFreeTag(org, after);
+  }
+  if (
+    after.name !== before.name ||
+    after.tag !== before.tag ||
+    after.location !== before.location
+  ) {
     await reindexAsset(org, after);
   }
   return saveAsset(org, before, after);
@@ -100,6 +113,7 @@ export async function recordMeter(
       `The last reading was ${asset.meterHours} h. Only a manager's correction can go below it.`,
     );
   }
-  await generateMeterPlans(org, await saveAsset(org, asset, {...asset, meterHours: hours}));
+  const read = await saveAsset(org, asset, {...asset, meterHours: hours, meterReadAt: org.now});
+  await generateMeterPlans(org, read);
   return loadAsset(org, id);
 }

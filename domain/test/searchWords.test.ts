@@ -1,35 +1,5 @@
 import {expect, test} from 'vitest';
-import {matchesSearch, matchTag, searchWords, tagKey} from '../src';
-
-const find = (text: string, ...tags: string[]) =>
-  matchTag(text, key => tags.find(tag => tagKey(tag) === key));
-
-test.each([
-  [' p3-001\r\n', 'P3-001'],
-  ['O\u0308L-1', 'Öl-1'],
-  ['STRASSE', 'Straße'],
-  ['0036000291452', '036000291452'],
-  ['036000291452', '0036000291452'],
-  ['+P3/C7', 'p3#7'],
-  ['A/B #7', 'A/B #7'],
-  ['50%+x', '50%+x'],
-])('%j finds the tag %j', (text, tag) => {
-  expect(find(text, 'other', tag)).toBe(tag);
-});
-
-test.each([
-  ['007', '7'],
-  ['7', '007'],
-  ['Ol-1', 'Öl-1'],
-  ['P3-00', 'P3-001'],
-])('%j does not find %j', (text, tag) => {
-  expect(find(text, tag)).toBeUndefined();
-});
-
-test('an exact match wins over another spelling', () => {
-  expect(find('0036000291452', '036000291452', '0036000291452')).toBe('0036000291452');
-  expect(find('A/B', 'A"', 'A/B')).toBe('A/B');
-});
+import {matchesSearch, searchWords} from '../src';
 
 test('search words have no case, accents or punctuation', () => {
   expect(searchWords('Öl-Pumpe #7, 80℃ Straße')).toEqual([

@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import type {ChangeContext} from '../changes/change';
+import {forbidden, notAllowed} from '../errors';
+import {idField, textField} from '../fields';
+import {timedInput} from '../orders/inputs';
+import type {Actor} from '../permissions';
+import {type Asset, ASSET_LIMITS} from './schemas';
+
+/** What `replaces` says when its sender saw no warning. */
+export const NO_WARNING = 'none';
+
+export const clearWarningInput = timedInput.extend({
+  replaces: idField
+    .optional()
+    .describe(`The id of the warning that the sender saw, or "${NO_WARNING}"`),
+});
+
+export const warningInput = clearWarningInput.extend({
+  id: idField.optional(),
+  text: textField('The warning', 1, ASSET_LIMITS.warning),
+});
+
+/** What can be done to an asset at the machine, and so also offline. */
+export type AssetChange =
+  | {type: 'setWarning'; body: z.infer<typeof warningInput>}
+  | {type: 'clearWarning'; body: z.infer<typeof clearWarningInput>};
+
+export const mayWarn = (actor: Pick<Actor, 'role'>): boolean => actor.role !== 'requester';
+
+/** The asset after a change, for the server and for a device's preview alike. */
+export function amendAsset(
+  asset: Asset,
+  change: AssetChange,
+  context: Pick<ChangeContext, 'actor' | 'now' | 'newId' | 'user'>,
+): Asset {
+  const {actor, now} = context;
+  if (!mayWarn(actor)) {
+    throw forbidden('Only a technician or a manager can set or clear a warning.');
+  }
+  const {warning} = asset;
+  const {replaces, occurredAt = now} = change.body;
+  const at = occurredAt < now ? occurredAt : now;
+  if (warning && (replaces ? replaces !== warning.id : at < warning.at && warning.at <= now)) {
+    throw notAllowed(`${warning.byName} has set another warning: “${warning.text}”`);
+  }
+  if (change.type === 'clearWarning') {
+    return warning ? {...asset, warning: null} : asset;
+  }
+  const {id = context.newId(), text} = change.body;
+  return {...asset, warning: {id, text, byName: context.user(actor.id)?.name ?? '', at}};
+}
