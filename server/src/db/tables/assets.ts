@@ -13,6 +13,5 @@ interface AssetsTable
 
 export interface AssetTables {
   assets: Owned<AssetsTable>;
-  deletedAssets: Owned<{id: string; revision: number}>;
   warningEvents: Owned<WarningEvent & {assetId: string; revision: number}>;
 }

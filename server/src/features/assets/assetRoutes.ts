@@ -1,5 +1,4 @@
 import {
-  assetChangesSchema,
   assetInput,
   assetPatch,
   assetSchema,
@@ -10,17 +9,15 @@ import {
   notFound,
   pageQuery,
 } from '@mmt/domain';
-import * as z from 'zod';
 import {GUESTS_TOO} from '@/http/access';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {maySeeAsset} from '@/http/sessions';
-import {assetChanges, loadAsset} from './assetRows';
+import {loadAsset} from './assetRows';
 import {changeAsset, createAsset, recordMeter, removeAsset} from './assetWrites';
 import {listFixes} from './fixes';
 import {assetQuery, listAssets} from './listAssets';
 import {warningRoutes} from './warningRoutes';
 
-const changesQuery = z.object({since: z.coerce.number().int().min(0).default(0)});
 const response = {200: assetSchema};
 
 export async function assetRoutes(app: Api): Promise<void> {
@@ -36,18 +33,6 @@ export async function assetRoutes(app: Api): Promise<void> {
       },
     },
     request => request.read(org => listAssets(org, request.query)),
-  );
-
-  app.get(
-    '/assets/changes',
-    {
-      schema: {
-        summary: 'What changed since a revision',
-        querystring: changesQuery,
-        response: {200: assetChangesSchema},
-      },
-    },
-    request => request.read(org => assetChanges(org, request.query.since)),
   );
 
   app.get(

@@ -1,6 +1,5 @@
 import {
   type Asset,
-  type AssetChanges,
   assetSearchText,
   locationKey,
   notFound,
@@ -12,11 +11,10 @@ import {
   tagSkeleton,
 } from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
-import {nextCount, type OrgContext, type OrgWrite} from '@/db/orgContext';
+import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {prepared, preparedWrite} from '@/db/prepared';
 import {flag, type OrgDb, type Row} from '@/db/tables';
-
-const CHANGES_A_PAGE = 2000;
+import {recordChanges} from '@/features/sync/changeLog';
 
 const toJson = (value: object | null): string | null => value && JSON.stringify(value);
 const fromJson = <T>(text: string | null): T | null => JSON.parse(text ?? 'null');
@@ -105,42 +103,8 @@ export async function saveAsset(
   if (JSON.stringify(before) === JSON.stringify(changed)) {
     return changed;
   }
-  const asset = {...changed, revision: await nextCount(org, 'assetRevision')};
+  const asset = {...changed, revision: await recordChanges(org, 'assets', [changed.id])};
   const {id, orgId, ...row} = assetColumns(asset);
   await (before ? updateAsset(org.db, id, row) : insertAsset(org.db, {id, orgId, ...row}));
-  org.signals.push({kind: 'asset', orgId, id});
   return asset;
-}
-
-export async function assetChanges({db}: OrgContext, asked: number): Promise<AssetChanges> {
-  const {assetRevision} = await db
-    .selectFrom('organizations')
-    .select('assetRevision')
-    .executeTakeFirstOrThrow();
-  const reset = asked > assetRevision;
-  const since = reset ? 0 : asked;
-  const changed = await db
-    .selectFrom('assets')
-    .selectAll()
-    .where('revision', '>', since)
-    .orderBy('revision')
-    .limit(CHANGES_A_PAGE + 1)
-    .execute();
-  const deleted = await db
-    .selectFrom('deletedAssets')
-    .selectAll()
-    .where('revision', '>', since)
-    .orderBy('revision')
-    .limit(CHANGES_A_PAGE + 1)
-    .execute();
-  const revisions = [...changed, ...deleted].map(row => row.revision).sort((a, b) => a - b);
-  const more = revisions.length > CHANGES_A_PAGE;
-  const revision = (more && revisions[CHANGES_A_PAGE - 1]) || assetRevision;
-  return {
-    items: changed.filter(row => row.revision <= revision).map(toAsset),
-    deletedIds: deleted.filter(row => row.revision <= revision).map(row => row.id),
-    revision,
-    more,
-    reset,
-  };
 }

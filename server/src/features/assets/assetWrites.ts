@@ -13,9 +13,10 @@ import {
   taken,
   unmet,
 } from '@mmt/domain';
-import {nextCount, type OrgWrite} from '@/db/orgContext';
+import type {OrgWrite} from '@/db/orgContext';
 import {reindexAsset} from '@/features/orderLists/searchIndex';
 import {generateMeterPlans} from '@/features/plans/generate';
+import {recordChanges} from '@/features/sync/changeLog';
 import {assetsLike, loadAsset, saveAsset} from './assetRows';
 import {statusOf} from './assetState';
 
@@ -76,7 +77,7 @@ export async function changeAsset(org: OrgWrite, id: string, patch: AssetPatch):
 
 /** Deletes an asset with its plans. One that has orders is archived instead, and given back. */
 export async function removeAsset(org: OrgWrite, id: string): Promise<Asset | undefined> {
-  const {db, orgId, signals} = org;
+  const {db} = org;
   await loadAsset(org, id);
   if (
     await db
@@ -88,12 +89,14 @@ export async function removeAsset(org: OrgWrite, id: string): Promise<Asset | un
   ) {
     return changeAsset(org, id, {archived: true});
   }
+  const plans = await db.selectFrom('plans').select('id').where('assetId', '=', id).execute();
   await db.deleteFrom('assets').where('id', '=', id).execute();
-  await db
-    .insertInto('deletedAssets')
-    .values({id, revision: await nextCount(org, 'assetRevision')})
-    .execute();
-  signals.push({kind: 'stale', orgId, topic: 'assets'}, {kind: 'stale', orgId, topic: 'plans'});
+  await recordChanges(org, 'assets', [id]);
+  await recordChanges(
+    org,
+    'plans',
+    plans.map(plan => plan.id),
+  );
   return undefined;
 }
 

@@ -1,5 +1,6 @@
 import {
   type Asset,
+  ASSET_STATUSES,
   LIMITS,
   locationKey,
   type Page,
@@ -7,7 +8,7 @@ import {
   searchParam,
   textField,
 } from '@mmt/domain';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
 import {hasWords, sortedPage} from '@/db/paging';
 import {assetByTag, toAsset} from './assetRows';
@@ -17,19 +18,27 @@ export const assetQuery = pageQuery.extend({
   q: searchParam,
   tag: textField('The tag', 0, 4000).optional(),
   location: textField('Location', 0, LIMITS.name).optional(),
+  status: z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(z.enum(ASSET_STATUSES)))
+    .optional(),
 });
 
 export async function listAssets(
   org: OrgContext,
   query: z.infer<typeof assetQuery>,
 ): Promise<Page<Asset>> {
-  const {tag, q, location} = query;
+  const {tag, q, location, status} = query;
   let assets = org.db.selectFrom('assets').selectAll().where(hasWords(q));
   if (tag !== undefined) {
     assets = assets.where('id', '=', (await assetByTag(org, tag))?.id ?? '');
   }
   if (location) {
     assets = assets.where('locationKey', '=', locationKey(location));
+  }
+  if (status) {
+    assets = assets.where('status', 'in', [...new Set(status)]);
   }
   return sortedPage(assets, query, toAsset);
 }
