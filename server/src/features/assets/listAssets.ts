@@ -1,8 +1,8 @@
 import {
   type Asset,
   ASSET_STATUSES,
-  LIMITS,
   locationKey,
+  locationParam,
   type Page,
   pageQuery,
   searchParam,
@@ -10,14 +10,14 @@ import {
 } from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
-import {hasWords, sortedPage} from '@/db/paging';
+import {hasWords, machineNames, sortedPage} from '@/db/paging';
 import {assetByTag, toAsset} from './assetRows';
 
 /** A scanned code may hold far more than a tag can, and is then simply unknown. */
 export const assetQuery = pageQuery.extend({
   q: searchParam,
   tag: textField('The tag', 0, 4000).optional(),
-  location: textField('Location', 0, LIMITS.name).optional(),
+  location: locationParam,
   status: z
     .string()
     .transform(list => list.split(','))
@@ -30,7 +30,10 @@ export async function listAssets(
   query: z.infer<typeof assetQuery>,
 ): Promise<Page<Asset>> {
   const {tag, q, location, status} = query;
-  let assets = org.db.selectFrom('assets').selectAll().where(hasWords(q));
+  let assets = org.db
+    .selectFrom('assets')
+    .selectAll()
+    .where(hasWords(q, await machineNames(org.db, q)));
   if (tag !== undefined) {
     assets = assets.where('id', '=', (await assetByTag(org, tag))?.id ?? '');
   }
