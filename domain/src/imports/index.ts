@@ -1,1 +1,12 @@
+export {type Cell, keepApostrophe, matchKey, quoted, tidyText} from './cells';
+export {workbookDate} from './dates';
+export {IMPORT_FIELDS, missingColumns} from './fields';
+export {findHeadings, HEADINGS_WITHIN, unusable} from './headings';
+export * from './history';
+export {intervalCell} from './intervals';
 export * from './kinds';
+export {unmistakable} from './numbers';
+export {checked, type FileRow, type RowValues, withoutEmpty} from './rows';
+export * from './schemas';
+export * from './table';
+export * from './wallClock';

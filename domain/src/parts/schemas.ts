@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {moneySchema, optionalTextField, priceField, textField} from '../fields';
+import {matchKey} from '../imports/cells';
 import {LIMITS} from '../limits';
 
 const id = z.string();
@@ -25,3 +26,8 @@ export const partInput = z.object({
 export type PartInput = z.infer<typeof partInput>;
 
 export const partPatch = partInput.partial();
+export type PartPatch = z.infer<typeof partPatch>;
+
+/** An import knows a part by its number, and one with no number by its name. */
+export const partKey = (part: {name?: string; partNumber?: string | null}): string =>
+  part.partNumber ? `number ${matchKey(part.partNumber)}` : `name ${matchKey(part.name ?? '')}`;
