@@ -1,7 +1,7 @@
 export interface SpreadsheetFiles {
   /** Undefined when the person closes the dialog. */
   choose(): Promise<File | undefined>;
-  save(name: string, bytes: ArrayBuffer): void;
+  save(file: {name: string; blob: Blob}): void;
   /** Hears of a file dropped on the page, and of a file or cells pasted into it. Gives the way to stop. */
   watch(onFile: (file: File) => void): () => void;
 }

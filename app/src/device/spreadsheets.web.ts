@@ -7,8 +7,8 @@ const fromCells = (text: string): File => new File(['\uFEFF', text], 'Pasted cel
 export const spreadsheetFiles: SpreadsheetFiles | null = {
   choose: async () => (await chooseFiles({accept: '.csv,.tsv,.txt,.xlsx,.xlsm,.xls'}))[0],
 
-  save(name, bytes) {
-    const href = URL.createObjectURL(new Blob([bytes]));
+  save({name, blob}) {
+    const href = URL.createObjectURL(blob);
     Object.assign(document.createElement('a'), {href, download: name}).click();
     // Safari reads the address only once its download has begun.
     setTimeout(() => URL.revokeObjectURL(href), 60_000);

@@ -8,8 +8,8 @@ import {Button, IconButton} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
 import {PickerField} from '@/components/ui/PickerField';
 import {Sheet} from '@/components/ui/Sheet';
-import {useExport} from '@/data/exportHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
+import {useDownload} from '@/data/useDownload';
 import {spreadsheetFiles} from '@/device/spreadsheets';
 import {choicesOf} from '@/format/words';
 
@@ -27,6 +27,12 @@ const OF_ORDERS: {value: ExportKind; label: string}[] = [
   {value: 'usages', label: 'The parts used on them'},
 ];
 
+/** Lists are joined by commas, and what is empty is left out. */
+const queryOf = (filters: object = {}): object =>
+  Object.fromEntries(
+    Object.entries(filters).map(([name, value]) => [name, String(value ?? '') || undefined]),
+  );
+
 function ExportSheet({
   kind,
   filters,
@@ -35,10 +41,14 @@ function ExportSheet({
 }: ImportExportProps & {onImport?(): void; onClose(): void}): ReactElement {
   const [what, setWhat] = useState<ExportKind>(kind);
   const [format, setFormat] = useState<FileFormat>('xlsx');
-  const save = useExport();
+  const download = useDownload();
   const {busy, run} = useAsyncAction();
   const onPress = (): Promise<void> =>
-    run('Couldn’t export this list', () => save(what, format, filters).then(onClose));
+    run('Couldn’t export this list', async () => {
+      const file = await download(`/exports/${what}`, {...queryOf(filters), format});
+      spreadsheetFiles?.save(file);
+      onClose();
+    });
   return (
     <Sheet
       title={onImport ? 'Import or export' : 'Export'}

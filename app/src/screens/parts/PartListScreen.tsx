@@ -1,5 +1,6 @@
-import {type Part, partSearchText, searcher, searchKey} from '@mmt/domain';
-import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
+import {type Part, partSearch} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {ImportExport} from '@/components/plant/ImportExport';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordTile} from '@/components/plant/RecordTile';
 import {EmptyView} from '@/components/ui/EmptyView';
@@ -11,8 +12,9 @@ import {Package} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {SearchField} from '@/components/ui/InputField';
 import {AppText} from '@/components/ui/AppText';
-import {useCatalogue} from '@/data/directoryHooks';
+import {useCatalogue} from '@/data/partHooks';
 import {useMoney} from '@/data/sessionHooks';
+import {useSearch} from '@/data/useSearch';
 import {counted} from '@/format/words';
 import {CatalogueSheet} from './components/CatalogueSheet';
 
@@ -31,12 +33,9 @@ export function PartListScreen(): ReactElement {
   const money = useMoney();
   const {parts, ...progress} = useCatalogue();
   const [search, setSearch] = useState('');
-  const words = useDeferredValue(search.trim());
+  const words = search.trim();
   const [opened, setOpened] = useState<{part?: Part}>();
-  const shown = useMemo(() => {
-    const matches = searcher(words);
-    return parts.filter(part => matches(searchKey(partSearchText(part))));
-  }, [parts, words]);
+  const shown = useSearch(partSearch, parts, search);
   const add = (): void => setOpened({});
 
   return (
@@ -44,6 +43,7 @@ export function PartListScreen(): ReactElement {
       needsConnection
       title="Parts"
       scroll={false}
+      actions={<ImportExport kind="parts" filters={{q: words}} />}
       addInHeader
       add={{label: 'Add part', onPress: add}}
     >

@@ -1,32 +1,64 @@
 import {randomUUID} from 'node:crypto';
-import {type Part, type PartInput, partSearchText, searchKey} from '@mmt/domain';
-import {sortKeyOf} from '@/db/paging';
+import {
+  type Page,
+  pageQuery,
+  type Part,
+  type PartInput,
+  partKey,
+  partSearchText,
+  searchKey,
+  searchParam,
+} from '@mmt/domain';
+import type * as z from 'zod';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
-import {flag, type Row} from '@/db/tables';
+import {hasWords, sortedPage, sortKeyOf} from '@/db/paging';
+import {preparedWrite} from '@/db/prepared';
+import {flag, type OrgDb, type Row} from '@/db/tables';
+import {recordChanges} from '@/features/sync/changeLog';
 
-export const toPart = ({sortKey: _sortKey, words: _words, ...row}: Row<'parts'>): Part => ({
+export const partQuery = pageQuery.extend({q: searchParam});
+
+export const toPart = ({
+  sortKey: _sortKey,
+  words: _words,
+  matchKey: _matchKey,
+  ...row
+}: Row<'parts'>): Part => ({
   ...row,
   deleted: row.deleted === 1,
 });
+
+export const listParts = (
+  {db}: OrgContext,
+  query: z.infer<typeof partQuery>,
+): Promise<Page<Part>> =>
+  sortedPage(
+    db.selectFrom('parts').selectAll().where('deleted', '=', 0).where(hasWords(query.q)),
+    query,
+    toPart,
+  );
 
 export async function findPart({db}: OrgContext, id: string): Promise<Part | undefined> {
   const row = await db.selectFrom('parts').selectAll().where('id', '=', id).executeTakeFirst();
   return row && toPart(row);
 }
 
-export async function savePart({db, orgId, signals}: OrgWrite, part: Part): Promise<Part> {
-  const row = {
+const putPart = preparedWrite((db: OrgDb, row: Row<'parts'>) =>
+  db
+    .insertInto('parts')
+    .values(row)
+    .onConflict(conflict => conflict.columns(['orgId', 'id']).doUpdateSet(row)),
+);
+
+export async function savePart(org: OrgWrite, part: Part): Promise<Part> {
+  await putPart(org.db, {
     ...part,
     deleted: flag(part.deleted),
     sortKey: sortKeyOf(part.name),
     words: searchKey(partSearchText(part)),
-  };
-  await db
-    .insertInto('parts')
-    .values(row)
-    .onConflict(conflict => conflict.columns(['orgId', 'id']).doUpdateSet(row))
-    .execute();
-  signals.push({kind: 'stale', orgId, topic: 'parts'});
+    matchKey: partKey(part),
+  });
+  await recordChanges(org, 'parts', [part.id]);
   return part;
 }
 

@@ -1,16 +1,7 @@
-import {
-  notFound,
-  pageQuery,
-  type Part,
-  partInput,
-  partPatch,
-  partSchema,
-  searchParam,
-} from '@mmt/domain';
-import {hasWords, sortedPage} from '@/db/paging';
+import {notFound, type Part, partInput, partPatch, partSchema} from '@mmt/domain';
 import type {OrgContext} from '@/db/orgContext';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
-import {createPart, findPart, savePart, toPart} from './catalogue';
+import {createPart, findPart, listParts, partQuery, savePart} from './catalogue';
 
 async function listedPart(org: OrgContext, id: string): Promise<Part> {
   const part = await findPart(org, id);
@@ -26,22 +17,11 @@ export async function partRoutes(app: Api): Promise<void> {
     {
       schema: {
         summary: 'The parts catalogue, by name',
-        querystring: pageQuery.extend({q: searchParam}),
+        querystring: partQuery,
         response: {200: pageSchema(partSchema)},
       },
     },
-    request =>
-      request.read(({db}) =>
-        sortedPage(
-          db
-            .selectFrom('parts')
-            .selectAll()
-            .where('deleted', '=', 0)
-            .where(hasWords(request.query.q)),
-          request.query,
-          toPart,
-        ),
-      ),
+    request => request.read(org => listParts(org, request.query)),
   );
 
   app.get(

@@ -1,6 +1,5 @@
 import {type Part, partInput} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {partWriter} from '@/api/parts/partCalls';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
 import {FormNumber, FormText} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
@@ -8,23 +7,18 @@ import {useForm} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
 import {Trash} from '@/components/ui/icons';
 import {showToast} from '@/components/ui/toasts';
-import {useOrganization, useUserSession} from '@/data/sessionHooks';
+import {useDraft} from '@/data/draftHooks';
+import {useAddPart, useChangePart, useDeletePart} from '@/data/partHooks';
+import {useOrganization} from '@/data/sessionHooks';
 import {fieldText, typedValue} from '@/format/numbers';
-import {changedFields} from '@/screens/orders/changedFields';
 
 /** Adds a part to the catalogue, or edits the one that is given. */
 export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}): ReactElement {
-  const {client, cacheSync} = useUserSession();
   const {currency} = useOrganization();
-  const [writer] = useState(() => partWriter(client));
+  const addPart = useAddPart();
+  const changePart = useChangePart();
+  const deletePart = useDeletePart();
   const [deleting, setDeleting] = useState(false);
-
-  async function finish(write: Promise<unknown>, title: string): Promise<void> {
-    await write;
-    await cacheSync.refreshQuietly('parts');
-    onClose();
-    showToast({tone: 'success', title});
-  }
 
   const form = useForm({
     initial: {
@@ -35,10 +29,11 @@ export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}):
     },
     schema: partInput,
     toInput: values => ({...values, unitCost: typedValue(values.unitCost)}),
-    onSubmit: input =>
-      part
-        ? finish(writer.change(part.id, changedFields(input, part)), 'Part saved')
-        : finish(writer.create(input), 'Part added'),
+    draft: useDraft(`part:${part?.id ?? 'new'}`),
+    onSubmit: (input, {changes}) => (part ? changePart({id: part.id, ...changes}) : addPart(input)),
+    onDone: onClose,
+    savedTitle: part ? 'Part saved' : 'Part added',
+    failedTitle: 'The part was not saved',
   });
 
   if (part && deleting) {
@@ -47,7 +42,11 @@ export function CatalogueSheet({part, onClose}: {part?: Part; onClose(): void}):
         title={`Delete ${part.name}?`}
         message="It leaves the catalogue. Work orders that used it keep its name and cost."
         label="Delete"
-        call={() => finish(writer.remove(part.id), 'Part deleted')}
+        call={async () => {
+          await deletePart(part.id);
+          showToast({tone: 'success', title: 'Part deleted'});
+        }}
+        onDone={onClose}
         onClose={() => setDeleting(false)}
       />
     );
