@@ -1,4 +1,4 @@
-import {searchWords} from '../lists/search';
+import {searchWords} from '../lists/words';
 import type {Priority, Role} from '../vocabulary';
 
 /** Without letter case, accents, spaces or punctuation. */
