@@ -3,6 +3,8 @@ import {subjectOf} from '@/format/words';
 import {draftsChanged, type RunningTimer} from '@/redux/draftsSlice';
 import {useStoreSelector, useUserSession} from './sessionHooks';
 
+export type {RunningTimer};
+
 interface TimerControls {
   timer?: RunningTimer;
   start(order: OrderRow): Promise<void>;

@@ -1,19 +1,17 @@
-import type {Category} from '@mmt/domain';
+import type {RaiseInput} from '@mmt/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export interface RequestDraft {
-  /** The id that the order will have, so that a draft can never be raised twice. */
-  id: string;
-  assetId: string;
-  title: string;
-  description: string;
-  category: Category;
-  machineDown: boolean;
-  photoIds: string[];
+/** A form has a value for every field of its input, so a field that it leaves out is a type error. */
+type Entered<Input> = {[Name in Exclude<keyof Input, 'occurredAt'>]-?: NonNullable<Input[Name]>};
+
+/** Its `id` is the one that the order will have, so that a draft can never be raised twice. */
+export interface RequestDraft extends Entered<RaiseInput> {
+  doItMyself: boolean;
 }
 
 export interface KeptRequest {
-  draft: RequestDraft;
+  /** An earlier version's draft lacks the fields that came later. */
+  draft: Partial<RequestDraft>;
   keptAt: number;
 }
 
@@ -37,6 +35,8 @@ export interface RunningTimer {
 export interface Drafts {
   timer?: RunningTimer;
   recentAssetIds?: string[];
+  /** Who has reported on a shared tablet. */
+  recentNames?: string[];
   [key: `request:${string}`]: KeptRequest | undefined;
   [key: `comment:${string}`]: string | undefined;
   [key: `resolve:${string}`]: ResolveDraft | undefined;

@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {failureText} from '@/api/ApiClient';
+import {failureText} from '@/data/failures';
 import {Banner} from '@/components/ui/Banner';
 import {ConfirmSheet} from '@/components/ui/Sheet';
 import {useOutcome} from './useOutcome';

@@ -1,32 +1,51 @@
-import {ACTIVE_STATUSES, type Asset, requestBar} from '@mmt/domain';
+import {ACTIVE_STATUSES, type Asset, type OrderRow, type Progress, requestBar} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type Ref, useState} from 'react';
 import type {View} from 'react-native';
-import {shallowEqual} from 'react-redux';
-import {useAsset} from '@/data/assetHooks';
-import {useOrderList} from '@/data/orderHooks';
-import {useStoreSelector} from '@/data/sessionHooks';
-import {subjectOf} from '@/format/words';
-import {shelvedAsset} from '@/redux/assetsSlice';
+import {IconTile} from '@/components/ui/AppIcon';
+import {AppText} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Chip, ChipStrip} from '@/components/ui/Chips';
-import {Column} from '@/components/ui/Flex';
-import {ScanLine, TriangleAlert} from '@/components/ui/icons';
+import {FieldNote} from '@/components/ui/FieldFrame';
+import {Column, Row} from '@/components/ui/Flex';
+import {Factory, ScanLine, TriangleAlert} from '@/components/ui/icons';
 import {SelectField} from '@/components/ui/SelectField';
-import {AssetChooser} from './AssetChooser';
+import {useAsset} from '@/data/assetHooks';
+import {useRecordLookup} from '@/data/copyHooks';
+import {useRecent} from '@/data/draftHooks';
+import {useOrderList} from '@/data/orderHooks';
+import {useMe} from '@/data/sessionHooks';
+import {useNow} from '@/data/useNow';
+import {progressText} from '@/format/progress';
+import {subjectOf} from '@/format/words';
+import {AssetChooser, assetLine} from './AssetChooser';
 
-function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {
+/** Of someone else's report it says how far that has got, and nothing of its content. */
+function AlreadyReported({
+  assetId,
+  progress,
+}: {
+  assetId: string;
+  progress: Progress | null;
+}): ReactElement | null {
   const navigation = useNavigation();
-  const {orders} = useOrderList({assetId: asset.id, status: [...ACTIVE_STATUSES]}, 10);
-  if (orders.length === 0 && !asset.hasActiveOrder) {
+  const now = useNow();
+  const {orders} = useOrderList({assetId, status: [...ACTIVE_STATUSES]}, 10);
+  const reports = orders.filter(order => order.source === 'request');
+  if (reports.length === 0 && !progress) {
     return null;
   }
   return (
-    <Banner tone="amber" icon={TriangleAlert} title="A problem is already reported here">
-      {orders.length > 0 && (
+    <Banner
+      tone="amber"
+      icon={TriangleAlert}
+      title="A problem is already reported here"
+      message={progress && progressText(progress, now)}
+    >
+      {reports.length > 0 && (
         <ChipStrip inset="md">
-          {orders.map(order => (
+          {reports.map(order => (
             <Chip
               key={order.id}
               label={subjectOf(order)}
@@ -39,26 +58,52 @@ function AlreadyReported({asset}: {asset: Asset}): ReactElement | null {
   );
 }
 
+const withTag = ({name, tag}: Asset): string => `${name} · ${tag}`;
+
 function RecentMachines({onChoose}: {onChoose(id: string): void}): ReactElement | null {
-  const recent = useStoreSelector(
-    state =>
-      (state.drafts.recentAssetIds ?? [])
-        .flatMap(id => shelvedAsset(state.assets, id) ?? [])
-        .filter(asset => asset.status !== 'archived'),
-    shallowEqual,
-  );
+  const assetOf = useRecordLookup('assets');
+  const [ids] = useRecent('recentAssetIds');
+  const recent = ids.flatMap(id => assetOf(id) ?? []).filter(asset => asset.status !== 'archived');
+  const hasNamesake = (asset: Asset): boolean =>
+    recent.some(other => other !== asset && other.name === asset.name);
   return recent.length === 0 ? null : (
     <ChipStrip>
-      {recent.map(({id, name}) => (
-        <Chip key={id} label={name} onPress={() => onChoose(id)} />
+      {recent.map(asset => (
+        <Chip
+          key={asset.id}
+          label={hasNamesake(asset) ? `${asset.tag} · ${asset.name}` : asset.name}
+          onPress={() => onChoose(asset.id)}
+        />
       ))}
     </ChipStrip>
   );
 }
 
+/** For a guest, who can neither choose a machine nor open its page. */
+export function MachineName({
+  asset,
+  error,
+}: {
+  asset: OrderRow['asset'];
+  error?: string;
+}): ReactElement {
+  return (
+    <Row gap="md">
+      <IconTile shape={Factory} />
+      <Column gap="none" fill>
+        <AppText kind="lead">{asset.name}</AppText>
+        <FieldNote error={error} hint={assetLine(asset)} />
+      </Column>
+    </Row>
+  );
+}
+
 interface MachineFieldProps {
   assetId: string;
+  /** The order that is being edited is on this machine, so a report there is no news. */
+  presentId?: string;
   error?: string;
+  hint?: string;
   onChange(assetId: string): void;
   onScan?(): void;
   ref?: Ref<View>;
@@ -67,26 +112,37 @@ interface MachineFieldProps {
 /** The machine of a request: by scan, by search, or one that this person reported lately. */
 export function MachineField({
   assetId,
-  error,
+  presentId,
   onChange,
   onScan,
-  ref,
+  ...field
 }: MachineFieldProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
+  const {guest} = useMe();
   const {asset} = useAsset(assetId);
+  const isNew = assetId !== presentId;
+  const error = field.error ?? (asset && isNew ? requestBar(asset) : undefined);
   return (
     <Column gap={asset ? 'sm' : 'xs'}>
-      <SelectField
-        ref={ref}
-        label="Machine"
-        required
-        placeholder="Choose a machine"
-        value={asset && `${asset.name} · ${asset.tag}`}
-        error={error ?? (asset && requestBar(asset))}
-        onPress={() => setChoosing(true)}
-        beside={onScan && <Button look="tinted" label="Scan" icon={ScanLine} onPress={onScan} />}
-      />
-      {asset ? <AlreadyReported asset={asset} /> : <RecentMachines onChoose={onChange} />}
+      {guest && asset ? (
+        <MachineName asset={asset} error={error} />
+      ) : (
+        <SelectField
+          {...field}
+          label="Machine"
+          required
+          placeholder="Choose a machine"
+          value={asset && withTag(asset)}
+          error={error}
+          onPress={() => setChoosing(true)}
+          beside={
+            onScan &&
+            !guest && <Button look="tinted" label="Scan" icon={ScanLine} onPress={onScan} />
+          }
+        />
+      )}
+      {asset && isNew && <AlreadyReported assetId={assetId} progress={asset.progress} />}
+      {!asset && <RecentMachines onChoose={onChange} />}
       {choosing && (
         <AssetChooser onChoose={chosen => onChange(chosen.id)} onClose={() => setChoosing(false)} />
       )}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {Fetching} from '@/data/useCachedTopic';
+import type {Fetching} from '@/data/fetchingOf';
 import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
 import {Search} from '@/components/ui/icons';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';

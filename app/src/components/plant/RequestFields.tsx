@@ -1,25 +1,18 @@
-import {CATEGORIES, type Category, LIMITS} from '@mmt/domain';
+import {CATEGORIES, LIMITS} from '@mmt/domain';
 import type {ReactElement} from 'react';
+import type {RequestDraft} from '@/data/requestDrafts';
 import {choicesOf} from '@/format/words';
 import {colors} from '@/theme/tokens';
 import {Chip, ChipStrip} from '@/components/ui/Chips';
 import {Column} from '@/components/ui/Flex';
-import {Toggle} from '@/components/ui/Toggles';
+import {Toggle, type ToggleProps} from '@/components/ui/Toggles';
 import {FormPicker, FormText} from './FormFields';
 import {namesSymptom, SYMPTOMS, toggleSymptom} from './symptoms';
 import type {Form} from './useForm';
 
-export interface RequestText {
-  title: string;
-  description: string;
-  category: Category;
-  machineDown: boolean;
-}
+type Part = {form: Form<Pick<RequestDraft, 'title' | 'description' | 'category' | 'machineDown'>>};
 
-type Part = {form: Form<RequestText>};
-
-/** What is wrong and how badly. */
-export function ProblemFields({form}: Part): ReactElement {
+export function TitleField({form}: Part): ReactElement {
   return (
     <Column gap="xs">
       <FormText
@@ -40,14 +33,20 @@ export function ProblemFields({form}: Part): ReactElement {
           />
         ))}
       </ChipStrip>
-      <Toggle
-        label="Machine is down"
-        hint="It can’t run until this is fixed."
-        color={colors.error}
-        value={form.values.machineDown}
-        onChange={down => form.set('machineDown', down)}
-      />
     </Column>
+  );
+}
+
+export function MachineDownField({form, ...toggle}: Part & Partial<ToggleProps>): ReactElement {
+  return (
+    <Toggle
+      label="Machine is down"
+      hint="It can’t run until this is fixed."
+      color={colors.error}
+      value={form.values.machineDown}
+      onChange={down => form.set('machineDown', down)}
+      {...toggle}
+    />
   );
 }
 

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useNow} from '@/data/useNow';
+import {useDeviceNow} from '@/data/useNow';
 import {stopwatchText} from '@/format/dates';
 import {AppText} from '@/components/ui/AppText';
 
 export function Stopwatch({since, color}: {since: string; color?: string}): ReactElement {
   return (
     <AppText kind="display" role="timer" color={color} style={styles.digits}>
-      {stopwatchText(since, useNow(1000))}
+      {stopwatchText(since, useDeviceNow(1000))}
     </AppText>
   );
 }

@@ -56,7 +56,6 @@ export function messagesOf<Values>(rules: FormRules<Values, unknown>, values: Va
       messages[name] = 'Enter a number.';
     }
   }
-  return Object.fromEntries(
-    Object.entries({...messages, ...rules.check?.(values)}).filter(([, message]) => message),
-  );
+  const checked = Object.entries(rules.check?.(values) ?? {}).filter(([, message]) => message);
+  return {...messages, ...Object.fromEntries(checked)};
 }

@@ -1,7 +1,8 @@
 import {type FormikErrors, useFormik} from 'formik';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {failureOf, failureText} from '@/api/ApiClient';
+import {failureOf, failureText} from '@/data/failures';
 import {showToast} from '@/components/ui/toasts';
+import {useOnChange} from '@/components/ui/useOnChange';
 import type {DraftSlot} from '@/data/draftHooks';
 import {changesOf, editsOf, type FormRules, inputOf, type Messages, messagesOf} from './formValues';
 import {useOutcome} from './useOutcome';
@@ -62,6 +63,8 @@ export function useForm<Values extends object, Input, Result = unknown>(
   const outcome = useOutcome();
   const anchors = useRef(new Map<string, {focus(): void} | null>());
   const submitting = useRef(false);
+  /** Nothing has been entered since the last success, so there is nothing to keep. */
+  const saved = useRef(false);
   const [start, setStart] = useState(() => ({initial: setup.initial, kept: draft?.read()}));
 
   function pointAt(messages: Messages): void {
@@ -76,6 +79,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
       try {
         const changes = changesOf(setup, values, start.initial);
         const result = await setup.onSubmit(inputOf(setup, values) as Input, {changes, values});
+        saved.current = true;
         if (!outcome.isClosed()) {
           draft?.write();
         }
@@ -100,16 +104,18 @@ export function useForm<Values extends object, Input, Result = unknown>(
 
   const edits = editsOf(formik.values, start.initial);
   const dirty = Object.keys(edits).length > 0;
-  useOnChange(edits, () => draft?.write(dirty ? edits : undefined));
+  useOnChange(edits, () => draft?.write(dirty && !saved.current ? edits : undefined));
   // What is being saved must not be offered for saving again. A failure puts it back.
   const close = useEffectEvent(() => void (submitting.current && draft?.write()));
   useEffect(() => () => close(), []);
 
-  const setMany: Form<Values>['setMany'] = some =>
+  const setMany: Form<Values>['setMany'] = some => {
+    saved.current = false;
     void formik.setValues(values => ({
       ...values,
       ...(typeof some === 'function' ? some(values) : some),
     }));
+  };
 
   function submit(): void {
     if (!submitting.current) {
@@ -141,7 +147,10 @@ export function useForm<Values extends object, Input, Result = unknown>(
     busy: formik.isSubmitting,
     dirty,
     restored: dirty && start.kept !== undefined,
-    set: (name, value) => void formik.setFieldValue(name, value),
+    set(name, value) {
+      saved.current = false;
+      void formik.setFieldValue(name, value);
+    },
     setMany,
     reset(values = start.initial) {
       draft?.write();
@@ -157,17 +166,4 @@ export function useForm<Values extends object, Input, Result = unknown>(
       setAnswers(count => count + 1);
     },
   };
-}
-
-/** Calls `react` whenever the content of `value` has changed, and not at first. */
-function useOnChange(value: unknown, react: () => void): void {
-  const content = JSON.stringify(value);
-  const last = useRef(content);
-  const onChange = useEffectEvent(react);
-  useEffect(() => {
-    if (content !== last.current) {
-      last.current = content;
-      onChange();
-    }
-  }, [content]);
 }

@@ -1,6 +1,6 @@
 import {NavigationContext} from '@react-navigation/native';
 import {use, useEffect, useRef} from 'react';
-import {failureText} from '@/api/ApiClient';
+import {failureText} from '@/data/failures';
 import {showToast} from '@/components/ui/toasts';
 
 interface Outcome {

@@ -5,13 +5,13 @@ import {colors, sizes, type Tone, tones} from '@/theme/tokens';
 
 export type IconShape = LucideIcon;
 
-interface GlyphProps {
+interface AppIconProps {
   shape: IconShape;
   size?: number;
   color?: string;
 }
 
-export function AppIcon({shape: Shape, size = 20, color = colors.ink}: GlyphProps): ReactElement {
+export function AppIcon({shape: Shape, size = 20, color = colors.ink}: AppIconProps): ReactElement {
   return (
     <View aria-hidden>
       <Shape size={size} color={color} strokeWidth={sizes.iconStroke} />

@@ -57,6 +57,7 @@ export function Button({
     <Target
       aria-busy={busy}
       disabled={!armed}
+      {...(large && {label})}
       {...rest}
       onPress={() => !busy && onPress()}
       style={[
@@ -81,7 +82,7 @@ export function Button({
   );
 }
 
-interface GlyphButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** Read out in place of the icon. */
   label: string;
   icon: IconShape;
@@ -99,7 +100,7 @@ export function IconButton({
   count = 0,
   style,
   ...rest
-}: GlyphButtonProps): ReactElement {
+}: IconButtonProps): ReactElement {
   return (
     <Touchable aria-label={label} {...rest} style={[styles.square, !bare && glass.surface, style]}>
       <AppIcon shape={icon} color={color} />

@@ -51,7 +51,7 @@ export function InputField({
   );
 }
 
-interface SearchBoxProps {
+interface SearchFieldProps {
   /** Names the field and stands in it while it is empty. */
   label: string;
   value: string;
@@ -67,7 +67,7 @@ export function SearchField({
   onChange,
   autoFocus,
   solid,
-}: SearchBoxProps): ReactElement {
+}: SearchFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <Row

@@ -8,6 +8,7 @@ import {glass} from './Glass';
 import {ChevronLeft, X} from './icons';
 import {Backdrop} from './Gradients';
 import {AppText} from './AppText';
+import {hearsTouches} from './tapGuard';
 
 export interface PageFrameProps {
   title: string;
@@ -122,7 +123,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
               {paddingTop: space.md, paddingBottom: homeBar + space.md},
             ]}
           >
-            <Column gap="sm" style={lane}>
+            <Column gap="sm" style={lane} {...hearsTouches}>
               {footer}
             </Column>
           </View>

@@ -8,7 +8,7 @@ import {ChevronDown} from './icons';
 import {Touchable} from './Touchable';
 import {AppText} from './AppText';
 
-interface OpenerBoxProps extends FieldProps {
+interface SelectFieldProps extends FieldProps {
   value?: string;
   placeholder?: string;
   onPress(): void;
@@ -25,7 +25,7 @@ export function SelectField({
   beside,
   ref,
   ...field
-}: OpenerBoxProps): ReactElement {
+}: SelectFieldProps): ReactElement {
   const shown = value ?? placeholder;
   return (
     <FieldFrame {...field}>

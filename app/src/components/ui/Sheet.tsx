@@ -9,6 +9,7 @@ import {Button, type ButtonLook, IconButton} from './Buttons';
 import {Column, Row, useWide} from './Flex';
 import {X} from './icons';
 import {AppText} from './AppText';
+import {hearsTouches} from './tapGuard';
 import {useModalTurn} from './useModalTurn';
 
 export interface SheetAction {
@@ -92,7 +93,7 @@ export function Sheet({
             </AppText>
           )}
           {confirm && (
-            <Row wrap gap="md" style={styles.buttons}>
+            <Row wrap gap="md" style={styles.buttons} {...hearsTouches}>
               <Button grow large look="grey" {...(dismiss ?? {label: 'Back', onPress: onClose})} />
               <Button grow large {...confirm} />
             </Row>
@@ -103,13 +104,13 @@ export function Sheet({
   );
 }
 
-interface AskProps extends SheetProps {
+interface ConfirmSheetProps extends SheetProps {
   message: string;
   confirm: SheetAction;
 }
 
 /** Asks before something that cannot be undone. */
-export function ConfirmSheet({message, children, ...sheet}: AskProps): ReactElement {
+export function ConfirmSheet({message, children, ...sheet}: ConfirmSheetProps): ReactElement {
   return (
     <Sheet {...sheet}>
       <AppText quiet centred>

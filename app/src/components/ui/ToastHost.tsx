@@ -2,9 +2,9 @@ import {type ReactElement, useEffect, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AnimatedView} from '@/device/AnimatedView';
-import {colors, radii, shadows, sizes, space, tones} from '@/theme/tokens';
+import {colors, radii, ramps, shadows, sizes, space, tones} from '@/theme/tokens';
 import {Button, IconButton} from './Buttons';
-import {Column} from './Flex';
+import {Column, useWide} from './Flex';
 import {IconTile} from './AppIcon';
 import {Bell, CircleAlert, CircleCheck, CloudOff, X} from './icons';
 import {hideToast, type ShownToast, shownToasts, watchToasts} from './toasts';
@@ -59,11 +59,17 @@ function ToastPanel({toast}: {toast: ShownToast}): ReactElement {
   );
 }
 
+/**
+ * It covers no title and no code: on a phone it is a band that the app below it makes room for, and
+ * on a wide screen it lies in the corner by the sidebar.
+ */
 export function ToastHost(): ReactElement {
   const toasts = useSyncExternalStore(watchToasts, shownToasts);
   const {top} = useSafeAreaInsets();
+  // The page below keeps its own room for the status bar, which this band takes over.
+  const band = toasts.length > 0 && [styles.band, {paddingTop: top + space.sm, marginBottom: -top}];
   return (
-    <View role="status" style={[styles.host, {top: top + TOP_BAR}]}>
+    <View role="status" style={[styles.host, useWide() ? styles.corner : band]}>
       {toasts.map(toast => (
         <ToastPanel key={toast.key} toast={toast} />
       ))}
@@ -71,18 +77,10 @@ export function ToastHost(): ReactElement {
   );
 }
 
-/** Toasts stop short of the top bar, so that Back can be pressed while one shows. */
-const TOP_BAR = sizes.touch + space.lg;
-
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    gap: space.sm,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  host: {zIndex: 1, gap: space.sm, alignItems: 'center', pointerEvents: 'box-none'},
+  band: {paddingHorizontal: space.md, paddingBottom: space.xs, backgroundColor: ramps.page[0][1]},
+  corner: {position: 'absolute', left: space.md, bottom: 88, width: 380},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

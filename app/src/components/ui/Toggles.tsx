@@ -14,6 +14,7 @@ export interface ToggleProps extends Pick<FieldProps, 'label' | 'hint'> {
   onChange(value: boolean): void;
   /** The track's colour while it is on. */
   color?: string;
+  disabled?: boolean;
 }
 
 /** A switch whose whole row takes the tap. */
@@ -23,12 +24,14 @@ export function Toggle({
   value,
   onChange,
   color = colors.primary,
+  disabled,
 }: ToggleProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
@@ -36,7 +39,14 @@ export function Toggle({
         <AppText kind="strong">{label}</AppText>
         <FieldNote hint={hint} />
       </Column>
-      <View style={[styles.track, value && styles.trackOn, value && {backgroundColor: color}]}>
+      <View
+        style={[
+          styles.track,
+          value && styles.trackOn,
+          value && {backgroundColor: color},
+          disabled && styles.locked,
+        ]}
+      >
         <View style={styles.thumb}>
           {value && <AppIcon shape={Check} size={16} color={color} />}
         </View>
@@ -86,6 +96,7 @@ export function Segments<T extends string>({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   track: {width: 54, padding: 3, borderRadius: radii.round, backgroundColor: colors.fieldBorder},
+  locked: {opacity: 0.5},
   trackOn: {alignItems: 'flex-end'},
   thumb: {
     width: 26,

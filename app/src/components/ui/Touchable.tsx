@@ -29,14 +29,15 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   // The web gives the space bar to buttons alone, and people expect it on ticks and switches too.
-  const spaceBar = 'aria-checked' in rest && {
-    onKeyDown: (event: KeyPress) => {
-      if (event.key === ' ') {
-        event.preventDefault();
-        onPress();
-      }
-    },
-  };
+  const spaceBar = 'aria-checked' in rest &&
+    !rest.disabled && {
+      onKeyDown: (event: KeyPress) => {
+        if (event.key === ' ') {
+          event.preventDefault();
+          onPress();
+        }
+      },
+    };
   return (
     <Pressable
       {...(spaceBar as object)}

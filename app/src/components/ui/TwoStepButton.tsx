@@ -1,6 +1,8 @@
 import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 import {Button} from './Buttons';
 import {Trash} from './icons';
+import {hearsTouches} from './tapGuard';
 
 interface TwoStepButtonProps {
   label: string;
@@ -13,11 +15,13 @@ interface TwoStepButtonProps {
 export function TwoStepButton({label, sureLabel, onSure}: TwoStepButtonProps): ReactElement {
   const [asked, setAsked] = useState(false);
   return (
-    <Button
-      look={asked ? 'danger' : 'caution'}
-      icon={Trash}
-      label={asked ? sureLabel : label}
-      onPress={asked ? onSure : () => setAsked(true)}
-    />
+    <View {...hearsTouches}>
+      <Button
+        look={asked ? 'danger' : 'caution'}
+        icon={Trash}
+        label={asked ? sureLabel : label}
+        onPress={asked ? onSure : () => setAsked(true)}
+      />
+    </View>
   );
 }

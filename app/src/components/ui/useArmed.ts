@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {afterPause} from './tapGuard';
 
 /** Longer than the gap in a double tap, even in gloves. */
 const ARMED_AFTER_MS = 800;
@@ -7,9 +8,9 @@ const ARMED_AFTER_MS = 800;
 export function useArmed(guarded: boolean): boolean {
   const [waited, setWaited] = useState(false);
   useEffect(() => {
-    const timer = guarded ? setTimeout(() => setWaited(true), ARMED_AFTER_MS) : undefined;
+    const cancel = guarded ? afterPause(ARMED_AFTER_MS, () => setWaited(true)) : undefined;
     return () => {
-      clearTimeout(timer);
+      cancel?.();
       setWaited(false);
     };
   }, [guarded]);

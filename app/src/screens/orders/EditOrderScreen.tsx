@@ -1,55 +1,92 @@
-import {isActive, mayReassign, orderPatch, PRIORITIES} from '@mmt/domain';
+import {
+  mayAttend,
+  mayEditRequest,
+  mayMove,
+  mayReassign,
+  maySetMachineDown,
+  type OrderPatch,
+  orderPatch,
+  PRIORITIES,
+  type Priority,
+} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useRef, useState} from 'react';
 import {FormPicker} from '@/components/plant/FormFields';
 import {FormPage} from '@/components/plant/FormFrames';
-import {DetailFields, ProblemFields} from '@/components/plant/RequestFields';
+import {MachineField} from '@/components/plant/MachineField';
+import {DetailFields, MachineDownField, TitleField} from '@/components/plant/RequestFields';
 import type {PushedProps} from '@/components/plant/routing';
+import {useStayOpen} from '@/components/plant/unsaved';
 import {useForm} from '@/components/plant/useForm';
 import {GlassPanel} from '@/components/ui/Glass';
-import {useMe, useUserSession} from '@/data/sessionHooks';
+import type {ShownOrder} from '@/data/orderHooks';
+import {useSubmit} from '@/data/queueHooks';
+import type {RequestDraft} from '@/data/requestDrafts';
+import {useMe} from '@/data/sessionHooks';
 import {choicesOf, orderName} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
-import {changedFields} from './changedFields';
 import {MovedOn} from './components/MovedOn';
 import {WithOrder} from './components/WithOrder';
 
+/** Whatever a request is raised with and a patch can change. */
+type EditValues = Pick<RequestDraft, keyof RequestDraft & keyof OrderPatch> & {priority: Priority};
+
+const TITLE = 'Edit request';
+const MOVE_HINT =
+  'Its time, costs and “machine down” move with it. The new machine is not verified yet.';
+const STAYS_DOWN =
+  'By now only the technician or a manager can say that it runs. Tell them in a comment.';
+
 function EditForm({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useUserSession();
+  const submit = useSubmit();
   const me = useMe();
-  const {title, description, category, machineDown, priority} = order;
-  const [initial] = useState({
-    title,
-    description: description ?? '',
-    category,
-    machineDown,
-    priority,
-  });
-  const form = useForm({
-    initial,
+  // A field that was offered stays, so that what is in it can be read and taken back.
+  const [opened] = useState(order);
+  const knownPriority = useRef(order.priority);
+  const {assetId, title, description, category, machineDown, priority} = opened;
+  const form = useForm<EditValues, OrderPatch>({
+    initial: {assetId, title, description: description ?? '', category, machineDown, priority},
     schema: orderPatch,
-    toInput: values => changedFields(values, initial),
-    async onSubmit(body) {
-      if (Object.keys(body).length > 0) {
-        await queue.submit(order.id, {type: 'edit', body});
+    async onSubmit(_, {changes}) {
+      const replacesPriority = changes.priority && knownPriority.current;
+      // Whoever is told of another manager's priority can then save over it.
+      knownPriority.current = order.priority;
+      if (Object.keys(changes).length > 0) {
+        await submit(order.id, {type: 'edit', body: {...changes, replacesPriority}});
       }
-      navigation.goBack();
     },
+    onDone: () => navigation.goBack(),
   });
-  if (!isActive(order.status) && !form.dirty) {
-    return <MovedOn title="Edit request" order={order} />;
+  useStayOpen(form.dirty);
+
+  if (!form.dirty && ![mayEditRequest, mayAttend, mayMove].some(may => may(order, me))) {
+    return <MovedOn title={TITLE} order={order} />;
   }
+  const {values} = form;
+  const rewords = mayEditRequest(opened, me);
+  const staysDown = machineDown && values.machineDown && !maySetMachineDown(order, me, false);
   return (
     <FormPage
-      title="Edit request"
+      title={TITLE}
       subtitle={`${orderName(order)} · ${order.asset.name}`}
       form={form}
       submitLabel="Save changes"
     >
       <GlassPanel>
-        <ProblemFields form={form} />
-        {mayReassign(order, me) && (
+        {mayMove(opened, me) && (
+          <MachineField
+            assetId={values.assetId}
+            presentId={assetId}
+            error={form.errors.assetId}
+            hint={values.assetId === assetId ? undefined : MOVE_HINT}
+            onChange={id => form.set('assetId', id)}
+          />
+        )}
+        {rewords && <TitleField form={form} />}
+        {maySetMachineDown(opened, me, true) && (
+          <MachineDownField form={form} {...(staysDown && {disabled: true, hint: STAYS_DOWN})} />
+        )}
+        {mayReassign(opened, me) && (
           <FormPicker
             form={form}
             name="priority"
@@ -57,7 +94,7 @@ function EditForm({order}: {order: ShownOrder}): ReactElement {
             choices={choicesOf(PRIORITIES)}
           />
         )}
-        <DetailFields form={form} />
+        {rewords && <DetailFields form={form} />}
       </GlassPanel>
     </FormPage>
   );
@@ -65,7 +102,7 @@ function EditForm({order}: {order: ShownOrder}): ReactElement {
 
 export function EditOrderScreen({route}: PushedProps<'EditOrder'>): ReactElement {
   return (
-    <WithOrder id={route.params.id} title="Edit request">
+    <WithOrder id={route.params.id} title={TITLE}>
       {order => <EditForm order={order} />}
     </WithOrder>
   );

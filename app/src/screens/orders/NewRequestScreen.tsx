@@ -1,110 +1,143 @@
-import {type ReactElement, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {type Amendment, takesWork} from '@mmt/domain';
+import {CommonActions} from '@react-navigation/native';
+import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
 import {FormPage} from '@/components/plant/FormFrames';
 import {RequestSections, useRequestForm} from '@/components/plant/RequestForm';
 import type {PushedProps} from '@/components/plant/routing';
+import {type FreshScan, useFreshScan} from '@/components/plant/useFreshScan';
 import {Button} from '@/components/ui/Buttons';
 import {ConfirmSheet} from '@/components/ui/Sheet';
-import {useUserSession} from '@/data/sessionHooks';
-import {newId} from '@/device/ids';
-import {draftChanged, draftsChanged} from '@/redux/draftsSlice';
-import {sparePhoto} from '@/sync/sparePhotos';
-import {blankDraft, draftFor, isAllIn, isBegun, raisedAs} from './requestDrafts';
+import {Toggle} from '@/components/ui/Toggles';
+import {useOnChange} from '@/components/ui/useOnChange';
+import {useRecent, useRequestDraft, useSparePhoto} from '@/data/draftHooks';
+import {useHeldOrder} from '@/data/orderHooks';
+import {isBegun, type RequestSubject} from '@/data/requestDrafts';
+import {useMe} from '@/data/sessionHooks';
+import {subjectOf} from '@/format/words';
 
-const RECENT_MACHINES = 6;
+type Props = PushedProps<'NewRequest'>;
 
-export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>): ReactElement {
-  const {store, queue} = useUserSession();
-  const {params} = route;
-  const [restored] = useState(() => draftFor(store.getState(), params?.assetId));
-  const [initial] = useState(() => ({
-    ...(restored ?? blankDraft(newId())),
-    ...(params?.assetId && {assetId: params.assetId}),
-  }));
+interface Opening extends RequestSubject {
+  /** Begins a new draft, even if another one would fit. */
+  afresh?: boolean;
+}
+
+interface RequestPageProps extends Props {
+  opening: Opening;
+  fresh: {scan?: FreshScan; spend(): void};
+  /** Puts another draft in the place of this one. */
+  onReopen(opening: Opening): void;
+}
+
+function RequestPage({
+  navigation,
+  route,
+  opening,
+  fresh,
+  onReopen,
+}: RequestPageProps): ReactElement {
+  const me = useMe();
+  const reporterName = me.guest && me.named ? me.name : '';
+  const draft = useRequestDraft({...opening, reporterName}, opening.afresh ?? false);
+  const sparePhoto = useSparePhoto();
+  const [, rememberMachine] = useRecent('recentAssetIds');
+  const [, rememberName] = useRecent('recentNames');
   const [clearing, setClearing] = useState(false);
-  const [scanned, setScanned] = useState<string>();
-  const submitted = useRef(false);
+  const [otherMachine, setOtherMachine] = useState<string>();
 
-  const form = useRequestForm(initial, async body => {
-    const {id: draftId = initial.id, assetId} = body;
-    // Another tab may have submitted this draft. What has been changed since is a request of its own.
-    const raised = raisedAs(store.getState(), draftId);
-    const id = raised && !isAllIn(raised, body) ? newId() : draftId;
-    if (!raised || id !== draftId) {
-      const photoIds = body.photoIds?.filter(photo => !raised?.photoIds?.includes(photo));
-      await queue.submit(id, {type: 'raise', body: {...body, id, photoIds}});
-    }
-    submitted.current = true;
-    const recent = new Set([assetId, ...(store.getState().drafts.recentAssetIds ?? [])]);
-    store.dispatch(draftsChanged({recentAssetIds: [...recent].slice(0, RECENT_MACHINES)}));
-    store.dispatch(draftChanged(`request:${draftId}`, undefined));
-    navigation.replace('Order', {id});
-  });
-
-  const {values} = form;
-  useEffect(() => {
-    if (!submitted.current) {
-      const kept = isBegun(values) ? {draft: values, keptAt: Date.now()} : undefined;
-      store.dispatch(draftChanged(`request:${values.id}`, kept));
-    }
-  }, [store, values]);
-
-  // A scan brings its machine by the address, and a reload finds this draft by it.
-  const takeScanned = useEffectEvent((assetId?: string) => {
-    if (assetId && assetId !== values.assetId) {
-      const keptForAnother = !form.dirty && restored?.id === values.id && restored.assetId;
-      return keptForAnother ? setScanned(assetId) : form.set('assetId', assetId);
-    }
-  });
-  const showChosen = useEffectEvent(
-    (assetId: string) =>
-      params?.assetId &&
-      params.assetId !== assetId &&
-      navigation.setParams({assetId: assetId || undefined}),
+  const form = useRequestForm(
+    draft.blank,
+    async (body, {values}) => {
+      const own = values.doItMyself && takesWork(me);
+      const scan = route.params?.assetId === body.assetId ? fresh.scan : undefined;
+      const mustScan = own && me.settings.requireScan && scan?.method !== 'scanned';
+      const steps: (Amendment | false)[] = [
+        {type: 'take', body: {}},
+        scan !== undefined && !mustScan && {type: 'verify', body: scan},
+        !mustScan && {type: 'status', body: {to: 'in_progress', action: 'start'}},
+      ];
+      const id = await draft.raise(body, ...(own ? steps.filter(step => step !== false) : []));
+      rememberMachine(body.assetId);
+      rememberName(body.reporterName);
+      return {id, mustScan};
+    },
+    {
+      draft,
+      onDone({id, mustScan}) {
+        navigation.replace('Order', {id});
+        if (mustScan) {
+          navigation.navigate('Scan', {use: 'verify', orderId: id, then: 'start'});
+        }
+      },
+    },
   );
-  useEffect(() => void takeScanned(params?.assetId), [params]);
-  useEffect(() => void showChosen(values.assetId), [values.assetId]);
+  const {values} = form;
+  const followed = useHeldOrder(values.followsId || undefined);
 
-  function startOver(): void {
-    values.photoIds.forEach(id => sparePhoto(store, id));
-    store.dispatch(draftChanged(`request:${values.id}`, undefined));
-    form.reset(blankDraft(newId()));
-    setClearing(false);
+  function chooseMachine(assetId: string): void {
+    const keptFor = draft.read()?.assetId;
+    const moves = keptFor && keptFor === values.assetId && keptFor !== assetId && isBegun(values);
+    return moves ? setOtherMachine(assetId) : form.set('assetId', assetId);
   }
 
+  // A scan brings its machine by the address, and a reload finds this draft by it.
+  useOnChange(route.params, () => route.params?.assetId && chooseMachine(route.params.assetId));
+  const showChosen = useEffectEvent((assetId: string) => {
+    if (route.params?.assetId && route.params.assetId !== assetId) {
+      fresh.spend();
+      navigation.setParams({assetId: assetId || undefined});
+    }
+  });
+  useEffect(() => showChosen(values.assetId), [values.assetId]);
+
+  function startOver(): void {
+    values.photoIds.forEach(sparePhoto);
+    form.discard();
+    onReopen({afresh: true, assetId: me.guest ? values.assetId : undefined});
+  }
+
+  const follows =
+    values.followsId && `Follows up ${followed ? subjectOf(followed) : 'an earlier order'}`;
   return (
     <FormPage
       keepsDraft
       title="New request"
-      subtitle={restored?.id === values.id ? 'Your draft was kept' : undefined}
+      subtitle={follows || (form.restored ? 'Your draft was kept' : undefined)}
       actions={
         isBegun(values) && (
           <Button look="link" label="Start over" onPress={() => setClearing(true)} />
         )
       }
       form={form}
-      submitLabel="Submit request"
+      submitLabel={values.doItMyself && takesWork(me) ? 'Submit and start' : 'Submit request'}
     >
       <RequestSections
         form={form}
+        onMachine={chooseMachine}
         onScan={() => navigation.navigate('Scan', {use: 'request'})}
-        onPhotoRemoved={id => sparePhoto(store, id)}
-      />
-      {scanned && (
+      >
+        {takesWork(me) && (
+          <Toggle
+            label="I’ll do it myself"
+            hint={`The job is yours, and starts ${me.settings.requireScan ? 'once the machine is scanned' : 'at once'}.`}
+            value={values.doItMyself}
+            onChange={own => form.set('doItMyself', own)}
+          />
+        )}
+      </RequestSections>
+      {otherMachine && (
         <ConfirmSheet
           title="Is your draft about this machine?"
           message="You wrote it for another one. A new request leaves the draft as it is."
-          onClose={() => setScanned(undefined)}
+          onClose={() => setOtherMachine(undefined)}
           dismiss={{
             label: 'Move the draft',
             onPress() {
-              form.set('assetId', scanned);
-              setScanned(undefined);
+              form.set('assetId', otherMachine);
+              setOtherMachine(undefined);
             },
           }}
-          confirm={{
-            label: 'New request',
-            onPress: () => navigation.replace('NewRequest', {assetId: scanned}),
-          }}
+          confirm={{label: 'New request', onPress: () => onReopen({assetId: otherMachine})}}
         />
       )}
       {clearing && (
@@ -116,5 +149,32 @@ export function NewRequestScreen({navigation, route}: PushedProps<'NewRequest'>)
         />
       )}
     </FormPage>
+  );
+}
+
+export function NewRequestScreen({navigation, route}: Props): ReactElement {
+  const {assetId, followsId} = route.params ?? {};
+  const [openings, setOpenings] = useState<Opening[]>([{assetId, followsId}]);
+  const fresh = useFreshScan({navigation, route});
+  // Two forms on one draft would make two orders, so this one takes the place of one beneath it.
+  useEffect(() => {
+    const state = navigation.getState();
+    const index = state.routes.findIndex(({name}) => name === 'NewRequest');
+    const own = state.routes.slice(index + 1).find(({key}) => key === route.key);
+    if (own) {
+      navigation.dispatch(
+        CommonActions.reset({...state, index, routes: [...state.routes.slice(0, index), own]}),
+      );
+    }
+  }, [navigation, route.key]);
+  return (
+    <RequestPage
+      key={openings.length}
+      navigation={navigation}
+      route={route}
+      fresh={fresh}
+      opening={openings.at(-1) ?? {}}
+      onReopen={opening => setOpenings([...openings, opening])}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import {isActive, mayEditRequest, stands} from '@mmt/domain';
+import {isActive, mayAttend, mayEditRequest, mayMove, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -6,66 +6,59 @@ import type {PushedProps} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row, useWide} from '@/components/ui/Flex';
 import {Pencil} from '@/components/ui/icons';
-import type {Fetching} from '@/data/useCachedTopic';
+import type {Fetching} from '@/data/fetchingOf';
+import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
-import type {ShownOrder} from '@/sync/replay';
-import {ActionBar} from './components/ActionBar';
+import {ActionBar, OtherActions} from './components/ActionBar';
 import {ActionSheets} from './components/ActionSheets';
 import {ChecklistSection} from './components/ChecklistSection';
+import {DuplicatesSection} from './components/DuplicatesSection';
 import {LogsSection} from './components/LogsSection';
 import {MachineSection} from './components/MachineSection';
 import {OrderFrame} from './components/OrderFrame';
 import {OrderHeading} from './components/OrderHeading';
 import {OrderNews} from './components/OrderNews';
+import {OtherOrdersSection} from './components/OtherOrdersSection';
 import {PartsSection} from './components/PartsSection';
 import {PhotosSection} from './components/PhotosSection';
 import {RequestSection} from './components/RequestSection';
 import {TimelineSection} from './components/TimelineSection';
 import {TotalsSection} from './components/TotalsSection';
 import {NotYetHere, WithOrder} from './components/WithOrder';
+import {useMarkSeen} from './useMarkSeen';
 import {useOrderActions} from './useOrderActions';
 
-function LoadedOrder({
-  order,
-  fetching,
-  onClose,
-}: {
+interface LoadedOrderProps {
   order: ShownOrder;
   fetching: Fetching;
   onClose?(): void;
-}): ReactElement {
+}
+
+function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const wide = useWide() && !onClose;
   const actions = useOrderActions(order);
+  useMarkSeen(order);
   const {whole} = order;
-  // Pinned alone, Cancel would lie under the finger that has just pressed Submit.
-  const onlyCancel = actions.offered.join() === 'cancel';
   const worked = whole && order.startedAt !== null;
 
   const request = (
     <Fragment key="request">
       <RequestSection order={order} />
       {whole && <PhotosSection order={order} />}
+      <DuplicatesSection order={order} />
     </Fragment>
   );
   const work = (
     <Fragment key="work">
-      <ChecklistSection order={order} />
+      <ChecklistSection ruled order={order} />
       {worked && <LogsSection order={order} />}
-      {worked && <PartsSection order={order} />}
+      {(worked || order.parts.length > 0) && <PartsSection order={order} />}
     </Fragment>
   );
   // Whoever is doing the job has read the request, and needs the timer and the parts to hand.
   const atWork = worked && isActive(order.status) && stands(order, me, 'assignee');
-  const about = (
-    <>
-      <OrderHeading order={order} />
-      <OrderNews order={order} />
-      <MachineSection order={order} />
-      {atWork ? [work, request] : [request, work]}
-    </>
-  );
   const record = whole ? (
     <>
       <TotalsSection order={order} ruled={!wide} />
@@ -77,11 +70,11 @@ function LoadedOrder({
 
   return (
     <OrderFrame
-      onClose={onClose}
       title="Work order"
+      onClose={onClose}
       onRefresh={fetching.refresh}
       actions={
-        mayEditRequest(order, me) && (
+        [mayEditRequest, mayAttend, mayMove].some(may => may(order, me)) && (
           <Button
             look="white"
             label="Edit"
@@ -91,22 +84,18 @@ function LoadedOrder({
         )
       }
       footer={
-        actions.offered.length > 0 && !onlyCancel && <ActionBar order={order} actions={actions} />
+        actions.pinned.length > 0 && <ActionBar order={order} actions={actions} wide={wide} />
       }
     >
       <Row top style={styles.columns}>
         <Column gap="xl" style={styles.main}>
-          {about}
+          <OrderHeading order={order} />
+          <OrderNews order={order} />
+          <MachineSection order={order} />
+          {atWork ? [work, request] : [request, work]}
+          {isActive(order.status) && <OtherOrdersSection order={order} />}
+          <OtherActions order={order} actions={actions} />
           {!wide && record}
-          {onlyCancel && (
-            <Row>
-              <Button
-                look="caution"
-                label="Cancel this request"
-                onPress={() => actions.begin('cancel')}
-              />
-            </Row>
-          )}
         </Column>
         {wide && (
           <Column gap="xl" style={styles.side}>

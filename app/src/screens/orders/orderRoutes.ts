@@ -1,3 +1,4 @@
+import type {VerifyMethod} from '@mmt/domain';
 import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 import type {ListParams} from '@/screens/orderList/listParams';
 import {OrderListScreen} from '@/screens/orderList/OrderListScreen';
@@ -8,7 +9,9 @@ declare global {
   }
   namespace ReactNavigation {
     interface RootParamList {
-      NewRequest: {assetId?: string; followsId?: string} | undefined;
+      /** `tag` and `method` are those of the scan that found the machine. */
+      NewRequest:
+        {assetId?: string; followsId?: string; tag?: string; method?: VerifyMethod} | undefined;
       Order: {id: string};
       Assign: {id: string};
       Resolve: {id: string};

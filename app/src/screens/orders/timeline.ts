@@ -4,6 +4,7 @@ import {
   type Activity,
   type ActivityDetail,
   durationText,
+  isByPlan,
   minutesBetween,
   type Order,
   type Status,
@@ -40,9 +41,7 @@ const DEEDS: Record<Action, string> = {
 
 function entryDeed(added: string, what: string, [from, to]: (string | null)[]): string {
   if (from && to) {
-    return from === to
-      ? `changed the note on ${what} of ${to}`
-      : `changed ${what} from ${from} to ${to}`;
+    return from === to ? `edited ${what} of ${to}` : `changed ${what} from ${from} to ${to}`;
   }
   return from ? `deleted ${what} of ${from}` : `${added} ${to}`;
 }
@@ -80,12 +79,14 @@ function deedOf(detail: ActivityDetail, byUserId: string, {nameOf, money}: Wordi
     }
     case 'part': {
       const parts = [detail.from, detail.to].map(
-        part => part && `${figureText(part.quantity)} × ${part.name} at ${money(part.unitCost)}`,
+        part =>
+          part &&
+          `${figureText(part.quantity)} × ${part.name}${part.unitCost === null ? '' : ` at ${money(part.unitCost)}`}`,
       );
       return entryDeed('added', 'a part entry', parts);
     }
     case 'checklist':
-      return `${detail.done ? 'ticked' : 'unticked'} “${detail.item}”`;
+      return `${detail.done ? 'ticked' : detail.skipReason ? 'skipped' : 'unticked'} “${detail.item}”`;
     case 'comment':
       return 'commented';
     case 'answered':
@@ -95,7 +96,7 @@ function deedOf(detail: ActivityDetail, byUserId: string, {nameOf, money}: Wordi
     case 'handedOver':
       return 'handed it over';
     case 'moved':
-      return `moved it from ${detail.from.name} to ${detail.to.name}`;
+      return `moved it from ${detail.from.name} (${detail.from.tag}) to ${detail.to.name} (${detail.to.tag})`;
     case 'duplicateAdded':
       return `marked #${detail.number} as its duplicate`;
     case 'photoRemoved':
@@ -106,34 +107,84 @@ function deedOf(detail: ActivityDetail, byUserId: string, {nameOf, money}: Wordi
 /** A change that waited this long on a device also shows when it arrived. */
 const LATE_MINUTES = 2;
 
-function momentOf(
-  order: Order,
-  first: StatusEvent | Activity,
-  details: ActivityDetail[],
-  wording: Wording,
-): Moment {
+/** Each of these says its step's change of status in better words. */
+const SAY_THE_STATUS: ActivityDetail['kind'][] = ['assignees', 'taken', 'handedOver'];
+
+/** What one action did. */
+interface Step {
+  first: StatusEvent | Activity;
+  details: ActivityDetail[];
+}
+
+function statusDeed(order: Order, {from, to}: StatusEvent): string {
+  const action = actionBetween(from, to);
+  if (action) {
+    return action === 'cancel' && order.duplicateOfId ? 'marked it as a duplicate' : DEEDS[action];
+  }
+  return order.source === 'preventive' ? 'generated this order' : 'raised the request';
+}
+
+function authorOf(order: Order, {first, details}: Step, {nameOf}: Wording): string {
+  const typedName =
+    'to' in first && first.from === null
+      ? order.reporterName
+      : details.find(detail => detail.kind === 'comment')?.reporterName;
+  return isByPlan(order, first)
+    ? 'A preventive plan'
+    : (typedName ?? capitalized(nameOf(first.byUserId)));
+}
+
+function quoteOf(detail: ActivityDetail): string | undefined {
+  switch (detail.kind) {
+    case 'comment':
+      return detail.text;
+    case 'verified':
+      return detail.reason;
+    case 'checklist':
+      return detail.skipReason;
+    default:
+      return undefined;
+  }
+}
+
+function momentOf(order: Order, step: Step, wording: Wording): Moment {
+  const {first, details} = step;
   const event = 'to' in first ? first : undefined;
-  const action = event && actionBetween(event.from, event.to);
   const deeds = details.map(detail => deedOf(detail, first.byUserId, wording));
-  const generated = order.source === 'preventive' && event?.from === null;
-  if (event && !details.some(detail => detail.kind === 'assignees')) {
-    deeds.unshift(
-      action ? DEEDS[action] : generated ? 'generated this order' : 'raised the request',
-    );
+  if (event && !details.some(detail => SAY_THE_STATUS.includes(detail.kind))) {
+    deeds.unshift(statusDeed(order, event));
   }
   const late = minutesBetween(first.at, first.receivedAt) >= LATE_MINUTES;
   return {
     step: first.step,
-    sentence: `${generated ? 'A preventive plan' : wording.nameOf(first.byUserId)} ${listed(deeds)}.`,
-    quote: event?.note ?? details.find(detail => detail.kind === 'comment')?.text,
+    sentence: `${authorOf(order, step, wording)} ${listed(deeds)}.`,
+    quote: event?.note ?? details.map(quoteOf).find(Boolean),
     when: whenText(first.at) + (late ? ` · synced ${whenText(first.receivedAt)}` : ''),
     status: event?.to,
   };
 }
 
+/** What a status rests on, besides the statuses before it. */
+const GROUNDS: Partial<Record<Status, ActivityDetail['kind'][]>> = {
+  in_progress: ['verified'],
+  resolved: ['log', 'part', 'checklist'],
+};
+
+/** A step's time, but never before what it rests on: two clocks may have stamped them. */
+function placeOf({first}: Step, order: Order): number {
+  const events = 'to' in first ? order.events.filter(({step}) => step <= first.step) : [];
+  const grounds = order.activity.filter(({step, detail}) =>
+    events.some(event => step < event.step && GROUNDS[event.to]?.includes(detail.kind)),
+  );
+  return [...events, ...grounds].reduce(
+    (place, {at}) => Math.max(place, Date.parse(at)),
+    Date.parse(first.at),
+  );
+}
+
 /** Everything that happened to an order, newest first. What one action did is one sentence. */
 export function timelineOf(order: Order, wording: Wording): Moment[] {
-  const steps = new Map<number, {first: StatusEvent | Activity; details: ActivityDetail[]}>();
+  const steps = new Map<number, Step>();
   for (const entry of [...order.events, ...order.activity]) {
     const step = steps.get(entry.step) ?? {first: entry, details: []};
     steps.set(entry.step, step);
@@ -142,6 +193,7 @@ export function timelineOf(order: Order, wording: Wording): Moment[] {
     }
   }
   return [...steps.values()]
-    .sort((a, b) => Date.parse(b.first.at) - Date.parse(a.first.at) || b.first.step - a.first.step)
-    .map(({first, details}) => momentOf(order, first, details, wording));
+    .map(step => ({...step, place: placeOf(step, order)}))
+    .sort((a, b) => b.place - a.place || b.first.step - a.first.step)
+    .map(step => momentOf(order, step, wording));
 }

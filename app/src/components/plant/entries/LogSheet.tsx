@@ -14,10 +14,13 @@ interface LogSheetProps {
   initial?: Partial<LogInput>;
   /** Given, the sheet asks whose time it is. */
   workers?: Choice<string>[];
-  onSave(log: LogInput): Promise<unknown>;
+  /** The sheet closes once this is done. */
+  onSave(log: LogInput, changes: Partial<LogInput>): Promise<unknown>;
   /** Given, a time that is too long for one log can be saved as several. */
   onSplit?(logs: LogInput[]): void;
   onClose(): void;
+  /** Takes the place of `onClose` after saving. */
+  onDone?(): void;
   dismiss?: SheetAction;
   children?: ReactNode;
 }
@@ -32,6 +35,7 @@ export function LogSheet({
   workers,
   onSave,
   onSplit,
+  onDone,
   children,
   ...sheet
 }: LogSheetProps): ReactElement {
@@ -47,7 +51,9 @@ export function LogSheet({
       minutes: typedValue(values.minutes),
       technicianId: values.technicianId || undefined,
     }),
-    onSubmit: onSave,
+    onSubmit: (log, {changes}) => onSave(log, changes),
+    onDone: onDone ?? sheet.onClose,
+    failedTitle: 'The time was not saved',
   });
   const typed = typedValue(form.values.minutes) ?? 0;
   const pieces =

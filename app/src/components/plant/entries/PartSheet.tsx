@@ -1,29 +1,21 @@
-import {
-  matchesSearch,
-  type Part,
-  partSearchText,
-  usageCost,
-  type UsageInput,
-  usageInput,
-} from '@mmt/domain';
+import {type Part, usageCost, type UsageInput, usageInput} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
-import {useCatalogue} from '@/data/directoryHooks';
+import {useRecordLookup} from '@/data/copyHooks';
 import {useMoney} from '@/data/sessionHooks';
 import {fieldText, typedValue} from '@/format/numbers';
 import {Column, Row} from '@/components/ui/Flex';
-import {OptionRow} from '@/components/ui/OptionRow';
 import {AppText} from '@/components/ui/AppText';
 import {FormNumber, FormText} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {useForm} from '@/components/plant/useForm';
-
-const SUGGESTIONS = 4;
+import {PartMatches} from './PartMatches';
 
 interface PartSheetProps {
   title: string;
   /** Given, an entry is being corrected, and the catalogue is not offered. */
   initial?: Partial<UsageInput>;
-  onSave(usage: UsageInput): Promise<unknown>;
+  /** The sheet closes once this is done. */
+  onSave(usage: UsageInput, changes: Partial<UsageInput>): Promise<unknown>;
   onClose(): void;
   children?: ReactNode;
 }
@@ -31,7 +23,7 @@ interface PartSheetProps {
 /** One field searches the catalogue and, if nothing there is chosen, is the part's name. */
 export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps): ReactElement {
   const money = useMoney();
-  const {parts} = useCatalogue();
+  const partOf = useRecordLookup('parts');
   const toInput = (values: {
     name: string;
     quantity: string;
@@ -53,13 +45,13 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
     schema: usageInput,
     toInput,
     check: ({unitCost}) => (unitCost.trim() ? {} : {unitCost: 'Enter the cost, or 0.'}),
-    onSubmit: onSave,
+    onSubmit: (usage, {changes}) => onSave(usage, changes),
+    onDone: sheet.onClose,
+    failedTitle: 'The part was not saved',
   });
   const {name, partId} = form.values;
-  const chosen = parts.find(part => part.id === partId);
+  const chosen = partOf(partId);
   const listPrice = chosen && form.values.unitCost === fieldText(chosen.unitCost);
-  const found =
-    initial || chosen ? [] : parts.filter(part => matchesSearch(partSearchText(part), name));
   const {data: valid} = usageInput.safeParse(toInput(form.values));
   const choose = (part: Part): void =>
     form.setMany({partId: part.id, name: part.name, unitCost: fieldText(part.unitCost)});
@@ -81,20 +73,7 @@ export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps)
           form.setMany({name: text, partId: '', ...(listPrice && {unitCost: ''})})
         }
       />
-      {found.length > 0 && (
-        <Column gap="none">
-          {found.slice(0, SUGGESTIONS).map(part => (
-            <OptionRow
-              key={part.id}
-              label={part.name}
-              detail={[part.partNumber, `${money(part.unitCost)} / ${part.unit}`]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => choose(part)}
-            />
-          ))}
-        </Column>
-      )}
+      {!initial && !chosen && <PartMatches search={name} onChoose={choose} />}
       <Row top gap="md">
         <Column fill>
           <FormNumber form={form} name="quantity" label="Quantity" required hint={chosen?.unit} />

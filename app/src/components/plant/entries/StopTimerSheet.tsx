@@ -1,11 +1,10 @@
 import {type Change, type LogInput, timerMinutes} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {useTimer} from '@/data/timerHooks';
+import {type RunningTimer, useTimer} from '@/data/timerHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
-import {useUserSession} from '@/data/sessionHooks';
+import {useSubmitSpent} from '@/data/queueHooks';
 import {newId} from '@/device/ids';
 import {whenText} from '@/format/dates';
-import type {RunningTimer} from '@/redux/draftsSlice';
 import {showToast} from '@/components/ui/toasts';
 import {TwoStepButton} from '@/components/ui/TwoStepButton';
 import {AppText} from '@/components/ui/AppText';
@@ -26,24 +25,19 @@ export function StopTimerSheet({
   onKeepRunning,
   onClose,
 }: StopTimerSheetProps): ReactElement {
-  const {queue} = useUserSession();
+  const submitSpent = useSubmitSpent();
   const {timer: running, clear} = useTimer();
   const {run} = useAsyncAction();
   const [minutes] = useState(() => timerMinutes(timer.startedAt, new Date().toISOString()));
 
-  async function stop(): Promise<void> {
-    await clear();
-    onStopped();
-  }
-
   async function save(logs: LogInput[]): Promise<void> {
     if (running?.startedAt !== timer.startedAt) {
       showToast({tone: 'info', title: 'This timer was already stopped in another tab'});
-      return onStopped();
+      return;
     }
     const changes = logs.map((log): Change => ({type: 'addLog', body: {...log, id: newId()}}));
-    await queue.submitSpent(timer, ...changes);
-    await stop();
+    await submitSpent(timer, ...changes);
+    await clear();
   }
 
   return (
@@ -51,7 +45,8 @@ export function StopTimerSheet({
       title="Save your timer"
       initial={{minutes}}
       onSave={log => save([log])}
-      onSplit={logs => run('The time was not saved', () => save(logs))}
+      onSplit={logs => run('The time was not saved', () => save(logs).then(onStopped))}
+      onDone={onStopped}
       onClose={onClose}
       dismiss={onKeepRunning && {label: 'Keep running', onPress: onKeepRunning}}
     >
@@ -61,7 +56,7 @@ export function StopTimerSheet({
       <TwoStepButton
         label="Discard this timer"
         sureLabel="Yes, discard the time"
-        onSure={() => run('The timer is still running', stop)}
+        onSure={() => run('The timer is still running', () => clear().then(onStopped))}
       />
     </LogSheet>
   );

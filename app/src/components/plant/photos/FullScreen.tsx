@@ -36,7 +36,7 @@ export function FullScreen({title, onClose, controls, children}: FullScreenProps
           </AppText>
         </Row>
         <View style={styles.content}>{children}</View>
-        <Row gap="xxl" style={styles.controls}>
+        <Row wrap gap="xxl" style={styles.controls}>
           {controls}
         </Row>
       </View>

@@ -5,41 +5,36 @@ import {FieldFrame} from '@/components/ui/FieldFrame';
 import {AppIcon} from '@/components/ui/AppIcon';
 import {X} from '@/components/ui/icons';
 import {Touchable} from '@/components/ui/Touchable';
+import type {Form} from '@/components/plant/useForm';
+import {useSparePhoto} from '@/data/draftHooks';
 import {PhotoSources} from './PhotoSources';
 import {KeptPicture, ThumbFrame} from './PhotoThumb';
 
 interface PhotoFieldProps {
+  form: Form<{photoIds: string[]}>;
   label: string;
-  ids: string[];
   most: number;
-  error?: string;
-  onChange(ids: string[]): void;
   onBusy(busy: boolean): void;
-  /** Lets the owner of the file delete it. */
-  onRemoved?(id: string): void;
 }
 
 export const STILL_PREPARING = 'A photo is still being prepared. Try again in a moment.';
 
-export function PhotoField({
-  label,
-  ids,
-  most,
-  error,
-  onChange,
-  onBusy,
-  onRemoved,
-}: PhotoFieldProps): ReactElement {
+export function PhotoField({form, label, most, onBusy}: PhotoFieldProps): ReactElement {
+  const sparePhoto = useSparePhoto();
+  const ids = form.values.photoIds;
   const remove = (id: string): void => {
-    onChange(ids.filter(other => other !== id));
-    onRemoved?.(id);
+    form.set(
+      'photoIds',
+      ids.filter(other => other !== id),
+    );
+    sparePhoto(id);
   };
   return (
-    <FieldFrame label={`${label} (${ids.length} of ${most})`} error={error}>
+    <FieldFrame label={`${label} (${ids.length} of ${most})`} error={form.errors.photoIds}>
       <PhotoSources
         room={most - ids.length}
         onBusy={onBusy}
-        onKept={kept => onChange([...ids, ...kept])}
+        onKept={kept => form.setMany(({photoIds}) => ({photoIds: [...photoIds, ...kept]}))}
       >
         {ids.map((id, index) => (
           <View key={id}>

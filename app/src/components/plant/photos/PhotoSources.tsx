@@ -1,8 +1,8 @@
 import {LIMITS} from '@mmt/domain';
 import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useState} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef, useState} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {failureText} from '@/api/ApiClient';
+import {failureText} from '@/data/failures';
 import {openCameraSettings, takeWithSystemCamera} from '@/device/CameraView';
 import {pickFromGallery, useDroppedPhotos} from '@/device/gallery';
 import {newId} from '@/device/ids';
@@ -27,6 +27,11 @@ const TROUBLES: Record<CameraTrouble | 'gallery', string> = {
   insecure: 'A browser shows a live camera only over HTTPS.',
   gallery: 'The gallery is not allowed for this app.',
 };
+
+const TOO_MANY = `At most ${LIMITS.photosPerKind} photos can be added.`;
+
+/** Over plain HTTP a browser has no live camera, but it can open the phone's camera app. */
+const LIVE_CAMERA = (globalThis as {isSecureContext?: boolean}).isSecureContext !== false;
 
 interface PhotoSourcesProps {
   /** How many more photos fit. */
@@ -64,7 +69,11 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
   const [busy, setBusy] = useState(false);
   const [trouble, setTrouble] = useState<keyof typeof TROUBLES>();
   const [problem, setProblem] = useState<string>();
+  const [tooMany, setTooMany] = useState(false);
   useLeaveWhenDone(busy);
+  // A photo can be removed while others are being prepared, which makes room for one more.
+  const roomNow = useRef(room);
+  useEffect(() => void (roomNow.current = room), [room]);
 
   function markBusy(now: boolean): void {
     setBusy(now);
@@ -82,11 +91,13 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
     if (sources === 'denied') {
       return;
     }
+    setProblem(undefined);
+    setTooMany(false);
     markBusy(true);
     const ids: string[] = [];
     for (const source of sources) {
-      if (ids.length >= room) {
-        problems.add(`At most ${LIMITS.photosPerKind} photos can be added.`);
+      if (ids.length >= roomNow.current) {
+        setTooMany(true);
         break;
       }
       const id = newId();
@@ -99,6 +110,7 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
     markBusy(false);
   }
 
+  const camera = (): unknown => (LIVE_CAMERA ? setCapturing(true) : take(takeWithSystemCamera()));
   const gallery = (): Promise<void> => take(pickFromGallery(room));
   useDroppedPhotos(sources => take(Promise.resolve(sources)), useIsFocused() && !busy);
 
@@ -115,28 +127,17 @@ export function PhotoSources({room, onKept, onBusy, children}: PhotoSourcesProps
         )}
         {room > 0 && (
           <>
-            <SourceTile label="Camera" icon={Camera} onPress={() => setCapturing(!busy)} />
+            <SourceTile label="Camera" icon={Camera} onPress={() => busy || camera()} />
             <SourceTile label="Gallery" icon={Image} onPress={() => busy || gallery()} />
           </>
         )}
       </Row>
-      <FieldNote error={problem} />
+      <FieldNote error={[problem, tooMany && room <= 0 && TOO_MANY].filter(Boolean).join(' ')} />
       {trouble && (
         <Banner tone="amber" title={TROUBLES[trouble]}>
           <Row wrap>
-            {trouble === 'insecure' && (
-              <Button
-                look="white"
-                label="Use the camera app"
-                onPress={() => take(takeWithSystemCamera())}
-              />
-            )}
             {trouble === 'gallery' ? (
-              <Button
-                look="white"
-                label="Take a photo instead"
-                onPress={() => setCapturing(true)}
-              />
+              <Button look="white" label="Take a photo instead" onPress={camera} />
             ) : (
               <Button look="white" label="Choose a photo instead" onPress={gallery} />
             )}

@@ -1,9 +1,9 @@
 import type {Attachment} from '@mmt/domain';
 import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
-import {photoUrl} from '@/api/orders/photoUrl';
-import {useOnline, useUserSession} from '@/data/sessionHooks';
-import {useKeptPhoto, useRemotePhoto} from '@/device/photoFiles';
+import {useStoredPhoto} from '@/data/photoHooks';
+import {useOnline} from '@/data/sessionHooks';
+import {useKeptPhoto} from '@/device/photoFiles';
 import {colors, radii} from '@/theme/tokens';
 import {AppIcon} from '@/components/ui/AppIcon';
 import {Image as ImageGlyph, WifiOff} from '@/components/ui/icons';
@@ -64,10 +64,8 @@ export function KeptPicture({id, ...picture}: PictureProps & {id: string}): Reac
 export function StoredPicture({
   photo,
   ...picture
-}: PictureProps & {photo: Attachment}): ReactElement {
-  const {address, token = ''} = useUserSession().client;
-  const url = photoUrl(address, photo, Boolean(picture.whole));
-  return <Picture key={url} {...picture} source={useRemotePhoto(url, token)} />;
+}: PictureProps & {photo: Pick<Attachment, 'id' | 'workOrderId'>}): ReactElement {
+  return <Picture key={photo.id} {...picture} source={useStoredPhoto(photo, picture.whole)} />;
 }
 
 export function ThumbFrame({children}: {children: ReactNode}): ReactElement {

@@ -1,35 +1,29 @@
-import {type Action, LIFECYCLE, stands} from '@mmt/domain';
+import {isFinal, requestBar, stands} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '@/components/ui/Buttons';
-import {Row, useWide} from '@/components/ui/Flex';
 import {AppText} from '@/components/ui/AppText';
+import {Button, type ButtonLook} from '@/components/ui/Buttons';
+import {Row} from '@/components/ui/Flex';
+import {CornerDownRight} from '@/components/ui/icons';
+import {useAsset} from '@/data/assetHooks';
+import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
-import type {ShownOrder} from '@/sync/replay';
-import type {Offer, OrderActions} from '@/screens/orders/useOrderActions';
+import {type Offer, offerLabel} from '@/screens/orders/offers';
+import type {OrderActions} from '@/screens/orders/useOrderActions';
+
+interface ActionsProps {
+  order: ShownOrder;
+  actions: OrderActions;
+}
 
 const ANSWERS: Partial<Record<Offer, string>> = {close: 'Yes, close', reopen: 'No, reopen'};
 
-const LABELS: Partial<Record<Offer, string>> = {reassign: 'Reassign', cancel: 'Cancel order'};
-
-const isForward = (offer: Offer): boolean => offer !== 'reassign' && LIFECYCLE[offer].forward;
-
-const placeOf = (offer: Offer): number => (offer === 'cancel' ? -1 : Number(isForward(offer)));
-
 /** The one next thing for this person, large and last, with the other actions beside it. */
-export function ActionBar({
-  order,
-  actions,
-}: {
-  order: ShownOrder;
-  actions: OrderActions;
-}): ReactElement {
-  const me = useMe();
-  const wide = useWide();
-  const asked = order.status === 'resolved' && stands(order, me, 'requester');
-  const offers = [...actions.offered].sort((a, b) => placeOf(a) - placeOf(b));
-  const labelOf = (offer: Offer): string =>
-    (asked && ANSWERS[offer]) || LABELS[offer] || LIFECYCLE[offer as Action].label;
+export function ActionBar({order, actions, wide}: ActionsProps & {wide: boolean}): ReactElement {
+  const asked = stands(order, useMe(), 'requester') && order.status === 'resolved';
+  const nextLook: ButtonLook = actions.next === 'close' ? 'success' : 'primary';
+  const [nextStyle, otherStyle] = wide ? [styles.wideNext] : [styles.next, styles.other];
   return (
     <Row wrap style={styles.bar}>
       {asked && (
@@ -37,23 +31,50 @@ export function ActionBar({
           Is it fixed?
         </AppText>
       )}
-      {offers.map(offer => (
+      {actions.pinned.map(offer => (
         <Button
           // As one button from step to step, it keeps the keyboard's focus.
-          key={isForward(offer) ? 'next' : offer}
+          key={offer === actions.next ? 'next' : offer}
           large
-          label={labelOf(offer)}
-          look={isForward(offer) ? (offer === 'close' ? 'success' : 'primary') : 'grey'}
+          label={(asked && ANSWERS[offer]) || offerLabel(offer)}
+          look={offer === actions.next ? nextLook : 'grey'}
           onPress={() => actions.begin(offer)}
-          style={
-            wide
-              ? isForward(offer) && styles.wideNext
-              : isForward(offer)
-                ? styles.next
-                : styles.other
-          }
+          style={offer === actions.next ? nextStyle : otherStyle}
         />
       ))}
+    </Row>
+  );
+}
+
+/** What is rarely wanted. A finished order takes no action, so it only links to a new request. */
+export function OtherActions({order, actions}: ActionsProps): ReactElement | null {
+  const navigation = useNavigation();
+  const {asset} = useAsset(order.assetId);
+  const goesOn = !['resolved', 'closed', 'cancelled'].includes(
+    order.duplicateOf?.stage ?? 'closed',
+  );
+  const follows = isFinal(order.status) && !goesOn && asset && !requestBar(asset);
+  return actions.rest.length === 0 && !follows ? null : (
+    <Row wrap>
+      {actions.rest.map(offer => (
+        <Button
+          key={offer}
+          look={offer === 'cancel' ? 'caution' : 'tinted'}
+          label={offer === 'cancel' ? 'Cancel this request' : offerLabel(offer)}
+          onPress={() => actions.begin(offer)}
+        />
+      ))}
+      {follows && (
+        <Button
+          role="link"
+          look="white"
+          icon={CornerDownRight}
+          label="Follow up"
+          onPress={() =>
+            navigation.navigate('NewRequest', {assetId: order.assetId, followsId: order.id})
+          }
+        />
+      )}
     </Row>
   );
 }

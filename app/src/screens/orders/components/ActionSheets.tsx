@@ -2,24 +2,41 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoteSheet} from '@/components/plant/entries/NoteSheet';
 import {StopTimerSheet} from '@/components/plant/entries/StopTimerSheet';
+import {SkippedPills} from '@/components/plant/SkippedPills';
+import {useRunningAgainNote} from '@/components/plant/useRunningAgainNote';
+import {Banner} from '@/components/ui/Banner';
 import {ConfirmSheet} from '@/components/ui/Sheet';
 import {orderName} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
 import type {OrderActions} from '@/screens/orders/useOrderActions';
+import {UnsentCommentSheet} from './CommentBox';
+import {PauseSheet} from './PauseSheet';
 import {TotalsTable} from './TotalsSection';
 
-const HOLD_REASONS = ['Waiting for parts', 'Shift handover', 'Waiting for access'];
-
-/** What an action asks before it is done. A sheet stays open if the order changes under it. */
-export function ActionSheets({
-  order,
-  actions,
-}: {
+interface ActionSheetProps {
   order: ShownOrder;
   actions: OrderActions;
-}): ReactElement | null {
+}
+
+function CancelSheet({order, actions: {attempt, dismiss}}: ActionSheetProps): ReactElement {
+  const runningAgain = useRunningAgainNote([order]);
+  return (
+    <ConfirmSheet
+      title="Cancel this order?"
+      message="Cancelling is final. If the problem comes back, it takes a new request."
+      onClose={dismiss}
+      dismiss={{label: 'Keep it', onPress: dismiss}}
+      confirm={{label: 'Cancel order', look: 'danger', onPress: () => attempt('cancel')}}
+    >
+      {runningAgain && <Banner tone="amber" title={runningAgain} />}
+    </ConfirmSheet>
+  );
+}
+
+/** What an action asks before it is done. A sheet stays open if the order changes under it. */
+export function ActionSheets({order, actions}: ActionSheetProps): ReactElement | null {
   const navigation = useNavigation();
-  const {asking, perform, attempt, proceed, dismiss} = actions;
+  const {asking, scanNeeded, perform, attempt, proceed, dismiss} = actions;
   if (asking?.timer) {
     const goOn = (): void => proceed(asking.action);
     return (
@@ -27,7 +44,16 @@ export function ActionSheets({
         timer={asking.timer}
         onStopped={goOn}
         // Once the order is resolved, a timer that ran on could not be saved.
-        onKeepRunning={asking.action === 'hold' ? goOn : undefined}
+        onKeepRunning={asking.action === 'resolve' ? undefined : goOn}
+        onClose={dismiss}
+      />
+    );
+  }
+  if (asking?.comment) {
+    return (
+      <UnsentCommentSheet
+        orderId={order.id}
+        onSettled={() => proceed(asking.action)}
         onClose={dismiss}
       />
     );
@@ -36,10 +62,12 @@ export function ActionSheets({
     case 'start':
       return (
         <ConfirmSheet
-          title="Verify the machine first?"
+          title={scanNeeded ? 'Work starts with a scan' : 'Verify the machine first?'}
           message={`Scan its tag to be sure that you are at\n${order.asset.name} (${order.asset.tag}).`}
           onClose={dismiss}
-          dismiss={{label: 'Skip and start', onPress: () => attempt('start')}}
+          dismiss={
+            scanNeeded ? undefined : {label: 'Skip and start', onPress: () => attempt('start')}
+          }
           confirm={{
             label: 'Scan the tag',
             onPress() {
@@ -47,19 +75,13 @@ export function ActionSheets({
               navigation.navigate('Scan', {use: 'verify', orderId: order.id, then: 'start'});
             },
           }}
-        />
+        >
+          {scanNeeded && <Banner tone="blue" title={scanNeeded} />}
+        </ConfirmSheet>
       );
     case 'hold':
-      return (
-        <NoteSheet
-          title="Why is it on hold?"
-          label="Reason"
-          submitLabel="Put on hold"
-          quickNotes={HOLD_REASONS}
-          onSave={note => perform('hold', note)}
-          onClose={dismiss}
-        />
-      );
+    case 'handover':
+      return <PauseSheet action={asking.action} actions={actions} />;
     case 'reopen':
       return (
         <NoteSheet
@@ -83,19 +105,12 @@ export function ActionSheets({
             onPress: () => attempt('close'),
           }}
         >
+          <SkippedPills order={order} />
           <TotalsTable order={order} />
         </ConfirmSheet>
       );
     case 'cancel':
-      return (
-        <ConfirmSheet
-          title="Cancel this order?"
-          message="Cancelling is final. If the problem comes back, it takes a new request."
-          onClose={dismiss}
-          dismiss={{label: 'Keep it', onPress: dismiss}}
-          confirm={{label: 'Cancel order', look: 'danger', onPress: () => attempt('cancel')}}
-        />
-      );
+      return <CancelSheet order={order} actions={actions} />;
     default:
       return null;
   }

@@ -10,7 +10,8 @@ import {colors} from '@/theme/tokens';
 interface EntryRowProps {
   title: string;
   detail: string;
-  cost: string;
+  /** Left out for someone who may not see costs. */
+  cost?: string;
   /** Given while this person may change it. */
   onEdit?(): void;
   children?: ReactNode;
@@ -27,7 +28,7 @@ export function EntryRow({title, detail, cost, onEdit, children}: EntryRowProps)
         </AppText>
         {children}
       </Column>
-      <AppText kind="strong">{cost}</AppText>
+      {cost ? <AppText kind="strong">{cost}</AppText> : null}
       {onEdit && (
         <IconButton
           bare

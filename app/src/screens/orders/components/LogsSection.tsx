@@ -12,26 +12,30 @@ import {Button} from '@/components/ui/Buttons';
 import {Plus} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
 import {AppText} from '@/components/ui/AppText';
-import {useNameOf} from '@/data/directoryHooks';
-import {useMe, useMoney, useUserSession} from '@/data/sessionHooks';
+import {useSubmit, useSubmitSpent} from '@/data/queueHooks';
+import {useMe, useMoney} from '@/data/sessionHooks';
 import {newId} from '@/device/ids';
 import {whenText} from '@/format/dates';
 import {subjectOf} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
+import {useOrderNames} from '@/screens/orders/useOrderNames';
 import {DeleteEntry, EntryRow} from './EntryRow';
 import {TimerControl} from './TimerControl';
 import {ZeroRate} from './ZeroRate';
 
 export function LogsSection({order}: {order: ShownOrder}): ReactElement {
-  const {queue} = useUserSession();
+  const submit = useSubmit();
+  const submitSpent = useSubmitSpent();
   const me = useMe();
-  const nameOf = useNameOf();
+  const nameOf = useOrderNames(order);
   const money = useMoney();
   const [editing, setEditing] = useState<WorkLog | 'new'>();
   const close = (): void => setEditing(undefined);
-  const save = (change: Change): Promise<void> => queue.submit(order.id, change).then(close);
-  const add = (change: Change): Promise<void> =>
-    queue.submitSpent({orderId: order.id, subject: subjectOf(order)}, change).then(close);
+  async function save(change: Change): Promise<void> {
+    if (Object.keys(change.body).length > 0) {
+      await submitSpent({orderId: order.id, subject: subjectOf(order)}, change);
+    }
+  }
   const manager = me.role === 'manager';
   const workers = loggableFor(order, me).map(id => ({
     value: id,
@@ -53,8 +57,11 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
         <EntryRow
           key={log.id}
           title={`${durationText(log.minutes)} · ${nameOf(log.technicianId)}`}
-          detail={`${whenText(log.loggedAt)} · ${money(log.rateSnapshot)} an hour`}
-          cost={money(logCost(log))}
+          detail={
+            whenText(log.loggedAt) +
+            (log.rateSnapshot === null ? '' : ` · ${money(log.rateSnapshot)} an hour`)
+          }
+          cost={log.rateSnapshot === null ? undefined : money(logCost(log))}
           onEdit={mayEditEntry(order, me, log.technicianId) ? () => setEditing(log) : undefined}
         >
           {log.note ? <AppText kind="small">{log.note}</AppText> : null}
@@ -70,7 +77,7 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
         <LogSheet
           title="Log time"
           workers={workers.length > 1 ? workers : undefined}
-          onSave={log => add({type: 'addLog', body: {...log, id: newId()}})}
+          onSave={log => save({type: 'addLog', body: {...log, id: newId()}})}
           onClose={close}
         />
       )}
@@ -78,14 +85,14 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
         <LogSheet
           title="Edit time"
           initial={editing}
-          onSave={({minutes, note}) =>
-            save({type: 'editLog', entryId: editing.id, body: {minutes, note}})
-          }
+          onSave={(_, body) => save({type: 'editLog', entryId: editing.id, body})}
           onClose={close}
         >
           <DeleteEntry
             what="log"
-            onDelete={() => save({type: 'deleteLog', entryId: editing.id, body: {}})}
+            onDelete={() =>
+              submit(order.id, {type: 'deleteLog', entryId: editing.id, body: {}}).then(close)
+            }
           />
         </LogSheet>
       )}

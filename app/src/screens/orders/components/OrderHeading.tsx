@@ -7,7 +7,7 @@ import {Pill} from '@/components/ui/Pill';
 import {AppText} from '@/components/ui/AppText';
 import {useNow} from '@/data/useNow';
 import {orderName} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
 import {ProgressTrack} from './ProgressTrack';
 
 export function OrderHeading({order}: {order: ShownOrder}): ReactElement {
@@ -26,6 +26,7 @@ export function OrderHeading({order}: {order: ShownOrder}): ReactElement {
           <OrderStatusBadge status={order.status} />
           <PriorityBadge priority={order.priority} />
           {order.machineDown && isActive(order.status) && <Pill label="Machine down" tone="red" />}
+          {order.duplicateOf && <Pill label="Duplicate" tone="blue" />}
           {overdue && <Pill label="Overdue" tone="red" icon={Clock} />}
           {order.source === 'preventive' && (
             <Pill label="Preventive" tone="blue" icon={CalendarClock} />

@@ -1,17 +1,21 @@
-import {canTakeWork, isActive, type NotificationKind, UNNUMBERED} from '@mmt/domain';
+import {canTakeWork, isActive, type NotificationKind, stands, UNNUMBERED} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {Receipt} from '@/components/plant/Receipt';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
-import {CloudOff, MessageSquare, Users} from '@/components/ui/icons';
-import {useUsers, useNameOf} from '@/data/directoryHooks';
-import {useQueued} from '@/data/queueHooks';
+import {MessageSquare, Phone, Users} from '@/components/ui/icons';
+import {useUsers} from '@/data/directoryHooks';
+import {useHasDraft} from '@/data/draftHooks';
+import {useMe, useOnline} from '@/data/sessionHooks';
 import {useDebouncedValue} from '@/data/useDebouncedValue';
-import {useOnline, useStoreSelector} from '@/data/sessionHooks';
+import {whenText} from '@/format/dates';
 import {listed} from '@/format/words';
-import {changeTitle} from '@/sync/changeWords';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
 import {useOrderNotifications} from '@/screens/inbox/useOrderNotifications';
+import {useOrderNames} from '@/screens/orders/useOrderNames';
+import {NotSentBanner} from './NotSentBanner';
+import {OrderLink} from './OrderLink';
 import {StatusNews} from './StatusNews';
 
 /** Notifications whose words would otherwise be far down the page, or not on it. */
@@ -25,46 +29,38 @@ const MOST_MESSAGES = 2;
 /** On a good connection a request has its number before this, and the notice never flashes up. */
 const UNSENT_AFTER_MS = 1000;
 
-function Unsent({machineDown}: {machineDown: boolean}): ReactElement {
-  return (
-    <Banner
-      tone="amber"
-      icon={CloudOff}
-      title={machineDown ? 'Maintenance has not been told yet' : 'Saved on this device'}
-      message={`It is sent as soon as there is a connection.${machineDown ? ' If it can’t wait, call them now.' : ''}`}
-    />
-  );
-}
-
 /** What stays pinned at the top of an order. */
 export function OrderNews({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const waited = useDebouncedValue(true, UNSENT_AFTER_MS, false);
-  const refused = useQueued(order.id).filter(
-    entry => entry.state === 'refused' && !entry.blockedBy,
-  );
+  const me = useMe();
   const gone = useUsers().members.filter(
     member => order.assigneeIds.includes(member.id) && !canTakeWork(member),
   );
-  const begun = useStoreSelector(state => Boolean(state.drafts[`resolve:${order.id}`]));
-  const nameOf = useNameOf();
+  const begun = useHasDraft('resolve', order.id);
+  const nameOf = useOrderNames(order);
   const messages = useOrderNotifications(order.id).filter(({kind}) => kind in MESSAGE_NAMES);
-  const latest = refused.at(-1);
+  const sending = order.number === UNNUMBERED && online && !waited;
+  const awaited = stands(order, me, 'requester') && !stands(order, me, 'assignee');
+  // Anyone else needs to know only that someone is coming, or that this order lives on in another.
+  const informs =
+    awaited || order.duplicateOf || (order.answeredAt && order.status !== 'in_progress');
   return (
     <>
-      {order.number === UNNUMBERED && (waited || !online) && (
-        <Unsent machineDown={order.machineDown} />
-      )}
-      {latest && (
+      {informs && !sending && <Receipt order={order} />}
+      {!awaited && order.calledAt && (
         <Banner
-          tone="red"
-          title={`Not sent: ${listed(refused.map(entry => changeTitle(entry.change)))}`}
-          message={latest.reason}
-        >
-          <Button look="white" label="Review" onPress={() => navigation.navigate('Sync')} />
-        </Banner>
+          tone="amber"
+          icon={Phone}
+          title="No one has answered this call"
+          message={`Waiting since ${whenText(order.calledAt)}.`}
+        />
       )}
+      {order.duplicateOfId && me.role !== 'requester' && (
+        <OrderLink id={order.duplicateOfId} relation="Duplicate of" />
+      )}
+      <NotSentBanner orderId={order.id} />
       {begun && !isActive(order.status) && (
         <Banner tone="amber" title="You began a resolution that was not sent">
           <Button

@@ -5,22 +5,26 @@ import {Button} from '@/components/ui/Buttons';
 import {Plus} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
 import {AppText} from '@/components/ui/AppText';
-import {useMe, useMoney, useUserSession} from '@/data/sessionHooks';
+import {useSubmit, useSubmitSpent} from '@/data/queueHooks';
+import {useMe, useMoney} from '@/data/sessionHooks';
 import {newId} from '@/device/ids';
 import {figureText} from '@/format/numbers';
 import {subjectOf} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
 import {DeleteEntry, EntryRow} from './EntryRow';
 
 export function PartsSection({order}: {order: ShownOrder}): ReactElement {
-  const {queue} = useUserSession();
+  const submit = useSubmit();
+  const submitSpent = useSubmitSpent();
   const me = useMe();
   const money = useMoney();
   const [editing, setEditing] = useState<PartUsage | 'new'>();
   const close = (): void => setEditing(undefined);
-  const save = (change: Change): Promise<void> => queue.submit(order.id, change).then(close);
-  const add = (change: Change): Promise<void> =>
-    queue.submitSpent({orderId: order.id, subject: subjectOf(order)}, change).then(close);
+  async function save(change: Change): Promise<void> {
+    if (Object.keys(change.body).length > 0) {
+      await submitSpent({orderId: order.id, subject: subjectOf(order)}, change);
+    }
+  }
 
   return (
     <Section
@@ -36,10 +40,14 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
         <EntryRow
           key={used.id}
           title={used.nameSnapshot}
-          detail={[figureText(used.quantity), used.unitSnapshot, '×', money(used.unitCostSnapshot)]
+          detail={[
+            figureText(used.quantity),
+            used.unitSnapshot,
+            used.unitCostSnapshot === null ? 'used' : `× ${money(used.unitCostSnapshot)}`,
+          ]
             .filter(Boolean)
             .join(' ')}
-          cost={money(usageCost(used))}
+          cost={used.unitCostSnapshot === null ? undefined : money(usageCost(used))}
           onEdit={mayEditEntry(order, me, used.addedById) ? () => setEditing(used) : undefined}
         />
       ))}
@@ -51,7 +59,7 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
       {editing === 'new' && (
         <PartSheet
           title="Add part"
-          onSave={usage => add({type: 'addPart', body: {...usage, id: newId()}})}
+          onSave={usage => save({type: 'addPart', body: {...usage, id: newId()}})}
           onClose={close}
         />
       )}
@@ -63,14 +71,14 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
             quantity: editing.quantity,
             unitCost: editing.unitCostSnapshot ?? 0,
           }}
-          onSave={({name, quantity, unitCost}) =>
-            save({type: 'editPart', entryId: editing.id, body: {name, quantity, unitCost}})
-          }
+          onSave={(_, body) => save({type: 'editPart', entryId: editing.id, body})}
           onClose={close}
         >
           <DeleteEntry
             what="part"
-            onDelete={() => save({type: 'deletePart', entryId: editing.id, body: {}})}
+            onDelete={() =>
+              submit(order.id, {type: 'deletePart', entryId: editing.id, body: {}}).then(close)
+            }
           />
         </PartSheet>
       )}

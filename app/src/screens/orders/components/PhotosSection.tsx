@@ -1,13 +1,12 @@
 import {
   type Attachment,
-  isActive,
+  isFinal,
   PHOTO_KINDS,
   type PhotoKind,
   photoRoom,
   suppliesPhotos,
 } from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {FullScreen} from '@/components/plant/photos/FullScreen';
 import {PhotoSources} from '@/components/plant/photos/PhotoSources';
 import {
   KeptPicture,
@@ -15,17 +14,26 @@ import {
   StoredPicture,
   ThumbFrame,
 } from '@/components/plant/photos/PhotoThumb';
-import {Button, IconButton} from '@/components/ui/Buttons';
-import {Column, Row} from '@/components/ui/Flex';
-import {Camera, ChevronLeft, ChevronRight} from '@/components/ui/icons';
-import {Section} from '@/components/ui/Section';
-import {Touchable} from '@/components/ui/Touchable';
+import {PhotoViewer} from '@/components/plant/photos/PhotoViewer';
 import {AppText} from '@/components/ui/AppText';
-import {useQueued} from '@/data/queueHooks';
-import {useMe, useStoreSelector, useUserSession} from '@/data/sessionHooks';
-import {PhotoPager} from '@/device/PhotoPager';
-import type {QueueEntry} from '@/redux/queueSlice';
-import type {ShownOrder} from '@/sync/replay';
+import {Button} from '@/components/ui/Buttons';
+import {Column, Row} from '@/components/ui/Flex';
+import {Camera} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {Segments} from '@/components/ui/Toggles';
+import {Touchable} from '@/components/ui/Touchable';
+import {TwoStepButton} from '@/components/ui/TwoStepButton';
+import type {ShownOrder} from '@/data/orderHooks';
+import {
+  type QueueEntry,
+  useQueued,
+  useRemedies,
+  useSubmit,
+  useUploadShare,
+} from '@/data/queueHooks';
+import {useMe} from '@/data/sessionHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {choicesOf} from '@/format/words';
 import {colors} from '@/theme/tokens';
 
 const KIND_NAMES: Record<PhotoKind, string> = {issue: 'The problem', after: 'After the work'};
@@ -49,8 +57,8 @@ function OrderPicture({photo, label, entry, whole}: Shown & {whole?: boolean}): 
 }
 
 function UploadState({photo, entry}: Shown): ReactElement | null {
-  const {queue} = useUserSession();
-  const share = useStoreSelector(state => state.connection.uploads[photo.id]);
+  const {retry} = useRemedies();
+  const share = useUploadShare(photo.id);
   if (photo.uploadState === 'uploaded') {
     return null;
   }
@@ -62,17 +70,46 @@ function UploadState({photo, entry}: Shown): ReactElement | null {
         {stuck ? 'Failed' : entry ? going : 'On its way'}
       </AppText>
       {entry?.state === 'failed' && (
-        <Button look="link" label="Retry" onPress={() => queue.retry(entry)} />
+        <Button look="link" label="Retry" onPress={() => retry(entry)} />
       )}
     </>
   );
 }
 
+/** Whoever may add both kinds chooses. Once work has begun, it is most likely a photo of that. */
+function AddPhotos({order, kinds}: {order: ShownOrder; kinds: PhotoKind[]}): ReactElement {
+  const submit = useSubmit();
+  const [kind, setKind] = useState(
+    kinds.filter(each => photoRoom(order, each) > 0).at(-1) ?? 'issue',
+  );
+  return (
+    <>
+      {kinds.length > 1 && (
+        <Segments<PhotoKind>
+          label="It shows"
+          value={kind}
+          choices={choicesOf(kinds, each => KIND_NAMES[each])}
+          onChange={setKind}
+        />
+      )}
+      <PhotoSources
+        room={photoRoom(order, kind)}
+        onKept={ids =>
+          submit(order.id, ...ids.map(id => ({type: 'photo' as const, body: {id, kind}})))
+        }
+      />
+    </>
+  );
+}
+
 export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null {
-  const {queue} = useUserSession();
+  const submit = useSubmit();
+  const {discard} = useRemedies();
+  const {run} = useAsyncAction();
   const me = useMe();
   const entries = useQueued(order.id);
-  const [viewing, setViewing] = useState<number>();
+  // By id, so that Remove never meets another photo than the one that was in view.
+  const [viewedId, setViewedId] = useState<string>();
   const [adding, setAdding] = useState(false);
   const all = PHOTO_KINDS.flatMap(kind =>
     order.attachments.filter(photo => photo.kind === kind && photo.uploadState !== 'failed'),
@@ -81,24 +118,29 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
     label: `Photo ${index + 1}`,
     entry: entries.find(({change}) => change.type === 'photo' && change.body.id === photo.id),
   }));
-  const addable = PHOTO_KINDS.find(
-    kind =>
-      isActive(order.status) &&
-      suppliesPhotos(order, me, kind) &&
-      (kind === 'issue' || order.startedAt),
+  const open = !isFinal(order.status);
+  const kinds = PHOTO_KINDS.filter(
+    kind => open && suppliesPhotos(order, me, kind) && (kind === 'issue' || order.startedAt),
   );
-  const room = addable ? photoRoom(order, addable) : 0;
-  if (all.length === 0 && room === 0) {
+  const hasRoom = kinds.some(kind => photoRoom(order, kind) > 0);
+  if (all.length === 0 && !hasRoom) {
     return null;
   }
-  const turn = (by: number): void => setViewing(((viewing ?? 0) + by + all.length) % all.length);
+  const viewed = all.find(({photo}) => photo.id === viewedId);
+  const setViewing = (index = -1): void => setViewedId(all[index]?.photo.id);
+  const remove = ({photo, entry}: Shown): Promise<void> =>
+    run('The photo was not removed', () =>
+      entry
+        ? discard(entry)
+        : submit(order.id, {type: 'abandonPhoto', entryId: photo.id, body: {}}),
+    );
 
   return (
     <Section
       ruled
       title="Photos"
       action={
-        room > 0 &&
+        hasRoom &&
         !adding && (
           <Button look="link" label="Add photo" icon={Camera} onPress={() => setAdding(true)} />
         )
@@ -129,49 +171,25 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
           </Row>
         </Column>
       ))}
-      {adding && addable && (
-        <PhotoSources
-          room={room}
-          onKept={ids =>
-            queue.submit(
-              order.id,
-              ...ids.map(id => ({type: 'photo' as const, body: {id, kind: addable}})),
+      {adding && kinds.length > 0 && <AddPhotos order={order} kinds={kinds} />}
+      {viewed && (
+        <PhotoViewer
+          count={all.length}
+          index={all.indexOf(viewed)}
+          onIndex={setViewing}
+          renderPhoto={index => all[index] && <OrderPicture {...all[index]} whole />}
+          action={
+            open &&
+            (viewed.photo.addedById === me.id || me.role === 'manager') && (
+              <TwoStepButton
+                key={viewedId}
+                label="Remove photo"
+                sureLabel="Yes, remove it"
+                onSure={() => remove(viewed)}
+              />
             )
           }
         />
-      )}
-      {viewing !== undefined && (
-        <FullScreen
-          title={`Photo ${viewing + 1} of ${all.length}`}
-          onClose={() => setViewing(undefined)}
-          controls={
-            all.length > 1 && (
-              <>
-                <IconButton
-                  bare
-                  label="Previous photo"
-                  icon={ChevronLeft}
-                  color={colors.white}
-                  onPress={() => turn(-1)}
-                />
-                <IconButton
-                  bare
-                  label="Next photo"
-                  icon={ChevronRight}
-                  color={colors.white}
-                  onPress={() => turn(1)}
-                />
-              </>
-            )
-          }
-        >
-          <PhotoPager
-            count={all.length}
-            index={viewing}
-            onIndex={setViewing}
-            renderPhoto={index => all[index] && <OrderPicture {...all[index]} whole />}
-          />
-        </FullScreen>
       )}
     </Section>
   );

@@ -1,33 +1,42 @@
-import {UNNUMBERED} from '@mmt/domain';
 import type {ComponentProps, ReactElement} from 'react';
 import {Banner} from '@/components/ui/Banner';
-import {CircleCheck, CirclePause, RotateCcw, X} from '@/components/ui/icons';
-import {useNameOf} from '@/data/directoryHooks';
-import {useMe} from '@/data/sessionHooks';
+import {ArrowRightLeft, CircleCheck, CirclePause, RotateCcw, X} from '@/components/ui/icons';
+import type {ShownOrder} from '@/data/orderHooks';
 import {whenText} from '@/format/dates';
-import type {ShownOrder} from '@/sync/replay';
+import {type NameOf, useOrderNames} from '@/screens/orders/useOrderNames';
 
-type News = ComponentProps<typeof Banner>;
+type News = ComponentProps<typeof Banner> | false | undefined;
 
-function newsOf(
-  order: ShownOrder,
-  readerId: string,
-  nameOf: (id: string) => string,
-): News | false | undefined {
+/** A handover of an order that was already on hold leaves that hold's reason, and adds its own. */
+function holdNews(order: ShownOrder, nameOf: NameOf): News[] {
+  const hold = order.events.at(-1);
+  const handover = order.activity
+    .filter(({detail, step}) => detail.kind === 'handedOver' && hold && step >= hold.step)
+    .at(-1);
+  const comment = order.activity
+    .filter(({step}) => step === handover?.step)
+    .map(({detail}) => detail)
+    .find(detail => detail.kind === 'comment');
+  return [
+    (!handover || comment) && {
+      tone: 'amber',
+      icon: CirclePause,
+      title: `On hold since ${whenText(order.statusAt)}`,
+      message: order.holdNote,
+    },
+    handover && {
+      tone: 'amber',
+      icon: ArrowRightLeft,
+      title: `Handed over by ${nameOf(handover.byUserId)}, ${whenText(handover.at)}`,
+      message: comment?.text ?? order.holdNote,
+    },
+  ];
+}
+
+function newsOf(order: ShownOrder, nameOf: NameOf): News | News[] {
   const last = order.events.at(-1);
   const reopen = order.events.filter(event => event.from === 'resolved').at(-1);
   switch (order.status) {
-    case 'open':
-      return (
-        order.number !== UNNUMBERED &&
-        order.source === 'request' &&
-        order.requesterId === readerId && {
-          tone: 'green',
-          icon: CircleCheck,
-          title: 'Maintenance has your request',
-          message: 'It is waiting to be assigned.',
-        }
-      );
     case 'in_progress':
       return (
         reopen && {
@@ -38,14 +47,10 @@ function newsOf(
         }
       );
     case 'on_hold':
-      return {
-        tone: 'amber',
-        icon: CirclePause,
-        title: `On hold since ${whenText(order.statusAt)}`,
-        message: order.holdNote,
-      };
+      return holdNews(order, nameOf);
     case 'cancelled':
       return (
+        !order.duplicateOf &&
         last?.to === 'cancelled' && {
           tone: 'grey',
           icon: X,
@@ -66,7 +71,7 @@ function newsOf(
 }
 
 /** How the order came to its status, with the note that was given. */
-export function StatusNews({order}: {order: ShownOrder}): ReactElement | null {
-  const news = newsOf(order, useMe().id, useNameOf());
-  return news ? <Banner {...news} /> : null;
+export function StatusNews({order}: {order: ShownOrder}): ReactElement {
+  const all = [newsOf(order, useOrderNames(order))].flat();
+  return <>{all.map(news => news && <Banner key={news.title} {...news} />)}</>;
 }

@@ -5,11 +5,10 @@ import {Stopwatch} from '@/components/plant/Stopwatch';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
 import {Play, Square} from '@/components/ui/icons';
-import {useTimer} from '@/data/timerHooks';
+import {type RunningTimer, useTimer} from '@/data/timerHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useMe} from '@/data/sessionHooks';
-import type {RunningTimer} from '@/redux/draftsSlice';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
 
 /** A person has one timer, so starting it here first asks to save one that runs elsewhere. */
 export function TimerControl({order}: {order: ShownOrder}): ReactElement {

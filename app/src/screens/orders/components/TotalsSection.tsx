@@ -1,11 +1,11 @@
-import {durationText, minutesOnHold} from '@mmt/domain';
+import {durationText, minutesOnHold, seesCosts} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {Column, Hairline, Row} from '@/components/ui/Flex';
 import {Section} from '@/components/ui/Section';
 import {AppText} from '@/components/ui/AppText';
 import {useNow} from '@/data/useNow';
-import {useMoney} from '@/data/sessionHooks';
-import type {ShownOrder} from '@/sync/replay';
+import {useMe, useMoney} from '@/data/sessionHooks';
+import type {ShownOrder} from '@/data/orderHooks';
 
 function Line({label, value, sum}: {label: string; value: string; sum?: boolean}): ReactElement {
   return (
@@ -32,10 +32,14 @@ export function TotalsTable({order}: {order: ShownOrder}): ReactElement {
         label="Resolution time"
         value={resolutionMinutes === null ? '—' : durationText(resolutionMinutes)}
       />
-      <Line label="Labour" value={money(labour)} />
-      <Line label="Parts" value={money(parts)} />
-      <Hairline />
-      <Line sum label="Total" value={money(total)} />
+      {seesCosts(useMe()) && total !== null && (
+        <>
+          <Line label="Labour" value={money(labour)} />
+          <Line label="Parts" value={money(parts)} />
+          <Hairline />
+          <Line sum label="Total" value={money(total)} />
+        </>
+      )}
     </Column>
   );
 }

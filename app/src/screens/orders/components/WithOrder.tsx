@@ -7,9 +7,10 @@ import {CircleAlert, Search} from '@/components/ui/icons';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useOrder} from '@/data/orderHooks';
 import {isUnsentRequest, useQueued} from '@/data/queueHooks';
-import type {Fetching} from '@/data/useCachedTopic';
-import {OFF_THE_ORDER} from '@/sync/changeWords';
-import type {ShownOrder} from '@/sync/replay';
+import type {Fetching} from '@/data/fetchingOf';
+import {OFF_THE_ORDER} from '@/data/failures';
+import type {ShownOrder} from '@/data/orderHooks';
+import {NotSentBanner} from './NotSentBanner';
 import {OrderFrame} from './OrderFrame';
 
 interface WithOrderProps {
@@ -52,6 +53,7 @@ export function WithOrder({id, title, early, onClose, children}: WithOrderProps)
   }
   return (
     <OrderFrame title={title} onClose={onClose}>
+      {!unsent && <NotSentBanner orderId={id} />}
       {unsent ? (
         <UnsentRequest reason={unsent.reason} />
       ) : missing ? (

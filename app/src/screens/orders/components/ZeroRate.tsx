@@ -11,7 +11,7 @@ import {Pill} from '@/components/ui/Pill';
 import {useUsers} from '@/data/directoryHooks';
 import {useMe, useUserSession} from '@/data/sessionHooks';
 import {fieldText, typedValue} from '@/format/numbers';
-import type {ShownOrder} from '@/sync/replay';
+import type {ShownOrder} from '@/data/orderHooks';
 
 interface ZeroRateProps {
   order: ShownOrder;
