@@ -5,6 +5,7 @@ import {type LazyComponent, lazyComponent} from '@/components/ui/lazyComponent';
 import {analyticsRoutes} from '@/screens/analytics/analyticsRoutes';
 import {assetRoutes} from '@/screens/assets/assetRoutes';
 import {homeRoutes} from '@/screens/home/homeRoutes';
+import {importRoutes} from '@/screens/imports/importRoutes';
 import {inboxRoutes} from '@/screens/inbox/inboxRoutes';
 import {labelRoutes} from '@/screens/labels/labelRoutes';
 import {orderRoutes} from '@/screens/orders/orderRoutes';
@@ -25,6 +26,7 @@ const MODULES: ModuleRoutes[] = [
   partRoutes,
   userRoutes,
   analyticsRoutes,
+  importRoutes,
   inboxRoutes,
   syncRoutes,
   settingsRoutes,

@@ -1,4 +1,6 @@
 export * from './inputs';
+export * from './links';
+export * from './posters';
 export * from './schemas';
 export * from './rates';
 export * from './roles';

@@ -3,7 +3,7 @@ import {isTimeZone} from '../calendar';
 import {CURRENCIES} from '../currencies';
 import {emailField, numberField, optionalTextField, priceField, textField} from '../fields';
 import {LIMITS} from '../limits';
-import {MUTABLE_KINDS} from '../notifications/kinds';
+import {MUTABLE_KINDS, NOTIFICATION_KINDS} from '../notifications/kinds';
 import {ROLES} from '../vocabulary';
 import type {PlantSettings} from './settings';
 
@@ -60,11 +60,21 @@ export const profilePatch = z
     name,
     pushToken: optionalTextField('The push token', 4096),
     mutedNotices: z.array(z.enum(MUTABLE_KINDS)).max(MUTABLE_KINDS.length),
+    mailedNotices: z.array(z.enum(NOTIFICATION_KINDS)).max(NOTIFICATION_KINDS.length),
+    onShift: choice,
   })
   .partial();
 export type ProfilePatch = z.infer<typeof profilePatch>;
 
-export const inviteInput = z.object({email: emailField, role, hourlyRate: hourlyRate.optional()});
+/** How many invites one address can get, and one organization can send, in a day. */
+export const INVITE_LIMITS = {address: 5, organization: 5000} as const;
+
+export const inviteInput = z.object({
+  email: emailField,
+  name: optionalTextField('Name', LIMITS.name),
+  role,
+  hourlyRate: hourlyRate.optional(),
+});
 export type InviteInput = z.infer<typeof inviteInput>;
 
 /** Someone with no e-mail address, or a line's tablet. */
@@ -76,5 +86,7 @@ export const userInput = z.object({
 });
 export type UserInput = z.infer<typeof userInput>;
 
-export const userPatch = z.object({name, role, hourlyRate, active: z.boolean()}).partial();
+export const userPatch = z
+  .object({name, role, hourlyRate, active: choice, onShift: choice})
+  .partial();
 export type UserPatch = z.infer<typeof userPatch>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {moneySchema} from '../fields';
-import {MUTABLE_KINDS} from '../notifications/kinds';
+import {MUTABLE_KINDS, NOTIFICATION_KINDS} from '../notifications/kinds';
+import {shiftSchema} from '../notifications/shifts';
 import {ROLES} from '../vocabulary';
 import {plantSettingsSchema} from './settings';
 
@@ -30,6 +31,7 @@ export const userSchema = userSummarySchema.extend({
   active: z.boolean(),
   shared: z.boolean().describe("A line's tablet, which several people use"),
   guest: z.boolean().describe("Someone who came by a machine's poster"),
+  ...shiftSchema.shape,
 });
 export type UserRecord = z.infer<typeof userSchema>;
 
@@ -38,6 +40,7 @@ const currentUserSchema = userSchema.extend({
   named: z.boolean(),
   pushToken: z.string().nullable(),
   mutedNotices: z.array(z.enum(MUTABLE_KINDS)),
+  mailedNotices: z.array(z.enum(NOTIFICATION_KINDS)),
 });
 export type CurrentUser = z.infer<typeof currentUserSchema>;
 
@@ -45,10 +48,15 @@ export const inviteSchema = z.object({
   id,
   orgId: id,
   email: z.string(),
+  name: z.string().nullable().describe('What they are called on joining, if they have no name yet'),
   role: z.enum(ROLES),
   hourlyRate: z.number(),
   createdAt: time,
   acceptedAt: time.nullable(),
+  mail: z
+    .enum(['waiting', 'failed'])
+    .nullable()
+    .describe('Null once its mail has left, and without a mail server'),
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -57,7 +65,7 @@ export const profileSchema = z.object({
   organization: organizationSchema.nullable(),
   invites: z
     .array(z.object({id, orgName: z.string(), role: z.enum(ROLES)}))
-    .describe('Pending invites, for someone with no organization'),
+    .describe('Pending invites. Accepting one leaves the present organization'),
 });
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -1,7 +1,7 @@
-import type {Actor, PlantSettings} from '@mmt/domain';
+import type {Actor, PlantSettings, Profile} from '@mmt/domain';
 import type {OrgContext} from './orgContext';
 import {prepared} from './prepared';
-import type {OrgDb, Row} from './tables';
+import type {OrgDb, Row, UnscopedDb} from './tables';
 
 export type UsersById = ReadonlyMap<string, Row<'users'>>;
 
@@ -27,3 +27,13 @@ export async function usersById(
   rows.forEach(row => users.set(row.id, row));
   return users;
 }
+
+export const invitesFor = (db: UnscopedDb, email: string | null): Promise<Profile['invites']> =>
+  db
+    .selectFrom('invites')
+    .innerJoin('organizations', 'organizations.orgId', 'invites.orgId')
+    .select(['invites.id', 'organizations.name as orgName', 'role'])
+    .where('email', '=', email)
+    .where('acceptedAt', 'is', null)
+    .orderBy('invites.createdAt')
+    .execute();

@@ -10,14 +10,8 @@ import {
   writeOrg,
 } from '@/db/orgContext';
 import type {Row} from '@/db/tables';
-import {
-  type StoredReply,
-  type IdempotencyKey,
-  replyOnce,
-  findStoredReply,
-  keyOf,
-} from './idempotency';
-import {type Caller, deactivated, digestOf, identify, signedOut} from './sessions';
+import {type StoredReply, type IdempotencyKey, replyOnce, findStoredReply} from './idempotency';
+import {bearerOf, type Caller, deactivated, digestOf, identify, signedOut} from './sessions';
 
 /** Who may call a route: anyone, anyone signed in, an organization's people, or its managers. */
 export type Access = 'public' | 'account' | 'member' | 'manager';
@@ -86,23 +80,14 @@ export function guardRoutes(app: FastifyInstance, backend: Backend): void {
     if (access === 'public') {
       return;
     }
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = bearerOf(request);
     if (!token) {
       throw signedOut();
     }
-    const key = keyOf(request);
-    request.caller = await identify(
-      backend,
-      digestOf(token),
-      key instanceof DomainError ? undefined : key,
-    );
+    request.caller = await identify(backend, digestOf(token));
     if (request.caller.guest && !request.routeOptions.config.guests) {
       throw forbidden('A guest can only report a machine, and follow their own requests.');
     }
-    if (key instanceof DomainError) {
-      throw key;
-    }
-    request.idempotencyKey = key ? {userId: request.caller.id, key} : null;
     if (access !== 'account') {
       orgOf(request);
       assertRole(request, request.caller);

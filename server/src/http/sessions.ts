@@ -1,10 +1,10 @@
 import {createHash, randomBytes} from 'node:crypto';
 import {type Actor, DAY_MS, DEFAULT_SETTINGS, HOUR_MS, DomainError} from '@mmt/domain';
+import type {FastifyRequest} from 'fastify';
 import {type AccountWrite, type Backend, type OrgFacts, toOrgFacts} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
-import type {UnscopedDb} from '@/db/tables';
-import {toActor} from '@/db/users';
-import {StoredReply} from './idempotency';
+import type {Row, UnscopedDb} from '@/db/tables';
+import {invitesFor, toActor} from '@/db/users';
 
 const IDLE_MS = 30 * DAY_MS;
 
@@ -31,49 +31,62 @@ export const deactivated = (): DomainError =>
     'Your account is deactivated. Ask a manager to reactivate it.',
   );
 
-export async function openSession({db, now}: AccountWrite, userId: string): Promise<string> {
+/** The key of a link: 128 random bits, which keep its QR code coarse enough to scan from afar. */
+export const newKey = (): string => randomBytes(16).toString('base64url');
+
+export const bearerOf = ({headers}: Pick<FastifyRequest, 'headers'>): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
+export async function openSession(
+  {db, now}: AccountWrite,
+  {id, epoch}: Pick<Row<'users'>, 'id' | 'epoch'>,
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('sessions')
-    .values({tokenHash: digestOf(token), userId, usedAt: now})
+    .values({tokenHash: digestOf(token), userId: id, epoch, usedAt: now})
     .execute();
   return token;
 }
 
-const holdersOf = prepared((db: UnscopedDb, tokenHash: string, key?: string) =>
+const postersOf = prepared((db: UnscopedDb, orgId: string, userId: string) =>
+  db
+    .selectFrom('posterGuests')
+    .innerJoin('posters', join =>
+      join.onRef('posters.orgId', '=', 'posterGuests.orgId').onRef('id', '=', 'posterId'),
+    )
+    .select('assetId')
+    .where('posterGuests.orgId', '=', orgId)
+    .where('userId', '=', userId)
+    .where('revokedAt', 'is', null),
+);
+
+const holdersOf = prepared((db: UnscopedDb, tokenHash: string) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('organizations', 'organizations.orgId', 'users.orgId')
     .select(['usedAt', 'id', 'role', 'active', 'shared', 'guest'])
+    .select(['users.epoch', 'sessions.epoch as sessionEpoch', 'email'])
     .select(['users.orgId', 'slot', 'timeZone', 'settings'])
-    .$if(key !== undefined, query =>
-      query
-        .leftJoin('answers', join =>
-          join.onRef('answers.userId', '=', 'id').on('key', '=', key ?? ''),
-        )
-        .select(['answers.status', 'answers.body']),
-    )
     .where('tokenHash', '=', tokenHash),
 );
 
-/**
- * Who holds a token. It is read afresh each time, so a change of role or access applies at once.
- * If they have used the idempotency `key` before, its answer is thrown.
- */
-export async function identify(
-  {engine: {db}, clock}: Backend,
-  tokenHash: string,
-  key?: string,
-): Promise<Caller> {
-  const [row] = await holdersOf(db, tokenHash, key);
+/** Who holds a token. It is read afresh each time, so a change of role or access applies at once. */
+export async function identify({engine: {db}, clock}: Backend, tokenHash: string): Promise<Caller> {
+  const [row] = await holdersOf(db, tokenHash);
   const now = clock();
   const idle = row ? now.getTime() - Date.parse(row.usedAt) : Infinity;
   if (!row || idle > IDLE_MS) {
     throw signedOut();
   }
-  if (!row.active) {
+  const ended = row.sessionEpoch !== row.epoch;
+  // Someone deactivated can sign in anew to accept another plant's invite, and to do nothing else.
+  if (!row.active && (ended || (await invitesFor(db, row.email)).length === 0)) {
     throw deactivated();
+  }
+  if (ended) {
+    throw signedOut();
   }
   // Noting every use would make each read a durable write.
   if (idle > HOUR_MS) {
@@ -85,13 +98,14 @@ export async function identify(
       // A full disk must not stop reads, and the next use tries again.
       .catch(() => {});
   }
-  if (row.status) {
-    throw new StoredReply(row.status, row.body ?? null);
-  }
   const {orgId, slot, timeZone, settings} = row;
   const org =
-    orgId && slot && timeZone && settings ? toOrgFacts({orgId, slot, timeZone, settings}) : null;
-  return {...toActor(row, org?.settings ?? DEFAULT_SETTINGS), tokenHash, org};
+    row.active && orgId && slot && timeZone && settings
+      ? toOrgFacts({orgId, slot, timeZone, settings})
+      : null;
+  const posters = row.guest && org ? await postersOf(db, org.orgId, row.id) : undefined;
+  const guestAssetIds = posters?.map(poster => poster.assetId);
+  return {...toActor(row, org?.settings ?? DEFAULT_SETTINGS), tokenHash, org, guestAssetIds};
 }
 
 export async function forgetIdleSessions(db: UnscopedDb, now: Date): Promise<void> {

@@ -1,6 +1,7 @@
 import type {Invite, Role} from '@mmt/domain';
 import type {Generated} from 'kysely';
 import type {Flag, Json, Owned, Sorted} from './columns';
+import type {UserCallColumns} from './notifications';
 
 interface OrganizationsTable {
   orgId: string;
@@ -16,7 +17,7 @@ interface OrganizationsTable {
   assetRevision: number;
 }
 
-interface UsersTable extends Sorted {
+interface UsersTable extends Sorted, UserCallColumns {
   id: string;
   orgId: string | null;
   authId: string;
@@ -29,16 +30,39 @@ interface UsersTable extends Sorted {
   active: Flag;
   shared: Generated<Flag>;
   guest: Generated<Flag>;
-  /** Some order names this person, so they can no longer leave. */
+  /** Sessions and sign-in links work only while they carry this number, so raising it ends them. */
+  epoch: Generated<number>;
+  /** Some order names this row, so it stays with the organization. */
   hasHistory: Flag;
   pushToken: string | null;
   mutedNotices: Json;
 }
 
+interface PostersTable {
+  id: string;
+  assetId: string;
+  /** Kept as it is, since a poster can be printed again. */
+  key: string;
+  createdAt: string;
+  revokedAt: string | null;
+}
+
+interface SignInLinksTable {
+  keyHash: string;
+  userId: string;
+  epoch: number;
+  expiresAt: string;
+  usedAt: string | null;
+}
+
 export interface AccountTables {
   organizations: OrganizationsTable;
   users: UsersTable;
-  invites: Owned<Invite & Sorted>;
+  invites: Owned<Omit<Invite, 'mail'> & Sorted>;
+  signInLinks: Owned<SignInLinksTable>;
+  posters: Owned<PostersTable>;
+  posterGuests: Owned<{userId: string; posterId: string}>;
+  quotas: Owned<{key: string; used: number; until: string}>;
 }
 
 /** These belong to no organization. */
@@ -51,5 +75,5 @@ export interface SignInTables {
     createdAt: string;
     triesLeft: number;
   };
-  sessions: {tokenHash: string; userId: string; usedAt: string};
+  sessions: {tokenHash: string; userId: string; usedAt: string; epoch: number};
 }

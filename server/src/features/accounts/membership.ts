@@ -1,36 +1,48 @@
 import {randomBytes} from 'node:crypto';
-import {
-  DEFAULT_SETTINGS,
-  notFound,
-  type Organization,
-  type OrganizationInput,
-  DomainError,
-} from '@mmt/domain';
-import {scopeToOrg} from '@/db/scopeToOrg';
-import {type AccountWrite, lockOrg} from '@/db/orgContext';
+import {DomainError, notFound, type Organization, type OrganizationInput} from '@mmt/domain';
+import type {AccountWrite} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
-import {activeManagerIds} from '@/features/users/userRows';
-import {accountById} from './profiles';
+import {dropInviteMail} from '@/features/outbox/outboxRows';
+import {announceUser, namedAs} from '@/features/users/userRows';
+import type {Caller} from '@/http/sessions';
+import {enterOrg} from './enterOrg';
+import {quitOrganization} from './leaving';
+import {accountById, toOrganization} from './profiles';
 
-type Place = Pick<Row<'users'>, 'orgId' | 'role' | 'hourlyRate'>;
+type Place = Partial<Row<'users'>> & {orgId: string};
 
-const refused = (message: string): DomainError => new DomainError(409, 'not_allowed', message);
-
-async function move({db, signals}: AccountWrite, user: Row<'users'>, place: Place): Promise<void> {
-  await db.updateTable('users').set(place).where('id', '=', user.id).execute();
-  signals.push({kind: 'account', userId: user.id});
-  const orgId = place.orgId ?? user.orgId;
-  if (orgId) {
-    signals.push({kind: 'stale', orgId, topic: 'people'});
-  }
+async function join(write: AccountWrite, userId: string, place: Place): Promise<void> {
+  const org = await enterOrg(write, place.orgId);
+  await write.db.updateTable('users').set(place).where('id', '=', userId).execute();
+  await announceUser(org, userId);
 }
 
-async function outsider({db}: AccountWrite, userId: string): Promise<Row<'users'>> {
-  const user = await accountById(db, userId);
-  if (user.orgId) {
-    throw refused('You already belong to an organization.');
+/** Ends one of a user's pending invites, as accepted or else by deleting it. */
+async function endInvite(
+  write: AccountWrite,
+  {email}: Row<'users'>,
+  id: string,
+  accepted: boolean,
+): Promise<Row<'invites'>> {
+  const pending = write.db
+    .selectFrom('invites')
+    .selectAll()
+    .where('id', '=', id)
+    .where('email', '=', email)
+    .where('acceptedAt', 'is', null);
+  const found = await pending.executeTakeFirst();
+  const org = found && (await enterOrg(write, found.orgId));
+  // A manager may have changed or withdrawn it while this write waited for its turn.
+  const invite = org && (await pending.executeTakeFirst());
+  if (!invite) {
+    throw notFound('invite');
   }
-  return user;
+  await (accepted
+    ? org.db.updateTable('invites').set({acceptedAt: org.now}).where('id', '=', id).execute()
+    : org.db.deleteFrom('invites').where('id', '=', id).execute());
+  await dropInviteMail(org, id);
+  org.signals.push({kind: 'stale', orgId: org.orgId, topic: 'people'});
+  return invite;
 }
 
 export async function foundOrganization(
@@ -38,77 +50,52 @@ export async function foundOrganization(
   userId: string,
   {name, currency, timeZone = 'UTC'}: OrganizationInput,
 ): Promise<Organization> {
-  const user = await outsider(write, userId);
+  const {db, now} = write;
+  if ((await accountById(db, userId)).orgId) {
+    throw new DomainError(409, 'not_allowed', 'You already belong to an organization.');
+  }
   // It starts every key of every index, so it is shorter than a UUID.
   const orgId = randomBytes(8).toString('hex');
-  const facts = {name, currency, timeZone, createdAt: write.now};
-  const {slot} = await write.db
+  const facts = {orgId, name, currency, timeZone, createdAt: now};
+  const {slot} = await db
     .selectFrom('organizations')
     .select(eb => eb.fn.max<number | null>('slot').as('slot'))
     .executeTakeFirstOrThrow();
-  await write.db
+  const row = await db
     .insertInto('organizations')
-    .values({...facts, orgId, slot: (slot ?? 0) + 1, lastNumber: 0, assetRevision: 0})
-    .execute();
-  await move(write, user, {orgId, role: 'manager', hourlyRate: 0});
-  return {id: orgId, ...facts, ...DEFAULT_SETTINGS};
+    .values({...facts, slot: (slot ?? 0) + 1, lastNumber: 0, assetRevision: 0})
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await join(write, userId, {orgId, role: 'manager'});
+  return toOrganization(row);
 }
 
-export async function acceptInvite(write: AccountWrite, userId: string, id: string): Promise<void> {
-  const user = await outsider(write, userId);
-  const place = await write.db
-    .updateTable('invites')
-    .set({acceptedAt: write.now})
-    .where('id', '=', id)
-    .where('email', '=', user.email)
-    .where('acceptedAt', 'is', null)
-    .returning(['orgId', 'role', 'hourlyRate'])
-    .executeTakeFirst();
-  if (!place) {
-    throw notFound('invite');
+/** Moves someone into the plant that invited them, out of any other. Gives their id there. */
+export async function acceptInvite(
+  write: AccountWrite,
+  {id: userId, tokenHash}: Pick<Caller, 'id'> & Partial<Pick<Caller, 'tokenHash'>>,
+  inviteId: string,
+): Promise<string> {
+  const {db} = write;
+  const user = await accountById(db, userId);
+  const {orgId, role, hourlyRate, name} = await endInvite(write, user, inviteId, true);
+  const id = user.orgId ? await quitOrganization(write, user.orgId, userId) : userId;
+  if (tokenHash) {
+    await db.updateTable('sessions').set({userId: id}).where('tokenHash', '=', tokenHash).execute();
   }
-  await move(write, user, place);
+  if (id !== userId) {
+    // Their other devices hold the old plant's data under the old id.
+    await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  }
+  await join(write, id, {orgId, role, hourlyRate, ...(name && !user.named && namedAs(name))});
+  return id;
 }
 
-/** The last person to leave takes the organization with them. It has no orders, or they could not. */
-export async function leaveOrganization(write: AccountWrite, userId: string): Promise<void> {
-  const {orgId} = await accountById(write.db, userId);
-  if (!orgId) {
-    throw refused('You do not belong to an organization.');
-  }
-  await lockOrg(write.db, orgId);
-  const db = scopeToOrg(write.db, orgId);
-  const user = await accountById(write.db, userId);
-  if (user.hasHistory) {
-    throw refused(
-      'You appear on work orders here, so you cannot leave. A manager can deactivate you.',
-    );
-  }
-  const other = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '!=', userId)
-    .limit(1)
-    .executeTakeFirst();
-  const [heir] = (await activeManagerIds({db})).filter(id => id !== userId);
-  if (other && !heir) {
-    throw refused('You are the last manager. Make someone else a manager first.');
-  }
-  await move(write, user, {orgId: null, role: 'requester', hourlyRate: 0});
-  if (!heir) {
-    await db.deleteFrom('organizations').execute();
-    return;
-  }
-  await db.deleteFrom('notices').where('userId', '=', userId).execute();
-  await db
-    .updateTable('plans')
-    .set({createdById: heir})
-    .where('createdById', '=', userId)
-    .execute();
-  await db
-    .updateTable('plans')
-    .set({technicianId: null})
-    .where('technicianId', '=', userId)
-    .execute();
-  write.signals.push({kind: 'stale', orgId, topic: 'plans'});
+export async function declineInvite(
+  write: AccountWrite,
+  userId: string,
+  id: string,
+): Promise<void> {
+  await endInvite(write, await accountById(write.db, userId), id, false);
+  write.signals.push({kind: 'account', userId});
 }

@@ -1,4 +1,5 @@
 import {
+  forbidden,
   organizationInput,
   organizationSchema,
   type Profile,
@@ -7,16 +8,24 @@ import {
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
+import {GUESTS_TOO} from '@/http/access';
 import {replyOnce} from '@/http/idempotency';
 import {ANY_ACCOUNT, type Api, byId} from '@/http/schemas';
-import {namedAs} from '@/features/users/userRows';
-import {acceptInvite, foundOrganization, leaveOrganization} from './membership';
+import {identify} from '@/http/sessions';
+import {mayFound, type NewOrganizations} from './founding';
+import {leaveOrganization} from './leaving';
+import {acceptInvite, declineInvite, foundOrganization} from './membership';
 import {organizationRoutes} from './organizationRoutes';
-import {profileOf} from './profiles';
+import {changeProfile, profileOf} from './profiles';
+
+const EVERYONE = {...ANY_ACCOUNT, ...GUESTS_TOO};
 
 const response = {200: profileSchema};
 
-export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Promise<void> {
+export async function profileRoutes(
+  app: Api,
+  {backend, newOrganizations}: {backend: Backend; newOrganizations: NewOrganizations},
+): Promise<void> {
   const commit = <T>(reply: FastifyReply, work: (write: AccountWrite) => Promise<T>): Promise<T> =>
     writeAccounts(backend, write =>
       replyOnce(
@@ -26,52 +35,52 @@ export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Pr
         () => work(write),
       ),
     );
-  const changeProfile = (
+  const commitProfile = (
     reply: FastifyReply,
     work: (write: AccountWrite) => Promise<void>,
   ): Promise<Profile> =>
     commit(reply, async write => {
       await work(write);
-      return profileOf(write.db, reply.request.caller.id);
+      return profileOf(write, reply.request.caller.id);
     });
 
   await app.register(organizationRoutes);
 
-  app.get('/me', {config: ANY_ACCOUNT, schema: {summary: 'My profile', response}}, ({caller}) =>
-    profileOf(backend.engine.db, caller.id),
+  app.get('/me', {config: EVERYONE, schema: {summary: 'My profile', response}}, ({caller}) =>
+    profileOf({db: backend.engine.db, now: backend.clock().toISOString()}, caller.id),
   );
 
   app.patch(
     '/me',
-    {config: ANY_ACCOUNT, schema: {summary: 'Change my profile', body: profilePatch, response}},
-    ({caller, body: {name, pushToken, mutedNotices}}, reply) =>
-      changeProfile(reply, async ({db, signals}) => {
-        const muted = mutedNotices && JSON.stringify([...new Set(mutedNotices)]);
-        await db
-          .updateTable('users')
-          .set(eb => ({...namedAs(name), pushToken, mutedNotices: muted ?? eb.ref('mutedNotices')}))
-          .where('id', '=', caller.id)
-          .execute();
-        if (name || muted) {
-          signals.push({kind: 'account', userId: caller.id});
-        }
-        if (name && caller.org) {
-          signals.push({kind: 'stale', orgId: caller.org.orgId, topic: 'people'});
-        }
-      }),
+    {config: EVERYONE, schema: {summary: 'Change my profile', body: profilePatch, response}},
+    ({caller, body}, reply) => commitProfile(reply, write => changeProfile(write, caller, body)),
   );
 
   app.post(
     '/me/leave',
     {config: ANY_ACCOUNT, schema: {summary: 'Leave my organization', response}},
-    ({caller}, reply) => changeProfile(reply, write => leaveOrganization(write, caller.id)),
+    ({caller}, reply) => commitProfile(reply, write => leaveOrganization(write, caller.id)),
   );
 
   app.post(
     '/invites/:id/accept',
     {config: ANY_ACCOUNT, schema: {summary: 'Accept one of my invites', params: byId, response}},
+    async (request, reply) => {
+      const {caller, params} = request;
+      const profile = await commit(reply, async write =>
+        profileOf(write, await acceptInvite(write, caller, params.id)),
+      );
+      // The reply shows what their new role may see.
+      request.caller = await identify(backend, caller.tokenHash);
+      return profile;
+    },
+  );
+
+  app.post(
+    '/invites/:id/decline',
+    {config: ANY_ACCOUNT, schema: {summary: 'Decline one of my invites', params: byId, response}},
     ({caller, params}, reply) =>
-      changeProfile(reply, write => acceptInvite(write, caller.id, params.id)),
+      commitProfile(reply, write => declineInvite(write, caller.id, params.id)),
   );
 
   app.post(
@@ -85,6 +94,11 @@ export async function profileRoutes(app: Api, {backend}: {backend: Backend}): Pr
       },
     },
     ({caller, body}, reply) =>
-      commit(reply.code(201), write => foundOrganization(write, caller.id, body)),
+      commit(reply.code(201), async write => {
+        if (!caller.org && !(await mayFound(write.db, newOrganizations))) {
+          throw forbidden('This server takes no new organizations. Ask a manager to invite you.');
+        }
+        return foundOrganization(write, caller.id, body);
+      }),
   );
 }

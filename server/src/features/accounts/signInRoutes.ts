@@ -1,31 +1,72 @@
-import {codeInput, codeRequestInput, DomainError, type SignedIn, signedInSchema} from '@mmt/domain';
+import {
+  codeInput,
+  codeRequestInput,
+  DomainError,
+  guestInput,
+  type GuestSignedIn,
+  guestSignedInSchema,
+  linkInput,
+  type SignedIn,
+  signedInSchema,
+} from '@mmt/domain';
+import type {FastifyRequest} from 'fastify';
 import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
-import {deactivated, openSession} from '@/http/sessions';
+import type {Row} from '@/db/tables';
+import {invitesFor} from '@/db/users';
+import {admitGuest} from '@/features/guests/admitGuest';
+import {GUESTS_TOO} from '@/http/access';
+import {bearerOf, deactivated, digestOf, identify, openSession} from '@/http/sessions';
 import {ANY_ACCOUNT, type Api, NO_CONTENT, PUBLIC} from '@/http/schemas';
 import type {Mailer} from '@/mail';
 import {issueCode, spendCode, withdrawCode} from './codes';
+import {isExpected, type NewOrganizations} from './founding';
 import {acceptInvite} from './membership';
-import {accountFor, invitesFor, profileOf} from './profiles';
+import {accountFor, profileOf} from './profiles';
+import {spendSignInLink} from './signInLinks';
 
 /** For each network address. A whole shift behind one address fits several times over. */
 const SIGN_IN = {...PUBLIC, rateLimit: {max: 2000, timeWindow: 60_000}};
 
+const admit = async (write: AccountWrite, user: Row<'users'>): Promise<SignedIn> => ({
+  token: await openSession(write, user),
+  ...(await profileOf(write, user.id)),
+});
+
 export async function signIn(write: AccountWrite, email: string): Promise<SignedIn> {
   const user = await accountFor(write, email);
-  if (!user.active) {
+  const [invite, another] = await invitesFor(write.db, email);
+  if (!user.active && !invite) {
     throw deactivated();
   }
-  const [invite, another] = user.orgId ? [] : await invitesFor(write.db, email);
-  if (invite && !another) {
-    await acceptInvite(write, user.id, invite.id);
+  if (!user.orgId && invite && !another) {
+    await acceptInvite(write, {id: user.id}, invite.id);
   }
-  return {token: await openSession(write, user.id), ...(await profileOf(write.db, user.id))};
+  return admit(write, user);
+}
+
+interface SignInOptions {
+  backend: Backend;
+  mailer: Mailer;
+  newOrganizations: NewOrganizations;
 }
 
 export async function signInRoutes(
   app: Api,
-  {backend, mailer}: {backend: Backend; mailer: Mailer},
+  {backend, mailer, newOrganizations}: SignInOptions,
 ): Promise<void> {
+  async function welcomeGuest(
+    request: FastifyRequest,
+    arrival: {key: string; name?: string},
+  ): Promise<GuestSignedIn> {
+    const token = bearerOf(request) ?? '';
+    // With no token, or one that has ended, they are simply a new guest.
+    const holder = await identify(backend, digestOf(token)).then(
+      caller => ({...caller, token}),
+      error => (error instanceof DomainError ? undefined : Promise.reject(error)),
+    );
+    return writeAccounts(backend, write => admitGuest(write, {...arrival, holder}));
+  }
+
   app.post(
     '/auth/code',
     {
@@ -34,6 +75,10 @@ export async function signInRoutes(
     },
     async (request, reply) => {
       const issued = await writeAccounts(backend, write => issueCode(write, request.body.email));
+      // A stranger's code is issued too, so that no reply tells who is known here.
+      if (!(await isExpected(backend.engine.db, newOrganizations, issued.email))) {
+        return reply.code(204).send();
+      }
       try {
         await mailer.sendCode(issued.email, issued.code);
       } catch (error) {
@@ -66,8 +111,44 @@ export async function signInRoutes(
   );
 
   app.post(
+    '/auth/link',
+    {
+      config: SIGN_IN,
+      schema: {summary: 'Sign in with a link', body: linkInput, response: {200: signedInSchema}},
+    },
+    ({body}) =>
+      writeAccounts(backend, async write => admit(write, await spendSignInLink(write, body.key))),
+  );
+
+  const response = {200: guestSignedInSchema};
+  app.post(
+    '/auth/guest',
+    {
+      config: SIGN_IN,
+      schema: {summary: "Come in by a machine's poster", body: guestInput, response},
+    },
+    request => welcomeGuest(request, request.body),
+  );
+
+  app.post(
+    '/auth/poster',
+    {
+      config: SIGN_IN,
+      schema: {
+        summary: 'The same, for a guest who gives their name as the reporterName of a request',
+        body: linkInput,
+        response,
+      },
+    },
+    request => welcomeGuest(request, request.body),
+  );
+
+  app.post(
     '/auth/signout',
-    {config: ANY_ACCOUNT, schema: {summary: 'End this sign-in', response: NO_CONTENT}},
+    {
+      config: {...ANY_ACCOUNT, ...GUESTS_TOO},
+      schema: {summary: 'End this sign-in', response: NO_CONTENT},
+    },
     async ({caller}, reply) => {
       await writeAccounts(backend, async ({db, signals}) => {
         await db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute();

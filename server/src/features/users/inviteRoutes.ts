@@ -1,10 +1,47 @@
-import {inviteInput, inviteSchema, notFound, pageQuery} from '@mmt/domain';
+import {setTimeout as after} from 'node:timers/promises';
+import {
+  type Invite,
+  INVITE_LIMITS,
+  inviteInput,
+  inviteSchema,
+  notFound,
+  pageQuery,
+} from '@mmt/domain';
+import type {FastifyRequest} from 'fastify';
+import type {Backend} from '@/db/orgContext';
 import {sortedPage} from '@/db/paging';
+import {dropInviteMail, unsentInviteMails} from '@/features/outbox/outboxRows';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
-import type {Mailer} from '@/mail';
-import {inviteUser, toInvite} from './invites';
+import {addressIsFull, invitesToday, inviteUser, toInvite} from './invites';
 
-export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promise<void> {
+const MAIL_WAIT_MS = 1000;
+const MAIL_LOOK_MS = 50;
+
+/** Waits a moment to see the mail leave or be refused. After that, the list of invites tells. */
+async function withMailOutcome(request: FastifyRequest, invite: Invite): Promise<Invite> {
+  let {mail} = invite;
+  for (let waited = 0; mail === 'waiting' && waited < MAIL_WAIT_MS; waited += MAIL_LOOK_MS) {
+    await after(MAIL_LOOK_MS);
+    mail = (await request.read(org => unsentInviteMails(org, [invite.id]))).get(invite.id) ?? null;
+  }
+  return {...invite, mail};
+}
+
+export async function inviteRoutes(app: Api, {backend}: {backend: Backend}): Promise<void> {
+  const {engine, clock} = backend;
+
+  /** Someone who is signed in already sees their invite at once. */
+  async function tellInvitee(email: string): Promise<void> {
+    const user = await engine.db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', email)
+      .executeTakeFirst();
+    if (user) {
+      await engine.announce({kind: 'account', userId: user.id});
+    }
+  }
+
   app.get(
     '/invites',
     {
@@ -16,13 +53,15 @@ export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promis
       },
     },
     request =>
-      request.read(({db}) =>
-        sortedPage(
-          db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null),
-          request.query,
-          toInvite,
-        ),
-      ),
+      request.read(async org => {
+        const pending = org.db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null);
+        const page = await sortedPage(pending, request.query, row => row);
+        const unsent = await unsentInviteMails(
+          org,
+          page.items.map(row => row.id),
+        );
+        return {...page, items: page.items.map(row => toInvite(row, unsent.get(row.id)))};
+      }),
   );
 
   app.post(
@@ -31,22 +70,16 @@ export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promis
       config: MANAGERS,
       schema: {summary: 'Invite someone', body: inviteInput, response: {201: inviteSchema}},
     },
-    async (request, reply) => {
-      const names = await request.read(({db}) =>
-        db
-          .selectFrom(['organizations', 'users'])
-          .select(['organizations.name as orgName', 'users.name as inviterName'])
-          .where('users.id', '=', request.caller.id)
-          .executeTakeFirstOrThrow(),
-      );
-      const invite = await reply.code(201).commit(org => inviteUser(org, request.body));
-      const proxiedTls = request.headers['x-forwarded-proto'] === 'https';
-      const appUrl = `${proxiedTls ? 'https' : request.protocol}://${request.host}/app/`;
-      // The invite holds without its mail, since signing in with the address accepts it.
-      mailer
-        .sendInvite({...names, to: invite.email, role: invite.role, appUrl})
-        .catch(error => request.log.error({err: error}, 'The mail server did not take an invite'));
-      return invite;
+    async ({body}, reply) => {
+      const sent = await invitesToday(engine.db, body.email, clock().toISOString());
+      const invite = await reply.code(201).commit((org, actor) => {
+        if (sent >= INVITE_LIMITS.address) {
+          throw addressIsFull();
+        }
+        return inviteUser(org, actor, body);
+      });
+      await tellInvitee(invite.email);
+      return withMailOutcome(reply.request, invite);
     },
   );
 
@@ -57,7 +90,8 @@ export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promis
       schema: {summary: 'Withdraw a pending invite', params: byId, response: NO_CONTENT},
     },
     ({params}, reply) =>
-      reply.code(204).commit(async ({db, orgId, signals}) => {
+      reply.code(204).commit(async org => {
+        const {db, orgId, signals} = org;
         const {numDeletedRows} = await db
           .deleteFrom('invites')
           .where('id', '=', params.id)
@@ -66,6 +100,7 @@ export async function inviteRoutes(app: Api, {mailer}: {mailer: Mailer}): Promis
         if (!numDeletedRows) {
           throw notFound('invite');
         }
+        await dropInviteMail(org, params.id);
         signals.push({kind: 'stale', orgId, topic: 'people'});
       }),
   );

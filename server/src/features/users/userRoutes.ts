@@ -1,9 +1,18 @@
-import {pageQuery, userInput, userPatch, userSchema, userSummarySchema} from '@mmt/domain';
+import {
+  pageQuery,
+  signInLinkSchema,
+  userInput,
+  userPatch,
+  userSchema,
+  userSummarySchema,
+} from '@mmt/domain';
 import * as z from 'zod';
 import {sortedPage} from '@/db/paging';
-import {type Api, byId, MANAGERS, pageSchema} from '@/http/schemas';
+import {makeSignInLink} from '@/features/accounts/signInLinks';
+import {posterRoutes} from '@/features/guests/posterRoutes';
+import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {selectMembers, toUser} from './userRows';
-import {addUser, changeUser} from './userWrites';
+import {addUser, changeUser, signOutEverywhere} from './userWrites';
 
 export async function userRoutes(app: Api): Promise<void> {
   app.get(
@@ -50,4 +59,31 @@ export async function userRoutes(app: Api): Promise<void> {
     ({params, body}, reply) =>
       reply.commit((org, actor) => changeUser(org, actor, params.id, body)),
   );
+
+  app.post(
+    '/users/:id/signin-link',
+    {
+      config: MANAGERS,
+      schema: {
+        summary: 'A link that signs in someone without e-mail, once and within a day',
+        params: byId,
+        response: {201: signInLinkSchema},
+      },
+    },
+    ({params}, reply) =>
+      reply
+        .code(201)
+        .commit(async org => makeSignInLink(org, params.id, await app.publicUrlOf(org))),
+  );
+
+  app.post(
+    '/users/:id/signout',
+    {
+      config: MANAGERS,
+      schema: {summary: 'Sign someone out on every device', params: byId, response: NO_CONTENT},
+    },
+    ({params}, reply) => reply.code(204).commit(org => signOutEverywhere(org, params.id)),
+  );
+
+  await app.register(posterRoutes);
 }

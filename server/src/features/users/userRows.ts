@@ -1,12 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import type {Insertable, SelectQueryBuilder} from 'kysely';
-import type {UserRecord, CurrentUser} from '@mmt/domain';
+import {type CurrentUser, notFound, type UserRecord} from '@mmt/domain';
 import {sortKeyOf} from '@/db/paging';
-import type {OrgContext} from '@/db/orgContext';
+import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
 import type {OrgDb, OrgTables, Row} from '@/db/tables';
+import {toShift} from '@/features/calls/shifts';
+import {recordChanges} from '@/features/sync/changeLog';
 
-export const toUser = (row: Row<'users'>): UserRecord => ({
+export const toUser = (row: Row<'users'>, now?: string): UserRecord => ({
   id: row.id,
   orgId: row.orgId,
   authId: row.authId,
@@ -17,17 +19,21 @@ export const toUser = (row: Row<'users'>): UserRecord => ({
   active: row.active === 1,
   shared: row.shared === 1,
   guest: row.guest === 1,
+  ...toShift(row, now),
 });
 
-export const toCurrentUser = (row: Row<'users'>): CurrentUser => ({
-  ...toUser(row),
+export const toCurrentUser = (row: Row<'users'>, now: string): CurrentUser => ({
+  ...toUser(row, now),
   named: row.named === 1,
   pushToken: row.pushToken,
   mutedNotices: JSON.parse(row.mutedNotices),
+  mailedNotices: JSON.parse(row.mailedNotices),
 });
 
 /** The columns that change with a name, when one is given. */
-export const namedAs = (name: string | undefined): Partial<Row<'users'>> =>
+export const namedAs = (
+  name: string | undefined,
+): Partial<Pick<Row<'users'>, 'name' | 'named' | 'sortKey'>> =>
   name === undefined ? {} : {name, named: 1, sortKey: sortKeyOf(name)};
 
 /** A requester with no address, who belongs nowhere until the row says more. */
@@ -48,6 +54,20 @@ export const newUserRow = (name: string): Insertable<OrgTables['users']> => ({
 /** The users that a list may show, which guests are not among. */
 export const selectMembers = (db: OrgDb): SelectQueryBuilder<OrgTables, 'users', Row<'users'>> =>
   db.selectFrom('users').selectAll().where('guest', '=', 0);
+
+export async function loadMember({db}: OrgContext, id: string): Promise<Row<'users'>> {
+  const row = await selectMembers(db).where('id', '=', id).executeTakeFirst();
+  if (!row) {
+    throw notFound('person');
+  }
+  return row;
+}
+
+/** Lets a user's own devices, and the plant's lists of people, know that they changed. */
+export async function announceUser(org: OrgWrite, userId: string): Promise<void> {
+  org.signals.push({kind: 'account', userId});
+  await recordChanges(org, 'users', [userId]);
+}
 
 const activeManagers = prepared((db: OrgDb) =>
   db.selectFrom('users').select('id').where('role', '=', 'manager').where('active', '=', 1),

@@ -2,7 +2,6 @@ import {
   type Actor,
   canTakeWork,
   DomainError,
-  notFound,
   pastRatesAfter,
   type Role,
   roleBar,
@@ -11,10 +10,12 @@ import {
   type UserPatch,
   type UserRecord,
 } from '@mmt/domain';
-import type {OrgContext, OrgWrite} from '@/db/orgContext';
-import {flag, type Row} from '@/db/tables';
+import type {OrgWrite} from '@/db/orgContext';
+import {flag} from '@/db/tables';
+import {toActor} from '@/db/users';
+import {shiftColumns} from '@/features/calls/shifts';
 import {withdrawAnswers} from '@/features/orders/orderWrites';
-import {activeManagerIds, namedAs, newUserRow, selectMembers, toUser} from './userRows';
+import {activeManagerIds, announceUser, loadMember, namedAs, newUserRow, toUser} from './userRows';
 
 function assertRoleFits(user: Pick<UserRecord, 'email' | 'shared'>, role: Role): void {
   const barred = roleBar(user, role);
@@ -23,13 +24,10 @@ function assertRoleFits(user: Pick<UserRecord, 'email' | 'shared'>, role: Role):
   }
 }
 
-export async function loadMember({db}: OrgContext, id: string): Promise<Row<'users'>> {
-  const row = await selectMembers(db).where('id', '=', id).executeTakeFirst();
-  if (!row) {
-    throw notFound('person');
-  }
-  return row;
-}
+const signedOutEverywhere = ({epoch}: {epoch: number}): {epoch: number; pushToken: null} => ({
+  epoch: epoch + 1,
+  pushToken: null,
+});
 
 /** Adds someone who has no e-mail address, and so signs in by a link. */
 export async function addUser(
@@ -42,7 +40,7 @@ export async function addUser(
     .values({...newUserRow(name), role, hourlyRate, shared: flag(shared)})
     .returningAll()
     .executeTakeFirstOrThrow();
-  org.signals.push({kind: 'stale', orgId: org.orgId, topic: 'people'});
+  await announceUser(org, row.id);
   return toUser(row);
 }
 
@@ -55,7 +53,11 @@ export async function changeUser(
   const row = await loadMember(org, id);
   const before = toUser(row);
   const {role = before.role, active = before.active, hourlyRate = row.hourlyRate} = patch;
-  assertRoleFits(before, role);
+  // A manager who moved to another plant left a row without an address here.
+  if (active || patch.role) {
+    assertRoleFits(before, role);
+  }
+  const onShift = canTakeWork({role, active}) && patch.onShift;
   const history = {...before, pastRates: JSON.parse(row.pastRates)};
   const changed = await org.db
     .updateTable('users')
@@ -65,23 +67,28 @@ export async function changeUser(
       hourlyRate,
       pastRates: JSON.stringify(pastRatesAfter(history, hourlyRate, org.now)),
       active: flag(active),
-      pushToken: active ? undefined : null,
+      ...(before.active && !active && signedOutEverywhere(row)),
+      ...shiftColumns(toActor({...row, role}, org.settings), onShift, org.now),
     })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
   org.users.set(id, changed);
-  const after = toUser(changed);
+  const after = toUser(changed, org.now);
   if (before.role === 'manager' && (await activeManagerIds(org)).length === 0) {
     const message = 'The last active manager cannot be deactivated or given another role.';
     throw new DomainError(409, 'last_manager', message);
   }
-  org.signals.push(
-    {kind: 'account', userId: id},
-    {kind: 'stale', orgId: org.orgId, topic: 'people'},
-  );
+  await announceUser(org, id);
   if (canTakeWork(before) && !canTakeWork(after)) {
     await withdrawAnswers(org, actor, id);
   }
   return after;
+}
+
+/** Ends all of someone's sign-ins and unused sign-in links, as for a lost phone. */
+export async function signOutEverywhere(org: OrgWrite, id: string): Promise<void> {
+  const ended = signedOutEverywhere(await loadMember(org, id));
+  await org.db.updateTable('users').set(ended).where('id', '=', id).execute();
+  org.signals.push({kind: 'account', userId: id});
 }
