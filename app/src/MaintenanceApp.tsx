@@ -12,10 +12,10 @@ export function MaintenanceApp(): ReactElement {
     <RootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="dark-content" />
+        <ToastHost />
         <CrashBoundary>
           <SessionGate />
         </CrashBoundary>
-        <ToastHost />
       </SafeAreaProvider>
     </RootView>
   );

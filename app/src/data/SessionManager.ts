@@ -1,21 +1,50 @@
-import type {Profile, SignedIn} from '@mmt/domain';
-import type {Failure} from '@/api/ApiClient';
+import {type Asset, type EntryLink, type Profile, readEntryLink, type SignedIn} from '@mmt/domain';
+import {type Failure, failureOf} from '@/api/ApiClient';
 import {hideAllToasts} from '@/components/ui/toasts';
+import {forgetAddress, pageUrl, watchFragment} from '@/device/pageAddress';
 import {readSecret, writeSecret} from '@/device/secureStore';
 import {readAddress, writeAddress} from '@/device/serverAddress';
 import {revokeToken} from '@/sync/revokeToken';
 import {type SignInKeys, UserSession} from '@/sync/UserSession';
+import {openPoster, redeemLink} from './signInCalls';
 import {thisDevice} from './thisDevice';
+
+/** The page's link led nowhere, or with no `failure` it waits for a yes to replace `holder`. */
+export interface LinkState {
+  stage: 'link';
+  link: EntryLink;
+  failure?: Failure;
+  /** Whoever is signed in on the device. */
+  holder?: {guest: boolean};
+}
 
 export type SessionState =
   | {stage: 'starting'}
   | {stage: 'address'; previous?: string}
   | {stage: 'signIn'; address: string; why?: string}
-  | {stage: 'inside'; session: UserSession};
+  | LinkState
+  | {stage: 'inside'; session: UserSession; id: string};
 
 const SIGN_IN_TOPIC = 'sign-in';
 
-/** Decides who is using the device, and opens and closes their workspace. */
+async function readKeys(): Promise<SignInKeys | undefined> {
+  // Android can lose the key to its keychain entry. Signing in again replaces the entry.
+  const secret = await readSecret().catch(() => null);
+  return secret ? (JSON.parse(secret) as SignInKeys) : undefined;
+}
+
+const profileIn = (session?: UserSession): Profile | undefined =>
+  session?.store.getState().profile.current;
+
+function wayBackIn(user: Profile['user'] | undefined): string {
+  if (user?.guest) {
+    return 'Scan the poster again to report a problem.';
+  }
+  const next = user?.email === null ? 'Ask a manager for a new QR code' : 'Sign in again';
+  return `${next}; nothing that you entered is lost.`;
+}
+
+/** Decides who is using the device, and opens and closes their session. */
 export class SessionManager {
   private state: SessionState = {stage: 'starting'};
   private session?: UserSession;
@@ -25,10 +54,13 @@ export class SessionManager {
 
   readonly start = (listener: () => void): (() => void) => {
     this.listener = listener;
-    void this.resume();
-    const stopWatching = thisDevice.watchOtherTabs(SIGN_IN_TOPIC, () => void this.resume());
+    void this.openPage();
+    const watchers = [
+      thisDevice.watchOtherTabs(SIGN_IN_TOPIC, () => void this.resume()),
+      watchFragment(() => void this.openPage()),
+    ];
     return () => {
-      stopWatching();
+      watchers.forEach(stop => stop());
       void this.session?.close(false);
       this.session = undefined;
     };
@@ -41,11 +73,15 @@ export class SessionManager {
     this.show({stage: 'signIn', address});
   };
 
-  readonly signIn = async (address: string, {token, ...profile}: SignedIn): Promise<void> => {
+  readonly signIn = async (
+    address: string,
+    {token, ...profile}: SignedIn,
+    assets?: Asset[],
+  ): Promise<void> => {
     const keys: SignInKeys = {address, token, userId: profile.user.id, profile};
-    await writeSecret(JSON.stringify(keys));
+    await Promise.all([writeAddress(address), writeSecret(JSON.stringify(keys))]);
     thisDevice.tellOtherTabs(SIGN_IN_TOPIC);
-    await this.enter(keys, profile);
+    await this.enter(keys, profile, assets);
   };
 
   readonly signOut = async (): Promise<void> => {
@@ -57,11 +93,56 @@ export class SessionManager {
     await this.leave(session);
   };
 
+  /** Follows the poster's or sign-in link that the page is at, or else the stored sign-in. */
+  readonly openPage = async (confirmed = false): Promise<void> => {
+    const link = readEntryLink(pageUrl());
+    if (!link) {
+      return this.resume();
+    }
+    const keys = await readKeys();
+    const holder = keys && {guest: keys.profile?.user.guest === true};
+    if (holder && !holder.guest && !confirmed) {
+      if (link.kind === 'signIn') {
+        return this.show({stage: 'link', link, holder});
+      }
+      forgetAddress(`request?assetId=${link.assetId}`);
+      return this.resume();
+    }
+    await this.follow(link, keys).catch(error =>
+      this.show({stage: 'link', link, holder, failure: failureOf(error)}),
+    );
+  };
+
+  readonly ignoreLink = (): Promise<void> => {
+    forgetAddress();
+    return this.resume();
+  };
+
+  /** The key leaves the address bar, and so the tab's history, as soon as it has done its work. */
+  private async follow(link: EntryLink, keys?: SignInKeys): Promise<void> {
+    const {address, key} = link;
+    if (link.kind === 'signIn') {
+      const signedIn = await redeemLink(address, key);
+      forgetAddress();
+      if (keys) {
+        // Opened only to be closed, which wipes its copies and revokes its token.
+        const replaced = new UserSession(keys, thisDevice, () => undefined);
+        void revokeToken(replaced.client, thisDevice);
+        await replaced.open().then(
+          () => replaced.close(true),
+          () => undefined,
+        );
+      }
+      return this.signIn(address, signedIn);
+    }
+    const {asset, following, ...signedIn} = await openPoster(address, key, keys?.token);
+    forgetAddress(following ? '' : `request?assetId=${asset.id}`);
+    await this.signIn(address, signedIn, [asset]);
+  }
+
   /** Follows the stored sign-in, which another browser tab may have changed. */
   private async resume(): Promise<void> {
-    // Android can lose the key to its keychain entry. Signing in again replaces the entry.
-    const [address, secret] = await Promise.all([readAddress(), readSecret().catch(() => null)]);
-    const keys = secret ? (JSON.parse(secret) as SignInKeys) : undefined;
+    const [address, keys] = await Promise.all([readAddress(), readKeys()]);
     // The keychain outlives the app on iOS: a token with no address is from an earlier install.
     if (address && keys?.address === address) {
       return keys.token === this.session?.client.token ? undefined : this.enter(keys);
@@ -71,23 +152,36 @@ export class SessionManager {
     this.session = undefined;
   }
 
-  private async enter(keys: SignInKeys, profile?: Profile): Promise<void> {
+  private async enter(keys: SignInKeys, profile?: Profile, assets?: Asset[]): Promise<void> {
     const previous = this.session;
     const session: UserSession = new UserSession(keys, thisDevice, failure =>
       this.ended(session, failure),
     );
     this.session = session;
     await previous?.close(true);
-    await session.open(profile);
+    await session.open(profile, assets);
     if (this.session === session) {
-      this.show({stage: 'inside', session});
+      this.followMove(session, keys);
+      this.show({stage: 'inside', session, id: `${keys.userId} ${keys.token}`});
     }
+  }
+
+  /** Someone who moves to another plant may get a new id there, and with it a store of their own. */
+  private followMove(session: UserSession, {address, token, userId}: SignInKeys): void {
+    const stop = session.store.subscribe(() => {
+      const profile = profileIn(session);
+      if (profile && profile.user.id !== userId && this.session === session) {
+        stop();
+        this.show({stage: 'starting'});
+        void this.signIn(address, {token, ...profile});
+      }
+    });
   }
 
   private ended(session: UserSession, failure: Failure): void {
     if (this.session === session) {
       this.session = undefined;
-      const expired = 'Your sign-in has ended. Sign in again; nothing that you entered is lost.';
+      const expired = `Your sign-in has ended. ${wayBackIn(profileIn(session)?.user)}`;
       void this.leave(session, failure.status === 401 ? expired : failure.message);
     }
   }

@@ -1,4 +1,11 @@
 /** A phone app has no address bar, and is never reloaded. */
-export function forgetAddress(): void {}
+export function forgetAddress(_instead?: string): void {}
+
+export const pageUrl = (): string => '';
+
+export const watchFragment =
+  (_onChange: () => void): (() => void) =>
+  () =>
+    undefined;
 
 export function useReloadWarning(_unsaved: boolean): void {}

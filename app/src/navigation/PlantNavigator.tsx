@@ -14,7 +14,7 @@ import {useJobPhotos} from '@/data/useJobPhotos';
 import {useMe, useUserSession} from '@/data/sessionHooks';
 import {Stack} from '@/device/pushStack';
 import {linksFor} from './links';
-import {componentOf, routesFor, sectionOver} from './routeTable';
+import {type Audience, componentOf, routesFor, sectionOver} from './routeTable';
 import {SectionTabsNavigator as Tabs} from './SectionNavigator';
 import {Sidebar} from './Sidebar';
 
@@ -29,10 +29,21 @@ const screenOf = (
   options: {title: route.title},
 });
 
+function useAudience(): Audience {
+  const {role, guest} = useMe();
+  return guest ? 'guest' : role;
+}
+
+/** A guest is likely on their own mobile data, and so fetches only the screens that they have. */
+const preloadFor = (audience: Audience): Promise<unknown> =>
+  audience === 'guest'
+    ? Promise.allSettled(routesFor(audience, 'pushed').map(route => componentOf(route).preload()))
+    : preloadEverything();
+
 function Sections(): ReactElement {
   return (
     <Tabs.Navigator>
-      {routesFor(useMe().role, 'sections').map(route => (
+      {routesFor(useAudience(), 'sections').map(route => (
         <Tabs.Screen key={route.name} {...screenOf(route)} />
       ))}
     </Tabs.Navigator>
@@ -45,12 +56,13 @@ function Shell({state, children}: {state: NavigationState; children: ReactNode})
   const openNotice = useOpenNotification();
   useEffect(() => push.onOpen(openNotice), [push, openNotice]);
   useJobPhotos();
+  const {guest} = useMe();
   const [sections] = state.routes;
   const beneath = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
   const section = sectionOver(state.routes[state.index]?.name) ?? beneath;
   return (
     <View style={styles.shell}>
-      {useWide() && <Sidebar current={section} />}
+      {useWide() && !guest && <Sidebar current={section} />}
       <View style={styles.stack}>{children}</View>
     </View>
   );
@@ -61,22 +73,22 @@ const shell = ({state, children}: Parameters<typeof Shell>[0]): ReactElement => 
 );
 
 export function PlantNavigator(): ReactElement {
-  const {role} = useMe();
-  const links = useMemo(() => linksFor(role), [role]);
+  const audience = useAudience();
+  const links = useMemo(() => linksFor(audience), [audience]);
   // Where there is no service worker, this is what lets every screen open after the Wi-Fi drops.
   useEffect(() => {
-    const timer = setTimeout(preloadEverything, PRELOAD_AFTER_MS);
+    const timer = setTimeout(() => preloadFor(audience), PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [role]);
+  }, [audience]);
   return (
     <NavigationContainer
-      key={role}
+      key={audience}
       linking={links}
       documentTitle={{formatter: options => `${options?.title ?? 'Home'} · Machine Maintenance`}}
     >
       <Stack.Navigator layout={shell} screenOptions={{headerShown: false}}>
         <Stack.Screen name="Sections" component={Sections} />
-        {routesFor(role, 'pushed').map(route => (
+        {routesFor(audience, 'pushed').map(route => (
           <Stack.Screen key={route.name} {...screenOf(route)} />
         ))}
       </Stack.Navigator>

@@ -42,7 +42,7 @@ function Tabs(props: Props): ReactElement {
           </Scene>
         ))}
       </View>
-      {!wide && <BottomTabs current={current?.name ?? ''} />}
+      {!wide && state.routes.length > 1 && <BottomTabs current={current?.name ?? ''} />}
     </NavigationContent>
   );
 }

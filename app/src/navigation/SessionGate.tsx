@@ -1,13 +1,13 @@
-import {type ReactElement, useMemo, useState, useSyncExternalStore} from 'react';
-import {Provider} from 'react-redux';
+import {type ReactElement, useState, useSyncExternalStore} from 'react';
 import {LoadFailed} from '@/components/ui/EmptyView';
 import {Button} from '@/components/ui/Buttons';
 import {Backdrop} from '@/components/ui/Gradients';
+import {useProfileFetching} from '@/data/accountHooks';
+import {useProfile, useSignOut} from '@/data/sessionHooks';
 import {SessionManager} from '@/data/SessionManager';
-import {useCachedTopic} from '@/data/useCachedTopic';
-import {SignedInContext, useStoreSelector, useSignedIn} from '@/data/sessionHooks';
+import {SessionProvider} from '@/data/SessionProvider';
+import {addressIsAsked} from '@/device/serverAddress';
 import {EntryFrame} from '@/screens/entry/EntryFrame';
-import type {UserSession} from '@/sync/UserSession';
 import {lazyComponent} from '@/components/ui/lazyComponent';
 import {PlantNavigator} from './PlantNavigator';
 
@@ -17,6 +17,12 @@ const AddressScreen = lazyComponent(
 const SignInScreen = lazyComponent(
   async () => (await import('@/screens/entry/SignInScreen')).SignInScreen,
 );
+const PairingScreen = lazyComponent(
+  async () => (await import('@/screens/entry/PairingScreen')).PairingScreen,
+);
+const LinkScreen = lazyComponent(
+  async () => (await import('@/screens/entry/LinkScreen')).LinkScreen,
+);
 const NameScreen = lazyComponent(
   async () => (await import('@/screens/entry/NameScreen')).NameScreen,
 );
@@ -25,8 +31,8 @@ const JoinScreen = lazyComponent(
 );
 
 function AwaitProfile(): ReactElement {
-  const {error, refresh} = useCachedTopic('profile', false);
-  const {signOut} = useSignedIn();
+  const {error, refresh} = useProfileFetching();
+  const signOut = useSignOut();
   return error ? (
     <EntryFrame title="Machine Maintenance">
       <LoadFailed message={error} onRetry={refresh} />
@@ -38,58 +44,63 @@ function AwaitProfile(): ReactElement {
 }
 
 function Admitted(): ReactElement {
-  const profile = useStoreSelector(state => state.profile.current);
+  const profile = useProfile();
   if (!profile) {
     return <AwaitProfile />;
   }
-  if (!profile.user.named) {
+  // The request form asks a guest's name.
+  if (!profile.user.named && !profile.user.guest) {
     return <NameScreen profile={profile} />;
   }
   return profile.organization ? <PlantNavigator /> : <JoinScreen profile={profile} />;
 }
 
-function Inside({
-  session,
-  signOut,
-}: {
-  session: UserSession;
-  signOut(): Promise<void>;
-}): ReactElement {
-  const signedIn = useMemo(() => ({session, signOut}), [session, signOut]);
-  return (
-    <SignedInContext value={signedIn}>
-      <Provider store={session.store}>
-        <Admitted />
-      </Provider>
-    </SignedInContext>
-  );
-}
-
 /** The navigator mounts only after sign-in, so a link opened before then is still followed. */
 export function SessionGate(): ReactElement {
-  const [storePersistor] = useState(() => new SessionManager());
-  const state = useSyncExternalStore(storePersistor.start, storePersistor.current);
+  const [manager] = useState(() => new SessionManager());
+  const state = useSyncExternalStore(manager.start, manager.current);
+  // Pairing stands in for one state, and so ends with it.
+  const [pairingFor, setPairingFor] = useState<object>();
+  const pair = (): void => setPairingFor(state);
+  if (pairingFor === state) {
+    return (
+      <PairingScreen
+        ownAddress={state.stage === 'signIn' && !addressIsAsked ? state.address : undefined}
+        onSignedIn={manager.signIn}
+        onBack={() => setPairingFor(undefined)}
+      />
+    );
+  }
   switch (state.stage) {
     case 'starting':
       return <Backdrop />;
     case 'address':
-      return <AddressScreen previous={state.previous} onAddress={storePersistor.takeAddress} />;
+      return (
+        <AddressScreen previous={state.previous} onAddress={manager.takeAddress} onPair={pair} />
+      );
     case 'signIn':
       return (
         <SignInScreen
           address={state.address}
           why={state.why}
-          onSignedIn={signedIn => storePersistor.signIn(state.address, signedIn)}
-          onChangeAddress={() => storePersistor.askAddress(state.address)}
+          onSignedIn={signedIn => manager.signIn(state.address, signedIn)}
+          onChangeAddress={() => manager.askAddress(state.address)}
+          onPair={pair}
+        />
+      );
+    case 'link':
+      return (
+        <LinkScreen
+          {...state}
+          onFollow={() => manager.openPage(true)}
+          onIgnore={manager.ignoreLink}
         />
       );
     case 'inside':
       return (
-        <Inside
-          key={state.session.client.token}
-          session={state.session}
-          signOut={storePersistor.signOut}
-        />
+        <SessionProvider key={state.id} session={state.session} signOut={manager.signOut}>
+          <Admitted />
+        </SessionProvider>
       );
   }
 }

@@ -1,8 +1,7 @@
-import type {Role} from '@mmt/domain';
 import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 import {Linking, Platform} from 'react-native';
 import type {ModuleRoutes, PushedParams} from '@/components/plant/routing';
-import {routesFor} from './routeTable';
+import {type Audience, routesFor} from './routeTable';
 
 /** The link that opened the app, or that came while no one was signed in. */
 let waitingLink: Promise<string | null> | string | null = Linking.getInitialURL();
@@ -35,9 +34,9 @@ const stateOfLink: typeof getStateFromPath = (link, options) => {
     : state;
 };
 
-export function linksFor(role: Role): LinkingOptions<PushedParams> {
+export function linksFor(audience: Audience): LinkingOptions<PushedParams> {
   const paths = (kind: keyof ModuleRoutes): object =>
-    Object.fromEntries(routesFor(role, kind).map(({name, path}) => [name, path]));
+    Object.fromEntries(routesFor(audience, kind).map(({name, path}) => [name, path]));
   const web = Platform.OS === 'web';
   return {
     ...(!web && PHONE),

@@ -4,6 +4,7 @@ import type {AnyRoute, ModuleRoutes} from '@/components/plant/routing';
 import {type LazyComponent, lazyComponent} from '@/components/ui/lazyComponent';
 import {analyticsRoutes} from '@/screens/analytics/analyticsRoutes';
 import {assetRoutes} from '@/screens/assets/assetRoutes';
+import {GUEST_SCREENS, GUEST_SECTIONS} from '@/screens/guest/guestRoutes';
 import {homeRoutes} from '@/screens/home/homeRoutes';
 import {importRoutes} from '@/screens/imports/importRoutes';
 import {inboxRoutes} from '@/screens/inbox/inboxRoutes';
@@ -12,6 +13,7 @@ import {orderRoutes} from '@/screens/orders/orderRoutes';
 import {partRoutes} from '@/screens/parts/partRoutes';
 import {userRoutes} from '@/screens/users/userRoutes';
 import {planRoutes} from '@/screens/plans/planRoutes';
+import {posterRoutes} from '@/screens/posters/posterRoutes';
 import {scanRoutes} from '@/screens/scan/scanRoutes';
 import {settingsRoutes} from '@/screens/settings/settingsRoutes';
 import {syncRoutes} from '@/screens/sync/syncRoutes';
@@ -22,6 +24,7 @@ const MODULES: ModuleRoutes[] = [
   scanRoutes,
   assetRoutes,
   labelRoutes,
+  posterRoutes,
   planRoutes,
   partRoutes,
   userRoutes,
@@ -43,10 +46,17 @@ export function sectionOver(name: string | undefined): string | undefined {
   return ROUTES.find(route => route.path === top)?.name;
 }
 
-export function routesFor(role: Role, kind: keyof ModuleRoutes): AnyRoute[] {
-  return MODULES.flatMap((module): AnyRoute[] => module[kind] ?? []).filter(
-    route => route.roles?.includes(role) ?? true,
-  );
+/** Whom a set of screens is for. */
+export type Audience = Role | 'guest';
+
+export function routesFor(audience: Audience, kind: keyof ModuleRoutes): AnyRoute[] {
+  const routes = MODULES.flatMap((module): AnyRoute[] => module[kind] ?? []);
+  if (audience !== 'guest') {
+    return routes.filter(route => route.roles?.includes(audience) ?? true);
+  }
+  return kind === 'sections'
+    ? GUEST_SECTIONS
+    : routes.filter(route => GUEST_SCREENS.some(name => name === route.name));
 }
 
 const components = new Map<AnyRoute, LazyComponent<object>>();
@@ -62,7 +72,10 @@ export function componentOf(route: AnyRoute): LazyComponent<object> {
 export function preloadScreenAt(path: string): void {
   const pattern = (route: AnyRoute): RegExp =>
     new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`);
-  const route = ROUTES.find(each => pattern(each).test(path));
+  // A poster's link leads to the request form.
+  const route = ROUTES.find(each =>
+    path.startsWith('report/') ? each.name === 'NewRequest' : pattern(each).test(path),
+  );
   // The screen itself shows a failure, and tries again.
   void (
     route &&

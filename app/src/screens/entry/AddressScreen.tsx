@@ -1,12 +1,13 @@
 import {unmet} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import * as z from 'zod';
-import {askHealth} from '@/api/account/signInCalls';
 import {FormText} from '@/components/plant/FormFields';
 import {useForm} from '@/components/plant/useForm';
 import {Server} from '@/components/ui/icons';
+import {findServer, NO_SERVER} from '@/data/signInCalls';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
+import {PairButton} from './PairButton';
 import {serverCandidates} from './serverCandidates';
 
 const addressInput = z.object({
@@ -18,25 +19,27 @@ const addressInput = z.object({
     ),
 });
 
-async function findServer(text: string): Promise<string> {
-  for (const address of serverCandidates(text)) {
-    if (await askHealth(address).catch(() => undefined)) {
-      return address;
-    }
-  }
-  throw unmet('address', 'No maintenance server answers there. Check the address and the Wi-Fi.');
-}
-
 interface AddressScreenProps {
   previous?: string;
   onAddress(address: string): Promise<void>;
+  onPair(): void;
 }
 
-export function AddressScreen({previous = '', onAddress}: AddressScreenProps): ReactElement {
+export function AddressScreen({
+  previous = '',
+  onAddress,
+  onPair,
+}: AddressScreenProps): ReactElement {
   const form = useForm({
     initial: {address: previous},
     schema: addressInput,
-    onSubmit: async ({address}) => onAddress(await findServer(address)),
+    async onSubmit({address}) {
+      const found = await findServer(serverCandidates(address));
+      if (!found) {
+        throw unmet('address', NO_SERVER);
+      }
+      await onAddress(found);
+    },
   });
   return (
     <EntryFrame
@@ -55,6 +58,7 @@ export function AddressScreen({previous = '', onAddress}: AddressScreenProps): R
           autoCorrect={false}
         />
       </EntryPanel>
+      <PairButton onPress={onPair} />
     </EntryFrame>
   );
 }

@@ -1,15 +1,16 @@
-import {codeInput, type SignedIn, unmet} from '@mmt/domain';
+import {codeInput, type SignedIn} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {askForCode, redeemCode} from '@/api/account/signInCalls';
-import {failureOf} from '@/api/ApiClient';
 import {useForm} from '@/components/plant/useForm';
+import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {CodeInput} from '@/components/ui/CodeInput';
 import {FieldNote} from '@/components/ui/FieldFrame';
 import {ShieldCheck} from '@/components/ui/icons';
 import {AppText} from '@/components/ui/AppText';
+import {failureOf} from '@/data/failures';
+import {askForCode, redeemCode} from '@/data/signInCalls';
 import {useAsyncAction} from '@/data/useAsyncAction';
-import {useNow} from '@/data/useNow';
+import {useDeviceNow} from '@/data/useNow';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 
@@ -19,26 +20,41 @@ const RESEND_AFTER_S = 30;
 interface CodeStepProps {
   address: string;
   email: string;
+  /** Why no new code went out, if none did. */
+  notSent?: string;
   onSignedIn(signedIn: SignedIn): Promise<void>;
   onBack(): void;
 }
 
-export function CodeStep({address, email, onSignedIn, onBack}: CodeStepProps): ReactElement {
+export function CodeStep({
+  address,
+  email,
+  notSent,
+  onSignedIn,
+  onBack,
+}: CodeStepProps): ReactElement {
   const [sentAt, setSentAt] = useState(Date.now);
-  const waited = Math.max(0, Math.floor((Date.parse(useNow(1000)) - sentAt) / 1000));
+  const waited = Math.max(0, Math.floor((Date.parse(useDeviceNow(1000)) - sentAt) / 1000));
   const resending = useAsyncAction();
+  const [refusal, setRefusal] = useState<string>();
   const form = useForm({
     initial: {email, code: ''},
     schema: codeInput,
-    async onSubmit({code}) {
-      const signedIn = await redeemCode(address, email, code).catch(error => {
+    async onSubmit({code}): Promise<void> {
+      try {
+        await onSignedIn(await redeemCode(address, email, code));
+      } catch (error) {
         const {status, message} = failureOf(error);
-        throw status === 401 ? unmet('code', message) : error;
-      });
-      await onSignedIn(signedIn);
+        if (status !== 401) {
+          throw error;
+        }
+        setRefusal(message);
+        form.reset();
+      }
     },
   });
   const {code} = form.values;
+  const problem = form.errors.code ?? (code ? undefined : refusal);
   const submit = useEffectEvent(form.submit);
   useEffect(() => {
     if (code.length === DIGITS) {
@@ -50,6 +66,7 @@ export function CodeStep({address, email, onSignedIn, onBack}: CodeStepProps): R
     resending.run('No new code was sent', async () => {
       await askForCode(address, email);
       form.reset();
+      setRefusal(undefined);
       setSentAt(Date.now());
     });
 
@@ -59,17 +76,18 @@ export function CodeStep({address, email, onSignedIn, onBack}: CodeStepProps): R
       title="Enter your code"
       message={`We sent ${DIGITS} digits to ${email}. They work for 10 minutes.`}
     >
+      {notSent && <Banner tone="amber" title="No new code was sent" message={notSent} />}
       <EntryPanel form={form} submitLabel="Sign in">
         <CodeInput
           label="Sign-in code"
           length={DIGITS}
           value={code}
-          invalid={Boolean(form.errors.code)}
+          invalid={Boolean(problem)}
           onChange={digits => form.set('code', digits)}
         />
         <FieldNote
-          error={form.errors.code}
-          hint="No mail? Until a mail server is set up, the code appears in the server’s console."
+          error={problem}
+          hint="No mail? Ask a manager to invite this address. Until a mail server is set up, the code appears in the server’s console."
         />
       </EntryPanel>
       {waited < RESEND_AFTER_S ? (

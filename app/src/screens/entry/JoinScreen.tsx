@@ -1,6 +1,5 @@
 import {organizationInput, type Profile} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {acceptInvite, createOrganization} from '@/api/account/profileCalls';
 import {FormText} from '@/components/plant/FormFields';
 import {useForm} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
@@ -10,18 +9,16 @@ import {IconTile} from '@/components/ui/AppIcon';
 import {Factory, Mail} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {showToast} from '@/components/ui/toasts';
+import {useAnswerInvite, useCheckProfile, useCreateOrganization} from '@/data/accountHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
-import {useSignedIn} from '@/data/sessionHooks';
+import {useSignOut} from '@/data/sessionHooks';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'INR'];
 
-/** For someone with no organization: accept an invite, or found one. */
-export function JoinScreen({profile: {invites, user}}: {profile: Profile}): ReactElement {
-  const {session, signOut} = useSignedIn();
-  const {client, cacheSync, store} = session;
-  const attempt = useAsyncAction();
+function FoundingForm(): ReactElement {
+  const createOrganization = useCreateOrganization();
   const form = useForm({
     initial: {
       name: '',
@@ -29,15 +26,64 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
       timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     },
     schema: organizationInput,
-    async onSubmit(input) {
-      await createOrganization(client, input);
-      await cacheSync.refresh('profile');
-    },
+    onSubmit: input => createOrganization(input),
   });
+  return (
+    <EntryPanel form={form} submitLabel="Create organization">
+      <FormText form={form} name="name" label="Organization name" required />
+      <FormText
+        form={form}
+        name="currency"
+        label="Currency"
+        required
+        hint="Any three-letter code. It cannot be changed later."
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <ChipCloud>
+        {COMMON_CURRENCIES.map(code => (
+          <Chip key={code} label={code} onPress={() => form.set('currency', code)} />
+        ))}
+      </ChipCloud>
+      <FormText
+        form={form}
+        name="timeZone"
+        label="Time zone"
+        required
+        hint="Where the plant is, such as America/Chicago."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </EntryPanel>
+  );
+}
+
+function wordsFor({invites, user}: Profile): {title: string; message: string} {
+  if (!user.active) {
+    return {
+      title: 'You are invited',
+      message: 'Your former plant has deactivated you, but you can join another.',
+    };
+  }
+  return invites.length > 0
+    ? {title: 'Choose your plant', message: 'Accept an invite, or set up a plant of your own.'}
+    : {
+        title: 'Set up your plant',
+        message:
+          'You become its first manager. To join one that exists, ask its manager for an invite.',
+      };
+}
+
+/** For someone with no organization: accept an invite, or found one. */
+export function JoinScreen({profile}: {profile: Profile}): ReactElement {
+  const {invites, user} = profile;
+  const answerInvite = useAnswerInvite();
+  const checkProfile = useCheckProfile();
+  const signOut = useSignOut();
+  const attempt = useAsyncAction();
   const lookForInvite = (): Promise<void> =>
     attempt.run('Could not check', async () => {
-      await cacheSync.refresh('profile');
-      if (store.getState().profile.current?.invites.length === 0) {
+      if ((await checkProfile()).invites.length === 0) {
         showToast({
           tone: 'info',
           title: 'No invite yet',
@@ -45,18 +91,9 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
         });
       }
     });
-  const invited = invites.length > 0;
   return (
-    <EntryFrame
-      icon={Factory}
-      title={invited ? 'Choose your plant' : 'Set up your plant'}
-      message={
-        invited
-          ? 'Accept an invite, or set up a plant of your own.'
-          : 'You become its first manager. To join one that exists, ask its manager for an invite.'
-      }
-    >
-      {invited && (
+    <EntryFrame icon={Factory} {...wordsFor(profile)}>
+      {invites.length > 0 && (
         <GlassPanel gap="xs">
           {invites.map(({id, orgName, role}) => (
             <OptionRow
@@ -65,40 +102,13 @@ export function JoinScreen({profile: {invites, user}}: {profile: Profile}): Reac
               detail={`As a ${role}`}
               leading={<IconTile shape={Mail} />}
               onPress={() =>
-                attempt.run('Could not join', async () =>
-                  cacheSync.takeProfile(await acceptInvite(client, id)),
-                )
+                attempt.run('Could not join', () => answerInvite({id, answer: 'accept'}))
               }
             />
           ))}
         </GlassPanel>
       )}
-      <EntryPanel form={form} submitLabel="Create organization">
-        <FormText form={form} name="name" label="Organization name" required />
-        <FormText
-          form={form}
-          name="currency"
-          label="Currency"
-          required
-          hint="Any three-letter code. It cannot be changed later."
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <ChipCloud>
-          {COMMON_CURRENCIES.map(code => (
-            <Chip key={code} label={code} onPress={() => form.set('currency', code)} />
-          ))}
-        </ChipCloud>
-        <FormText
-          form={form}
-          name="timeZone"
-          label="Time zone"
-          required
-          hint="Where the plant is, such as America/Chicago. It cannot be changed later."
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </EntryPanel>
+      {user.active && <FoundingForm />}
       <Button look="link" label="Check for an invite" busy={attempt.busy} onPress={lookForInvite} />
       <Button look="link" label="Sign out" onPress={signOut} />
     </EntryFrame>

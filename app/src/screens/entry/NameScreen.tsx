@@ -1,19 +1,20 @@
 import {type Profile, profilePatch} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {changeSelf} from '@/api/account/profileCalls';
 import {FormText} from '@/components/plant/FormFields';
 import {useForm} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
-import {useSignedIn} from '@/data/sessionHooks';
+import {useChangeProfile} from '@/data/accountHooks';
+import {useSignOut} from '@/data/sessionHooks';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
 
 export function NameScreen({profile: {organization, user}}: {profile: Profile}): ReactElement {
-  const {session, signOut} = useSignedIn();
+  const changeProfile = useChangeProfile();
+  const signOut = useSignOut();
   const form = useForm({
     initial: {name: ''},
     schema: profilePatch,
-    onSubmit: async input => session.cacheSync.takeProfile(await changeSelf(session.client, input)),
+    onSubmit: input => changeProfile(input),
   });
   const joined = organization ? `You have joined ${organization.name} as a ${user.role}. ` : '';
   return (

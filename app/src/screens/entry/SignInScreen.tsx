@@ -1,14 +1,16 @@
 import {codeRequestInput, type SignedIn} from '@mmt/domain';
-import type {ReactElement, ReactNode} from 'react';
-import {askForCode} from '@/api/account/signInCalls';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {FormText} from '@/components/plant/FormFields';
 import {useForm} from '@/components/plant/useForm';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
+import {failureOf} from '@/data/failures';
+import {askForCode} from '@/data/signInCalls';
 import {addressIsAsked} from '@/device/serverAddress';
 import {CodeStep} from './CodeStep';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
+import {PairButton} from './PairButton';
 import {forgetAwaitedCode, useAwaitedCode} from './useAwaitedCode';
 
 interface SignInScreenProps {
@@ -17,6 +19,7 @@ interface SignInScreenProps {
   why?: string;
   onSignedIn(signedIn: SignedIn): Promise<void>;
   onChangeAddress(): void;
+  onPair(): void;
   /** Shown above the form. */
   children?: ReactNode;
 }
@@ -26,14 +29,21 @@ export function SignInScreen({
   why,
   onSignedIn,
   onChangeAddress,
+  onPair,
   children,
 }: SignInScreenProps): ReactElement {
   const [sentTo, setSentTo] = useAwaitedCode();
+  const [notSent, setNotSent] = useState<string>();
   const form = useForm({
     initial: {email: ''},
     schema: codeRequestInput,
     async onSubmit({email}) {
-      await askForCode(address, email);
+      setNotSent(undefined);
+      await askForCode(address, email).catch(error => {
+        // The address gets no more codes for now, but its latest may still work.
+        const {status, message} = failureOf(error);
+        return status === 429 ? setNotSent(message) : Promise.reject(error);
+      });
       await setSentTo(email);
     },
   });
@@ -42,6 +52,7 @@ export function SignInScreen({
       <CodeStep
         address={address}
         email={sentTo}
+        notSent={notSent}
         onSignedIn={signedIn => forgetAwaitedCode().then(() => onSignedIn(signedIn))}
         onBack={() => setSentTo(undefined)}
       />
@@ -66,6 +77,7 @@ export function SignInScreen({
           autoCorrect={false}
         />
       </EntryPanel>
+      <PairButton onPress={onPair} />
       {addressIsAsked && (
         <Button look="link" label={`Change server (${address})`} onPress={onChangeAddress} />
       )}

@@ -1,47 +1,68 @@
-import {inviteInput, type Role} from '@mmt/domain';
-import {type ReactElement, useRef} from 'react';
-import {sendInvite} from '@/api/users/userCalls';
-import {isKeptRefusal} from '@/api/RecordWriter';
+import {type Invite, inviteInput, type Role} from '@mmt/domain';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type {ReactElement} from 'react';
 import {FormText} from '@/components/plant/FormFields';
 import {FormPage} from '@/components/plant/FormFrames';
 import type {PushedProps} from '@/components/plant/routing';
 import {useForm} from '@/components/plant/useForm';
+import {IconTile} from '@/components/ui/AppIcon';
+import {Banner} from '@/components/ui/Banner';
 import {GlassPanel} from '@/components/ui/Glass';
+import {OptionRow} from '@/components/ui/OptionRow';
 import {showToast} from '@/components/ui/toasts';
-import {useUserSession} from '@/data/sessionHooks';
-import {newId} from '@/device/ids';
+import {useUsers} from '@/data/directoryHooks';
+import {useDraft} from '@/data/draftHooks';
+import {useServerAddress} from '@/data/sessionHooks';
+import {useChangeUser, useSendInvite} from '@/data/userHooks';
 import {RoleFields, withRate} from './components/RoleFields';
 
+function tellOutcome({email, mail}: Invite, address: string): void {
+  const title =
+    mail === 'failed' ? 'The invite’s mail was refused' : 'The invite’s mail has not left yet';
+  showToast(
+    mail
+      ? {
+          tone: 'pending',
+          title,
+          message: `It will be tried again. Or tell ${email} to sign in at ${address}`,
+        }
+      : {tone: 'success', title: 'Invited', message: `${email} can now sign in at ${address}`},
+  );
+}
+
 export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement {
-  const {client, cacheSync} = useUserSession();
-  const lastTry = useRef({sent: '', key: ''});
+  const sendInvite = useSendInvite();
+  const changeUser = useChangeUser();
+  const address = useServerAddress();
+  const {members} = useUsers();
+  const deactivatedAt = (email: string): (typeof members)[number] | undefined =>
+    members.find(member => !member.active && member.email === email.trim().toLowerCase());
   const form = useForm({
     initial: {email: '', role: 'technician' as Role, hourlyRate: ''},
     schema: inviteInput,
-    toInput: withRate,
+    toInput: values =>
+      deactivatedAt(values.email) ? {...values, hourlyRate: undefined} : withRate(values),
+    draft: useDraft('invite'),
     async onSubmit(input) {
-      // The same invite keeps its key, so a retry sends no second mail.
-      const sent = JSON.stringify(input);
-      if (sent !== lastTry.current.sent) {
-        lastTry.current = {sent, key: newId()};
+      const known = deactivatedAt(input.email);
+      if (known) {
+        await changeUser({id: known.id, active: true});
+        showToast({tone: 'success', title: 'Reactivated', message: known.name});
+      } else {
+        tellOutcome(await sendInvite(input), address);
       }
-      const {email} = await sendInvite(client, input, lastTry.current.key).catch(error => {
-        if (isKeptRefusal(error)) {
-          lastTry.current.sent = '';
-        }
-        throw error;
-      });
-      void cacheSync.refreshQuietly('people');
-      navigation.goBack();
-      showToast({
-        tone: 'success',
-        title: 'Invited',
-        message: `${email} can now sign in at ${client.address}`,
-      });
     },
+    onDone: navigation.goBack,
+    failedTitle: 'The invite was not sent',
   });
+  const former = deactivatedAt(form.values.email);
   return (
-    <FormPage needsConnection title="Invite someone" form={form} submitLabel="Send invite">
+    <FormPage
+      needsConnection
+      title="Invite someone"
+      form={form}
+      submitLabel={former ? 'Reactivate' : 'Send invite'}
+    >
       <GlassPanel>
         <FormText
           required
@@ -53,7 +74,24 @@ export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement 
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <RoleFields form={form} />
+        {former ? (
+          <Banner
+            tone="amber"
+            title={`${former.name} is deactivated`}
+            message={`They need no invite. Reactivate them, and they can sign in again as a ${former.role}.`}
+          />
+        ) : (
+          <RoleFields form={form} />
+        )}
+      </GlassPanel>
+      <GlassPanel>
+        <OptionRow
+          flush
+          label="Add without e-mail"
+          detail="A person or a shared tablet, signed in by QR code"
+          leading={<IconTile shape={QrCode} />}
+          onPress={() => navigation.replace('AddUser')}
+        />
       </GlassPanel>
     </FormPage>
   );

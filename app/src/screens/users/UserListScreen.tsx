@@ -1,8 +1,8 @@
-import {type Invite, type UserRecord, searcher, searchKey} from '@mmt/domain';
+import {type Invite, searcher, searchKey} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {usePendingInvitesQuery, withdrawInvite} from '@/api/users/userCalls';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
+import {ImportExport} from '@/components/plant/ImportExport';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordTile, RecordName} from '@/components/plant/RecordTile';
 import {Banner} from '@/components/ui/Banner';
@@ -13,39 +13,26 @@ import {Column, Row} from '@/components/ui/Flex';
 import {IconTile} from '@/components/ui/AppIcon';
 import {Mail, Users} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
-import {Avatar, Pill} from '@/components/ui/Pill';
+import {Avatar} from '@/components/ui/Pill';
 import {SearchField} from '@/components/ui/InputField';
 import {showToast} from '@/components/ui/toasts';
 import {AppText} from '@/components/ui/AppText';
 import {useUsers} from '@/data/directoryHooks';
-import {fetchingOf} from '@/data/fetchingOf';
-import {useMoney, useOnline, useUserSession} from '@/data/sessionHooks';
+import {useMoney, useOnline} from '@/data/sessionHooks';
+import {useInvites, useWithdrawInvite} from '@/data/userHooks';
 import {dateText} from '@/format/dates';
 import {capitalized, counted} from '@/format/words';
+import {joined, type Seat, SeatStatus} from './components/SeatStatus';
 import {UserSheet} from './components/UserSheet';
-
-type Seat = UserRecord | Invite;
-
-const joined = (seat: Seat): seat is UserRecord => 'active' in seat;
+import {wayInOf} from './userWords';
 
 const namesOf = (seat: Seat): {name: string; detail: string} =>
   joined(seat)
-    ? {name: seat.name, detail: seat.email ?? 'No e-mail'}
+    ? {name: seat.name, detail: wayInOf(seat)}
     : {name: seat.email, detail: `Invited on ${dateText(seat.createdAt)}`};
 
 const faceOf = (seat: Seat): ReactElement =>
   joined(seat) ? <Avatar name={seat.name} /> : <IconTile shape={Mail} size={36} />;
-
-function markOf(seat: Seat): ReactElement {
-  if (!joined(seat)) {
-    return <Pill label="Pending" tone="amber" />;
-  }
-  return seat.active ? (
-    <Pill label="Active" tone="green" />
-  ) : (
-    <Pill label="Deactivated" tone="grey" />
-  );
-}
 
 const columnsWith = (rateOf: (seat: Seat) => string | undefined): TableColumn<Seat>[] => [
   {
@@ -62,18 +49,16 @@ const columnsWith = (rateOf: (seat: Seat) => string | undefined): TableColumn<Se
   },
   {title: 'Role', flex: 2, cell: seat => capitalized(seat.role)},
   {title: 'Hourly rate', flex: 2, cell: seat => rateOf(seat) ?? '—'},
-  {title: 'Status', flex: 1.5, cell: markOf},
+  {title: 'Status', flex: 1.5, cell: seat => <SeatStatus seat={seat} />},
 ];
 
 export function UserListScreen(): ReactElement {
   const navigation = useNavigation();
-  const {client, cacheSync} = useUserSession();
+  const withdrawInvite = useWithdrawInvite();
   const money = useMoney();
   const online = useOnline();
   const {members, ...progress} = useUsers();
-  const inviteQuery = usePendingInvitesQuery();
-  const inviting = fetchingOf(inviteQuery);
-  const invites = inviteQuery.currentData ?? [];
+  const {invites, ...inviting} = useInvites();
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<Seat>();
   const close = (): void => setOpened(undefined);
@@ -83,12 +68,14 @@ export function UserListScreen(): ReactElement {
     ...invites,
     ...members.filter(member => member.active),
     ...members.filter(member => !member.active),
-  ].filter(seat => matches(searchKey(`${namesOf(seat).name} ${seat.email} ${seat.role}`)));
+  ].filter(seat =>
+    matches(searchKey(`${namesOf(seat).name} ${seat.email ?? namesOf(seat).detail} ${seat.role}`)),
+  );
   const rateOf = (seat: Seat): string | undefined =>
     seat.role === 'requester' ? undefined : `${money(seat.hourlyRate)} / h`;
 
   async function withdraw({id, email}: Invite): Promise<void> {
-    await withdrawInvite(client, id).finally(() => cacheSync.refreshQuietly('people'));
+    await withdrawInvite(id);
     showToast({tone: 'success', title: 'Invite withdrawn', message: email});
   }
 
@@ -98,6 +85,7 @@ export function UserListScreen(): ReactElement {
       title="Users"
       scroll={false}
       addInHeader
+      actions={<ImportExport kind="users" />}
       add={{label: 'Invite', onPress: () => navigation.navigate('Invite')}}
     >
       <Row>
@@ -126,7 +114,7 @@ export function UserListScreen(): ReactElement {
               <AppText kind="small">
                 {[capitalized(seat.role), rateOf(seat)].filter(Boolean).join(' · ')}
               </AppText>
-              {markOf(seat)}
+              <SeatStatus seat={seat} />
             </Row>
           </RecordTile>
         )}

@@ -7,6 +7,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Invite: undefined;
+      AddUser: undefined;
+      SignInLink: {id: string};
     }
   }
 }
@@ -28,6 +30,20 @@ export const userRoutes: ModuleRoutes = {
       title: 'Invite',
       roles: MANAGERS,
       load: async () => (await import('./InviteScreen')).InviteScreen,
+    },
+    {
+      name: 'AddUser',
+      path: 'users/new',
+      title: 'Add without e-mail',
+      roles: MANAGERS,
+      load: async () => (await import('./AddUserScreen')).AddUserScreen,
+    },
+    {
+      name: 'SignInLink',
+      path: 'users/:id/code',
+      title: 'Sign-in code',
+      roles: MANAGERS,
+      load: async () => (await import('./SignInLinkScreen')).SignInLinkScreen,
     },
   ],
 };

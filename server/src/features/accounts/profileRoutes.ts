@@ -8,6 +8,7 @@ import {
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
+import {sendInviteRoute} from '@/features/users/sendInviteRoute';
 import {GUESTS_TOO} from '@/http/access';
 import {replyOnce} from '@/http/idempotency';
 import {ANY_ACCOUNT, type Api, byId} from '@/http/schemas';
@@ -45,6 +46,7 @@ export async function profileRoutes(
     });
 
   await app.register(organizationRoutes);
+  await app.register(sendInviteRoute, {backend});
 
   app.get('/me', {config: EVERYONE, schema: {summary: 'My profile', response}}, ({caller}) =>
     profileOf({db: backend.engine.db, now: backend.clock().toISOString()}, caller.id),

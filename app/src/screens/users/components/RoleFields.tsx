@@ -27,7 +27,10 @@ export const withRate = <Values extends RoleValues>(values: Values): object => (
   }[values.role],
 });
 
-export function RoleFields<Values extends RoleValues>(props: {form: Form<Values>}): ReactElement {
+export function RoleFields<Values extends RoleValues>(props: {
+  form: Form<Values>;
+  roles?: Role[];
+}): ReactElement {
   const form = props.form as unknown as Form<RoleValues>;
   const {currency} = useOrganization();
   const {role} = form.values;
@@ -37,7 +40,7 @@ export function RoleFields<Values extends RoleValues>(props: {form: Form<Values>
         form={form}
         name="role"
         label="Role"
-        choices={choicesOf(ROLES)}
+        choices={choicesOf(props.roles ?? ROLES)}
         hint={DUTIES[role]}
       />
       {role !== 'requester' && (

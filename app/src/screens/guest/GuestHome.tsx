@@ -1,0 +1,86 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {OrderStack} from '@/components/plant/OrderStack';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {AppText} from '@/components/ui/AppText';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {Hero} from '@/components/ui/Hero';
+import {Plus} from '@/components/ui/icons';
+import {Section} from '@/components/ui/Section';
+import {ConfirmSheet} from '@/components/ui/Sheet';
+import {useCopy} from '@/data/copyHooks';
+import {useOrderList} from '@/data/orderHooks';
+import {useMe, useOrganization, useSignOut, useSyncNow} from '@/data/sessionHooks';
+import {HeroWords} from '@/screens/home/components/HeroWords';
+
+const REQUESTS_SHOWN = 50;
+
+/** All that a guest has besides the form and their orders: their machines and their requests. */
+export function GuestHome(): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const {name, phone} = useOrganization();
+  const {items, loading, error} = useCopy('assets');
+  const machines = items.filter(asset => asset.status !== 'archived');
+  const requests = useOrderList({}, REQUESTS_SHOWN);
+  const syncNow = useSyncNow();
+  const signOut = useSignOut();
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <PlantPage
+      narrow
+      title={name}
+      subtitle={me.named ? `${me.name}, as a guest` : undefined}
+      onRefresh={syncNow}
+    >
+      <Section title="My requests">
+        <OrderStack
+          list={requests}
+          most={REQUESTS_SHOWN}
+          empty={
+            <AppText quiet>What you report shows here. Scan the poster again to come back.</AppText>
+          }
+        />
+      </Section>
+      {machines.map(asset => (
+        <Hero key={asset.id}>
+          <HeroWords
+            title={asset.name}
+            message={[asset.tag, asset.location].filter(Boolean).join(' · ')}
+          >
+            <Button
+              large
+              grow
+              look="white"
+              icon={Plus}
+              label="Report a problem"
+              aria-label={`Report a problem on ${asset.name}`}
+              onPress={() => navigation.navigate('NewRequest', {assetId: asset.id})}
+            />
+          </HeroWords>
+        </Hero>
+      ))}
+      {machines.length === 0 && !loading && !error && (
+        <Banner
+          tone="amber"
+          title="Your poster no longer works"
+          message={`To report a problem, scan a new one or ${phone ? `ring ${phone}` : 'tell a supervisor'}.`}
+        />
+      )}
+      <Button
+        look="link"
+        label="Sign in with an account"
+        onPress={() => (requests.orders.length > 0 ? setLeaving(true) : signOut())}
+      />
+      {leaving && (
+        <ConfirmSheet
+          title="Stop being a guest?"
+          message="Maintenance keeps your requests, but you can no longer follow them."
+          onClose={() => setLeaving(false)}
+          confirm={{label: 'Sign in', look: 'danger', onPress: signOut}}
+        />
+      )}
+    </PlantPage>
+  );
+}

@@ -1,0 +1,90 @@
+import {locationKey, locationsOf} from '@mmt/domain';
+import {type ReactElement, useMemo, useState} from 'react';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {Button} from '@/components/ui/Buttons';
+import {LoadFailed} from '@/components/ui/EmptyView';
+import {GlassPanel} from '@/components/ui/Glass';
+import {PickerField} from '@/components/ui/PickerField';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {useCopy} from '@/data/copyHooks';
+import {byName} from '@/data/directoryHooks';
+import {useMakePosters} from '@/data/posterHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {counted} from '@/format/words';
+import {PosterPreview} from './PosterPreview';
+import {PosterTerms} from './PosterTerms';
+import {PrintPosters} from './PrintPosters';
+
+interface LocationPostersProps {
+  /** Empty for the whole plant. */
+  location: string;
+  onLocation(location: string): void;
+}
+
+export function LocationPosters({location, onLocation}: LocationPostersProps): ReactElement {
+  const {items, loading, error, refresh} = useCopy('assets');
+  const makePosters = useMakePosters();
+  const making = useAsyncAction();
+  const [urls, setUrls] = useState(new Map<string, string>());
+
+  const inUse = useMemo(() => items.filter(asset => asset.status !== 'archived'), [items]);
+  const places = useMemo(
+    () =>
+      locationsOf(inUse)
+        .map(each => each.location)
+        .filter(Boolean),
+    [inUse],
+  );
+  const key = locationKey(location);
+  const machines = useMemo(
+    () =>
+      inUse
+        .filter(asset => !key || locationKey(asset.location) === key)
+        .sort(
+          (a, b) =>
+            byName({name: locationKey(a.location)}, {name: locationKey(b.location)}) ||
+            byName(a, b),
+        ),
+    [inUse, key],
+  );
+  const posters = machines.map(asset => ({asset, url: urls.get(asset.id) ?? ''}));
+  const first = posters.every(poster => poster.url) ? posters[0] : undefined;
+
+  async function make(): Promise<void> {
+    const made = await makePosters(machines.map(asset => asset.id));
+    setUrls(new Map(made.items.map(poster => [poster.assetId, poster.url])));
+  }
+
+  const footer = first ? (
+    <PrintPosters posters={posters} />
+  ) : (
+    <Button
+      large
+      label={`Make ${counted(machines.length, 'poster')}`}
+      busy={making.busy}
+      onPress={() => making.run('No posters were made', make)}
+    />
+  );
+  return (
+    <PlantPage form needsConnection title="Posters" footer={!loading && !error && footer}>
+      {error && <LoadFailed message={error} onRetry={refresh} />}
+      {loading ? (
+        <SkeletonCards count={1} />
+      ) : (
+        <GlassPanel>
+          <PickerField
+            label="Location"
+            hint="One page for each machine. A machine that has a poster keeps its link."
+            value={places.find(place => locationKey(place) === key) ?? ''}
+            choices={[
+              {value: '', label: 'The whole plant'},
+              ...places.map(place => ({value: place, label: place})),
+            ]}
+            onChange={onLocation}
+          />
+        </GlassPanel>
+      )}
+      {first ? <PosterPreview {...first} /> : <PosterTerms />}
+    </PlantPage>
+  );
+}

@@ -1,0 +1,69 @@
+import {requestBar} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
+import {ConfirmAction} from '@/components/plant/ConfirmAction';
+import {PlantPage} from '@/components/plant/PlantPage';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {LoadFailed} from '@/components/ui/EmptyView';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {showToast} from '@/components/ui/toasts';
+import {useRecord} from '@/data/copyHooks';
+import {useMakePosters, usePoster, useRevokePoster} from '@/data/posterHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {PosterPreview} from './PosterPreview';
+import {PosterTerms} from './PosterTerms';
+import {PrintPosters} from './PrintPosters';
+
+export function MachinePoster({assetId}: {assetId: string}): ReactElement {
+  const {record: asset} = useRecord('assets', assetId);
+  const {poster, loading, error, refresh} = usePoster(assetId);
+  const makePosters = useMakePosters();
+  const revokePoster = useRevokePoster();
+  const making = useAsyncAction();
+  const [revoking, setRevoking] = useState(false);
+  const made = asset && poster && {asset, url: poster.url};
+  const barred = asset && requestBar(asset);
+
+  const footer = made ? (
+    <PrintPosters posters={[made]} />
+  ) : (
+    poster === null && (
+      <Button
+        large
+        label="Make poster"
+        busy={making.busy}
+        onPress={() => making.run('No poster was made', () => makePosters([assetId]))}
+      />
+    )
+  );
+  return (
+    <PlantPage
+      form
+      needsConnection
+      title="Poster"
+      subtitle={asset?.name}
+      footer={!barred && footer}
+    >
+      {loading && <SkeletonCards count={1} />}
+      {error && <LoadFailed message={error} onRetry={refresh} />}
+      {barred && <Banner tone="amber" title={barred} />}
+      {poster === null && <PosterTerms />}
+      {made && (
+        <>
+          <PosterPreview {...made} />
+          <Button look="caution" label="Revoke poster" onPress={() => setRevoking(true)} />
+        </>
+      )}
+      {revoking && (
+        <ConfirmAction
+          title="Revoke this poster?"
+          message="Every printed copy stops working for good. Guests can still follow what they have reported, but not reopen it."
+          label="Revoke"
+          call={() => revokePoster(assetId)}
+          onDone={() => showToast({tone: 'success', title: 'Poster revoked'})}
+          onClose={() => setRevoking(false)}
+        />
+      )}
+    </PlantPage>
+  );
+}
