@@ -1,7 +1,6 @@
-import type {UserNotification} from '@mmt/domain';
+import {notificationHeadline, notificationPlace, notificationSubject, type UserNotification} from '@mmt/domain';
 import type {DevicePorts} from './devicePorts';
 import type {LiveLink} from './LiveLink';
-import {notificationHeadline, notificationSubject} from './notificationWords';
 
 export type NotificationHandler = (notice: UserNotification) => void;
 
@@ -28,12 +27,15 @@ export function localPush(source: PushGateway, toast: DevicePorts['toast']): Pus
   source.onOpen(open);
   source.onMessage(notice => {
     console.debug(`Notification: ${notice.kind}`);
-    toast({
-      tone: 'info',
-      title: notificationHeadline(notice),
-      message: notificationSubject(notice),
-      action: {label: 'View', onPress: () => open(notice)},
-    });
+    // A call has an alert of its own, which stays.
+    if (!notice.call) {
+      toast({
+        tone: notice.machineDown ? 'error' : 'info',
+        title: notificationHeadline(notice),
+        message: [notificationSubject(notice), notificationPlace(notice)].join('\n').trim(),
+        action: {label: 'View', onPress: () => open(notice)},
+      });
+    }
   });
   return {
     ...source,

@@ -12,6 +12,7 @@ export const notificationSchema = z.object({
   at: time,
   read: z.boolean(),
   byUserId: id.nullable(),
+  byName: z.string().nullable().describe('Given for a guest, who is on no list of users'),
   orderNumber: z.int().nullable(),
   orderTitle: z.string().nullable(),
   text: z.string().nullable().describe('The comment, note or late entry that it carries'),

@@ -1,29 +1,25 @@
 import type {UserNotification} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {markAsRead} from '@/api/account/notificationCalls';
-import {useUserSession} from '@/data/sessionHooks';
-import type {UserSession} from '@/sync/UserSession';
+import {useReadNotifications} from '@/data/notificationHooks';
 
-/** With no ids, all of them. */
-export async function markRead({client, cacheSync}: UserSession, ids?: string[]): Promise<void> {
-  await markAsRead(client, ids);
-  await cacheSync.refreshQuietly('notices');
-}
-
-export function useOpenNotification(): (notice: UserNotification) => void {
+export function useOpenNotification(): (notification: UserNotification) => void {
   const navigation = useNavigation();
-  const session = useUserSession();
+  const readNotifications = useReadNotifications();
   return useCallback(
-    ({id, read, workOrderId}) => {
+    ({id, read, workOrderId, lateEntryId}) => {
+      if (workOrderId && !lateEntryId) {
+        // The order's page shows what is unread, and reads it.
+        return navigation.navigate('Order', {id: workOrderId});
+      }
       if (!read) {
         // Offline it stays unread, which loses nothing.
-        markRead(session, [id]).catch(() => undefined);
+        readNotifications([id]).catch(() => undefined);
       }
-      return workOrderId
-        ? navigation.navigate('Order', {id: workOrderId})
+      return lateEntryId
+        ? navigation.navigate('LateEntry', {id: lateEntryId})
         : navigation.navigate('Inbox');
     },
-    [navigation, session],
+    [navigation, readNotifications],
   );
 }

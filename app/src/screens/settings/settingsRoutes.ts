@@ -1,8 +1,14 @@
-import {type ModuleRoutes} from '@/components/plant/routing';
+import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 
 declare global {
   interface SectionParams {
     Settings: undefined;
+  }
+
+  namespace ReactNavigation {
+    interface RootParamList {
+      PlantSettings: undefined;
+    }
   }
 }
 
@@ -13,6 +19,15 @@ export const settingsRoutes: ModuleRoutes = {
       path: 'settings',
       title: 'Settings',
       load: async () => (await import('./SettingsScreen')).SettingsScreen,
+    },
+  ],
+  pushed: [
+    {
+      name: 'PlantSettings',
+      path: 'settings/plant',
+      title: 'Plant settings',
+      roles: MANAGERS,
+      load: async () => (await import('./PlantSettingsScreen')).PlantSettingsScreen,
     },
   ],
 };

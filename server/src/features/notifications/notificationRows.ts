@@ -14,6 +14,7 @@ export const toNotification = (
   at: facts.at,
   read,
   byUserId: facts.byUserId,
+  byName: order?.fromGuest && order.requesterId === facts.byUserId ? order.reporterName : null,
   text: facts.text,
   lateEntryId: facts.lateEntryId,
   workOrderId: order?.id ?? null,

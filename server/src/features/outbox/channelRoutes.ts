@@ -1,13 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {CHANNELS, channelsSchema, DomainError, notFound} from '@mmt/domain';
+import {CHANNELS, channelsSchema, DomainError} from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
-import {usersById} from '@/db/users';
+import type {Row} from '@/db/tables';
 import {type Api, MANAGERS, NO_CONTENT} from '@/http/schemas';
 import {channelStatus, failureOf, recordAttempt} from './channelStatus';
 import {addresseeOf, type Transports} from './messages';
 
 const VARIABLES = {mail: 'SMTP_URL', webhook: 'WEBHOOK_URL'};
+
+const userOf = ({db}: OrgContext, {id}: {id: string}): Promise<Row<'users'>> =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 async function callsAreMailed({db, settings}: OrgContext): Promise<boolean> {
   const reader = await db
@@ -27,6 +30,20 @@ export async function channelRoutes(
   {mailer: {send}, postWebhook}: Omit<Transports, 'publicUrlOf'>,
 ): Promise<void> {
   const configured = {mail: send !== undefined, webhook: postWebhook !== undefined};
+
+  app.get(
+    '/me/channels',
+    {
+      schema: {
+        summary: 'Whether notifications can be mailed to me',
+        response: {200: z.object({mail: z.boolean()})},
+      },
+    },
+    request =>
+      request.read(async org => ({
+        mail: configured.mail && (await userOf(org, request.caller)).email !== null,
+      })),
+  );
 
   app.get(
     '/channels',
@@ -60,10 +77,7 @@ export async function channelRoutes(
         throw new DomainError(409, 'not_configured', message);
       }
       const attempt = await request.read(async org => {
-        const me = (await usersById(org, [request.caller.id])).get(request.caller.id);
-        if (!me) {
-          throw notFound('person');
-        }
+        const me = await userOf(org, request.caller);
         const data = await addresseeOf(org, me);
         const mail = {
           to: me.email ?? '',

@@ -1,20 +1,21 @@
 import {profilePatch} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {changeSelf} from '@/api/account/profileCalls';
 import {FormText} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {useForm} from '@/components/plant/useForm';
-import {useMe, useUserSession} from '@/data/sessionHooks';
+import {useChangeProfile} from '@/data/accountHooks';
+import {useDraft} from '@/data/draftHooks';
+import {useMe} from '@/data/sessionHooks';
 
 export function NameSheet({onClose}: {onClose(): void}): ReactElement {
-  const {client, cacheSync} = useUserSession();
+  const changeProfile = useChangeProfile();
   const form = useForm({
     initial: {name: useMe().name},
     schema: profilePatch,
-    async onSubmit(patch) {
-      cacheSync.takeProfile(await changeSelf(client, patch));
-      onClose();
-    },
+    draft: useDraft('profile'),
+    onSubmit: (_input, {changes}) => changeProfile(changes),
+    onDone: onClose,
+    failedTitle: 'Your name was not saved',
   });
   return (
     <FormSheet title="Your profile" form={form} submitLabel="Save name" onClose={onClose}>
