@@ -8,13 +8,13 @@ import {useOrganization} from '@/data/sessionHooks';
 import {AnswerFields} from '@/screens/settings/components/AnswerFields';
 
 export function WhoAnswersSheet({onClose}: {onClose(): void}): ReactElement {
-  const {id, techniciansTakeWork, phone} = useOrganization();
+  const {techniciansTakeWork, phone} = useOrganization();
   const changeOrganization = useChangeOrganization();
   const form = useForm({
     initial: {techniciansTakeWork, phone: phone ?? ''},
     schema: organizationPatch,
     draft: useDraft('whoAnswers'),
-    onSubmit: (_input, {changes}) => changeOrganization({id, ...changes}),
+    onSubmit: (_input, {changes}) => changeOrganization(changes),
     onDone: onClose,
     failedTitle: 'Who answers was not saved',
   });

@@ -31,7 +31,7 @@ const SWITCHES = [
 ] as const;
 
 export function PlantSettingsScreen({navigation}: PushedProps<'PlantSettings'>): ReactElement {
-  const {id, currency: _currency, createdAt: _createdAt, ...settings} = useOrganization();
+  const {id: _id, currency: _currency, createdAt: _createdAt, ...settings} = useOrganization();
   const changeOrganization = useChangeOrganization();
   const form = useForm({
     initial: {
@@ -45,7 +45,7 @@ export function PlantSettingsScreen({navigation}: PushedProps<'PlantSettings'>):
       remindAfterMinutes: typedValue(values.remindAfterMinutes) ?? NaN,
     }),
     draft: useDraft('plantSettings'),
-    onSubmit: (_input, {changes}) => changeOrganization({id, ...changes}),
+    onSubmit: (_input, {changes}) => changeOrganization(changes),
     onDone: navigation.goBack,
     savedTitle: 'Settings saved',
     failedTitle: 'The plant’s settings were not saved',
