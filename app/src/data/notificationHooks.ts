@@ -49,7 +49,8 @@ const {endpoints} = plantApi.injectEndpoints({
 
 /** Live messages keep it fresh, so a screen that opens need not ask again. */
 const useNewest = (): NotificationPage | undefined =>
-  useOfflineQuery(endpoints.newestNotifications, undefined, {refetchOnMountOrArgChange: false}).data;
+  useOfflineQuery(endpoints.newestNotifications, undefined, {refetchOnMountOrArgChange: false})
+    .data;
 
 export const useUnreadCount = (): number => useNewest()?.unread ?? 0;
 

@@ -1,4 +1,9 @@
-import {notificationHeadline, notificationPlace, notificationSubject, type UserNotification} from '@mmt/domain';
+import {
+  notificationHeadline,
+  notificationPlace,
+  notificationSubject,
+  type UserNotification,
+} from '@mmt/domain';
 import type {DevicePorts} from './devicePorts';
 import type {LiveLink} from './LiveLink';
 

@@ -22,8 +22,19 @@ test('the board lists each stopped machine once, calls first, with its stage and
   await plant.orderIn('on_hold', {machineDown: true});
   const call = await plant.raise({machineDown: true, assetId: plant.otherPress.id});
   expect((await board.get<Board>('/board')).items).toMatchObject([
-    {asset: {name: 'Press 4', location: 'Hall A'}, calledAt: call.calledAt, stage: 'open', names: []},
-    {asset: {name: 'Press 3'}, since: first.createdAt, calledAt: null, stage: 'in_progress', names: [plant.technician.name]},
+    {
+      asset: {name: 'Press 4', location: 'Hall A'},
+      calledAt: call.calledAt,
+      stage: 'open',
+      names: [],
+    },
+    {
+      asset: {name: 'Press 3'},
+      since: first.createdAt,
+      calledAt: null,
+      stage: 'in_progress',
+      names: [plant.technician.name],
+    },
   ]);
 });
 

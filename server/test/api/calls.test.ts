@@ -29,8 +29,10 @@ async function toldBy(step: () => Promise<unknown>): Promise<Record<string, stri
 }
 
 const breakdown = () => plant.raise({machineDown: true});
-const act = (by: TestPerson, {id}: Order, verb: string, body = {}) => () =>
-  by.post(`/workorders/${id}/${verb}`, body);
+const act =
+  (by: TestPerson, {id}: Order, verb: string, body = {}) =>
+  () =>
+    by.post(`/workorders/${id}/${verb}`, body);
 
 describe('a call', () => {
   test('goes to those on shift, to all technicians if no one is, and to none while they take no work', async () => {
@@ -63,7 +65,11 @@ describe('a call', () => {
   });
 
   test('gives a person one notification, of the best kind that they have not muted', async () => {
-    const critical = {to: 'assigned', priority: 'critical', assigneeIds: [plant.technician.id, relief.id]};
+    const critical = {
+      to: 'assigned',
+      priority: 'critical',
+      assigneeIds: [plant.technician.id, relief.id],
+    };
     await relief.patch('/me', {mutedNotices: ['assigned']});
     expect(await toldBy(act(plant.manager, await plant.raise(), 'status', critical))).toEqual({
       technician: 'assigned',
@@ -93,7 +99,9 @@ describe('other news', () => {
   test('a requester hears of a cancel, with its reason', async () => {
     const cancel = {to: 'cancelled', note: 'It works as designed'};
     const order = await plant.raise();
-    expect(await toldBy(act(plant.manager, order, 'status', cancel))).toEqual({requester: 'cancelled'});
+    expect(await toldBy(act(plant.manager, order, 'status', cancel))).toEqual({
+      requester: 'cancelled',
+    });
     expect(await inbox(plant.requester)).toMatchObject([{text: cancel.note}]);
   });
 
@@ -104,14 +112,17 @@ describe('other news', () => {
       manager: 'machine_down',
       technician: 'reopened',
     });
-    const ask = (order: Order) => toldBy(act(plant.requester, order, 'comments', {text: 'Anyone?'}));
+    const ask = (order: Order) =>
+      toldBy(act(plant.requester, order, 'comments', {text: 'Anyone?'}));
     expect(await ask(await plant.raise())).toEqual({manager: 'comment'});
     expect(await ask(resolved)).toEqual({technician: 'comment'});
   });
 
   test('a second assignee hears of the Resolve', async () => {
     const order = await plant.orderIn('in_progress');
-    await plant.manager.patch(`/workorders/${order.id}`, {assigneeIds: [plant.technician.id, relief.id]});
+    await plant.manager.patch(`/workorders/${order.id}`, {
+      assigneeIds: [plant.technician.id, relief.id],
+    });
     expect(await toldBy(() => plant.advance(order, 'resolved'))).toEqual({
       relief: 'resolved',
       requester: 'resolved',
@@ -121,12 +132,20 @@ describe('other news', () => {
   test.each(['resolved', 'cancelled'] as const)(
     "a duplicate's requester hears on their own order that the other was %s, and nothing more",
     async kind => {
-      const original = await plant.raise({title: 'Secret title'}, await plant.addPerson('requester'));
+      const original = await plant.raise(
+        {title: 'Secret title'},
+        await plant.addPerson('requester'),
+      );
       const own = await plant.raise();
       await act(plant.manager, own, 'duplicate', {ofId: original.id})();
       expect((await toldBy(() => plant.advance(original, kind))).requester).toBe(kind);
       const heard = await inbox(plant.requester);
-      expect(heard[0]).toMatchObject({workOrderId: own.id, text: null, byUserId: null, awaitsClose: false});
+      expect(heard[0]).toMatchObject({
+        workOrderId: own.id,
+        text: null,
+        byUserId: null,
+        awaitsClose: false,
+      });
       expect(JSON.stringify(heard)).not.toMatch(new RegExp(`Secret|Replaced|${original.id}`));
     },
   );

@@ -65,7 +65,9 @@ test.runIf(inject('postgresUrl'))('two processes send each message once', async 
     Array.from({length: 20}, (_, place) => plant.raise({}, place % 2 ? there : plant.requester)),
   );
   await emptied();
-  expect(crew.map(person => [mail.to(person).length, pager.to(person).length])).toEqual(crew.map(() => [1, 21]));
+  expect(crew.map(person => [mail.to(person).length, pager.to(person).length])).toEqual(
+    crew.map(() => [1, 21]),
+  );
 });
 
 test('a webhook without a usable secret stops the start, in one line', async () => {

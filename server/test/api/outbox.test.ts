@@ -61,7 +61,10 @@ describe('mail', () => {
       ids.push((await plant.raise({machineDown: true})).id);
       await sendAfter(1000);
     }
-    expect(subjects()).toEqual([expect.stringMatching(/^Resolved/), expect.stringMatching(/^Machine down/)]);
+    expect(subjects()).toEqual([
+      expect.stringMatching(/^Resolved/),
+      expect.stringMatching(/^Machine down/),
+    ]);
     await sendAfter(20_000);
     expect(subjects()).toHaveLength(2);
     await sendAfter(1000);
@@ -75,7 +78,11 @@ describe('mail', () => {
     await technician.patch('/me', {mutedNotices: ['comment'], mailedNotices: ['comment']});
     const order = await plant.orderIn('in_progress');
     await requester.post(`/workorders/${order.id}/comments`, {text: 'Any news?'});
-    await technician.post(`/workorders/${order.id}/parts`, {name: 'Seal', quantity: 1, unitCost: 77.77});
+    await technician.post(`/workorders/${order.id}/parts`, {
+      name: 'Seal',
+      quantity: 1,
+      unitCost: 77.77,
+    });
     await plant.advance(order, 'resolved');
     await plant.advance(await plant.raise({}, await plant.addTablet()), 'cancelled');
     await plant.advance(await plant.raise({}, await plant.addGuest()), 'cancelled');
@@ -92,7 +99,11 @@ describe('mail', () => {
     mail.mode = 'swallow';
     await plant.raise({machineDown: true});
     await sendAfter(0);
-    expect(await status()).toMatchObject({failing: true, waiting: 1, failure: expect.stringContaining('Try again')});
+    expect(await status()).toMatchObject({
+      failing: true,
+      waiting: 1,
+      failure: expect.stringContaining('Try again'),
+    });
     mail.mode = 'accept';
     await sendAfter(DAY_MS - MINUTE_MS);
     const [first, second] = mail.to(plant.manager);
@@ -166,10 +177,16 @@ describe('the webhook', () => {
     await plant.raise({title: 'Taken'});
     await sendAfter(0);
     await sendAfter(2000);
-    expect(pager.to(plant.manager).map(({body}) => body)).toEqual([expect.stringContaining('Taken')]);
-    expect((await plant.manager.get('/channels')).webhook.failure).toBe('The webhook answered 500.');
+    expect(pager.to(plant.manager).map(({body}) => body)).toEqual([
+      expect.stringContaining('Taken'),
+    ]);
+    expect((await plant.manager.get('/channels')).webhook.failure).toBe(
+      'The webhook answered 500.',
+    );
     pager.answer = () => 204;
     await sendAfter(2000);
-    expect(pager.to(plant.manager)[1]?.headers['webhook-id']).toBe(pager.received[0]?.headers['webhook-id']);
+    expect(pager.to(plant.manager)[1]?.headers['webhook-id']).toBe(
+      pager.received[0]?.headers['webhook-id'],
+    );
   });
 });

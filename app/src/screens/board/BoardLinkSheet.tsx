@@ -30,7 +30,11 @@ export function BoardLinkSheet({onClose}: {onClose(): void}): ReactElement {
   }
   const confirm = link
     ? {label: 'Open the board', onPress: () => Linking.openURL(link.url)}
-    : {label: 'Make a link', busy: busy || loading, onPress: () => run('No link was made', makeLink)};
+    : {
+        label: 'Make a link',
+        busy: busy || loading,
+        onPress: () => run('No link was made', makeLink),
+      };
   return (
     <Sheet title="Wall board" confirm={confirm} onClose={onClose}>
       <AppText kind="small" quiet>

@@ -82,7 +82,13 @@ function Machines({board: {items}, now}: {board: Board; now: string}): ReactElem
 }
 
 /** The workshop's wall: stopped machines and calls, to be read from across the room. */
-export function BoardScreen({address, boardKey}: {address: string; boardKey: string}): ReactElement {
+export function BoardScreen({
+  address,
+  boardKey,
+}: {
+  address: string;
+  boardKey: string;
+}): ReactElement {
   const feed = useBoardFeed(address, boardKey);
   const {state, board, aheadMs} = feed;
   const {arm} = useBoardAlarm(feed);

@@ -40,7 +40,9 @@ export function ShiftPanel(): ReactElement | null {
         <Column gap="none" fill style={styles.words}>
           <AppText kind="lead">{endsAt ? 'On shift' : 'Off shift'}</AppText>
           <AppText kind="meta" quiet>
-            {endsAt ? `Calls come to you until ${clockText(endsAt)}` : 'Calls go to those on shift first'}
+            {endsAt
+              ? `Calls come to you until ${clockText(endsAt)}`
+              : 'Calls go to those on shift first'}
           </AppText>
         </Column>
         {endsAt ? (

@@ -10,7 +10,19 @@ import {type IconShape, IconTile} from '@/components/ui/AppIcon';
 import {AppText} from '@/components/ui/AppText';
 import {Column, Row} from '@/components/ui/Flex';
 import {GlassTouchable} from '@/components/ui/Glass';
-import {Bell, CalendarClock, CircleCheck, ClipboardList, MessageSquare, RotateCcw, Timer, TriangleAlert, Users, Wrench, X} from '@/components/ui/icons';
+import {
+  Bell,
+  CalendarClock,
+  CircleCheck,
+  ClipboardList,
+  MessageSquare,
+  RotateCcw,
+  Timer,
+  TriangleAlert,
+  Users,
+  Wrench,
+  X,
+} from '@/components/ui/icons';
 import {Pill} from '@/components/ui/Pill';
 import {useNameOf} from '@/data/directoryHooks';
 import {whenText} from '@/format/dates';

@@ -77,7 +77,12 @@ export function PlantSettingsScreen({navigation}: PushedProps<'PlantSettings'>):
       </GlassPanel>
       <GlassPanel>
         {SWITCHES.map(({name, ...words}) => (
-          <Toggle key={name} {...words} value={form.values[name]} onChange={on => form.set(name, on)} />
+          <Toggle
+            key={name}
+            {...words}
+            value={form.values[name]}
+            onChange={on => form.set(name, on)}
+          />
         ))}
       </GlassPanel>
     </FormPage>

@@ -32,13 +32,15 @@ export function SettingsScreen({children}: PropsWithChildren): ReactElement {
   return (
     <PlantPage narrow needsConnection title="Settings">
       <GlassPanel>
-        {!me.shared && <OptionRow
-          flush
-          label={me.name}
-          detail={me.email}
-          leading={<Avatar name={me.name} size={48} />}
-          onPress={() => setSheet('name')}
-        />}
+        {!me.shared && (
+          <OptionRow
+            flush
+            label={me.name}
+            detail={me.email}
+            leading={<Avatar name={me.name} size={48} />}
+            onPress={() => setSheet('name')}
+          />
+        )}
         <OptionRow
           flush
           label="Sync"
@@ -75,7 +77,7 @@ export function SettingsScreen({children}: PropsWithChildren): ReactElement {
             facts={[
               {label: 'Name', value: name},
               {label: 'Your role', value: capitalized(me.role)},
-{label: 'This tablet', value: me.shared && me.name},
+              {label: 'This tablet', value: me.shared && me.name},
               {label: 'Currency', value: currency},
               {label: 'Time zone', value: timeZone},
               {label: 'Your hourly rate', value: me.role !== 'requester' && money(me.hourlyRate)},

@@ -1,4 +1,10 @@
-import {MUTABLE_KINDS, NOTIFICATION_KINDS, type NotificationKind, type Role, ROLES} from '@mmt/domain';
+import {
+  MUTABLE_KINDS,
+  NOTIFICATION_KINDS,
+  type NotificationKind,
+  type Role,
+  ROLES,
+} from '@mmt/domain';
 import {type ReactElement, useRef, useState} from 'react';
 import {MANAGERS} from '@/components/plant/routing';
 import {GlassPanel} from '@/components/ui/Glass';
@@ -77,7 +83,9 @@ export function NotificationToggles(): ReactElement {
   return (
     <Section title="Notify me when">
       <GlassPanel gap="xs">
-        {canBeMailed && <Segments label="Where" choices={WAYS} value={way} onChange={setWay} />}
+        {canBeMailed && (
+          <Segments<typeof way> label="Where" choices={WAYS} value={way} onChange={setWay} />
+        )}
         {canBeMailed && way === 'mail' ? (
           <KindSwitches
             key="mail"
@@ -90,7 +98,9 @@ export function NotificationToggles(): ReactElement {
             key="app"
             kinds={MUTABLE_KINDS}
             saved={MUTABLE_KINDS.filter(kind => !mutedNotices.includes(kind))}
-            save={on => changeProfile({mutedNotices: MUTABLE_KINDS.filter(kind => !on.includes(kind))})}
+            save={on =>
+              changeProfile({mutedNotices: MUTABLE_KINDS.filter(kind => !on.includes(kind))})
+            }
           />
         )}
       </GlassPanel>

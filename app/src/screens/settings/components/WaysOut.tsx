@@ -73,7 +73,9 @@ export function WaysOut({unsent}: {unsent: number}): ReactElement {
         icon={LogOut}
         onPress={() => (risks.length > 0 ? setAsking('signOut') : endSignIn())}
       />
-      {email && <Button look="link" label="Leave organization" onPress={() => setAsking('leave')} />}
+      {email && (
+        <Button look="link" label="Leave organization" onPress={() => setAsking('leave')} />
+      )}
       {asking === 'signOut' && (
         <ConfirmSheet
           title={risks[0]?.title ?? 'Sign out?'}
