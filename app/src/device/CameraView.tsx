@@ -6,10 +6,17 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import {Linking, StyleSheet} from 'react-native';
+import {Linking, Platform, StyleSheet} from 'react-native';
 import {launchCamera} from 'react-native-image-picker';
-import {Camera, useCameraDevice, useCodeScanner, type CodeType} from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevice,
+  useCodeScanner,
+  type CodeType,
+  type DeviceFilter,
+} from 'react-native-vision-camera';
 import {startAgreement} from './barcodes/agreement';
+import {isInView} from './camera/codeInView';
 import {
   NO_SHOT,
   SILENT_AFTER_MS,
@@ -35,6 +42,11 @@ const CODES: CodeType[] = [
   'upc-a',
   'upc-e',
 ];
+
+/** A Pro iPhone's main lens focuses from 20 cm. Given both, iOS takes the other for what is closer. */
+const LENSES = Platform.select<DeviceFilter>({
+  ios: {physicalDevices: ['ultra-wide-angle-camera', 'wide-angle-camera']},
+});
 
 export const openCameraSettings: (() => void) | null = () => {
   void Linking.openSettings();
@@ -75,10 +87,11 @@ export function CameraView({
 }: CameraProps<PhotoSource>): ReactElement | null {
   const running = useForeground() && active;
   const allowed = useCameraAllowed(running);
-  const back = useCameraDevice('back');
+  const back = useCameraDevice('back', LENSES);
   const front = useCameraDevice('front');
   const device = back ?? front;
   const camera = useRef<Camera>(null);
+  const view = useRef({width: 0, height: 0});
   const [picture, setPicture] = useState<'starting' | 'live' | 'silent'>('starting');
   const [agree] = useState(startAgreement);
 
@@ -109,8 +122,9 @@ export function CameraView({
   });
   const codeScanner = useCodeScanner({
     codeTypes: CODES,
-    onCodeScanned: codes => {
-      const readings = codes.flatMap(({value, type}) =>
+    onCodeScanned: (codes, sensor) => {
+      const shown = codes.filter(code => isInView(code, sensor, view.current));
+      const readings = shown.flatMap(({value, type}) =>
         value ? [{text: value, linear: !SQUARE_CODES.some(square => square === type)}] : [],
       );
       const texts = agree(readings, Date.now());
@@ -136,7 +150,10 @@ export function CameraView({
       ref={camera}
       style={StyleSheet.absoluteFill}
       device={device}
+      // Two lenses would start on the ultra-wide one.
+      zoom={device.neutralZoom}
       isActive
+      onLayout={({nativeEvent}) => (view.current = nativeEvent.layout)}
       photo={!onCodes}
       codeScanner={onCodes && codeScanner}
       torch={torch && hasTorch ? 'on' : 'off'}

@@ -3,7 +3,7 @@ import {numberField, optionalTextField, tagField, textField} from '../fields';
 import {LIMITS} from '../limits';
 import {progressSchema} from '../orders/schemas';
 import {ASSET_STATUSES} from '../vocabulary';
-import {posterAssetId} from './tags';
+import {isOwnLink} from './tags';
 
 export const ASSET_LIMITS = {notes: 4000, warning: 500} as const;
 
@@ -66,9 +66,12 @@ export const fixSchema = z.object({
 });
 export type Fix = z.infer<typeof fixSchema>;
 
+/** A scanned code may hold far more than a tag can, such as a link with the tag in it. */
+export const scannedTextField = textField('The tag', 0, 4000);
+
 export const assetTagField = tagField.refine(
-  tag => !posterAssetId(tag),
-  'This is the link of a poster, which already leads to its machine.',
+  tag => !isOwnLink(tag),
+  'The link of a poster or a sign-in cannot be a tag.',
 );
 
 const location = textField('Location', 0, LIMITS.name);

@@ -71,7 +71,7 @@ const spellingsOf = (text: string): string[] =>
   [text, ...retypedOnUsKeyboard(text.trim())].map(withoutPrefix);
 
 const POSTER_LINK = /^https?:\/\/[^#?]*\/app\/report\/([\w-]{1,64})\/?(?:[#?]|$)/i;
-const KEYED_LINK = /^(https?:\/\/[^#]*\/app\/[^#]*)#[\w-]{20,}$/i;
+const OWN_LINK = /^(https?:\/\/[^#?]*\/app\/(?:report\/[\w-]+|signin|board))\/?(?:[#?]|$)/i;
 
 const firstCapture = (pattern: RegExp, text: string): string | undefined =>
   spellingsOf(text)
@@ -82,9 +82,11 @@ const firstCapture = (pattern: RegExp, text: string): string | undefined =>
 export const posterAssetId = (text: string): string | undefined =>
   firstCapture(POSTER_LINK, text)?.toLowerCase();
 
-/** Scanned text as it may be shown, kept or sent: one of our own links loses its secret. */
-export const withoutLinkKey = (text: string): string =>
-  firstCapture(KEYED_LINK, text) ?? text.trim();
+/** A poster's link, or one that signs in a person or the wall board. Each carries a secret key. */
+export const isOwnLink = (text: string): boolean => firstCapture(OWN_LINK, text) !== undefined;
+
+/** Scanned text as it may be shown, kept or sent: one of our own links loses its key. */
+export const withoutLinkKey = (text: string): string => firstCapture(OWN_LINK, text) ?? text.trim();
 
 /** What else a text may stand for, when it is like no tag itself. */
 const otherReadings = (text: string): string[] =>

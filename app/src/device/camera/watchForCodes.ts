@@ -2,6 +2,7 @@ import {startAgreement} from '@/device/barcodes/agreement';
 import {readFrame} from '@/device/barcodes/decoderLink';
 import {FRAME_EDGE} from '@/device/barcodes/greyPicture';
 import {blankSheet} from '@/device/photos/drawUpright';
+import {visiblePart} from './visiblePart';
 
 const RETRY_MS = 3000;
 
@@ -18,11 +19,15 @@ export function watchForCodes(
   let told = false;
 
   const look = async (): Promise<void> => {
-    // The picture changes shape when the phone is turned.
-    const scale = Math.min(1, FRAME_EDGE / Math.max(video.videoWidth, video.videoHeight));
-    sheet.canvas.width = video.videoWidth * scale;
-    sheet.canvas.height = video.videoHeight * scale;
-    sheet.drawImage(video, 0, 0, sheet.canvas.width, sheet.canvas.height);
+    // Only what is shown is read, and that changes shape when the phone is turned.
+    const {x, y, width, height} = visiblePart(
+      {width: video.videoWidth, height: video.videoHeight},
+      video.getBoundingClientRect(),
+    );
+    const scale = Math.min(1, FRAME_EDGE / Math.max(width, height));
+    sheet.canvas.width = width * scale;
+    sheet.canvas.height = height * scale;
+    sheet.drawImage(video, x, y, width, height, 0, 0, sheet.canvas.width, sheet.canvas.height);
     const texts = agree(await readFrame(sheet, frameNumber++), Date.now());
     if (watching && texts.length > 0) {
       onCodes(texts);

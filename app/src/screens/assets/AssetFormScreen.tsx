@@ -8,36 +8,34 @@ import {useForm} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
 import {GlassPanel} from '@/components/ui/Glass';
 import {ScanLine} from '@/components/ui/icons';
-import {showToast} from '@/components/ui/toasts';
-import {useAsset} from '@/data/assetHooks';
-import {changedFields} from '@/screens/orders/changedFields';
-import {useAssetWrites} from './useAssetWrites';
+import {useAddAsset, useAsset, useChangeAsset} from '@/data/assetHooks';
+import {useDraft} from '@/data/draftHooks';
 
 type Props = PushedProps<'AssetForm'>;
 
-const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false} as const;
+/** A handheld scanner ends its code with Enter, which must not save a half-filled form. */
+const SCANNABLE = {autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: undefined} as const;
 
 function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): ReactElement {
-  const writes = useAssetWrites();
-  const [before] = useState(asset);
+  const addAsset = useAddAsset();
+  const changeAsset = useChangeAsset();
+  const [oldTag] = useState(asset?.tag);
   const form = useForm({
     initial: {
-      name: before?.name ?? '',
-      tag: before?.tag ?? '',
-      location: before?.location ?? '',
-      model: before?.model ?? '',
-      serial: before?.serial ?? '',
+      name: asset?.name ?? '',
+      tag: asset?.tag ?? '',
+      location: asset?.location ?? '',
+      model: asset?.model ?? '',
+      serial: asset?.serial ?? '',
+      notes: asset?.notes ?? '',
     },
     schema: assetInput,
-    async onSubmit(input) {
-      if (before) {
-        await writes.change(before.id, changedFields(input, before));
-        navigation.goBack();
-      } else {
-        navigation.replace('Asset', {id: (await writes.create(input)).id});
-      }
-      showToast({tone: 'success', title: before ? 'Asset saved' : 'Asset added'});
-    },
+    draft: useDraft(`asset:${asset?.id ?? 'new'}`),
+    onSubmit: (input, {changes}) =>
+      asset ? changeAsset({id: asset.id, ...changes}) : addAsset(input),
+    onDone: ({id}) => (asset ? navigation.goBack() : navigation.replace('Asset', {id})),
+    savedTitle: asset ? 'Asset saved' : 'Asset added',
+    failedTitle: 'The asset was not saved',
   });
 
   const scannedTag = route.params?.scannedTag;
@@ -47,11 +45,11 @@ function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): React
   });
   useEffect(() => void (scannedTag && takeSticker(scannedTag)), [scannedTag]);
 
-  const retagged = before && form.values.tag.trim() !== before.tag;
+  const retagged = oldTag && form.values.tag.trim() !== oldTag;
   return (
     <FormPage
       needsConnection
-      title={before ? 'Edit asset' : 'New asset'}
+      title={asset ? 'Edit asset' : 'New asset'}
       form={form}
       submitLabel="Save asset"
     >
@@ -64,7 +62,7 @@ function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): React
           required
           hint={
             retagged
-              ? `Labels that read ${before.tag} will no longer find this machine.`
+              ? `Labels that read ${oldTag} will no longer find this machine.`
               : 'Make one up, or scan a sticker that is already on the machine.'
           }
           beside={
@@ -72,16 +70,23 @@ function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): React
               look="tinted"
               label="Scan"
               icon={ScanLine}
-              onPress={() => navigation.navigate('Scan', {use: 'tag'})}
+              onPress={() => navigation.navigate('Scan', {use: 'tag', assetId: asset?.id})}
             />
           }
-          {...AS_TYPED}
+          {...SCANNABLE}
         />
         <FormText form={form} name="location" label="Location" />
       </GlassPanel>
       <GlassPanel>
         <FormText form={form} name="model" label="Model" autoCorrect={false} />
-        <FormText form={form} name="serial" label="Serial" {...AS_TYPED} />
+        <FormText form={form} name="serial" label="Serial" {...SCANNABLE} />
+        <FormText
+          form={form}
+          name="notes"
+          label="Notes"
+          multiline
+          hint="Everyone in the plant reads them. A web address, such as a manual’s, becomes a link."
+        />
       </GlassPanel>
     </FormPage>
   );

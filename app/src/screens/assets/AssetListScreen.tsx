@@ -1,24 +1,33 @@
-import {type Asset, ASSET_STATUSES, type AssetStatus} from '@mmt/domain';
+import {type Asset, ASSET_STATUSES, type AssetStatus, conditionOf} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useDeferredValue, useMemo, useState} from 'react';
+import {type ReactElement, useDeferredValue, useState} from 'react';
 import {assetLine} from '@/components/plant/AssetChooser';
-import {AssetStatusBadge} from '@/components/plant/Badges';
+import {ImportExport} from '@/components/plant/ImportExport';
+import {LocationFilter} from '@/components/plant/LocationFilter';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordTile} from '@/components/plant/RecordTile';
 import type {SectionProps} from '@/components/plant/routing';
 import {EmptyView} from '@/components/ui/EmptyView';
-import {Button, IconButton} from '@/components/ui/Buttons';
+import {Button} from '@/components/ui/Buttons';
 import {Chip, ChipStrip} from '@/components/ui/Chips';
 import type {TableColumn} from '@/components/ui/DataTable';
-import {Row, useWide} from '@/components/ui/Flex';
+import {Row} from '@/components/ui/Flex';
 import {IconTile} from '@/components/ui/AppIcon';
-import {Factory, Printer} from '@/components/ui/icons';
+import {Factory} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
+import {Pill} from '@/components/ui/Pill';
 import {SearchField} from '@/components/ui/InputField';
 import {AppText} from '@/components/ui/AppText';
-import {useAssets} from '@/data/assetHooks';
 import {useMe} from '@/data/sessionHooks';
 import {capitalized, counted} from '@/format/words';
+import {PrintButtons} from './components/PrintButtons';
+import {CONDITIONS} from './conditions';
+import {useFilteredAssets} from './useFilteredAssets';
+
+function ConditionPill({asset}: {asset: Asset}): ReactElement {
+  const {label, tone} = CONDITIONS[conditionOf(asset)];
+  return <Pill label={label} tone={tone} />;
+}
 
 const COLUMNS: TableColumn<Asset>[] = [
   {title: 'Name', flex: 4, cell: ({name}) => <AppText numberOfLines={2}>{name}</AppText>},
@@ -26,7 +35,7 @@ const COLUMNS: TableColumn<Asset>[] = [
   {title: 'Location', flex: 3, cell: asset => asset.location},
   {title: 'Model', flex: 2.5, cell: asset => asset.model},
   {title: 'Serial', flex: 2.5, cell: asset => asset.serial},
-  {title: 'Status', flex: 1.6, cell: ({status}) => <AssetStatusBadge status={status} />},
+  {title: 'Status', flex: 2.5, cell: asset => <ConditionPill asset={asset} />},
 ];
 
 export function AssetListScreen({
@@ -34,29 +43,20 @@ export function AssetListScreen({
   route,
 }: SectionProps<'Assets'>): ReactElement {
   const navigation = useNavigation();
-  const wide = useWide();
   const manager = useMe().role === 'manager';
   const [search, setSearch] = useState('');
   const words = useDeferredValue(search.trim());
-  const {assets, ...progress} = useAssets(search);
   const status = ASSET_STATUSES.find(each => each === route.params?.status);
-  const shown = useMemo(
-    () => assets.filter(asset => (status ? asset.status === status : asset.status !== 'archived')),
-    [assets, status],
-  );
-  const hidden = status ? 0 : assets.length - shown.length;
+  const location = route.params?.location;
+  const filter = {q: words || undefined, status, location};
+  const {shown, hidden, ...progress} = useFilteredAssets(filter);
 
   const narrowTo = (wanted?: AssetStatus): void => section.setParams({status: wanted});
   const open = ({id}: Asset): void => navigation.navigate('Asset', {id});
   const add = {label: 'Add asset', onPress: () => navigation.navigate('AssetForm')};
-  const labels = {
-    label: 'Print labels',
-    icon: Printer,
-    onPress: () => navigation.navigate('TagLabel'),
-  };
   function clear(): void {
     setSearch('');
-    narrowTo(undefined);
+    section.setParams({status: undefined, location: undefined});
   }
 
   return (
@@ -66,12 +66,23 @@ export function AssetListScreen({
       addInHeader
       needsConnection={manager}
       add={manager ? add : undefined}
-      actions={manager && (wide ? <Button look="white" {...labels} /> : <IconButton {...labels} />)}
+      actions={
+        manager && (
+          <>
+            <ImportExport
+              kind="assets"
+              filters={{...filter, status: status ?? ['running', 'down']}}
+            />
+            <PrintButtons filter={filter} />
+          </>
+        )
+      }
     >
       <Row>
         <SearchField label="Search by name, tag or location" value={search} onChange={setSearch} />
       </Row>
       <ChipStrip>
+        <LocationFilter value={location} onChange={next => section.setParams({location: next})} />
         {ASSET_STATUSES.map(each => (
           <Chip
             key={each}
@@ -88,7 +99,7 @@ export function AssetListScreen({
         </AppText>
       )}
       <PagedList
-        key={`${status} ${words}`}
+        key={`${status} ${location} ${words}`}
         {...progress}
         items={shown}
         card={asset => (
@@ -97,12 +108,12 @@ export function AssetListScreen({
             name={asset.name}
             detail={assetLine(asset)}
             leading={<IconTile shape={Factory} />}
-            trailing={<AssetStatusBadge status={asset.status} />}
+            trailing={<ConditionPill asset={asset} />}
             onPress={() => open(asset)}
           />
         )}
         table={{columns: COLUMNS, onOpen: open, rowTestID: 'asset-row'}}
-        onClearFilters={status || words ? clear : undefined}
+        onClearFilters={status || location || words ? clear : undefined}
         empty={
           <EmptyView
             icon={Factory}

@@ -1,6 +1,16 @@
-import {ACTIVE_STATUSES, type Asset, isActive, type OrderFilter, STATUSES} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {
+  ACTIVE_STATUSES,
+  type Asset,
+  isActive,
+  mayWarn,
+  type OrderFilter,
+  STATUSES,
+  takesWork,
+} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {MachineFixes} from '@/components/plant/machine/MachineFixes';
+import {MachineNotes} from '@/components/plant/machine/MachineNotes';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
@@ -16,7 +26,9 @@ import {AssetPlans} from '@/screens/plans/AssetPlans';
 import {AssetFacts} from './components/AssetFacts';
 import {AssetHeading} from './components/AssetHeading';
 import {AssetRemoval} from './components/AssetRemoval';
-import {jobsToVerify, ScannedJobs} from './components/ScannedJobs';
+import {CrewActions} from './components/CrewActions';
+import {EditableWarning} from './components/EditableWarning';
+import {jobsAtHand, ScannedJob} from './components/ScannedJobs';
 import {useFreshScan} from './useFreshScan';
 
 type Props = PushedProps<'Asset'>;
@@ -33,15 +45,19 @@ function AssetPage({
   const me = useMe();
   const wide = useWide();
   const manager = me.role === 'manager';
-  const {scan, spend} = useFreshScan(props);
+  const scan = useFreshScan(props);
+  const [verifiedIds, setVerifiedIds] = useState<string[]>([]);
   const current: OrderFilter = {assetId: asset.id, status: [...ACTIVE_STATUSES], sort: 'urgency'};
   const past: OrderFilter = {assetId: asset.id, status: FINISHED};
   const active = useOrderList(current);
   const history = useOrderList(past, 2 * HISTORY_SHOWN);
-  const jobs = scan ? jobsToVerify(active.orders, me) : [];
-  const none = (words: string): ReactElement => (
-    <AppText quiet>{history.local ? 'None on this device.' : words}</AppText>
-  );
+  const jobs = scan
+    ? jobsAtHand(active.orders, me).filter(({id}) => !verifiedIds.includes(id))
+    : [];
+  const others = active.orders.filter(order => !jobs.includes(order));
+  // Others see only a part of a machine's orders, so an empty list would tell them nothing.
+  const none = (words: string): ReactElement | false =>
+    manager && <AppText quiet>{history.local ? 'None on this device.' : words}</AppText>;
 
   return (
     <PlantPage
@@ -65,22 +81,31 @@ function AssetPage({
             label="Report a problem"
             icon={Wrench}
             style={wide && styles.atEnd}
-            onPress={() => navigation.navigate('NewRequest', {assetId: asset.id})}
+            onPress={() => navigation.navigate('NewRequest', {assetId: asset.id, ...scan})}
           />
         )
       }
     >
-      <AssetHeading asset={asset} />
-      {scan && <ScannedJobs jobs={jobs} scan={scan} onVerified={spend} />}
+      <AssetHeading asset={asset} warning={<EditableWarning assetId={asset.id} />} />
+      {scan &&
+        jobs.map(job => (
+          <ScannedJob
+            key={job.id}
+            job={job}
+            scan={scan}
+            onVerified={() => setVerifiedIds(ids => [...ids, job.id])}
+          />
+        ))}
       <ListedSection
-        title={manager ? 'Active orders' : 'Your active orders'}
+        title={manager || takesWork(me) ? 'Active orders' : 'Your active orders'}
         filter={current}
-        list={active}
+        list={{...active, orders: others}}
         most={10}
-        empty={none(
-          manager ? 'No work is waiting on this machine.' : 'You have none on this machine.',
-        )}
+        empty={jobs.length === 0 && none('No work is waiting on this machine.')}
       />
+      {mayWarn(me) && <CrewActions asset={asset} />}
+      <MachineFixes assetId={asset.id} />
+      <MachineNotes assetId={asset.id} />
       <AssetFacts asset={asset} />
       {manager && <AssetPlans asset={asset} />}
       <ListedSection
@@ -88,7 +113,7 @@ function AssetPage({
         filter={past}
         list={history}
         most={HISTORY_SHOWN}
-        empty={none(manager ? 'No finished orders yet.' : 'You have no finished orders here.')}
+        empty={none('No finished orders yet.')}
       />
       {manager && asset.status !== 'archived' && (
         <AssetRemoval asset={asset} hasOrders={active.orders.length + history.orders.length > 0} />

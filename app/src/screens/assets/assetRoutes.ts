@@ -3,7 +3,7 @@ import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 
 declare global {
   interface SectionParams {
-    Assets: {status?: AssetStatus} | undefined;
+    Assets: {status?: AssetStatus; location?: string} | undefined;
   }
   namespace ReactNavigation {
     interface RootParamList {

@@ -1,17 +1,13 @@
-import {MINUTE_MS, type VerifyInput} from '@mmt/domain';
+import {MINUTE_MS} from '@mmt/domain';
 import {useEffect, useState} from 'react';
 import type {PushedProps} from '@/components/plant/routing';
+import type {Proof} from '@/screens/scan/proof';
 
 /** After this, the person may well be standing at another machine. */
 const FRESH_FOR_MS = 5 * MINUTE_MS;
 
-export type FreshScan = Pick<VerifyInput, 'tag' | 'method'>;
-
-/** The scan that opened this screen a moment ago, if one did. `spend` uses it up. */
-export function useFreshScan({navigation, route}: PushedProps<'Asset'>): {
-  scan?: FreshScan;
-  spend(): void;
-} {
+/** The scan that opened this screen a moment ago, if one did. */
+export function useFreshScan({navigation, route}: PushedProps<'Asset'>): Proof | undefined {
   const {tag, method} = route.params;
   // Only a route that was made from a URL has a path, and a URL never verifies a machine.
   const [held, setHeld] = useState(() =>
@@ -30,5 +26,5 @@ export function useFreshScan({navigation, route}: PushedProps<'Asset'>): {
     const timer = held && setInterval(() => Date.now() > held.until && setHeld(undefined), 1000);
     return () => clearInterval(timer);
   }, [held]);
-  return {scan: held?.scan, spend: () => setHeld(undefined)};
+  return held?.scan;
 }

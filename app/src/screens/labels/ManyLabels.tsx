@@ -1,9 +1,11 @@
-import type {Asset} from '@mmt/domain';
+import {type Asset, compareLocations, locationKey} from '@mmt/domain';
 import {type ReactElement, useMemo, useState} from 'react';
 import {assetLine} from '@/components/plant/AssetChooser';
+import {LocationFilter} from '@/components/plant/LocationFilter';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Button} from '@/components/ui/Buttons';
+import {Chip, ChipStrip} from '@/components/ui/Chips';
 import {Row} from '@/components/ui/Flex';
 import {Factory} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
@@ -12,23 +14,35 @@ import {SearchField} from '@/components/ui/InputField';
 import {showToast} from '@/components/ui/toasts';
 import {AppText} from '@/components/ui/AppText';
 import {useAssets} from '@/data/assetHooks';
+import {capitalized} from '@/format/words';
+import {type AssetFilter, useFilteredAssets} from '@/screens/assets/useFilteredAssets';
 import {MOST_LABELS} from './papers';
 import {PrintControls} from './PrintControls';
 
+const inUse = (asset: Asset): boolean => asset.status !== 'archived';
+
+/** Whoever sticks them on walks the plant once. */
+const byLocation = (a: Asset, b: Asset): number =>
+  compareLocations(locationKey(a.location), locationKey(b.location));
+
 /** A sheet of stickers for the machines that are ticked. */
-export function ManyLabels(): ReactElement {
-  const [search, setSearch] = useState('');
+export function ManyLabels({start}: {start: AssetFilter}): ReactElement {
+  const [filter, setFilter] = useState(start);
+  const {q = '', location, status} = filter;
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const {assets: all} = useAssets();
-  const {assets: matching, ...fetching} = useAssets(search);
-  const listed = useMemo(() => matching.filter(asset => asset.status !== 'archived'), [matching]);
-  const chosen = useMemo(() => all.filter(asset => ticked.has(asset.id)), [all, ticked]);
+  const {shown, hidden: _archived, ...fetching} = useFilteredAssets(filter);
+  const listed = useMemo(() => shown.filter(inUse), [shown]);
+  const chosen = useMemo(
+    () => all.filter(asset => ticked.has(asset.id) && inUse(asset)).sort(byLocation),
+    [all, ticked],
+  );
 
   function tick(more: Asset[]): void {
-    const next = new Set([...ticked, ...more.map(asset => asset.id)]);
+    const next = new Set([...chosen, ...more].map(asset => asset.id));
     if (next.size > MOST_LABELS) {
       const title = `At most ${MOST_LABELS} labels at a time`;
-      showToast({tone: 'error', title, message: 'Search for a location, and print it by itself.'});
+      showToast({tone: 'error', title, message: 'Choose a location, and print it by itself.'});
     } else {
       setTicked(next);
     }
@@ -38,8 +52,21 @@ export function ManyLabels(): ReactElement {
   return (
     <PlantPage form title="Print tags" scroll={false} footer={<PrintControls assets={chosen} />}>
       <Row>
-        <SearchField label="Search by name, tag or location" value={search} onChange={setSearch} />
+        <SearchField
+          label="Search by name, tag or location"
+          value={q}
+          onChange={next => setFilter({...filter, q: next})}
+        />
       </Row>
+      <ChipStrip>
+        <LocationFilter
+          value={location}
+          onChange={next => setFilter({...filter, location: next})}
+        />
+        {status && (
+          <Chip checked label={capitalized(status)} onPress={() => setFilter({q, location})} />
+        )}
+      </ChipStrip>
       <Row>
         <AppText kind="small" quiet fill>
           {chosen.length.toLocaleString()} ticked
@@ -63,7 +90,7 @@ export function ManyLabels(): ReactElement {
         empty={
           <EmptyView icon={Factory} title="No machines yet" message="Add them under Assets." />
         }
-        onClearFilters={search ? () => setSearch('') : undefined}
+        onClearFilters={q || location || status ? () => setFilter({}) : undefined}
       />
     </PlantPage>
   );

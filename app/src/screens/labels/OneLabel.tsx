@@ -25,6 +25,11 @@ export function OneLabel({assetId}: {assetId: string}): ReactElement {
           <AppText kind="section" quiet centred selectable style={styles.words}>
             {asset.tag}
           </AppText>
+          {asset.location ? (
+            <AppText quiet centred style={styles.words}>
+              {asset.location}
+            </AppText>
+          ) : null}
         </Column>
       ) : loading ? (
         <SkeletonCards count={1} />

@@ -10,23 +10,35 @@ import {TagCode} from './TagCode';
 /** Millimetres in CSS pixels. Print keeps its own sizes, whatever the screen's text size. */
 const mm = (length: number): number => (length * 96) / 25.4;
 
-const LONG_NAME = 36;
+const LONG_NAME = 26;
+
+/** The tag is never cut off, since it must be typed when its code is damaged. A long one shrinks. */
+const tagSize = (tag: string): number => Math.max(4.5, Math.min(12, 54 / Math.sqrt(tag.length)));
+
+/** As it is typed. Its spaces do not break, which would leave lines half empty. */
+const printedTag = (tag: string): string => tag.replace(/\s+/g, '\u00a0').replace(/\p{Cc}/gu, '');
 
 function Sticker({asset, paper, place}: {asset: Asset; paper: Paper; place: number}): ReactElement {
   const {left, top} = labelCorner(paper, place);
   const {width, height} = paper.label;
   const box = {left: mm(left), top: mm(top), width: mm(width), height: mm(height)};
   const small = asset.name.length > LONG_NAME;
+  const fontSize = tagSize(asset.tag);
   return (
     <View style={[styles.sticker, box]}>
       <TagCode tag={asset.tag} size={mm(height - 1)} />
       <View style={styles.words}>
-        <Text numberOfLines={small ? 4 : 3} style={[styles.name, small && styles.smallName]}>
+        <Text numberOfLines={small ? 3 : 2} style={[styles.name, small && styles.smallName]}>
           {asset.name}
         </Text>
-        <Text numberOfLines={2} style={styles.tag}>
-          {asset.tag}
+        <Text style={[styles.tag, {fontSize, lineHeight: fontSize * 1.1}]}>
+          {printedTag(asset.tag)}
         </Text>
+        {asset.location ? (
+          <Text numberOfLines={1} style={styles.location}>
+            {asset.location}
+          </Text>
+        ) : null}
       </View>
     </View>
   );
@@ -37,7 +49,8 @@ function Placard({asset}: {asset: Asset}): ReactElement {
     <View style={styles.placard}>
       <TagCode tag={asset.tag} size={mm(80)} />
       <Text style={[styles.name, styles.placardName]}>{asset.name}</Text>
-      <Text style={[styles.tag, styles.placardTag]}>{asset.tag}</Text>
+      <Text style={[styles.tag, styles.placardTag]}>{printedTag(asset.tag)}</Text>
+      <Text style={[styles.location, styles.placardLocation]}>{asset.location}</Text>
     </View>
   );
 }
@@ -74,7 +87,8 @@ const styles = StyleSheet.create({
   words: {flex: 1, gap: mm(0.6)},
   name: {fontFamily: fonts.black, fontSize: 13, lineHeight: 15, color: colors.black},
   smallName: {fontSize: 9, lineHeight: 11},
-  tag: {fontFamily: fonts.bold, fontSize: 12, lineHeight: 14, color: colors.black},
+  tag: {fontFamily: fonts.bold, color: colors.black},
+  location: {fontFamily: fonts.bold, fontSize: 9, lineHeight: 11, color: colors.black},
   placard: {
     alignItems: 'center',
     width: mm(100),
@@ -87,5 +101,6 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
   },
   placardName: {maxWidth: '100%', fontSize: 30, lineHeight: 36, textAlign: 'center'},
+  placardLocation: {maxWidth: '100%', fontSize: 16, lineHeight: 24, textAlign: 'center'},
   placardTag: {maxWidth: '100%', fontSize: 22, lineHeight: 30, textAlign: 'center'},
 });

@@ -4,5 +4,9 @@ import {ManyLabels} from './ManyLabels';
 import {OneLabel} from './OneLabel';
 
 export function TagLabelScreen({route: {params}}: PushedProps<'TagLabel'>): ReactElement {
-  return params?.assetId ? <OneLabel assetId={params.assetId} /> : <ManyLabels />;
+  return params?.assetId ? (
+    <OneLabel assetId={params.assetId} />
+  ) : (
+    <ManyLabels start={params ?? {}} />
+  );
 }

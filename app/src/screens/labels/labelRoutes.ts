@@ -1,10 +1,11 @@
 import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
+import type {AssetFilter} from '@/screens/assets/useFilteredAssets';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** With no asset, it is a sheet of many. */
-      TagLabel: {assetId?: string} | undefined;
+      /** With no asset, it is a sheet of many, to be ticked among those that the filter leaves. */
+      TagLabel: ({assetId?: string} & AssetFilter) | undefined;
     }
   }
 }

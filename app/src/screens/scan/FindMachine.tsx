@@ -1,9 +1,10 @@
-import {type Asset, tagField} from '@mmt/domain';
+import {type Asset, scannedTextField} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {AssetChooser} from '@/components/plant/AssetChooser';
 import type {PushedProps} from '@/components/plant/routing';
 import {useTagLookup} from '@/data/assetHooks';
+import {type Proof, proofOf} from './proof';
 import {Scanner} from './Scanner';
 import {type Scan, useScanning} from './useScanning';
 import {severalTags, uncheckedTag, unknownTag, withTag} from './verdicts';
@@ -20,38 +21,46 @@ const distinct = (found: Tagged[]): Tagged[] => [
 /** Opens the machine that is scanned, or hands it to the request form. */
 export function FindMachine({forRequest}: {forRequest: boolean}): ReactElement {
   const navigation = useNavigation<PushedProps<'Scan'>['navigation']>();
-  const lookUp = useTagLookup();
+  const tags = useTagLookup();
   const [searching, setSearching] = useState(false);
   const search = {label: 'Search by name', onPress: () => setSearching(true)};
 
   /** Only a machine whose tag was read can go on to be verified with it. */
-  function open(asset: Asset, read?: {tag: string; method: Scan['method']}): void {
+  function open(asset: Asset, proof?: Proof): void {
     if (forRequest) {
-      navigation.popTo('NewRequest', {assetId: asset.id});
+      navigation.popTo(
+        'NewRequest',
+        {assetId: asset.id, tag: proof?.tag, method: proof?.method},
+        {merge: true},
+      );
     } else {
-      navigation.replace('Asset', {id: asset.id, ...read});
+      navigation.replace('Asset', {id: asset.id, ...proof});
     }
   }
 
   function choose(scan: Scan, {asset, text}: Tagged): void {
     if (forRequest && asset.status === 'archived') {
       const message = 'It takes no new requests. A manager can restore it.';
-      scan.say({tone: 'unsure', title: `${asset.name} is archived`, message, actions: [search]});
+      scanning.say({
+        tone: 'unsure',
+        title: `${asset.name} is archived`,
+        message,
+        actions: [search],
+      });
     } else {
-      scan.accept();
-      open(asset, {tag: text, method: scan.method});
+      void scanning.accept(() => open(asset, proofOf(text, asset, scan.method)));
     }
   }
 
   async function judge(scan: Scan): Promise<void> {
     const tagged = (text: string, asset?: Asset): Tagged[] => (asset ? [{asset, text}] : []);
-    let found = scan.texts.flatMap(text => tagged(text, scan.held(text)));
-    const possible = scan.texts.filter(text => tagField.safeParse(text).success);
+    let found = scan.texts.flatMap(text => tagged(text, tags.onDevice(text)));
+    const possible = scan.texts.filter(text => scannedTextField.safeParse(text).success);
     let unanswered = false;
     if (found.length === 0 && possible.length > 0) {
-      scan.say({tone: 'waiting', title: 'Checking the tag…'});
+      scanning.say({tone: 'waiting', title: 'Checking the tag…'});
       const answers = await Promise.allSettled(
-        possible.map(async text => tagged(text, await lookUp(text))),
+        possible.map(async text => tagged(text, await tags.anywhere(text))),
       );
       if (scan.outdated()) {
         return;
@@ -64,7 +73,7 @@ export function FindMachine({forRequest}: {forRequest: boolean}): ReactElement {
     const [text = ''] = scan.texts;
     if (!first) {
       const again = {label: 'Try again', onPress: () => scanning.take(scan.texts, scan.method)};
-      scan.say(unanswered ? uncheckedTag(text, [again, search]) : unknownTag(text, search));
+      scanning.say(unanswered ? uncheckedTag(text, [again, search]) : unknownTag(text, search));
     } else if (others.length === 0) {
       choose(scan, first);
     } else {
@@ -72,7 +81,7 @@ export function FindMachine({forRequest}: {forRequest: boolean}): ReactElement {
         label: withTag(each.asset),
         onPress: () => choose(scan, each),
       }));
-      scan.say(severalTags(choices));
+      scanning.say(severalTags(choices));
     }
   }
 
@@ -85,7 +94,9 @@ export function FindMachine({forRequest}: {forRequest: boolean}): ReactElement {
       scanning={scanning}
       paused={searching}
     >
-      {searching && <AssetChooser onChoose={open} onClose={() => setSearching(false)} />}
+      {searching && (
+        <AssetChooser onChoose={asset => open(asset)} onClose={() => setSearching(false)} />
+      )}
     </Scanner>
   );
 }

@@ -9,7 +9,7 @@ export function ScanScreen({route: {params}}: PushedProps<'Scan'>): ReactElement
     case 'verify':
       return <VerifyMachine orderId={params.orderId} thenStart={params.then === 'start'} />;
     case 'tag':
-      return <TakeSticker />;
+      return <TakeSticker assetId={params.assetId} />;
     default:
       return <FindMachine forRequest={params?.use === 'request'} />;
   }

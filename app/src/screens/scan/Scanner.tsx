@@ -1,12 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {failureText} from '@/api/ApiClient';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
 import {Image} from '@/components/ui/icons';
 import {AppText} from '@/components/ui/AppText';
+import {failureText} from '@/data/failures';
 import {readLabelPhoto} from '@/device/labelPhoto';
 import {colors} from '@/theme/tokens';
 import {startSightings} from './sightings';
@@ -40,7 +40,7 @@ async function takePhoto({take, say}: Scanning): Promise<void> {
   }
 }
 
-/** The three ways to give a tag: the live camera, a photo, and typing. */
+/** The ways to give a tag: the live camera, a photo, a handheld scanner, and typing. */
 export function Scanner(props: ScannerProps): ReactElement {
   const {scanning} = props;
   const listening = useIsFocused() && !props.paused && !scanning.accepted;
@@ -69,7 +69,8 @@ export function Scanner(props: ScannerProps): ReactElement {
         <TagEntry
           submitLabel={props.submitLabel}
           listening={listening}
-          onTag={tag => scanning.take([tag], 'typed')}
+          onTyped={tag => scanning.take([tag], 'typed')}
+          onHandheld={scanning.takeKeys}
         />
         {readLabelPhoto && (
           <Button

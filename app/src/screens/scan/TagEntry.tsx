@@ -4,27 +4,43 @@ import {Button} from '@/components/ui/Buttons';
 import {FieldNote} from '@/components/ui/FieldFrame';
 import {Column, Row} from '@/components/ui/Flex';
 import {InputField} from '@/components/ui/InputField';
-import {useStrayKeys} from '@/device/useStrayKeys';
+import type {HandheldRead} from '@/device/keyBurst';
+import {useHandheld} from '@/device/useHandheld';
 
 interface TagEntryProps {
   submitLabel: string;
   /** Whether a handheld scanner's keys should land here. */
   listening: boolean;
-  onTag(tag: string): void;
+  onTyped(tag: string): void;
+  onHandheld(read: HandheldRead): void;
 }
 
-export function TagEntry({submitLabel, listening, onTag}: TagEntryProps): ReactElement {
+export function TagEntry({
+  submitLabel,
+  listening,
+  onTyped,
+  onHandheld,
+}: TagEntryProps): ReactElement {
   const field = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  useStrayKeys(field, listening);
+  const handlers = useHandheld({
+    field,
+    listening,
+    onEnter: submit,
+    onRead(read) {
+      setText('');
+      setError(undefined);
+      onHandheld(read);
+    },
+  });
 
   function submit(): void {
     const blank = text.trim() === '';
     setError(blank ? 'Type the tag that is printed on the label.' : undefined);
     if (!blank) {
       Keyboard.dismiss();
-      onTag(text);
+      onTyped(text);
     }
   }
 
@@ -38,7 +54,7 @@ export function TagEntry({submitLabel, listening, onTag}: TagEntryProps): ReactE
             placeholder="As printed on the label"
             value={text}
             onChangeText={setText}
-            onSubmitEditing={submit}
+            {...handlers}
             // On the web this selects a moment late, and would swallow a scanner's first keys.
             selectTextOnFocus={Platform.OS !== 'web'}
             autoCapitalize="none"

@@ -1,37 +1,37 @@
-import {tagField, tagKey} from '@mmt/domain';
+import {assetTagField, tagHolder, tagKey} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import type {PushedParams, PushedProps} from '@/components/plant/routing';
+import type {PushedProps} from '@/components/plant/routing';
+import {useCopy} from '@/data/copyHooks';
 import {Scanner} from './Scanner';
-import {type Scan, useScanning} from './useScanning';
+import {useScanning} from './useScanning';
 import {quoted, severalTags} from './verdicts';
 
-/** Hands the code on an existing sticker to the asset form, as the asset's tag. */
-export function TakeSticker(): ReactElement {
+/** Hands the code on an existing sticker to the form of this asset, or of a new one, as its tag. */
+export function TakeSticker({assetId}: {assetId?: string}): ReactElement {
   const navigation = useNavigation<PushedProps<'Scan'>['navigation']>();
-  const form = navigation.getState().routes.find(route => route.name === 'AssetForm');
-  const editedId = (form?.params as PushedParams['AssetForm'])?.id;
+  const {items: assets} = useCopy('assets');
 
-  function choose(scan: Scan, text: string): void {
-    const [problem] = tagField.safeParse(text).error?.issues ?? [];
-    const owner = scan.held(text);
+  function choose(text: string): void {
+    const [problem] = assetTagField.safeParse(text).error?.issues ?? [];
+    const unchanged = assets.some(({id, tag}) => id === assetId && tagKey(tag) === tagKey(text));
+    const holder = tagHolder(
+      text,
+      assets.filter(({id}) => id !== assetId),
+    );
     if (problem) {
-      scan.say({tone: 'wrong', title: 'This code can’t be a tag', message: problem.message});
-    } else if (owner && owner.id !== editedId && tagKey(owner.tag) === tagKey(text)) {
-      const message = `${quoted(text)} is the tag of ${owner.name}.`;
-      scan.say({tone: 'wrong', title: 'Already in use', message});
+      scanning.say({tone: 'wrong', title: 'This code can’t be a tag', message: problem.message});
+    } else if (holder && !unchanged) {
+      const message = `${quoted(text)} is the tag of ${holder.name}.`;
+      scanning.say({tone: 'wrong', title: 'Already in use', message});
     } else {
-      scan.accept();
-      navigation.popTo('AssetForm', {scannedTag: text}, {merge: true});
+      void scanning.accept(() => navigation.popTo('AssetForm', {id: assetId, scannedTag: text}));
     }
   }
 
-  const scanning = useScanning(scan => {
-    const choices = scan.texts.map(text => ({
-      label: quoted(text),
-      onPress: () => choose(scan, text),
-    }));
-    return choices.length === 1 ? choices[0]?.onPress() : scan.say(severalTags(choices));
+  const scanning = useScanning(({texts}): void => {
+    const choices = texts.map(text => ({label: quoted(text), onPress: () => choose(text)}));
+    return choices.length === 1 ? choices[0]?.onPress() : scanning.say(severalTags(choices));
   });
 
   return (

@@ -1,3 +1,4 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, ActivityIndicator, StyleSheet} from 'react-native';
 import {Button} from '@/components/ui/Buttons';
@@ -6,10 +7,11 @@ import {AppIcon} from '@/components/ui/AppIcon';
 import {CircleAlert, CircleCheck, TriangleAlert} from '@/components/ui/icons';
 import {AppText} from '@/components/ui/AppText';
 import {colors, space, tones} from '@/theme/tokens';
-import type {Verdict} from './verdicts';
+import {isAcceptance, type Verdict} from './verdicts';
 
 const LOOKS = {
   right: {fill: colors.success, text: colors.white, icon: CircleCheck},
+  typed: {fill: colors.primary, text: colors.white, icon: Keyboard},
   wrong: {fill: colors.error, text: colors.white, icon: TriangleAlert},
   unsure: {fill: tones.amber.fill, text: colors.ink, icon: CircleAlert},
   waiting: {fill: colors.tint, text: colors.ink, icon: undefined},
@@ -19,7 +21,7 @@ const LOOKS = {
 export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
   const {tone, title, message = '', actions = []} = verdict;
   const {fill, text, icon} = LOOKS[tone];
-  const right = tone === 'right';
+  const right = isAcceptance(verdict);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);
@@ -34,7 +36,11 @@ export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
           ) : (
             <ActivityIndicator aria-hidden color={colors.primary} />
           )}
-          <AppText kind={right ? 'display' : icon ? 'title' : 'lead'} centred={right} color={text}>
+          <AppText
+            kind={right ? 'display' : icon ? 'greeting' : 'lead'}
+            centred={right}
+            color={text}
+          >
             {title}
           </AppText>
         </Heading>
@@ -47,7 +53,12 @@ export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
       {actions.length > 0 && (
         <Row wrap>
           {actions.map(action => (
-            <Button key={action.label} grow {...action} />
+            <Button
+              key={action.label}
+              grow
+              look={tone === 'wrong' ? 'white' : 'primary'}
+              {...action}
+            />
           ))}
         </Row>
       )}

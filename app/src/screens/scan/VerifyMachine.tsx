@@ -1,65 +1,87 @@
-import {actionsFor, type Change, mayAttend, type Order} from '@mmt/domain';
+import {type Asset, type Change, mayAttend, mayDo, mayMove, type Order} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
 import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
 import {ShieldCheck} from '@/components/ui/icons';
+import {ConfirmSheet} from '@/components/ui/Sheet';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useTagLookup} from '@/data/assetHooks';
 import {useOrder} from '@/data/orderHooks';
+import {useSubmit} from '@/data/queueHooks';
+import {useMe} from '@/data/sessionHooks';
 import {statusChange} from '@/data/statusChange';
-import {useMe, useUserSession} from '@/data/sessionHooks';
 import {orderName} from '@/format/words';
-import {assetScannedFor} from '@/sync/lookups';
+import {needsReason, type Proof, proofOf} from './proof';
 import {Scanner} from './Scanner';
+import {TypedReasonSheet} from './TypedReasonSheet';
 import {type Scan, useScanning} from './useScanning';
-import {withTag, wrongMachine} from './verdicts';
+import {rightMachine, withPlace, wrongMachine} from './verdicts';
 
 const TITLE = 'Verify asset';
 
 /** Long enough to read the verdict before the order comes back. */
 const VERDICT_STAYS_MS = 1400;
 
+/** A tag that is to verify the order, once it has been moved to the machine of that tag if need be. */
+interface Attempt {
+  proof: Proof;
+  moveTo?: Asset;
+}
+
 function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): ReactElement {
   const navigation = useNavigation<PushedProps<'Scan'>['navigation']>();
-  const {queue, store} = useUserSession();
+  const submit = useSubmit();
   const me = useMe();
-  const lookUp = useTagLookup();
+  const tags = useTagLookup();
+  const [moving, setMoving] = useState<Required<Attempt>>();
+  const [unexplained, setUnexplained] = useState<Attempt>();
 
-  async function verify(scan: Scan, tag: string): Promise<void> {
-    scan.accept();
-    const changes: Change[] = [{type: 'verify', body: {tag, method: scan.method}}];
-    const starting = thenStart && actionsFor(order, me).includes('start');
-    if (starting) {
-      changes.push(statusChange(order, 'start'));
+  function verify(attempt: Attempt, reason?: string): void {
+    const {proof, moveTo} = attempt;
+    setMoving(undefined);
+    if (!reason && needsReason(proof, me)) {
+      return setUnexplained(attempt);
     }
-    await queue.submit(order.id, ...changes);
-    const title = starting ? 'Verified and started' : 'Verified';
-    scan.say({tone: 'right', title, message: `This is ${withTag(order.asset)}.`});
+    const starting = thenStart && mayDo(order, me, 'start');
+    const changes: Change[] = [
+      ...(moveTo ? [{type: 'edit', body: {assetId: moveTo.id}} as const] : []),
+      {type: 'verify', body: {...proof, reason}},
+      ...(starting ? [statusChange(order, 'start')] : []),
+    ];
+    void scanning.accept(async () => {
+      await submit(order.id, ...changes);
+      return rightMachine(moveTo ?? order.asset, proof, starting);
+    });
   }
 
   async function judge(scan: Scan, serverAsked = false): Promise<void> {
-    const right = scan.texts.find(
-      text => assetScannedFor(store.getState(), order, text)?.id === order.assetId,
-    );
+    const {texts, method} = scan;
+    const right = texts.find(text => tags.proves(order, text));
     if (right !== undefined) {
-      return verify(scan, right);
+      return verify({proof: proofOf(right, tags.onDevice(right) ?? order.asset, method)});
     }
-    const [text = ''] = scan.texts;
-    const other = scan.texts.map(scan.held).find(Boolean);
-    scan.say(wrongMachine(order.asset, text, other));
+    const text = texts.find(tags.onDevice) ?? texts[0] ?? '';
+    const other = tags.onDevice(text);
+    const move = other &&
+      other.status !== 'archived' &&
+      mayMove(order, me) && {
+        label: 'The job is on this machine',
+        onPress: () => setMoving({proof: proofOf(text, other, method), moveTo: other}),
+      };
+    scanning.say({...wrongMachine(order.asset, text, other), actions: move ? [move] : []});
     // The warning does not wait for the network, but the server may know a tag that is brand new.
     if (!other && !serverAsked) {
-      await Promise.allSettled(scan.texts.map(lookUp));
-      if (!scan.outdated() && scan.texts.some(scan.held)) {
+      await Promise.allSettled(texts.map(tags.anywhere));
+      if (!scan.outdated() && texts.some(tags.onDevice)) {
         return judge(scan, true);
       }
     }
   }
 
   const scanning = useScanning(judge);
-  const verified = scanning.verdict?.tone === 'right';
+  const verified = scanning.accepted && scanning.verdict !== undefined;
   useEffect(() => {
     if (verified) {
       const timer = setTimeout(() => navigation.popTo('Order', {id: order.id}), VERDICT_STAYS_MS);
@@ -75,7 +97,23 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
       instruction={`Scan the tag on ${order.asset.name}${location ? `, ${location}` : ''}`}
       submitLabel="Verify"
       scanning={scanning}
-    />
+      paused={Boolean(moving ?? unexplained)}
+    >
+      {moving && (
+        <ConfirmSheet
+          title={`Move the job to ${moving.moveTo.name}?`}
+          message={`It leaves ${withPlace(order.asset)}, and takes its costs${order.machineDown ? ' and “machine down”' : ''} to ${withPlace(moving.moveTo)}.`}
+          confirm={{label: 'Move and verify', onPress: () => verify(moving)}}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
+      {unexplained && (
+        <TypedReasonSheet
+          onReason={reason => verify(unexplained, reason)}
+          onClose={() => setUnexplained(undefined)}
+        />
+      )}
+    </Scanner>
   );
 }
 

@@ -4,7 +4,11 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       /** With no use, a scan opens the asset. */
-      Scan: {use: 'request' | 'tag'} | {use: 'verify'; orderId: string; then?: 'start'} | undefined;
+      Scan:
+        | {use: 'request'}
+        | {use: 'tag'; assetId?: string}
+        | {use: 'verify'; orderId: string; then?: 'start'}
+        | undefined;
     }
   }
 }

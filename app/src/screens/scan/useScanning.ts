@@ -1,38 +1,32 @@
-import type {Asset, VerifyInput} from '@mmt/domain';
+import {isOwnLink, type VerifyMethod, withoutLinkKey} from '@mmt/domain';
 import {useEffect, useRef, useState} from 'react';
-import {failureText} from '@/api/ApiClient';
-import {useUserSession} from '@/data/sessionHooks';
+import {useTagLookup} from '@/data/assetHooks';
+import {failureText} from '@/data/failures';
+import type {HandheldRead} from '@/device/keyBurst';
 import {vibrate} from '@/device/vibrate';
-import {assetWithTag} from '@/sync/lookups';
 import type {Verdict} from './verdicts';
 
-export type Method = VerifyInput['method'];
-
-/** One frame's codes, one photo's, or one typed tag, and the ways to answer it. */
+/** One frame's codes, one photo's, or one tag from a keyboard. No link among them has its key. */
 export interface Scan {
   texts: string[];
-  method: Method;
-  /** The asset on this device that a text stands for. */
-  held(text: string): Asset | undefined;
+  method: VerifyMethod;
   /** True once a newer scan has begun or the screen has closed. */
   outdated(): boolean;
-  say(verdict: Verdict): void;
-  /** Takes this scan as the last: later ones are ignored, unless judging it then fails. */
-  accept(): void;
 }
-
-export type Judge = (scan: Scan) => Promise<void> | void;
 
 export interface Scanning {
   verdict?: Verdict;
   accepted: boolean;
-  take(texts: string[], method: Method): void;
+  take(texts: string[], method: VerifyMethod): void;
+  takeKeys(read: HandheldRead): void;
   say(verdict: Verdict): void;
+  /** Acts on a scan and takes no more of them, unless `act` fails. */
+  accept(act: () => Promise<Verdict> | void): Promise<void>;
 }
 
 /** Runs `judge` on each scan. The newest wins, so a slow look-up never holds up the next label. */
-export function useScanning(judge: Judge): Scanning {
-  const {store} = useUserSession();
+export function useScanning(judge: (scan: Scan) => Promise<void> | void): Scanning {
+  const tags = useTagLookup();
   const [verdict, setVerdict] = useState<Verdict>();
   const [accepted, setAccepted] = useState(false);
   // Frames arrive faster than renders, so the gate is a ref.
@@ -44,39 +38,47 @@ export function useScanning(judge: Judge): Scanning {
     [gate],
   );
 
-  const shut = (now: boolean): void => {
+  function shut(now: boolean): void {
     gate.shut = now;
     setAccepted(now);
-  };
-  const say = (next: Verdict): void => {
-    setVerdict(next);
-    if (next.tone === 'wrong' || next.tone === 'unsure') {
-      vibrate(false);
-    }
-  };
+  }
 
-  async function take(texts: string[], method: Method): Promise<void> {
+  function say(next: Verdict): void {
+    if (!gate.shut) {
+      setVerdict(next);
+      if (next.tone !== 'waiting') {
+        vibrate(false);
+      }
+    }
+  }
+
+  function take(texts: string[], method: VerifyMethod): void {
+    if (!gate.shut) {
+      const turn = ++gate.latest;
+      void judge({texts: texts.map(withoutLinkKey), method, outdated: () => turn !== gate.latest});
+    }
+  }
+
+  /** The handheld may well be set to this computer's layout, so what it typed comes first. */
+  function takeKeys({typed, byPosition}: HandheldRead): void {
+    const known = (text: string): unknown => tags.onDevice(text) ?? isOwnLink(text);
+    take([[typed, byPosition].find(known) ?? typed], 'scanned');
+  }
+
+  const accept: Scanning['accept'] = async act => {
     if (gate.shut) {
       return;
     }
-    const turn = ++gate.latest;
+    shut(true);
+    setVerdict(undefined);
+    vibrate(true);
     try {
-      await judge({
-        texts: texts.map(text => text.trim()),
-        method,
-        held: text => assetWithTag(store.getState(), text),
-        outdated: () => turn !== gate.latest,
-        say,
-        accept() {
-          shut(true);
-          vibrate(true);
-        },
-      });
+      setVerdict((await act()) ?? undefined);
     } catch (error) {
       shut(false);
       say({tone: 'wrong', title: 'Not saved', message: failureText(error)});
     }
-  }
+  };
 
-  return {verdict, accepted, take, say: next => gate.shut || say(next)};
+  return {verdict, accepted, take, takeKeys, say, accept};
 }

@@ -1,4 +1,5 @@
 import {type Asset, mismatchMessage} from '@mmt/domain';
+import {type Proof, verifiedTitle} from './proof';
 
 export interface VerdictAction {
   label: string;
@@ -7,17 +8,22 @@ export interface VerdictAction {
 
 /** The answer to a scan that keeps the person on this screen. */
 export interface Verdict {
-  tone: 'right' | 'wrong' | 'unsure' | 'waiting';
+  tone: 'right' | 'typed' | 'wrong' | 'unsure' | 'waiting';
   title: string;
   message?: string;
   actions?: VerdictAction[];
 }
 
-type Named = Pick<Asset, 'name' | 'tag'>;
+export const isAcceptance = ({tone}: Verdict): boolean => tone === 'right' || tone === 'typed';
+
+type Named = Pick<Asset, 'name' | 'tag' | 'location'>;
 
 const SHOWN_CHARACTERS = 60;
 
 export const withTag = ({name, tag}: Named): string => `${name} (${tag})`;
+
+export const withPlace = (asset: Named): string =>
+  asset.location ? `${withTag(asset)} in ${asset.location}` : withTag(asset);
 
 /** A QR can hold pages of text. */
 export function quoted(text: string): string {
@@ -47,8 +53,14 @@ export const severalTags = (choices: VerdictAction[]): Verdict => ({
   actions: choices,
 });
 
-export const wrongMachine = (wanted: Named, text: string, found?: Named): Verdict => ({
-  tone: 'wrong',
-  title: mismatchMessage(wanted),
-  message: found ? `That tag is on ${withTag(found)}.` : `The tag reads ${quoted(text)}.`,
+export const rightMachine = (asset: Named, {method}: Proof, started: boolean): Verdict => ({
+  tone: method === 'typed' ? 'typed' : 'right',
+  title: verifiedTitle(started),
+  message: method === 'typed' ? `Tag typed for ${withTag(asset)}.` : `This is ${withTag(asset)}.`,
 });
+
+export function wrongMachine(wanted: Named, text: string, found?: Named): Verdict {
+  const read = found ? `That tag is on ${withPlace(found)}.` : `The tag reads ${quoted(text)}.`;
+  const where = wanted.location ? ` The job is in ${wanted.location}.` : '';
+  return {tone: 'wrong', title: mismatchMessage(wanted), message: read + where};
+}

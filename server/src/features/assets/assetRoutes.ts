@@ -54,7 +54,7 @@ export async function assetRoutes(app: Api): Promise<void> {
         summary: 'Its resolved and closed orders, newest first and without money',
         params: byId,
         querystring: pageQuery,
-        response: {200: pageSchema(fixSchema)},
+        response: {200: pageSchema(fixSchema).extend({revision: assetSchema.shape.revision})},
       },
     },
     request =>

@@ -1,4 +1,4 @@
-import {type Actor, type Fix, forbidden, maySeeFixes, type Page} from '@mmt/domain';
+import {type Actor, type Asset, type Fix, forbidden, maySeeFixes, type Page} from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
 import {pageOf, type PageRequest, readCursor} from '@/db/paging';
@@ -12,11 +12,11 @@ export async function listFixes(
   actor: Actor,
   assetId: string,
   {limit, cursor}: PageRequest,
-): Promise<Page<Fix>> {
+): Promise<Page<Fix> & Pick<Asset, 'revision'>> {
   if (!maySeeFixes(actor)) {
     throw forbidden('Past fixes are for managers, and for technicians who take work.');
   }
-  await loadAsset(org, assetId);
+  const {revision} = await loadAsset(org, assetId);
   const finished = org.db
     .selectFrom('orders')
     .select(['id', 'number', 'title', 'resolutionNote', 'assigneeIds'])
@@ -35,7 +35,7 @@ export async function listFixes(
     .limit(limit + 1)
     .execute();
   if (rows.length === 0) {
-    return {items: [], nextCursor: null};
+    return {items: [], nextCursor: null, revision};
   }
 
   const crewOf = (row: {assigneeIds: string}): string[] => JSON.parse(row.assigneeIds);
@@ -55,5 +55,5 @@ export async function listFixes(
       ...new Set(parts.filter(part => part.number === row.number).map(part => part.nameSnapshot)),
     ],
   }));
-  return pageOf(fixes, limit, last => [last.resolvedAt, last.number]);
+  return {...pageOf(fixes, limit, last => [last.resolvedAt, last.number]), revision};
 }

@@ -5,18 +5,17 @@ import {
   locationParam,
   type Page,
   pageQuery,
+  scannedTextField,
   searchParam,
-  textField,
 } from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
 import {hasWords, machineNames, sortedPage} from '@/db/paging';
 import {assetByTag, toAsset} from './assetRows';
 
-/** A scanned code may hold far more than a tag can, and is then simply unknown. */
 export const assetQuery = pageQuery.extend({
   q: searchParam,
-  tag: textField('The tag', 0, 4000).optional(),
+  tag: scannedTextField.optional(),
   location: locationParam,
   status: z
     .string()

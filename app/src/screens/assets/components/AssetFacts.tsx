@@ -1,21 +1,23 @@
-import {type Asset, mayReadMeter} from '@mmt/domain';
+import {type Asset, mayWarn} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Buttons';
 import {Row, useWide} from '@/components/ui/Flex';
-import {Gauge, Printer} from '@/components/ui/icons';
+import {Clock, Printer} from '@/components/ui/icons';
 import {Facts, Section} from '@/components/ui/Section';
 import {useMe} from '@/data/sessionHooks';
 import {dateText} from '@/format/dates';
 import {meterText} from '@/format/numbers';
-import {MeterSheet} from './MeterSheet';
+import {PastWarningsSheet} from './WarningSheets';
 
 export function AssetFacts({asset}: {asset: Asset}): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const wide = useWide();
-  const [reading, setReading] = useState(false);
-  const metered = mayReadMeter(me);
+  const manager = me.role === 'manager';
+  const button = {look: 'white', grow: !wide} as const;
+  const [lookingBack, setLookingBack] = useState(false);
   return (
     <Section ruled title="Details">
       <Facts
@@ -29,27 +31,35 @@ export function AssetFacts({asset}: {asset: Asset}): ReactElement {
           {label: 'Added', value: dateText(asset.createdAt)},
         ]}
       />
-      {metered && (
+      {mayWarn(me) && (
         <Row wrap>
-          <Button
-            look="white"
-            label="Update meter"
-            icon={Gauge}
-            grow={!wide}
-            onPress={() => setReading(true)}
-          />
-          {me.role === 'manager' && (
+          {manager && (
             <Button
-              look="white"
+              {...button}
               label="Print tag"
               icon={Printer}
-              grow={!wide}
               onPress={() => navigation.navigate('TagLabel', {assetId: asset.id})}
             />
           )}
+          {manager && asset.status !== 'archived' && (
+            <Button
+              {...button}
+              label="Poster"
+              icon={QrCode}
+              onPress={() => navigation.navigate('Posters', {assetId: asset.id})}
+            />
+          )}
+          <Button
+            {...button}
+            label="Past warnings"
+            icon={Clock}
+            onPress={() => setLookingBack(true)}
+          />
         </Row>
       )}
-      {reading && <MeterSheet asset={asset} onClose={() => setReading(false)} />}
+      {lookingBack && (
+        <PastWarningsSheet assetId={asset.id} onClose={() => setLookingBack(false)} />
+      )}
     </Section>
   );
 }

@@ -1,43 +1,39 @@
-import type {Asset, AssetStatus} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {type Asset, conditionOf} from '@mmt/domain';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {assetLine} from '@/components/plant/AssetChooser';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
-import {AppIcon, type IconShape} from '@/components/ui/AppIcon';
-import {Archive, CircleCheck, RotateCcw, TriangleAlert} from '@/components/ui/icons';
+import {RotateCcw} from '@/components/ui/icons';
 import {showToast} from '@/components/ui/toasts';
-import {AppText} from '@/components/ui/AppText';
-import {useAsyncAction} from '@/data/useAsyncAction';
+import {useChangeAsset} from '@/data/assetHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
-import {capitalized} from '@/format/words';
-import {ASSET_TONES} from '@/theme/statusTones';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useNow} from '@/data/useNow';
+import {conditionLines, CONDITIONS} from '@/screens/assets/conditions';
 import {radii, space, tones} from '@/theme/tokens';
-import {useAssetWrites} from '@/screens/assets/useAssetWrites';
 
-const STATES: Record<AssetStatus, {icon: IconShape; meaning: string}> = {
-  running: {icon: CircleCheck, meaning: 'No one has reported it as stopped.'},
-  down: {icon: TriangleAlert, meaning: 'It has been reported as stopped.'},
-  archived: {icon: Archive, meaning: 'It is out of use and takes no new requests.'},
-};
+const OFFLINE = 'As of this device’s last connection.';
 
 function RestoreButton({id}: Pick<Asset, 'id'>): ReactElement {
-  const writes = useAssetWrites();
+  const changeAsset = useChangeAsset();
   const {busy, run} = useAsyncAction();
   const restore = (): Promise<void> =>
     run('Could not restore it', async () => {
-      await writes.change(id, {archived: false});
+      await changeAsset({id, archived: false});
       showToast({tone: 'success', title: 'Asset restored'});
     });
   return <Button look="white" label="Restore" icon={RotateCcw} busy={busy} onPress={restore} />;
 }
 
-/** Which machine this is and whether it runs, large enough to read while standing at it. */
-export function AssetHeading({asset}: {asset: Asset}): ReactElement {
+/** Which machine this is, its warning and its true state, large enough to read while standing at it. */
+export function AssetHeading({asset, warning}: {asset: Asset; warning: ReactNode}): ReactElement {
   const manager = useMe().role === 'manager';
-  const online = useOnline();
-  const {icon, meaning} = STATES[asset.status];
-  const {text, fill, border} = tones[ASSET_TONES[asset.status]];
+  const lines = [...conditionLines(asset, useNow()), ...(useOnline() ? [] : [OFFLINE])];
+  const {label, icon, tone} = CONDITIONS[conditionOf(asset)];
+  const {text, fill, border} = tones[tone];
   return (
     <Column testID="asset-heading">
       <Column gap="xs">
@@ -48,15 +44,18 @@ export function AssetHeading({asset}: {asset: Asset}): ReactElement {
           {assetLine(asset)}
         </AppText>
       </Column>
+      {warning}
       <Row wrap gap="md" style={[styles.state, {backgroundColor: fill, borderColor: border}]}>
         <AppIcon shape={icon} size={36} color={text} />
         <Column gap="none" style={styles.words}>
           <AppText kind="greeting" color={text}>
-            {capitalized(asset.status)}
+            {label}
           </AppText>
-          <AppText kind="small" color={text}>
-            {online ? meaning : 'As of this device’s last connection.'}
-          </AppText>
+          {lines.map(line => (
+            <AppText key={line} kind="small" color={text}>
+              {line}
+            </AppText>
+          ))}
         </Column>
         {manager && asset.status === 'archived' && <RestoreButton id={asset.id} />}
       </Row>

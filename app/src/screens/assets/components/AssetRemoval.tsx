@@ -6,7 +6,7 @@ import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
 import {Archive, Trash} from '@/components/ui/icons';
 import {showToast} from '@/components/ui/toasts';
-import {useAssetWrites} from '@/screens/assets/useAssetWrites';
+import {useChangeAsset, useRemoveAsset} from '@/data/assetHooks';
 
 const ARCHIVING =
   'It has work orders, so it is archived rather than deleted. It keeps its history and tag, takes no new requests, and its plans stop. You can restore it.';
@@ -15,16 +15,18 @@ const DELETING =
 
 export function AssetRemoval({asset, hasOrders}: {asset: Asset; hasOrders: boolean}): ReactElement {
   const navigation = useNavigation();
-  const writes = useAssetWrites();
+  const changeAsset = useChangeAsset();
+  const removeAsset = useRemoveAsset();
   const [asking, setAsking] = useState(false);
   const verb = hasOrders ? 'Archive' : 'Delete';
 
   async function remove(): Promise<void> {
     const archived = await (hasOrders
-      ? writes.change(asset.id, {archived: true})
-      : writes.remove(asset.id));
+      ? changeAsset({id: asset.id, archived: true})
+      : removeAsset(asset.id));
     showToast({tone: 'success', title: archived ? 'Asset archived' : 'Asset deleted'});
-    if (!archived) {
+    // By now the page of a deleted asset is gone, and this sheet with it.
+    if (!archived && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -1,28 +1,46 @@
-import {type Asset, meterInput} from '@mmt/domain';
+import {type Asset, meterInput, meterJump} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {FormNumber} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {useForm} from '@/components/plant/useForm';
-import {showToast} from '@/components/ui/toasts';
+import {OptionRow} from '@/components/ui/OptionRow';
 import {Toggle} from '@/components/ui/Toggles';
+import {useRecordMeter} from '@/data/assetHooks';
+import {useDraft} from '@/data/draftHooks';
 import {useMe} from '@/data/sessionHooks';
+import {useNow} from '@/data/useNow';
 import {meterText, typedValue} from '@/format/numbers';
-import {useAssetWrites} from '@/screens/assets/useAssetWrites';
 
 export function MeterSheet({asset, onClose}: {asset: Asset; onClose(): void}): ReactElement {
-  const writes = useAssetWrites();
+  const recordMeter = useRecordMeter();
   const manager = useMe().role === 'manager';
+  const now = useNow();
   const last = asset.meterHours;
+
+  function doubtAbout(hours: string): string | undefined {
+    const reading = meterInput.safeParse({hours: typedValue(hours)}).data;
+    const jump = reading && meterJump(asset, reading.hours, now);
+    return jump
+      ? `That is ${meterText(jump.added)} more than the last reading of ${meterText(last)}, but only ${meterText(Math.round(jump.passed))} have passed. Is it right?`
+      : undefined;
+  }
+
   const form = useForm({
-    initial: {hours: '', correction: false},
+    // `confirmed` holds the figure that was vouched for, so that another one is asked about anew.
+    initial: {hours: '', correction: false, confirmed: ''},
     schema: meterInput,
-    toInput: values => ({...values, hours: typedValue(values.hours)}),
-    async onSubmit(reading) {
-      await writes.readMeter(asset.id, reading);
-      onClose();
-      showToast({tone: 'success', title: 'Reading saved', message: meterText(reading.hours)});
+    draft: useDraft(`meter:${asset.id}`),
+    toInput: ({hours, correction}) => ({hours: typedValue(hours), correction}),
+    check({hours, confirmed}) {
+      const doubt = hours !== confirmed && doubtAbout(hours);
+      return doubt ? {hours: doubt} : {};
     },
+    onSubmit: reading => recordMeter({id: asset.id, ...reading}),
+    onDone: onClose,
+    savedTitle: 'Reading saved',
+    failedTitle: 'The reading was not saved',
   });
+  const {hours, confirmed, correction} = form.values;
   return (
     <FormSheet title="Hour meter" form={form} submitLabel="Save reading" onClose={onClose}>
       <FormNumber
@@ -33,11 +51,18 @@ export function MeterSheet({asset, onClose}: {asset: Asset; onClose(): void}): R
         autoFocus
         hint={last === null ? 'What the meter shows now.' : `Last reading: ${meterText(last)}`}
       />
+      {doubtAbout(hours) && (form.errors.hours || hours === confirmed) ? (
+        <OptionRow
+          label={`Yes, the meter shows ${meterText(typedValue(hours) ?? 0)}`}
+          checked={hours === confirmed}
+          onPress={() => form.set('confirmed', hours === confirmed ? '' : hours)}
+        />
+      ) : null}
       {manager && last !== null && (
         <Toggle
           label="This corrects a wrong reading"
           hint="Lets it go below the last one."
-          value={form.values.correction}
+          value={correction}
           onChange={on => form.set('correction', on)}
         />
       )}

@@ -1,0 +1,47 @@
+import {type Asset, type Condition, conditionOf, type Progress, type Stage} from '@mmt/domain';
+import type {IconShape} from '@/components/ui/AppIcon';
+import {
+  Archive,
+  CircleAlert,
+  CircleCheck,
+  CirclePause,
+  TriangleAlert,
+  Wrench,
+} from '@/components/ui/icons';
+import {ageText, whenText} from '@/format/dates';
+import {ASSET_TONES} from '@/theme/statusTones';
+import type {Tone} from '@/theme/tokens';
+
+export const CONDITIONS: Record<Condition, {label: string; tone: Tone; icon: IconShape}> = {
+  archived: {label: 'Archived', tone: ASSET_TONES.archived, icon: Archive},
+  down: {label: 'Down', tone: ASSET_TONES.down, icon: TriangleAlert},
+  working: {label: 'Being worked on', tone: 'blue', icon: Wrench},
+  paused: {label: 'Work on hold', tone: 'violet', icon: CirclePause},
+  reported: {label: 'Problem reported', tone: 'yellow', icon: CircleAlert},
+  running: {label: 'Running', tone: ASSET_TONES.running, icon: CircleCheck},
+};
+
+const STAGE_WORDS: Partial<Record<Stage, string>> = {
+  open: 'Waiting to be seen',
+  seen: 'Seen and waiting for a technician',
+  assigned: 'Assigned to a technician',
+  answered: 'A technician has been on the way',
+  in_progress: 'Someone has been working on it',
+  on_hold: 'The work has been on hold',
+};
+
+const progressText = ({stage, since}: Progress, now: string): string =>
+  `${STAGE_WORDS[stage]} since ${whenText(since, now)}.`;
+
+/** What a machine's condition means, in a line or two. */
+export function conditionLines(asset: Asset, now: string): string[] {
+  if (conditionOf(asset) === 'archived') {
+    return ['It is out of use and takes no new requests.'];
+  }
+  const {downSince} = asset;
+  const furthest = asset.work ?? asset.progress;
+  const progress = furthest ? [progressText(furthest, now)] : [];
+  return downSince
+    ? [`Stopped since ${whenText(downSince, now)} (${ageText(downSince, now)}).`, ...progress]
+    : [...progress, 'No one has reported it as stopped.'];
+}
