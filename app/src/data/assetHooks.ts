@@ -30,6 +30,7 @@ import {type Fetching, fetchingOf} from './fetchingOf';
 import {useQueued, useSubmit} from './queueHooks';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
 import {keptReply, useOfflineQuery} from './useOfflineQuery';
+import {useSearch} from './useSearch';
 import {useWrite, type Write} from './useWrite';
 
 type OfAsset<Fields> = Fields & {id: string};

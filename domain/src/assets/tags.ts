@@ -1,3 +1,4 @@
+import {readEntryLink} from '../accounts';
 import {retypedOnUsKeyboard} from './keyboards';
 
 /** Two tags are exactly the same when their keys are. */
@@ -70,23 +71,23 @@ function linkParts(text: string): string[] {
 const spellingsOf = (text: string): string[] =>
   [text, ...retypedOnUsKeyboard(text.trim())].map(withoutPrefix);
 
-const POSTER_LINK = /^https?:\/\/[^#?]*\/app\/report\/([\w-]{1,64})\/?(?:[#?]|$)/i;
-const OWN_LINK = /^(https?:\/\/[^#?]*\/app\/(?:report\/[\w-]+|signin|board))\/?(?:[#?]|$)/i;
-
-const firstCapture = (pattern: RegExp, text: string): string | undefined =>
-  spellingsOf(text)
-    .map(spelling => pattern.exec(spelling)?.[1])
-    .find(Boolean);
-
-/** The machine that a poster's link names. */
-export const posterAssetId = (text: string): string | undefined =>
-  firstCapture(POSTER_LINK, text)?.toLowerCase();
+const BOARD_LINK = /^https?:\/\/[^/]+\/app\/board(#|$)/i;
 
 /** A poster's link, or one that signs in a person or the wall board. Each carries a secret key. */
-export const isOwnLink = (text: string): boolean => firstCapture(OWN_LINK, text) !== undefined;
+const ownLinkIn = (text: string): string | undefined =>
+  spellingsOf(text).find(spelling => readEntryLink(spelling) ?? BOARD_LINK.test(spelling));
 
-/** Scanned text as it may be shown, kept or sent: one of our own links loses its key. */
-export const withoutLinkKey = (text: string): string => firstCapture(OWN_LINK, text) ?? text.trim();
+export const isOwnLink = (text: string): boolean => ownLinkIn(text) !== undefined;
+
+/** Scanned text as it may be shown, kept or sent. */
+export const withoutLinkKey = (text: string): string =>
+  ownLinkIn(text)?.split('#')[0] ?? text.trim();
+
+/** The machine that a poster's link names. */
+export function posterAssetId(text: string): string | undefined {
+  const link = readEntryLink(ownLinkIn(text) ?? '');
+  return link?.kind === 'poster' ? link.assetId.toLowerCase() : undefined;
+}
 
 /** What else a text may stand for, when it is like no tag itself. */
 const otherReadings = (text: string): string[] =>

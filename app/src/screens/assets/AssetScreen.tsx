@@ -14,6 +14,7 @@ import {MachineNotes} from '@/components/plant/machine/MachineNotes';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
+import {useFreshScan} from '@/components/plant/useFreshScan';
 import {Button} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
 import {Pencil, Wrench} from '@/components/ui/icons';
@@ -29,7 +30,6 @@ import {AssetRemoval} from './components/AssetRemoval';
 import {CrewActions} from './components/CrewActions';
 import {EditableWarning} from './components/EditableWarning';
 import {jobsAtHand, ScannedJob} from './components/ScannedJobs';
-import {useFreshScan} from './useFreshScan';
 
 type Props = PushedProps<'Asset'>;
 
@@ -45,7 +45,7 @@ function AssetPage({
   const me = useMe();
   const wide = useWide();
   const manager = me.role === 'manager';
-  const scan = useFreshScan(props);
+  const {scan} = useFreshScan(props);
   const [verifiedIds, setVerifiedIds] = useState<string[]>([]);
   const current: OrderFilter = {assetId: asset.id, status: [...ACTIVE_STATUSES], sort: 'urgency'};
   const past: OrderFilter = {assetId: asset.id, status: FINISHED};

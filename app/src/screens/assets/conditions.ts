@@ -1,4 +1,4 @@
-import {type Asset, type Condition, conditionOf, type Progress, type Stage} from '@mmt/domain';
+import {type Asset, type Condition, conditionOf} from '@mmt/domain';
 import type {IconShape} from '@/components/ui/AppIcon';
 import {
   Archive,
@@ -9,6 +9,7 @@ import {
   Wrench,
 } from '@/components/ui/icons';
 import {ageText, whenText} from '@/format/dates';
+import {progressText} from '@/format/progress';
 import {ASSET_TONES} from '@/theme/statusTones';
 import type {Tone} from '@/theme/tokens';
 
@@ -20,18 +21,6 @@ export const CONDITIONS: Record<Condition, {label: string; tone: Tone; icon: Ico
   reported: {label: 'Problem reported', tone: 'yellow', icon: CircleAlert},
   running: {label: 'Running', tone: ASSET_TONES.running, icon: CircleCheck},
 };
-
-const STAGE_WORDS: Partial<Record<Stage, string>> = {
-  open: 'Waiting to be seen',
-  seen: 'Seen and waiting for a technician',
-  assigned: 'Assigned to a technician',
-  answered: 'A technician has been on the way',
-  in_progress: 'Someone has been working on it',
-  on_hold: 'The work has been on hold',
-};
-
-const progressText = ({stage, since}: Progress, now: string): string =>
-  `${STAGE_WORDS[stage]} since ${whenText(since, now)}.`;
 
 /** What a machine's condition means, in a line or two. */
 export function conditionLines(asset: Asset, now: string): string[] {

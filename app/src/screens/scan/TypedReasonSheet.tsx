@@ -1,11 +1,6 @@
-import {LIMITS, textField} from '@mmt/domain';
+import {LIMITS} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import * as z from 'zod';
-import {FormText} from '@/components/plant/FormFields';
-import {FormSheet} from '@/components/plant/FormFrames';
-import {useForm} from '@/components/plant/useForm';
-import {AppText} from '@/components/ui/AppText';
-import {Chip, ChipCloud} from '@/components/ui/Chips';
+import {NoteSheet} from '@/components/plant/entries/NoteSheet';
 
 const COMMON_REASONS = [
   'Label missing',
@@ -14,35 +9,22 @@ const COMMON_REASONS = [
   'Camera not working',
 ];
 
-const reasonInput = z.object({reason: textField('The reason', 1, LIMITS.reason)});
-
 interface TypedReasonSheetProps {
-  onReason(reason: string): void;
+  onSave(reason: string): Promise<unknown>;
   onClose(): void;
 }
 
 /** Where a plant requires the scan, a typed tag counts only with a reason. */
-export function TypedReasonSheet({onReason, onClose}: TypedReasonSheetProps): ReactElement {
-  const form = useForm({
-    initial: {reason: ''},
-    schema: reasonInput,
-    onSubmit: async ({reason}) => reason,
-    onDone(reason) {
-      onClose();
-      onReason(reason);
-    },
-  });
+export function TypedReasonSheet(props: TypedReasonSheetProps): ReactElement {
   return (
-    <FormSheet title="Why was the tag typed?" form={form} submitLabel="Continue" onClose={onClose}>
-      <AppText quiet centred>
-        This plant asks for a scan. Your reason shows on the order.
-      </AppText>
-      <ChipCloud>
-        {COMMON_REASONS.map(reason => (
-          <Chip key={reason} label={reason} onPress={() => form.submitWith({reason})} />
-        ))}
-      </ChipCloud>
-      <FormText form={form} name="reason" label="Reason" required />
-    </FormSheet>
+    <NoteSheet
+      title="Why was the tag typed?"
+      label="Reason"
+      hint="This plant asks for a scan. Your reason shows on the order."
+      submitLabel="Continue"
+      most={LIMITS.reason}
+      quickNotes={COMMON_REASONS}
+      {...props}
+    />
   );
 }

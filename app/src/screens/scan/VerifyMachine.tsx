@@ -38,7 +38,7 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
   const [moving, setMoving] = useState<Required<Attempt>>();
   const [unexplained, setUnexplained] = useState<Attempt>();
 
-  function verify(attempt: Attempt, reason?: string): void {
+  async function verify(attempt: Attempt, reason?: string): Promise<void> {
     const {proof, moveTo} = attempt;
     setMoving(undefined);
     if (!reason && needsReason(proof, me)) {
@@ -50,7 +50,7 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
       {type: 'verify', body: {...proof, reason}},
       ...(starting ? [statusChange(order, 'start')] : []),
     ];
-    void scanning.accept(async () => {
+    await scanning.accept(async () => {
       await submit(order.id, ...changes);
       return rightMachine(moveTo ?? order.asset, proof, starting);
     });
@@ -109,7 +109,7 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
       )}
       {unexplained && (
         <TypedReasonSheet
-          onReason={reason => verify(unexplained, reason)}
+          onSave={reason => verify(unexplained, reason)}
           onClose={() => setUnexplained(undefined)}
         />
       )}

@@ -87,7 +87,7 @@ export function ScannedJob({job, scan, onVerified}: ScannedJobProps): ReactEleme
         busy={busy}
         onPress={() => (needsReason(scan, me) ? setAsking(true) : begin())}
       />
-      {asking && <TypedReasonSheet onReason={begin} onClose={() => setAsking(false)} />}
+      {asking && <TypedReasonSheet onSave={begin} onClose={() => setAsking(false)} />}
     </GlassPanel>
   );
 }
