@@ -16,7 +16,7 @@ import {
   stands,
   type WarningEvent,
 } from '@mmt/domain';
-import {skipToken} from '@reduxjs/toolkit/query';
+import {defaultSerializeQueryArgs, skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {mutation} from '@/api/mutation';
@@ -29,7 +29,7 @@ import {byName} from './directoryHooks';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useQueued, useSubmit} from './queueHooks';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
-import {keptReply, useOfflineQuery} from './useOfflineQuery';
+import {useOfflineQuery} from './useOfflineQuery';
 import {useSearch} from './useSearch';
 import {useWrite, type Write} from './useWrite';
 
@@ -185,7 +185,9 @@ export function useAllFixes(assetId: string): Fetching & {fixes: Fix[]; loadMore
 }
 
 function lacksFixes(state: StoreState, assetId: string): boolean {
-  const kept = keptReply<FixesPage>(state, endpoints.lastFixes, assetId);
+  const asked = {endpointName: endpoints.lastFixes.name, queryArgs: assetId};
+  const key = defaultSerializeQueryArgs(asked as Parameters<typeof defaultSerializeQueryArgs>[0]);
+  const kept = state.replies[key] as FixesPage | undefined;
   return !kept || kept.revision < (recordOf(state, 'assets', assetId)?.revision ?? 0);
 }
 
