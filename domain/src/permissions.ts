@@ -71,6 +71,9 @@ export const mayMove = (order: OrderAccess, actor: Actor): boolean =>
       order.status === 'open' &&
       order.duplicateCount === 0));
 
+export const mayEditOrder = (order: OrderAccess, actor: Actor): boolean =>
+  mayEditRequest(order, actor) || mayAttend(order, actor) || mayMove(order, actor);
+
 export const mayReassign = (order: OrderAccess, actor: Actor): boolean =>
   isActive(order.status) && stands(order, actor, 'manager');
 
@@ -93,6 +96,12 @@ export const mayEditEntry = (order: OrderAccess, actor: Actor, ownerId = actor.i
 
 export const suppliesPhotos = (order: OrderAccess, actor: Actor, kind: PhotoKind): boolean =>
   stands(order, actor, 'manager', kind === 'issue' ? 'requester' : 'assignee');
+
+export const mayRemovePhoto = (
+  order: OrderAccess,
+  actor: Actor,
+  photo: {addedById: string},
+): boolean => !isFinal(order.status) && (photo.addedById === actor.id || actor.role === 'manager');
 
 export const mayReadMeter = (actor: Actor): boolean => actor.role !== 'requester';
 

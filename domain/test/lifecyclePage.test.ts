@@ -10,6 +10,8 @@ const NEEDS: Record<Need, string> = {
   note: 'a note',
   resolutionNote: `a note of ${LIMITS.resolutionNoteMin} characters or more`,
   workLog: 'a work log by anyone',
+  scan: 'a scan, where the plant requires one',
+  checklist: 'the checklist, where the plant requires it',
 };
 
 function diagramAndTable() {

@@ -16,6 +16,7 @@ import {notificationRoutes} from './features/notifications/notificationRoutes';
 import {orderListRoutes} from './features/orderLists/orderListRoutes';
 import {entryRoutes} from './features/orders/entryRoutes';
 import {orderRoutes} from './features/orders/orderRoutes';
+import type {PostWebhook} from './features/outbox/webhook';
 import {partRoutes} from './features/parts/partRoutes';
 import {inviteRoutes} from './features/users/inviteRoutes';
 import {userRoutes} from './features/users/userRoutes';
@@ -44,6 +45,7 @@ export interface AppOptions {
   logLevel: string;
   newOrganizations: 'open' | 'closed';
   publicUrl?: string;
+  postWebhook?: PostWebhook;
   /** Those that are set up. Notifications are queued in the outbox for each. */
   channels?: Channel[];
   clock?: () => Date;
@@ -103,7 +105,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   await app.register(liveRoutes, {backend});
 
   await app.register(userRoutes);
-  await app.register(inviteRoutes, {mailer});
+  await app.register(inviteRoutes);
   await app.register(assetRoutes);
   await app.register(partRoutes);
   await app.register(planRoutes);
@@ -117,8 +119,9 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
     new URL('photoWorker.js', workerDir),
   );
   await app.register(photoRoutes, {photos, clock});
-  await app.register(notificationRoutes, {backend, mailer});
+  await app.register(notificationRoutes, {backend, mailer, postWebhook: options.postWebhook});
   await app.register(analyticsRoutes, {
+    clock,
     thread: engine.file
       ? reportThread(new URL('reportWorker.js', workerDir), engine.file)
       : undefined,

@@ -55,4 +55,9 @@ program
   .argument('<file>', 'a file that backup wrote')
   .action(async (file: string) => (await backups()).restore(file));
 
+program
+  .command('after-restore')
+  .description('after pg_restore or any copy of your own: sign everyone out, and renew the devices')
+  .action(async () => (await backups()).afterRestore());
+
 await program.parseAsync().catch(async error => (await import('./settings')).failToStart(error));

@@ -1,7 +1,13 @@
 import {forbidden, notAllowed, notFound} from '../errors';
 import {defaultPriority} from '../lifecycle';
 import type {OrderPatch} from '../orders/inputs';
-import {mayAttend, mayEditRequest, mayMove, mayReassign, maySetMachineDown} from '../permissions';
+import {
+  mayEditOrder,
+  mayEditRequest,
+  mayMove,
+  mayReassign,
+  maySetMachineDown,
+} from '../permissions';
 import {isFinal} from '../vocabulary';
 import type {OrderDraft} from './draft';
 import {raisePriority, replan} from './planning';
@@ -92,10 +98,7 @@ export function editOrder(draft: OrderDraft, patch: OrderPatch): void {
   if (patch.assetId && patch.assetId !== order.assetId) {
     move(draft, patch.assetId);
   } else {
-    draft.assertActive(
-      mayEditRequest(order, context.actor) || mayAttend(order, context.actor),
-      'Take this order before you change it.',
-    );
+    draft.assertActive(mayEditOrder(order, context.actor), 'Take this order before you change it.');
   }
   if (anyGiven(patch.title, patch.description, patch.category)) {
     reword(draft, patch);

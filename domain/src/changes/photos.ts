@@ -1,5 +1,5 @@
 import {LIMITS} from '../limits';
-import {suppliesPhotos} from '../permissions';
+import {mayRemovePhoto, suppliesPhotos} from '../permissions';
 import {forbidden, notAllowed, taken, unmet} from '../errors';
 import type {Order} from '../orders/schemas';
 import {isFinal, type PhotoKind} from '../vocabulary';
@@ -78,7 +78,7 @@ export function abandonPhoto(draft: OrderDraft, id: string): void {
     throw draft.overtaken();
   }
   const photo = findEntry(order.attachments, id, 'photo');
-  if (photo.addedById !== context.actor.id && context.actor.role !== 'manager') {
+  if (!mayRemovePhoto(order, context.actor, photo)) {
     throw forbidden('Only whoever sent a photo, or a manager, can remove it.');
   }
   if (photo.uploadState === 'pending') {

@@ -85,7 +85,7 @@ export function replan(draft: OrderDraft, input: PlanningInput): void {
   if (priority) {
     setPriority(draft, priority);
   }
-  if (priority && !before.prioritySet) {
+  if (priority && priority !== input.replacesPriority && !before.prioritySet) {
     draft.set({prioritySet: true});
   }
   if (dueAt !== undefined && dueAt !== before.dueAt) {

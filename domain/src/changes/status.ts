@@ -93,7 +93,9 @@ export function changeStatus(draft: OrderDraft, input: StatusInput): void {
     case 'assign': {
       const {assigneeIds = order.assigneeIds, priority = order.priority} = input;
       const suggested = suggestedDue(priority, move());
-      return replan(draft, {...input, assigneeIds, dueAt: input.dueAt ?? order.dueAt ?? suggested});
+      // A sender who knew of no due date was shown the suggested one.
+      const kept = input.replacesDueAt === null ? null : order.dueAt;
+      return replan(draft, {...input, assigneeIds, dueAt: input.dueAt ?? kept ?? suggested});
     }
     case 'start':
       draft.comeAfter(order.assetVerifiedById === context.actor.id ? order.assetVerifiedAt : null);

@@ -1,6 +1,7 @@
 import {resolve} from 'node:path';
-import {causeOf} from '@/dataFolder';
+import {causeOf, openDatabase} from '@/dataFolder';
 import {readSettings, StartupError} from '@/settings';
+import {resetAfterRestore} from './resetAfterRestore';
 import {restoreBackup} from './restoreBackup';
 import {writeBackup} from './writeBackup';
 
@@ -36,5 +37,11 @@ export async function backUp(file: string): Promise<void> {
 export async function restore(file: string): Promise<void> {
   const dataDir = embeddedDataDir();
   await restoreBackup(dataDir, resolve(file)).catch(failing(`Cannot restore ${file}`));
-  console.log(`Restored ${file} into ${dataDir}.`);
+  console.log(`Restored ${file} into ${dataDir}. Everyone signs in again.`);
+}
+
+export async function afterRestore(): Promise<void> {
+  const engine = await openDatabase(readSettings(process.env));
+  await resetAfterRestore(engine).finally(engine.close);
+  console.log('Everyone is signed out, and devices will fetch their copies afresh.');
 }

@@ -6,6 +6,7 @@ import {pipeline} from 'node:stream/promises';
 import {createGunzip} from 'node:zlib';
 import {extract} from 'tar';
 import {databaseFileIn, openDatabase, photoDirIn, prepareDataDir} from '@/dataFolder';
+import {resetAfterRestore} from './resetAfterRestore';
 import {flushFile, flushFolder} from '@/flush';
 import {StartupError} from '@/settings';
 
@@ -51,7 +52,8 @@ export async function restoreBackup(dataDir: string, file: string): Promise<void
   try {
     await unpack(file, workDir);
     // Opening it refuses a backup from a newer release.
-    await (await openDatabase({DATA_DIR: workDir})).close();
+    const engine = await openDatabase({DATA_DIR: workDir});
+    await resetAfterRestore(engine).finally(engine.close);
     await flushTree(workDir);
     await rmdir(photos);
     await rename(photoDirIn(workDir), photos);

@@ -102,40 +102,48 @@ export async function lockOrg(
   return {...toOrgFacts(row), counters: {lastNumber, assetRevision}};
 }
 
-/** `look` may only read. Its queries follow the lock at once, and `work` gets what they found. */
-export async function writeOrg<T, Found>(
+export interface AccountWrite extends Pick<OrgWrite, 'now' | 'signals' | 'pushes' | 'channels'> {
+  db: UnscopedDb;
+}
+
+/** Runs a write transaction once `lock` has its turn, and posts its pushes if it commits. */
+async function writeInTurn<T, Locked>(
   {engine, clock, push, channels}: Backend,
-  orgId: string,
-  work: (org: OrgWrite, whole: UnscopedDb, found: Found) => Promise<T>,
-  look?: (org: Pick<OrgContext, 'db' | 'users'>, whole: UnscopedDb) => Promise<Found>,
+  lock: (db: UnscopedDb) => Promise<Locked>,
+  work: (write: AccountWrite, locked: Locked) => Promise<T>,
 ): Promise<T> {
   const pushes: PushMessage[] = [];
-  const result = await engine.write(async (whole, signals) => {
-    const view = {db: scopeToOrg(whole, orgId), users: new Map()};
-    const [facts, found] = await Promise.all([lockOrg(whole, orgId), look?.(view, whole)]);
-    const now = clock().toISOString();
-    return work({...facts, ...view, now, signals, pushes, channels}, whole, found as Found);
+  const result = await engine.write(async (db, signals) => {
+    const locked = await lock(db);
+    return work({db, now: clock().toISOString(), signals, pushes, channels}, locked);
   });
   pushes.forEach(message => push.post(message));
   return result;
 }
 
-export interface AccountWrite {
-  db: UnscopedDb;
-  now: string;
-  signals: Signal[];
+/** `look` may only read. Its queries follow the lock at once, and `work` gets what they found. */
+export function writeOrg<T, Found>(
+  backend: Backend,
+  orgId: string,
+  work: (org: OrgWrite, whole: UnscopedDb, found: Found) => Promise<T>,
+  look?: (org: Pick<OrgContext, 'db' | 'users'>, whole: UnscopedDb) => Promise<Found>,
+): Promise<T> {
+  return writeInTurn(
+    backend,
+    whole => {
+      const view = {db: scopeToOrg(whole, orgId), users: new Map()};
+      return Promise.all([view, lockOrg(whole, orgId), look?.(view, whole)]);
+    },
+    (account, [view, facts, found]) =>
+      work({...account, ...facts, ...view}, account.db, found as Found),
+  );
 }
 
 /** For what comes before or between organizations: codes, sessions, joining and leaving. */
-export function writeAccounts<T>(
-  {engine, clock}: Backend,
+export const writeAccounts = <T>(
+  backend: Backend,
   work: (write: AccountWrite) => Promise<T>,
-): Promise<T> {
-  return engine.write(async (db, signals) => {
-    await engine.lockAccounts(db);
-    return work({db, signals, now: clock().toISOString()});
-  });
-}
+): Promise<T> => writeInTurn(backend, backend.engine.lockAccounts, work);
 
 const setCounters = preparedWrite((db: OrgDb, counters: Counters) =>
   db.updateTable('organizations').set(counters),

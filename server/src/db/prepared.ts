@@ -4,7 +4,7 @@ import type {UnscopedDb} from './tables';
 
 /** A query with more values, or in yet another shape, is rare enough to be built each time. */
 const MOST_VALUES = 100;
-const MOST_SHAPES = 100;
+const MOST_SHAPES = 200;
 
 export interface Statement extends Pick<CompiledQuery, 'sql' | 'parameters'> {
   /** Under a name, a PostgreSQL connection parses and plans it once and not every time. */
@@ -20,6 +20,17 @@ class Slot {
   constructor(place: number) {
     this.place = place;
   }
+
+  [Symbol.toPrimitive] = lookedAt;
+  toJSON = lookedAt;
+
+  get length(): never {
+    return lookedAt();
+  }
+}
+
+function lookedAt(): never {
+  throw new Error('A prepared query may place its values, and not look at them.');
 }
 
 /** An argument that decides the text of a query, and so reaches `build` as it is. */
@@ -33,10 +44,13 @@ export class Fixed<T> {
 
 const isNested = (value: unknown): value is object => typeof value === 'object' && value !== null;
 
+/** The rest reaches `build` as it is, so a test for truth there goes the way that it would directly. */
+const isPlaced = (value: unknown): boolean => Boolean(value) && value !== true;
+
 /** Collects the values in `input`, and gives all else about it as text. */
 function shapeOf(input: unknown, values: unknown[]): string {
   if (!isNested(input)) {
-    return input === undefined ? '-' : `${values.push(input)}`;
+    return isPlaced(input) ? `$${values.push(input)}` : `${input}`;
   }
   if (input instanceof Fixed) {
     return JSON.stringify([input.value]);
@@ -50,7 +64,7 @@ function shapeOf(input: unknown, values: unknown[]): string {
 
 function withSlots(input: unknown, next: () => Slot): unknown {
   if (!isNested(input)) {
-    return input === undefined ? undefined : next();
+    return isPlaced(input) ? next() : input;
   }
   if (input instanceof Fixed) {
     return input;

@@ -1,6 +1,6 @@
 import {AliasNode, type OperationNode, RawNode, SelectQueryNode} from 'kysely';
 
-/** Begins raw SQL that reads only what belongs to no organization. */
+/** Stands before a raw subquery that reads only what belongs to no organization. */
 export const UNOWNED_SQL = '/* unowned */';
 
 /** Stands for a subquery, which is scoped or checked on its own. */
@@ -15,7 +15,7 @@ function textOf(node: OperationNode | undefined): string {
     const text = node.sqlFragments
       .map((part, place) => part + textOf(node.parameters[place]))
       .join('');
-    return text.startsWith(UNOWNED_SQL) ? SUBQUERY : text;
+    return text.startsWith(`${UNOWNED_SQL}(`) ? SUBQUERY : text;
   }
   if (node && AliasNode.is(node)) {
     return textOf(node.node);

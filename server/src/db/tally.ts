@@ -2,7 +2,9 @@ import {type InsertObject, sql} from 'kysely';
 import {preparedWrite} from './prepared';
 import type {OrgDb, OrgTables} from './tables';
 
-type Tallied<Key extends string, Amount extends string> = Record<Key, string> &
+const ROWS_A_STATEMENT = 500;
+
+type Tallied<Key extends string, Amount extends string> = Record<Key, string | number> &
   Record<Amount, number>;
 
 /** Keeps a table of sums. The function that it gives takes some rows out of them and adds others. */
@@ -34,8 +36,8 @@ export function tally<Key extends string, Amount extends string>(
     gone.forEach(row => count(row, -1));
     come.forEach(row => count(row, 1));
     const moving = [...steps.values()].filter(step => amounts.some(name => step[name] !== 0));
-    if (moving.length > 0) {
-      await add(db, moving);
+    while (moving.length > 0) {
+      await add(db, moving.splice(0, ROWS_A_STATEMENT));
     }
   };
 }

@@ -14,6 +14,13 @@ export async function addHeaders(app: FastifyInstance): Promise<void> {
     void reply.header(SERVER_HEADER, '1').header('cache-control', 'no-store');
     done();
   });
+  app.addHook('onSend', ({headers, method}, reply, payload, done) => {
+    const bare = headers.prefer === 'return=minimal' && method !== 'GET' && reply.statusCode < 300;
+    if (bare) {
+      void reply.code(204).removeHeader('content-type');
+    }
+    done(null, bare ? '' : payload);
+  });
   await app.register(helmet, {
     // Many plants serve plain HTTP on their own network, so nothing here demands HTTPS.
     strictTransportSecurity: false,

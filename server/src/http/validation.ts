@@ -3,10 +3,16 @@ import type {FastifyInstance} from 'fastify';
 import type * as z from 'zod';
 import {badInput, parseInput} from './errorHandler';
 
-/** Only in a PATCH does null differ from leaving a field out. */
+const KNOWN_AS_EMPTY = new Set(['replacesDueAt']);
+
+/** In a POST, null is the same as leaving a field out, unless it says what the sender knew. */
 const withoutNulls = (input: unknown): unknown =>
   typeof input === 'object' && !Array.isArray(input)
-    ? Object.fromEntries(Object.entries(input ?? {}).filter(([, value]) => value !== null))
+    ? Object.fromEntries(
+        Object.entries(input ?? {}).filter(
+          ([field, value]) => value !== null || KNOWN_AS_EMPTY.has(field),
+        ),
+      )
     : (input ?? {});
 
 export function applySchemas(app: FastifyInstance): void {

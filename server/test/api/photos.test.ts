@@ -1,8 +1,10 @@
 import {randomBytes} from 'node:crypto';
-import {readdirSync} from 'node:fs';
+import {readdirSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
+import {DAY_MS} from '@mmt/domain';
 import sharp from 'sharp';
 import {beforeEach, expect, test} from 'vitest';
+import {deleteRemovedPhotos} from '@/features/photos/photoStore';
 import {createPlant, multipartBody, type TestPlant} from '../../../testing/harness';
 import {sharedBed} from '../support/bed';
 import {colourAt, plainImage, smallJpeg} from '../support/pictures';
@@ -174,4 +176,44 @@ test('2,000 characters and two photos are there at every step, for both people',
     }
   }
   expect(description).toHaveLength(2000);
+});
+
+test('its sender or a manager removes a wrong photo, which a late repeat does not bring back', async () => {
+  const order = await plant.orderIn('resolved');
+  const send = async () =>
+    plant.requester.upload(order.id, {id: 'wrong', kind: 'issue'}, await smallJpeg());
+  const {body: photo} = await send();
+  const remove = async by =>
+    (await by.send('DELETE', `/workorders/${order.id}/attachments/wrong`)).status;
+  expect([await remove(plant.technician), await remove(plant.requester)]).toEqual([403, 204]);
+  expect([(await fetchPhoto(photo)).status, (await send()).status]).toEqual([404, 409]);
+  expect(await plant.manager.get(`/workorders/${order.id}`)).toMatchObject({
+    attachments: [],
+    photoId: null,
+  });
+  await deleteRemovedPhotos(
+    {engine: bed.engine, clock: () => new Date(Date.now() + 2 * DAY_MS)},
+    bed.photoDir,
+  );
+  expect(storedFiles()).toEqual([]);
+});
+
+test('a photo whose file is gone says so', async () => {
+  const {body: photo} = await sendOne(await smallJpeg());
+  rmSync(join(bed.photoDir, photo.storageKey));
+  expect(await fetchPhoto(photo)).toMatchObject({
+    status: 404,
+    body: {message: expect.stringContaining('file is missing')},
+  });
+});
+
+test('a small file that would take hundreds of megabytes to decode is refused', async () => {
+  const canvas = {width: 7000, height: 7000, channels: 4, background: 'white'} as const;
+  const png = await sharp({create: canvas})
+    .png({progressive: true, compressionLevel: 1})
+    .toBuffer();
+  expect(await sendOne(png)).toMatchObject({
+    status: 413,
+    body: {message: expect.stringContaining('ordinary JPEG')},
+  });
 });

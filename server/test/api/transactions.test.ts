@@ -7,29 +7,29 @@ import {sharedBed} from '../support/bed';
 
 const bed = sharedBed();
 
-const bury = preparedWrite((db: OrgDb, revision: number) =>
-  db.insertInto('deletedAssets').values({id: 'gone', revision}),
+const bury = preparedWrite((db: OrgDb, storageKey: string) =>
+  db.insertInto('removedPhotos').values({storageKey, at: 'now'}),
 );
 
-const buried = (db: OrgDb) => db.selectFrom('deletedAssets').select('revision').execute();
+const buried = (db: OrgDb) => db.selectFrom('removedPhotos').select('storageKey').execute();
 
 test.each(['a later read', 'the commit'])(
   'a write that is not waited for fails with its own error by %s, and nothing is kept',
   async next => {
     const {id} = (await createPlant(bed)).organization;
-    const attempt = (...revisions: number[]) =>
+    const attempt = (...keys: string[]) =>
       bed.engine.write(async whole => {
         const db = scopeToOrg(whole, id);
-        for (const revision of revisions) {
-          await bury(db, revision);
+        for (const key of keys) {
+          await bury(db, key);
         }
         return next === 'a later read' && buried(db);
       });
 
-    await expect(attempt(1, 1, 2)).rejects.toThrow(/unique constraint/i);
+    await expect(attempt('a', 'a', 'b')).rejects.toThrow(/unique constraint/i);
     expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([]);
-    await attempt(3);
-    expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([{revision: 3}]);
+    await attempt('c');
+    expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([{storageKey: 'c'}]);
   },
 );
 
@@ -40,7 +40,7 @@ test("a transaction's handle is dead once the transaction has ended", async () =
     await bed.engine.read(async db => [db]),
   ];
   for (const whole of handles.flat()) {
-    await expect(bury(scopeToOrg(whole, id), 1)).rejects.toThrow(/transaction/i);
+    await expect(bury(scopeToOrg(whole, id), 'a')).rejects.toThrow(/transaction/i);
   }
   expect(await buried(scopeToOrg(bed.engine.db, id))).toEqual([]);
 });

@@ -69,7 +69,7 @@ describe.each(STATUSES)('from %s', from => {
 
     for (const kind of [...INVOLVED, ...OUTSIDERS]) {
       const person = people[kind]!;
-      const queued = {...body, action, reopens: 0, occurredAt: bed.now()};
+      const queued = {...body, action, reopens: 0, occurredAt: '2150-01-01T00:00:00Z'};
       expect((await person.send('PATCH', path, {status: to})).status, kind).toBe(400);
       for (const [sent, headers] of [
         [body, {}],

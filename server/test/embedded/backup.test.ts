@@ -2,15 +2,10 @@ import {readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:f
 import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {expect, test} from 'vitest';
-import {ApiCaller, createPlant} from '../../../testing/harness';
-import {runCommand, scratchFolder, serveForTest} from '../support/command';
+import {ApiCaller, createPlant, signInAs} from '../../../testing/harness';
+import {refusal, runCommand, scratchFolder, serveForTest} from '../support/command';
 import {smallJpeg} from '../support/pictures';
 import {expectNothingLost, steadyLoad} from '../support/steadyLoad';
-
-const refusal = (words: string) => ({
-  code: 1,
-  stderr: expect.stringMatching(new RegExp(`^[^\\n]*${words}[^\\n]*\\n$`)),
-});
 
 async function backedUpPlant() {
   const server = await serveForTest();
@@ -39,7 +34,10 @@ test('a backup taken under load restores whole, and holds up no write', async ()
   const dataDir = join(folder, 'new', 'data');
   expect(await runCommand({DATA_DIR: dataDir}, 'restore', file)).toMatchObject({code: 0});
   const restored = await serveForTest({dataDir});
-  const manager = new ApiCaller(restored.url, plant.manager.token);
+  expect((await new ApiCaller(restored.url, plant.manager.token).send('GET', '/me')).status).toBe(
+    401,
+  );
+  const manager = await signInAs(restored, plant.manager.email);
   const titles = (await manager.all('/workorders?limit=200')).map(order => order.title);
   const during = load
     .jobs()

@@ -2,7 +2,7 @@ import {execFile} from 'node:child_process';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {onTestFinished} from 'vitest';
+import {expect, onTestFinished} from 'vitest';
 import {repositoryRoot, type ServerOptions, startServer} from '../../../testing/harness';
 
 export function scratchFolder() {
@@ -24,7 +24,13 @@ export const runCommand = (env: Record<string, string>, ...args: string[]) =>
     execFile(
       process.execPath,
       [join(repositoryRoot(), 'dist/server/cli.js'), ...args],
-      {env},
+      {env, timeout: 30_000},
       (error, stdout, stderr) => resolve({code: error?.code ?? 0, stdout, stderr}),
     ),
   );
+
+/** What `runCommand` gives for a failure that is told in one line. */
+export const refusal = (words: string) => ({
+  code: 1,
+  stderr: expect.stringMatching(new RegExp(`^[^\\n]*${words}[^\\n]*\\n$`)),
+});

@@ -13,8 +13,8 @@ import {
   unmet,
 } from '@mmt/domain';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
-import {sendLateEntry} from '@/features/notifications/notify';
-import {visibleOrder} from '@/features/orders/loadOrder';
+import {notifyOfLateEntry} from '@/features/notifications/notify';
+import {findOrder, visibleOrder} from '@/features/orders/loadOrder';
 import {changeOrder} from '@/features/orders/orderWrites';
 
 type Photo = LateEntry['photos'][number];
@@ -68,7 +68,12 @@ export async function createLateEntry(
   if (!added) {
     throw taken('id', 'This entry has been sent already.');
   }
-  await sendLateEntry(org, actor.id, {workOrderId, text});
+  await notifyOfLateEntry(org, {
+    lateEntryId: id,
+    byUserId: actor.id,
+    text,
+    order: await findOrder(org, workOrderId),
+  });
 }
 
 /** The first bytes to arrive under an id stay. */

@@ -18,26 +18,24 @@ import {addLateEntryPhoto, bookLateEntry, createLateEntry, loadLateEntry} from '
 export async function lateEntryRoutes(app: Api, {photos}: {photos: PhotoStore}): Promise<void> {
   await app.register(multipart, {limits: UPLOAD_LIMITS});
 
-  if (!app.hasRoute({method: 'POST', url: '/late-entries'})) {
-    app.post(
-      '/late-entries',
-      {
-        schema: {
-          summary: 'Send the managers work that came too late for its order',
-          body: lateEntryBody,
-          response: NO_CONTENT,
-        },
+  app.post(
+    '/late-entries',
+    {
+      schema: {
+        summary: 'Send the managers work that came too late for its order',
+        body: lateEntryBody,
+        response: NO_CONTENT,
       },
-      ({body}, reply) =>
-        reply.code(204).commit((org, actor) =>
-          createLateEntry(org, actor, {
-            ...onServerClock(reply, body, org.now),
-            logs: body.logs?.map(log => onServerClock(reply, log, org.now)),
-            parts: body.parts?.map(part => onServerClock(reply, part, org.now)),
-          }),
-        ),
-    );
-  }
+    },
+    ({body}, reply) =>
+      reply.code(204).commit((org, actor) =>
+        createLateEntry(org, actor, {
+          ...onServerClock(reply, body, org.now),
+          logs: body.logs?.map(log => onServerClock(reply, log, org.now)),
+          parts: body.parts?.map(part => onServerClock(reply, part, org.now)),
+        }),
+      ),
+  );
 
   app.get(
     '/late-entries/:id',

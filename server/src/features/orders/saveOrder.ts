@@ -4,6 +4,7 @@ import {preparedWrite} from '@/db/prepared';
 import type {OrgDb, Row} from '@/db/tables';
 import {updateAnalytics} from '@/features/analytics/tallies';
 import {updateAssetState} from '@/features/assets/assetState';
+import {guardGuest} from '@/features/guests/guestGuard';
 import {publishOrder} from '@/features/live/publishOrder';
 import {notifyOfChange} from '@/features/notifications/notify';
 import {addToLists, updateLists} from '@/features/orderLists/listIndexes';
@@ -95,6 +96,7 @@ export async function saveOrder(
   if (before === after) {
     return after;
   }
+  await guardGuest(org, before, after, actorId);
   await (before ? storeChange(org, before, after, actorId) : insertOrders(org, [after]));
   await publishOrder(org, before, after);
   await updateAssetState(org, before, after);

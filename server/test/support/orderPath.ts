@@ -1,0 +1,1 @@
+export const at = (order: {id: string}, rest = '') => `/workorders/${order.id}${rest}`;
