@@ -5,6 +5,7 @@ import {CrashBoundary} from './components/ui/CrashBoundary';
 import {ToastHost} from './components/ui/ToastHost';
 import {RootView} from './device/RootView';
 import {SessionGate} from './navigation/SessionGate';
+import {BoardGate} from './screens/board/BoardGate';
 import {colors} from './theme/tokens';
 
 export function MaintenanceApp(): ReactElement {
@@ -14,7 +15,9 @@ export function MaintenanceApp(): ReactElement {
         <StatusBar barStyle="dark-content" />
         <ToastHost />
         <CrashBoundary>
-          <SessionGate />
+          <BoardGate>
+            <SessionGate />
+          </BoardGate>
         </CrashBoundary>
       </SafeAreaProvider>
     </RootView>

@@ -9,10 +9,11 @@ import {StyleSheet, View} from 'react-native';
 import type {AnyRoute} from '@/components/plant/routing';
 import {useWide} from '@/components/ui/Flex';
 import {preloadEverything} from '@/components/ui/lazyComponent';
-import {useOpenNotification} from '@/screens/inbox/useOpenNotification';
+import {useFixesOfOwnJobs} from '@/data/assetHooks';
 import {useJobPhotos} from '@/data/useJobPhotos';
-import {useMe, useUserSession} from '@/data/sessionHooks';
+import {useMe} from '@/data/sessionHooks';
 import {Stack} from '@/device/pushStack';
+import {CallAlerts} from '@/screens/calls/CallAlerts';
 import {linksFor} from './links';
 import {type Audience, componentOf, routesFor, sectionOver} from './routeTable';
 import {SectionTabsNavigator as Tabs} from './SectionNavigator';
@@ -50,21 +51,27 @@ function Sections(): ReactElement {
   );
 }
 
+/** Draws nothing, so that keeping these up to date redraws no screen. */
+function OwnJobsOnDevice(): null {
+  useJobPhotos();
+  useFixesOfOwnJobs();
+  return null;
+}
+
 /** Around the whole stack, so that the sidebar stays while screens are pushed. */
 function Shell({state, children}: {state: NavigationState; children: ReactNode}): ReactElement {
-  const {push} = useUserSession();
-  const openNotice = useOpenNotification();
-  useEffect(() => push.onOpen(openNotice), [push, openNotice]);
-  useJobPhotos();
   const {guest} = useMe();
   const [sections] = state.routes;
   const beneath = (sections && getFocusedRouteNameFromRoute(sections)) ?? 'Home';
   const section = sectionOver(state.routes[state.index]?.name) ?? beneath;
   return (
-    <View style={styles.shell}>
-      {useWide() && !guest && <Sidebar current={section} />}
-      <View style={styles.stack}>{children}</View>
-    </View>
+    <CallAlerts>
+      {!guest && <OwnJobsOnDevice />}
+      <View style={styles.shell}>
+        {useWide() && !guest && <Sidebar current={section} />}
+        <View style={styles.stack}>{children}</View>
+      </View>
+    </CallAlerts>
   );
 }
 

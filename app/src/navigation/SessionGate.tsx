@@ -48,8 +48,9 @@ function Admitted(): ReactElement {
   if (!profile) {
     return <AwaitProfile />;
   }
+  const {named, active, guest} = profile.user;
   // The request form asks a guest's name.
-  if (!profile.user.named && !profile.user.guest) {
+  if (!named && active && !guest) {
     return <NameScreen profile={profile} />;
   }
   return profile.organization ? <PlantNavigator /> : <JoinScreen profile={profile} />;

@@ -10,7 +10,7 @@ import type {Row, UnscopedDb} from '@/db/tables';
 import {invitesFor} from '@/db/users';
 import {shiftColumns} from '@/features/calls/shifts';
 import {announceUser, namedAs, newUserRow, toCurrentUser} from '@/features/users/userRows';
-import type {Caller} from '@/http/sessions';
+import {type Caller, deactivated} from '@/http/sessions';
 import {enterOrg} from './enterOrg';
 
 export const accountById = (db: UnscopedDb, id: string): Promise<Row<'users'>> =>
@@ -46,7 +46,7 @@ export async function profileOf(
   const user = toCurrentUser(await accountById(db, userId), now);
   const invites = user.email ? await invitesFor(db, user.email) : [];
   if (!user.orgId || !user.active) {
-    const outsider = {...user, orgId: null, role: 'requester', hourlyRate: null} as const;
+    const outsider = {...user, orgId: null, role: 'requester', hourlyRate: 0} as const;
     return {user: outsider, organization: null, invites};
   }
   const organization = toOrganization(
@@ -68,6 +68,10 @@ export async function changeProfile(
   caller: Caller,
   {name, pushToken, mutedNotices, mailedNotices, onShift}: ProfilePatch,
 ): Promise<void> {
+  // Their name is still on their former plant's orders.
+  if (!caller.org && !(await accountById(write.db, caller.id)).active) {
+    throw deactivated();
+  }
   if (name && caller.shared) {
     throw forbidden('Only a manager can rename a shared tablet.');
   }
