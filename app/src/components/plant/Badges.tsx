@@ -23,19 +23,31 @@ export function AssetStatusBadge({status}: {status: AssetStatus}): ReactElement 
 
 export function PendingBadge(): ReactElement {
   return (
-    <IconLine icon={CloudOff} color={colors.pending}>
+    <IconLine kind="meta" icon={CloudOff} color={colors.pending}>
       Pending sync
     </IconLine>
   );
 }
 
-/** The first of some people, and how many more there are. */
-export function AssigneesBadge({names}: {names: string[]}): ReactElement {
+/** The start of a line of text about an order that keeps its machine down. */
+export function DownMark({followed}: {followed: boolean}): ReactElement {
+  return (
+    <>
+      <AppText kind="pill" color={colors.error}>
+        Machine down
+      </AppText>
+      {followed && ' · '}
+    </>
+  );
+}
+
+/** The first of some people, and how many more there are. A `plain` one has no avatar. */
+export function AssigneesBadge({names, plain}: {names: string[]; plain?: boolean}): ReactElement {
   const [first] = names;
   return (
     <Row gap="xs" style={styles.fit}>
-      {first !== undefined && <Avatar name={first} size={22} />}
-      <AppText kind="small" quiet={first === undefined} numberOfLines={1}>
+      {first !== undefined && !plain && <Avatar name={first} size={22} />}
+      <AppText kind={plain ? 'meta' : 'small'} quiet={first === undefined} numberOfLines={1}>
         {first ?? 'Unassigned'}
       </AppText>
       {names.length > 1 && <AppText kind="pill">+{names.length - 1}</AppText>}

@@ -1,66 +1,126 @@
-import {isActive, isOverdue} from '@mmt/domain';
+import {isActive, isOverdue, keepsAssetDown, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import {rowLook} from '@/components/ui/DataTable';
+import {Column, Row} from '@/components/ui/Flex';
+import {glass} from '@/components/ui/Glass';
+import {Touchable} from '@/components/ui/Touchable';
 import {useNameOf} from '@/data/directoryHooks';
+import type {ShownOrder} from '@/data/orderHooks';
+import {useMe} from '@/data/sessionHooks';
 import {ageText, whenText} from '@/format/dates';
 import {orderName} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
-import {colors} from '@/theme/tokens';
-import {Column, Row} from '@/components/ui/Flex';
-import {GlassTouchable} from '@/components/ui/Glass';
-import {Clock} from '@/components/ui/icons';
-import {IconLine, Pill} from '@/components/ui/Pill';
-import {Facts} from '@/components/ui/Section';
-import {AppText} from '@/components/ui/AppText';
-import {PendingBadge, AssigneesBadge, PriorityBadge, OrderStatusBadge} from './Badges';
-import {useStandingLine} from './standing';
+import {colors, radii, space, textWidth} from '@/theme/tokens';
+import {AssigneesBadge, DownMark, OrderStatusBadge, PendingBadge, PriorityBadge} from './Badges';
+import {noteOn, OrderNote} from './OrderNote';
+import {OrderThumb} from './OrderThumb';
+import {machineLine, useReporterOf} from './orderWords';
 
-export const OrderCard = memo(({order, now}: {order: ShownOrder; now: string}): ReactElement => {
-  const navigation = useNavigation();
+interface SummaryProps {
+  order: ShownOrder;
+  now: string;
+}
+
+const Summary = memo(({order, now}: SummaryProps): ReactElement => {
+  const me = useMe();
   const nameOf = useNameOf();
-  const standingLine = useStandingLine();
+  const reporterOf = useReporterOf();
+  const note = noteOn(order, me, now);
+  const down = keepsAssetDown(order);
+  const own = stands(order, me, 'requester') && !me.shared;
+  const dueAt = isActive(order.status) && !isOverdue(order, now) && order.dueAt;
+  const origin = [!own && reporterOf(order), dueAt && `Due ${whenText(dueAt, now)}`]
+    .filter(Boolean)
+    .join(' · ');
   return (
-    <GlassTouchable
-      testID="order-card"
-      onPress={() => navigation.navigate('Order', {id: order.id})}
-    >
-      <Column gap="xs">
-        <Row wrap spread>
-          <AppText kind="lead">{orderName(order)}</AppText>
-          <Row wrap gap="xs">
-            {order.machineDown && isActive(order.status) && (
-              <Pill label="Machine down" tone="red" />
-            )}
-            {order.source === 'preventive' && <Pill label="Preventive" tone="grey" />}
-            <OrderStatusBadge status={order.status} />
-          </Row>
+    <>
+      <Row top>
+        <Column gap="none" fill>
+          <AppText kind="strong" numberOfLines={2}>
+            <AppText kind="strong" color={colors.primary}>
+              {orderName(order)}
+            </AppText>{' '}
+            {order.title}
+          </AppText>
+          <AppText kind="meta" numberOfLines={2}>
+            {machineLine(order)}
+          </AppText>
+          {(down || origin !== '') && (
+            <AppText kind="meta" quiet numberOfLines={1}>
+              {down && <DownMark followed={origin !== ''} />}
+              {origin}
+            </AppText>
+          )}
+        </Column>
+        <OrderThumb order={order} />
+      </Row>
+      {(note || order.pending) && (
+        <Row wrap style={styles.notes}>
+          {note && <OrderNote note={note} lines={own ? 2 : 1} />}
+          {order.pending && <PendingBadge />}
         </Row>
-        <AppText numberOfLines={2}>{order.title}</AppText>
-        <AppText kind="meta" color={colors.label}>
-          {order.asset.name} · {order.asset.tag}
+      )}
+      <Row wrap gap="xs">
+        <OrderStatusBadge status={order.status} />
+        <PriorityBadge priority={order.priority} />
+        <View style={styles.crew}>
+          {order.assigneeIds.length > 0 && (
+            <AssigneesBadge plain names={order.assigneeIds.map(nameOf)} />
+          )}
+        </View>
+        <AppText kind="meta" quiet>
+          {ageText(order.createdAt, now)}
         </AppText>
-        {order.pending && <PendingBadge />}
-        {order.dueAt && isOverdue(order, now) && (
-          <IconLine icon={Clock} color={colors.error}>
-            Overdue since {whenText(order.dueAt, now)}
-          </IconLine>
-        )}
-      </Column>
-      <View style={styles.divider} />
-      <Facts
-        columns={3}
-        facts={[
-          {snug: true, label: 'Priority', value: <PriorityBadge priority={order.priority} />},
-          {snug: true, label: 'Age', value: ageText(order.createdAt, now)},
-          {label: 'Assignee', value: <AssigneesBadge names={order.assigneeIds.map(nameOf)} />},
-        ]}
-      />
-      <AppText kind="small" quiet numberOfLines={2}>
-        {standingLine(order, now)}
-      </AppText>
-    </GlassTouchable>
+      </Row>
+    </>
   );
 });
 
-const styles = StyleSheet.create({divider: {height: 1, backgroundColor: colors.divider}});
+interface OrderCardProps extends SummaryProps {
+  /** Without it, the order's own screen opens. */
+  onOpen?(): void;
+  selected?: boolean;
+  /** Controls down its right edge. */
+  aside?: ReactNode;
+  /** A button under it. */
+  footer?: ReactNode;
+}
+
+export function OrderCard({
+  order,
+  now,
+  onOpen,
+  selected,
+  aside,
+  footer,
+}: OrderCardProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={[glass.surface, styles.card, selected && rowLook.selected]}>
+      <View style={styles.across}>
+        <Touchable
+          testID="order-card"
+          onPress={onOpen ?? (() => navigation.navigate('Order', {id: order.id}))}
+          style={[styles.summary, Boolean(aside) && styles.beside]}
+        >
+          <Summary order={order} now={now} />
+        </Touchable>
+        {aside ? <View style={styles.aside}>{aside}</View> : null}
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {borderRadius: radii.button},
+  across: {flexDirection: 'row'},
+  summary: {flex: 1, gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm},
+  beside: {paddingRight: 0},
+  notes: {rowGap: 0},
+  crew: {flex: 1, minWidth: textWidth(40)},
+  aside: {justifyContent: 'space-between'},
+  footer: {paddingHorizontal: space.md, paddingBottom: space.md},
+});

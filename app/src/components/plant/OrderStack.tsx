@@ -1,29 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
-import type {OrderList} from '@/data/orderHooks';
-import {useNow} from '@/data/useNow';
-import {LoadFailed} from '@/components/ui/EmptyView';
 import {TableHead, TableRow} from '@/components/ui/DataTable';
+import {LoadFailed} from '@/components/ui/EmptyView';
 import {Column, useWide} from '@/components/ui/Flex';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import type {OrderList, ShownOrder} from '@/data/orderHooks';
+import {useNow} from '@/data/useNow';
 import {OrderCard} from './OrderCard';
 import {useOrderColumns} from './orderColumns';
 
-const FIRST_PAINTED = 2;
+const FIRST_PAINTED = 3;
 
-interface OrderStackProps {
+export interface OrderStackProps {
   list: OrderList;
   most: number;
   empty?: ReactNode;
+  /** An icon button at the end of each order. */
+  menuOf?(order: ShownOrder): ReactNode;
+  /** A button under each order. They then stay cards on a wide screen. */
+  footerOf?(order: ShownOrder): ReactNode;
 }
 
 /** The first few orders of a list, inside a page that scrolls. */
-export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
+export function OrderStack({list, most, empty, menuOf, footerOf}: OrderStackProps): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
-  const columns = useOrderColumns(now);
-  const wide = useWide();
-  // A phone shows about two cards, so the rest are drawn after those have been painted.
+  const table = {columns: useOrderColumns(now), trailing: menuOf};
+  const wide = useWide() && !footerOf;
+  // Cards below the fold are drawn after the first have been painted.
   const drawn = useDeferredValue(list.orders.length > 0 && most, false) || FIRST_PAINTED;
   const orders = list.orders.slice(0, wide ? most : Math.min(most, drawn));
   if (orders.length === 0) {
@@ -34,9 +38,15 @@ export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
   }
   if (!wide) {
     return (
-      <Column>
+      <Column gap="sm">
         {orders.map(order => (
-          <OrderCard key={order.id} order={order} now={now} />
+          <OrderCard
+            key={order.id}
+            order={order}
+            now={now}
+            aside={menuOf?.(order)}
+            footer={footerOf?.(order)}
+          />
         ))}
       </Column>
     );
@@ -44,13 +54,13 @@ export function OrderStack({list, most, empty}: OrderStackProps): ReactElement {
 
   return (
     <Column gap="xs">
-      <TableHead columns={columns} />
+      <TableHead {...table} />
       {orders.map(order => (
         <TableRow
+          {...table}
           key={order.id}
           testID="order-card"
           item={order}
-          columns={columns}
           onPress={() => navigation.navigate('Order', {id: order.id})}
         />
       ))}

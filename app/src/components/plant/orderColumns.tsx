@@ -1,95 +1,108 @@
-import {isActive, isOverdue} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {isActive, isOverdue, keepsAssetDown} from '@mmt/domain';
+import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {AppText} from '@/components/ui/AppText';
+import type {TableColumn} from '@/components/ui/DataTable';
+import {Column, Row} from '@/components/ui/Flex';
 import {useNameOf} from '@/data/directoryHooks';
+import type {ShownOrder} from '@/data/orderHooks';
+import {useMe} from '@/data/sessionHooks';
 import {ageText, whenText} from '@/format/dates';
 import {orderName} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
 import {colors} from '@/theme/tokens';
-import type {TableColumn} from '@/components/ui/DataTable';
-import {AppText} from '@/components/ui/AppText';
-import {PendingBadge, AssigneesBadge, PriorityBadge, OrderStatusBadge} from './Badges';
-import {useStandingLine} from './standing';
+import {AssigneesBadge, DownMark, OrderStatusBadge, PendingBadge, PriorityBadge} from './Badges';
+import {noteOn, OrderNote} from './OrderNote';
+import {OrderThumb} from './OrderThumb';
+import {machineLine, useReporterOf} from './orderWords';
 
-/** Under this width the asset and the age move under the title and the number. */
+/** Under this width the asset and the priority move under the title and the status. */
 const ALL_COLUMNS_FROM = 1280;
 
-function Aside({alarm, children}: {alarm?: string | false; children: string}): ReactElement {
+function Aside({children}: {children: ReactNode}): ReactElement {
   return (
     <AppText kind="meta" quiet numberOfLines={1}>
-      {alarm && <AppText kind="pill" color={colors.error}>{`${alarm} · `}</AppText>}
       {children}
     </AppText>
   );
 }
 
-const downMark = (order: ShownOrder): string | false =>
-  order.machineDown && isActive(order.status) && 'Machine down';
-
 /** An order as a row of the table that a wide screen shows in place of cards. */
 export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
+  const me = useMe();
   const nameOf = useNameOf();
-  const standingLine = useStandingLine();
+  const reporterOf = useReporterOf();
   const roomy = useWindowDimensions().width >= ALL_COLUMNS_FROM;
+
+  function request(order: ShownOrder): ReactElement {
+    const note = noteOn(order, me, now);
+    return (
+      <Row>
+        <Column gap="none" fill>
+          <AppText numberOfLines={1}>{order.title}</AppText>
+          {!roomy && <Aside>{machineLine(order)}</Aside>}
+          <Aside>
+            {keepsAssetDown(order) && <DownMark followed />}
+            {reporterOf(order)}
+          </Aside>
+          {note && <OrderNote note={note} />}
+          {order.pending && <PendingBadge />}
+        </Column>
+        <OrderThumb order={order} />
+      </Row>
+    );
+  }
+
   const columns: (TableColumn<ShownOrder> | false)[] = [
     {
       title: 'Number',
-      flex: 1.7,
+      flex: 1.6,
       cell: order => (
-        <>
-          <AppText kind="strong">{orderName(order)}</AppText>
-          {!roomy && <Aside>{ageText(order.createdAt, now)}</Aside>}
-        </>
+        <AppText kind="strong" color={colors.primary}>
+          {orderName(order)}
+        </AppText>
       ),
     },
-    {
-      title: 'Request',
-      flex: 6,
-      cell: order => (
-        <>
-          <AppText numberOfLines={1}>
-            {order.source === 'preventive' && <AppText quiet>Preventive · </AppText>}
-            {order.title}
-          </AppText>
-          {!roomy && <Aside alarm={downMark(order)}>{order.asset.name}</Aside>}
-          <Aside alarm={!roomy && isOverdue(order, now) && 'Overdue'}>
-            {standingLine(order, now)}
-          </Aside>
-          {order.pending && <PendingBadge />}
-        </>
-      ),
-    },
+    {title: 'Request', flex: 7, cell: request},
     roomy && {
       title: 'Asset',
-      flex: 3.4,
-      cell: order => (
+      flex: 3.8,
+      cell: ({asset}) => (
         <>
           <AppText kind="small" numberOfLines={1}>
-            {order.asset.name}
+            {asset.name}
           </AppText>
-          <Aside alarm={downMark(order)}>{order.asset.tag}</Aside>
+          <Aside>{[asset.tag, asset.location].filter(Boolean).join(' · ')}</Aside>
         </>
       ),
     },
-    {title: 'Priority', flex: 2, cell: order => <PriorityBadge priority={order.priority} />},
-    {title: 'Status', flex: 2.5, cell: order => <OrderStatusBadge status={order.status} />},
+    roomy && {
+      title: 'Priority',
+      flex: 1.9,
+      cell: order => <PriorityBadge priority={order.priority} />,
+    },
+    {
+      title: 'Status',
+      flex: roomy ? 2.4 : 3.6,
+      cell: order => (
+        <Column gap="xs">
+          <OrderStatusBadge status={order.status} />
+          {!roomy && <PriorityBadge priority={order.priority} />}
+        </Column>
+      ),
+    },
     {
       title: 'Assignee',
-      flex: 3.5,
-      cell: order => <AssigneesBadge names={order.assigneeIds.map(nameOf)} />,
+      flex: 3.8,
+      cell: order => (
+        <>
+          {order.assigneeIds.length > 0 && <AssigneesBadge names={order.assigneeIds.map(nameOf)} />}
+          {order.dueAt && isActive(order.status) && !isOverdue(order, now) && (
+            <Aside>Due {whenText(order.dueAt, now)}</Aside>
+          )}
+        </>
+      ),
     },
-    roomy && {
-      title: 'Due',
-      flex: 2.6,
-      cell: order =>
-        order.dueAt && (
-          <AppText kind="small" color={isOverdue(order, now) ? colors.error : colors.ink}>
-            {isOverdue(order, now) && 'Overdue\n'}
-            {whenText(order.dueAt, now)}
-          </AppText>
-        ),
-    },
-    roomy && {title: 'Age', flex: 1.1, cell: order => ageText(order.createdAt, now)},
+    {title: 'Age', flex: 1.3, cell: order => ageText(order.createdAt, now)},
   ];
   return columns.filter(column => column !== false);
 }

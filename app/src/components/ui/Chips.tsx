@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {colors, radii, space, textWidth} from '@/theme/tokens';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {colors, radii, sizes, space, textWidth} from '@/theme/tokens';
 import {IconButton} from './Buttons';
 import {Row, useWide} from './Flex';
 import {glass} from './Glass';
@@ -15,15 +15,17 @@ interface ChipProps {
   /** Given, the chip is a tick that is on or off. */
   checked?: boolean;
   icon?: IconShape;
+  disabled?: boolean;
 }
 
 /** A one-tap answer. It looks smaller than the area that takes the tap. */
-export function Chip({label, onPress, checked, icon}: ChipProps): ReactElement {
+export function Chip({label, onPress, checked, icon, disabled}: ChipProps): ReactElement {
   const shape = checked ? Check : icon;
   const color = checked ? colors.primary : colors.ink;
   return (
     <Touchable
       onPress={onPress}
+      disabled={disabled}
       style={styles.capped}
       {...(checked !== undefined && {role: 'checkbox', 'aria-checked': checked})}
     >
@@ -47,11 +49,13 @@ interface FilterChipProps {
 
 export function FilterChip({label, value, onOpen, onClear}: FilterChipProps): ReactElement {
   const on = value !== undefined;
+  // However long the value, the button that clears it stays on the screen.
+  const maxWidth = Math.min(useWindowDimensions().width - 2 * space.lg, sizes.dialog);
   return (
-    <View>
+    <View style={{maxWidth}}>
       <Touchable onPress={onOpen}>
         <Row gap="xs" style={[glass.surface, styles.chip, on && styles.on, on && styles.clearable]}>
-          <AppText kind="small" color={on ? colors.primary : colors.ink}>
+          <AppText kind="small" color={on ? colors.primary : colors.ink} numberOfLines={1}>
             {on ? `${label} · ${value}` : label}
           </AppText>
           {!on && <AppIcon shape={ChevronDown} size={16} color={colors.secondary} />}

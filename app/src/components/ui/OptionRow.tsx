@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, space} from '@/theme/tokens';
 import {Column} from './Flex';
 import {AppIcon} from './AppIcon';
-import {Check, ChevronRight} from './icons';
+import {CheckMark} from './Checkbox';
+import {ChevronRight} from './icons';
 import {Touchable} from './Touchable';
 import {AppText} from './AppText';
 
@@ -50,9 +51,7 @@ export function OptionRow({
       {checked === undefined ? (
         <AppIcon shape={ChevronRight} color={colors.secondary} />
       ) : (
-        <View style={[styles.box, checked && styles.ticked]}>
-          {checked && <AppIcon shape={Check} size={16} color={colors.white} />}
-        </View>
+        <CheckMark checked={checked} />
       )}
     </Touchable>
   );
@@ -68,14 +67,4 @@ const styles = StyleSheet.create({
   },
   flush: {marginHorizontal: -space.sm, paddingVertical: space.xs},
   on: {backgroundColor: colors.tint},
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 7,
-    borderWidth: 1.5,
-    borderColor: colors.fieldBorder,
-  },
-  ticked: {borderColor: colors.primary, backgroundColor: colors.primary},
 });

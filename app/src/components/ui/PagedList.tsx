@@ -4,14 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '@/theme/tokens';
 import {EmptyView, LoadFailed} from './EmptyView';
 import {Button, FLOATING_CLEARANCE} from './Buttons';
-import {type TableColumn, TableHead, TableRow} from './DataTable';
+import {TableHead, type TableLayout, TableRow} from './DataTable';
 import {useWide} from './Flex';
 import {Search} from './icons';
 import {lazyComponent} from './lazyComponent';
 import {SkeletonCards} from './SkeletonCards';
 
 /** As many cards as a phone shows at once. */
-const FIRST_ROWS = 3;
+const FIRST_ROWS = 5;
 
 function FirstRows({data, renderItem}: FlashListProps<unknown>): ReactElement {
   return (
@@ -42,11 +42,16 @@ interface PagedListProps<T> extends ListProgress {
   /** An item on a narrow screen. */
   card(item: T): ReactElement;
   /** Given, a wide screen shows a table whose rows open with `onOpen`. */
-  table?: {columns: readonly TableColumn<T>[]; onOpen(item: T): void; rowTestID?: string};
+  table?: TableLayout<T> & {
+    onOpen(item: T): void;
+    isSelected?(item: T): boolean;
+    rowTestID?: string;
+  };
   /** Shown when there is nothing at all. */
   empty: ReactElement;
   /** Given while a search or filter is on: it tells "no match" from "empty". */
   onClearFilters?(): void;
+  noMatch?: {title: string; message: string};
 }
 
 function Vacancy<T>({
@@ -55,6 +60,7 @@ function Vacancy<T>({
   refresh,
   empty,
   onClearFilters,
+  noMatch = {title: 'No match', message: 'Try other words or fewer filters.'},
 }: PagedListProps<T>): ReactElement {
   if (loading) {
     return <SkeletonCards />;
@@ -63,7 +69,7 @@ function Vacancy<T>({
     return <LoadFailed message={error} onRetry={() => refresh?.()} />;
   }
   return onClearFilters ? (
-    <EmptyView icon={Search} title="No match" message="Try other words or fewer filters.">
+    <EmptyView icon={Search} {...noMatch}>
       <Button label="Clear search and filters" look="tinted" onPress={onClearFilters} />
     </EmptyView>
   ) : (
@@ -84,7 +90,7 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
     (error ? <LoadFailed message={error} onRetry={loadMore} /> : <SkeletonCards count={1} />);
   return (
     <>
-      {table && <TableHead columns={table.columns} />}
+      {table && <TableHead {...table} />}
       <View style={styles.bleed}>
         <FlashList
           data={items}
@@ -94,8 +100,9 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
             table ? (
               <View style={styles.row}>
                 <TableRow
+                  {...table}
                   item={item}
-                  columns={table.columns}
+                  selected={table.isSelected?.(item)}
                   testID={table.rowTestID}
                   onPress={() => table.onOpen(item)}
                 />
@@ -122,7 +129,7 @@ const styles = StyleSheet.create({
   bleed: {flex: 1, marginHorizontal: -space.lg},
   clipped: {flex: 1, overflow: 'hidden'},
   content: {paddingTop: space.xs},
-  card: {paddingHorizontal: space.lg, paddingBottom: space.md},
+  card: {paddingHorizontal: space.lg, paddingBottom: space.sm},
   row: {paddingHorizontal: space.lg, paddingBottom: 6},
   foot: {paddingHorizontal: space.lg, paddingBottom: FLOATING_CLEARANCE},
 });

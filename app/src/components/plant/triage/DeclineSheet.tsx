@@ -1,0 +1,72 @@
+import {LIMITS, type OrderRow, textField, wasReported} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import * as z from 'zod';
+import {FormText} from '@/components/plant/FormFields';
+import {FormSheet} from '@/components/plant/FormFrames';
+import {useForm} from '@/components/plant/useForm';
+import {useRunningAgainNote} from '@/components/plant/useRunningAgainNote';
+import {Banner} from '@/components/ui/Banner';
+import {Chip, ChipCloud} from '@/components/ui/Chips';
+import {FieldFrame} from '@/components/ui/FieldFrame';
+import {useArmed} from '@/components/ui/useArmed';
+import {statusChange} from '@/data/statusChange';
+import {DecidedOrders} from './DecidedOrders';
+import {type DecisionSheetProps, ordersName, useDecide} from './decisions';
+
+const declineInput = z.object({note: textField('A reason', 1, LIMITS.longText)});
+
+const COMMON_REASONS: Record<OrderRow['source'], string[]> = {
+  request: [
+    'Already fixed',
+    'No fault found',
+    'Not a maintenance job',
+    'Left for the next service',
+  ],
+  preventive: ['Already done', 'Machine not in use', 'Left for the next service'],
+};
+
+/** A manager's Cancel, with a reason that the requester reads. */
+export function DeclineSheet({orders, onDecided, onClose}: DecisionSheetProps): ReactElement {
+  const decide = useDecide();
+  const armed = useArmed(true);
+  const runningAgain = useRunningAgainNote(orders);
+  const reported = orders.some(wasReported);
+  const form = useForm({
+    initial: {note: ''},
+    schema: declineInput,
+    onSubmit: input => decide(orders, 'declined', order => statusChange(order, 'cancel', input)),
+    onDone(result) {
+      onClose();
+      onDecided?.(result);
+    },
+    failedTitle: 'That was not declined',
+  });
+  const declineAs = (reason: string): void =>
+    form.submitWith({note: [reason, form.values.note.trim()].filter(Boolean).join('. ')});
+  return (
+    <FormSheet
+      title={`Decline ${ordersName(orders)}`}
+      form={form}
+      submitLabel="Decline"
+      submitLook="danger"
+      onClose={onClose}
+    >
+      <DecidedOrders orders={orders} />
+      {runningAgain && <Banner tone="amber" title={runningAgain} />}
+      <FieldFrame label="Decline in one tap">
+        <ChipCloud>
+          {COMMON_REASONS[reported ? 'request' : 'preventive'].map(reason => (
+            <Chip key={reason} label={reason} disabled={!armed} onPress={() => declineAs(reason)} />
+          ))}
+        </ChipCloud>
+      </FieldFrame>
+      <FormText
+        form={form}
+        name="note"
+        label="Reason"
+        hint={`${reported ? 'Whoever reported it reads this. ' : ''}It is cancelled for good.`}
+        multiline
+      />
+    </FormSheet>
+  );
+}
