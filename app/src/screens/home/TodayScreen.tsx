@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
-import {useMe, useUserSession} from '@/data/sessionHooks';
+import {useMe, useSyncNow} from '@/data/sessionHooks';
 import {DraftPanel} from './components/DraftPanel';
 import {Greeting, HomeTopBar} from './components/HomeTopBar';
 import {ManagerHome} from './components/ManagerHome';
@@ -12,14 +12,14 @@ const HOMES = {requester: RequesterHome, technician: TechnicianHome, manager: Ma
 
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
-  const session = useUserSession();
+  const syncNow = useSyncNow();
   const RoleHome = HOMES[useMe().role];
   return (
     <PlantPage
       title="Home"
       masthead={<HomeTopBar />}
       strip={null}
-      onRefresh={() => void session.syncNow()}
+      onRefresh={syncNow}
       add={{label: 'New request', onPress: () => navigation.navigate('NewRequest')}}
     >
       <Greeting />

@@ -1,25 +1,34 @@
-import {ORDER_SORTS, type OrderSort, type Role} from '@mmt/domain';
+import type {Role} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
-import {NoRequests} from '@/components/plant/NoRequests';
-import {OrderCard} from '@/components/plant/OrderCard';
-import {useOrderColumns} from '@/components/plant/orderColumns';
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {SectionProps} from '@/components/plant/routing';
-import {IconButton} from '@/components/ui/Buttons';
-import {ChoiceSheet} from '@/components/ui/ChoiceSheet';
-import {Row, useWide} from '@/components/ui/Flex';
-import {ArrowDownUp} from '@/components/ui/icons';
-import {PagedList} from '@/components/ui/PagedList';
-import {SearchField} from '@/components/ui/InputField';
+import type {DecisionResult} from '@/components/plant/triage/decisions';
+import {useDecisions} from '@/components/plant/triage/useDecisions';
 import {AppText} from '@/components/ui/AppText';
+import {Column, useWide} from '@/components/ui/Flex';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {useOrderSearch} from '@/data/orderHooks';
-import {useNow} from '@/data/useNow';
-import {useDebouncedValue} from '@/data/useDebouncedValue';
 import {useMe} from '@/data/sessionHooks';
-import {choicesOf, counted} from '@/format/words';
+import {counted} from '@/format/words';
+import {space} from '@/theme/tokens';
+import {DecisionReport} from './components/DecisionReport';
 import {OrderFilters} from './components/OrderFilters';
+import {OrderRows} from './components/OrderRows';
+import {SearchAndSort, SORT_NAMES} from './components/SearchAndSort';
+import {SelectionBar} from './components/SelectionBar';
 import {filterOf, isNarrowed, NO_FILTERS} from './listParams';
+import {useSelection} from './useSelection';
+
+const OrderPage = lazyComponent(
+  async () => (await import('@/screens/orders/OrderScreen')).OrderPage,
+  Nothing,
+);
+const ImportExport = lazyComponent(
+  async () => (await import('@/components/plant/ImportExport')).ImportExport,
+  Nothing,
+);
 
 const TITLES: Record<Role, string> = {
   requester: 'Requests',
@@ -27,80 +36,98 @@ const TITLES: Record<Role, string> = {
   manager: 'Work orders',
 };
 
-const SORT_NAMES: Record<OrderSort, string> = {
-  newest: 'Newest first',
-  oldest: 'Oldest first',
-  urgency: 'Priority, then due date',
-  due: 'Due date',
-};
+/** From this width on an order opens beside the list. */
+const PANE_FROM = 1180;
 
 export function OrderListScreen({
   navigation: section,
-  route,
+  route: {params = {}},
 }: SectionProps<'Orders'>): ReactElement {
   const navigation = useNavigation();
   const {role} = useMe();
-  const now = useNow();
   const wide = useWide();
-  const columns = useOrderColumns(now);
-  const {q = ''} = route.params ?? {};
-  const filter = filterOf(route.params ?? {});
-  const {orders, local, ...progress} = useOrderSearch(filter);
-  const [sorting, setSorting] = useState(false);
+  const hasPane = useWindowDimensions().width >= PANE_FROM;
+  const filter = filterOf(params);
+  const listKey = JSON.stringify(filter);
+  const list = useOrderSearch(filter);
+  const selection = useSelection(listKey);
+  const [decided, setDecided] = useState<{listKey: string; result: DecisionResult}>();
+  const decisions = useDecisions(result => {
+    const ids = [...result.queued, ...result.refused.map(({order}) => order)].map(({id}) => id);
+    selection.set(selection.orders.some(({id}) => ids.includes(id)) ? [] : selection.orders);
+    setDecided({listKey, result});
+  });
+
+  const {length} = list.orders;
   const sort = filter.sort ?? 'newest';
-
-  // The field is ahead of the URL while typing, and follows it on Back or a link.
-  const [typed, setTyped] = useState(q);
-  const settled = useDebouncedValue(typed);
-  const search = useEffectEvent(
-    (text: string) => text !== q && section.setParams({q: text || undefined}),
-  );
-  const follow = useEffectEvent((text: string) => text !== settled && setTyped(text));
-  useEffect(() => void search(settled), [settled]);
-  useEffect(() => void follow(q), [q]);
-
-  const count = progress.loadMore ? `${orders.length}+ orders` : counted(orders.length, 'order');
+  const count = list.loadMore ? `${length}+ orders` : counted(length, 'order');
+  const counts = `${count}${list.local ? ' on this device' : ''} · ${SORT_NAMES[sort]}`;
+  const openId = hasPane ? params.open : undefined;
+  const selecting = selection.orders.length > 0;
   return (
     <PlantPage
       title={TITLES[role]}
       scroll={false}
+      actions={role === 'manager' && <ImportExport kind="orders" filters={filter} />}
       add={
-        wide ? undefined : {label: 'New request', onPress: () => navigation.navigate('NewRequest')}
+        wide || selecting
+          ? undefined
+          : {label: 'New request', onPress: () => navigation.navigate('NewRequest')}
+      }
+      footer={
+        selecting && (
+          <SelectionBar
+            selection={selection}
+            listed={list.orders}
+            onChoose={decision => decisions.begin(selection.orders, decision)}
+          />
+        )
       }
     >
-      <Row>
-        <SearchField label="Search number, words or machine" value={typed} onChange={setTyped} />
-        <IconButton label="Sort" icon={ArrowDownUp} onPress={() => setSorting(true)} />
-      </Row>
-      <OrderFilters filter={filter} onChange={section.setParams} />
-      {orders.length > 0 && (
-        <AppText kind="meta" quiet>
-          {count}
-          {local && ' on this device'} · {SORT_NAMES[sort]}
-        </AppText>
-      )}
-      <PagedList
-        key={JSON.stringify(filter)}
-        {...progress}
-        items={orders}
-        card={order => <OrderCard order={order} now={now} />}
-        table={{
-          columns,
-          onOpen: ({id}) => navigation.navigate('Order', {id}),
-          rowTestID: 'order-card',
-        }}
-        empty={<NoRequests />}
-        onClearFilters={isNarrowed(filter) ? () => section.setParams(NO_FILTERS) : undefined}
-      />
-      {sorting && (
-        <ChoiceSheet
-          title="Sort by"
-          choices={choicesOf(ORDER_SORTS, value => SORT_NAMES[value])}
-          chosen={[sort]}
-          onChoose={([chosen]) => section.setParams({sort: chosen})}
-          onClose={() => setSorting(false)}
-        />
-      )}
+      <Column gap="xs">
+        <SearchAndSort q={params.q ?? ''} sort={sort} onChange={section.setParams} />
+        <OrderFilters filter={filter} onChange={section.setParams} />
+        {decided?.listKey === listKey ? (
+          <DecisionReport
+            counts={counts}
+            result={decided.result}
+            onDismiss={() => setDecided(undefined)}
+          />
+        ) : (
+          length > 0 && (
+            <AppText kind="meta" quiet>
+              {counts}
+            </AppText>
+          )
+        )}
+      </Column>
+      <View style={styles.panes}>
+        <View style={styles.list}>
+          <OrderRows
+            key={listKey}
+            list={list}
+            selection={selection}
+            openId={openId}
+            menuOf={decisions.menuOf}
+            onOpen={({id}) =>
+              hasPane ? section.setParams({open: id}) : navigation.navigate('Order', {id})
+            }
+            onClearFilters={isNarrowed(filter) ? () => section.setParams(NO_FILTERS) : undefined}
+          />
+        </View>
+        {openId ? (
+          <View style={styles.pane}>
+            <OrderPage id={openId} onClose={() => section.setParams({open: undefined})} />
+          </View>
+        ) : null}
+      </View>
+      {decisions.sheet}
     </PlantPage>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', gap: space.lg},
+  list: {flex: 2, minWidth: 0},
+  pane: {flex: 3, minWidth: 0, paddingTop: space.xs, paddingBottom: space.lg},
+});

@@ -7,7 +7,7 @@ import {
   type OrderRow,
 } from '@mmt/domain';
 import {failureOf} from '@/data/failures';
-import {useSubmit} from '@/data/queueHooks';
+import {useQueued, useSubmit} from '@/data/queueHooks';
 import {counted, orderName} from '@/format/words';
 
 export const DECISIONS = ['assign', 'priority', 'duplicate', 'decline', 'close'] as const;
@@ -38,6 +38,8 @@ export interface DecisionResult {
   past: string;
   queued: OrderRow[];
   refused: {order: OrderRow; reason: string}[];
+  /** What the queue held before, whose refusals are not this decision's. */
+  earlierEntryIds: string[];
 }
 
 export interface DecisionSheetProps {
@@ -56,11 +58,12 @@ type Decide = (
 /** Queues one ordinary change for each order. It throws only if every one of them is refused. */
 export function useDecide(): Decide {
   const submit = useSubmit();
+  const earlierEntryIds = useQueued().map(entry => entry.id);
   return async (orders, past, changeOf) => {
     const outcomes = await Promise.allSettled(
       orders.map(order => submit(order.id, changeOf(order))),
     );
-    const result: DecisionResult = {past, queued: [], refused: []};
+    const result: DecisionResult = {past, queued: [], refused: [], earlierEntryIds};
     orders.forEach((order, place) => {
       const outcome = outcomes[place];
       if (outcome?.status === 'rejected') {

@@ -3,25 +3,28 @@ import {type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {NoRequests} from '@/components/plant/NoRequests';
 import {useGoToSection} from '@/components/plant/routing';
-import {Banner} from '@/components/ui/Banner';
-import {Button} from '@/components/ui/Buttons';
-import {Row} from '@/components/ui/Flex';
-import {ClipboardList, Clock, TriangleAlert, Users} from '@/components/ui/icons';
-import {ActionTile} from '@/components/ui/Hero';
+import {ordersName} from '@/components/plant/triage/decisions';
+import {useDecisions} from '@/components/plant/triage/useDecisions';
 import {AppText} from '@/components/ui/AppText';
-import {useOverview} from '@/data/directoryHooks';
+import {Row} from '@/components/ui/Flex';
+import {ActionTile} from '@/components/ui/Hero';
+import {ClipboardList, Clock, TriangleAlert} from '@/components/ui/icons';
+import {showToast} from '@/components/ui/toasts';
+import {useMachinesDown, useOverview} from '@/data/overviewHooks';
+import {useMe, useOnline} from '@/data/sessionHooks';
 import {useTimer} from '@/data/timerHooks';
-import {useMe, useOnline, useStoreSelector} from '@/data/sessionHooks';
-import {counted} from '@/format/words';
-import {assetsOf} from '@/sync/lookups';
+import {useOpenList} from '@/screens/orderList/useOpenList';
 import {DuePlans} from '@/screens/plans/DuePlans';
 import {FirstSteps} from './FirstSteps';
-import {OrdersSection, useOpenList} from './OrdersSection';
+import {ListedSection, OrdersSection, useHomeList} from './OrdersSection';
 import {StatusCounts} from './StatusCounts';
+import {StrandedWork} from './StrandedWork';
 import {SyncPanel} from './SyncPanel';
-import {jobsOf} from './TechnicianHome';
+import {CALLS, jobsOf, MOST_CALLS} from './TechnicianHome';
 import {TimerHero} from './TimerHero';
 
+const WAITED_LONG: OrderFilter = {waitedLong: true, sort: 'urgency'};
+const MOST_WAITING = 3;
 const UNASSIGNED: OrderFilter = {status: ['open'], sort: 'urgency'};
 const OVERDUE: OrderFilter = {overdue: true, sort: 'due'};
 
@@ -32,17 +35,34 @@ export function ManagerHome(): ReactElement {
   const {timer} = useTimer();
   const online = useOnline();
   const overview = useOverview();
-  const down = useStoreSelector(
-    state =>
-      state.assets.complete && assetsOf(state).filter(asset => asset.status === 'down').length,
+  const down = useMachinesDown();
+  const {menuOf, sheet} = useDecisions(({queued, past}) =>
+    showToast({tone: online ? 'success' : 'pending', title: `${ordersName(queued)} ${past}`}),
   );
+  const calls = useHomeList(CALLS);
+  const shownCalls = calls.orders.slice(0, MOST_CALLS);
+  const waiting = useHomeList(WAITED_LONG, shownCalls);
+  const urgent = [...shownCalls, ...waiting.orders.slice(0, MOST_WAITING)];
   // What is below the fold waits until the top of the page has been painted.
   const painted = useDeferredValue(true, false);
-  const {stranded = 0, strandedPlans = 0} = overview ?? {};
   const anyOrder = Object.values(overview?.byStatus ?? {}).some(count => count > 0);
+  const noneUnassigned =
+    overview && !anyOrder ? (
+      <NoRequests />
+    ) : (
+      <AppText quiet>{online ? 'Every request has a technician.' : 'None on this device.'}</AppText>
+    );
 
   return (
     <>
+      <ListedSection title="Calls" filter={CALLS} list={calls} most={MOST_CALLS} menuOf={menuOf} />
+      <ListedSection
+        title="Waiting too long"
+        filter={WAITED_LONG}
+        list={waiting}
+        most={MOST_WAITING}
+        menuOf={menuOf}
+      />
       <FirstSteps />
       {timer && <TimerHero timer={timer} />}
       <SyncPanel />
@@ -69,54 +89,33 @@ export function ManagerHome(): ReactElement {
         />
       </Row>
       <StatusCounts counts={overview?.byStatus} />
-      {stranded + strandedPlans > 0 && (
-        <Banner
-          tone="amber"
-          icon={Users}
-          title="Work needs reassigning"
-          message="It is with someone who can no longer take it."
-        >
-          <Row wrap>
-            {stranded > 0 && (
-              <Button
-                look="white"
-                label={counted(stranded, 'order')}
-                onPress={() => openList({stranded: true})}
-              />
-            )}
-            {strandedPlans > 0 && (
-              <Button
-                look="white"
-                label={counted(strandedPlans, 'plan')}
-                onPress={() => goToSection('Plans')}
-              />
-            )}
-          </Row>
-        </Banner>
+      {overview && <StrandedWork {...overview} />}
+      {(painted || urgent.length === 0) && (
+        <OrdersSection
+          title="Waiting to be assigned"
+          filter={UNASSIGNED}
+          above={urgent}
+          most={5}
+          menuOf={menuOf}
+          empty={urgent.every(order => order.status !== 'open') && noneUnassigned}
+        />
       )}
-      <OrdersSection
-        title="Waiting to be assigned"
-        filter={UNASSIGNED}
-        most={5}
-        empty={
-          overview && !anyOrder ? (
-            <NoRequests />
-          ) : (
-            <AppText quiet>
-              {online ? 'Every request has a technician.' : 'None on this device.'}
-            </AppText>
-          )
-        }
-      />
       {painted && (
         <>
-          <OrdersSection title="Overdue jobs" filter={OVERDUE} most={3} />
+          <OrdersSection
+            title="Overdue jobs"
+            filter={OVERDUE}
+            above={urgent}
+            most={3}
+            menuOf={menuOf}
+          />
           {overview?.load[id] ? (
-            <OrdersSection title="My jobs" filter={jobsOf(id)} most={3} />
+            <OrdersSection title="My jobs" filter={jobsOf(id)} most={3} menuOf={menuOf} />
           ) : null}
           <DuePlans />
         </>
       )}
+      {sheet}
     </>
   );
 }

@@ -1,57 +1,56 @@
 import type {OrderFilter} from '@mmt/domain';
-import type {ReactElement, ReactNode} from 'react';
-import {filterParams} from '@/api/orders/orderRequests';
-import {OrderStack} from '@/components/plant/OrderStack';
-import {useGoToSection} from '@/components/plant/routing';
+import type {ReactElement} from 'react';
+import {OrderStack, type OrderStackProps} from '@/components/plant/OrderStack';
 import {Button} from '@/components/ui/Buttons';
 import {Section} from '@/components/ui/Section';
-import {type OrderList, useOrderList} from '@/data/orderHooks';
-import {NO_FILTERS} from '@/screens/orderList/listParams';
+import {type OrderList, type ShownOrder, useOrderList} from '@/data/orderHooks';
+import {useOpenList} from '@/screens/orderList/useOpenList';
 
 export const HOME_PAGE_SIZE = 20;
 
-/** Opens the full list with exactly this filter. */
-export function useOpenList(): (filter: OrderFilter) => void {
-  const goToSection = useGoToSection();
-  return filter => goToSection('Orders', {...NO_FILTERS, ...filterParams(filter)});
+/** The start of a list, less the orders that Home already shows `above` it. */
+export function useHomeList(
+  filter: OrderFilter,
+  above: readonly ShownOrder[] = [],
+  skip = false,
+): OrderList {
+  const list = useOrderList(filter, HOME_PAGE_SIZE, skip);
+  return {...list, orders: list.orders.filter(order => !above.includes(order))};
 }
 
-interface OrdersSectionProps {
+interface ListedSectionProps extends OrderStackProps {
   title: string;
+  /** What "See all" opens. */
   filter: OrderFilter;
-  most: number;
-  /** Without this, the section is left out while it has nothing. */
-  empty?: ReactNode;
 }
 
-export function ListedSection({
-  title,
-  filter,
-  most,
-  empty,
-  list,
-}: OrdersSectionProps & {list: OrderList}): ReactElement | null {
+/** Without `empty`, the section is left out while it has nothing. */
+export function ListedSection({title, filter, ...stack}: ListedSectionProps): ReactElement | null {
   const openList = useOpenList();
-  const some = list.orders.length > 0;
-  return some || empty ? (
+  const {orders, loadMore} = stack.list;
+  const more = orders.length - stack.most;
+  return orders.length > 0 || stack.empty ? (
     <Section
       title={title}
       action={
-        some && (
+        orders.length > 0 && (
           <Button
             look="link"
-            label="See all"
+            label={more > 0 ? `See all (${more}${loadMore ? '+' : ''} more)` : 'See all'}
             aria-label={`See all: ${title}`}
             onPress={() => openList(filter)}
           />
         )
       }
     >
-      <OrderStack list={list} most={most} empty={empty} />
+      <OrderStack {...stack} />
     </Section>
   ) : null;
 }
 
-export function OrdersSection(props: OrdersSectionProps): ReactElement {
-  return <ListedSection {...props} list={useOrderList(props.filter, HOME_PAGE_SIZE)} />;
+export function OrdersSection({
+  above,
+  ...section
+}: Omit<ListedSectionProps, 'list'> & {above?: readonly ShownOrder[]}): ReactElement {
+  return <ListedSection {...section} list={useHomeList(section.filter, above)} />;
 }

@@ -1,4 +1,4 @@
-import {isFinal, LIVE_STATUSES, STATUSES} from '@mmt/domain';
+import {isFinal, STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoRequests} from '@/components/plant/NoRequests';
@@ -9,13 +9,14 @@ import {useOrderList} from '@/data/orderHooks';
 import {HeroWords} from './HeroWords';
 import {HOME_PAGE_SIZE, ListedSection} from './OrdersSection';
 import {SyncPanel} from './SyncPanel';
+import {useOwnRequests} from './useOwnRequests';
 
 const FINISHED_SHOWN = 5;
 
 export function RequesterHome(): ReactElement {
   const navigation = useNavigation();
   // Finished requests come last, so that they never push one that needs an answer out of sight.
-  const live = useOrderList({status: [...LIVE_STATUSES]}, HOME_PAGE_SIZE);
+  const live = useOwnRequests();
   const finished = useOrderList({status: STATUSES.filter(isFinal)}, FINISHED_SHOWN);
   return (
     <>

@@ -1,20 +1,24 @@
-import {ACTIVE_STATUSES, LIVE_STATUSES, type OrderFilter} from '@mmt/domain';
-import {useNavigation} from '@react-navigation/native';
+import {
+  ACTIVE_STATUSES,
+  LIVE_STATUSES,
+  type OrderFilter,
+  type OrderRow,
+  takesWork,
+} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {NoRequests} from '@/components/plant/NoRequests';
-import {Button} from '@/components/ui/Buttons';
-import {ScanLine} from '@/components/ui/icons';
-import {Hero} from '@/components/ui/Hero';
-import {useOrderList} from '@/data/orderHooks';
-import {useTimer} from '@/data/timerHooks';
 import {useMe} from '@/data/sessionHooks';
-import {whenText} from '@/format/dates';
-import {subjectOf} from '@/format/words';
-import type {ShownOrder} from '@/sync/replay';
-import {HeroWords} from './HeroWords';
-import {HOME_PAGE_SIZE, ListedSection, OrdersSection} from './OrdersSection';
+import {useTimer} from '@/data/timerHooks';
+import {AnswerButton, answerTo} from './AnswerButton';
+import {NextJobHero} from './NextJobHero';
+import {ListedSection, useHomeList} from './OrdersSection';
 import {SyncPanel} from './SyncPanel';
 import {TimerHero} from './TimerHero';
+import {useOwnRequests} from './useOwnRequests';
+
+export const CALLS: OrderFilter = {calls: true, sort: 'urgency'};
+export const MOST_CALLS = 5;
+const OFFERED: OrderFilter = {offered: true, sort: 'urgency'};
 
 export const jobsOf = (userId: string): OrderFilter => ({
   assigneeId: userId,
@@ -22,74 +26,52 @@ export const jobsOf = (userId: string): OrderFilter => ({
   sort: 'urgency',
 });
 
-function NextJobHero({job, loading}: {job?: ShownOrder; loading: boolean}): ReactElement {
-  const navigation = useNavigation();
-  const scan = (
-    <Button
-      grow
-      look={job ? 'onHero' : 'white'}
-      label="Scan a machine"
-      icon={ScanLine}
-      onPress={() => navigation.navigate('Scan')}
-    />
-  );
-  if (!job) {
-    return (
-      <Hero>
-        <HeroWords
-          title={loading ? 'Looking for your next job…' : 'Nothing is waiting for you'}
-          message="New jobs appear here as they are assigned."
-        >
-          {scan}
-        </HeroWords>
-      </Hero>
-    );
-  }
-  const where = [job.asset.name, job.asset.location, job.dueAt && `due ${whenText(job.dueAt)}`];
-  return (
-    <Hero>
-      <HeroWords
-        eyebrow={job.status === 'in_progress' ? 'Current job' : 'Next job'}
-        title={subjectOf(job)}
-        message={where.filter(Boolean).join(' · ')}
-      >
-        {scan}
-        <Button
-          grow
-          look="white"
-          label="Open job"
-          onPress={() => navigation.navigate('Order', {id: job.id})}
-        />
-      </HeroWords>
-    </Hero>
-  );
-}
+const answerOf = (order: OrderRow): ReactElement => <AnswerButton order={order} />;
 
 export function TechnicianHome(): ReactElement {
-  const {id} = useMe();
+  const me = useMe();
   const {timer} = useTimer();
-  const jobs = useOrderList(jobsOf(id), HOME_PAGE_SIZE);
+  const seenCalls = useHomeList(CALLS);
+  const calls = {...seenCalls, orders: seenCalls.orders.filter(order => answerTo(order, me))};
+  const shownCalls = calls.orders.slice(0, MOST_CALLS);
+  const jobs = useHomeList(jobsOf(me.id), shownCalls);
+  const offered = useHomeList(OFFERED, [...shownCalls, ...jobs.orders], !takesWork(me));
+  const requests = useOwnRequests([...shownCalls, ...jobs.orders, ...offered.orders]);
+  const anyOffered = offered.orders.length > 0;
+  const onlyCalls = shownCalls.length > 0 && jobs.orders.length === 0;
   return (
     <>
+      <ListedSection
+        title="Calls"
+        filter={CALLS}
+        list={calls}
+        most={MOST_CALLS}
+        footerOf={answerOf}
+      />
       {timer ? (
         <TimerHero timer={timer} />
       ) : (
-        <NextJobHero
-          job={jobs.orders.find(job => job.status !== 'on_hold')}
-          loading={jobs.loading}
-        />
+        !onlyCalls && <NextJobHero jobs={jobs} anyOffered={anyOffered} />
       )}
       <SyncPanel />
       <ListedSection
         title="My jobs"
-        filter={jobsOf(id)}
+        filter={jobsOf(me.id)}
         list={jobs}
         most={10}
-        empty={<NoRequests />}
+        empty={!onlyCalls && !anyOffered && <NoRequests />}
       />
-      <OrdersSection
+      <ListedSection
+        title="On offer"
+        filter={OFFERED}
+        list={offered}
+        most={5}
+        footerOf={answerOf}
+      />
+      <ListedSection
         title="My requests"
-        filter={{requesterId: id, status: [...LIVE_STATUSES]}}
+        filter={{requesterId: me.id, status: [...LIVE_STATUSES]}}
+        list={requests}
         most={3}
       />
     </>
