@@ -56,12 +56,19 @@ type GoToSection = <Name extends keyof SectionParams>(
   params?: SectionParams[Name],
 ) => void;
 
-/** Goes to a section from anywhere, leaving whatever was pushed over the tabs. */
+/**
+ * Goes to a section from anywhere, leaving whatever was pushed over the tabs. Without `params`
+ * it is as it was left.
+ */
 export function useGoToSection(): GoToSection {
   const navigation = useNavigation();
   return useCallback(
     (screen, params) =>
-      navigation.navigate('Sections', {screen, params} as PushedParams['Sections'], {pop: true}),
+      navigation.navigate(
+        'Sections',
+        {screen, params, merge: !params} as PushedParams['Sections'],
+        {pop: true},
+      ),
     [navigation],
   );
 }

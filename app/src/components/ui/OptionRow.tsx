@@ -8,7 +8,7 @@ import {ChevronRight} from './icons';
 import {Touchable} from './Touchable';
 import {AppText} from './AppText';
 
-interface OptionRowProps {
+export interface OptionRowProps {
   label: string;
   detail?: string | null;
   onPress(): void;

@@ -51,6 +51,8 @@ interface PagedListProps<T> extends ListProgress {
   empty: ReactElement;
   /** Given while a search or filter is on: it tells "no match" from "empty". */
   onClearFilters?(): void;
+  /** Items that arrive above leave the reader where they are. */
+  anchored?: boolean;
   noMatch?: {title: string; message: string};
 }
 
@@ -116,7 +118,9 @@ export function PagedList<T extends {id: string}>(props: PagedListProps<T>): Rea
           onEndReachedThreshold={2}
           onRefresh={refresh}
           refreshing={false}
-          maintainVisibleContentPosition={{disabled: true}}
+          maintainVisibleContentPosition={
+            props.anchored ? {autoscrollToTopThreshold: 10} : {disabled: true}
+          }
           keyboardShouldPersistTaps="handled"
         />
       </View>

@@ -1,6 +1,6 @@
 import type {Role} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {SectionProps} from '@/components/plant/routing';
@@ -57,6 +57,7 @@ export function OrderListScreen({
     selection.set(selection.orders.some(({id}) => ids.includes(id)) ? [] : selection.orders);
     setDecided({listKey, result});
   });
+  useEffect(() => section.addListener('blur', () => setDecided(undefined)), [section]);
 
   const {length} = list.orders;
   const sort = filter.sort ?? 'newest';

@@ -1,21 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type {ReactElement} from 'react';
-import {GlassPanel} from '@/components/ui/Glass';
 import {IconTile} from '@/components/ui/AppIcon';
+import {AppText} from '@/components/ui/AppText';
+import {GlassPanel} from '@/components/ui/Glass';
 import {Check, Factory, UserPlus} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
-import {AppText} from '@/components/ui/AppText';
-import {useStoreSelector} from '@/data/sessionHooks';
-import {assetsOf} from '@/sync/lookups';
+import {useCopy} from '@/data/copyHooks';
+import {WhoAnswers} from '@/screens/calls/WhoAnswers';
 
-/** Leads a new manager to a first machine and a first invite, and goes once both are there. */
+const DONE = <IconTile shape={Check} tone="green" />;
+
+/** Leads a new manager to first machines and a first invite, and goes once both are there. */
 export function FirstSteps(): ReactElement | null {
   const navigation = useNavigation();
-  const needsAsset = useStoreSelector(
-    state => state.assets.complete === true && assetsOf(state).length === 0,
-  );
-  const alone = useStoreSelector(state => state.directory.people?.length === 1);
-  return needsAsset || alone ? (
+  const assets = useCopy('assets');
+  const users = useCopy('users');
+  const known = [assets, users].every(copy => !copy.loading && !copy.error);
+  const needsAsset = assets.items.length === 0;
+  const alone = users.items.length === 1;
+  return known && (needsAsset || alone) ? (
     <GlassPanel gap="sm">
       <AppText kind="section" heading={2}>
         Get your plant started
@@ -24,16 +28,22 @@ export function FirstSteps(): ReactElement | null {
         flush
         label={needsAsset ? 'Add your first machine' : 'Add another machine'}
         detail="Give it a tag, so that anyone can scan it."
-        leading={
-          needsAsset ? <IconTile shape={Factory} /> : <IconTile shape={Check} tone="green" />
-        }
+        leading={needsAsset ? <IconTile shape={Factory} /> : DONE}
         onPress={() => navigation.navigate('AssetForm')}
       />
       <OptionRow
         flush
+        label="Import your spreadsheets"
+        detail="Machines first, then parts, people, plans and history."
+        leading={<IconTile shape={FileSpreadsheet} />}
+        onPress={() => navigation.navigate('Import', {kind: 'assets'})}
+      />
+      <WhoAnswers />
+      <OptionRow
+        flush
         label="Invite your team"
         detail="Operators report problems, and technicians fix them."
-        leading={alone ? <IconTile shape={UserPlus} /> : <IconTile shape={Check} tone="green" />}
+        leading={alone ? <IconTile shape={UserPlus} /> : DONE}
         onPress={() => navigation.navigate('Invite')}
       />
     </GlassPanel>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useGoToSection} from '@/components/plant/routing';
 import {IconButton} from '@/components/ui/Buttons';
@@ -8,13 +8,14 @@ import {Bell, Check, WifiOff} from '@/components/ui/icons';
 import {Avatar, Pill} from '@/components/ui/Pill';
 import {Touchable} from '@/components/ui/Touchable';
 import {AppText} from '@/components/ui/AppText';
+import {useUnreadCount} from '@/data/notificationHooks';
 import {useNow} from '@/data/useNow';
-import {useMe, useOnline, useOrganization, useStoreSelector} from '@/data/sessionHooks';
+import {useMe, useOnline, useOrganization} from '@/data/sessionHooks';
 
-export function HomeTopBar(): ReactElement {
+export function HomeTopBar({children}: {children?: ReactNode}): ReactElement {
   const navigation = useNavigation();
   const goToSection = useGoToSection();
-  const unread = useStoreSelector(state => state.directory.notices?.unread ?? 0);
+  const unread = useUnreadCount();
   const {name} = useOrganization();
   const namedInSidebar = useWide();
   return (
@@ -22,6 +23,7 @@ export function HomeTopBar(): ReactElement {
       <AppText kind={namedInSidebar ? 'title' : 'lead'} heading={1} numberOfLines={2} fill>
         {namedInSidebar ? 'Home' : name}
       </AppText>
+      {children}
       <IconButton
         label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
         icon={Bell}
@@ -43,11 +45,12 @@ export function HomeTopBar(): ReactElement {
 export function Greeting(): ReactElement {
   const hour = new Date(useNow()).getHours();
   const online = useOnline();
+  const {name, shared} = useMe();
   const time = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
   return (
     <Row wrap spread>
       <AppText kind="greeting">
-        Good {time}, {useMe().name.split(/\s/)[0]}
+        Good {time}, {shared ? name : name.split(/\s/)[0]}
       </AppText>
       {online ? (
         <Pill label="Online" tone="green" icon={Check} />

@@ -13,6 +13,7 @@ import {showToast} from '@/components/ui/toasts';
 import {useMachinesDown, useOverview} from '@/data/overviewHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
 import {useTimer} from '@/data/timerHooks';
+import {ReachWarning} from '@/screens/calls/ReachWarning';
 import {useOpenList} from '@/screens/orderList/useOpenList';
 import {DuePlans} from '@/screens/plans/DuePlans';
 import {FirstSteps} from './FirstSteps';
@@ -89,6 +90,7 @@ export function ManagerHome(): ReactElement {
         />
       </Row>
       <StatusCounts counts={overview?.byStatus} />
+      <ReachWarning />
       {overview && <StrandedWork {...overview} />}
       {(painted || urgent.length === 0) && (
         <OrdersSection

@@ -9,6 +9,7 @@ import type {ReactElement} from 'react';
 import {NoRequests} from '@/components/plant/NoRequests';
 import {useMe} from '@/data/sessionHooks';
 import {useTimer} from '@/data/timerHooks';
+import {ShiftPanel} from '@/screens/calls/ShiftPanel';
 import {AnswerButton, answerTo} from './AnswerButton';
 import {NextJobHero} from './NextJobHero';
 import {ListedSection, useHomeList} from './OrdersSection';
@@ -48,6 +49,7 @@ export function TechnicianHome(): ReactElement {
         most={MOST_CALLS}
         footerOf={answerOf}
       />
+      <ShiftPanel />
       {timer ? (
         <TimerHero timer={timer} />
       ) : (

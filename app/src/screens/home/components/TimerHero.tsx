@@ -5,7 +5,7 @@ import {Button} from '@/components/ui/Buttons';
 import {Square} from '@/components/ui/icons';
 import {Hero} from '@/components/ui/Hero';
 import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
-import type {RunningTimer} from '@/redux/draftsSlice';
+import type {RunningTimer} from '@/data/timerHooks';
 import {colors} from '@/theme/tokens';
 import {HeroWords} from './HeroWords';
 

@@ -1,16 +1,12 @@
 import {recordSearch, type UserRecord, type UserSummary} from '@mmt/domain';
 import {type ReactElement, useMemo, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
-import {Column} from '@/components/ui/Flex';
-import {SearchField} from '@/components/ui/InputField';
-import {OptionRow} from '@/components/ui/OptionRow';
-import {Sheet} from '@/components/ui/Sheet';
+import {SearchSheet} from '@/components/ui/SearchSheet';
 import {useCopy} from '@/data/copyHooks';
 import {byName} from '@/data/directoryHooks';
 import {useSearch} from '@/data/useSearch';
 
 const SEARCH_FROM = 9;
-const MOST_SHOWN = 40;
 
 const userSearch = recordSearch((user: UserSummary) => user.name);
 
@@ -42,36 +38,22 @@ export function UserChooser({
   );
   const found = useSearch(userSearch, users, search);
   return (
-    <Sheet
+    <SearchSheet
       title={title}
-      onClose={onClose}
-      header={
-        users.length >= SEARCH_FROM && (
-          <SearchField solid label="Search by name" value={search} onChange={setSearch} />
-        )
+      search={
+        users.length < SEARCH_FROM
+          ? undefined
+          : {label: 'Search by name', value: search, onChange: setSearch}
       }
-    >
-      <Column gap="xs">
-        {found.slice(0, MOST_SHOWN).map(user => (
-          <OptionRow
-            key={user.id}
-            label={user.name}
-            detail={whyNoWork(user)}
-            checked={user.id === chosenId}
-            onPress={() => {
-              onClose();
-              onChoose(user.id);
-            }}
-          />
-        ))}
-      </Column>
-      {(found.length === 0 || found.length > MOST_SHOWN) && (
-        <AppText kind="meta" quiet centred>
-          {found.length === 0
-            ? 'No one has that name.'
-            : `Type to search ${(found.length - MOST_SHOWN).toLocaleString()} more.`}
+      found={found}
+      rowOf={user => ({label: user.name, detail: whyNoWork(user), checked: user.id === chosenId})}
+      empty={
+        <AppText quiet centred>
+          No one has that name.
         </AppText>
-      )}
-    </Sheet>
+      }
+      onChoose={user => onChoose(user.id)}
+      onClose={onClose}
+    />
   );
 }
