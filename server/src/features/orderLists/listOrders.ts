@@ -35,7 +35,7 @@ const ALL_TIME: Span = {start: '1969-01-01T00:00:00.000Z', end: '2201-01-01T00:0
 const place = z.tuple([z.int(), z.int32()]);
 
 /** Either end is a day in the plant's time zone or an exact time, and is included. */
-function spanOf({timeZone}: OrgContext, from?: string, to?: string): Span | undefined {
+export function spanOf({timeZone}: OrgContext, from?: string, to?: string): Span | undefined {
   const covered = (bound: string): Span =>
     bound.includes('T')
       ? {start: bound, end: new Date(Date.parse(bound) + 1).toISOString()}
