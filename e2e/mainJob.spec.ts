@@ -1,6 +1,6 @@
 import {freshEmail} from '../testing/harness';
 import {DESKTOP, expect, test} from './support/fixtures';
-import {button, field, part, text} from './support/screen';
+import {button, field, part, sheet, text} from './support/screen';
 import {
   addPart,
   expectTotals,
@@ -23,8 +23,9 @@ test('three people in three browsers take a request from raised to closed, and i
     return page;
   };
   const emails = {requester: freshEmail(), technician: freshEmail()};
+  const managerEmail = freshEmail();
 
-  const manager = await arrive(freshEmail(), 'Sample Manager', DESKTOP);
+  const manager = await arrive(managerEmail, 'Sample Manager', DESKTOP);
   await field(manager, 'Organization name').fill('Sample Plant');
   await field(manager, 'Currency').fill('xyz');
   await button(manager, 'Create organization').click();
@@ -52,15 +53,22 @@ test('three people in three browsers take a request from raised to closed, and i
   const requester = await arrive(emails.requester, 'Sample Operator');
   const technician = await arrive(emails.technician, 'Sample Technician');
   await raiseRequest(requester, 'Oil leak at the ram');
+  const receipt = part(requester, 'receipt');
+  await expect(receipt).toContainText('Sent. No one has seen it yet');
 
-  await part(manager, 'order-card').click();
+  await text(part(manager, 'order-card'), 'Oil leak at the ram').click();
+  await expect(receipt).toContainText('Seen by Sample Manager');
   await button(manager, 'Assign').click();
   await manager.getByRole('checkbox', {name: 'Sample Technician'}).click();
   await button(manager, 'Assign').click();
 
   await part(technician, 'order-card').click();
+  await expect(receipt).toContainText('It is assigned, but no one is on the way yet.');
+  await button(technician, 'On my way').click();
+  await expect(receipt).toContainText('Sample Technician is on the way');
   await button(technician, 'Start').click();
   await button(technician, 'Skip and start').click();
+  await expect(receipt).toContainText('Sample Technician is at the machine');
   await logTime(technician, '90');
   await addPart(technician, 'Rod seal', '2', '12.50');
   await button(technician, 'Resolve').click();
@@ -68,14 +76,18 @@ test('three people in three browsers take a request from raised to closed, and i
   await button(technician, 'Resolve').click();
 
   await button(requester, 'Yes, close').click();
+  await expect(sheet(requester)).toContainText('Not verified');
   await button(requester, 'Close order').click();
   await expect(heading(manager)).toContainText('Closed');
   await synced(requester);
+  await expectTotals(requester, {'Time worked': '1 h 30 m'});
+  await expect(part(requester, 'timeline')).toContainText('added 2 × Rod seal.');
+  await expect(requester.getByRole('main')).not.toContainText(/€|an hour|Labour/);
 
   await server.kill();
   await server.restart();
-  const afresh = await visit(null, manager.url());
-  await signInByCode(afresh, server, emails.requester);
+  const afresh = await visit(null, requester.url());
+  await signInByCode(afresh, server, managerEmail);
   await expectTotals(afresh, {Labour: '€60.00', Parts: '€25.00', Total: '€85.00'});
   await expect(text(afresh, 'Sample Operator closed it.')).toBeVisible();
 });

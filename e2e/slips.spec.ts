@@ -5,20 +5,21 @@ import {button, field, sheet, text} from './support/screen';
 import {addFromGallery, heading, synced} from './support/steps';
 
 /** Presses one spot several times, whatever comes to lie there. */
-async function hammer(page, target, times) {
+async function hammer(page, target, times, afterEach = async () => {}) {
   const {x, y, width, height} = await target.boundingBox();
   for (let tap = 0; tap < times; tap++) {
     await page.mouse.click(x + width * 0.8, y + height / 2);
     await page.waitForTimeout(300);
+    await afterEach();
   }
 }
 
-/** With the page's timers stopped, the second tap is soon enough on any machine. */
-async function doubleTap(page, target) {
+/** On the page's own clock the taps are 450 ms apart, however slow this machine is. */
+async function tapQuickly(page, target, times) {
   await target.click({trial: true});
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 10_000);
-  await hammer(page, target, 2);
+  await hammer(page, target, times, () => page.clock.runFor(450));
   await page.clock.resume();
 }
 
@@ -27,7 +28,7 @@ test('a double tap on "Put on hold" does not also resume', async ({plant, visit}
   const page = await visit(plant.technician, `orders/${id}`);
   await button(page, 'Hold').click();
   await field(page, 'Reason').fill('No crane');
-  await doubleTap(page, button(page, 'Put on hold'));
+  await tapQuickly(page, button(page, 'Put on hold'), 2);
   await expect(heading(page)).toContainText('On hold');
   await synced(page);
   expect((await plant.manager.get(`/workorders/${id}`)).status).toBe('on_hold');
@@ -38,15 +39,19 @@ test('Submit tapped three times, slowly, leaves one open order', async ({plant, 
   await expect(button(page, /^Machine: Press 3/)).toBeVisible();
   await field(page, 'Title').fill('The ram is stuck');
   await hammer(page, button(page, 'Submit request'), 3);
-  await expect(text(page, 'Maintenance has your request')).toBeVisible();
+  await expect(text(page, 'Sent. No one has seen it yet')).toBeVisible();
   await expect(sheet(page)).toHaveCount(0);
   expect((await plant.manager.get('/workorders')).items).toMatchObject([{status: 'open'}]);
 });
 
-test('a double tap does not get through the question before Close', async ({plant, visit}) => {
+test('a run of quick taps does not get through the question before Close', async ({
+  plant,
+  visit,
+}) => {
   const {id} = await plant.orderIn('resolved');
   const page = await visit(plant.manager, `orders/${id}`);
-  await doubleTap(page, button(page, 'Close'));
+  await tapQuickly(page, button(page, 'Close'), 5);
+  await expect(button(page, 'Close order')).toBeEnabled();
   await synced(page);
   await expect(heading(page)).toContainText('Resolved');
   expect((await plant.manager.get(`/workorders/${id}`)).status).toBe('resolved');

@@ -85,3 +85,42 @@ test('a requester edits a request, and later closes it, after which it offers no
     screen.queryAllByRole('button', {name: /^(Edit|Verify|Reopen|No,|Yes,|Cancel|Close|Add|Log)/}),
   ).toEqual([]);
 });
+
+test('an edit of a log or a part leaves alone what a manager corrected meanwhile', async () => {
+  const plant = await newPlant();
+  const {id} = await plant.orderIn('in_progress');
+  const path = `/workorders/${id}`;
+  await plant.technician.post(`${path}/logs`, {minutes: 90});
+  const {logs, parts} = await plant.technician.post(`${path}/parts`, {
+    name: 'Hose',
+    quantity: 1,
+    unitCost: 5,
+  });
+  await openApp(plant.technician, `orders/${id}`);
+  await press(/^Edit 1 h 30 m/);
+  await plant.manager.patch(`${path}/logs/${logs[0].id}`, {minutes: 60});
+  await fill('Note', 'Bled the line');
+  await press('Save time');
+  await becomes(plant, id, {logs: [{minutes: 60, note: 'Bled the line'}]});
+
+  await press('Edit Hose');
+  await plant.manager.patch(`${path}/parts/${parts[0].id}`, {unitCost: 7});
+  await fill('Quantity', '3');
+  await press('Save part');
+  await becomes(plant, id, {parts: [{quantity: 3, unitCostSnapshot: 7}]});
+});
+
+test('a manager’s Resolve draft remembers whose time it is', async () => {
+  const plant = await newPlant();
+  const {id} = await plant.orderIn('in_progress');
+  await openApp(plant.manager, `orders/${id}`);
+  await press('Resolve');
+  await fill('Resolution note', 'Replaced the rod seal.');
+  await fill('Minutes worked', '20');
+  await pick('Whose time', plant.manager.id);
+  await press('Back');
+  await press('Resolve');
+  await screen.findByDisplayValue('20');
+  await press('Resolve');
+  await becomes(plant, id, {status: 'resolved', logs: [{technicianId: plant.manager.id}]});
+});

@@ -20,6 +20,7 @@ import {useNow} from '@/data/useNow';
 import {progressText} from '@/format/progress';
 import {subjectOf} from '@/format/words';
 import {AssetChooser, assetLine} from './AssetChooser';
+import {MachineWarning} from './machine/MachineWarning';
 
 /** Of someone else's report it says how far that has got, and nothing of its content. */
 function AlreadyReported({
@@ -141,6 +142,7 @@ export function MachineField({
           }
         />
       )}
+      {asset && <MachineWarning assetId={assetId} />}
       {asset && isNew && <AlreadyReported assetId={assetId} progress={asset.progress} />}
       {!asset && <RecentMachines onChoose={onChange} />}
       {choosing && (

@@ -1,7 +1,10 @@
-import {isActive, mayAttend, mayEditRequest, mayMove, stands} from '@mmt/domain';
+import {isActive, isFinal, mayAttend, mayEditRequest, mayMove, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {MachineFixes} from '@/components/plant/machine/MachineFixes';
+import {MachineNotes} from '@/components/plant/machine/MachineNotes';
+import {MachineWarning} from '@/components/plant/machine/MachineWarning';
 import type {PushedProps} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row, useWide} from '@/components/ui/Flex';
@@ -41,6 +44,7 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
   const actions = useOrderActions(order);
   useMarkSeen(order);
   const {whole} = order;
+  const active = isActive(order.status);
   const worked = whole && order.startedAt !== null;
 
   const request = (
@@ -58,7 +62,7 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
     </Fragment>
   );
   // Whoever is doing the job has read the request, and needs the timer and the parts to hand.
-  const atWork = worked && isActive(order.status) && stands(order, me, 'assignee');
+  const atWork = worked && active && stands(order, me, 'assignee');
   const record = whole ? (
     <>
       <TotalsSection order={order} ruled={!wide} />
@@ -90,10 +94,17 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
       <Row top style={styles.columns}>
         <Column gap="xl" style={styles.main}>
           <OrderHeading order={order} />
+          {!isFinal(order.status) && <MachineWarning assetId={order.assetId} />}
           <OrderNews order={order} />
           <MachineSection order={order} />
           {atWork ? [work, request] : [request, work]}
-          {isActive(order.status) && <OtherOrdersSection order={order} />}
+          {active && <OtherOrdersSection order={order} />}
+          {active && me.role !== 'requester' && (
+            <>
+              <MachineFixes assetId={order.assetId} exceptOrderId={order.id} />
+              <MachineNotes assetId={order.assetId} />
+            </>
+          )}
           <OtherActions order={order} actions={actions} />
           {!wide && record}
         </Column>

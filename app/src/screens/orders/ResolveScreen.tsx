@@ -9,6 +9,8 @@ import {SkippedPills} from '@/components/plant/SkippedPills';
 import {Banner} from '@/components/ui/Banner';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Timer} from '@/components/ui/icons';
+import {Toggle} from '@/components/ui/Toggles';
+import {useWarning} from '@/data/assetHooks';
 import {useHasDraft} from '@/data/draftHooks';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
@@ -27,6 +29,7 @@ function ResolvePage({order}: {order: ShownOrder}): ReactElement {
   const movedOnText = useMovedOnText(order);
   const [opened] = useState(order);
   const form = useResolveForm(order, opened);
+  const {warning} = useWarning(order.assetId);
   const begun = useHasDraft('resolve', order.id);
   const {minutes, technicianId} = form.values;
   const workers = [...new Set([...loggableFor(order, me), technicianId])];
@@ -47,6 +50,16 @@ function ResolvePage({order}: {order: ShownOrder}): ReactElement {
     >
       {movedOn && <Banner tone="amber" title="This order has moved on" message={movedOnText} />}
       <SkippedPills order={order} />
+      {warning && !movedOn && (
+        <GlassPanel>
+          <Toggle
+            label="Clear the machine’s warning"
+            hint={`“${warning.text}” (${warning.byName})`}
+            value={form.values.clears === warning.id}
+            onChange={clears => form.set('clears', clears ? warning.id : '')}
+          />
+        </GlassPanel>
+      )}
       {opened.checklistDone < opened.checklistTotal && (
         <GlassPanel>
           <ChecklistSection order={order} />

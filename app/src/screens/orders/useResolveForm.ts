@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {STILL_PREPARING} from '@/components/plant/photos/PhotoField';
 import {useStayOpen} from '@/components/plant/unsaved';
 import {type Form, useForm} from '@/components/plant/useForm';
+import {useWarning} from '@/data/assetHooks';
 import {useResolveDraft} from '@/data/draftHooks';
 import {type ShownOrder, useHeldOrder} from '@/data/orderHooks';
 import {useSubmitSpent} from '@/data/queueHooks';
@@ -23,6 +24,8 @@ interface ResolveValues {
   minutes: string;
   photoIds: string[];
   technicianId: string;
+  /** The id of the warning to clear, so that a newer one never is. */
+  clears: string;
 }
 
 export interface ResolveForm extends Form<ResolveValues> {
@@ -39,6 +42,7 @@ export function useResolveForm(order: ShownOrder, opened: ShownOrder): ResolveFo
   const navigation = useNavigation();
   const submitSpent = useSubmitSpent();
   const me = useMe();
+  const {warning, clear} = useWarning(order.assetId);
   const [preparing, setPreparing] = useState(false);
   const late = !useHeldOrder(order.id) || !mayDo(order, me, 'resolve');
   const timing = useTimer().timer?.orderId === order.id;
@@ -47,7 +51,7 @@ export function useResolveForm(order: ShownOrder, opened: ShownOrder): ResolveFo
   const {logs, checklist} = missingWith('');
 
   const [technicianId = me.id] = loggableFor(opened, me);
-  const initial: ResolveValues = {note: '', minutes: '', photoIds: [], technicianId};
+  const initial: ResolveValues = {note: '', minutes: '', photoIds: [], technicianId, clears: ''};
   const logCount = opened.logs.filter(
     log => me.role === 'manager' || log.technicianId === me.id,
   ).length;
@@ -72,6 +76,9 @@ export function useResolveForm(order: ShownOrder, opened: ShownOrder): ResolveFo
       }
       if (note || photoIds?.length) {
         await submitSpent(about, statusChange(opened, 'resolve', {note, photoIds}));
+      }
+      if (!late && warning?.id === values.clears) {
+        await clear(warning);
       }
     },
     onDone: () => navigation.goBack(),

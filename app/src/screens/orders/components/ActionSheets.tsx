@@ -3,9 +3,11 @@ import type {ReactElement} from 'react';
 import {NoteSheet} from '@/components/plant/entries/NoteSheet';
 import {StopTimerSheet} from '@/components/plant/entries/StopTimerSheet';
 import {SkippedPills} from '@/components/plant/SkippedPills';
+import {DeclineSheet} from '@/components/plant/triage/DeclineSheet';
 import {useRunningAgainNote} from '@/components/plant/useRunningAgainNote';
 import {Banner} from '@/components/ui/Banner';
 import {ConfirmSheet} from '@/components/ui/Sheet';
+import {useMe} from '@/data/sessionHooks';
 import {orderName} from '@/format/words';
 import type {ShownOrder} from '@/data/orderHooks';
 import type {OrderActions} from '@/screens/orders/useOrderActions';
@@ -36,6 +38,7 @@ function CancelSheet({order, actions: {attempt, dismiss}}: ActionSheetProps): Re
 /** What an action asks before it is done. A sheet stays open if the order changes under it. */
 export function ActionSheets({order, actions}: ActionSheetProps): ReactElement | null {
   const navigation = useNavigation();
+  const manager = useMe().role === 'manager';
   const {asking, scanNeeded, perform, attempt, proceed, dismiss} = actions;
   if (asking?.timer) {
     const goOn = (): void => proceed(asking.action);
@@ -81,7 +84,7 @@ export function ActionSheets({order, actions}: ActionSheetProps): ReactElement |
       );
     case 'hold':
     case 'handover':
-      return <PauseSheet action={asking.action} actions={actions} />;
+      return <PauseSheet action={asking.action} actions={actions} assetId={asking.seen.assetId} />;
     case 'reopen':
       return (
         <NoteSheet
@@ -110,7 +113,11 @@ export function ActionSheets({order, actions}: ActionSheetProps): ReactElement |
         </ConfirmSheet>
       );
     case 'cancel':
-      return <CancelSheet order={order} actions={actions} />;
+      return manager ? (
+        <DeclineSheet orders={[order]} onClose={dismiss} />
+      ) : (
+        <CancelSheet order={order} actions={actions} />
+      );
     default:
       return null;
   }

@@ -1,19 +1,19 @@
-import {mayAttend} from '@mmt/domain';
+import {conditionOf, mayAttend} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {assetLine} from '@/components/plant/AssetChooser';
-import {AssetStatusBadge} from '@/components/plant/Badges';
 import {MachineName} from '@/components/plant/MachineField';
 import {Button} from '@/components/ui/Buttons';
 import {IconTile} from '@/components/ui/AppIcon';
 import {Factory, Keyboard, ScanLine, ShieldCheck} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
-import {IconLine} from '@/components/ui/Pill';
+import {IconLine, Pill} from '@/components/ui/Pill';
 import {Section} from '@/components/ui/Section';
 import {useAsset} from '@/data/assetHooks';
 import {useMe} from '@/data/sessionHooks';
 import {whenText} from '@/format/dates';
 import type {ShownOrder} from '@/data/orderHooks';
+import {CONDITIONS} from '@/screens/assets/conditions';
 import {useOrderNames} from '@/screens/orders/useOrderNames';
 import {colors, tones} from '@/theme/tokens';
 
@@ -44,7 +44,9 @@ export function MachineSection({order}: {order: ShownOrder}): ReactElement {
           detail={assetLine(asset ?? order.asset)}
           leading={<IconTile shape={Factory} />}
           // The machine's status is the server's word, which a pending change may be about to outdate.
-          trailing={asset && !order.pending && <AssetStatusBadge status={asset.status} />}
+          trailing={
+            asset && !order.pending && <Pill {...CONDITIONS[conditionOf(asset)]} icon={undefined} />
+          }
           onPress={() => navigation.navigate('Asset', {id: order.assetId})}
         />
       )}

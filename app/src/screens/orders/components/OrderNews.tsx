@@ -71,12 +71,12 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
         </Banner>
       )}
       <StatusNews order={order} />
-      {messages.slice(0, MOST_MESSAGES).map(({id, kind, byUserId, text}) => (
+      {messages.slice(0, MOST_MESSAGES).map(({id, kind, byUserId, byName, text}) => (
         <Banner
           key={id}
           tone="blue"
           icon={MessageSquare}
-          title={`${MESSAGE_NAMES[kind]} from ${nameOf(byUserId ?? '')}`}
+          title={`${MESSAGE_NAMES[kind]} from ${byName ?? nameOf(byUserId ?? '')}`}
           message={text}
         />
       ))}

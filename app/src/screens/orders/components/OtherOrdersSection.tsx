@@ -1,25 +1,54 @@
-import {ACTIVE_STATUSES} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {ACTIVE_STATUSES, mayMarkDuplicate, UNNUMBERED} from '@mmt/domain';
+import {type ReactElement, useState} from 'react';
 import {OrderStatusBadge} from '@/components/plant/Badges';
+import {DuplicateSheet} from '@/components/plant/triage/DuplicateSheet';
 import {Button} from '@/components/ui/Buttons';
-import {Column} from '@/components/ui/Flex';
+import {Column, Row} from '@/components/ui/Flex';
+import {Copy} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {Section} from '@/components/ui/Section';
 import {type ShownOrder, useOrderList} from '@/data/orderHooks';
+import {useMe} from '@/data/sessionHooks';
 import {whenText} from '@/format/dates';
-import {subjectOf} from '@/format/words';
+import {orderName, subjectOf} from '@/format/words';
 import {useOpenOther} from './OrderLink';
 
 const PAGE = 10;
 
 /** The other active orders on this order's machine that this person may see. */
 export function OtherOrdersSection({order}: {order: ShownOrder}): ReactElement | null {
+  const me = useMe();
+  const [joining, setJoining] = useState<{duplicate: ShownOrder; original: ShownOrder}>();
   const open = useOpenOther();
   const {orders, loadMore} = useOrderList(
     {assetId: order.assetId, status: [...ACTIVE_STATUSES]},
     PAGE,
   );
   const others = orders.filter(({id}) => id !== order.id);
+
+  /** This order gives way to the other. If its work has begun, the other gives way to it. */
+  function joinButton(other: ShownOrder): ReactElement | false {
+    const yields = mayMarkDuplicate(order, me);
+    const [duplicate, original] = yields ? [order, other] : [other, order];
+    return (
+      mayMarkDuplicate(duplicate, me) &&
+      original.number !== UNNUMBERED && (
+        <Row>
+          <Button
+            look="white"
+            icon={Copy}
+            label={
+              yields
+                ? `Mark as duplicate of ${orderName(other)}`
+                : `Mark ${orderName(other)} as duplicate`
+            }
+            onPress={() => setJoining({duplicate, original})}
+          />
+        </Row>
+      )
+    );
+  }
+
   return others.length === 0 ? null : (
     <Section ruled title="Also on this machine">
       {others.map(other => (
@@ -31,9 +60,17 @@ export function OtherOrdersSection({order}: {order: ShownOrder}): ReactElement |
             trailing={<OrderStatusBadge status={other.status} />}
             onPress={() => open(other.id)}
           />
+          {joinButton(other)}
         </Column>
       ))}
       {loadMore && <Button look="link" label="Show more" onPress={loadMore} />}
+      {joining && (
+        <DuplicateSheet
+          orders={[joining.duplicate]}
+          original={joining.original}
+          onClose={() => setJoining(undefined)}
+        />
+      )}
     </Section>
   );
 }

@@ -1,6 +1,5 @@
 import {mayEditEntry, userPatch, type WorkLog} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {updateUser} from '@/api/users/userCalls';
 import {FormNumber} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {useForm} from '@/components/plant/useForm';
@@ -9,7 +8,10 @@ import {Row} from '@/components/ui/Flex';
 import {TriangleAlert} from '@/components/ui/icons';
 import {Pill} from '@/components/ui/Pill';
 import {useUsers} from '@/data/directoryHooks';
-import {useMe, useUserSession} from '@/data/sessionHooks';
+import {useDraft} from '@/data/draftHooks';
+import {useSubmit} from '@/data/queueHooks';
+import {useMe} from '@/data/sessionHooks';
+import {useChangeUser} from '@/data/userHooks';
 import {fieldText, typedValue} from '@/format/numbers';
 import type {ShownOrder} from '@/data/orderHooks';
 
@@ -19,20 +21,23 @@ interface ZeroRateProps {
 }
 
 function RerateSheet({order, log, onClose}: ZeroRateProps & {onClose(): void}): ReactElement {
-  const {queue, client, cacheSync} = useUserSession();
+  const submit = useSubmit();
+  const changeUser = useChangeUser();
   const worker = useUsers().members.find(member => member.id === log.technicianId);
   const form = useForm({
     initial: {hourlyRate: fieldText(worker?.hourlyRate || undefined)},
+    draft: useDraft(`rate:${log.id}`),
     schema: userPatch,
     toInput: ({hourlyRate}) => ({hourlyRate: typedValue(hourlyRate) ?? NaN}),
     async onSubmit(data) {
       if (data.hourlyRate !== worker?.hourlyRate) {
-        await updateUser(client, log.technicianId, data);
-        await cacheSync.refreshQuietly('people', 'profile');
+        await changeUser({id: log.technicianId, ...data});
       }
-      await queue.submit(order.id, {type: 'editLog', entryId: log.id, body: {rerate: true}});
-      onClose();
+      await submit(order.id, {type: 'editLog', entryId: log.id, body: {rerate: true}});
     },
+    onDone: onClose,
+    savedTitle: 'Rate applied',
+    failedTitle: 'The rate was not applied',
   });
   return (
     <FormSheet title="Re-rate this log" form={form} submitLabel="Apply rate" onClose={onClose}>
