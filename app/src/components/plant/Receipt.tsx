@@ -4,11 +4,9 @@ import {Linking, View} from 'react-native';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Phone} from '@/components/ui/icons';
-import {IconLine} from '@/components/ui/Pill';
 import {useOrganization} from '@/data/sessionHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useNow} from '@/data/useNow';
-import {tones} from '@/theme/tokens';
 import {receiptOf} from './receiptOf';
 
 export function PhoneButton({phone}: {phone: string}): ReactElement {
@@ -40,14 +38,4 @@ export function Receipt({order, note}: {order: OrderRow; note?: string}): ReactE
       </Banner>
     </View>
   );
-}
-
-/** The same in one line, for a card. */
-export function ReceiptLine({order}: {order: OrderRow}): ReactElement | null {
-  const receipt = receiptOf(order, useNow());
-  return receipt ? (
-    <IconLine icon={receipt.icon} color={tones[receipt.tone].text}>
-      {order.duplicateOf ? `Already reported. ${receipt.message}` : receipt.title}
-    </IconLine>
-  ) : null;
 }

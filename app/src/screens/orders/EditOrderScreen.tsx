@@ -1,5 +1,5 @@
 import {
-  mayAttend,
+  mayEditOrder,
   mayEditRequest,
   mayMove,
   mayReassign,
@@ -59,7 +59,7 @@ function EditForm({order}: {order: ShownOrder}): ReactElement {
   });
   useStayOpen(form.dirty);
 
-  if (!form.dirty && ![mayEditRequest, mayAttend, mayMove].some(may => may(order, me))) {
+  if (!form.dirty && !mayEditOrder(order, me)) {
     return <MovedOn title={TITLE} order={order} />;
   }
   const {values} = form;

@@ -1,4 +1,4 @@
-import {isActive, isFinal, mayAttend, mayEditRequest, mayMove, stands} from '@mmt/domain';
+import {isActive, isFinal, mayEditOrder, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -78,7 +78,7 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
       onClose={onClose}
       onRefresh={fetching.refresh}
       actions={
-        [mayEditRequest, mayAttend, mayMove].some(may => may(order, me)) && (
+        mayEditOrder(order, me) && (
           <Button
             look="white"
             label="Edit"

@@ -1,4 +1,3 @@
-import type {Attachment} from '@mmt/domain';
 import {type ReactElement, type ReactNode, useCallback, useState} from 'react';
 import {Image, type ImageSourcePropType, StyleSheet, View} from 'react-native';
 import {useStoredPhoto} from '@/data/photoHooks';
@@ -6,7 +5,7 @@ import {useOnline} from '@/data/sessionHooks';
 import {useKeptPhoto} from '@/device/photoFiles';
 import {colors, radii} from '@/theme/tokens';
 import {AppIcon} from '@/components/ui/AppIcon';
-import {Image as ImageGlyph, WifiOff} from '@/components/ui/icons';
+import {Image as ImageIcon, WifiOff} from '@/components/ui/icons';
 import {AppText} from '@/components/ui/AppText';
 
 export const THUMB = 72;
@@ -45,7 +44,7 @@ export function NoPicture({whole}: {whole?: boolean}): ReactElement {
   const color = whole ? colors.white : colors.secondary;
   return (
     <View style={styles.none}>
-      <AppIcon shape={online ? ImageGlyph : WifiOff} size={24} color={color} />
+      <AppIcon shape={online ? ImageIcon : WifiOff} size={24} color={color} />
       {!online && (
         <AppText kind={whole ? 'body' : 'pill'} centred color={color}>
           {whole ? 'This photo needs a connection.' : 'Offline'}
@@ -64,7 +63,7 @@ export function KeptPicture({id, ...picture}: PictureProps & {id: string}): Reac
 export function StoredPicture({
   photo,
   ...picture
-}: PictureProps & {photo: Pick<Attachment, 'id' | 'workOrderId'>}): ReactElement {
+}: PictureProps & {photo: Parameters<typeof useStoredPhoto>[0]}): ReactElement {
   return <Picture key={photo.id} {...picture} source={useStoredPhoto(photo, picture.whole)} />;
 }
 

@@ -1,6 +1,7 @@
 import {
   type Attachment,
   isFinal,
+  mayRemovePhoto,
   PHOTO_KINDS,
   type PhotoKind,
   photoRoom,
@@ -179,8 +180,7 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
           onIndex={setViewing}
           renderPhoto={index => all[index] && <OrderPicture {...all[index]} whole />}
           action={
-            open &&
-            (viewed.photo.addedById === me.id || me.role === 'manager') && (
+            mayRemovePhoto(order, me, viewed.photo) && (
               <TwoStepButton
                 key={viewedId}
                 label="Remove photo"
