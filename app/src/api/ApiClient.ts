@@ -58,6 +58,11 @@ export const failureText = (error: unknown): string => {
 export const endsSignIn = ({status, code}: Failure): boolean =>
   status === 401 || code === 'deactivated';
 
+interface CallObserver {
+  replied(serverTime: number, tookMs: number): void;
+  failed(failure: Failure, call: AxiosRequestConfig): void;
+}
+
 /** The one way to the server. */
 export class ApiClient {
   private readonly axios: AxiosInstance;
@@ -65,7 +70,7 @@ export class ApiClient {
   constructor(
     readonly address: string,
     readonly token?: string,
-    private readonly onFailure?: (failure: Failure, call: AxiosRequestConfig) => void,
+    private readonly observer?: CallObserver,
   ) {
     this.axios = axios.create({
       baseURL: address,
@@ -112,9 +117,13 @@ export class ApiClient {
     };
     let failure = NO_ANSWER;
     try {
+      const start = performance.now();
       const reply = await this.axios.request({...call, headers});
       if (isOurs(reply)) {
         const {status, data} = reply;
+        if (reply.headers.date) {
+          this.observer?.replied(Date.parse(reply.headers.date), performance.now() - start);
+        }
         if (status < 300) {
           return reply;
         }
@@ -124,7 +133,7 @@ export class ApiClient {
     } catch (error) {
       failure = axios.isAxiosError(error) && error.code === 'ECONNABORTED' ? TIMED_OUT : NO_ANSWER;
     }
-    this.onFailure?.(failure, call);
+    this.observer?.failed(failure, call);
     throw new ApiCallError(failure);
   }
 }

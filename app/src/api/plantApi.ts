@@ -11,6 +11,8 @@ import {type ApiClient, type Failure, failureOf} from './ApiClient';
 export const TAGS = [
   ...SYNC_KINDS,
   'profile',
+  // With an order's id: its status, priority, crew, call or machine changed.
+  'orderState',
   'notices',
   'overview',
   'analytics',

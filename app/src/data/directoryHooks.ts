@@ -1,7 +1,8 @@
-import type {UserRecord, Overview, Part, UserSummary} from '@mmt/domain';
+import type {Overview, UserRecord, UserSummary} from '@mmt/domain';
 import {useCallback, useMemo} from 'react';
 import {usersOf} from '@/sync/lookups';
-import {type Fetching, useCachedTopic} from './useCachedTopic';
+import {useCopyState} from './copyHooks';
+import type {Fetching} from './fetchingOf';
 import {useStoreSelector} from './sessionHooks';
 
 export const byName = (() => {
@@ -11,42 +12,20 @@ export const byName = (() => {
 })();
 
 export function useNameOf(): (userId: string) => string {
-  const people = useStoreSelector(usersOf);
-  return useCallback(id => people.get(id)?.name ?? '…', [people]);
+  const users = useStoreSelector(usersOf);
+  return useCallback(id => users.get(id)?.name ?? '…', [users]);
 }
 
 /** Everyone in full, by name. Someone who is not a manager gets only themselves. */
 export function useUsers(): Fetching & {members: UserRecord[]} {
-  const people = useStoreSelector(usersOf);
-  const fetching = useCachedTopic(
-    'people',
-    useStoreSelector(state => state.directory.people !== undefined),
-  );
+  const users = useStoreSelector(usersOf);
   const members = useMemo(
-    () => [...people.values()].filter(person => 'role' in person).sort(byName),
-    [people],
+    () => [...users.values()].filter(user => 'role' in user).sort(byName),
+    [users],
   );
-  return {...fetching, members};
+  return {...useCopyState('users'), members};
 }
 
-export function useCatalogue(): Fetching & {parts: Part[]} {
-  const held = useStoreSelector(state => state.directory.parts);
-  const parts = useMemo(() => [...(held ?? [])].sort(byName), [held]);
-  return {...useCachedTopic('parts', held !== undefined), parts};
-}
+export const useOverview = (): Overview | undefined => undefined;
 
-/** A manager's counts. */
-export const useOverview = (): Overview | undefined =>
-  useStoreSelector(state => state.directory.overview);
-
-/** Whoever an order could be filtered by. Only a manager knows who is a requester. */
-export function usePossibleAssignees(): UserSummary[] {
-  const people = useStoreSelector(usersOf);
-  return useMemo(
-    () =>
-      [...people.values()]
-        .filter(person => !('role' in person) || person.role !== 'requester')
-        .sort(byName),
-    [people],
-  );
-}
+export const usePossibleAssignees = (): UserSummary[] => useUsers().members;

@@ -1,18 +1,20 @@
 import {
+  assetSearch,
   canTakeWork,
   LIMITS,
-  matchesFilter,
   ORDER_COMPARISONS,
   type OrderFilter,
+  orderMatcher,
   searchedNumber,
   UNNUMBERED,
 } from '@mmt/domain';
 import {useEffect, useMemo} from 'react';
 import {failureOf, failureText} from '@/api/ApiClient';
-import {useOrderPagesInfiniteQuery, useWholeOrderQuery} from '@/api/orders/orderCalls';
-import {usersOf} from '@/sync/lookups';
+import {orderApi} from '@/api/orderQueries';
+import {UNCONFIRMED} from '@/redux/ordersSlice';
+import {recordsOf, usersOf} from '@/sync/lookups';
 import type {ShownOrder} from '@/sync/replay';
-import type {Fetching} from './useCachedTopic';
+import type {Fetching} from './fetchingOf';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
@@ -43,10 +45,11 @@ export function useOrderList(
   const {timeZone} = useOrganization();
   const shown = useStoreSelector(replayer.orders);
   const held = useStoreSelector(state => state.orders);
-  const people = useStoreSelector(usersOf);
+  const users = useStoreSelector(usersOf);
+  const assets = useStoreSelector(state => (filter.q ? recordsOf(state, 'assets') : undefined));
   const online = useOnline();
   const now = useNow();
-  const query = useOrderPagesInfiniteQuery({filter, pageSize}, {skip});
+  const query = orderApi.useOrderPagesInfiniteQuery({filter, pageSize}, {skip});
   const {hasNextPage, isFetching, isError, fetchNextPage} = query;
   const pages = query.currentData?.pages;
   const filterKey = JSON.stringify(filter);
@@ -57,27 +60,31 @@ export function useOrderList(
     }
     const wanted = JSON.parse(filterKey) as OrderFilter;
     const compare = ORDER_COMPARISONS[wanted.sort ?? 'newest'];
-    const listed = new Set(pages?.flatMap(page => page.ids));
+    const listed = new Map(pages?.flatMap(page => Object.entries(page.versions)));
     const [first, last] = [pages?.[0], pages?.at(-1)];
     const edge = last?.nextCursor ? last.last : undefined;
-    const belongs = (order: ShownOrder): boolean =>
-      !first ||
-      !online ||
-      listed.has(order.id) ||
-      ((order.pending || (held[order.id]?.seenAt ?? 0) >= first.askedAt) &&
-        (!edge || compare(order, edge) < 0));
-    const setting = {
+    const inReach = (order: ShownOrder): boolean => {
+      const seenAt = held[order.id]?.seenAt;
+      return !first || !online
+        ? order.pending || seenAt !== UNCONFIRMED
+        : (order.pending || (seenAt ?? 0) >= first.askedAt) && (!edge || compare(order, edge) < 0);
+    };
+    const matches = orderMatcher(wanted, {
       now,
       timeZone,
+      namesMachine: assets && assetSearch.namesAmong(assets),
       canTakeWork(id: string): boolean {
-        const person = people.get(id);
-        return !person || !('role' in person) || canTakeWork(person);
+        const user = users.get(id);
+        return !user || !('role' in user) || canTakeWork(user);
       },
-    };
+    });
+    // The server searches with more knowledge than a device has, so its word stands until a change.
+    const found = (order: ShownOrder): boolean =>
+      Boolean(wanted.q) && listed.get(order.id) === order.version;
     return [...shown.values()]
-      .filter(order => belongs(order) && matchesFilter(order, wanted, setting))
+      .filter(order => (listed.has(order.id) || inReach(order)) && (found(order) || matches(order)))
       .sort(compare);
-  }, [shown, held, people, pages, online, filterKey, now, timeZone, skip]);
+  }, [shown, held, users, assets, pages, online, filterKey, now, timeZone, skip]);
 
   const more = online && hasNextPage && pages !== undefined;
   const low = more && orders.length < RUNNING_LOW && !isFetching && !isError;
@@ -115,7 +122,7 @@ export function useHeldOrder(id: string | undefined): ShownOrder | undefined {
 export function useOrder(id: string): Fetching & {order?: ShownOrder; missing: boolean} {
   const order = useHeldOrder(id);
   const skip = order?.number === UNNUMBERED;
-  const query = useWholeOrderQuery(id, {skip});
+  const query = orderApi.useWholeOrderQuery(id, {skip});
   const {refetch, isFetching, isSuccess} = query;
   const failed = query.isError && !isFetching;
   // The order can leave the device while it is open; only the server can say why.

@@ -1,13 +1,13 @@
 import {useCallback, useEffect, useState} from 'react';
 import {failureText} from '@/api/ApiClient';
-import type {CachedTopic} from '@/sync/CacheSync';
+import type {CopyName} from '@/sync/CacheSync';
 import type {Fetching} from './fetchingOf';
 import {useUserSession} from './sessionHooks';
 
 export type {Fetching};
 
 /** The loading and error states of something that the device keeps, for as long as it lacks it. */
-export function useCachedTopic(topic: CachedTopic, present: boolean): Fetching {
+export function useCachedTopic(topic: CopyName, present: boolean): Fetching {
   const {cacheSync} = useUserSession();
   const [error, setError] = useState<string>();
   const refresh = useCallback(() => {

@@ -1,8 +1,9 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {type KeyValueStorage, storageNameOf, type StoredTexts} from './keyValueStorage';
+import {withinLimits} from './withinLimits';
 
 export const storageOf = (userId: string): KeyValueStorage =>
-  createAsyncStorage(storageNameOf(userId));
+  withinLimits(createAsyncStorage(storageNameOf(userId)));
 
 export async function readWholeStorage(userId: string): Promise<StoredTexts> {
   const disk = storageOf(userId);

@@ -12,7 +12,6 @@ export class KeyedStorage {
   private handed: Entries = {};
   private unwritten: Entries = {};
   private onDisk = new Map<string, string>();
-  private opening?: Promise<void>;
   private turn: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -22,14 +21,11 @@ export class KeyedStorage {
   ) {}
 
   /** The slices share one reading of the whole disk. */
-  openFrom(wholeDisk: Promise<StoredTexts>): void {
-    this.opening = this.inTurn(async () => {
-      this.handed = this.changesIn(await wholeDisk);
-    });
+  openFrom(wholeDisk: StoredTexts): void {
+    this.handed = this.changesIn(wholeDisk);
   }
 
   async getItem(): Promise<Entries | undefined> {
-    await this.opening;
     return this.onDisk.size > 0 ? this.handed : undefined;
   }
 
@@ -72,7 +68,7 @@ export class KeyedStorage {
   private changesIn(stored: StoredTexts): Entries {
     const changes: Entries = {};
     for (const place of new Set([...this.onDisk.keys(), ...this.ownAmong(Object.keys(stored))])) {
-      const text = stored[place] ?? undefined;
+      const text = stored[place] || undefined;
       if (text !== this.onDisk.get(place)) {
         changes[place.slice(this.place('').length)] = text && JSON.parse(text);
         this.remember(place, text);
@@ -90,11 +86,12 @@ export class KeyedStorage {
     const texts = Object.entries(batch)
       .map(([key, value]): [string, string | undefined] => [this.place(key), JSON.stringify(value)])
       .filter(([place, text]) => text !== this.onDisk.get(place));
-    const kept = texts.filter((pair): pair is [string, string] => pair[1] !== undefined);
     const gone = texts.filter(([, text]) => text === undefined).map(([place]) => place);
-    // New entries go first: stopping in between may repeat a change, but never loses one.
-    if (kept.length > 0) {
-      await this.disk.setMany(Object.fromEntries(kept));
+    // Keys that go are emptied along with those that change, so that one write makes the whole step.
+    if (gone.length < texts.length) {
+      await this.disk.setMany(
+        Object.fromEntries(texts.map(([place, text]) => [place, text ?? ''])),
+      );
     }
     if (gone.length > 0) {
       await this.disk.removeMany(gone);

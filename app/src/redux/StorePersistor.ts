@@ -1,30 +1,18 @@
 import {createAction, type Reducer, type Store} from '@reduxjs/toolkit';
-import {
-  createMigrate,
-  type MigrationManifest,
-  type PersistedState,
-  type Persistor,
-  persistReducer,
-  persistStore,
-} from 'redux-persist';
+import {FLUSH, type Persistor, persistReducer, persistStore} from 'redux-persist';
 import type {KeyValueStorage, StoredTexts} from '@/device/keyValueStorage';
 import {type Entries, KeyedStorage} from './KeyedStorage';
 
 /**
  * The format of what a device stores. To change it, raise the number and add a step from the
- * format before to the slice's migrations: what a released version stored must always open.
+ * format before to `upgradeStorage`: what a released version stored must always open.
  */
-export const STORED_FORMAT = 2;
+export const STORED_FORMAT = 3;
 
-const MIGRATIONS: Record<string, MigrationManifest> = {
-  drafts: {
-    // Format 1 has room for one request.
-    2: stored => {
-      const {request: draft, ...rest} = stored as PersistedState & {request?: {id: string}};
-      return {...rest, ...(draft && {[`request:${draft.id}`]: {draft, keptAt: 0}})};
-    },
-  },
-};
+const formatsOf = (stored: StoredTexts): number[] =>
+  Object.keys(stored)
+    .filter(key => key.endsWith('/_persist') && stored[key])
+    .map(key => JSON.parse(stored[key] ?? '').version);
 
 /** The slices whose loss could not be made good from the server. Browser tabs share them. */
 const OWN_WORK = ['queue', 'drafts'];
@@ -41,10 +29,14 @@ export class StorePersistor {
   private readonly engines = new Map<string, KeyedStorage>();
   private store?: Store;
   private persistor?: Persistor;
+  private written?: unknown;
+  private writing?: ReturnType<typeof setTimeout>;
+  private stopWatching?: () => void;
 
   constructor(
     private readonly disk: KeyValueStorage,
     private readonly tellOtherTabs: () => void,
+    private readonly upgrade: (disk: KeyValueStorage, stored: StoredTexts) => Promise<StoredTexts>,
   ) {}
 
   keep<S extends object>({name, reducer}: {name: string; reducer: Reducer<S>}): Reducer<S> {
@@ -58,7 +50,6 @@ export class StorePersistor {
       key: name,
       storage,
       version: STORED_FORMAT,
-      migrate: createMigrate(MIGRATIONS[name] ?? {}),
       serialize: false,
       deserialize: false,
       // A slow disk must never be taken for an empty one.
@@ -68,15 +59,39 @@ export class StorePersistor {
       state && changedElsewhere.match(action) && action.payload.slice === name
         ? (withChanges(state, action.payload.changes) as S)
         : reducer(state, action);
-    return persistReducer(config, shared) as unknown as Reducer<S>;
+    const persisted = persistReducer(config, shared) as unknown as Reducer<S>;
+    return (state, action) => {
+      const next = persisted(state, action);
+      // A flush changes nothing, but makes a copy of the slice for which every screen would be drawn.
+      return state && action.type === FLUSH ? state : next;
+    };
   }
 
-  load(store: Store, wholeDisk: Promise<StoredTexts>): Promise<void> {
+  /** Rejects, with nothing overwritten, if what is stored cannot be read. */
+  async load(store: Store, stored: StoredTexts): Promise<void> {
+    const formats = formatsOf(stored);
+    if (formats.some(format => format > STORED_FORMAT)) {
+      throw new Error('What this device holds was stored by a newer version of the app.');
+    }
+    const texts = formats.some(format => format < STORED_FORMAT)
+      ? await this.upgrade(this.disk, stored)
+      : stored;
+    this.engines.forEach(engine => engine.openFrom(texts));
     this.store = store;
-    this.engines.forEach(engine => engine.openFrom(wholeDisk));
-    return new Promise(resolve => {
-      this.persistor = persistStore(store, null, resolve);
-    });
+    await new Promise<void>(resolve => (this.persistor = persistStore(store, null, resolve)));
+    this.stopWatching = store.subscribe(() => this.writeSoon());
+    this.writeSoon();
+  }
+
+  /** Left to itself, redux-persist takes a turn of a timer for each key before it writes any. */
+  private writeSoon(): void {
+    if (this.store?.getState() !== this.written) {
+      this.writing ??= setTimeout(() => {
+        this.written = this.store?.getState();
+        this.writing = undefined;
+        void this.persistor?.flush();
+      });
+    }
   }
 
   /** Resolves once the queue and drafts are on disk, and rejects if the disk refuses. */
@@ -97,12 +112,16 @@ export class StorePersistor {
   }
 
   async close(): Promise<void> {
+    this.stopWatching?.();
+    clearTimeout(this.writing);
     const flushed = this.persistor?.flush();
     this.persistor?.pause();
     await flushed;
   }
 }
 
-/** A kept slice's own values, without redux-persist's bookkeeping. */
+/** A kept slice's own values, without its bookkeeping. */
 export const keptValues = <T>(slice: Record<string, T>): T[] =>
-  Object.entries(slice).flatMap(([key, value]) => (key === '_persist' ? [] : value));
+  Object.keys(slice)
+    .filter(key => key !== '_persist' && key !== '_cursor')
+    .map(key => slice[key] as T);

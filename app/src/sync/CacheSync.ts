@@ -1,197 +1,212 @@
-import {
-  type AssetChanges,
-  isFinal,
-  LIVE_STATUSES,
-  type LiveTopic,
-  type NotificationPage,
-  type Order,
-  type OrderFilter,
-  type Overview,
-  type Page,
-  type Part,
-  type Plan,
-  type UserSummary,
-  type Profile,
-  stands,
-} from '@mmt/domain';
+import {type Changes, type Profile, SYNC_KINDS, type SyncKind, type SyncStatus} from '@mmt/domain';
 import type {ApiClient} from '@/api/ApiClient';
-import {filterParams} from '@/api/orders/orderRequests';
 import {plantApi, type Tag, TAGS} from '@/api/plantApi';
-import {assetChangesSeen, assetsSeen} from '@/redux/assetsSlice';
 import {reconnected} from '@/redux/connectionSlice';
-import {directorySeen} from '@/redux/directorySlice';
-import {keptValues} from '@/redux/StorePersistor';
-import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
+import {changesReceived} from '@/redux/copySlices';
+import {nextMoment, ordersForgotten} from '@/redux/ordersSlice';
 import {copiesDropped, profileSeen} from '@/redux/profileSlice';
-import type {LiveEvent} from './LiveLink';
-import {currentActor, queueOf} from './lookups';
+import {replyKept} from '@/redux/repliesSlice';
+import {joinedRuns, type LiveChanges} from './liveChanges';
+import type {LiveEvent, LiveLink} from './LiveLink';
+import {cursorOf} from './lookups';
+import {Batcher, coalesced} from './pacing';
+import {spareOrderIds} from './spareOrders';
+import {type StaleTag, tagsOutdatedBy, TOPIC_TAGS, UNTRACKED_TAGS} from './staleTags';
 import type {UserStore} from './userStore';
 
-export type CachedTopic =
-  Exclude<LiveTopic, 'board' | 'channels'> | 'overview' | 'orders' | 'users';
+export type CopyName = SyncKind | 'profile';
 
-/** Beside a person's own unfinished orders, the device keeps this many that it saw last. */
-const OTHER_ORDERS_KEPT = 300;
+/** However fast changes come, screens are drawn and queries fetched only so often. */
+const APPLY_EVERY_MS = 200;
+const REFETCH_EVERY_MS = 1000;
 
-/** How many of the newest unfinished orders a manager has in full while offline. */
-const MANAGER_ORDERS = 100;
+const INBOX_MARK = 'inboxMark';
 
-/** Keeps the device's copy of the server's data up to date. */
+/**
+ * Keeps the device's copies and queries up to date. Each copy has a cursor. Changes that follow on
+ * from it come over the socket, and any gap is fetched from `/sync`.
+ */
 export class CacheSync {
-  private readonly running = new Map<CachedTopic, Promise<void>>();
-  private readonly queued = new Map<CachedTopic, Promise<void>>();
+  private readonly fetchers = new Map<Tag, () => Promise<void>>([
+    ['profile', coalesced(async () => this.takeProfile(await this.client.call({url: '/me'})))],
+    ...SYNC_KINDS.map(kind => [kind, coalesced(() => this.fetchChanges(kind))] as const),
+  ]);
+  private readonly arriving = new Batcher<LiveChanges>(APPLY_EVERY_MS, all =>
+    joinedRuns(all).forEach(run => this.takeLive(run)),
+  );
+  private readonly stale = new Batcher<StaleTag>(REFETCH_EVERY_MS, tags =>
+    this.store.dispatch(plantApi.util.invalidateTags([...new Set(tags)])),
+  );
+  /** The revisions that the server has told of. */
+  private announced: Partial<SyncStatus['revisions']> = {};
+  /** Grows when the copies are dropped, so that an answer from before is not taken for news. */
+  private generation = 0;
+  private stopped = false;
+  /** Orders that are gone, and that a query which is under way may still bring. */
+  private readonly justGone = new Set<string>();
 
   constructor(
     private readonly client: ApiClient,
     private readonly store: UserStore,
+    private readonly live: LiveLink,
   ) {}
 
-  /** Fetches a topic. Calls made while it is being fetched share one more fetch after it. */
-  refresh(topic: CachedTopic): Promise<void> {
-    const running = this.running.get(topic);
-    if (!running) {
-      const fetch = this.fetchers[topic]().finally(() => this.running.delete(topic));
-      this.running.set(topic, fetch);
-      return fetch;
-    }
-    const again = (): Promise<void> => {
-      this.queued.delete(topic);
-      return this.refresh(topic);
-    };
-    const next = this.queued.get(topic) ?? running.then(again, again);
-    this.queued.set(topic, next);
-    return next;
+  /** Resolves once a copy has all that was committed before this call. */
+  async refresh(name: CopyName): Promise<void> {
+    await this.fetchers.get(name)?.();
   }
 
-  /** A topic that fails keeps its last copy until the next catch-up. */
-  async refreshQuietly(...topics: CachedTopic[]): Promise<void> {
-    await Promise.allSettled(topics.map(topic => this.refresh(topic)));
-  }
+  /** The same for the copies that these tags name. One that fails waits for the next catch-up. */
+  readonly refreshCopies = async (tags: Tag[]): Promise<void> =>
+    void (await Promise.allSettled(tags.map(tag => this.fetchers.get(tag)?.())));
 
-  /** Brings up to date those of the device's copies that these tags name. */
-  readonly refreshCopies = (tags: Tag[]): Promise<void> =>
-    this.refreshQuietly(...(tags.filter(tag => tag in this.fetchers) as CachedTopic[]));
-
-  /** After a time without live updates, anything may have changed. */
+  /** What a new socket sets off, for when there is none. */
   async catchUp(): Promise<void> {
-    this.store.dispatch(reconnected());
-    this.store.dispatch(plantApi.util.invalidateTags([...TAGS]));
-    // The profile comes first, since the role decides what the rest holds.
-    await this.refreshQuietly('profile');
-    // What a screen is waiting for goes before what is only kept in stock.
-    await Promise.all(this.store.dispatch(plantApi.util.getRunningQueriesThunk()));
-    await this.refreshQuietly('people', 'overview', 'notices', 'assets', 'parts', 'orders');
+    await Promise.allSettled([
+      this.refresh('profile'),
+      this.client.call<SyncStatus>({url: '/sync'}).then(status => this.takeStatus(status)),
+    ]);
   }
 
   hear(event: LiveEvent): void {
-    const {dispatch} = this.store;
     switch (event.type) {
-      case 'order':
-        dispatch(ordersSeen([event.order]));
-        return void this.refreshQuietly('overview');
-      case 'orderGone':
-        dispatch(ordersForgotten([event.id]));
-        return void this.refreshQuietly('notices');
-      case 'asset':
-        return void dispatch(assetsSeen([event.asset]));
-      case 'notice':
-        return void this.refreshQuietly('notices');
-      case 'stale':
-        return event.topic === 'board' || event.topic === 'channels'
-          ? void dispatch(plantApi.util.invalidateTags([event.topic]))
-          : void this.refreshQuietly(event.topic, 'overview');
       case 'ready':
-        return void this.catchUp();
+        return void this.refreshCopies(['profile']);
+      case 'status':
+        this.arriving.flush();
+        return void this.takeStatus(event.status);
+      case 'changes':
+      case 'behind':
+        return this.arriving.add(event);
+      case 'inbox':
+        return this.takeInboxMark(event.mark);
+      case 'stale':
+        this.stale.add(...TOPIC_TAGS[event.topic]);
+        return void this.refreshCopies(TOPIC_TAGS[event.topic]);
     }
   }
 
-  /** What a person may see follows their organization and role, so a change starts afresh. */
+  /** What a user may see follows their organization and role, so a change starts afresh. */
   takeProfile(profile: Profile): void {
     const before = this.store.getState().profile.current?.user;
-    const moved =
-      before && (before.orgId !== profile.user.orgId || before.role !== profile.user.role);
-    if (moved) {
-      this.store.dispatch(copiesDropped());
-    }
+    const {orgId, role} = profile.user;
+    const moved = before?.orgId && (before.orgId !== orgId || before.role !== role);
     this.store.dispatch(profileSeen(profile));
+    if (moved) {
+      this.startAfresh();
+    }
   }
 
-  private readonly fetchers: Record<CachedTopic, () => Promise<void>> = {
-    profile: async () => this.takeProfile(await this.client.call<Profile>({url: '/me'})),
-    people: async () => {
-      this.store.dispatch(plantApi.util.invalidateTags(['invites']));
-      this.store.dispatch(directorySeen({people: await this.client.all<UserSummary>('/users')}));
-    },
-    parts: async () =>
-      void this.store.dispatch(directorySeen({parts: await this.client.all<Part>('/parts')})),
-    users: () => this.fetchers.people(),
-    plans: async () => {
-      this.store.dispatch(plantApi.util.invalidateTags(['plans']));
-      this.store.dispatch(directorySeen({plans: await this.client.all<Plan>('/plans')}));
-    },
-    notices: async () => {
-      this.store.dispatch(plantApi.util.invalidateTags(['notices']));
-      this.store.dispatch(
-        directorySeen({notices: await this.client.call<NotificationPage>({url: '/notifications'})}),
-      );
-    },
-    overview: async () => {
-      this.store.dispatch(plantApi.util.invalidateTags(['overview', 'analytics', 'fixes']));
-      if (this.store.getState().profile.current?.user.role === 'manager') {
-        this.store.dispatch(
-          directorySeen({overview: await this.client.call<Overview>({url: '/overview'})}),
-        );
-      }
-    },
-    assets: async () => {
-      let changes: AssetChanges;
-      do {
-        const since = this.store.getState().assets.revision ?? 0;
-        changes = await this.client.call({url: '/assets/changes', params: {since}});
-        this.store.dispatch(assetChangesSeen(changes));
-      } while (changes.more);
-    },
-    orders: () => this.fetchOwnOrders(),
-  };
+  stop(): void {
+    this.stopped = true;
+    this.arriving.stop();
+    this.stale.stop();
+  }
 
-  /** The orders that a person may need to work on without a connection, in full. */
-  private async fetchOwnOrders(): Promise<void> {
-    const me = currentActor(this.store.getState());
-    if (!me) {
+  private startAfresh(): void {
+    this.generation++;
+    this.store.dispatch(copiesDropped());
+    if (this.store.getState().profile.current?.organization) {
+      this.stale.add(...TAGS);
+      this.stale.flush();
+      void this.refreshCopies([...SYNC_KINDS]);
+    }
+  }
+
+  private async takeStatus({scope, revisions, inbox}: SyncStatus): Promise<void> {
+    const state = this.store.getState();
+    this.announced = {...revisions};
+    if (SYNC_KINDS.some(kind => (cursorOf(state, kind)?.scope ?? scope) !== scope)) {
+      this.startAfresh();
+    }
+    const failed = Object.values(state.calls.queries).some(query => query?.status === 'rejected');
+    this.takeInboxMark(inbox, failed ? [...TAGS] : UNTRACKED_TAGS);
+    this.store.dispatch(reconnected());
+    await this.refreshCopies(
+      SYNC_KINDS.filter(
+        kind => cursorOf(this.store.getState(), kind)?.revision !== revisions[kind],
+      ),
+    );
+  }
+
+  private takeInboxMark(mark: string, alsoStale: Tag[] = []): void {
+    const known = mark === this.store.getState().replies[INBOX_MARK];
+    this.stale.add(...alsoStale, ...(known ? [] : TOPIC_TAGS.notices));
+    if (!known) {
+      this.store.dispatch(replyKept({key: INBOX_MARK, data: mark}));
+    }
+  }
+
+  private takeLive(run: LiveChanges): void {
+    const {kind} = run;
+    const cursor = cursorOf(this.store.getState(), kind);
+    this.announced[kind] = run.type === 'changes' ? run.changes.revision : run.revision;
+    if (
+      run.type === 'changes' &&
+      cursor?.scope === run.changes.scope &&
+      cursor.revision >= run.since
+    ) {
+      this.apply(kind, run.changes);
+    } else {
+      void this.refreshCopies([kind]);
+    }
+  }
+
+  /** Behind its pong the socket has brought every changed order, in far fewer bytes than a fetch. */
+  private async ordersCameLive(): Promise<boolean> {
+    const keepsUp = (): boolean => {
+      this.arriving.flush();
+      const cursor = cursorOf(this.store.getState(), 'orders');
+      return cursor !== undefined && cursor.revision >= (this.announced.orders ?? Infinity);
+    };
+    return keepsUp() && (await this.live.ping()) && keepsUp();
+  }
+
+  private async fetchChanges(kind: SyncKind): Promise<void> {
+    let more = kind !== 'orders' || !(await this.ordersCameLive());
+    while (more && !this.stopped) {
+      const {generation} = this;
+      const cursor = cursorOf(this.store.getState(), kind);
+      const params = {since: cursor?.revision, scope: cursor?.scope};
+      const changes = await this.client.call<Changes>({url: `/sync/${kind}`, params});
+      if (generation !== this.generation || this.stopped) {
+        continue;
+      }
+      if (cursor && (cursor.scope !== changes.scope || changes.revision < cursor.revision)) {
+        this.startAfresh();
+      } else {
+        this.apply(kind, changes);
+        more = changes.more;
+      }
+    }
+  }
+
+  private apply(kind: SyncKind, changes: Changes): void {
+    const {dispatch, getState} = this.store;
+    if (changes.revision <= (cursorOf(getState(), kind)?.revision ?? -1)) {
       return;
     }
-    const askedAt = Date.now();
-    const params = (filter: OrderFilter): object => ({
-      ...filterParams({...filter, status: [...LIVE_STATUSES]}),
-      full: true,
-    });
-    const lists = await Promise.all([
-      this.client.all<Order>('/workorders', params({requesterId: me.id})),
-      me.role === 'requester'
-        ? []
-        : this.client.all<Order>('/workorders', params({assigneeId: me.id})),
-      me.role === 'manager'
-        ? this.client
-            .call<Page<Order>>({url: '/workorders', params: {...params({}), limit: MANAGER_ORDERS}})
-            .then(page => page.items)
-        : [],
-    ]);
-    this.store.dispatch(ordersSeen(lists.flat()));
+    const tags = tagsOutdatedBy(getState(), kind, changes);
+    dispatch(changesReceived({kind, changes, at: nextMoment()}));
+    if (kind === 'orders') {
+      this.keepGone(changes);
+      const spare = spareOrderIds(getState());
+      if (spare.length > 0) {
+        dispatch(ordersForgotten(spare));
+        tags.push('orders');
+      }
+    }
+    this.stale.add(...tags);
+  }
 
-    const state = this.store.getState();
-    const queued = new Set(queueOf(state).map(entry => entry.orderId));
-    const unseen = keptValues(state.orders)
-      .filter(({order, seenAt}) => seenAt < askedAt && !queued.has(order.id))
-      .sort((a, b) => b.seenAt - a.seenAt);
-    // One of their own that did not come has been finished or taken from them in the meantime.
-    const outdated = unseen.filter(
-      ({order}, rank) =>
-        rank >= OTHER_ORDERS_KEPT ||
-        (!isFinal(order.status) && stands(order, me, 'requester', 'assignee')),
-    );
-    if (outdated.length > 0) {
-      this.store.dispatch(ordersForgotten(outdated.map(held => held.order.id)));
-      this.store.dispatch(plantApi.util.invalidateTags(['orders']));
+  private keepGone({items, deletedIds}: Changes): void {
+    const {dispatch} = this.store;
+    items.forEach(({id}) => this.justGone.delete(id));
+    deletedIds.forEach(id => this.justGone.add(id));
+    if (deletedIds.length > 0) {
+      void Promise.all(dispatch(plantApi.util.getRunningQueriesThunk())).then(() =>
+        dispatch(ordersForgotten(deletedIds.filter(id => this.justGone.delete(id)))),
+      );
     }
   }
 }

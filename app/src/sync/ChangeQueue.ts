@@ -1,22 +1,40 @@
-import {type Change, isFinal, type Order, DomainError} from '@mmt/domain';
-import type {ApiClient} from '@/api/ApiClient';
+import {type Change, DomainError, isFinal, type Order} from '@mmt/domain';
 import {subjectOf} from '@/format/words';
+import {isAssetChange, queueChanged, type QueuedChange, type QueueEntry} from '@/redux/queueSlice';
 import type {StorePersistor} from '@/redux/StorePersistor';
-import {queueChanged, type QueueEntry} from '@/redux/queueSlice';
-import {changeText, changeTitle, refusalText} from './changeWords';
-import {announcedPhotos, refusedWith, yieldingTo} from './dependence';
+import type {ChangeUploader} from './ChangeUploader';
+import {refusalText} from './changeWords';
+import {announcedPhotos, refusedWith} from './dependence';
 import type {DevicePorts} from './devicePorts';
 import {queueOf} from './lookups';
-import type {UserStore} from './userStore';
-import {previewChange, type Replayer} from './replay';
+import {Preview, type Replayer} from './replay';
+import {knowing} from './remedies';
 import type {Sender} from './Sender';
+import type {ServerClock} from './ServerClock';
+import type {UserStore} from './userStore';
 
-type About = Pick<QueueEntry, 'orderId' | 'subject'>;
+export type About = Pick<QueueEntry, 'orderId' | 'subject'>;
 
-const photosOf = (entries: QueueEntry[]): string[] =>
-  entries.flatMap(({change}) => (change.type === 'photo' ? change.body.id : []));
+type NewEntry = About & Pick<QueueEntry, 'change' | 'assetId' | 'stamp' | 'unannounced'>;
 
-/** What a person can do to their queue. Every write to an order goes through `submit`. */
+const photosOf = (entries: QueueEntry[]): Extract<Change, {type: 'photo'}>[] =>
+  entries.map(entry => entry.change).filter(change => change.type === 'photo');
+
+/** A change, and behind it the photos that it announces. */
+function withPhotos(entry: NewEntry): NewEntry[] {
+  const {change} = entry;
+  const {occurredAt} = change.body;
+  const kind = change.type === 'raise' ? 'issue' : 'after';
+  return [
+    change.type === 'photo' ? {...entry, unannounced: true} : entry,
+    ...announcedPhotos(change).map((id): NewEntry => ({
+      ...entry,
+      change: {type: 'photo', body: {id, kind, occurredAt}},
+    })),
+  ];
+}
+
+/** What a user can do to their queue. Every write to an order goes through `submit`. */
 export class ChangeQueue {
   constructor(
     private readonly parts: {
@@ -24,140 +42,121 @@ export class ChangeQueue {
       storePersistor: StorePersistor;
       replayer: Replayer;
       sender: Sender;
-      client: ApiClient;
+      uploader: ChangeUploader;
+      clock: ServerClock;
       ports: DevicePorts;
     },
   ) {}
 
   /**
-   * Checks changes to one order against the rules and queues them all or none, with the photos
-   * that they announce. It resolves once they are on disk, and throws a Refusal otherwise.
+   * Checks changes to one order or asset against the rules and queues them all or none, with the
+   * photos that they announce. It resolves once they are on disk, and throws a DomainError otherwise.
    */
-  async submit(orderId: string, ...changes: Change[]): Promise<void> {
-    await this.commit([], this.entriesFor(orderId, changes));
-  }
+  readonly submit = async (recordId: string, ...changes: QueuedChange[]): Promise<void> =>
+    this.commit([], this.inLine(this.checked(recordId, changes)));
 
   /**
    * Submits time, parts or a resolution. That work was really done, so if the order has moved on
    * it is kept under "Not sent", from where it can reach a manager.
    */
-  async submitSpent(about: About, ...changes: Change[]): Promise<void> {
+  readonly submitSpent = async (about: About, ...changes: Change[]): Promise<void> => {
     try {
       await this.submit(about.orderId, ...changes);
     } catch (error) {
       if (!(error instanceof DomainError) || error.fields) {
         throw error;
       }
-      const reason = refusalText(error);
-      const entries = this.inLine(changes.map(change => [about, change]));
-      const heads = entries.filter(entry => entry.change.type !== 'photo');
-      await this.commit(
-        [],
-        heads.flatMap(head => refusedWith(head, reason, entries)),
-      );
-      this.parts.ports.toast({
-        tone: 'error',
-        title: 'Kept under “Not sent”',
-        message: `${reason} You can send it to a manager from there.`,
-      });
+      await this.keepUnsent(about, refusalText(error), changes);
     }
+  };
+
+  /** Puts changes straight under "Not sent". Keeping them again with the same `key` replaces them. */
+  async keepUnsent(
+    {orderId, subject}: About,
+    reason: string,
+    changes: Change[],
+    key?: string,
+  ): Promise<void> {
+    const entries = this.inLine(
+      changes.flatMap(change => withPhotos({orderId, subject, change: this.completed(change)})),
+    ).map((entry, index) => (key ? {...entry, id: `${key}-${index}`} : entry));
+    const heads = entries.filter(entry => entry.change.type !== 'photo' || entry.unannounced);
+    await this.commit(
+      [],
+      heads.flatMap(head => refusedWith(head, reason, entries)),
+    );
+    this.parts.ports.toast({
+      tone: 'error',
+      title: 'Kept under “Not sent”',
+      message: `${reason} You can send it to a manager from there.`,
+    });
   }
 
   /** Sends a refused change again with corrections, followed by what waited on it. */
-  async resubmit(refused: QueueEntry, edits: object = {}): Promise<void> {
-    const {orderId, change} = refused;
-    // Whoever sends a change again does so knowing the order as it is now.
-    const order = this.orderOf(orderId);
-    const known =
-      change.type === 'status'
-        ? {reopens: order?.reopens}
-        : 'replaces' in change.body && {replaces: order?.assigneeIds};
-    const entries = this.entriesFor(orderId, [
-      {...change, body: {...change.body, ...known, ...edits}} as Change,
+  readonly resubmit = async (refused: QueueEntry, edits: object = {}): Promise<void> => {
+    const {orderId, assetId, change, stamp} = refused;
+    const known = knowing(this.orderOf(orderId), change);
+    const again = this.checked(assetId ?? orderId, [
+      {...known, body: {...known.body, ...edits}} as QueuedChange,
     ]);
     const family = this.familyOf(refused);
-    const last = entries.at(-1)?.place ?? 0;
-    const again = family
+    const followers = family
       .slice(1)
       .filter(
-        each =>
-          each.change.type !== 'photo' || !announcedPhotos(change).includes(each.change.body.id),
-      )
-      .map((each, index) => ({
-        ...this.entry(each, yieldingTo(edits, change, each.change), last + 1 + index),
-        unannounced: each.unannounced,
-      }));
-    await this.commit(family, [...entries, ...again]);
-  }
+        ({change: {type, body}}) => type !== 'photo' || !announcedPhotos(change).includes(body.id),
+      );
+    await this.commit(
+      family,
+      this.inLine([...again.map(each => ({...each, stamp})), ...followers]),
+    );
+  };
 
   /** Adds the photos of a refused Resolve to the order as it is. The note stays under "Not sent". */
-  async salvagePhotos(refused: QueueEntry): Promise<void> {
-    const [, ...photos] = this.familyOf(refused);
-    const rest = {
-      ...refused,
-      change: {...refused.change, body: {...refused.change.body, photoIds: []}} as Change,
-    };
-    await this.commit(
-      [refused, ...photos],
-      [
-        rest,
-        ...this.entriesFor(
-          refused.orderId,
-          photos.map(each => each.change),
-        ),
-      ],
-    );
-  }
+  readonly salvagePhotos = async (refused: QueueEntry): Promise<void> => {
+    const {orderId, change} = refused;
+    const family = this.familyOf(refused);
+    const rest = {...refused, change: {...change, body: {...change.body, photoIds: []}} as Change};
+    await this.commit(family, [rest, ...this.inLine(this.checked(orderId, photosOf(family)))]);
+  };
 
   /** Gives a failed photo its attempts again. */
-  retry(entry: QueueEntry): void {
+  readonly retry = (entry: QueueEntry): void => {
     this.parts.store.dispatch(
       queueChanged({put: [{...entry, state: 'waiting', attempts: 0, reason: undefined}]}),
     );
     this.parts.sender.hurry();
-  }
+  };
 
   /** The server is told of a photo that it expects, so that no one waits for it. */
-  discard(entry: QueueEntry): Promise<void> {
+  readonly discard = (entry: QueueEntry): Promise<void> => {
     const {orderId, change} = entry;
     const order = this.orderOf(orderId);
     const expected =
       change.type === 'photo' && !entry.unannounced && order && !isFinal(order.status);
-    const notice = expected
+    const notice: NewEntry[] = expected
       ? [
-          this.entry(
-            entry,
-            {type: 'abandonPhoto', entryId: change.body.id, body: {}},
-            this.nextPlace(),
-          ),
+          {
+            ...entry,
+            change: this.completed({type: 'abandonPhoto', entryId: change.body.id, body: {}}),
+          },
         ]
       : [];
-    return this.commit(this.familyOf(entry), notice);
-  }
+    return this.commit(this.familyOf(entry), this.inLine(notice));
+  };
 
-  /** Delivers a log, part or note that came too late as a notification to the managers. */
-  async forward(entry: QueueEntry): Promise<void> {
+  /** Delivers time, a part, words or photos that came too late to the managers. */
+  readonly forward = async (entry: QueueEntry): Promise<void> => {
+    const {store, uploader, ports} = this.parts;
     const family = this.familyOf(entry);
-    const lines = family.flatMap(({change}) => [changeTitle(change), changeText(change)]);
-    const forwardKey = entry.forwardKey ?? this.parts.ports.newId();
-    this.parts.store.dispatch(queueChanged({put: [{...entry, forwardKey}]}));
-    await this.parts.client.call({
-      method: 'POST',
-      url: '/late-entries',
-      headers: {'Idempotency-Key': forwardKey},
-      data: {
-        workOrderId: entry.orderId,
-        text: [entry.subject, ...lines].filter(Boolean).join('\n').slice(0, 4000),
-      },
-    });
-    // A notification carries no photos, so they stay until they are sent or discarded themselves.
-    const reason = 'Only its text was sent to a manager.';
-    const photos = family.filter(each => each.change.type === 'photo');
-    await this.commit(
-      family,
-      photos.map(each => ({...each, blockedBy: undefined, unannounced: true, reason})),
+    const forwardKey = store.getState().queue[entry.id]?.forwardKey ?? ports.newId();
+    store.dispatch(queueChanged({put: [{...entry, forwardKey}]}));
+    await uploader.deliverLate(
+      forwardKey,
+      entry,
+      photosOf(family).map(photo => photo.body),
     );
-  }
+    await this.commit(family, []);
+  };
 
   private orderOf(id: string): Order | undefined {
     return this.parts.replayer.orders(this.parts.store.getState()).get(id);
@@ -170,52 +169,46 @@ export class ChangeQueue {
     ];
   }
 
-  private entriesFor(orderId: string, changes: Change[]): QueueEntry[] {
-    const state = this.parts.store.getState();
-    const occurredAt = new Date().toISOString();
-    let order: Order | undefined = this.orderOf(orderId);
-    return this.inLine(
-      changes.map(given => {
-        // A Resume names its hold by this id, also while that hold is still in the queue.
-        const event = ['status', 'handover'].includes(given.type) && {id: this.parts.ports.newId()};
-        const change = {...given, body: {occurredAt, ...event, ...given.body}} as Change;
-        order = previewChange(state, order, orderId, change);
-        return [{orderId, subject: subjectOf(order)}, change];
-      }),
-    );
+  /** With its time, and the id by which a later change names a hold or warning that is still queued. */
+  private completed<Given extends QueuedChange>(change: Given): Given {
+    const {clock, ports} = this.parts;
+    const named = ['status', 'handover', 'setWarning'].includes(change.type) && {id: ports.newId()};
+    const occurredAt = change.body.occurredAt ?? new Date(clock.now()).toISOString();
+    return {...change, body: {...named, ...change.body, occurredAt}};
   }
 
-  /** Entries for the end of the queue: each change, and then the photos that it announces. */
-  private inLine(changes: [About, Change][]): QueueEntry[] {
-    let place = this.nextPlace();
-    return changes.flatMap(([about, change]) => {
-      const kind = change.type === 'raise' ? 'issue' : 'after';
-      const photos = announcedPhotos(change).map((id): Change => ({
-        type: 'photo',
-        body: {id, kind, occurredAt: change.body.occurredAt},
-      }));
-      const own = {
-        ...this.entry(about, change, place++),
-        ...(change.type === 'photo' && {unannounced: true}),
-      };
-      return [own, ...photos.map(photo => this.entry(about, photo, place++))];
-    });
+  private checked(recordId: string, changes: QueuedChange[]): NewEntry[] {
+    const preview = new Preview(this.parts.store.getState(), id => this.orderOf(id));
+    return changes
+      .map(change => this.completed(change))
+      .flatMap(change => {
+        if (isAssetChange(change)) {
+          const {name, tag} = preview.applyToAsset(recordId, change);
+          return {orderId: '', assetId: recordId, change, subject: `${name} (${tag})`};
+        }
+        return withPhotos({
+          orderId: recordId,
+          change,
+          subject: subjectOf(preview.apply(recordId, change)),
+        });
+      });
   }
 
-  private nextPlace(): number {
-    return Math.max(Date.now(), (queueOf(this.parts.store.getState()).at(-1)?.place ?? 0) + 1);
-  }
-
-  private entry({orderId, subject}: About, change: Change, place: number): QueueEntry {
-    return {
-      id: this.parts.ports.newId(),
+  private inLine(entries: NewEntry[]): QueueEntry[] {
+    const {store, clock, ports} = this.parts;
+    const first = Math.max(Date.now(), (queueOf(store.getState()).at(-1)?.place ?? 0) + 1);
+    return entries.map(({orderId, assetId, subject, change, unannounced, stamp}, index) => ({
+      id: ports.newId(),
       orderId,
+      assetId,
       subject,
       change,
-      place,
+      unannounced,
+      stamp: stamp ?? clock.stamp(),
+      place: first + index,
       state: 'waiting',
       attempts: 0,
-    };
+    }));
   }
 
   private async commit(out: QueueEntry[], put: QueueEntry[]): Promise<void> {
@@ -232,11 +225,8 @@ export class ChangeQueue {
       ids.forEach(id => sender.withheld.delete(id));
     }
     sender.wake();
-    const kept = photosOf(put);
-    await Promise.allSettled(
-      photosOf(out)
-        .filter(id => !kept.includes(id))
-        .map(ports.dropPhoto),
-    );
+    const kept = new Set(photosOf(put).map(photo => photo.body.id));
+    const spare = photosOf(out).filter(photo => !kept.has(photo.body.id));
+    await Promise.allSettled(spare.map(photo => ports.dropPhoto(photo.body.id)));
   }
 }

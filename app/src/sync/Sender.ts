@@ -2,9 +2,10 @@ import {endsSignIn, type Failure, failureOf} from '@/api/ApiClient';
 import {queueChanged, type QueueEntry} from '@/redux/queueSlice';
 import {changeTitle, refusalText} from './changeWords';
 import type {ChangeUploader} from './ChangeUploader';
-import {refusedWith, sendable} from './dependence';
+import {withCorrections} from './corrections';
+import {isSilent, refusedWith, sendable} from './dependence';
 import {type DevicePorts, retryDelay} from './devicePorts';
-import {queueOf} from './lookups';
+import {currentActor, queueOf} from './lookups';
 import type {UserStore} from './userStore';
 import type {Reachability} from './Reachability';
 
@@ -78,51 +79,74 @@ export class Sender {
       return isVerdict(failure) ? this.refuse(entry, failure) : this.postpone(entry, failure);
     }
     try {
-      await this.uploader.refresh(entry.orderId);
+      await this.uploader.awaitEffect(entry);
     } catch {
       return this.rest(entry);
     }
+    await this.finish(entry);
+  }
+
+  private async finish({id, change}: QueueEntry): Promise<void> {
     if (!this.stopped) {
-      this.failures.delete(entry.id);
-      this.store.dispatch(queueChanged({drop: [entry.id]}));
-      if (entry.change.type === 'photo') {
-        await this.ports.dropPhoto(entry.change.body.id).catch(() => undefined);
+      this.failures.delete(id);
+      this.store.dispatch(queueChanged({drop: [id]}));
+      if (change.type === 'photo') {
+        await this.ports.dropPhoto(change.body.id).catch(() => undefined);
       }
     }
   }
 
   /** Reverts the change, and keeps it with those that depend on it under "Not sent". */
   private async refuse(entry: QueueEntry, failure: Failure): Promise<void> {
-    const reason = refusalText(failure);
-    const waiting = queueOf(this.store.getState()).filter(each => each.state !== 'refused');
-    this.store.dispatch(queueChanged({put: refusedWith(entry, reason, waiting)}));
-    this.ports.toast({
-      tone: 'error',
-      title: `Not sent: ${changeTitle(entry.change)}`,
-      message: `${entry.subject}. ${reason}`,
-    });
-    await this.uploader.refresh(entry.orderId).catch(() => undefined);
+    const {orderId, change} = entry;
+    const order = orderId
+      ? await this.uploader.fetchOrder(orderId).catch(() => undefined)
+      : undefined;
+    const state = this.store.getState();
+    const hasItAnyway =
+      change.type === 'take' && order?.assigneeIds.includes(currentActor(state)?.id ?? '');
+    if (this.stopped || !state.queue[entry.id] || isSilent(entry) || hasItAnyway) {
+      return this.finish(entry);
+    }
+    const own = queueOf(state).filter(each => each.orderId === orderId);
+    const waiting = own.filter(each => each.state !== 'refused' && !isSilent(each));
+    const refused = [
+      ...own.filter(each => each.state === 'refused'),
+      ...refusedWith(entry, refusalText(failure, change), waiting),
+    ];
+    const put = withCorrections(refused);
+    this.store.dispatch(queueChanged({drop: refused.map(each => each.id), put}));
+    const kept = put.find(each => each.id === entry.id);
+    if (kept) {
+      this.ports.toast({
+        tone: 'error',
+        title: `Not sent: ${changeTitle(kept.change)}`,
+        message: `${kept.subject}. ${kept.reason}`,
+      });
+    }
   }
 
   private async postpone(entry: QueueEntry, failure: Failure): Promise<void> {
     // Time spent offline uses none of a photo's attempts.
-    if (isPhoto(entry) && (failure.status !== 0 || (await this.reachability.check()))) {
-      if (this.stopped || !this.store.getState().queue[entry.id]) {
-        return;
-      }
-      const attempts = entry.attempts + 1;
-      if (attempts >= PHOTO_ATTEMPTS) {
-        this.failures.delete(entry.id);
-        this.store.dispatch(
-          queueChanged({put: [{...entry, attempts, state: 'failed', reason: failure.message}]}),
-        );
-        return this.ports.toast({
-          tone: 'error',
-          title: 'A photo failed to upload',
-          message: `${entry.subject}. It is kept, and you can retry.`,
-        });
-      }
-      this.store.dispatch(queueChanged({put: [{...entry, attempts}]}));
+    const counts = isPhoto(entry) && (failure.status !== 0 || (await this.reachability.check()));
+    if (this.stopped || this.store.getState().queue[entry.id]?.state !== 'waiting') {
+      return;
+    }
+    const attempts = entry.attempts + (counts ? 1 : 0);
+    if (attempts >= PHOTO_ATTEMPTS) {
+      this.failures.delete(entry.id);
+      this.store.dispatch(
+        queueChanged({put: [{...entry, attempts, state: 'failed', reason: failure.message}]}),
+      );
+      return this.ports.toast({
+        tone: 'error',
+        title: 'A photo failed to upload',
+        message: `${entry.subject}. It is kept, and you can retry.`,
+      });
+    }
+    const reason = failure.status === 0 ? undefined : failure.message;
+    if (counts || reason !== entry.reason) {
+      this.store.dispatch(queueChanged({put: [{...entry, attempts, reason}]}));
     }
     this.rest(entry);
   }

@@ -1,7 +1,8 @@
-import {isActive, type Profile} from '@mmt/domain';
+import {type Asset, isActive, type Profile} from '@mmt/domain';
 import {endsSignIn, type Failure, ApiClient} from '@/api/ApiClient';
 import {plantApi} from '@/api/plantApi';
 import {subjectOf} from '@/format/words';
+import {assetsKnown} from '@/redux/copySlices';
 import {StorePersistor} from '@/redux/StorePersistor';
 import {copiesDropped} from '@/redux/profileSlice';
 import {ChangeQueue} from './ChangeQueue';
@@ -15,6 +16,8 @@ import {localPush, type PushGateway, socketPush} from './pushGateways';
 import {PROBE_URL, Reachability} from './Reachability';
 import {Replayer} from './replay';
 import {Sender} from './Sender';
+import {ServerClock} from './ServerClock';
+import {watchForStrandedDrafts} from './strandedDrafts';
 import {sweepSparePhotos} from './sparePhotos';
 
 export interface SignInKeys {
@@ -35,6 +38,8 @@ export class UserSession {
   readonly push: PushGateway;
   private readonly storePersistor: StorePersistor;
   private readonly reachability: Reachability;
+  private readonly clock: ServerClock;
+  private readonly uploader: ChangeUploader;
   private readonly sender: Sender;
   private readonly live: LiveLink;
   private readonly undo: (() => void)[] = [];
@@ -46,39 +51,37 @@ export class UserSession {
     private readonly ports: DevicePorts,
     private readonly onEnded: (failure: Failure) => void,
   ) {
-    const client = new ApiClient(keys.address, keys.token, (failure, call) =>
-      this.failed(failure, call.url),
-    );
-    const storePersistor = new StorePersistor(ports.storageOf(keys.userId), () =>
-      ports.tellOtherTabs(keys.userId),
+    const client = new ApiClient(keys.address, keys.token, {
+      replied: (serverTime, tookMs) => this.clock.replied(serverTime, tookMs),
+      failed: (failure, call) => this.failed(failure, call.url),
+    });
+    const storePersistor = new StorePersistor(
+      ports.storageOf(keys.userId),
+      () => ports.tellOtherTabs(keys.userId),
+      async (disk, stored) => (await import('./upgradeStorage')).upgradeStorage(disk, stored),
     );
     const store = createUserStore(client, storePersistor);
     this.client = client;
     this.storePersistor = storePersistor;
     this.store = store;
     this.reachability = new Reachability(client, store, ports, () => this.connect());
-    this.sender = new Sender(
-      store,
-      new ChangeUploader(client, store, ports),
-      this.reachability,
-      ports,
-    );
-    this.queue = new ChangeQueue({
-      store,
-      storePersistor,
-      client,
-      ports,
-      replayer: this.replayer,
-      sender: this.sender,
-    });
-    this.cacheSync = new CacheSync(client, store);
+    this.clock = new ServerClock(store);
     this.live = new LiveLink(client, ports);
+    this.cacheSync = new CacheSync(client, store, this.live);
+    const {clock, cacheSync, replayer} = this;
+    this.uploader = new ChangeUploader({client, store, cacheSync, clock, ports});
+    this.sender = new Sender(store, this.uploader, this.reachability, ports);
+    const {sender, uploader} = this;
+    this.queue = new ChangeQueue({store, storePersistor, replayer, sender, uploader, clock, ports});
     this.push = localPush(socketPush(this.live, keys.userId), ports.toast);
   }
 
-  /** Resolves once the disk has been read. It never waits for the network. */
-  async open(profile?: Profile): Promise<void> {
-    await this.storePersistor.load(this.store, this.ports.readWholeStorage(this.keys.userId));
+  /**
+   * Resolves once the disk has been read, and never waits for the network. If it cannot be read, this
+   * rejects and nothing is written. `assets` serve until the device has its copy of them.
+   */
+  async open(profile?: Profile, assets: Asset[] = []): Promise<void> {
+    await this.storePersistor.load(this.store, await this.ports.readWholeStorage(this.keys.userId));
     if (this.closed) {
       return;
     }
@@ -86,7 +89,12 @@ export class UserSession {
     if (known) {
       this.cacheSync.takeProfile(known);
     }
+    if (assets.length > 0) {
+      this.store.dispatch(assetsKnown(assets));
+    }
+    const {store, queue, uploader} = this;
     this.undo.push(
+      watchForStrandedDrafts({store, queue, uploader, newId: this.ports.newId}),
       this.live.listen(event => this.hear(event)),
       this.ports.watchNetwork(() => void this.syncNow()),
       this.ports.watchOtherTabs(
@@ -95,12 +103,12 @@ export class UserSession {
       ),
     );
     // The first screen is drawn before the calls go out.
-    setTimeout(() => {
+    const starting = setTimeout(() => {
       this.undo.push(this.store.subscribe(() => this.followMembership()));
       this.followMembership();
-      void this.cacheSync.refreshQuietly('profile');
       sweepSparePhotos(this.store, this.ports).catch(() => undefined);
     });
+    this.undo.push(() => clearTimeout(starting));
   }
 
   /** Tries the server at once, whatever waits are running. */
@@ -123,27 +131,24 @@ export class UserSession {
     this.undo.splice(0).forEach(undo => undo());
     this.sender.stop();
     this.reachability.stop();
+    this.cacheSync.stop();
     this.live.close();
     if (forget) {
       this.store.dispatch(copiesDropped());
     }
     await this.storePersistor.close();
+    this.store.dispatch(plantApi.util.resetApiState());
   }
 
   private followMembership(): void {
     const user = this.store.getState().profile.current?.user;
-    const membership = user?.orgId ? `${user.orgId} ${user.role}` : undefined;
+    const membership = user?.orgId ? `${user.orgId} ${user.role}` : '';
     if (this.closed || membership === this.membership) {
       return;
     }
-    const first = this.membership === undefined;
     this.membership = membership;
-    if (!first) {
-      this.store.dispatch(plantApi.util.resetApiState());
-    }
     this.connect();
-    if (membership) {
-      void this.cacheSync.refreshQuietly('people', 'overview');
+    if (membership && !user?.guest) {
       void this.registerPush();
     }
   }
@@ -158,7 +163,7 @@ export class UserSession {
       this.live.open();
       this.sender.hurry();
     } else {
-      void this.cacheSync.refreshQuietly('profile');
+      void this.cacheSync.refreshCopies(['profile']);
     }
   }
 
@@ -168,10 +173,14 @@ export class UserSession {
       void this.reachability
         .check()
         .then(online => (online && !this.closed ? this.cacheSync.catchUp() : undefined));
+    } else {
+      this.clock.inTouch();
     }
-    const lost = event.type === 'orderGone' && this.store.getState().orders[event.id]?.order;
-    if (lost && isActive(lost.status) && lost.assigneeIds.includes(this.keys.userId)) {
-      this.ports.toast({tone: 'info', title: subjectOf(lost), message: OFF_THE_ORDER});
+    for (const id of event.type === 'changes' ? event.changes.deletedIds : []) {
+      const lost = this.store.getState().orders[id]?.order;
+      if (lost && isActive(lost.status) && lost.assigneeIds.includes(this.keys.userId)) {
+        this.ports.toast({tone: 'info', title: subjectOf(lost), message: OFF_THE_ORDER});
+      }
     }
     this.cacheSync.hear(event);
   }

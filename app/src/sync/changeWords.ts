@@ -1,14 +1,15 @@
-import {type Change, durationText, LIFECYCLE, notFound} from '@mmt/domain';
+import {durationText, LIFECYCLE, notFound} from '@mmt/domain';
 import {failureText} from '@/api/ApiClient';
 import {figureText} from '@/format/numbers';
+import type {QueuedChange} from '@/redux/queueSlice';
 
 /** A queued change in a few words. */
-export function changeTitle(change: Change): string {
+export function changeTitle(change: QueuedChange): string {
   switch (change.type) {
     case 'raise':
       return 'New request';
     case 'edit':
-      return 'Edit to the order';
+      return change.body.assetId ? 'Move to another machine' : 'Edit to the order';
     case 'status':
       return change.body.action ? LIFECYCLE[change.body.action].label : 'Change of status';
     case 'seen':
@@ -30,9 +31,10 @@ export function changeTitle(change: Change): string {
       return 'Deletion of a work log';
     case 'addPart':
     case 'editPart': {
-      const {quantity = 1, name = 'part', unitCost} = change.body;
+      const {quantity, name = 'part', unitCost} = change.body;
+      const count = quantity === undefined ? '' : `${figureText(quantity)} × `;
       const price = unitCost === undefined ? '' : ` at ${figureText(unitCost)}`;
-      return `${change.type === 'addPart' ? 'Part' : 'Change to a part'}: ${figureText(quantity)} × ${name}${price}`;
+      return `${change.type === 'addPart' ? 'Part' : 'Change to a part'}: ${count}${name}${price}`;
     }
     case 'deletePart':
       return 'Deletion of a part';
@@ -44,11 +46,15 @@ export function changeTitle(change: Change): string {
       return 'Photo';
     case 'abandonPhoto':
       return 'Removal of a photo';
+    case 'setWarning':
+      return 'Warning on the machine';
+    case 'clearWarning':
+      return 'Clearing of the warning';
   }
 }
 
 /** The words that its author typed. */
-export function changeText({body}: Change): string {
+export function changeText({body}: QueuedChange): string {
   const {title, description, note, text} = body as Record<string, string | null | undefined>;
   return [title, description, note, text].filter(Boolean).join('\n');
 }
@@ -56,7 +62,8 @@ export function changeText({body}: Change): string {
 export const OFF_THE_ORDER = 'You are no longer on this order.';
 
 /** Why a change was refused. Its author had the order, so one that is not found was taken away. */
-export function refusalText(error: unknown): string {
+export function refusalText(error: unknown, change?: QueuedChange): string {
   const text = failureText(error);
-  return text === notFound('work order').message ? OFF_THE_ORDER : text;
+  const lost = change?.type === 'take' ? 'This job is no longer on offer.' : OFF_THE_ORDER;
+  return text === notFound('work order').message ? lost : text;
 }

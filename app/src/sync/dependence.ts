@@ -1,8 +1,26 @@
-import {type Change, isFinal} from '@mmt/domain';
-import type {QueueEntry} from '@/redux/queueSlice';
+import {isFinal} from '@mmt/domain';
+import type {QueuedChange, QueueEntry} from '@/redux/queueSlice';
+import {changeText} from './changeWords';
 
-export const announcedPhotos = (change: Change): string[] =>
+export const announcedPhotos = (change: QueuedChange): string[] =>
   (change.type === 'raise' || change.type === 'status' ? change.body.photoIds : undefined) ?? [];
+
+/** The app sends it by itself, so its user is never shown it. */
+export const isSilent = ({change}: QueueEntry): boolean => change.type === 'seen';
+
+/** Time, parts, words or a photo, which must not be lost with the order. */
+export const holdsWork = ({change}: QueueEntry): boolean =>
+  ['addLog', 'editLog', 'addPart', 'editPart', 'photo'].includes(change.type) ||
+  changeText(change) !== '' ||
+  announcedPhotos(change).length > 0;
+
+/** The records among whose entries this one keeps its place: its own, and any order that it names. */
+export function lanesOf({orderId, assetId, change}: QueueEntry): string[] {
+  const named =
+    (change.type === 'duplicate' && change.body.ofId) ||
+    (change.type === 'raise' && change.body.followsId);
+  return named ? [orderId, named] : [assetId ?? orderId];
+}
 
 /** Whether `later` makes no sense unless `earlier` has gone through. */
 function dependsOn(later: QueueEntry, earlier: QueueEntry): boolean {
@@ -12,6 +30,9 @@ function dependsOn(later: QueueEntry, earlier: QueueEntry): boolean {
   const [first, second] = [earlier.change, later.change];
   if (first.type === 'raise') {
     return true;
+  }
+  if (first.type === 'take') {
+    return second.type !== 'comment';
   }
   if (first.type === 'addLog' || first.type === 'addPart') {
     return 'entryId' in second && second.entryId === first.body.id;
@@ -35,56 +56,49 @@ function dependentsOf(root: QueueEntry, queue: QueueEntry[]): QueueEntry[] {
 }
 
 /**
- * What a refusal takes with it. A status change that waited on a reopen may still suit the order,
- * so it stands by itself under "Not sent", with its own photos.
+ * What a refusal takes with it. The work done on an order that someone else took, and a status change
+ * that waited on a reopen, stand by themselves under "Not sent", each with its own photos.
  */
 export function refusedWith(root: QueueEntry, reason: string, queue: QueueEntry[]): QueueEntry[] {
-  const heads: QueueEntry[] = [{...root, state: 'refused', reason}];
+  const {type} = root.change;
+  const heads: QueueEntry[] = [];
   const followers: QueueEntry[] = [];
   for (const entry of dependentsOf(root, queue)) {
-    if (root.change.type === 'status' && entry.change.type === 'status') {
+    const head = heads.find(each => dependsOn(entry, each));
+    if (type === 'status' && entry.change.type === 'status') {
       heads.push({...entry, state: 'refused', reason: 'The reopen before it was not sent.'});
+    } else if (type === 'take' && !head && holdsWork(entry)) {
+      heads.push({...entry, state: 'refused', reason});
     } else {
-      const head = heads.find(each => dependsOn(entry, each)) ?? root;
-      followers.push({...entry, state: 'refused', blockedBy: head.id});
+      followers.push({...entry, state: 'refused', reason: undefined, blockedBy: (head ?? root).id});
     }
   }
-  return [...heads, ...followers];
+  return [{...root, state: 'refused', reason}, ...heads, ...followers];
 }
 
 const isLastWord = ({change}: QueueEntry): boolean =>
-  change.type === 'status' && isFinal(change.body.to);
+  change.type === 'duplicate' || (change.type === 'status' && isFinal(change.body.to));
 
-/** The entries that may be sent now: each order's first change, and photos whose turn has come. */
+/** The entries that may be sent now: each record's first change, and photos whose turn has come. */
 export function sendable(queue: QueueEntry[]): QueueEntry[] {
   const ahead = new Map<string, QueueEntry[]>();
   const expectingPhoto = new Set<string>();
+  const joinsFirst = (id: string, entry: QueueEntry): boolean => {
+    const lane = ahead.get(id) ?? [];
+    ahead.set(id, lane);
+    return lane.push(entry) === 1;
+  };
   return queue.filter(entry => {
     if (entry.state !== 'waiting') {
       return false;
     }
-    const lane = ahead.get(entry.orderId) ?? [];
     if (entry.change.type === 'photo') {
       if (entry.unannounced) {
         expectingPhoto.add(entry.orderId);
       }
-      return !lane.some(earlier => dependsOn(entry, earlier));
+      return !ahead.get(entry.orderId)?.some(earlier => dependsOn(entry, earlier));
     }
-    ahead.set(entry.orderId, lane);
-    return lane.push(entry) === 1 && !(isLastWord(entry) && expectingPhoto.has(entry.orderId));
+    const first = lanesOf(entry).map(id => joinsFirst(id, entry));
+    return first.every(Boolean) && !(isLastWord(entry) && expectingPhoto.has(entry.orderId));
   });
-}
-
-/** An edit that waited on a refused change, less the fields that have been corrected there since. */
-export function yieldingTo(corrections: object, refused: Change, follower: Change): Change {
-  if (!['edit', 'editLog', 'editPart'].includes(follower.type)) {
-    return follower;
-  }
-  const [before, now] = [refused.body, corrections] as Record<string, unknown>[];
-  const stands = ([name]: [string, unknown]): boolean =>
-    now?.[name] === undefined || (now[name] ?? null) === (before?.[name] ?? null);
-  return {
-    ...follower,
-    body: Object.fromEntries(Object.entries(follower.body).filter(stands)),
-  } as Change;
 }

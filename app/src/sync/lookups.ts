@@ -1,19 +1,22 @@
 import {
-  DEFAULT_SETTINGS,
+  amendAsset,
   type Asset,
-  matchTag,
-  type UserRecord,
+  DEFAULT_SETTINGS,
+  DomainError,
   type OrderRow,
+  type SyncCursor,
   type SyncKind,
   type SyncRecords,
-  type UserSummary,
-  tagKey,
+  tagReader,
 } from '@mmt/domain';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {allShelved} from '@/redux/assetsSlice';
+import {shallowEqual} from 'react-redux';
+import {type Copy, type ListKind, pagesOf} from '@/redux/copySlices';
 import {keptValues} from '@/redux/StorePersistor';
-import type {QueueEntry} from '@/redux/queueSlice';
+import {isAssetChange, type QueueEntry} from '@/redux/queueSlice';
 import type {StoreState} from './userStore';
+
+export type {ListKind};
 
 type Lookup<T> = (state: StoreState) => T;
 
@@ -26,63 +29,118 @@ export const queueOf: Lookup<QueueEntry[]> = createSelector(
   LATEST_ONLY,
 );
 
-export const assetsOf: Lookup<Asset[]> = createSelector(
-  (state: StoreState) => state.assets,
-  allShelved,
-  LATEST_ONLY,
-);
-
-const assetsByTag = createSelector(
-  assetsOf,
-  assets => new Map(assets.map(asset => [tagKey(asset.tag), asset])),
-  LATEST_ONLY,
-);
-
-/** The asset on this device that scanned or typed text stands for. */
-export const assetWithTag = (state: StoreState, text: string): Asset | undefined =>
-  matchTag(text, key => assetsByTag(state).get(key));
-
-export const usersOf: Lookup<Map<string, UserSummary | UserRecord>> = createSelector(
-  (state: StoreState) => state.directory.people,
-  (state: StoreState) => state.profile.current?.user,
-  (people = [], me) => new Map([...people, ...(me ? [me] : [])].map(person => [person.id, person])),
-  LATEST_ONLY,
-);
-
-/** The same for an order, whose own copy of its tag serves until the device has all the assets. */
-export const assetScannedFor = (
-  state: StoreState,
-  order: OrderRow | undefined,
-  text: string,
-): Pick<Asset, 'id' | 'name' | 'tag'> | undefined =>
-  assetWithTag(state, text) ??
-  matchTag(text, key =>
-    order && key === tagKey(order.asset.tag) ? {id: order.assetId, ...order.asset} : undefined,
-  );
-
 /** The signed-in user, as the domain's rules take them. */
 export const currentActor = createSelector(
   (state: StoreState) => state.profile.current,
-  profile => profile && {...profile.user, settings: {...DEFAULT_SETTINGS, ...profile.organization}},
+  profile => profile && {...profile.user, settings: profile.organization ?? DEFAULT_SETTINGS},
 );
 
-export type ListKind = Exclude<SyncKind, 'orders'>;
-
-const NONE: never[] = [];
-
-const listOf = (state: StoreState, kind: ListKind): {id: string}[] | undefined =>
-  kind === 'assets' ? assetsOf(state) : state.directory[kind === 'users' ? 'people' : kind];
+export const cursorOf = (state: StoreState, kind: SyncKind): SyncCursor | undefined =>
+  kind === 'orders' ? state.orders._cursor : state[kind].cursor;
 
 export const hasCopyOf = (state: StoreState, kind: ListKind): boolean =>
-  kind === 'assets' ? state.assets.complete === true : listOf(state, kind) !== undefined;
+  state[kind].complete === true;
+
+interface Views<Item> {
+  list: Lookup<Item[]>;
+  byId: Lookup<Map<string, Item>>;
+}
+
+const storedList = <Kind extends ListKind>(kind: Kind): Lookup<SyncRecords[Kind][]> =>
+  createSelector(
+    (state: StoreState) => state[kind] as Copy<SyncRecords[Kind]>,
+    copy => pagesOf(copy).flatMap(([, page]) => page),
+    LATEST_ONLY,
+  );
+
+const viewsOf = <Item extends {id: string}>(list: Lookup<Item[]>): Views<Item> => ({
+  list,
+  byId: createSelector(list, items => new Map(items.map(item => [item.id, item])), LATEST_ONLY),
+});
+
+const waitingForAssets: Lookup<QueueEntry[]> = createSelector(
+  queueOf,
+  queue => queue.filter(entry => entry.assetId && entry.state === 'waiting'),
+  {...LATEST_ONLY, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+/** The result of a queued change, or `otherwise` if the rules no longer allow it. */
+export function unlessRefused<T>(preview: () => T, otherwise: T): T {
+  try {
+    return preview();
+  } catch (error) {
+    if (error instanceof DomainError) {
+      return otherwise;
+    }
+    throw error;
+  }
+}
+
+/** The assets with the warnings that are still in the queue. */
+const shownAssets: Lookup<Asset[]> = createSelector(
+  [storedList('assets'), waitingForAssets, currentActor],
+  (assets, entries, actor) => {
+    if (!actor || entries.length === 0) {
+      return assets;
+    }
+    const replay = (asset: Asset, {id, assetId, change}: QueueEntry): Asset => {
+      if (assetId !== asset.id || !isAssetChange(change)) {
+        return asset;
+      }
+      const context = {
+        actor,
+        now: change.body.occurredAt ?? '',
+        newId: () => id,
+        user: () => actor,
+      };
+      return unlessRefused(() => amendAsset(asset, change, context), asset);
+    };
+    return assets.map(asset => entries.reduce(replay, asset));
+  },
+  LATEST_ONLY,
+);
+
+const VIEWS: {[Kind in ListKind]: Views<SyncRecords[Kind]>} = {
+  assets: viewsOf(shownAssets),
+  parts: viewsOf(storedList('parts')),
+  plans: viewsOf(storedList('plans')),
+  users: viewsOf(storedList('users')),
+};
 
 export const recordsOf = <Kind extends ListKind>(
   state: StoreState,
   kind: Kind,
-): SyncRecords[Kind][] => (listOf(state, kind) ?? NONE) as SyncRecords[Kind][];
+): SyncRecords[Kind][] => VIEWS[kind].list(state);
 
 export const recordOf = <Kind extends ListKind>(
   state: StoreState,
   kind: Kind,
   id: string,
-): SyncRecords[Kind] | undefined => recordsOf(state, kind).find(record => record.id === id);
+): SyncRecords[Kind] | undefined => VIEWS[kind].byId(state).get(id);
+
+/** By id, with the signed-in user in full. */
+export const usersOf: Lookup<Map<string, SyncRecords['users']>> = createSelector(
+  VIEWS.users.byId,
+  (state: StoreState) => state.profile.current?.user,
+  (users, me) => (me ? new Map(users).set(me.id, me) : users),
+  LATEST_ONLY,
+);
+
+const readerOf = createSelector(VIEWS.assets.list, assets => tagReader(assets), LATEST_ONLY);
+
+/** The asset on this device that scanned or typed text stands for. */
+export const assetWithTag = (state: StoreState, text: string): Asset | undefined =>
+  readerOf(state)(text);
+
+/** The same for an order, whose own copy of its tag serves until the device has its asset. */
+export const assetScannedFor = (
+  state: StoreState,
+  order: OrderRow | undefined,
+  text: string,
+): Pick<Asset, 'id' | 'name' | 'tag' | 'location'> | undefined =>
+  assetWithTag(state, text) ??
+  (order && !recordOf(state, 'assets', order.assetId)
+    ? tagReader([{id: order.assetId, ...order.asset}])(text)
+    : undefined);
+
+export const assetsOf = VIEWS.assets.list;

@@ -1,19 +1,23 @@
 import {
+  absorbDuplicate,
+  amendAsset,
   amendOrder,
+  type Asset,
+  type AssetChange,
   type Change,
   type ChangeContext,
   DEFAULT_SETTINGS,
+  DomainError,
   notFound,
   type Order,
   raiseOrder,
-  DomainError,
   UNNUMBERED,
 } from '@mmt/domain';
 import {shallowEqual} from 'react-redux';
-import {shelvedAsset} from '@/redux/assetsSlice';
+import {isAssetChange, type QueueEntry} from '@/redux/queueSlice';
 import {keptValues} from '@/redux/StorePersistor';
-import type {QueueEntry} from '@/redux/queueSlice';
-import {assetScannedFor, currentActor, usersOf, queueOf} from './lookups';
+import {isSilent, lanesOf} from './dependence';
+import {assetScannedFor, currentActor, queueOf, recordOf, unlessRefused, usersOf} from './lookups';
 import type {StoreState} from './userStore';
 
 /** An order as the screens show it: the server's last word with the queue replayed over it. */
@@ -24,33 +28,57 @@ export interface ShownOrder extends Order {
   whole: boolean;
 }
 
-function contextFor(
-  state: StoreState,
-  order: Order | undefined,
-  id: string,
-  now: string,
-): ChangeContext {
-  let made = 0;
-  return {
-    actor: currentActor(state) ?? {id: '', role: 'requester', settings: DEFAULT_SETTINGS},
-    now,
-    newId: () => `${id}-${made++}`,
-    user: userId => usersOf(state).get(userId),
-    asset: assetId => shelvedAsset(state.assets, assetId),
-    order: orderId => state.orders[orderId]?.order,
-    part: partId => state.directory.parts?.find(part => part.id === partId),
-    assetByTag: text => assetScannedFor(state, order, text),
-  };
+/** Tries changes on the orders that `base` gives, as the server would, as far as a device can tell. */
+export class Preview {
+  private readonly changed = new Map<string, Order>();
+
+  constructor(
+    private readonly state: StoreState,
+    private readonly base: (id: string) => Order | undefined,
+  ) {}
+
+  order(id: string): Order | undefined {
+    return this.changed.get(id) ?? this.base(id);
+  }
+
+  /** Gives the changed order, or throws a DomainError. Ids that the change lacks come from `seed`. */
+  apply(orderId: string, change: Change, seed = orderId): Order {
+    const before = this.order(orderId);
+    const context = this.context(change.body.occurredAt ?? '', seed, before);
+    const after = changedOrder(before, change, context);
+    const original = change.type === 'duplicate' && this.order(after.duplicateOfId ?? '');
+    if (original && before) {
+      this.changed.set(original.id, absorbDuplicate(original, before, context, after.statusAt));
+    }
+    this.changed.set(orderId, after);
+    return after;
+  }
+
+  applyToAsset(assetId: string, change: AssetChange): Asset {
+    const asset = recordOf(this.state, 'assets', assetId);
+    if (!asset) {
+      throw notFound('asset');
+    }
+    return amendAsset(asset, change, this.context(change.body.occurredAt ?? '', assetId));
+  }
+
+  private context(now: string, seed: string, order?: Order): ChangeContext {
+    const {state} = this;
+    let made = 0;
+    return {
+      actor: currentActor(state) ?? {id: '', role: 'requester', settings: DEFAULT_SETTINGS},
+      now,
+      newId: () => `${seed}-${order?.version}-${made++}`,
+      user: id => usersOf(state).get(id),
+      asset: id => recordOf(state, 'assets', id),
+      order: id => this.order(id),
+      part: id => recordOf(state, 'parts', id),
+      assetByTag: text => assetScannedFor(state, order, text),
+    };
+  }
 }
 
-/** What the server would make of a change, as far as this device can tell. Throws its Refusal. */
-export function previewChange(
-  state: StoreState,
-  order: Order | undefined,
-  id: string,
-  change: Change,
-): Order {
-  const context = contextFor(state, order, id, change.body.occurredAt ?? new Date().toISOString());
+function changedOrder(order: Order | undefined, change: Change, context: ChangeContext): Order {
   if (change.type !== 'raise') {
     if (!order) {
       throw notFound('work order');
@@ -60,29 +88,23 @@ export function previewChange(
   if (order) {
     throw new DomainError(409, 'taken', 'This request has already been submitted.');
   }
-  const asset = shelvedAsset(state.assets, change.body.assetId);
+  const asset = context.asset(change.body.assetId);
   if (!asset) {
     throw notFound('asset');
   }
   return raiseOrder(change.body, asset, UNNUMBERED, context);
 }
 
-/** A change that no longer applies is left out here; the server has the last word on it. */
-function replayed(
-  state: StoreState,
-  base: Order | undefined,
-  entries: QueueEntry[],
-): Order | undefined {
-  return entries.reduce((order, {id, change}) => {
-    try {
-      return previewChange(state, order, id, change);
-    } catch (error) {
-      if (error instanceof DomainError) {
-        return order;
-      }
-      throw error;
-    }
-  }, base);
+/** The entries that bear on each order. Orders that one entry ties together share one list. */
+function entriesByOrder(queue: QueueEntry[]): Map<string, QueueEntry[]> {
+  const lists = new Map<string, QueueEntry[]>();
+  for (const entry of queue.filter(each => each.state !== 'refused' && !each.assetId)) {
+    const [own = [], other] = lanesOf(entry).map(id => lists.get(id));
+    const joining = other && other !== own ? [...other, entry] : [entry];
+    own.push(...joining);
+    joining.flatMap(lanesOf).forEach(id => lists.set(id, own));
+  }
+  return lists;
 }
 
 /** Replays only the orders whose copy or entries changed, so the others keep their identity. */
@@ -101,31 +123,39 @@ export class Replayer {
   };
 
   private rebuild(state: StoreState): void {
-    const lanes = new Map<string, QueueEntry[]>(
-      keptValues(state.orders).map(held => [held.order.id, []]),
-    );
-    for (const entry of queueOf(state).filter(each => each.state !== 'refused')) {
-      const lane = lanes.get(entry.orderId) ?? [];
-      lane.push(entry);
-      lanes.set(entry.orderId, lane);
-    }
+    const held = (id: string): Order | undefined => state.orders[id]?.order;
+    const lists = entriesByOrder(queueOf(state));
+    const preview = new Preview(state, held);
+    const replayed = new Set<QueueEntry[]>();
     const shown = new Map<string, ShownOrder>();
     const sources = new Map<string, unknown[]>();
-    for (const [id, entries] of lanes) {
-      const held = state.orders[id];
-      const source = [held?.order, ...entries];
+    let same = true;
+    for (const id of new Set([
+      ...keptValues(state.orders).map(({order}) => order.id),
+      ...lists.keys(),
+    ])) {
+      const entries = lists.get(id) ?? [];
+      const source = [held(id), ...entries, ...new Set(entries.flatMap(lanesOf).map(held))];
       let view = shallowEqual(source, this.sources.get(id)) ? this.shown.get(id) : undefined;
       if (!view) {
-        const order = replayed(state, held?.order, entries);
-        const pending = entries.some(entry => entry.state === 'waiting');
-        view = order && {...order, pending, whole: held?.detailVersion !== 0};
+        // A change that no longer applies is left out here; the server has the last word on it.
+        for (const {id: seed, orderId, change} of replayed.has(entries) ? [] : entries) {
+          unlessRefused(() => isAssetChange(change) || preview.apply(orderId, change, seed), true);
+        }
+        replayed.add(entries);
+        const order = preview.order(id);
+        const pending = entries.some(
+          entry => entry.orderId === id && entry.state === 'waiting' && !isSilent(entry),
+        );
+        view = order && {...order, pending, whole: state.orders[id]?.detailVersion !== 0};
+        same &&= !view;
       }
       if (view) {
         shown.set(id, view);
         sources.set(id, source);
       }
     }
-    this.shown = shown;
+    this.shown = same && shown.size === this.shown.size ? this.shown : shown;
     this.sources = sources;
   }
 }

@@ -1,3 +1,4 @@
+import type {SyncRecords} from '@mmt/domain';
 import {
   combineReducers,
   configureStore,
@@ -8,12 +9,12 @@ import {
 } from '@reduxjs/toolkit';
 import type {ApiClient} from '@/api/ApiClient';
 import {plantApi} from '@/api/plantApi';
-import {assetsSlice} from '@/redux/assetsSlice';
+import {clockSlice} from '@/redux/clockSlice';
 import {connectionSlice} from '@/redux/connectionSlice';
-import {directorySlice} from '@/redux/directorySlice';
+import {type Copy, copySlice} from '@/redux/copySlices';
 import {draftsSlice} from '@/redux/draftsSlice';
 import type {StorePersistor} from '@/redux/StorePersistor';
-import {ordersSlice} from '@/redux/ordersSlice';
+import {type HeldOrders, ordersSlice} from '@/redux/ordersSlice';
 import {profileSlice} from '@/redux/profileSlice';
 import {queueSlice} from '@/redux/queueSlice';
 import {repliesSlice} from '@/redux/repliesSlice';
@@ -22,9 +23,12 @@ type StateOf<Slice extends {getInitialState(): unknown}> = ReturnType<Slice['get
 
 export interface StoreState {
   profile: StateOf<typeof profileSlice>;
-  orders: StateOf<typeof ordersSlice>;
-  assets: StateOf<typeof assetsSlice>;
-  directory: StateOf<typeof directorySlice>;
+  clock: StateOf<typeof clockSlice>;
+  orders: HeldOrders;
+  assets: Copy<SyncRecords['assets']>;
+  parts: Copy<SyncRecords['parts']>;
+  plans: Copy<SyncRecords['plans']>;
+  users: Copy<SyncRecords['users']>;
   replies: StateOf<typeof repliesSlice>;
   queue: StateOf<typeof queueSlice>;
   drafts: StateOf<typeof draftsSlice>;
@@ -40,9 +44,12 @@ export type UserStore = EnhancedStore<StoreState> & {
 export function createUserStore(client: ApiClient, storePersistor: StorePersistor): UserStore {
   const reducer: Reducer<StoreState> = combineReducers({
     profile: storePersistor.keep(profileSlice),
+    clock: storePersistor.keep(clockSlice),
     orders: storePersistor.keep(ordersSlice),
-    assets: storePersistor.keep(assetsSlice),
-    directory: storePersistor.keep(directorySlice),
+    assets: storePersistor.keep(copySlice('assets')),
+    parts: storePersistor.keep(copySlice('parts')),
+    plans: storePersistor.keep(copySlice('plans')),
+    users: storePersistor.keep(copySlice('users')),
     replies: storePersistor.keep(repliesSlice),
     queue: storePersistor.keep(queueSlice),
     drafts: storePersistor.keep(draftsSlice),

@@ -32,5 +32,6 @@ export type SyncMessage<Item> =
   | CommonMessage
   | {type: 'status'; status: SyncStatus}
   | {type: 'changes'; kind: SyncKind; since: number; changes: Changes<Item>}
-  | {type: 'behind'; kind: SyncKind}
+  | {type: 'behind'; kind: SyncKind; revision: number}
+  | {type: 'inbox'; mark: SyncStatus['inbox']}
   | {type: 'pong'; ping: number};

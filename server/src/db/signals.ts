@@ -6,7 +6,6 @@ import type {LiveTopic, SyncKind} from '@mmt/domain';
  */
 export type Signal =
   | {kind: 'changed'; orgId: string; of: SyncKind; since: number}
-  | {kind: 'asset'; orgId: string; id: string}
   | {kind: 'notice'; orgId: string; userId: string; position: number}
   | {kind: 'stale'; orgId: string; topic: LiveTopic; userId?: string}
   | {kind: 'account'; userId: string};

@@ -1,11 +1,12 @@
-import type {Change, OrderFilter} from '@mmt/domain';
+import type {OrderFilter} from '@mmt/domain';
 import type {AxiosRequestConfig} from 'axios';
+import {isAssetChange, type QueuedChange} from '@/redux/queueSlice';
 
 /** A filter as text, for a query string. Lists are joined by commas. */
 export const filterParams = (filter: OrderFilter): Record<string, string | undefined> =>
   Object.fromEntries(Object.entries(filter).map(([name, value]) => [name, value?.toString()]));
 
-const ROUTES: Record<Exclude<Change['type'], 'raise'>, [method: string, path: string]> = {
+const ROUTES: Record<Exclude<QueuedChange['type'], 'raise'>, [method: string, path: string]> = {
   edit: ['PATCH', ''],
   status: ['POST', '/status'],
   seen: ['POST', '/seen'],
@@ -24,16 +25,18 @@ const ROUTES: Record<Exclude<Change['type'], 'raise'>, [method: string, path: st
   tick: ['POST', '/checklist'],
   photo: ['POST', '/attachments'],
   abandonPhoto: ['DELETE', '/attachments'],
+  setWarning: ['POST', '/warning'],
+  clearWarning: ['DELETE', '/warning'],
 };
 
 /** The call that carries a change. A photo's caller puts the form in place of `data`. */
-export function callFor(orderId: string, change: Change): AxiosRequestConfig {
+export function callFor(recordId: string, change: QueuedChange): AxiosRequestConfig {
   if (change.type === 'raise') {
     return {method: 'POST', url: '/workorders', data: change.body};
   }
   const [method, path] = ROUTES[change.type];
   const entry = 'entryId' in change ? `/${change.entryId}` : '';
-  const url = `/workorders/${orderId}${path}${entry}`;
+  const url = `/${isAssetChange(change) ? 'assets' : 'workorders'}/${recordId}${path}${entry}`;
   return method === 'DELETE'
     ? {method, url, params: change.body}
     : {method, url, data: change.body};

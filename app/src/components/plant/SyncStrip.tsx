@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useQueueCounts} from '@/data/queueHooks';
+import {useHoldup, useQueueCounts} from '@/data/queueHooks';
 import {useDebouncedValue} from '@/data/useDebouncedValue';
 import {useOnline} from '@/data/sessionHooks';
 import {counted} from '@/format/words';
@@ -26,6 +26,7 @@ export interface SyncNews {
 export function useSyncNews(needsConnection = false): SyncNews | undefined {
   const online = useOnline();
   const {waiting, notSent, untold} = useQueueCounts();
+  const holdup = useHoldup();
   const slow = useDebouncedValue(waiting > 0, SLOW_MS) && waiting > 0;
   const waits = `${counted(waiting, 'change')} waiting`;
   if (!online) {
@@ -45,6 +46,9 @@ export function useSyncNews(needsConnection = false): SyncNews | undefined {
       title: `${counted(notSent, 'change')} not sent`,
       message: untold ? 'Maintenance not told' : 'Review',
     };
+  }
+  if (holdup && waiting > 0) {
+    return {tone: 'amber', icon: CircleAlert, title: waits, message: holdup};
   }
   return slow ? {tone: 'amber', icon: CloudUpload, title: 'Sending', message: waits} : undefined;
 }

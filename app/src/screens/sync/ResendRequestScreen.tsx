@@ -8,20 +8,14 @@ import type {PushedProps} from '@/components/plant/routing';
 import {Banner} from '@/components/ui/Banner';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {CircleCheck} from '@/components/ui/icons';
-import {useUserSession} from '@/data/sessionHooks';
-import type {QueueEntry} from '@/redux/queueSlice';
+import {type QueueEntry, useQueued, useRemedies} from '@/data/queueHooks';
 
 function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}): ReactElement {
   const navigation = useNavigation();
-  const {queue} = useUserSession();
-  const {description, photoIds = []} = request;
-  const form = useRequestForm(
-    {...request, id: entry.orderId, description: description ?? '', photoIds},
-    async body => {
-      await queue.resubmit(entry, body);
-      navigation.goBack();
-    },
-  );
+  const {resubmit} = useRemedies();
+  const form = useRequestForm({...request, id: entry.orderId}, body => resubmit(entry, body), {
+    onDone: () => navigation.goBack(),
+  });
   return (
     <FormPage title="Edit request" form={form} submitLabel="Send again">
       <Banner tone="amber" title="This request was not sent" message={entry.reason} />
@@ -31,9 +25,9 @@ function ResendForm({entry, request}: {entry: QueueEntry; request: RaiseInput}):
 }
 
 export function ResendRequestScreen({route}: PushedProps<'ResendRequest'>): ReactElement {
-  const {store} = useUserSession();
-  const [entry] = useState(() => store.getState().queue[route.params.entryId]);
-  return entry?.change?.type === 'raise' && entry.state === 'refused' ? (
+  const entries = useQueued();
+  const [entry] = useState(() => entries.find(({id}) => id === route.params.entryId));
+  return entry?.change.type === 'raise' && entry.state === 'refused' ? (
     <ResendForm entry={entry} request={entry.change.body} />
   ) : (
     <PlantPage title="Edit request">

@@ -1,22 +1,41 @@
-import type {ReactElement} from 'react';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import {type ReactElement, useEffect, useState} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {Banner} from '@/components/ui/Banner';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Button} from '@/components/ui/Buttons';
 import {CircleCheck, WifiOff} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
+import {afterPause} from '@/components/ui/tapGuard';
 import {needsAttention, useQueued} from '@/data/queueHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
-import {useOnline, useUserSession} from '@/data/sessionHooks';
+import {useOnline, useSyncNow} from '@/data/sessionHooks';
+import {useStorageAtRisk} from '@/device/storageRisk';
 import {QueuedPanel} from './components/QueuedPanel';
+import {RemedyButtons} from './components/RemedyButtons';
+
+/** Longer than the gap in a double tap, even in gloves. */
+const SETTLE_MS = 800;
+
+/** True for a moment after a card has gone, and the next has slid into its place. */
+function useJustShrunk(count: number): boolean {
+  const [most, setMost] = useState(count);
+  if (count > most) {
+    setMost(count);
+  }
+  useEffect(() => afterPause(SETTLE_MS, () => setMost(count)), [count]);
+  return count < most;
+}
 
 export function SyncScreen(): ReactElement {
-  const session = useUserSession();
+  const syncNow = useSyncNow();
+  const atRisk = useStorageAtRisk();
   const online = useOnline();
   const {busy, run} = useAsyncAction();
   const entries = useQueued();
   const notSent = entries.filter(needsAttention);
   const waiting = entries.filter(entry => entry.state === 'waiting');
+  const moved = useJustShrunk(notSent.length);
   return (
     <PlantPage
       narrow
@@ -24,14 +43,24 @@ export function SyncScreen(): ReactElement {
       subtitle={`${waiting.length} waiting · ${notSent.length} not sent`}
       scroll={false}
       strip={
-        !online && (
-          <Banner
-            tone="amber"
-            icon={WifiOff}
-            title="Offline"
-            message="What you do is kept on this device, and sent when the server can be reached."
-          />
-        )
+        <>
+          {!online && (
+            <Banner
+              tone="amber"
+              icon={WifiOff}
+              title="Offline"
+              message="What you do is kept on this device, and sent when the server can be reached."
+            />
+          )}
+          {atRisk && entries.length > 0 && (
+            <Banner
+              tone="blue"
+              icon={Smartphone}
+              title="Install the app to keep unsent work"
+              message="This browser may clear it, in Safari after 7 days without use. Send what is here, then choose “Add to Home Screen” or “Install” in the browser’s menu."
+            />
+          )}
+        </>
       }
       actions={
         (!online || waiting.length > 0) && (
@@ -39,7 +68,7 @@ export function SyncScreen(): ReactElement {
             look="white"
             label="Try now"
             busy={busy}
-            onPress={() => run('Could not sync', () => session.syncNow())}
+            onPress={() => run('Could not sync', syncNow)}
           />
         )
       }
@@ -51,7 +80,9 @@ export function SyncScreen(): ReactElement {
             key={entry.id}
             entry={entry}
             followers={entries.filter(each => each.blockedBy === entry.id)}
-          />
+          >
+            {entry.state !== 'waiting' && <RemedyButtons entry={entry} disabled={moved} />}
+          </QueuedPanel>
         )}
         empty={
           <EmptyView

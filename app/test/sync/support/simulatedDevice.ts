@@ -57,7 +57,7 @@ export class SimulatedDevice {
   caughtUp() {
     return eventually('the device to catch up', async () => {
       await this.session.cacheSync.catchUp();
-      return this.state.assets.complete;
+      return this.state.assets.complete && this.state.orders._cursor;
     });
   }
 

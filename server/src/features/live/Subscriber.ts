@@ -114,7 +114,7 @@ export class Subscriber {
   skipTo(kind: SyncKind, revision: number): void {
     if (revision > this.position(kind)) {
       this.passed[kind] = this.told[kind] = revision;
-      this.send({type: 'behind', kind});
+      this.send({type: 'behind', kind, revision});
     }
   }
 }

@@ -11,10 +11,10 @@ import type {WebSocket} from 'ws';
 import {type Backend, readOrg} from '@/db/orgContext';
 import type {Signal, SignalListener} from '@/db/signals';
 import {identify} from '@/http/sessions';
-import {notificationsUpTo} from '@/features/notifications/inbox';
 import {lastRevision, logSince} from '@/features/sync/changeLog';
 import {readBatch, syncStatusOf} from '@/features/sync/readChanges';
 import {Subscriber} from './Subscriber';
+import {tellOfInbox} from './tellOfInbox';
 
 const TRY_AGAIN_LATER = 1013;
 
@@ -64,7 +64,7 @@ export class LiveHub implements SignalListener {
     if (signal.kind === 'changed') {
       this.hearChange(signal);
     } else if (signal.kind === 'notice') {
-      this.inTurn(() => this.passNotification(signal));
+      this.inTurn(() => tellOfInbox(this.backend.engine, this.audienceOf(signal), signal.position));
     } else if (
       signal.kind === 'account' ||
       (signal.kind === 'stale' && signal.topic === 'profile')
@@ -77,14 +77,7 @@ export class LiveHub implements SignalListener {
         }
       });
     } else if (signal.kind === 'stale') {
-      const {topic} = signal;
-      this.inTurn(async () =>
-        this.audienceOf(signal)
-          .filter(({caller}) =>
-            MANAGERS_TOPICS.includes(topic) ? caller.role === 'manager' : !caller.guest,
-          )
-          .forEach(subscriber => subscriber.send({type: 'stale', topic})),
-      );
+      this.inTurn(() => this.passTopic(signal));
     }
   }
 
@@ -195,16 +188,14 @@ export class LiveHub implements SignalListener {
     }
   }
 
-  private async passNotification(signal: SignalOf<'notice'>): Promise<void> {
-    const audience = this.audienceOf(signal);
-    const caller = audience[0]?.caller;
-    if (caller?.org) {
-      const [found] = await readOrg(this.backend.engine, caller.org, org =>
-        notificationsUpTo(org, caller, signal.position, 1),
-      );
-      if (found?.position === signal.position) {
-        audience.forEach(subscriber => subscriber.send({type: 'notice', notice: found.notice}));
-      }
+  private async passTopic(signal: SignalOf<'stale'>): Promise<void> {
+    const {topic} = signal;
+    const audience = this.audienceOf(signal).filter(({caller}) =>
+      MANAGERS_TOPICS.includes(topic) ? caller.role === 'manager' : !caller.guest,
+    );
+    audience.forEach(subscriber => subscriber.send({type: 'stale', topic}));
+    for (const subscriber of topic === 'notices' ? audience : []) {
+      await tellOfInbox(this.backend.engine, [subscriber]);
     }
   }
 }

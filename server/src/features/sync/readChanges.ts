@@ -48,20 +48,25 @@ async function scopeOf({db, orgId}: OrgContext, viewer: Caller): Promise<string>
   return digestOf(JSON.stringify([orgId, epoch, sight])).slice(0, 12);
 }
 
+export async function inboxMarkOf({db}: OrgContext, userId: string): Promise<string> {
+  const [marks] = await inboxMarks(db, userId);
+  return `${marks?.last ?? 0}.${marks?.unread}`;
+}
+
 export async function syncStatusOf(org: OrgContext, viewer: Caller): Promise<SyncStatus> {
   const revisionOf = async (kind: SyncKind): Promise<[SyncKind, number]> => [
     kind,
     sourceOf(kind).isFor(viewer) ? await lastRevision(org.db, kind) : 0,
   ];
-  const [scope, [inbox], ...revisions] = await Promise.all([
+  const [scope, inbox, ...revisions] = await Promise.all([
     scopeOf(org, viewer),
-    inboxMarks(org.db, viewer.id),
+    inboxMarkOf(org, viewer.id),
     ...SYNC_KINDS.map(revisionOf),
   ]);
   return {
     scope,
     revisions: Object.fromEntries(revisions) as SyncStatus['revisions'],
-    inbox: `${inbox?.last ?? 0}.${inbox?.unread}`,
+    inbox,
   };
 }
 

@@ -39,6 +39,21 @@ export async function syncRoutes(app: Api): Promise<void> {
     request => request.read(org => syncStatusOf(org, request.caller)),
   );
 
+  app.get(
+    '/assets/changes',
+    {
+      schema: {
+        summary: 'What changed since a revision, like `/sync/assets`',
+        querystring: cursorQuery,
+        response: {200: changesSchema(ITEM_SCHEMAS.assets)},
+      },
+    },
+    request => {
+      const {since: revision = 0, scope} = request.query;
+      return request.read(org => changesSince(org, request.caller, 'assets', {revision, scope}));
+    },
+  );
+
   for (const kind of SYNC_KINDS) {
     app.get(
       `/sync/${kind}`,

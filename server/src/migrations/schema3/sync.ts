@@ -12,6 +12,7 @@ export const sync: Upgrade = {
     ...['assets', 'deletedAssets'].map(
       table => `${INTO_LOG} select "orgId", 'assets', id, '', revision from "${table}"`,
     ),
+    'drop table "deletedAssets"',
     ...['users', 'parts', 'plans'].map(
       table => `${INTO_LOG} select "orgId", '${table}', id, '',
         row_number() over (partition by "orgId" order by id) from ${table} where "orgId" is not null`,

@@ -1,21 +1,20 @@
-import type {Change} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {LogSheet} from '@/components/plant/entries/LogSheet';
 import {NoteSheet} from '@/components/plant/entries/NoteSheet';
 import {PartSheet} from '@/components/plant/entries/PartSheet';
-import {useUserSession} from '@/data/sessionHooks';
+import {useHeldOrder} from '@/data/orderHooks';
+import {changeTitle, type QueuedChange, type QueueEntry, useRemedies} from '@/data/queueHooks';
 import {capitalized} from '@/format/words';
-import type {QueueEntry} from '@/redux/queueSlice';
-import {changeTitle} from '@/sync/changeWords';
 
 const NOTE_FIELDS = ['note', 'text', 'description', 'title'] as const;
 
-const noteFieldOf = ({body}: Change): (typeof NOTE_FIELDS)[number] | undefined =>
+const noteFieldOf = ({body}: QueuedChange): (typeof NOTE_FIELDS)[number] | undefined =>
   NOTE_FIELDS.find(name => (body as Record<string, unknown>)[name]);
 
 /** Whether the change holds anything that a person typed. Others can only be tried again. */
-export const isCorrectable = (change: Change): boolean =>
-  'minutes' in change.body || 'quantity' in change.body || noteFieldOf(change) !== undefined;
+export const isCorrectable = (change: QueuedChange): boolean =>
+  ['addLog', 'editLog', 'addPart', 'editPart'].includes(change.type) ||
+  noteFieldOf(change) !== undefined;
 
 export function CorrectionSheet({
   entry,
@@ -24,22 +23,26 @@ export function CorrectionSheet({
   entry: QueueEntry;
   onClose(): void;
 }): ReactElement {
-  const {queue} = useUserSession();
+  const {resubmit} = useRemedies();
+  const order = useHeldOrder(entry.orderId);
   const {change} = entry;
+  const entryId = 'entryId' in change ? change.entryId : undefined;
   const sheet = {title: changeTitle(change), onClose};
-  const resend = (edits: object): Promise<void> => queue.resubmit(entry, edits);
+  // The refused change has the rest, and an edit must not gain fields that its author left alone.
+  const resend = (_values: object, edits: object): Promise<void> => resubmit(entry, edits);
 
   if (change.type === 'addLog' || change.type === 'editLog') {
-    return (
-      <LogSheet
-        {...sheet}
-        initial={change.body}
-        onSave={({minutes, note}) => resend({minutes, note})}
-      />
-    );
+    const log = order?.logs.find(each => each.id === entryId);
+    return <LogSheet {...sheet} initial={{...log, ...change.body}} onSave={resend} />;
   }
   if (change.type === 'addPart' || change.type === 'editPart') {
-    return <PartSheet {...sheet} initial={change.body} onSave={resend} />;
+    const used = order?.parts.find(each => each.id === entryId);
+    const stored = used && {
+      name: used.nameSnapshot,
+      quantity: used.quantity,
+      unitCost: used.unitCostSnapshot ?? 0,
+    };
+    return <PartSheet {...sheet} initial={{...stored, ...change.body}} onSave={resend} />;
   }
   const field = noteFieldOf(change) ?? 'note';
   const initial = (change.body as Record<string, string | undefined>)[field];
@@ -49,7 +52,7 @@ export function CorrectionSheet({
       label={field === 'text' ? 'Comment' : capitalized(field)}
       submitLabel="Send again"
       initial={initial}
-      onSave={text => resend({[field]: text})}
+      onSave={text => resubmit(entry, {[field]: text})}
     />
   );
 }

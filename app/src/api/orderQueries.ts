@@ -1,7 +1,7 @@
 import type {Order, OrderFilter, OrderRow, Page} from '@mmt/domain';
-import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
-import {plantApi} from '@/api/plantApi';
-import {filterParams} from './orderRequests';
+import {nextMoment, ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
+import {plantApi} from './plantApi';
+import {filterParams} from './orders/orderRequests';
 
 export interface OrderListRequest {
   filter: OrderFilter;
@@ -10,20 +10,21 @@ export interface OrderListRequest {
 
 /** The rows themselves go to the device's copy of the orders. */
 interface ListedPage {
-  ids: string[];
+  /** By id. */
+  versions: Record<string, number>;
   last?: OrderRow;
   nextCursor: string | null;
   askedAt: number;
 }
 
-export const {useOrderPagesInfiniteQuery, useWholeOrderQuery} = plantApi.injectEndpoints({
+export const orderApi = plantApi.injectEndpoints({
   endpoints: build => ({
     orderPages: build.infiniteQuery<ListedPage, OrderListRequest, string | null>({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
       providesTags: ['orders'],
       keepUnusedDataFor: 0,
       async queryFn({queryArg, pageParam}, {dispatch}, _options, call) {
-        const askedAt = Date.now();
+        const askedAt = nextMoment();
         const params = {
           ...filterParams(queryArg.filter),
           limit: queryArg.pageSize,
@@ -35,7 +36,8 @@ export const {useOrderPagesInfiniteQuery, useWholeOrderQuery} = plantApi.injectE
         }
         const {items, nextCursor} = data as Page<OrderRow>;
         dispatch(ordersSeen(items));
-        return {data: {ids: items.map(row => row.id), last: items.at(-1), nextCursor, askedAt}};
+        const versions = Object.fromEntries(items.map(row => [row.id, row.version]));
+        return {data: {versions, last: items.at(-1), nextCursor, askedAt}};
       },
     }),
     wholeOrder: build.query<null, string>({
@@ -54,3 +56,13 @@ export const {useOrderPagesInfiniteQuery, useWholeOrderQuery} = plantApi.injectE
     }),
   }),
 });
+
+/** The orders that a list or an order's page has asked for. */
+export function orderIdsInUse(state: {calls: ReturnType<typeof orderApi.reducer>}): string[] {
+  const {endpoints, util} = orderApi;
+  const listed = util
+    .selectCachedArgsForQuery(state, 'orderPages')
+    .flatMap(request => endpoints.orderPages.select(request)(state).data?.pages ?? [])
+    .flatMap(page => Object.keys(page.versions));
+  return [...listed, ...util.selectCachedArgsForQuery(state, 'wholeOrder')];
+}
