@@ -1,6 +1,7 @@
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {askToKeepStorage} from '@/device/storageRisk.web';
 import {MaintenanceApp} from '@/MaintenanceApp';
 import {preloadScreenAt} from '@/navigation/routeTable';
 
@@ -11,7 +12,7 @@ const INSTALL_AFTER_MS = 3000;
 function install(): void {
   void Promise.allSettled([
     navigator.serviceWorker.register('/app/sw.js', {scope: '/'}),
-    navigator.storage.persist(),
+    askToKeepStorage(),
   ]);
 }
 

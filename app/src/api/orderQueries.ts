@@ -1,7 +1,7 @@
 import type {Order, OrderFilter, OrderRow, Page} from '@mmt/domain';
 import {nextMoment, ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
 import {plantApi} from './plantApi';
-import {filterParams} from './orders/orderRequests';
+import {filterParams} from './orderRequests';
 
 export interface OrderListRequest {
   filter: OrderFilter;

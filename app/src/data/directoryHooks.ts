@@ -1,4 +1,4 @@
-import type {Overview, UserRecord, UserSummary} from '@mmt/domain';
+import type {UserRecord} from '@mmt/domain';
 import {useCallback, useMemo} from 'react';
 import {usersOf} from '@/sync/lookups';
 import {useCopyState} from './copyHooks';
@@ -26,6 +26,4 @@ export function useUsers(): Fetching & {members: UserRecord[]} {
   return {...useCopyState('users'), members};
 }
 
-export const useOverview = (): Overview | undefined => undefined;
-
-export const usePossibleAssignees = (): UserSummary[] => useUsers().members;
+export {useOverview} from './overviewHooks';

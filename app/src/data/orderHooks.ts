@@ -18,7 +18,7 @@ import type {Fetching} from './fetchingOf';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
-export {filterParams} from '@/api/orders/orderRequests';
+export {filterParams} from '@/api/orderRequests';
 export type {ShownOrder};
 
 export interface OrderList extends Fetching {

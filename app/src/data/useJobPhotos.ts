@@ -1,8 +1,8 @@
 import {isActive} from '@mmt/domain';
 import {useEffect, useRef} from 'react';
-import {photoUrl} from '@/api/orders/photoUrl';
+import {photoUrl} from '@/api/photoUrl';
 import {cachePhoto} from '@/device/photoFiles';
-import {keptValues} from '@/redux/StorePersistor';
+import {heldOrders} from '@/redux/ordersSlice';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
 
 /** Fetches the photos of a person's jobs ahead, one at a time, for when they are in a dead zone. */
@@ -11,7 +11,7 @@ export function useJobPhotos(): void {
   const {id} = useMe();
   const online = useOnline();
   const urls = useStoreSelector(state =>
-    keptValues(state.orders)
+    heldOrders(state.orders)
       .filter(({order}) => isActive(order.status) && order.assigneeIds.includes(id))
       .flatMap(({order}) => order.attachments.filter(photo => photo.uploadState === 'uploaded'))
       .flatMap(photo => [photoUrl(address, photo, false), photoUrl(address, photo, true)])

@@ -18,6 +18,8 @@ export const UNCONFIRMED = 0;
 /** By id. The cursor lies among them, so that one write stores both. */
 export type HeldOrders = Record<string, HeldOrder> & {_cursor?: SyncCursor};
 
+export const heldOrders = (state: HeldOrders): HeldOrder[] => keptValues<HeldOrder>(state);
+
 const NO_DETAIL = {
   checklist: [],
   duplicates: [],
@@ -62,7 +64,7 @@ function without(state: HeldOrders, ids: string[]): HeldOrders {
 }
 
 function withEach(state: HeldOrders, change: (held: HeldOrder) => HeldOrder): HeldOrders {
-  const changed = keptValues(state)
+  const changed = heldOrders(state)
     .map(change)
     .filter(held => held !== state[held.order.id]);
   return changed.length > 0

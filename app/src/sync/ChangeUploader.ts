@@ -1,7 +1,7 @@
 import {DEVICE_TIME_HEADER, type LateEntryBody, type Order, type PhotoInput} from '@mmt/domain';
 import type {AxiosRequestConfig} from 'axios';
 import {ApiCallError, type ApiClient, failureOf, FILE_TIMEOUT_MS} from '@/api/ApiClient';
-import {callFor} from '@/api/orders/orderRequests';
+import {callFor} from '@/api/orderRequests';
 import {uploadMoved} from '@/redux/connectionSlice';
 import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
 import type {QueueEntry} from '@/redux/queueSlice';

@@ -142,5 +142,3 @@ export const assetScannedFor = (
   (order && !recordOf(state, 'assets', order.assetId)
     ? tagReader([{id: order.assetId, ...order.asset}])(text)
     : undefined);
-
-export const assetsOf = VIEWS.assets.list;

@@ -15,7 +15,7 @@ import {
 } from '@mmt/domain';
 import {shallowEqual} from 'react-redux';
 import {isAssetChange, type QueueEntry} from '@/redux/queueSlice';
-import {keptValues} from '@/redux/StorePersistor';
+import {heldOrders} from '@/redux/ordersSlice';
 import {isSilent, lanesOf} from './dependence';
 import {assetScannedFor, currentActor, queueOf, recordOf, unlessRefused, usersOf} from './lookups';
 import type {StoreState} from './userStore';
@@ -131,7 +131,7 @@ export class Replayer {
     const sources = new Map<string, unknown[]>();
     let same = true;
     for (const id of new Set([
-      ...keptValues(state.orders).map(({order}) => order.id),
+      ...heldOrders(state.orders).map(({order}) => order.id),
       ...lists.keys(),
     ])) {
       const entries = lists.get(id) ?? [];

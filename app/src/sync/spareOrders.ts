@@ -1,7 +1,6 @@
 import {isCall, isFinal, stands} from '@mmt/domain';
 import {orderIdsInUse} from '@/api/orderQueries';
-import {UNCONFIRMED} from '@/redux/ordersSlice';
-import {keptValues} from '@/redux/StorePersistor';
+import {heldOrders, UNCONFIRMED} from '@/redux/ordersSlice';
 import {currentActor, queueOf} from './lookups';
 import type {StoreState} from './userStore';
 
@@ -15,7 +14,7 @@ const FEWEST_CLEARED = 100;
 export function spareOrderIds(state: StoreState): string[] {
   const me = currentActor(state);
   const needed = new Set([...orderIdsInUse(state), ...queueOf(state).map(entry => entry.orderId)]);
-  const unused = keptValues(state.orders).filter(({order}) => !needed.has(order.id));
+  const unused = heldOrders(state.orders).filter(({order}) => !needed.has(order.id));
   const surplus = unused
     .filter(
       ({order}) =>

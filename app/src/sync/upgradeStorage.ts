@@ -119,7 +119,7 @@ export async function upgradeStorage(
   const old: Record<string, Record<string, unknown>> = {};
   for (const [place, text] of Object.entries(stored)) {
     const [, slice = '', key = ''] = /^(\w+)\/(.*)/s.exec(place) ?? [];
-    if (text && key !== '_persist') {
+    if (text && !key.startsWith('_')) {
       (old[slice] ??= {})[key] = JSON.parse(text);
     }
   }
