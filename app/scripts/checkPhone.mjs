@@ -65,6 +65,24 @@ function androidResources() {
   return `${used.length} references resolve`;
 }
 
+/** The App Store refuses an app that holds a permission's request, even unused, without its text. */
+function permissionTexts() {
+  const requests = {
+    'AVCaptureDevice.requestAccess(for: .video)': 'NSCameraUsageDescription',
+    'requestWhenInUseAuthorization()': 'NSLocationWhenInUseUsageDescription',
+  };
+  const sources = filesUnder(`${MODULES}/react-native-vision-camera/ios`)
+    .filter(file => file.endsWith('.swift'))
+    .map(read);
+  const needed = Object.entries(requests).filter(([call]) =>
+    sources.some(text => text.includes(call)),
+  );
+  for (const [call, key] of needed) {
+    assert(read(`${IOS}/Info.plist`).includes(`<key>${key}<`), `${call} needs ${key}`);
+  }
+  return `${needed.length} for the camera library`;
+}
+
 async function fonts() {
   await node('scripts/copyFonts.mjs');
   for (const family of captures(read('src/theme/tokens.ts'), /family\('([\w-]+)'\)/g)) {
@@ -112,6 +130,7 @@ async function bundle(platform) {
 const CHECKS = {
   'Paths in the native projects': paths,
   'Android resources': androidResources,
+  'iOS permission texts': permissionTexts,
   Fonts: fonts,
   Autolinking: autolinking,
   'Android codegen': () => codegen('android'),

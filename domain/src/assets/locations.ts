@@ -1,8 +1,11 @@
 import {locationKey} from '../lists';
 import type {PlantLocation} from './schemas';
 
+let collator: Intl.Collator | undefined;
+
 /** "Line 2" comes before "Line 10". */
-export const compareLocations = new Intl.Collator('en', {numeric: true}).compare;
+export const compareLocations = (a: string, b: string): number =>
+  (collator ??= new Intl.Collator('en', {numeric: true})).compare(a, b);
 
 /** The places of these assets in order, each in its commonest spelling. */
 export function locationsOf(assets: readonly {location: string}[]): PlantLocation[] {
