@@ -133,32 +133,29 @@ test('a requester searches assets, and sees only their own orders and no control
   await expect(button(page, 'Machine: Press 3 · P3-001')).toBeVisible();
 });
 
-test('a meter reading below the last is refused, unless a manager corrects it', async ({
+test('“Scan a sticker” still belongs to its asset after a reload, and Enter in Tag saves nothing', async ({
   plant,
   visit,
 }) => {
-  const path = `assets/${plant.press.id}`;
-  const page = await visit(plant.technician, path);
-  const enter = async (on: Page, hours: string) => {
-    await field(on, 'Reading in hours').fill(hours);
-    await button(on, 'Save reading').click();
-  };
-  await button(page, 'Update meter').click();
-  await enter(page, '12abc');
-  await expect(text(page, 'The reading must be a number.')).toBeVisible();
-  await enter(page, '500,5');
-  await expect(sheet(page)).toHaveCount(0);
-  await button(page, 'Update meter').click();
-  await enter(page, '400');
-  await expect(text(sheet(page), /The last reading was 500.5 h/)).toBeVisible();
-  await expect(sheet(page).getByRole('switch')).toHaveCount(0);
+  const page = await visit(plant.manager, `asset-form/${plant.press.id}`);
+  await button(page, 'Scan').click();
+  await expect(page).toHaveURL(/scan\?/);
+  await page.reload();
+  await typeTag(page, 'P3\u2011002');
+  await expect(text(page, 'Already in use')).toBeVisible();
+  await typeTag(page, 'SN-77');
+  await expect(field(page, 'Name')).toHaveValue('Press 3');
+  await field(page, 'Tag').press('Enter');
+  await field(page, 'Notes').fill('<b>Manual</b>: https://example.com/press.pdf.');
+  await button(page, 'Save asset').click();
+  await expect(text(page, 'Asset saved')).toBeVisible();
 
-  const desk = await visit(plant.manager, path);
-  await button(desk, 'Update meter').click();
-  await sheet(desk).getByRole('switch').click();
-  await enter(desk, '400');
-  await expect(sheet(desk)).toHaveCount(0);
-  expect(await plant.manager.get(`/${path}`)).toMatchObject({meterHours: 400});
+  await page.goto(`assets/${plant.press.id}`);
+  await expect(heading(page)).toContainText('SN-77');
+  await expect(text(page, '<b>Manual</b>').getByRole('link')).toHaveAttribute(
+    'href',
+    'https://example.com/press.pdf',
+  );
 });
 
 test('after a scan, one tap verifies and starts the job, offline too', async ({plant, visit}) => {

@@ -1,6 +1,6 @@
 import {DESKTOP, expect, test} from './support/fixtures';
 import {printedPages} from './support/printedPages';
-import {button, text} from './support/screen';
+import {button, field, part, sheet, text} from './support/screen';
 
 test('a tag that is changed prints as the new tag', async ({plant, visit}) => {
   const page = await visit(plant.manager, `labels?assetId=${plant.press.id}`);
@@ -47,3 +47,35 @@ for (const [paper, first, pitch] of [
     }
   });
 }
+
+test("labels take over the list's search, print by location, and show whole tags", async ({
+  plant,
+  visit,
+}) => {
+  const long = 'WMW-HYDRAULIC-FORMING-PRESS-NO-000';
+  const add = (name: string, tag: string, location: string) =>
+    plant.manager.post('/assets', {name, tag, location});
+  await add('Filler A', `${long}1`, 'Hall C, line 10');
+  await add('Filler B', `${long}2`, 'Hall C, line 2');
+  await add('Capper', 'CP-1', 'Hall B');
+  const scrapped = await add('Filler D', 'FD-1', 'Hall C');
+  const page = await visit(plant.manager, 'assets', DESKTOP);
+  await field(page, 'Search by name, tag or location').fill('Hall C');
+  await expect(part(page, 'asset-row')).toHaveCount(3);
+  await button(page, 'Print labels').click();
+  await expect(page.getByRole('checkbox')).toHaveCount(3);
+  await button(page, 'Tick all').click();
+  await plant.manager.patch(`/assets/${scrapped.id}`, {archived: true});
+  await expect(text(page, '2 ticked')).toBeVisible();
+
+  const [printed] = await printedPages(page);
+  expect(printed?.text.replace(/[^\w,]/g, '')).toBe(
+    `FillerB${long}2HallC,line2FillerA${long}1HallC,line10`.replaceAll('-', ''),
+  );
+
+  await button(page, 'Location').click();
+  await sheet(page)
+    .getByRole('checkbox', {name: /line 2/})
+    .click();
+  await expect(page.getByRole('checkbox')).toHaveText([/Filler B/]);
+});

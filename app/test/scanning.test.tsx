@@ -1,5 +1,5 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState, Linking, Vibration} from 'react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AppState, Linking, Platform, Vibration} from 'react-native';
 import type {TestPlant} from '../../testing/harness';
 import {
   fill,
@@ -111,7 +111,7 @@ describe('verifying', () => {
   test('Acceptance check 7: P3-002 on a job for P3-001 is one mismatch, and records nothing', async () => {
     const stored = await openVerify();
     await showCodes(['P3-002'], {frames: 30});
-    await screen.findByText('That tag is on Press 4 (P3-002).');
+    await screen.findByText('That tag is on Press 4 (P3-002) in Hall A. The job is in Hall A.');
     expect(screen.getAllByText('This is not asset Press 3 (P3-001)')).toHaveLength(1);
     expect(vibrate).toHaveBeenCalledTimes(1);
     expect((await stored()).assetVerifiedAt).toBeNull();
@@ -144,6 +144,54 @@ describe('verifying', () => {
     );
   });
 
+  test('from a mismatch, the job moves to the machine that was scanned', async () => {
+    const stored = await openVerify();
+    await showCodes(['P3-002']);
+    await press('The job is on this machine');
+    await press('Move and verify');
+    await screen.findByText('This is Press 4 (P3-002).');
+    await waitFor(async () =>
+      expect(await stored()).toMatchObject({
+        assetId: plant.otherPress.id,
+        assetVerifiedMethod: 'scanned',
+      }),
+    );
+  });
+
+  test('where the scan is required, a typed tag needs a reason', async () => {
+    await plant.configure({requireScan: true});
+    const stored = await openVerify();
+    await fill('Tag', 'P3-001');
+    await press('Verify');
+    await press('Label missing');
+    await screen.findByText('Tag typed for Press 3 (P3-001).');
+    await waitFor(async () =>
+      expect(await stored()).toMatchObject({
+        assetVerifiedMethod: 'typed',
+        assetVerifiedReason: 'Label missing',
+      }),
+    );
+  });
+
+  test.each([
+    [10, 'scanned'],
+    [120, 'typed'],
+  ])('keys that come every %i ms count as %s', async (gap, method) => {
+    const stored = await openVerify();
+    const field = screen.getByLabelText('Tag');
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime());
+    let text = '';
+    for (const key of ']Q1P3-001') {
+      text += key;
+      fireEvent(field, 'change', {nativeEvent: {text}});
+      fireEvent.changeText(field, text);
+      clock.mockReturnValue(Date.now() + gap);
+    }
+    fireEvent(field, 'submitEditing');
+    clock.mockRestore();
+    await waitFor(async () => expect((await stored()).assetVerifiedMethod).toBe(method));
+  });
+
   test('a closed order has nothing to verify', async () => {
     const {id} = await plant.orderIn('closed');
     await openApp(plant.technician, `scan?use=verify&orderId=${id}`);
@@ -166,6 +214,27 @@ describe('the camera', () => {
     await assetIsOpen('Press 3');
   });
 
+  test.each([
+    ['ios', {x: 200, y: 500}, {x: 1300, y: 200}],
+    ['android', {x: 500, y: 200}, {x: 200, y: 1300}],
+  ] as const)(
+    'on %s, only a label that the viewfinder shows is read',
+    async (os, cropped, shown) => {
+      await openApp(plant.requester, 'scan');
+      await showCodes([]);
+      const size = {width: 100, height: 100};
+      await act(async () => {
+        const platform = jest.replaceProperty(Platform, 'OS', os);
+        phone.camera.running?.deliver([
+          {type: 'qr', value: 'P3-001', frame: {...cropped, ...size}},
+          {type: 'qr', value: 'P3-002', frame: {...shown, ...size}},
+        ]);
+        platform.restore();
+      });
+      await assetIsOpen('Press 4');
+    },
+  );
+
   test('when refused it leads to the settings', async () => {
     phone.camera.allowed = false;
     await openApp(plant.requester, 'scan');
@@ -173,10 +242,10 @@ describe('the camera', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  test('it has a torch, and is released in the background', async () => {
+  test('it has a torch, starts on the main lens, and is released in the background', async () => {
     await openApp(plant.requester, 'scan');
     await press('Torch', 'switch');
-    expect(phone.camera.running?.torch).toBe(true);
+    expect(phone.camera.running).toMatchObject({torch: true, zoom: 2});
 
     const turn = (state: 'background' | 'active') =>
       act(async () => {

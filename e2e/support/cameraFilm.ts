@@ -5,7 +5,7 @@ import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {testBrowser} from '../../testing/chromium';
 
-const [WIDTH, HEIGHT, LABEL] = [640, 480, 260];
+const [WIDTH, HEIGHT, LABEL] = [960, 560, 260];
 
 /** Chromium opens this file anew each time that a page starts the camera. */
 const FILM = join(tmpdir(), `mmt-camera-${process.pid}.y4m`);
@@ -16,12 +16,18 @@ export const WITH_FILM_CAMERA = {
   launchOptions: testBrowser(`--use-file-for-fake-video-capture=${FILM}`),
 };
 
-/** Puts pictures side by side on a grey machine. */
-export async function holdToCamera(...pictures: Buffer[]) {
+/** Puts pictures side by side on a grey machine, in the middle of the frame. */
+export const holdToCamera = (...pictures: Buffer[]) =>
+  film(pictures, LABEL, (WIDTH - LABEL * pictures.length) / 2);
+
+/** Puts a picture in the part of the frame that a square viewfinder crops away. */
+export const holdBesideViewfinder = (picture: Buffer) => film([picture], (WIDTH - HEIGHT) / 2, 0);
+
+async function film(pictures: Buffer[], size: number, left: number) {
   const labels = pictures.map(async (picture, index) => ({
-    input: await sharp(picture).resize(LABEL, LABEL, {fit: 'inside'}).toBuffer(),
-    left: Math.round((WIDTH * (index + 0.5)) / pictures.length - LABEL / 2),
-    top: (HEIGHT - LABEL) / 2,
+    input: await sharp(picture).resize(size, size, {fit: 'inside'}).toBuffer(),
+    left: left + index * size,
+    top: (HEIGHT - size) / 2,
   }));
   const scene = await sharp({
     create: {width: WIDTH, height: HEIGHT, channels: 3, background: '#555'},

@@ -9,7 +9,7 @@ const factoryState = () => ({
     fitted: true,
     sendsFrames: true,
     /** The camera that is running, if any. */
-    running: undefined as {torch: boolean; deliver(codes: Code[]): void} | undefined,
+    running: undefined as {torch: boolean; zoom?: number; deliver(codes: Code[]): void} | undefined,
     /** What the shutter captures. Without it, a plain picture. */
     shot: undefined as Buffer | undefined,
   },
