@@ -2,16 +2,12 @@ import {locationKey, type PlantLocation, recordSearch} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {FilterChip} from '@/components/ui/Chips';
-import {Column} from '@/components/ui/Flex';
-import {SearchField} from '@/components/ui/InputField';
-import {OptionRow} from '@/components/ui/OptionRow';
-import {Sheet} from '@/components/ui/Sheet';
+import {SearchSheet} from '@/components/ui/SearchSheet';
 import {useLocations} from '@/data/assetHooks';
 import {useSearch} from '@/data/useSearch';
 import {counted} from '@/format/words';
 
 const FEW = 8;
-const MOST_SHOWN = 60;
 
 const locationSearch = recordSearch((place: PlantLocation) => place.location);
 
@@ -29,40 +25,27 @@ export function LocationSheet({
   const all = useLocations();
   const found = useSearch(locationSearch, all, search);
   return (
-    <Sheet
+    <SearchSheet
       title="Location"
-      onClose={onClose}
-      header={
-        all.length > FEW && (
-          <SearchField solid label="Search locations" value={search} onChange={setSearch} />
-        )
+      search={
+        all.length > FEW
+          ? {label: 'Search locations', value: search, onChange: setSearch}
+          : undefined
       }
-    >
-      <Column gap="xs">
-        {found.slice(0, MOST_SHOWN).map(({location, count}) => (
-          <OptionRow
-            key={location}
-            label={location}
-            detail={counted(count, 'machine')}
-            checked={locationKey(location) === locationKey(value)}
-            onPress={() => {
-              onClose();
-              onChange(location);
-            }}
-          />
-        ))}
-      </Column>
-      {found.length > MOST_SHOWN && (
-        <AppText kind="meta" quiet centred>
-          Type to search {(found.length - MOST_SHOWN).toLocaleString()} more.
-        </AppText>
-      )}
-      {found.length === 0 && (
+      found={found}
+      rowOf={({location, count}) => ({
+        label: location,
+        detail: counted(count, 'machine'),
+        checked: locationKey(location) === locationKey(value),
+      })}
+      empty={
         <AppText quiet centred>
           {search ? 'No match.' : 'No machine has a location yet.'}
         </AppText>
-      )}
-    </Sheet>
+      }
+      onChoose={({location}) => onChange(location)}
+      onClose={onClose}
+    />
   );
 }
 

@@ -25,14 +25,26 @@ const inUse = (asset: Asset): boolean => asset.status !== 'archived';
 const byLocation = (a: Asset, b: Asset): number =>
   compareLocations(locationKey(a.location), locationKey(b.location));
 
+interface ManyLabelsProps extends AssetFilter {
+  /** After an import: only the machines added since then, ticked if they can be printed at once. */
+  addedSince?: string;
+}
+
 /** A sheet of stickers for the machines that are ticked. */
-export function ManyLabels({start}: {start: AssetFilter}): ReactElement {
+export function ManyLabels({addedSince = '', ...start}: ManyLabelsProps): ReactElement {
   const [filter, setFilter] = useState(start);
   const {q = '', location, status} = filter;
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
   const {assets: all} = useAssets();
   const {shown, hidden: _archived, ...fetching} = useFilteredAssets(filter);
-  const listed = useMemo(() => shown.filter(inUse), [shown]);
+  const listed = useMemo(
+    () => shown.filter(asset => inUse(asset) && asset.createdAt >= addedSince),
+    [shown, addedSince],
+  );
+  const [picked, setTicked] = useState<ReadonlySet<string>>();
+  const ticked = useMemo(() => {
+    const added = all.filter(asset => addedSince && asset.createdAt >= addedSince);
+    return picked ?? new Set(added.length > MOST_LABELS ? [] : added.map(asset => asset.id));
+  }, [picked, all, addedSince]);
   const chosen = useMemo(
     () => all.filter(asset => ticked.has(asset.id) && inUse(asset)).sort(byLocation),
     [all, ticked],

@@ -4,9 +4,5 @@ import {ManyLabels} from './ManyLabels';
 import {OneLabel} from './OneLabel';
 
 export function TagLabelScreen({route: {params}}: PushedProps<'TagLabel'>): ReactElement {
-  return params?.assetId ? (
-    <OneLabel assetId={params.assetId} />
-  ) : (
-    <ManyLabels start={params ?? {}} />
-  );
+  return params?.assetId ? <OneLabel assetId={params.assetId} /> : <ManyLabels {...params} />;
 }

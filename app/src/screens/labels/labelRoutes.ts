@@ -5,7 +5,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       /** With no asset, it is a sheet of many, to be ticked among those that the filter leaves. */
-      TagLabel: ({assetId?: string} & AssetFilter) | undefined;
+      TagLabel: ({assetId?: string; addedSince?: string} & AssetFilter) | undefined;
     }
   }
 }

@@ -2,9 +2,15 @@ import {assetColumns, toAsset} from '@/features/assets/assetRows';
 import {withOrderState} from '@/features/assets/assetState';
 import {addColumns, index, int, ofAsset, type Upgrade} from '@/migrations/ddl';
 
+/** Left to guess, SQLite takes an organization to have ten assets, and reads them all to find a tag. */
+const SQLITE_STATISTICS = [
+  `insert into sqlite_stat1 values ('assets', 'assets', '100000 1000 1')`,
+  'analyze sqlite_schema',
+];
+
 export const assets: Upgrade = {
   // prettier-ignore
-  statements: ({text, maybeText, owned}) => [
+  statements: ({kind, text, maybeText, owned}) => [
     ...addColumns('assets', {
       tagSkeleton: `${text} default ''`, locationKey: `${text} default ''`, downSince: maybeText,
       progress: maybeText, work: maybeText, meterReadAt: maybeText, warning: maybeText,
@@ -19,6 +25,7 @@ export const assets: Upgrade = {
     owned('warningEvents', 'assetId, revision', {
       assetId: text, revision: int, kind: text, text, byUserId: text, byName: text, at: text,
     }, `${ofAsset} on delete cascade`),
+    ...(kind === 'sqlite' ? SQLITE_STATISTICS : []),
   ],
 
   async fill(org) {
