@@ -11,6 +11,7 @@ await build({
     cli: 'server/src/cli.ts',
     photoWorker: 'server/src/features/photos/photoWorker.ts',
     reportWorker: 'server/src/features/analytics/reportWorker.ts',
+    sheetWorker: 'server/src/features/imports/sheetWorker.ts',
   },
   outdir: 'dist/server',
   bundle: true,

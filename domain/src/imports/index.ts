@@ -1,4 +1,4 @@
-export {type Cell, keepApostrophe, matchKey, quoted, tidyText} from './cells';
+export {type Cell, keepApostrophe, matchKey, quoted, tidyText, unescapeCell} from './cells';
 export {workbookDate} from './dates';
 export {IMPORT_FIELDS, missingColumns} from './fields';
 export {findHeadings, HEADINGS_WITHIN, unusable} from './headings';

@@ -20,7 +20,7 @@ export function mergeRepeats(kind: ImportKind, first: FileRow, later: FileRow[])
     const same = IMPORT_FIELDS[kind][subject]?.label.toLowerCase();
     return {
       field: FIRST_ROW_STANDS.includes(kind) ? subject : field,
-      message: `Row ${row} has the same ${same}, but a different ${label}.`,
+      message: `Row ${row} has the same ${same}, but a different ${field === subject ? 'spelling' : label}.`,
     };
   };
   let clash: FileRow['fault'];

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import {inviteInput, userPatch} from '../accounts/inputs';
 import {assetPatch} from '../assets/schemas';
-import {tagKey} from '../assets/tags';
+import {tagSkeleton} from '../assets/tags';
 import {unmet} from '../errors';
 import {instantField, priceField, textField} from '../fields';
 import {LIMITS} from '../limits';
@@ -94,7 +94,7 @@ function assetRow({
   const values = {...rest, tag};
   checked(assetPatch, values);
   if (tag) {
-    return {values, identity: {field: 'tag', key: tagKey(tag)}};
+    return {values, identity: {field: 'tag', key: tagSkeleton(tag)}};
   }
   const {name, location, model, serial} = values;
   const traits = [name, location, model, serial].map(text => matchKey(text ?? ''));

@@ -1,0 +1,114 @@
+import {
+  type ColumnReading,
+  type Convention,
+  CONVENTIONS,
+  IMPORT_FIELDS,
+  type ImportRecord,
+  missingColumns,
+} from '@mmt/domain';
+import type {ReactElement} from 'react';
+import {Banner} from '@/components/ui/Banner';
+import {Button} from '@/components/ui/Buttons';
+import {Row} from '@/components/ui/Flex';
+import {GlassPanel} from '@/components/ui/Glass';
+import {PickerField} from '@/components/ui/PickerField';
+import {Section} from '@/components/ui/Section';
+import type {ImportUpload} from '@/data/importHooks';
+import {choicesOf} from '@/format/words';
+import {cellText, CONVENTION_NAMES} from '@/screens/imports/importWords';
+import {FieldGrid} from './FieldGrid';
+
+interface ChoiceProps {
+  preview: ImportRecord;
+  upload: ImportUpload;
+  onChange(upload: ImportUpload): void;
+}
+
+const withConvention = (
+  upload: ImportUpload,
+  {field}: ColumnReading,
+  convention: Convention,
+): ImportUpload => ({
+  ...upload,
+  conventions: {...upload.conventions, [field]: convention},
+});
+
+/** Asks about each column whose dates or numbers could be read in two ways. */
+export function OpenQuestions({preview, upload, onChange}: ChoiceProps): ReactElement[] {
+  return preview.readings
+    .filter(reading => reading.undecided)
+    .map(reading => (
+      <Banner
+        key={reading.field}
+        tone="amber"
+        title={`How is “${reading.column}” written?`}
+        message={`${reading.example} can be read in two ways, and the rest of the column does not say which.`}
+      >
+        <Row wrap>
+          {CONVENTIONS[reading.type].map(convention => (
+            <Button
+              key={convention}
+              look="white"
+              label={CONVENTION_NAMES[convention]}
+              onPress={() => onChange(withConvention(upload, reading, convention))}
+            />
+          ))}
+        </Row>
+      </Banner>
+    ));
+}
+
+/** Which column feeds each field, and how its dates or numbers were read. */
+export function ColumnChoices({preview, upload, onChange}: ChoiceProps): ReactElement {
+  const fields = Object.entries(IMPORT_FIELDS[preview.kind]);
+  const columns =
+    upload.columns ??
+    Object.fromEntries(fields.map(([field]) => [field, preview.columns[field] ?? null]));
+  const headings = [{value: '', label: 'Not imported'}, ...choicesOf(preview.headings, String)];
+  const missing = missingColumns(preview.kind, preview.columns);
+  const decided = preview.readings.filter(reading => reading.convention);
+  return (
+    <>
+      <Section title="Columns">
+        <GlassPanel>
+          <FieldGrid>
+            {fields.map(([field, {label}]) => (
+              <PickerField
+                key={field}
+                label={label}
+                error={missing.includes(field) ? 'Choose its column.' : undefined}
+                choices={headings}
+                value={columns[field] ?? ''}
+                onChange={heading =>
+                  onChange({...upload, columns: {...columns, [field]: heading || null}})
+                }
+              />
+            ))}
+          </FieldGrid>
+        </GlassPanel>
+      </Section>
+      {decided.length > 0 && (
+        <Section title="Dates and numbers">
+          <GlassPanel>
+            <FieldGrid>
+              {decided.map(reading => (
+                <PickerField<Convention>
+                  key={reading.field}
+                  label={`How “${reading.column}” is written`}
+                  hint={
+                    reading.readAs
+                      ? `${reading.example} is read as ${cellText(reading.readAs, reading.type)}.`
+                      : undefined
+                  }
+                  choices={choicesOf(CONVENTIONS[reading.type], each => CONVENTION_NAMES[each])}
+                  value={upload.conventions?.[reading.field] ?? (reading.convention as Convention)}
+                  onChange={convention => onChange(withConvention(upload, reading, convention))}
+                />
+              ))}
+            </FieldGrid>
+          </GlassPanel>
+        </Section>
+      )}
+    </>
+  );
+}

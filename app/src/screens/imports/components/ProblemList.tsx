@@ -1,0 +1,65 @@
+import type {ImportRecord} from '@mmt/domain';
+import Download from 'lucide-react-native/icons/download';
+import {type ReactElement, useState} from 'react';
+import {AppText} from '@/components/ui/AppText';
+import {Button} from '@/components/ui/Buttons';
+import {Column} from '@/components/ui/Flex';
+import {GlassPanel} from '@/components/ui/Glass';
+import {Section} from '@/components/ui/Section';
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useDownload} from '@/data/useDownload';
+import {spreadsheetFiles} from '@/device/spreadsheets';
+import {colors} from '@/theme/tokens';
+
+const AT_FIRST = 10;
+
+export function ProblemList({
+  record: {id, sheet, counts, problems},
+}: {
+  record: ImportRecord;
+}): ReactElement | null {
+  const download = useDownload();
+  const {busy, run} = useAsyncAction();
+  const [unfolded, setUnfolded] = useState(false);
+  if (problems.length === 0) {
+    return null;
+  }
+  const shown = unfolded ? problems : problems.slice(0, AT_FIRST);
+  const more = counts.problem - shown.length;
+  const save = (): Promise<void> =>
+    run('Couldn’t download the problems', async () =>
+      spreadsheetFiles?.save(
+        await download(`/imports/${id}/problems`, {format: sheet === null ? 'csv' : 'xlsx'}),
+      ),
+    );
+  return (
+    <Section
+      title="Problems"
+      action={
+        <Button
+          look="link"
+          icon={Download}
+          label="Download these rows"
+          busy={busy}
+          onPress={save}
+        />
+      }
+    >
+      <GlassPanel>
+        {shown.map(({row, column, message}) => (
+          <Column key={row} gap="none" testID="problem">
+            <AppText kind="strong" color={colors.error}>{`Row ${row} · ${column}`}</AppText>
+            <AppText kind="small">{message}</AppText>
+          </Column>
+        ))}
+        {shown.length < problems.length && (
+          <Button look="grey" label="Show more" onPress={() => setUnfolded(true)} />
+        )}
+        <AppText kind="small" quiet>
+          {more > 0 ? `And ${more.toLocaleString()} more. ` : ''}
+          Download these rows, mend them and import that file, now or later.
+        </AppText>
+      </GlassPanel>
+    </Section>
+  );
+}

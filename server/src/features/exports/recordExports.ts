@@ -1,0 +1,67 @@
+import {type Page, pageQuery, type UserRecord} from '@mmt/domain';
+import {sortedPage} from '@/db/paging';
+import {assetQuery, listAssets} from '@/features/assets/listAssets';
+import {listParts, partQuery} from '@/features/parts/catalogue';
+import {selectMembers} from '@/features/users/userRows';
+import {capitalized, exporter} from './exporter';
+
+export const assetExport = exporter({
+  query: assetQuery,
+  page: listAssets,
+  columns: [
+    {heading: 'Name', cell: asset => asset.name},
+    {heading: 'Tag', cell: asset => asset.tag},
+    {heading: 'Location', cell: asset => asset.location},
+    {heading: 'Model', cell: asset => asset.model},
+    {heading: 'Serial', cell: asset => asset.serial},
+    {heading: 'Notes', cell: asset => asset.notes},
+    {heading: 'Status', cell: asset => capitalized(asset.status)},
+    {heading: 'Meter hours', cell: asset => asset.meterHours},
+  ],
+});
+
+export const partExport = exporter({
+  query: partQuery,
+  page: listParts,
+  columns: [
+    {heading: 'Name', cell: part => part.name},
+    {heading: 'Part number', cell: part => part.partNumber},
+    {heading: 'Unit', cell: part => part.unit},
+    {heading: 'Unit cost', cell: part => part.unitCost},
+  ],
+});
+
+type Listed = Pick<UserRecord, 'email' | 'role' | 'hourlyRate'> & {
+  name: string | null;
+  status: string;
+};
+
+/** Starts the cursors of the invites, which follow the members. No other cursor has a space. */
+const INVITES = 'invites ';
+
+export const userExport = exporter({
+  query: pageQuery,
+  async page({db}, {limit, cursor}): Promise<Page<Listed>> {
+    if (!cursor?.startsWith(INVITES)) {
+      const {items, nextCursor} = await sortedPage(selectMembers(db), {limit, cursor}, user => ({
+        ...user,
+        name: user.named ? user.name : null,
+        status: user.active ? 'Active' : 'Deactivated',
+      }));
+      return {items, nextCursor: nextCursor ?? INVITES};
+    }
+    const {items, nextCursor} = await sortedPage(
+      db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null),
+      {limit, cursor: cursor.slice(INVITES.length)},
+      invite => ({...invite, status: 'Invited'}),
+    );
+    return {items, nextCursor: nextCursor && INVITES + nextCursor};
+  },
+  columns: [
+    {heading: 'Name', cell: user => user.name},
+    {heading: 'E-mail', cell: user => user.email},
+    {heading: 'Role', cell: user => capitalized(user.role)},
+    {heading: 'Hourly rate', cell: user => user.hourlyRate},
+    {heading: 'Status', cell: user => user.status},
+  ],
+});

@@ -1,0 +1,81 @@
+import {
+  type Asset,
+  assetInput,
+  checked,
+  type FileRow,
+  matchKey,
+  type RowValues,
+  skeletonsFor,
+  tagHolder,
+  tagKey,
+  taken,
+} from '@mmt/domain';
+import {changeAsset, createAsset} from '@/features/assets/assetWrites';
+import {changesTo, type Importer, recordsByKey, rememberKeys, updateOrSame} from './importer';
+import {assetsWith} from './machines';
+
+type Values = RowValues['assets'];
+
+/** With no letter that is mistaken for a digit. */
+const TAG_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** It follows from the row, so the preview shows the very tag that is stored. */
+function madeTag(key = ''): string {
+  const letters = [...Buffer.from(key, 'hex')].map(byte => TAG_LETTERS[byte % 32]).join('');
+  return `${letters.slice(0, 4)}-${letters.slice(4, 8)}`;
+}
+
+const fieldsOf = ({
+  name,
+  tag,
+  location,
+  model,
+  serial,
+  notes,
+}: Asset): Pick<Asset, keyof Values> => ({name, tag, location, model, serial, notes});
+
+const contradicts = (values: Values, asset: Asset): boolean =>
+  (['model', 'serial'] as const).some(
+    field => values[field] && asset[field] && matchKey(values[field]) !== matchKey(asset[field]),
+  );
+
+export const assetImporter: Importer<Values> = async (org, rows) => {
+  const tagOf = ({values, keys}: FileRow<Values>): string => values.tag ?? madeTag(keys[0]);
+  const skeletons = new Map(rows.map(row => [row, skeletonsFor(tagOf(row))]));
+  const remembered = await recordsByKey(org, rows);
+  const withSkeleton = await assetsWith(org, 'tagSkeleton', [...skeletons.values()].flat());
+  const withId = await assetsWith(org, 'id', [...remembered.values()]);
+
+  return {
+    judge(row) {
+      const {values, keys} = row;
+      const tag = tagOf(row);
+      const alike = skeletons.get(row)?.flatMap(withSkeleton) ?? [];
+      const [equal, similar] = keys.map(key => withId(remembered.get(key) ?? '')[0]);
+      const stored =
+        equal ??
+        alike.find(asset => tagKey(asset.tag) === tagKey(tag)) ??
+        (similar && !contradicts(values, similar) ? similar : undefined);
+      if (stored) {
+        const {tag: _spelling, ...changes} = changesTo(stored, values);
+        return updateOrSame(changes, {
+          shown: {...fieldsOf(stored), ...changes},
+          async write(writing) {
+            await changeAsset(writing, stored.id, changes);
+            await rememberKeys(writing, keys, stored.id);
+          },
+        });
+      }
+      const holder = alike.length > 0 && tagHolder(tag, alike);
+      if (holder) {
+        throw taken('tag', `This tag is already on ${holder.name} as ${holder.tag}.`);
+      }
+      const input = checked(assetInput, {...values, tag});
+      return {
+        outcome: 'create',
+        shown: input,
+        write: async writing => rememberKeys(writing, keys, (await createAsset(writing, input)).id),
+      };
+    },
+  };
+};

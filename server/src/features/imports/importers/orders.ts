@@ -1,0 +1,147 @@
+import {
+  type Asset,
+  importedOrder,
+  type Order,
+  type RowValues,
+  toCents,
+  unmet,
+  usageCost,
+  withoutEmpty,
+} from '@mmt/domain';
+import {nextCount, type OrgWrite} from '@/db/orgContext';
+import {visibleOrder} from '@/features/orders/loadOrder';
+import {bareContext} from '@/features/orders/orderWrites';
+import {insertOrders, saveOrder} from '@/features/orders/saveOrder';
+import {
+  changesTo,
+  distinct,
+  groupBy,
+  type ImportContext,
+  type Importer,
+  recordsByKey,
+  rememberKeys,
+  updateOrSame,
+} from './importer';
+import {machineFinder} from './machines';
+
+type Values = RowValues['orders'];
+
+/** Orders share the work of updating lists and analytics, so they are stored several at a time. */
+const AT_ONCE = 25;
+
+const numberIn = ({number = ''}: Values): number => (/^\d{1,9}$/.test(number) ? Number(number) : 0);
+
+async function correctOrder(
+  org: OrgWrite,
+  id: string,
+  asset: Asset,
+  values: Values,
+  {actor}: ImportContext,
+): Promise<void> {
+  const before = await visibleOrder(org, actor, id);
+  const {description, resolvedAt, resolutionNote, machineDown, totals} = before;
+  const kept = withoutEmpty({
+    description,
+    resolvedAt,
+    resolutionNote,
+    machineDown,
+    cost: totals.total,
+  });
+  const context = bareContext({...actor, id: before.requesterId}, org.now);
+  const after = importedOrder(
+    {...(kept as Partial<Values>), ...values, id},
+    asset,
+    before.number,
+    context,
+  );
+  await saveOrder(org, before, {...after, version: before.version + 1}, actor.id);
+}
+
+export const orderImporter: Importer<Values> = async (org, rows, context) => {
+  const {actor, clock} = context;
+  const machines = await machineFinder(org, rows);
+  const remembered = await recordsByKey(org, rows);
+  const orders = org.db
+    .selectFrom('orders')
+    .select(['id', 'number', 'reference', 'assetId', 'title', 'description', 'createdAt'])
+    .select(['resolvedAt', 'resolutionNote', 'totalCents', 'machineDown']);
+  const references = distinct(rows.map(({values}) => values.reference));
+  const numbers = [...new Set([0, ...rows.map(({values}) => numberIn(values))])];
+  const withReference = groupBy(
+    await orders.where('reference', 'in', references).execute(),
+    order => String(order.reference),
+  );
+  const withNumber = groupBy(
+    await orders.where('number', 'in', numbers).execute(),
+    order => `${order.number} ${clock.show(order.createdAt)}`,
+  );
+
+  const unsaved: Order[] = [];
+  async function flush(writing: OrgWrite): Promise<void> {
+    if (unsaved.length > 0) {
+      await insertOrders(writing, unsaved.splice(0));
+    }
+  }
+
+  return {
+    flush,
+    judge({values, keys}) {
+      const {title, description, resolutionNote, reference, cost, machineDown} = values;
+      const asset = machines.named(values);
+      const createdAt = clock.show(values.createdAt);
+      const resolvedAt = values.resolvedAt && clock.show(values.resolvedAt);
+      const said = {title, description, resolvedAt, resolutionNote};
+      const shown = {
+        ...said,
+        asset: `${asset.name} (${asset.tag})`,
+        createdAt,
+        cost,
+        machineDown: machineDown ? 'Yes' : undefined,
+        reference,
+      };
+
+      const [stored] = withReference(reference ?? '');
+      if (stored) {
+        if (stored.assetId !== asset.id || stored.createdAt !== values.createdAt) {
+          throw unmet(
+            'reference',
+            `Order #${stored.number} has this reference, but another machine or date, and those cannot be changed.`,
+          );
+        }
+        const changes = changesTo(
+          {
+            ...stored,
+            resolvedAt: stored.resolvedAt && clock.show(stored.resolvedAt),
+            machineDown: stored.machineDown === 1,
+          },
+          {
+            ...said,
+            machineDown,
+            totalCents: cost && toCents(usageCost({quantity: 1, unitCostSnapshot: cost})),
+          },
+        );
+        return updateOrSame(changes, {
+          shown,
+          write: writing => correctOrder(writing, stored.id, asset, values, context),
+        });
+      }
+
+      const [exported] = withNumber(`${values.number} ${createdAt}`);
+      if (exported?.assetId === asset.id || keys.some(key => remembered.has(key))) {
+        return {outcome: 'same', shown};
+      }
+      return {
+        outcome: 'create',
+        shown,
+        async write(writing) {
+          const number = await nextCount(writing, 'lastNumber');
+          const order = importedOrder(values, asset, number, bareContext(actor, writing.now));
+          await rememberKeys(writing, keys, order.id);
+          if (unsaved.push(order) === AT_ONCE) {
+            await flush(writing);
+          }
+        },
+      };
+    },
+  };
+};
