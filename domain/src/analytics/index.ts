@@ -1,2 +1,5 @@
+export * from './costs';
+export * from './ranges';
 export * from './reporting';
 export * from './schemas';
+export * from './stops';

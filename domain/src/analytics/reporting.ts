@@ -1,5 +1,6 @@
 import {TZDate} from '@date-fns/tz';
 import Big from 'big.js';
+import {dayPlus} from './ranges';
 import type {Analytics} from './schemas';
 
 /** From `start` up to, and not including, `end`. */
@@ -20,19 +21,6 @@ export const spanOfDays = (from: string, to: string, timeZone: string): Span => 
   end: midnight(to, 1, timeZone),
 });
 
-/** Each month that the days `from` to `to` touch, with its first and last day among them. */
-export function monthsOf(from: string, to: string): {month: string; from: string; to: string}[] {
-  const months = [];
-  for (let first = from; first <= to;) {
-    const next = new Date(`${first.slice(0, 7)}-01`);
-    next.setUTCMonth(next.getUTCMonth() + 1);
-    const last = new Date(next.getTime() - 1).toISOString().slice(0, 10);
-    months.push({month: first.slice(0, 7), from: first, to: last < to ? last : to});
-    first = next.toISOString().slice(0, 10);
-  }
-  return months;
-}
-
 export const toCents = (amount: number | null): number =>
   new Big(amount ?? 0).times(100).toNumber();
 
@@ -42,7 +30,22 @@ export const fromCents = (cents: number): number => cents / 100;
 export const complianceOf = (onTime: number, due: number): number | null =>
   due === 0 ? null : Math.round((onTime * 10_000) / due) / 100;
 
+/** A whole number, or null with nothing to divide by. */
+export const meanOf = (total: number, count: number): number | null =>
+  count === 0 ? null : Math.round(total / count);
+
 export function rankAssets(costs: Analytics['byAsset']): Pick<Analytics, 'byAsset' | 'topAssets'> {
-  const byAsset = [...costs].sort((a, b) => b.cost - a.cost || a.name.localeCompare(b.name, 'en'));
+  const {compare} = new Intl.Collator('en');
+  const byAsset = [...costs].sort((a, b) => b.cost - a.cost || compare(a.name, b.name));
   return {byAsset, topAssets: byAsset.filter(({cost}) => cost > 0).slice(0, 5)};
 }
+
+const OLDEST_IN_EACH_AGE = [0, 7, 30, 90, null];
+
+/** The ages that the backlog is split into, each with the days on which such orders were raised. */
+export const backlogAges = (today: string): Omit<Analytics['backlog'][number], 'count'>[] =>
+  OLDEST_IN_EACH_AGE.map((maxDays, place) => {
+    const minDays = (OLDEST_IN_EACH_AGE[place - 1] ?? -1) + 1;
+    const from = maxDays === null ? null : dayPlus(today, -maxDays);
+    return {minDays, maxDays, from, to: minDays === 0 ? null : dayPlus(today, -minDays)};
+  });

@@ -1,16 +1,29 @@
-import type {Priority, Status} from '@mmt/domain';
-import type {Owned} from './columns';
+import type {Interval, PhaseTimes, Priority, Status} from '@mmt/domain';
+import type {Json, Owned} from './columns';
 
+interface StopsTable extends Interval, PhaseTimes {
+  assetId: string;
+  /** The month that holds all of it, if one does. Only then do its phases' times count as stored. */
+  month: string | null;
+  spans: Json;
+}
+
+/** A `period` is a day or a month of the organization's time zone. */
 export interface AnalyticsTables {
-  /** Sums over the orders raised on each day and in each month of the organization's time zone. */
+  /** Sums over the orders raised in each period. */
   periodTallies: Owned<{
     period: string;
     status: Status;
     priority: Priority;
     count: number;
-    cents: number;
     resolved: number;
     resolutionMinutes: number;
+    answered: number;
+    answerSeconds: number;
   }>;
-  assetTallies: Owned<{assetId: string; month: string; count: number; cents: number}>;
+  /** The orders raised and the costs logged in each period. */
+  assetTallies: Owned<{assetId: string; period: string; count: number; cents: number}>;
+  /** Each change of an order's total. */
+  costEntries: Owned<{at: string; number: number; cents: number}>;
+  stops: Owned<StopsTable>;
 }

@@ -1,24 +1,87 @@
-import {analyticsQuery, analyticsSchema} from '@mmt/domain';
+import {
+  analyticsQuery,
+  analyticsSchema,
+  figureQuery,
+  figureRowSchema,
+  stopQuery,
+  stopSchema,
+} from '@mmt/domain';
+import type {FastifyRequest} from 'fastify';
+import type {Tinypool} from 'tinypool';
+import {readCursor} from '@/db/paging';
 import {orgOf} from '@/http/access';
-import {type Api, MANAGERS} from '@/http/schemas';
-import {buildReport} from './report';
-import type {ReportThread} from './reportThread';
+import {type Api, MANAGERS, pageSchema} from '@/http/schemas';
+import {rowPlace} from './figureRows';
+import {type ReportJob, type ReportName, type ReportResult, runReport} from './reportJobs';
+import {stopPlace} from './stopList';
 
-export async function analyticsRoutes(app: Api, {thread}: {thread?: ReportThread}): Promise<void> {
-  app.addHook('onClose', async () => thread?.close());
+interface Options {
+  clock(): Date;
+  thread?: Tinypool;
+}
+
+const config = MANAGERS;
+
+export async function analyticsRoutes(app: Api, {clock, thread}: Options): Promise<void> {
+  app.addHook('onClose', async () => thread?.destroy());
+
+  function run<Name extends ReportName>(
+    request: FastifyRequest,
+    name: Name,
+    query: ReportJob<Name>['query'],
+  ): Promise<ReportResult<Name>> {
+    const job = {name, query, facts: orgOf(request), now: clock().toISOString()};
+    return thread?.run(job) ?? request.read(org => runReport(org, job));
+  }
 
   app.get(
     '/analytics',
     {
-      config: MANAGERS,
+      config,
       schema: {
-        summary: 'Figures for the orders raised in a range',
+        summary: 'Orders, costs and downtime in a range',
         querystring: analyticsQuery,
         response: {200: analyticsSchema},
       },
     },
-    request =>
-      thread?.run({facts: orgOf(request), query: request.query}) ??
-      request.read(org => buildReport(org, request.query)),
+    request => run(request, 'buildReport', request.query),
+  );
+
+  app.get(
+    '/analytics/stops',
+    {
+      config,
+      schema: {
+        summary: 'The stops that lie at least partly in a range, the last to end first',
+        querystring: stopQuery,
+        response: {200: pageSchema(stopSchema)},
+      },
+    },
+    request => {
+      const {cursor, ...query} = request.query;
+      return run(request, 'listStops', {
+        ...query,
+        after: cursor ? readCursor(cursor, stopPlace) : undefined,
+      });
+    },
+  );
+
+  app.get(
+    '/analytics/orders',
+    {
+      config,
+      schema: {
+        summary: 'What a figure is counted from, newest first',
+        querystring: figureQuery,
+        response: {200: pageSchema(figureRowSchema)},
+      },
+    },
+    request => {
+      const {cursor, ...query} = request.query;
+      return run(request, 'listFigureRows', {
+        ...query,
+        after: cursor ? readCursor(cursor, rowPlace) : undefined,
+      });
+    },
   );
 }

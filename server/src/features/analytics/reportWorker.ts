@@ -1,12 +1,9 @@
-import {parentPort, workerData} from 'node:worker_threads';
+import {Tinypool} from 'tinypool';
 import {readOrg} from '@/db/orgContext';
 import {openSqlite} from '@/db/sqlite';
-import {buildReport} from './report';
-import type {ReportJob} from './reportThread';
+import {type ReportJob, runReport} from './reportJobs';
 
-const engine = openSqlite(workerData, {readonly: true});
+const engine = openSqlite(Tinypool.workerData, {readonly: true});
 
-// A failure ends the thread, which is how the server hears of it.
-parentPort?.on('message', async ({facts, query}: ReportJob) => {
-  parentPort?.postMessage(await readOrg(engine, facts, org => buildReport(org, query)));
-});
+export default (job: ReportJob): Promise<unknown> =>
+  readOrg(engine, job.facts, org => runReport(org, job));

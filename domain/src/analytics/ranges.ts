@@ -1,0 +1,54 @@
+import {DAY_MS} from '../calendar';
+
+/** Calendar days as YYYY-MM-DD, both included. */
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+export const dayPlus = (day: string, days: number): string =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+/** The first day of the month that lies so many months after that of `day`. */
+export function monthStart(day: string, months = 0): string {
+  const first = new Date(`${day.slice(0, 7)}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return first.toISOString().slice(0, 10);
+}
+
+export const monthEnd = (day: string, months = 0): string =>
+  dayPlus(monthStart(day, months + 1), -1);
+
+/** This month and the eleven before it. */
+export const lastTwelveMonths = (today: string): DayRange => ({
+  from: monthStart(today, -11),
+  to: today,
+});
+
+/** Each month that the days `from` to `to` touch, with its first and last day among them. */
+export function monthsOf(from: string, to: string): (DayRange & {month: string})[] {
+  const months = [];
+  for (let first = from; first <= to; first = monthStart(first, 1)) {
+    const last = monthEnd(first);
+    months.push({month: first.slice(0, 7), from: first, to: last < to ? last : to});
+  }
+  return months;
+}
+
+/**
+ * What a range is compared with. One that starts on a first gets the same days of as many months
+ * before, and any other gets as many days before.
+ */
+export function periodBefore({from, to}: DayRange): DayRange {
+  if (from !== monthStart(from)) {
+    const days = (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+    return {from: dayPlus(from, -days), to: dayPlus(from, -1)};
+  }
+  const months = monthsOf(from, to).length;
+  const last = monthEnd(to, -months);
+  const sameDay = last.slice(0, 8) + to.slice(8);
+  return {
+    from: monthStart(from, -months),
+    to: to < monthEnd(to) && sameDay < last ? sameDay : last,
+  };
+}
