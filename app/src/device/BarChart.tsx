@@ -9,9 +9,9 @@ export type {Bar};
 /** Babel puts chart/webViewPage.ts here, bundled with echarts. */
 declare const __CHART_SCRIPT__: string;
 
-function pageFor(bars: Bar[]): string {
+function pageFor(chart: BarChartProps): string {
   // With "<" escaped, no name can close the script that it sits in.
-  const picture = JSON.stringify(barPicture(bars)).replace(/</g, '\\u003c');
+  const picture = JSON.stringify(barPicture(chart)).replace(/</g, '\\u003c');
   return `<!doctype html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -21,12 +21,13 @@ function pageFor(bars: Bar[]): string {
 <script>${__CHART_SCRIPT__}</script>`;
 }
 
-export function BarChart({bars, label, height}: BarChartProps): ReactElement {
+export function BarChart(chart: BarChartProps): ReactElement {
+  const {label, height} = chart;
   return (
     <View accessible role="img" aria-label={label} pointerEvents="none" style={{height}}>
       <WebView
         aria-hidden
-        source={{html: pageFor(bars)}}
+        source={{html: pageFor(chart)}}
         originWhitelist={['*']}
         scrollEnabled={false}
         style={styles.page}

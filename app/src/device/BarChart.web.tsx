@@ -5,11 +5,12 @@ import {barPicture, type Bar, type BarChartProps} from './chart/barPicture';
 
 export type {Bar};
 
-export function BarChart({bars, label, height}: BarChartProps): ReactElement {
+export function BarChart(chart: BarChartProps): ReactElement {
+  const {label, height} = chart;
   const element = useRef<HTMLDivElement>(null);
   const [unreachable, setUnreachable] = useState(false);
   // Compared as text, so that a caller's fresh array of the same bars draws nothing anew.
-  const picture = JSON.stringify(barPicture(bars));
+  const picture = JSON.stringify(barPicture(chart));
 
   useEffect(() => {
     const drawn = import('./chart/drawBars').then(

@@ -2,3 +2,4 @@ export * from './advance';
 export * from './edit';
 export * from './schedule';
 export * from './schemas';
+export * from './search';

@@ -23,26 +23,29 @@ function optionFor({bars, look}: BarPicture, width: number): Record<string, unkn
   };
   const amounts = {type: 'value', show: false, max: 'dataMax'};
   const valueRoom = Math.max(...bars.map(bar => bar.valueText.length)) * CHARACTER_WIDTH + 12;
+  const label = {
+    ...text,
+    position: sideways ? 'right' : 'top',
+    formatter: ({dataIndex}: {dataIndex: number}) =>
+      bars[dataIndex]?.value ? bars[dataIndex].valueText : '',
+  };
+  const last = look.fills.length - 1;
+  const borderRadius = last > 0 ? 0 : sideways ? [0, 6, 6, 0] : [6, 6, 0, 0];
   return {
     animation: false,
     grid: {left: 0, bottom: 4, top: sideways ? 0 : 24, right: sideways ? valueRoom : 0},
     xAxis: sideways ? amounts : names,
     yAxis: sideways ? names : amounts,
-    series: {
+    series: look.fills.map((color, part) => ({
       type: 'bar',
+      stack: 'whole',
       silent: true,
       barMaxWidth: sideways ? 20 : 40,
-      data: bars.map(bar => bar.value),
-      itemStyle: {color: look.bar, borderRadius: sideways ? [0, 6, 6, 0] : [6, 6, 0, 0]},
+      data: bars.map(bar => bar.parts?.[part] ?? bar.value),
+      itemStyle: {color, borderRadius},
       labelLayout: {hideOverlap: true},
-      label: {
-        ...text,
-        show: true,
-        position: sideways ? 'right' : 'top',
-        formatter: ({dataIndex}: {dataIndex: number}) =>
-          bars[dataIndex]?.value ? bars[dataIndex].valueText : '',
-      },
-    },
+      label: {...label, show: part === last},
+    })),
   };
 }
 

@@ -1,84 +1,63 @@
-import {type AnalyticsQuery, analyticsQuery, dayIn} from '@mmt/domain';
-import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useEffect, useState} from 'react';
-import {usePlantFiguresQuery} from '@/api/analytics/analyticsCalls';
-import {AssetChooser} from '@/components/plant/AssetChooser';
-import {DaySpanSheet} from '@/components/plant/DaySpanSheet';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {SectionProps} from '@/components/plant/routing';
-import {LoadFailed} from '@/components/ui/EmptyView';
-import {Chip, FilterChip} from '@/components/ui/Chips';
-import {Row} from '@/components/ui/Flex';
-import {Calendar} from '@/components/ui/icons';
+import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {ChartColumn} from '@/components/ui/icons';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
-import {useAsset} from '@/data/assetHooks';
-import {fetchingOf} from '@/data/fetchingOf';
-import {useNow} from '@/data/useNow';
-import {useDebouncedValue} from '@/data/useDebouncedValue';
-import {useOrganization, useStoreSelector} from '@/data/sessionHooks';
-import {spanText} from '@/format/dates';
-import {Breakdowns} from './components/Breakdowns';
+import {useAnalytics} from '@/data/analyticsHooks';
+import {PrintButton} from '@/screens/print/PrintButton';
+import {CostPanels} from './components/CostPanels';
+import {DowntimePanels} from './components/DowntimePanels';
 import {KeyFigures} from './components/KeyFigures';
-
-/** This month and the eleven before it. */
-function lastTwelveMonths(today: string): AnalyticsQuery {
-  const first = new Date(`${today.slice(0, 7)}-01`);
-  first.setUTCMonth(first.getUTCMonth() - 11);
-  return {from: first.toISOString().slice(0, 10), to: today};
-}
+import {BacklogPanel, OrderPanels} from './components/OrderPanels';
+import {PanelGrid} from './components/Panel';
+import {ReportFilters} from './components/ReportFilters';
+import {isEmpty} from './figures';
+import {useReportQuery} from './useReportQuery';
 
 export function AnalyticsScreen({navigation, route}: SectionProps<'Analytics'>): ReactElement {
-  const {timeZone} = useOrganization();
-  const usual = lastTwelveMonths(dayIn(useNow(), timeZone));
-  const {from = usual.from, to = usual.to, assetId} = route.params ?? {};
-  // A URL can hold anything, and the chips show what was used instead.
-  const asked = analyticsQuery.safeParse({from, to, assetId}).data ?? usual;
-  const query = usePlantFiguresQuery(asked);
-  const {currentData: figures, refetch} = query;
-  const {error, refresh} = fetchingOf(query);
-  const {asset} = useAsset(asked.assetId);
-  const [choosing, setChoosing] = useState<'days' | 'asset'>();
-  const close = (): void => setChoosing(undefined);
-  // It is asked again when it comes to the front, and while it is there as orders change.
-  const shown = useIsFocused();
-  const changed = useDebouncedValue(useStoreSelector(state => state.orders));
-  useEffect(() => void (shown && refetch()), [shown, changed, refetch]);
-
+  const {navigate} = useNavigation();
+  const {asked, replaced} = useReportQuery(route.params);
+  const {figures, error, refresh} = useAnalytics(asked);
+  const report = figures && {figures, asked};
   return (
-    <PlantPage title="Analytics" onRefresh={refresh}>
-      <Row wrap>
-        <Chip label={spanText(asked) ?? ''} icon={Calendar} onPress={() => setChoosing('days')} />
-        <FilterChip
-          label="Asset"
-          value={asked.assetId && (asset?.name ?? 'Unknown')}
-          onOpen={() => setChoosing('asset')}
-          onClear={() => navigation.setParams({assetId: undefined})}
-        />
-      </Row>
+    <PlantPage
+      title="Analytics"
+      onRefresh={refresh}
+      actions={<PrintButton label="Print report" onPress={() => navigate('PrintReport', asked)} />}
+    >
+      <ReportFilters asked={asked} replaced={replaced} onChange={navigation.setParams} />
       {error ? (
         <LoadFailed message={error} onRetry={refresh} />
-      ) : figures ? (
+      ) : report ? (
         <>
-          <KeyFigures figures={figures} />
-          <Breakdowns key={JSON.stringify(asked)} figures={figures} />
+          <KeyFigures {...report} names={['orders', 'cost', 'mean', 'compliance']} />
+          {isEmpty(figures) ? (
+            <>
+              <EmptyView
+                icon={ChartColumn}
+                title="No data in this range."
+                message="Choose other dates, or other machines."
+              />
+              <PanelGrid>
+                <BacklogPanel {...report} />
+              </PanelGrid>
+            </>
+          ) : (
+            <>
+              <KeyFigures {...report} names={['downtime', 'stops', 'mttr', 'mtbf', 'answer']} />
+              <PanelGrid key={JSON.stringify(asked)}>
+                <DowntimePanels {...report} />
+                <CostPanels {...report} />
+                <OrderPanels {...report} />
+                <BacklogPanel {...report} />
+              </PanelGrid>
+            </>
+          )}
         </>
       ) : (
         <SkeletonCards />
-      )}
-      {choosing === 'days' && (
-        <DaySpanSheet
-          title="Date range"
-          span={asked}
-          onChoose={span => navigation.setParams({...span, assetId: asked.assetId})}
-          onClose={close}
-        />
-      )}
-      {choosing === 'asset' && (
-        <AssetChooser
-          withArchived
-          onChoose={({id}) => navigation.setParams({...asked, assetId: id})}
-          onClose={close}
-        />
       )}
     </PlantPage>
   );

@@ -6,7 +6,7 @@ import {Plus} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
 import {AppText} from '@/components/ui/AppText';
 import {PlanStack} from './components/PlanRows';
-import {usePlans} from './planHooks';
+import {usePlans} from '@/data/planHooks';
 
 /** One machine's plans, as a section of its page. */
 export function AssetPlans({asset}: {asset: Asset}): ReactElement {

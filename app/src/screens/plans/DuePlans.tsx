@@ -3,9 +3,8 @@ import {useGoToSection} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Section} from '@/components/ui/Section';
 import {AppText} from '@/components/ui/AppText';
-import {useOnline} from '@/data/sessionHooks';
 import {PlanStack} from './components/PlanRows';
-import {usePlans} from './planHooks';
+import {usePlans} from '@/data/planHooks';
 
 const TITLE = 'Plans due in the next 7 days';
 const MOST_SHOWN = 5;
@@ -13,7 +12,6 @@ const MOST_SHOWN = 5;
 /** The plans that fall due in the next 7 days, as a section of a manager's Home. */
 export function DuePlans(): ReactElement {
   const goToSection = useGoToSection();
-  const online = useOnline();
   const {plans, ...fetching} = usePlans({withinDays: 7});
   const due = [
     ...plans.filter(plan => plan.state === 'due'),
@@ -31,15 +29,11 @@ export function DuePlans(): ReactElement {
         />
       }
     >
-      {online || due.length > 0 ? (
-        <PlanStack
-          {...fetching}
-          plans={due.slice(0, MOST_SHOWN)}
-          empty={<AppText quiet>No plan is waiting to raise its order.</AppText>}
-        />
-      ) : (
-        <AppText quiet>Plans need a connection.</AppText>
-      )}
+      <PlanStack
+        {...fetching}
+        plans={due.slice(0, MOST_SHOWN)}
+        empty={<AppText quiet>No plan is waiting to raise its order.</AppText>}
+      />
       {due.length > MOST_SHOWN && (
         <AppText kind="meta" quiet>
           And {(due.length - MOST_SHOWN).toLocaleString()} more.

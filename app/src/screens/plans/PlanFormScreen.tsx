@@ -1,50 +1,56 @@
-import {canTakeWork, planInput, PRIORITIES} from '@mmt/domain';
+import {canTakeWork, type Plan, planBatchInput, type PlanBatchInput, PRIORITIES} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {planWriter} from '@/api/plans/planCalls';
 import {MissingRecord} from '@/components/plant/MissingRecord';
-import {AssetChooser} from '@/components/plant/AssetChooser';
 import {FormPicker, FormText} from '@/components/plant/FormFields';
 import {FormPage} from '@/components/plant/FormFrames';
 import type {PushedProps} from '@/components/plant/routing';
 import {useForm} from '@/components/plant/useForm';
 import {GlassPanel} from '@/components/ui/Glass';
-import {SelectField} from '@/components/ui/SelectField';
 import {showToast} from '@/components/ui/toasts';
-import {useAsset} from '@/data/assetHooks';
 import {useUsers} from '@/data/directoryHooks';
-import {useUserSession} from '@/data/sessionHooks';
-import {choicesOf} from '@/format/words';
-import {changedFields} from '@/screens/orders/changedFields';
+import {type ShownPlan, useAddPlan, useAddPlans, useChangePlan, usePlan} from '@/data/planHooks';
+import {choicesOf, counted} from '@/format/words';
+import {MachinesField} from './components/MachinesField';
 import {ScheduleFields} from './components/ScheduleFields';
-import {type ShownPlan, usePlan} from './planHooks';
 import {planInputOf, planValuesOf} from './planValues';
 
 type Props = PushedProps<'PlanForm'>;
 
 function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): ReactElement {
-  const {client, cacheSync} = useUserSession();
-  const [writer] = useState(() => planWriter(client));
-  const [initial] = useState(() => planValuesOf(plan ?? {assetId: route.params?.assetId}));
-  const [choosing, setChoosing] = useState(false);
+  const [addPlan, addPlans, changePlan] = [useAddPlan(), useAddPlans(), useChangePlan()];
+
+  /** Gives the new plan, if it is the only one. */
+  async function add({assetIds, ...input}: PlanBatchInput): Promise<Plan | undefined> {
+    const [assetId = '', ...more] = assetIds;
+    if (more.length === 0) {
+      const added = await addPlan({...input, assetId});
+      showToast({tone: 'success', title: 'Plan added'});
+      return added;
+    }
+    const {created, existing} = await addPlans({...input, assetIds});
+    showToast({
+      tone: created > 0 ? 'success' : 'info',
+      title: `${counted(created, 'plan')} added`,
+      message:
+        existing > 0 ? `${counted(existing, 'machine')} already had one of this title.` : undefined,
+    });
+    return undefined;
+  }
+
   const form = useForm({
-    initial,
-    schema: planInput,
+    initial: planValuesOf(plan ?? {assetId: route.params?.assetId}),
+    draft: useDraft(`plan:${plan?.id ?? route.params?.assetId ?? 'new'}`),
+    schema: planBatchInput,
     toInput: planInputOf,
-    async onSubmit(input) {
-      if (plan) {
-        // The job may move the due date while the form is open, and an edit must not move it back.
-        await writer.change(plan.id, changedFields(input, planInputOf(initial)));
-        navigation.goBack();
-      } else {
-        navigation.replace('Plan', {id: (await writer.create(input)).id});
-      }
-      showToast({tone: 'success', title: plan ? 'Plan saved' : 'Plan added'});
-      await cacheSync.refreshQuietly('plans');
-    },
+    onSubmit: (input, {changes: {assetIds, ...changes}}) =>
+      plan ? changePlan({id: plan.id, assetId: assetIds?.[0], ...changes}) : add(input),
+    onDone: saved =>
+      saved && !plan ? navigation.replace('Plan', {id: saved.id}) : navigation.goBack(),
+    savedTitle: plan && 'Plan saved',
+    failedTitle: 'The plan was not saved',
   });
-  const {asset} = useAsset(form.values.assetId);
   const technicians = useUsers()
-    .members.filter(member => canTakeWork(member) || member.id === initial.technicianId)
+    .members.filter(member => canTakeWork(member) || member.id === plan?.technicianId)
     .map(member => ({
       value: member.id,
       label: canTakeWork(member) ? member.name : `${member.name} (can’t take work)`,
@@ -58,15 +64,7 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
       submitLabel="Save plan"
     >
       <GlassPanel>
-        <SelectField
-          required
-          ref={form.anchor('assetId')}
-          label="Machine"
-          placeholder="Choose a machine"
-          value={asset && `${asset.name} · ${asset.tag}`}
-          error={form.errors.assetId}
-          onPress={() => setChoosing(true)}
-        />
+        <MachinesField form={form} fresh={!plan} />
         <FormText required form={form} name="title" label="Title" />
         <FormText
           multiline
@@ -77,7 +75,7 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
           numberOfLines={4}
         />
       </GlassPanel>
-      <ScheduleFields form={form} asset={asset} fresh={!plan} />
+      <ScheduleFields form={form} fresh={!plan} />
       <GlassPanel>
         <FormPicker
           form={form}
@@ -87,20 +85,19 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
         />
         <FormPicker form={form} name="priority" label="Priority" choices={choicesOf(PRIORITIES)} />
       </GlassPanel>
-      {choosing && (
-        <AssetChooser
-          onChoose={({id}) => form.set('assetId', id)}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </FormPage>
   );
 }
 
 function ExistingPlan({id, ...props}: Props & {id: string}): ReactElement {
   const {plan, ...fetching} = usePlan(id);
-  return plan ? (
-    <PlanFields {...props} plan={plan} />
+  // If someone deletes the plan meanwhile, what was typed stays on screen.
+  const [opened, setOpened] = useState(plan);
+  if (plan && !opened) {
+    setOpened(plan);
+  }
+  return opened ? (
+    <PlanFields {...props} plan={opened} />
   ) : (
     <MissingRecord title="Plan" {...fetching} />
   );

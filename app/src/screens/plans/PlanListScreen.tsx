@@ -1,6 +1,7 @@
-import {searcher, searchKey} from '@mmt/domain';
+import {planSearch} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useState} from 'react';
+import {ImportExport} from '@/components/plant/ImportExport';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Button} from '@/components/ui/Buttons';
@@ -10,12 +11,10 @@ import {CalendarClock, TriangleAlert} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {SearchField} from '@/components/ui/InputField';
 import {AppText} from '@/components/ui/AppText';
+import {useSearch} from '@/data/useSearch';
 import {counted} from '@/format/words';
 import {PLAN_COLUMNS, PlanTile} from './components/PlanRows';
-import {type ShownPlan, usePlans} from './planHooks';
-
-const wordsOf = ({title, asset, technicianName}: ShownPlan): string =>
-  searchKey([title, asset?.name, asset?.tag, technicianName].join(' '));
+import {usePlans} from '@/data/planHooks';
 
 export function PlanListScreen(): ReactElement {
   const navigation = useNavigation();
@@ -24,10 +23,8 @@ export function PlanListScreen(): ReactElement {
   const [strandedWanted, setStrandedWanted] = useState(false);
   const stranded = plans.filter(plan => plan.stranded).length;
   const onlyStranded = strandedWanted && stranded > 0;
-  const shown = useMemo(() => {
-    const matches = searcher(search);
-    return plans.filter(plan => (plan.stranded || !onlyStranded) && matches(wordsOf(plan)));
-  }, [plans, search, onlyStranded]);
+  const found = useSearch(planSearch, plans, search);
+  const shown = onlyStranded ? found.filter(plan => plan.stranded) : found;
   const add = (): void => navigation.navigate('PlanForm');
 
   return (
@@ -35,6 +32,9 @@ export function PlanListScreen(): ReactElement {
       needsConnection
       title="Preventive plans"
       scroll={false}
+      actions={
+        <ImportExport kind="plans" filters={{q: search, stranded: onlyStranded || undefined}} />
+      }
       addInHeader
       add={{label: 'Add plan', onPress: add}}
     >
@@ -74,7 +74,7 @@ export function PlanListScreen(): ReactElement {
           <EmptyView
             icon={CalendarClock}
             title="No plans yet"
-            message="A plan raises a work order for a machine every so many days or running hours."
+            message="A plan raises a work order for a machine every so many days, months or running hours."
           >
             <Button look="tinted" label="Add a plan" onPress={add} />
           </EmptyView>

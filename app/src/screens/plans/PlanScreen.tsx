@@ -1,7 +1,6 @@
 import {ACTIVE_STATUSES} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {generateNow, planWriter} from '@/api/plans/planCalls';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
 import {assetLine} from '@/components/plant/AssetChooser';
@@ -23,21 +22,28 @@ import {AppText} from '@/components/ui/AppText';
 import {useOrderList} from '@/data/orderHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useNow} from '@/data/useNow';
-import {useUserSession} from '@/data/sessionHooks';
+import {useOrganization} from '@/data/sessionHooks';
 import {clockText, whenText} from '@/format/dates';
 import {meterText} from '@/format/numbers';
 import {counted, subjectOf} from '@/format/words';
-import {ordersSeen} from '@/redux/ordersSlice';
 import {colors} from '@/theme/tokens';
 import {PlanMark, PlanTechnician} from './components/PlanRows';
-import {generates, type ShownPlan, usePlan} from './planHooks';
-import {intervalText, nextDueText} from './planWords';
+import {
+  generates,
+  type ShownPlan,
+  useChangePlan,
+  useDeletePlan,
+  useGenerateOrder,
+  usePlan,
+} from '@/data/planHooks';
+import {intervalText, nextDueText, nextOrderText, skippedText} from './planWords';
 
-const factsOf = (plan: ShownPlan): Fact[] => [
+const factsOf = (plan: ShownPlan, nextOrder: string | false): Fact[] => [
   {
     label: 'Next due',
     value: nextDueText(plan) + (plan.nextDueAt ? `, ${clockText(plan.nextDueAt)}` : ''),
   },
+  {label: 'Next order', value: nextOrder},
   {label: 'Interval', value: intervalText(plan)},
   plan.nextDueAt
     ? {label: 'Lead time', value: counted(plan.leadDays, 'day')}
@@ -46,12 +52,18 @@ const factsOf = (plan: ShownPlan): Fact[] => [
   {label: 'Technician', value: <PlanTechnician plan={plan} />},
 ];
 
-function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactElement {
+interface PlanPageProps {
+  plan: ShownPlan;
+  refresh(): void;
+  onDelete(): void;
+}
+
+function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
   const navigation = useNavigation();
-  const {client, cacheSync, store} = useUserSession();
+  const {timeZone} = useOrganization();
+  const [generateOrder, changePlan] = [useGenerateOrder(), useChangePlan()];
   const generating = useAsyncAction();
   const switching = useAsyncAction();
-  const [deleting, setDeleting] = useState(false);
   const {id, asset} = plan;
   const now = useNow();
   const unfinished = useOrderList({
@@ -61,9 +73,7 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
 
   const generate = (): Promise<void> =>
     generating.run('No order was generated', async () => {
-      const order = await generateNow(client, id);
-      store.dispatch(ordersSeen([order]));
-      await cacheSync.refreshQuietly('plans');
+      const order = await generateOrder(id);
       showToast({
         tone: 'success',
         title: 'Order generated',
@@ -73,17 +83,7 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
     });
 
   const setActive = (active: boolean): Promise<void> =>
-    switching.run('Not saved', async () => {
-      await planWriter(client).change(id, {active});
-      await cacheSync.refreshQuietly('plans');
-    });
-
-  async function remove(): Promise<void> {
-    await planWriter(client).remove(id);
-    navigation.goBack();
-    showToast({tone: 'success', title: 'Plan deleted'});
-    await cacheSync.refreshQuietly('plans');
-  }
+    switching.run('Not saved', () => changePlan({id, active}));
 
   return (
     <PlantPage
@@ -147,7 +147,17 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
         </Section>
       )}
       <Section ruled title="Schedule">
-        <Facts facts={factsOf(plan)} />
+        <Facts
+          facts={factsOf(
+            plan,
+            generates(plan) && !unfinished && nextOrderText(plan, now, timeZone),
+          )}
+        />
+        {plan.skippedAt && (
+          <AppText kind="small" quiet>
+            {skippedText(plan)}
+          </AppText>
+        )}
         <Toggle
           label="Active"
           hint="A plan generates orders only while this is on."
@@ -164,26 +174,41 @@ function PlanPage({plan, refresh}: {plan: ShownPlan; refresh(): void}): ReactEle
         {plan.checklist.length === 0 && <AppText quiet>This plan has no checklist.</AppText>}
       </Section>
       <Row>
-        <Button look="caution" label="Delete plan" icon={Trash} onPress={() => setDeleting(true)} />
+        <Button look="caution" label="Delete plan" icon={Trash} onPress={onDelete} />
       </Row>
-      {deleting && (
-        <ConfirmAction
-          title={`Delete ${plan.title}?`}
-          message="It generates no more orders. Those that it has generated stay."
-          label="Delete"
-          call={remove}
-          onClose={() => setDeleting(false)}
-        />
-      )}
     </PlantPage>
   );
 }
 
-export function PlanScreen({route}: PushedProps<'Plan'>): ReactElement {
+export function PlanScreen({navigation, route}: PushedProps<'Plan'>): ReactElement {
   const {plan, ...fetching} = usePlan(route.params.id);
-  return plan ? (
-    <PlanPage key={plan.id} plan={plan} refresh={fetching.refresh} />
-  ) : (
-    <MissingRecord title="Plan" {...fetching} />
+  const deletePlan = useDeletePlan();
+  // A deleted plan leaves the device before its question has closed.
+  const [deleting, setDeleting] = useState<ShownPlan>();
+  const shown = plan ?? deleting;
+  if (!shown) {
+    return <MissingRecord title="Plan" {...fetching} />;
+  }
+  return (
+    <>
+      <PlanPage
+        key={shown.id}
+        plan={shown}
+        refresh={fetching.refresh}
+        onDelete={() => setDeleting(shown)}
+      />
+      {deleting && (
+        <ConfirmAction
+          title={`Delete ${shown.title}?`}
+          message="It generates no more orders. Those that it has generated stay."
+          label="Delete"
+          call={() =>
+            deletePlan(shown.id).then(() => showToast({tone: 'success', title: 'Plan deleted'}))
+          }
+          onDone={navigation.goBack}
+          onClose={() => setDeleting(undefined)}
+        />
+      )}
+    </>
   );
 }

@@ -1,14 +1,21 @@
-import {DAY_MS, type Plan, type PlanInput, planInput, type Priority} from '@mmt/domain';
+import {
+  DEFAULT_LEAD_DAYS,
+  type Plan,
+  type PlanBatchInput,
+  planInput,
+  type Priority,
+} from '@mmt/domain';
 import {fieldText, typedValue} from '@/format/numbers';
 
-/** A plan as its form holds it. Both kinds of interval are kept, so switching loses nothing. */
+/** A plan as its form holds it. Every kind of interval is kept, so switching loses nothing. */
 export interface PlanValues {
-  assetId: string;
+  assetIds: string[];
   title: string;
   /** One item on each line. */
   checklist: string;
-  basis: 'days' | 'hours';
+  basis: 'days' | 'months' | 'hours';
   intervalDays: string;
+  intervalMonths: string;
   /** Null while it follows the interval, which it does in a new plan until it is set by hand. */
   nextDueAt: string | null;
   leadDays: string;
@@ -18,46 +25,57 @@ export interface PlanValues {
   priority: Priority;
 }
 
-const USUAL = {intervalDays: 30, leadDays: 3, hourOfDay: 8};
+const USUAL = {intervalDays: 30, intervalMonths: 1, hourOfDay: 8};
 
-export function nextDueOf({nextDueAt, intervalDays}: PlanValues): string {
-  if (nextDueAt !== null) {
-    return nextDueAt;
+export function nextDueOf(values: PlanValues): string {
+  if (values.nextDueAt !== null) {
+    return values.nextDueAt;
   }
-  const days = planInput.shape.intervalDays.safeParse(typedValue(intervalDays)).data;
-  const due = new Date(Date.now() + (days ?? USUAL.intervalDays) * DAY_MS);
+  const field = values.basis === 'months' ? 'intervalMonths' : 'intervalDays';
+  const count = planInput.shape[field].safeParse(typedValue(values[field])).data ?? USUAL[field];
+  const due = new Date();
+  const day = due.getDate();
+  if (values.basis === 'months') {
+    due.setMonth(due.getMonth() + count + 1, 0);
+    due.setDate(Math.min(day, due.getDate()));
+  } else {
+    due.setDate(day + count);
+  }
   due.setHours(USUAL.hourOfDay, 0, 0, 0);
   return due.toISOString();
 }
 
 export const planValuesOf = (plan: Partial<Plan>): PlanValues => ({
-  assetId: plan.assetId ?? '',
+  assetIds: plan.assetId ? [plan.assetId] : [],
   title: plan.title ?? '',
   checklist: plan.checklist?.join('\n') ?? '',
-  basis: plan.intervalHours ? 'hours' : 'days',
+  basis: plan.intervalHours ? 'hours' : plan.intervalMonths ? 'months' : 'days',
   intervalDays: fieldText(plan.intervalDays ?? USUAL.intervalDays),
+  intervalMonths: fieldText(plan.intervalMonths ?? USUAL.intervalMonths),
   nextDueAt: plan.nextDueAt ?? null,
-  leadDays: fieldText(plan.leadDays ?? USUAL.leadDays),
+  leadDays: fieldText(plan.leadDays ?? DEFAULT_LEAD_DAYS),
   intervalHours: fieldText(plan.intervalHours),
   nextDueHours: fieldText(plan.nextDueHours),
   technicianId: plan.technicianId ?? '',
   priority: plan.priority ?? 'medium',
 });
 
-/** The schema lets either kind of interval be absent, but the chosen kind must be filled in. */
+/** The schema lets any kind of interval be absent, but the chosen kind must be filled in. */
 const needed = (text: string): number => typedValue(text) ?? NaN;
 
-export function planInputOf(values: PlanValues): PlanInput {
-  const byDays = values.basis === 'days';
+export function planInputOf(values: PlanValues): PlanBatchInput {
+  const {basis, assetIds} = values;
+  const metered = basis === 'hours';
   return {
-    assetId: values.assetId,
+    assetIds,
     title: values.title,
     checklist: values.checklist.split('\n').flatMap(line => line.trim() || []),
-    intervalDays: byDays ? needed(values.intervalDays) : null,
-    nextDueAt: byDays ? nextDueOf(values) : null,
-    leadDays: byDays ? needed(values.leadDays) : undefined,
-    intervalHours: byDays ? null : needed(values.intervalHours),
-    nextDueHours: byDays ? null : needed(values.nextDueHours),
+    intervalDays: basis === 'days' ? needed(values.intervalDays) : null,
+    intervalMonths: basis === 'months' ? needed(values.intervalMonths) : null,
+    nextDueAt: metered ? null : nextDueOf(values),
+    leadDays: metered ? undefined : needed(values.leadDays),
+    intervalHours: metered ? needed(values.intervalHours) : null,
+    nextDueHours: metered && assetIds.length < 2 ? needed(values.nextDueHours) : null,
     technicianId: values.technicianId || null,
     priority: values.priority,
   };

@@ -1,61 +1,68 @@
-import {type Analytics, durationText} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Row, useWide} from '@/components/ui/Flex';
-import {GlassPanel} from '@/components/ui/Glass';
+import {AppIcon} from '@/components/ui/AppIcon';
 import {AppText} from '@/components/ui/AppText';
+import {Row, useWide} from '@/components/ui/Flex';
+import {GlassTouchable} from '@/components/ui/Glass';
+import {ChevronRight} from '@/components/ui/icons';
 import {useMoney} from '@/data/sessionHooks';
-import {figureText} from '@/format/numbers';
-import {colors, textWidth} from '@/theme/tokens';
+import {type FigureName, KEY_FIGURES, type KeyFigure, valueText} from '@/screens/analytics/figures';
+import {useOpenList} from '@/screens/orderList/useOpenList';
+import {colors, space, textWidth} from '@/theme/tokens';
+import {PanelGrid, type Report} from './Panel';
 
-const NONE = '—';
-
-export function KeyFigures({figures}: {figures: Analytics}): ReactElement {
+/** A tile for each figure, which opens what it is counted from. */
+export function KeyFigures({figures, asked, names}: Report & {names: FigureName[]}): ReactElement {
+  const navigation = useNavigation();
+  const openList = useOpenList();
   const money = useMoney();
   const wide = useWide();
-  const {meanResolutionMinutes: mean, compliance, preventiveDue, preventiveOnTime} = figures;
-  const tiles = [
-    ['orders', 'Work orders', figureText(figures.orderCount), 'Raised in this range'],
-    ['cost', 'Total cost', money(figures.totalCost), 'Labour and parts'],
-    [
-      'mean',
-      'Mean resolution time',
-      mean === null ? NONE : durationText(mean),
-      'Raised to resolved',
-    ],
-    [
-      'compliance',
-      'Preventive compliance',
-      compliance === null ? NONE : `${figureText(compliance)}%`,
-      compliance === null ? 'None were due' : `${preventiveOnTime} of ${preventiveDue} on time`,
-    ],
-  ];
+  function open({rows}: KeyFigure): void {
+    if (rows === 'orders') {
+      openList(asked);
+    } else if (rows === 'stops') {
+      navigation.navigate('Stops', asked);
+    } else {
+      navigation.navigate('FigureRows', {...asked, figure: rows});
+    }
+  }
   return (
-    <Row wrap gap="md" style={styles.grid}>
-      {tiles.map(([id, label, value, note]) => (
-        <GlassPanel
-          key={id}
-          testID={`figure-${id}`}
-          gap="xs"
-          style={wide ? styles.quarter : styles.half}
-        >
-          <AppText kind="meta" color={colors.label}>
-            {label}
-          </AppText>
-          <AppText kind={wide ? 'title' : 'bar'} selectable>
-            {value}
-          </AppText>
-          <AppText kind="meta" quiet>
-            {note}
-          </AppText>
-        </GlassPanel>
-      ))}
-    </Row>
+    <PanelGrid>
+      {names.map(name => {
+        const figure: KeyFigure = KEY_FIGURES[name];
+        return (
+          <GlassTouchable
+            key={name}
+            testID={`figure-${name}`}
+            style={[styles.tile, wide && styles.inOneRow]}
+            onPress={() => open(figure)}
+          >
+            <Row spread top gap="none">
+              <AppText kind="meta" color={colors.label}>
+                {figure.label}
+              </AppText>
+              <AppIcon shape={ChevronRight} size={16} color={colors.secondary} />
+            </Row>
+            <AppText kind={wide ? 'title' : 'bar'}>{valueText(figure, figures, money)}</AppText>
+            <AppText kind="meta" quiet>
+              {figure.note(figures)}
+            </AppText>
+          </GlassTouchable>
+        );
+      })}
+    </PanelGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {alignItems: 'stretch'},
-  half: {flexGrow: 1, flexBasis: '45%', minWidth: textWidth(140)},
-  quarter: {flexGrow: 1, flexBasis: '20%', minWidth: 200},
+  tile: {
+    flexGrow: 1,
+    flexBasis: '45%',
+    minWidth: textWidth(140),
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingRight: space.sm,
+  },
+  inOneRow: {flexBasis: '15%', minWidth: textWidth(190)},
 });

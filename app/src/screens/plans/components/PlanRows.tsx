@@ -9,9 +9,9 @@ import {TriangleAlert} from '@/components/ui/icons';
 import {Pill} from '@/components/ui/Pill';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {Facts} from '@/components/ui/Section';
-import type {Fetching} from '@/data/useCachedTopic';
+import type {Fetching} from '@/data/fetchingOf';
 import type {Tone} from '@/theme/tokens';
-import type {ShownPlan} from '@/screens/plans/planHooks';
+import type {ShownPlan} from '@/data/planHooks';
 import {intervalText, nextDueText} from '@/screens/plans/planWords';
 
 const STATES: Record<ShownPlan['state'], {label: string; tone: Tone}> = {

@@ -1,33 +1,35 @@
-import {type Asset, LIMITS} from '@mmt/domain';
+import {firstDueHours, LIMITS, PLAN_LIMITS} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {FormNumber} from '@/components/plant/FormFields';
 import type {Form} from '@/components/plant/useForm';
 import {DateInputField} from '@/components/ui/DateInputField';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Segments} from '@/components/ui/Toggles';
+import {AppText} from '@/components/ui/AppText';
+import {useAsset} from '@/data/assetHooks';
 import {fieldText, meterText, typedValue} from '@/format/numbers';
 import {nextDueOf, type PlanValues} from '@/screens/plans/planValues';
 
 const BASES = [
   {value: 'days', label: 'Days'},
+  {value: 'months', label: 'Months'},
   {value: 'hours', label: 'Meter hours'},
 ] as const;
 
 export function ScheduleFields({
   form,
-  asset,
   fresh,
 }: {
   form: Form<PlanValues>;
-  asset?: Asset;
   /** A new plan, whose first reading follows its machine and interval until it is set by hand. */
   fresh: boolean;
 }): ReactElement {
-  const {basis, intervalHours, nextDueHours} = form.values;
+  const {assetIds, basis, intervalHours, nextDueHours} = form.values;
+  const {asset} = useAsset(assetIds[0]);
   const reading = asset?.meterHours ?? null;
   const hours = typedValue(intervalHours);
   const oneIntervalOn =
-    fresh && hours && reading !== null ? fieldText(Number((reading + hours).toFixed(2))) : '';
+    fresh && hours && reading !== null ? fieldText(firstDueHours(reading, hours)) : '';
   const suggested = useRef('');
   const suggest = useEffectEvent((text: string) => {
     if (nextDueHours === suggested.current && nextDueHours !== text) {
@@ -44,15 +46,19 @@ export function ScheduleFields({
         value={basis}
         onChange={chosen => form.set('basis', chosen)}
       />
-      {basis === 'days' ? (
+      {basis !== 'hours' ? (
         <>
           <FormNumber
             whole
             required
             form={form}
-            name="intervalDays"
-            label="Interval in days"
-            hint={`From 1 to ${LIMITS.intervalDays}.`}
+            name={basis === 'days' ? 'intervalDays' : 'intervalMonths'}
+            label={`Interval in ${basis}`}
+            hint={
+              basis === 'days'
+                ? `From 1 to ${LIMITS.intervalDays}.`
+                : `From 1 to ${PLAN_LIMITS.intervalMonths}. It keeps its day of the month.`
+            }
           />
           <DateInputField
             required
@@ -74,13 +80,19 @@ export function ScheduleFields({
       ) : (
         <>
           <FormNumber required form={form} name="intervalHours" label="Interval in hours" />
-          <FormNumber
-            required
-            form={form}
-            name="nextDueHours"
-            label="Next due at reading"
-            hint={asset && `Hour meter of ${asset.name}: ${meterText(asset.meterHours)}`}
-          />
+          {assetIds.length > 1 ? (
+            <AppText kind="small" quiet>
+              Each machine is first due one interval after its present reading.
+            </AppText>
+          ) : (
+            <FormNumber
+              required
+              form={form}
+              name="nextDueHours"
+              label="Next due at reading"
+              hint={asset && `Hour meter of ${asset.name}: ${meterText(asset.meterHours)}`}
+            />
+          )}
         </>
       )}
     </GlassPanel>

@@ -1,0 +1,27 @@
+import type {Order} from '@mmt/domain';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppIcon} from '@/components/ui/AppIcon';
+import {Row} from '@/components/ui/Flex';
+import {Square} from '@/components/ui/icons';
+import {itemState} from '@/screens/print/orderWords';
+import {colors} from '@/theme/tokens';
+import {PaperText} from './Paper';
+
+export function PaperChecklist({order}: {order: Order}): ReactElement {
+  return (
+    <>
+      {order.checklist.map((item, place) => (
+        <Row key={place} top gap="xs">
+          <AppIcon shape={item.done ? SquareCheck : Square} size={15} color={colors.ink} />
+          <PaperText style={styles.item}>
+            {item.text} <PaperText look="quiet">· {itemState(item)}</PaperText>
+          </PaperText>
+        </Row>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({item: {flex: 1}});
