@@ -64,7 +64,7 @@ export function useAnalytics(asked: AnalyticsQuery): Fetching & {figures?: Analy
 }
 
 export interface PagedRows<Item> extends Fetching {
-  items: (Item & {id: string})[];
+  items: Item[];
   loadMore?(): void;
 }
 
@@ -76,7 +76,7 @@ interface PagedQuery<Item> {
 
 function useRows<Item, Shown>(
   query: PagedQuery<Item> & Parameters<typeof fetchingOf>[0],
-  withId: (item: Item) => Shown & {id: string},
+  withId: (item: Item) => Shown,
 ): PagedRows<Shown> {
   const {currentData, hasNextPage, isFetching, fetchNextPage} = query;
   return {
@@ -89,7 +89,9 @@ function useRows<Item, Shown>(
   };
 }
 
-const stopWithId = (stop: Stop): Stop & {id: string} => ({
+export type ShownStop = Stop & {id: string};
+
+const stopWithId = (stop: Stop): ShownStop => ({
   ...stop,
   id: stop.assetId + stop.startedAt,
 });

@@ -14,6 +14,7 @@ import {useMemo} from 'react';
 import {mutation} from '@/api/mutation';
 import {plantApi} from '@/api/plantApi';
 import {useCopy, useRecord, useRecordLookup} from './copyHooks';
+import {useUsers} from './directoryHooks';
 import type {Fetching} from './fetchingOf';
 import {useNow} from './useNow';
 import {useWrite, type Write} from './useWrite';
@@ -78,20 +79,21 @@ export const generates = ({state}: ShownPlan): boolean => state === 'upcoming' |
 
 function useShowPlan(now: string): (plan: Plan) => ShownPlan {
   const assetWith = useRecordLookup('assets');
-  const userWith = useRecordLookup('users');
+  const {members} = useUsers();
+  const users = useMemo(() => new Map(members.map(user => [user.id, user])), [members]);
   return useMemo(
     () => plan => {
       const asset = assetWith(plan.assetId);
-      const technician = plan.technicianId ? userWith(plan.technicianId) : undefined;
+      const technician = users.get(plan.technicianId ?? '');
       return {
         ...plan,
         asset,
         technicianName: technician?.name,
-        stranded: technician !== undefined && 'role' in technician && !canTakeWork(technician),
+        stranded: technician !== undefined && !canTakeWork(technician),
         state: stateOf(plan, asset, now),
       };
     },
-    [assetWith, userWith, now],
+    [assetWith, users, now],
   );
 }
 

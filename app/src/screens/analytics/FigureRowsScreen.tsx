@@ -49,7 +49,7 @@ export function FigureRowsScreen({navigation, route}: PushedProps<'FigureRows'>)
     ) : (
       <AppText kind="strong">{inWords(value ?? 0)}</AppText>
     );
-  const columns: TableColumn<FigureRow>[] = [
+  const columns: TableColumn<ShownFigureRow>[] = [
     {title: 'Order', flex: 5, cell: row => <RecordName name={subjectOf(row)} />},
     {
       title: 'Machine',

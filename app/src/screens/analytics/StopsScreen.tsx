@@ -13,7 +13,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {PagedList} from '@/components/ui/PagedList';
 import {Facts} from '@/components/ui/Section';
 import {Sheet} from '@/components/ui/Sheet';
-import {useStops} from '@/data/analyticsHooks';
+import {type ShownStop, useStops} from '@/data/analyticsHooks';
 import {ReportFilters} from './components/ReportFilters';
 import {PHASE_LOOKS} from './figures';
 import {usePlantTime} from './usePlantTime';
@@ -39,11 +39,11 @@ export function StopsScreen({navigation, route}: PushedProps<'Stops'>): ReactEle
     setChoosing(undefined);
     navigation.navigate('Order', {id});
   }
-  const open = (stop: Stop): void =>
+  const open = (stop: ShownStop): void =>
     stop.orderCount === 1 && stop.orders[0] ? openOrder(stop.orders[0].id) : setChoosing(stop);
   const until = ({endedAt}: Stop): string => (endedAt ? timeText(endedAt) : 'still down');
 
-  const columns: TableColumn<Stop>[] = [
+  const columns: TableColumn<ShownStop>[] = [
     {
       title: 'Machine',
       flex: 3,

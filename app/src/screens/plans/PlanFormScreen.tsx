@@ -8,6 +8,7 @@ import {useForm} from '@/components/plant/useForm';
 import {GlassPanel} from '@/components/ui/Glass';
 import {showToast} from '@/components/ui/toasts';
 import {useUsers} from '@/data/directoryHooks';
+import {useDraft} from '@/data/draftHooks';
 import {type ShownPlan, useAddPlan, useAddPlans, useChangePlan, usePlan} from '@/data/planHooks';
 import {choicesOf, counted} from '@/format/words';
 import {MachinesField} from './components/MachinesField';

@@ -1,19 +1,16 @@
 import {
-  idField,
-  instantField,
   orderSchema,
-  pageQuery,
   planBatchInput,
   planBatchSchema,
   planInput,
   planPatch,
   planSchema,
 } from '@mmt/domain';
-import {sortedPage} from '@/db/paging';
 import {recordChanges} from '@/features/sync/changeLog';
 import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {generateOrder} from './generate';
-import {loadPlan, toPlan} from './planRows';
+import {listPlans, planQuery} from './listPlans';
+import {loadPlan} from './planRows';
 import {changePlan, createPlan, createPlans} from './planWrites';
 
 const config = MANAGERS;
@@ -26,27 +23,11 @@ export async function planRoutes(app: Api): Promise<void> {
       config,
       schema: {
         summary: 'Plans, soonest due first',
-        querystring: pageQuery.extend({
-          assetId: idField.optional(),
-          dueBy: instantField.optional().describe('Leaves out the plans whose date is later'),
-        }),
+        querystring: planQuery,
         response: {200: pageSchema(planSchema)},
       },
     },
-    request =>
-      request.read(({db}) => {
-        const {assetId, dueBy} = request.query;
-        const plans = db
-          .selectFrom('plans')
-          .selectAll()
-          .where(eb =>
-            eb.and([
-              ...(assetId ? [eb('assetId', '=', assetId)] : []),
-              ...(dueBy ? [eb('nextDueAt', '<=', dueBy).or('nextDueAt', 'is', null)] : []),
-            ]),
-          );
-        return sortedPage(plans, request.query, toPlan);
-      }),
+    request => request.read(org => listPlans(org, request.query)),
   );
 
   app.get('/plans/:id', {config, schema: {summary: 'One plan', ...ONE_PLAN}}, request =>
