@@ -65,7 +65,7 @@ test('an invited technician joins at their rate, and an invite can be withdrawn'
   await button(page, 'Invite').click();
   await field(page, 'E-mail').fill(plant.requester.email);
   await button(page, 'Send invite').click();
-  await expect(text(page, 'Hourly rate must be a number.')).toBeVisible();
+  await expect(text(page, 'Enter a number.')).toBeVisible();
   await field(page, 'Hourly rate').fill('42,5');
   await button(page, 'Send invite').click();
   await expect(text(page, 'This person is already in your organization.')).toBeVisible();
@@ -100,7 +100,8 @@ test('a manager changes a role and rate, deactivates and reactivates', async ({p
   await expect(row).toContainText('Deactivated');
   expect((await plant.requester.send('GET', '/me')).status).toBe(403);
 
-  await row.click();
+  await button(page, 'Invite').click();
+  await field(page, 'E-mail').fill(plant.requester.email);
   await button(page, 'Reactivate').click();
   await expect(row).toContainText('Active');
   expect(await plant.manager.all('/users')).toContainEqual(
