@@ -23,6 +23,7 @@ export type SessionState =
   | {stage: 'address'; previous?: string}
   | {stage: 'signIn'; address: string; why?: string}
   | LinkState
+  | {stage: 'unreadable'; retry(): Promise<void>}
   | {stage: 'inside'; session: UserSession; id: string};
 
 const SIGN_IN_TOPIC = 'sign-in';
@@ -159,10 +160,20 @@ export class SessionManager {
     );
     this.session = session;
     await previous?.close(true);
-    await session.open(profile, assets);
-    if (this.session === session) {
+    const opened = await session.open(profile, assets).then(
+      () => true,
+      () => false,
+    );
+    if (this.session !== session) {
+      return;
+    }
+    if (opened) {
       this.followMove(session, keys);
       this.show({stage: 'inside', session, id: `${keys.userId} ${keys.token}`});
+    } else {
+      this.session = undefined;
+      await session.close(false);
+      this.show({stage: 'unreadable', retry: () => this.enter(keys, profile, assets)});
     }
   }
 

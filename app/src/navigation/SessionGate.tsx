@@ -97,6 +97,15 @@ export function SessionGate(): ReactElement {
           onIgnore={manager.ignoreLink}
         />
       );
+    case 'unreadable':
+      return (
+        <EntryFrame title="Machine Maintenance">
+          <LoadFailed
+            message="What this device has stored could not be read. None of it has been changed."
+            onRetry={state.retry}
+          />
+        </EntryFrame>
+      );
     case 'inside':
       return (
         <SessionProvider key={state.id} session={state.session} signOut={manager.signOut}>

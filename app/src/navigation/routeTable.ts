@@ -9,11 +9,13 @@ import {homeRoutes} from '@/screens/home/homeRoutes';
 import {importRoutes} from '@/screens/imports/importRoutes';
 import {inboxRoutes} from '@/screens/inbox/inboxRoutes';
 import {labelRoutes} from '@/screens/labels/labelRoutes';
+import {lateEntryRoutes} from '@/screens/lateEntries/lateEntryRoutes';
 import {orderRoutes} from '@/screens/orders/orderRoutes';
 import {partRoutes} from '@/screens/parts/partRoutes';
 import {userRoutes} from '@/screens/users/userRoutes';
 import {planRoutes} from '@/screens/plans/planRoutes';
 import {posterRoutes} from '@/screens/posters/posterRoutes';
+import {printRoutes} from '@/screens/print/printRoutes';
 import {scanRoutes} from '@/screens/scan/scanRoutes';
 import {settingsRoutes} from '@/screens/settings/settingsRoutes';
 import {syncRoutes} from '@/screens/sync/syncRoutes';
@@ -21,6 +23,7 @@ import {syncRoutes} from '@/screens/sync/syncRoutes';
 const MODULES: ModuleRoutes[] = [
   homeRoutes,
   orderRoutes,
+  lateEntryRoutes,
   scanRoutes,
   assetRoutes,
   labelRoutes,
@@ -29,6 +32,7 @@ const MODULES: ModuleRoutes[] = [
   partRoutes,
   userRoutes,
   analyticsRoutes,
+  printRoutes,
   importRoutes,
   inboxRoutes,
   syncRoutes,

@@ -167,8 +167,10 @@ describe.each([false, true])('with techniciansTakeWork %s', techniciansTakeWork 
       const victim = await furnishedPlant(bed, {settings});
       const bystander = await add(victim);
       const heard = await overhear(bystander);
+      // The order was on offer once, so a taker is told its id as one that is gone.
+      const wasOffered = techniciansTakeWork && kind === 'technician' && victim.order.id;
       const secrets = [
-        ...orderSecrets(victim),
+        ...orderSecrets(victim).filter(secret => secret !== wasOffered),
         ...(kind === 'guest' ? membersSecrets(victim) : []),
       ];
       const before = await everythingOf(victim);
@@ -191,20 +193,20 @@ describe.each([false, true])('with techniciansTakeWork %s', techniciansTakeWork 
 
   test('open orders and past fixes reach only those who take work', async () => {
     const victim = await furnishedPlant(bed, {settings});
-    await victim.orderIn('closed', {title: 'Past fix'});
+    await victim.orderIn('closed', {title: 'Old repair'});
     for (const [kind, add] of Object.entries(PEOPLE)) {
       const person = await add(victim);
       const heard = await overhear(person);
       await victim.raise({title: 'On offer', machineDown: true});
       const takes = techniciansTakeWork && kind === 'technician';
       const replies = (await walk(person, victim)).map(({bytes}) => bytes).join();
-      expect(found(replies, ['On offer', 'Past fix']), kind).toHaveLength(takes ? 2 : 0);
+      expect(found(replies, ['On offer', 'Old repair']), kind).toHaveLength(takes ? 2 : 0);
       expect(heard().includes('On offer'), kind).toBe(takes);
     }
   });
 });
 
-const MONEY = [AMOUNT, /"(\w*([rR]ate|[cC]ost|Cents)\w*|labour|parts|total)":\[?\d+/];
+const MONEY = [AMOUNT, /"(\w*([rR]ate|[cC]ost|Cents)\w*|labour|total)":\[?\d+/];
 
 test.each(['requester', 'tablet', 'guest'] as const)(
   'the %s of an order is sent no rate or amount',

@@ -3,5 +3,5 @@ import {type AccountWrite, lockOrg, orgContext, type OrgWrite} from '@/db/orgCon
 /** Lets a write to accounts take its turn in one organization too, in the same transaction. */
 export async function enterOrg(write: AccountWrite, orgId: string): Promise<OrgWrite> {
   const facts = await lockOrg(write.db, orgId);
-  return {pushes: [], ...write, ...facts, ...orgContext(write.db, facts)};
+  return {...write, ...facts, ...orgContext(write.db, facts)};
 }

@@ -1,4 +1,5 @@
 import {notFound, organizationPatch, organizationSchema} from '@mmt/domain';
+import {recountAnalytics} from '@/features/analytics/recount';
 import {type Api, byId, MANAGERS} from '@/http/schemas';
 import {toOrganization} from './profiles';
 
@@ -24,6 +25,9 @@ export async function organizationRoutes(app: Api): Promise<void> {
           .set({name, timeZone, settings: JSON.stringify({...org.settings, ...chosen})})
           .returningAll()
           .executeTakeFirstOrThrow();
+        if (row.timeZone !== org.timeZone) {
+          await recountAnalytics(org, org.timeZone, row.timeZone);
+        }
         org.signals.push({kind: 'stale', orgId: org.orgId, topic: 'profile'});
         return toOrganization(row);
       }),
