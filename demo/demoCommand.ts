@@ -1,4 +1,4 @@
-import {failToStart} from '../server/src/settings';
+import {failToStart} from '@/settings';
 import {announce, launchDemo} from './server/launchDemo';
 
 announce(await launchDemo(process.env.PORT).catch(failToStart));

@@ -1,9 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {DomainError, ROLES, signedInSchema} from '@mmt/domain';
 import * as z from 'zod';
-import {type Backend, writeAccounts} from '../../server/src/db/orgContext';
-import {type Api, PUBLIC} from '../../server/src/http/schemas';
-import {signIn} from '../../server/src/features/accounts/signInRoutes';
+import {type Backend, writeAccounts} from '@/db/orgContext';
+import {type Api, PUBLIC} from '@/http/schemas';
+import {signIn} from '@/features/accounts/signInRoutes';
 import {type Faults, faultsSchema} from '../faults';
 import {SAMPLE_SIGN_INS} from './sampleData';
 

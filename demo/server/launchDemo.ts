@@ -2,9 +2,9 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
-import {IN_MEMORY} from '../../server/src/db/sqlite';
-import {launch} from '../../server/src/launch';
-import {readSettings} from '../../server/src/settings';
+import {IN_MEMORY} from '@/db/sqlite';
+import {launch} from '@/launch';
+import {readSettings} from '@/settings';
 import {addDemo} from './demoRoutes';
 import {fillSamplePlant} from './samplePlant';
 

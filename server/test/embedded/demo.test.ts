@@ -30,6 +30,9 @@ test('it ignores the real settings, and gives each role a plant with work in it'
   ]);
   const report = await manager.get('/analytics?from=2020-01-01&to=2199-01-01');
   expect([report.topAssets.length, report.compliance]).toEqual([5, 60]);
+  expect(report.downtime.stops).toBe(10);
+  const offered = await (await signIn('technician')).all('/workorders');
+  expect(offered.filter(order => order.calledAt || order.handedOver)).toHaveLength(2);
 });
 
 test('the fault switch fails, delays and drops everything but itself', async () => {
