@@ -16,12 +16,11 @@ import {
   stands,
   type WarningEvent,
 } from '@mmt/domain';
-import {defaultSerializeQueryArgs, skipToken} from '@reduxjs/toolkit/query';
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {mutation} from '@/api/mutation';
 import {plantApi} from '@/api/plantApi';
-import {newId} from '@/device/ids';
 import {assetScannedFor, assetWithTag, recordOf} from '@/sync/lookups';
 import type {StoreState} from '@/sync/userStore';
 import {useCopy, useRecord} from './copyHooks';
@@ -29,7 +28,7 @@ import {byName} from './directoryHooks';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useQueued, useSubmit} from './queueHooks';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
-import {useOfflineQuery} from './useOfflineQuery';
+import {keptReply, useOfflineQuery} from './useOfflineQuery';
 import {useSearch} from './useSearch';
 import {useWrite, type Write} from './useWrite';
 
@@ -46,7 +45,7 @@ const {endpoints} = plantApi.injectEndpoints({
     // The spare one takes the place of the order that is being read, or shows that there are more.
     lastFixes: build.query<FixesPage, string>({
       query: id => ({url: `/assets/${id}/fixes`, params: {limit: LAST_FIXES + 1}}),
-      providesTags: ['fixes'],
+      providesTags: (_page, _error, id) => [{type: 'fixes', id}],
       extraOptions: {offline: true},
     }),
     allFixes: build.infiniteQuery<FixesPage, string, string | null>({
@@ -157,7 +156,7 @@ export function useWarning(assetId: string): WarningControl {
     set: (text, seen) =>
       submit(assetId, {
         type: 'setWarning',
-        body: {id: newId(), text, replaces: seen?.id ?? NO_WARNING},
+        body: {text, replaces: seen?.id ?? NO_WARNING},
       }),
     clear: seen => submit(assetId, {type: 'clearWarning', body: {replaces: seen.id}}),
   };
@@ -185,9 +184,7 @@ export function useAllFixes(assetId: string): Fetching & {fixes: Fix[]; loadMore
 }
 
 function lacksFixes(state: StoreState, assetId: string): boolean {
-  const asked = {endpointName: endpoints.lastFixes.name, queryArgs: assetId};
-  const key = defaultSerializeQueryArgs(asked as Parameters<typeof defaultSerializeQueryArgs>[0]);
-  const kept = state.replies[key] as FixesPage | undefined;
+  const kept = keptReply<FixesPage>(state, endpoints.lastFixes, assetId);
   return !kept || kept.revision < (recordOf(state, 'assets', assetId)?.revision ?? 0);
 }
 

@@ -51,7 +51,13 @@ test('the date input reports the date that is picked', () => {
   const onChange = jest.fn();
   const picked = new Date(2027, 2, 5, 8, 30);
   render(
-    <DateInput label="Due" mode="datetime" value={new Date(2027, 2, 1)} onChange={onChange} />,
+    <DateInput
+      label="Due"
+      mode="datetime"
+      value={new Date(2027, 2, 1)}
+      onChange={onChange}
+      onNoDate={() => {}}
+    />,
   );
   fireEvent.press(screen.getByRole('button', {name: 'Due'}));
   fireEvent(screen.getByTestId('date-picker'), 'valueChange', {}, picked);

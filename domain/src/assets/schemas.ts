@@ -42,15 +42,6 @@ export const assetSchema = z.object({
 });
 export type Asset = z.infer<typeof assetSchema>;
 
-export const assetChangesSchema = z.object({
-  items: z.array(assetSchema),
-  deletedIds: z.array(id),
-  revision: z.int().describe('Pass it as `since` next time'),
-  more: z.boolean(),
-  reset: z.boolean().describe('`since` is unknown here, so the answer starts from nothing'),
-});
-export type AssetChanges = z.infer<typeof assetChangesSchema>;
-
 export const locationSchema = z.object({location: z.string(), count: z.int()});
 export type PlantLocation = z.infer<typeof locationSchema>;
 

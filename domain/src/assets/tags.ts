@@ -140,8 +140,5 @@ export function tagReader<T extends Tagged>(assets: readonly T[]): (text: string
 export const tagHolder = <T extends Tagged>(tag: string, others: readonly T[]): T | undefined =>
   tagReader(others)(tag) ?? others.find(other => tagSkeleton(other.tag) === tagSkeleton(tag));
 
-export const matchTag = <T>(text: string, byKey: (key: string) => T | undefined): T | undefined =>
-  byKey(tagKey(text));
-
 export const mismatchMessage = (asset: {name: string; tag: string}): string =>
   `This is not asset ${asset.name} (${asset.tag})`;
