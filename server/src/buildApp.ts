@@ -9,6 +9,7 @@ import {signInRoutes} from './features/accounts/signInRoutes';
 import {analyticsRoutes} from './features/analytics/analyticsRoutes';
 import {reportThread} from './features/analytics/reportThread';
 import {assetRoutes} from './features/assets/assetRoutes';
+import {importRoutes} from './features/imports/importRoutes';
 import {lateEntryRoutes} from './features/lateEntries/lateEntryRoutes';
 import {liveRoutes} from './features/live/liveRoutes';
 import {socketPush} from './features/notifications/socketPush';
@@ -127,6 +128,7 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
       : undefined,
   });
   await app.register(lateEntryRoutes, {photos});
+  await app.register(importRoutes, {backend, script: new URL('sheetWorker.js', workerDir)});
   if (options.webDir) {
     await app.register(webApp, {root: options.webDir});
   }

@@ -1,5 +1,13 @@
 import {hash} from 'node:crypto';
-import {assetSchema, DomainError, idField, orderSchema, planSchema, redactFor} from '@mmt/domain';
+import {
+  assetSchema,
+  DomainError,
+  idField,
+  importSchema,
+  orderSchema,
+  planSchema,
+  redactFor,
+} from '@mmt/domain';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {prepared, preparedWrite} from '@/db/prepared';
 import type {Row, UnscopedDb} from '@/db/tables';
@@ -18,6 +26,7 @@ export interface IdempotencyKey {
 const COLLECTIONS = new Map<unknown, string>([
   [orderSchema, '/workorders'],
   [assetSchema, '/assets'],
+  [importSchema, '/imports'],
   [planSchema, '/plans'],
 ]);
 
