@@ -52,6 +52,7 @@ test('signing out with unsent changes asks first', async ({plant, visit}) => {
   await button(page, 'Stay signed in').click();
   await button(page, 'Sign out').click();
   await page.context().setOffline(true);
+  await expect(sheet(page)).toContainText('No one can sign in on this device until the network');
   await button(page, 'Sign out anyway').click();
   await expect(page).not.toHaveURL(/settings/);
   await expect(button(page, 'New request')).toHaveCount(0);

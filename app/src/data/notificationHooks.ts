@@ -3,24 +3,30 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useEffectEvent, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {mutation} from '@/api/mutation';
-import {plantApi} from '@/api/plantApi';
+import {plantApi, type Tag} from '@/api/plantApi';
 import type {NotificationHandler} from '@/sync/pushGateways';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useStoreSelector, useUserSession} from './sessionHooks';
 import {useOfflineQuery} from './useOfflineQuery';
 import {useWrite, type Write} from './useWrite';
 
+/** What a notification says of its order follows that order. */
+const tagsOf = (items: UserNotification[] = []): {type: Tag; id?: string}[] => [
+  {type: 'notices'},
+  ...items.flatMap(({workOrderId: id}) => (id ? {type: 'orderState' as const, id} : [])),
+];
+
 const {endpoints} = plantApi.injectEndpoints({
   endpoints: build => ({
     newestNotifications: build.query<NotificationPage, void>({
       query: () => ({url: '/notifications'}),
-      providesTags: ['notices'],
+      providesTags: page => tagsOf(page?.items.filter(({call, read}) => call && !read)),
       extraOptions: {offline: true},
     }),
     inbox: build.infiniteQuery<NotificationPage, void, string | null>({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
       query: ({pageParam}) => ({url: '/notifications', params: {cursor: pageParam}}),
-      providesTags: ['notices'],
+      providesTags: data => tagsOf(data?.pages.flatMap(page => page.items)),
     }),
     unreadOfOrder: build.query<NotificationPage, string>({
       query: unreadOf => ({url: '/notifications', params: {unreadOf}}),

@@ -20,6 +20,7 @@ export const notificationSchema = z.object({
   asset: z.object({name: z.string(), tag: z.string(), location: z.string()}).nullable(),
   machineDown: z.boolean().describe('Its order holds the machine down now'),
   call: z.boolean().describe('It asks for an answer to a call that still waits for one'),
+  joined: z.boolean().describe('It tells that its order was marked as a duplicate'),
   awaitsClose: z.boolean().describe("Its order is this person's request, and is resolved"),
 });
 export type UserNotification = z.infer<typeof notificationSchema>;

@@ -16,8 +16,12 @@ const HEADLINES: Record<NotificationKind, string> = {
   late_entry: 'Late entry',
 };
 
-export const notificationHeadline = ({kind, awaitsClose}: UserNotification): string =>
-  kind === 'resolved' && awaitsClose ? 'Resolved: is it fixed?' : HEADLINES[kind];
+export function notificationHeadline({kind, joined, awaitsClose}: UserNotification): string {
+  if (joined) {
+    return 'Joined to another report';
+  }
+  return kind === 'resolved' && awaitsClose ? 'Resolved: is it fixed?' : HEADLINES[kind];
+}
 
 export const notificationSubject = ({orderNumber, orderTitle}: UserNotification): string =>
   orderNumber === null ? '' : `#${orderNumber} ${orderTitle}`;

@@ -146,6 +146,7 @@ describe('other news', () => {
         byUserId: null,
         awaitsClose: false,
       });
+      expect(heard.map(({joined}) => joined)).toEqual([false, true]);
       expect(JSON.stringify(heard)).not.toMatch(new RegExp(`Secret|Replaced|${original.id}`));
     },
   );

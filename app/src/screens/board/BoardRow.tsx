@@ -9,6 +9,9 @@ import {useWallScale, WallText} from './WallText';
 
 export const ROW_HEIGHT = 160;
 
+/** As many letters as fit at the full size. */
+const SHORT_NAME = 24;
+
 const STAGE_WORDS: Partial<Record<Stage, {label: string; color: string}>> = {
   seen: {label: 'Seen', color: colors.error},
   assigned: {label: 'Assigned', color: tones.violet.text},
@@ -47,7 +50,7 @@ export function BoardRow({entry, now}: {entry: BoardEntry; now: string}): ReactE
   return (
     <Row role="listitem" style={[styles.row, box]}>
       <Column gap="none" style={styles.machine}>
-        <WallText size={68} color={onRed}>
+        <WallText size={asset.name.length > SHORT_NAME ? 50 : 68} color={onRed}>
           {asset.name}
         </WallText>
         <WallText size={42} color={onRed} quiet>
@@ -78,7 +81,7 @@ export function BoardRow({entry, now}: {entry: BoardEntry; now: string}): ReactE
 
 const styles = StyleSheet.create({
   row: {boxShadow: shadows.glass},
-  machine: {flex: 9, minWidth: 0},
+  machine: {flex: 10, minWidth: 0},
   stage: {flex: 5, minWidth: 0},
   clock: {flex: 4, minWidth: 0, alignItems: 'flex-end'},
 });

@@ -57,7 +57,7 @@ function Machines({board: {items}, now}: {board: Board; now: string}): ReactElem
   const pinned = calls < room ? calls : 0;
   const pages = Math.max(1, Math.ceil((items.length - pinned) / (room - pinned)));
   const page = Math.floor(Date.parse(now) / PAGE_MS) % pages;
-  const turn = items.slice(pinned + page * (room - pinned)).slice(0, room - pinned);
+  const turn = items.slice(pinned, pinned + (page + 1) * (room - pinned)).slice(pinned - room);
   if (items.length === 0) {
     return <WallMessage icon={CircleCheck} tone="green" title="No machine is down" />;
   }
@@ -111,7 +111,8 @@ export function BoardScreen({
           color={colors.white}
           title="No connection to the server"
           lines={[
-            `Breakdowns do not show here${board ? ` since ${timeAt(board.now, board)}` : ''}. Trying again…`,
+            'Breakdowns cannot show here until it is back.',
+            board && `Last heard from at ${timeAt(board.now, board)}`,
             phone && `For maintenance, ring ${phone}`,
           ]}
         />

@@ -11,7 +11,7 @@ import {AppIcon} from '@/components/ui/AppIcon';
 import {AppText} from '@/components/ui/AppText';
 import {IconButton} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
-import {ChevronRight, TriangleAlert, X} from '@/components/ui/icons';
+import {TriangleAlert, X} from '@/components/ui/icons';
 import {Touchable} from '@/components/ui/Touchable';
 import {usePushEvent, useReadNotifications, useWaitingCalls} from '@/data/notificationHooks';
 import {showSystemAlert, soundAlarm} from '@/device/alarm';
@@ -44,10 +44,9 @@ function CallBar({call, others, onOpen, onDismiss}: CallBarProps): ReactElement 
               {`${notificationHeadline(call)}: ${notificationPlace(call)}`}
             </AppText>
             <AppText kind="small" color={colors.white} numberOfLines={2}>
-              {`Call ${notificationSubject(call)}${more}`}
+              {`View ${notificationSubject(call)}${more}`}
             </AppText>
           </Column>
-          <AppIcon shape={ChevronRight} color={colors.white} />
         </Touchable>
         <IconButton
           bare

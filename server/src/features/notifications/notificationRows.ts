@@ -23,6 +23,7 @@ export const toNotification = (
   asset: order?.asset ?? null,
   machineDown: order !== undefined && keepsAssetDown(order),
   call: Boolean(facts.call && order?.calledAt && order.calledAt <= facts.at),
+  joined: Boolean(facts.kind === 'cancelled' && facts.byUserId && order?.duplicateOfId),
   awaitsClose: order?.status === 'resolved' && order.requesterId === facts.userId,
 });
 

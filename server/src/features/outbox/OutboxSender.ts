@@ -2,54 +2,23 @@ import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {CHANNELS, type Channel, MINUTE_MS} from '@mmt/domain';
 import {type Backend, type OrgWrite, writeOrg} from '@/db/orgContext';
-import {flag, type Row} from '@/db/tables';
 import {failureOf, recordAttempt} from './channelStatus';
-import {type Lane, nextStep, type OutboxStep, type Transports} from './messages';
+import {
+  type Lane,
+  later,
+  LATEST_RETRY_MS,
+  markFailed,
+  markSent,
+  postpone,
+  removeRows,
+} from './lanes';
+import {nextStep, type OutboxStep, type Transports} from './messages';
 
 /** How long a process that has died keeps the others from sending. */
 const LEASE_MS = 10_000;
 
 const LANES_AT_ONCE = 5;
-const SOONEST_RETRY_MS = 2000;
-const LATEST_RETRY_MS = 5 * MINUTE_MS;
 const STOP_PATIENCE_MS = 2000;
-
-const later = (now: string, ms: number): string => new Date(Date.parse(now) + ms).toISOString();
-
-const idsOf = (rows: Row<'outbox'>[]): string[] => rows.map(({id}) => id);
-
-async function remove({db}: OrgWrite, lane: Lane, rows: Row<'outbox'>[]): Promise<void> {
-  await db
-    .deleteFrom('outbox')
-    .where(eb => eb.and(lane))
-    .where('id', 'in', idsOf(rows))
-    .execute();
-}
-
-async function markSent(org: OrgWrite, lane: Lane, rows: Row<'outbox'>[]): Promise<void> {
-  await remove(org, lane, rows);
-  if (lane.channel === 'mail') {
-    const last = {sentAt: org.now, call: flag(rows.some(row => row.call))};
-    await org.db.deleteFrom('lastMails').where('sentAt', '<', later(org.now, -MINUTE_MS)).execute();
-    await org.db
-      .insertInto('lastMails')
-      .values({userId: lane.recipientId, ...last})
-      .onConflict(earlier => earlier.columns(['orgId', 'userId']).doUpdateSet(last))
-      .execute();
-  }
-}
-
-/** The whole lane rests for a tenth of the time that the newest of these rows has waited. */
-async function markFailed({db, now}: OrgWrite, lane: Lane, rows: Row<'outbox'>[]): Promise<void> {
-  const waited = Date.parse(now) - Math.max(...rows.map(({at}) => Date.parse(at)));
-  const rest = Math.min(Math.max(waited / 10, SOONEST_RETRY_MS), LATEST_RETRY_MS);
-  const ofLane = db.updateTable('outbox').where(eb => eb.and(lane));
-  await ofLane.set({dueAt: later(now, rest)}).execute();
-  await ofLane
-    .set(eb => ({attempts: eb('attempts', '+', 1)}))
-    .where('id', 'in', idsOf(rows))
-    .execute();
-}
 
 /**
  * Empties the outbox. A row goes only once its message has been accepted, and no transaction is open
@@ -178,18 +147,13 @@ export class OutboxSender {
   ): Promise<Extract<OutboxStep, {type: 'send'}> | undefined> {
     const step = await nextStep(org, lane, this.transports, org.now);
     if (step?.type === 'drop') {
-      await remove(org, lane, step.rows);
+      await removeRows(org, lane, step.rows);
       return this.nextMessage(org, lane);
     }
     if (step?.type !== 'wait') {
       return step;
     }
-    await org.db
-      .updateTable('outbox')
-      .set({dueAt: step.until})
-      .where(eb => eb.and(lane))
-      .where('id', 'in', idsOf(step.rows))
-      .execute();
+    await postpone(org, lane, step.rows, step.until);
     return undefined;
   }
 }

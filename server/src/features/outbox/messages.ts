@@ -1,10 +1,11 @@
-import {type Channel, DAY_MS, maySee, nextMailAt} from '@mmt/domain';
+import {DAY_MS, maySee, nextMailAt} from '@mmt/domain';
 import type {FastifyInstance} from 'fastify';
 import type {OrgContext} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
 import {toActor, usersById} from '@/db/users';
 import {ordersOf, toNotification} from '@/features/notifications/notificationRows';
 import type {Mailer} from '@/mail';
+import type {Lane} from './lanes';
 import {type MailItem, notificationMail} from './notificationMail';
 import type {OutboxContent} from './outboxRows';
 import type {PostWebhook} from './webhook';
@@ -15,9 +16,6 @@ export interface Transports extends Pick<FastifyInstance, 'publicUrlOf'> {
   mailer: Mailer;
   postWebhook?: PostWebhook;
 }
-
-/** What one recipient has waiting in one channel. */
-export type Lane = Pick<Row<'outbox'>, 'orgId' | 'channel' | 'recipientId'>;
 
 export type OutboxStep =
   | {type: 'send'; rows: Row<'outbox'>[]; send(): Promise<unknown> | undefined}
