@@ -58,12 +58,13 @@ export function findHeadings({kind, columns = {}}: ImportChoices, rows: Cell[][]
       2 * cells.filter(cell => chosen.includes(matchKey(String(cell)))).length,
   }));
   const widest = Math.max(...candidates.map(({filled}) => filled));
-  const [first = {place: 0, known: 0}, second] = candidates.filter(
+  const [first = {place: 0, filled: 0, known: 0}, second] = candidates.filter(
     ({filled}) => filled > widest / 2,
   );
   const best = candidates.reduce((most, each) => (each.known > most.known ? each : most), first);
   // A title or a record can hold one known word by chance.
-  return best.known > 1 || best === second ? best : first;
+  const underTitle = widest === 1 || (best === second && best.filled > first.filled);
+  return best.known > 1 || underTitle ? best : first;
 }
 
 const columnLetters = (place: number): string =>

@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {expect, test} from 'vitest';
@@ -217,7 +218,7 @@ test('a row with a stray separator is a problem, not shifted', async () => {
 test('what cannot be imported is refused with what to do', async () => {
   const {manager} = await createPlant(bed);
   const oldWorkbook = Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex');
-  const swollen = Buffer.from(zipSync({'xl/workbook.xml': new Uint8Array(100)}));
+  const swollen = Buffer.from(zipSync({'xl/workbook.xml': randomBytes(300_000)}));
   swollen.writeUInt32LE(201 * 2 ** 20, swollen.indexOf('PK\x01\x02') + 24);
   const refusals = [
     ['', 400, /is empty/],

@@ -2,18 +2,21 @@ import {type ExportKind, type FileFormat, wallClock} from '@mmt/domain';
 import type {SheetPool} from '@/features/imports/sheetPool';
 import {orgOf} from '@/http/access';
 import {type Api, MANAGERS} from '@/http/schemas';
+import {downtimeExport} from './downtimeExport';
 import type {Exporter} from './exporter';
 import {logExport, orderExport, usageExport} from './orderExports';
-import {assetExport, partExport, userExport} from './recordExports';
+import {assetExport, partExport, planExport, userExport} from './recordExports';
 import {formatQuery, sendSheet, type SheetRow} from './sendSheet';
 
-const EXPORTS: Partial<Record<ExportKind, Exporter>> = {
+const EXPORTS: Record<ExportKind, Exporter> = {
   assets: assetExport,
   parts: partExport,
   users: userExport,
+  plans: planExport,
   orders: orderExport,
   logs: logExport,
   usages: usageExport,
+  downtime: downtimeExport,
 };
 
 const PAGE_ROWS = 400;
@@ -43,7 +46,7 @@ export async function exportRoutes(
         return sendSheet(reply, pool, request.query.format as FileFormat, {
           name,
           day: show(asker.now).slice(0, 10),
-          columns,
+          columns: columns.map(({heading, time}) => ({heading, time})),
           async page(org, cursor) {
             const found = await page(org, {...request.query, limit: PAGE_ROWS, cursor}, asker);
             return {...found, items: found.items.map(rowOf)};

@@ -1,9 +1,12 @@
-import {type Page, pageQuery, type UserRecord} from '@mmt/domain';
+import {intervalCell, type Page, pageQuery, type UserRecord} from '@mmt/domain';
 import {sortedPage} from '@/db/paging';
+import {usersById} from '@/db/users';
 import {assetQuery, listAssets} from '@/features/assets/listAssets';
+import {assetsWith} from '@/features/imports/importers/machines';
 import {listParts, partQuery} from '@/features/parts/catalogue';
+import {listPlans, planQuery} from '@/features/plans/listPlans';
 import {selectMembers} from '@/features/users/userRows';
-import {capitalized, exporter} from './exporter';
+import {capitalized, exporter, MACHINE_COLUMNS} from './exporter';
 
 export const assetExport = exporter({
   query: assetQuery,
@@ -63,5 +66,41 @@ export const userExport = exporter({
     {heading: 'Role', cell: user => capitalized(user.role)},
     {heading: 'Hourly rate', cell: user => user.hourlyRate},
     {heading: 'Status', cell: user => user.status},
+  ],
+});
+
+export const planExport = exporter({
+  query: planQuery,
+  async page(org, query) {
+    const {items, nextCursor} = await listPlans(org, query);
+    const withId = await assetsWith(
+      org,
+      'id',
+      items.map(plan => plan.assetId),
+    );
+    const users = await usersById(
+      org,
+      items.flatMap(plan => plan.technicianId ?? []),
+    );
+    return {
+      nextCursor,
+      items: items.map(plan => ({
+        ...plan,
+        asset: withId(plan.assetId)[0],
+        technician: users.get(plan.technicianId ?? ''),
+      })),
+    };
+  },
+  columns: [
+    ...MACHINE_COLUMNS,
+    {heading: 'Title', cell: plan => plan.title},
+    {heading: 'Interval', cell: plan => intervalCell(plan)},
+    {heading: 'Next due', cell: plan => plan.nextDueAt, time: true},
+    {heading: 'Due at meter reading', cell: plan => plan.nextDueHours},
+    {heading: 'Checklist', cell: plan => plan.checklist.join('\n')},
+    {heading: 'Technician', cell: ({technician}) => technician?.email ?? technician?.name},
+    {heading: 'Priority', cell: plan => capitalized(plan.priority)},
+    {heading: 'Lead days', cell: plan => plan.leadDays},
+    {heading: 'Status', cell: plan => (plan.active ? 'Active' : 'Paused')},
   ],
 });

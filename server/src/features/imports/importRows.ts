@@ -73,7 +73,7 @@ export async function addProblems(
   {id, kind, layout}: Pick<Row<'imports'>, 'id' | 'kind' | 'layout'>,
   rows: FileRow[],
 ): Promise<void> {
-  const {columns, headings}: FileLayout = JSON.parse(layout);
+  const {columns}: FileLayout = JSON.parse(layout);
   const problems = rows.flatMap(({row, cells, fault}) =>
     fault
       ? {
@@ -82,7 +82,7 @@ export async function addProblems(
           column:
             columns[fault.field] ??
             IMPORT_FIELDS[kind][fault.field]?.label ??
-            headings.at(-1) ??
+            Object.values(columns)[0] ??
             '',
           message: fault.message,
           cells: JSON.stringify(cells),
