@@ -78,7 +78,7 @@ test('a decision on many says which were refused and why, here or at the server'
   const cards = part(page, 'order-card');
   await expect(cards.nth(3)).toBeInViewport({ratio: 1});
   await expect(cards.last()).toHaveText(
-    /^#1 Oil leakPress 3 · P3-001 · Hall ABy Sample Requester 1OpenMedium.*min$/,
+    /^#1 Oil leak.*minPress 3 · P3-001 · Hall ABy Sample Requester 1OpenMedium$/,
   );
   await expect(cards.first()).toContainText('Not verified');
   await goOffline(page);

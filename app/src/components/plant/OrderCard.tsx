@@ -1,4 +1,4 @@
-import {isActive, isOverdue, keepsAssetDown, stands} from '@mmt/domain';
+import {isActive, isCall, isOverdue, keepsAssetDown, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -37,42 +37,44 @@ const Summary = memo(({order, now}: SummaryProps): ReactElement => {
   return (
     <>
       <Row top>
-        <Column gap="none" fill>
-          <AppText kind="strong" numberOfLines={2}>
-            <AppText kind="strong" color={colors.primary}>
-              {orderName(order)}
-            </AppText>{' '}
-            {order.title}
-          </AppText>
-          <AppText kind="meta" numberOfLines={2}>
-            {machineLine(order)}
-          </AppText>
+        <AppText kind="strong" numberOfLines={2} fill>
+          <AppText kind="strong" color={colors.primary}>
+            {orderName(order)}
+          </AppText>{' '}
+          {order.title}
+        </AppText>
+        <AppText kind="meta" quiet>
+          {ageText(order.createdAt, now)}
+        </AppText>
+      </Row>
+      <AppText kind="meta" numberOfLines={2}>
+        {machineLine(order)}
+      </AppText>
+      <Row>
+        <Column gap="none" fill style={styles.lines}>
           {(down || origin !== '') && (
             <AppText kind="meta" quiet numberOfLines={1}>
               {down && <DownMark followed={origin !== ''} />}
               {origin}
             </AppText>
           )}
+          {(note || order.pending) && (
+            <Row wrap style={styles.notes}>
+              {note && <OrderNote note={note} lines={own ? 2 : 1} />}
+              {order.pending && <PendingBadge />}
+            </Row>
+          )}
+          <Row wrap gap="xs" style={styles.pills}>
+            <OrderStatusBadge status={order.status} />
+            <PriorityBadge priority={order.priority} />
+            {order.assigneeIds.length > 0 && (
+              <View style={styles.crew}>
+                <AssigneesBadge plain names={order.assigneeIds.map(nameOf)} />
+              </View>
+            )}
+          </Row>
         </Column>
         <OrderThumb order={order} />
-      </Row>
-      {(note || order.pending) && (
-        <Row wrap style={styles.notes}>
-          {note && <OrderNote note={note} lines={own ? 2 : 1} />}
-          {order.pending && <PendingBadge />}
-        </Row>
-      )}
-      <Row wrap gap="xs">
-        <OrderStatusBadge status={order.status} />
-        <PriorityBadge priority={order.priority} />
-        <View style={styles.crew}>
-          {order.assigneeIds.length > 0 && (
-            <AssigneesBadge plain names={order.assigneeIds.map(nameOf)} />
-          )}
-        </View>
-        <AppText kind="meta" quiet>
-          {ageText(order.createdAt, now)}
-        </AppText>
       </Row>
     </>
   );
@@ -98,7 +100,14 @@ export function OrderCard({
 }: OrderCardProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <View style={[glass.surface, styles.card, selected && rowLook.selected]}>
+    <View
+      style={[
+        glass.surface,
+        styles.card,
+        isCall(order) && styles.call,
+        selected && rowLook.selected,
+      ]}
+    >
       <View style={styles.across}>
         <Touchable
           testID="order-card"
@@ -116,9 +125,12 @@ export function OrderCard({
 
 const styles = StyleSheet.create({
   card: {borderRadius: radii.button},
+  call: {borderColor: colors.error},
   across: {flexDirection: 'row'},
-  summary: {flex: 1, gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm},
+  summary: {flex: 1, paddingHorizontal: space.md, paddingVertical: space.sm},
   beside: {paddingRight: 0},
+  lines: {gap: 2},
+  pills: {marginTop: 2},
   notes: {rowGap: 0},
   crew: {flex: 1, minWidth: textWidth(40)},
   aside: {justifyContent: 'space-between'},

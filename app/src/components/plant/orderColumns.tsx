@@ -15,7 +15,7 @@ import {noteOn, OrderNote} from './OrderNote';
 import {OrderThumb} from './OrderThumb';
 import {machineLine, useReporterOf} from './orderWords';
 
-/** Under this width the asset and the priority move under the title and the status. */
+/** Under this width the age, the asset and the priority move under their neighbours. */
 const ALL_COLUMNS_FROM = 1280;
 
 function Aside({children}: {children: ReactNode}): ReactElement {
@@ -55,14 +55,17 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
   const columns: (TableColumn<ShownOrder> | false)[] = [
     {
       title: 'Number',
-      flex: 1.6,
+      flex: 1.8,
       cell: order => (
-        <AppText kind="strong" color={colors.primary}>
-          {orderName(order)}
-        </AppText>
+        <>
+          <AppText kind="strong" color={colors.primary}>
+            {orderName(order)}
+          </AppText>
+          {!roomy && <Aside>{ageText(order.createdAt, now)}</Aside>}
+        </>
       ),
     },
-    {title: 'Request', flex: 7, cell: request},
+    {title: 'Request', flex: 7.6, cell: request},
     roomy && {
       title: 'Asset',
       flex: 3.8,
@@ -82,7 +85,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
     },
     {
       title: 'Status',
-      flex: roomy ? 2.4 : 3.6,
+      flex: roomy ? 2.4 : 3,
       cell: order => (
         <Column gap="xs">
           <OrderStatusBadge status={order.status} />
@@ -102,7 +105,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
         </>
       ),
     },
-    {title: 'Age', flex: 1.3, cell: order => ageText(order.createdAt, now)},
+    roomy && {title: 'Age', flex: 1.4, cell: order => ageText(order.createdAt, now)},
   ];
   return columns.filter(column => column !== false);
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useGoToSection} from '@/components/plant/routing';
 import {IconButton} from '@/components/ui/Buttons';
@@ -12,7 +12,7 @@ import {useUnreadCount} from '@/data/notificationHooks';
 import {useNow} from '@/data/useNow';
 import {useMe, useOnline, useOrganization} from '@/data/sessionHooks';
 
-export function HomeTopBar({children}: {children?: ReactNode}): ReactElement {
+export function HomeTopBar(): ReactElement {
   const navigation = useNavigation();
   const goToSection = useGoToSection();
   const unread = useUnreadCount();
@@ -23,7 +23,6 @@ export function HomeTopBar({children}: {children?: ReactNode}): ReactElement {
       <AppText kind={namedInSidebar ? 'title' : 'lead'} heading={1} numberOfLines={2} fill>
         {namedInSidebar ? 'Home' : name}
       </AppText>
-      {children}
       <IconButton
         label={unread > 0 ? `Notifications, ${unread} unread` : 'Notifications'}
         icon={Bell}
