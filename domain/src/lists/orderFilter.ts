@@ -84,12 +84,6 @@ export function orderMatcher(
     (!filter.q || hasWords(orderSearch.keyOf(order)));
 }
 
-export const matchesFilter = (
-  order: OrderRow,
-  filter: OrderFilter,
-  setting: FilterSetting,
-): boolean => orderMatcher(filter, setting)(order);
-
 type Comparison = (a: OrderRow, b: OrderRow) => number;
 
 /** The number of an order that has not reached the server. It will be the newest. */
@@ -97,11 +91,13 @@ export const UNNUMBERED = 0;
 
 const LAST = Number.MAX_SAFE_INTEGER;
 const place = (order: OrderRow): number => (order.number === UNNUMBERED ? LAST : order.number);
-const deadline = (order: OrderRow): number => (order.dueAt ? Date.parse(order.dueAt) : LAST);
 
-const oldest: Comparison = (a, b) =>
-  place(a) - place(b) || Date.parse(a.createdAt) - Date.parse(b.createdAt);
-const due: Comparison = (a, b) => deadline(a) - deadline(b) || oldest(a, b);
+/** Times compare as text, and this after all of them. */
+const NEVER = '~';
+const byTime = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
+const oldest: Comparison = (a, b) => place(a) - place(b) || byTime(a.createdAt, b.createdAt);
+const due: Comparison = (a, b) => byTime(a.dueAt ?? NEVER, b.dueAt ?? NEVER) || oldest(a, b);
 
 export const ORDER_COMPARISONS: Record<OrderSort, Comparison> = {
   oldest,

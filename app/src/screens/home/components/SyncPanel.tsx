@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {InstallHint} from '@/components/plant/InstallHint';
 import {useSyncNews} from '@/components/plant/SyncStrip';
 import {GlassPanel} from '@/components/ui/Glass';
 import {IconTile} from '@/components/ui/AppIcon';
@@ -10,14 +11,17 @@ export function SyncPanel(): ReactElement | null {
   const navigation = useNavigation();
   const news = useSyncNews();
   return news ? (
-    <GlassPanel>
-      <OptionRow
-        flush
-        label={news.title}
-        detail={news.message}
-        leading={<IconTile shape={news.icon} tone={news.tone} />}
-        onPress={() => navigation.navigate('Sync')}
-      />
-    </GlassPanel>
+    <>
+      <GlassPanel>
+        <OptionRow
+          flush
+          label={news.title}
+          detail={news.message}
+          leading={<IconTile shape={news.icon} tone={news.tone} />}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      </GlassPanel>
+      <InstallHint />
+    </>
   ) : null;
 }
