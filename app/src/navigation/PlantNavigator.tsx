@@ -4,11 +4,10 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 
-import {type ComponentType, type ReactElement, type ReactNode, useEffect, useMemo} from 'react';
+import {type ComponentType, type ReactElement, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {AnyRoute} from '@/components/plant/routing';
 import {useWide} from '@/components/ui/Flex';
-import {preloadEverything} from '@/components/ui/lazyComponent';
 import {useFixesOfOwnJobs} from '@/data/assetHooks';
 import {useJobPhotos} from '@/data/useJobPhotos';
 import {useMe} from '@/data/sessionHooks';
@@ -16,11 +15,9 @@ import {Stack} from '@/device/pushStack';
 import {CallAlerts} from '@/screens/calls/CallAlerts';
 import {linksFor} from './links';
 import {type Audience, componentOf, routesFor, sectionOver} from './routeTable';
+import {ScreenPreloader} from './ScreenPreloader';
 import {SectionTabsNavigator as Tabs} from './SectionNavigator';
 import {Sidebar} from './Sidebar';
-
-/** Long enough for the first screen and its data to have the connection to themselves. */
-const PRELOAD_AFTER_MS = 1500;
 
 const screenOf = (
   route: AnyRoute,
@@ -34,12 +31,6 @@ function useAudience(): Audience {
   const {role, guest} = useMe();
   return guest ? 'guest' : role;
 }
-
-/** A guest is likely on their own mobile data, and so fetches only the screens that they have. */
-const preloadFor = (audience: Audience): Promise<unknown> =>
-  audience === 'guest'
-    ? Promise.allSettled(routesFor(audience, 'pushed').map(route => componentOf(route).preload()))
-    : preloadEverything();
 
 function Sections(): ReactElement {
   return (
@@ -82,11 +73,6 @@ const shell = ({state, children}: Parameters<typeof Shell>[0]): ReactElement => 
 export function PlantNavigator(): ReactElement {
   const audience = useAudience();
   const links = useMemo(() => linksFor(audience), [audience]);
-  // Where there is no service worker, this is what lets every screen open after the Wi-Fi drops.
-  useEffect(() => {
-    const timer = setTimeout(() => preloadFor(audience), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [audience]);
   return (
     <NavigationContainer
       key={audience}
@@ -99,6 +85,7 @@ export function PlantNavigator(): ReactElement {
           <Stack.Screen key={route.name} {...screenOf(route)} />
         ))}
       </Stack.Navigator>
+      <ScreenPreloader audience={audience} />
     </NavigationContainer>
   );
 }
