@@ -22,6 +22,8 @@ const APP_LAYERS = [
   'theme',
 ].map(layer => `app/src/${layer}`);
 
+const USE_A_HOOK = 'Use a hook from the feature’s file in data/.';
+
 const zones = [
   {target: ['domain/src', 'server/src', 'app/src'], from: 'demo'},
   {target: 'domain/src', from: ['server', 'app']},
@@ -78,6 +80,28 @@ export default [
       '@typescript-eslint/no-unused-vars': [
         'error',
         {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
+    },
+  },
+  {
+    // Screens read and write through the hooks in `data/`, and never see the transport or the store.
+    files: ['app/src/{screens,components,navigation}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@|\\.\\.)(/\\.\\.)*/(api|redux|sync)/|^(axios|react-redux|@reduxjs)',
+              message: USE_A_HOOK,
+            },
+            {
+              regex: '/data/sessionHooks$',
+              importNames: ['SignedInContext', 'useSignedIn', 'useStoreSelector', 'useUserSession'],
+              message: USE_A_HOOK,
+            },
+          ],
+        },
       ],
     },
   },

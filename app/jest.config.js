@@ -6,8 +6,6 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx'],
   testTimeout: 120_000,
-  // The query cache keeps timers for a minute after its last screen has gone.
-  forceExit: true,
   resolver: 'react-native-reanimated/jest/resolver',
   transform: {'\\.m?[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},
   transformIgnorePatterns: [

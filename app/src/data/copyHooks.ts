@@ -1,6 +1,6 @@
-import type {SyncRecords} from '@mmt/domain';
+import {SYNC_KINDS, type SyncRecords} from '@mmt/domain';
 import {useCallback} from 'react';
-import {type ListKind, recordOf, recordsOf, hasCopyOf} from '@/sync/lookups';
+import {cursorOf, hasCopyOf, type ListKind, recordOf, recordsOf} from '@/sync/lookups';
 import type {Fetching} from './fetchingOf';
 import {useStoreSelector, useUserSession} from './sessionHooks';
 import {useCachedTopic} from './useCachedTopic';
@@ -8,6 +8,13 @@ import {useCachedTopic} from './useCachedTopic';
 /** The loading and error states of a copy, until the device has all of it. */
 export const useCopyState = (kind: ListKind, wanted = true): Fetching =>
   useCachedTopic(kind, useStoreSelector(state => hasCopyOf(state, kind)) || !wanted);
+
+export const useHasAllCopies = (): boolean =>
+  useStoreSelector(state =>
+    SYNC_KINDS.every(
+      kind => cursorOf(state, kind) && (kind === 'orders' || hasCopyOf(state, kind)),
+    ),
+  );
 
 /** The device's copy of a list, in no order. It keeps itself up to date. */
 export function useCopy<Kind extends ListKind>(

@@ -3,6 +3,7 @@ import type {ApiClient} from '@/api/ApiClient';
 import {plantApi, type Tag, TAGS} from '@/api/plantApi';
 import {reconnected} from '@/redux/connectionSlice';
 import {changesReceived} from '@/redux/copySlices';
+import {draftsChanged} from '@/redux/draftsSlice';
 import {nextMoment, ordersForgotten} from '@/redux/ordersSlice';
 import {copiesDropped, profileSeen} from '@/redux/profileSlice';
 import {replyKept} from '@/redux/repliesSlice';
@@ -86,12 +87,16 @@ export class CacheSync {
     }
   }
 
-  /** What a user may see follows their organization and role, so a change starts afresh. */
+  /** Another organization or role starts the copies afresh, and no draft follows to another plant. */
   takeProfile(profile: Profile): void {
     const before = this.store.getState().profile.current?.user;
     const {orgId, role} = profile.user;
     const moved = before?.orgId && (before.orgId !== orgId || before.role !== role);
     this.store.dispatch(profileSeen(profile));
+    if (before?.orgId && before.orgId !== orgId) {
+      const keys = Object.keys(this.store.getState().drafts);
+      this.store.dispatch(draftsChanged(Object.fromEntries(keys.map(key => [key, undefined]))));
+    }
     if (moved) {
       this.startAfresh();
     }

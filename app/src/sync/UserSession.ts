@@ -176,6 +176,9 @@ export class UserSession {
     } else {
       this.clock.inTouch();
     }
+    if (event.type === 'ready' && this.store.getState().connection.count > 0) {
+      void this.offerNewerVersion();
+    }
     for (const id of event.type === 'changes' ? event.changes.deletedIds : []) {
       const lost = this.store.getState().orders[id]?.order;
       if (lost && isActive(lost.status) && lost.assigneeIds.includes(this.keys.userId)) {
@@ -183,6 +186,15 @@ export class UserSession {
       }
     }
     this.cacheSync.hear(event);
+  }
+
+  /** An upgrade restarts the server, so the time to look is when a lost socket is back. */
+  private async offerNewerVersion(): Promise<void> {
+    const reload = await this.ports.findNewerVersion();
+    if (reload) {
+      const action = {label: 'Reload', onPress: reload};
+      this.ports.toast({tone: 'info', title: 'The app has been updated', action});
+    }
   }
 
   private async registerPush(): Promise<void> {

@@ -14,6 +14,8 @@ export interface DevicePorts {
   openSocket(url: string): WebSocket;
   /** Calls back when the network changes or the app comes to the front. */
   watchNetwork(listener: () => void): () => void;
+  /** If the server was upgraded under this app, gives the way to load the new one. */
+  findNewerVersion(): Promise<(() => void) | undefined>;
   tellOtherTabs(topic: string): void;
   watchOtherTabs(topic: string, listener: () => void): () => void;
   /** The wait before the first retry. Each later one is twice as long. */

@@ -1,5 +1,5 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import {type ReactElement, useEffect, useState} from 'react';
+import {InstallHint} from '@/components/plant/InstallHint';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {Banner} from '@/components/ui/Banner';
 import {EmptyView} from '@/components/ui/EmptyView';
@@ -10,7 +10,6 @@ import {afterPause} from '@/components/ui/tapGuard';
 import {needsAttention, useQueued} from '@/data/queueHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useOnline, useSyncNow} from '@/data/sessionHooks';
-import {useStorageAtRisk} from '@/device/storageRisk';
 import {QueuedPanel} from './components/QueuedPanel';
 import {RemedyButtons} from './components/RemedyButtons';
 
@@ -29,7 +28,6 @@ function useJustShrunk(count: number): boolean {
 
 export function SyncScreen(): ReactElement {
   const syncNow = useSyncNow();
-  const atRisk = useStorageAtRisk();
   const online = useOnline();
   const {busy, run} = useAsyncAction();
   const entries = useQueued();
@@ -52,14 +50,7 @@ export function SyncScreen(): ReactElement {
               message="What you do is kept on this device, and sent when the server can be reached."
             />
           )}
-          {atRisk && entries.length > 0 && (
-            <Banner
-              tone="blue"
-              icon={Smartphone}
-              title="Install the app to keep unsent work"
-              message="This browser may clear it, in Safari after 7 days without use. Send what is here, then choose “Add to Home Screen” or “Install” in the browser’s menu."
-            />
-          )}
+          <InstallHint />
         </>
       }
       actions={
