@@ -1,7 +1,9 @@
 import {once} from 'node:events';
-import type {LiveMessage} from '@mmt/domain';
+import type {LiveMessage as PlainMessage, Packed, SyncMessage} from '@mmt/domain';
 import WebSocket from 'ws';
 import {eventually} from './serverProcess';
+
+type LiveMessage = PlainMessage | SyncMessage<Packed>;
 
 type OfType<Type> = Extract<LiveMessage, {type: Type}>;
 
@@ -21,16 +23,19 @@ export interface LiveListener {
 export async function listenLive({
   url,
   token,
+  sync,
 }: {
   url: string;
   token?: string;
+  /** As the app does, for pages of changes. */
+  sync?: boolean;
 }): Promise<LiveListener> {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
   const messages: LiveMessage[] = [];
   socket.on('message', data => messages.push(JSON.parse(String(data))));
   const closed = new Promise<number>(resolve => socket.once('close', resolve));
   await once(socket, 'open');
-  socket.send(JSON.stringify({token}));
+  socket.send(JSON.stringify({token, sync}));
   await Promise.race([once(socket, 'message'), closed]);
   return {
     messages,

@@ -117,6 +117,7 @@ export class StorePersistor {
     const flushed = this.persistor?.flush();
     this.persistor?.pause();
     await flushed;
+    await Promise.allSettled([...this.engines.values()].map(engine => engine.written()));
   }
 }
 

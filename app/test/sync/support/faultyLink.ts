@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createServer, request} from 'node:http';
 import {SERVER_HEADER} from '@mmt/domain';
 
-export type Fault = 'dropRequest' | 'dropReply' | 'cutReply' | 'portal' | 401 | 429 | 503;
+export type Fault = 'dropRequest' | 'dropReply' | 'cutReply' | 'portal' | 401 | 429 | 503 | 507;
 
 /** Stands between a device and the server on loopback. `choose` decides what befalls each call. */
 export async function startFaultyLink(target: string) {

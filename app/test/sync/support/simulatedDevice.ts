@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import WebSocket from 'ws';
 import {eventually} from '../../../../testing/harness';
+import {withinLimits} from '@/device/withinLimits';
 import type {DevicePorts} from '@/sync/devicePorts';
 import {queueOf} from '@/sync/lookups';
 import {UserSession} from '@/sync/UserSession';
+import {limitedStorage} from '../../support/limitedStorage';
 
 /** A phone's hardware in memory, under the app's real queue, store and sender. */
 export class SimulatedDevice {
@@ -15,6 +17,7 @@ export class SimulatedDevice {
   /** The server ended the sign-in. */
   signedOut = false;
   diskIsFull = false;
+  overrides: Partial<DevicePorts> = {};
   private run = 0;
 
   /** Calls go to `address`, which may be a faulty link. Live updates come from `liveAddress`. */
@@ -35,6 +38,12 @@ export class SimulatedDevice {
     this.session = session;
     await session.open();
     return this;
+  }
+
+  /** Ends the app in good order, with all that it has on disk. */
+  async close() {
+    await this.session.close(false);
+    await this.kill();
   }
 
   async kill() {
@@ -69,23 +78,25 @@ export class SimulatedDevice {
 
   private ports(run: number): DevicePorts {
     const alive = () => run === this.run;
+    const storageOf = userId => {
+      const rows = this.disks.get(userId) ?? new Map();
+      this.disks.set(userId, rows);
+      const disk = limitedStorage(rows);
+      return withinLimits({
+        ...disk,
+        setMany: async entries => {
+          if (this.diskIsFull) {
+            throw new Error('ENOSPC');
+          }
+          return alive() && disk.setMany(entries);
+        },
+        removeMany: async keys => alive() && disk.removeMany(keys),
+      });
+    };
     return {
-      storageOf: userId => {
-        const disk = this.disks.get(userId) ?? new Map();
-        this.disks.set(userId, disk);
-        return {
-          getAllKeys: async () => [...disk.keys()],
-          getMany: async keys => Object.fromEntries(keys.map(key => [key, disk.get(key) ?? null])),
-          setMany: async entries => {
-            if (this.diskIsFull) {
-              throw new Error('ENOSPC');
-            }
-            Object.entries(entries).forEach(([key, text]) => alive() && disk.set(key, text));
-          },
-          removeMany: async keys => keys.forEach(key => alive() && disk.delete(key)),
-        };
-      },
-      readWholeStorage: async userId => Object.fromEntries(this.disks.get(userId) ?? []),
+      storageOf,
+      readWholeStorage: async userId =>
+        storageOf(userId).getMany(await storageOf(userId).getAllKeys()),
       newId: randomUUID,
       photoPart: async id =>
         this.photos.has(id) ? new File([this.photos.get(id)], 'image.jpg') : null,
@@ -95,7 +106,9 @@ export class SimulatedDevice {
       watchNetwork: () => () => undefined,
       tellOtherTabs: () => undefined,
       watchOtherTabs: () => () => undefined,
+      findNewerVersion: async () => undefined,
       firstRetryMs: 5,
+      ...this.overrides,
     };
   }
 }
