@@ -1,7 +1,6 @@
 import {showToast} from '@/components/ui/toasts';
 import {newId} from '@/device/ids';
 import {watchNetwork} from '@/device/network';
-import {findNewerVersion} from '@/device/newerVersion';
 import {tellOtherTabs, watchOtherTabs} from '@/device/otherTabs';
 import {storageOf, readWholeStorage} from '@/device/userStorage';
 import {dropPhoto, photoPart} from '@/device/photoFiles';
@@ -16,7 +15,6 @@ export const thisDevice: DevicePorts = {
   toast: showToast,
   openSocket: url => new WebSocket(url),
   watchNetwork,
-  findNewerVersion,
   tellOtherTabs,
   watchOtherTabs,
   firstRetryMs: 1000,

@@ -31,8 +31,9 @@ export class ChangeUploader {
     const {id, orderId, assetId, change} = entry;
     const {client, clock} = this.parts;
     const {occurredAt} = change.body;
+    const doneAt = await this.doneAt(entry);
     // The server goes by how much later this header is than `occurredAt`, so a retry has the same body.
-    const age = clock.now() - this.doneAt(entry);
+    const age = clock.now() - doneAt;
     const headers = {
       'Idempotency-Key': id,
       Prefer: 'return=minimal',
@@ -72,7 +73,7 @@ export class ChangeUploader {
   async deliverLate(id: string, entry: QueueEntry, photos: PhotoInput[]): Promise<void> {
     const {client, clock} = this.parts;
     const {orderId, subject, change} = entry;
-    const occurredAt = iso(this.doneAt(entry));
+    const occurredAt = iso(await this.doneAt(entry));
     const data: LateEntryBody = {
       id,
       workOrderId: orderId,
@@ -90,10 +91,15 @@ export class ChangeUploader {
     }
   }
 
-  /** An entry from release 1.0.0 has only the device's own time. */
-  private doneAt({stamp, change, place}: QueueEntry): number {
+  private async doneAt({stamp, change, place}: QueueEntry): Promise<number> {
+    const {client, clock} = this.parts;
+    if (!clock.isMeasured()) {
+      // Any reply tells the time.
+      await client.call({url: '/sync'});
+    }
+    // An entry from release 1.0.0 has only the device's own time.
     const deviceTime = Date.parse(change.body.occurredAt ?? '') || place;
-    return this.parts.clock.timeOf(stamp ?? {deviceTime, notBefore: 0});
+    return clock.timeOf(stamp ?? {deviceTime, notBefore: 0});
   }
 
   /** Gives false if the photo is no longer on the device. */

@@ -10,12 +10,18 @@ const STORE_EVERY_MS = 15_000;
 /** The server's time, as well as a device can tell whose own clock may be wrong or be set. */
 export class ServerClock {
   private heard?: {at: number; uptime: number};
+  private measured = false;
   private readonly startUptime = performance.now();
 
   constructor(private readonly store: UserStore) {}
 
   now(): number {
     return Math.max(Date.now() + this.offset, this.earliestNow());
+  }
+
+  /** False until a reply has come, and again once the device has slept or its clock has been set. */
+  isMeasured(): boolean {
+    return this.measured && Math.abs(Date.now() + this.offset - this.earliestNow()) < SLACK_MS;
   }
 
   /** A reply dated `serverTime` has just come, to a call that took `tookMs`. */
@@ -25,6 +31,7 @@ export class ServerClock {
       [0, this.offset].find(
         each => each >= least - SLACK_MS && each <= least + tookMs + SLACK_MS,
       ) ?? least + 500;
+    this.measured = true;
     this.hear(Date.now() + offset, offset);
   }
 

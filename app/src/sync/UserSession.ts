@@ -190,7 +190,7 @@ export class UserSession {
 
   /** An upgrade restarts the server, so the time to look is when a lost socket is back. */
   private async offerNewerVersion(): Promise<void> {
-    const reload = await this.ports.findNewerVersion();
+    const reload = await this.ports.findNewerVersion?.();
     if (reload) {
       const action = {label: 'Reload', onPress: reload};
       this.ports.toast({tone: 'info', title: 'The app has been updated', action});

@@ -106,7 +106,6 @@ export class SimulatedDevice {
       watchNetwork: () => () => undefined,
       tellOtherTabs: () => undefined,
       watchOtherTabs: () => () => undefined,
-      findNewerVersion: async () => undefined,
       firstRetryMs: 5,
       ...this.overrides,
     };
