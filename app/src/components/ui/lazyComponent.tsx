@@ -1,7 +1,10 @@
 import {type ComponentType, type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {LoadFailed} from './EmptyView';
+import {findNewerVersion} from '@/device/newerVersion';
+import {Button} from './Buttons';
+import {EmptyView, LoadFailed} from './EmptyView';
 import {Backdrop} from './Gradients';
+import {RotateCcw} from './icons';
 
 type Loader<Props> = () => Promise<ComponentType<Props>> | ComponentType<Props>;
 
@@ -19,6 +22,23 @@ export async function preloadEverything(): Promise<void> {
     done += batch.length;
     await Promise.allSettled(batch.map(preload => preload()));
   }
+}
+
+/** The code did not come: there is no connection, or the server has a newer version of the app. */
+function CodeMissing({attempt, onRetry}: {attempt: unknown; onRetry(): void}): ReactElement {
+  const [reload, setReload] = useState<() => void>();
+  useEffect(() => void findNewerVersion().then(found => setReload(() => found)), [attempt]);
+  return reload ? (
+    <EmptyView
+      icon={RotateCcw}
+      title="The app has been updated"
+      message="Reload to go on. What you have entered is kept."
+    >
+      <Button label="Reload" onPress={reload} />
+    </EmptyView>
+  ) : (
+    <LoadFailed message="This screen needs a connection the first time." onRetry={onRetry} />
+  );
 }
 
 /** Unlike `React.lazy`, it can try again after a failure, and shows preloaded code at once. */
@@ -64,12 +84,7 @@ export function lazyComponent<Props extends object>(
     ) : (
       <View style={styles.waiting}>
         <Backdrop />
-        {outcome === 'failed' && (
-          <LoadFailed
-            message="This screen needs a connection the first time."
-            onRetry={() => setWait(preload())}
-          />
-        )}
+        {outcome === 'failed' && <CodeMissing attempt={wait} onRetry={() => setWait(preload())} />}
       </View>
     );
   }

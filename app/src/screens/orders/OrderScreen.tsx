@@ -12,10 +12,12 @@ import {Pencil} from '@/components/ui/icons';
 import type {Fetching} from '@/data/fetchingOf';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
+import {PrintOrderButton} from '@/screens/print/PrintButton';
 import {ActionBar, OtherActions} from './components/ActionBar';
 import {ActionSheets} from './components/ActionSheets';
 import {ChecklistSection} from './components/ChecklistSection';
 import {DuplicatesSection} from './components/DuplicatesSection';
+import {FollowUp} from './components/FollowUp';
 import {LogsSection} from './components/LogsSection';
 import {MachineSection} from './components/MachineSection';
 import {OrderFrame} from './components/OrderFrame';
@@ -78,14 +80,17 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
       onClose={onClose}
       onRefresh={fetching.refresh}
       actions={
-        mayEditOrder(order, me) && (
-          <Button
-            look="white"
-            label="Edit"
-            icon={Pencil}
-            onPress={() => navigation.navigate('EditOrder', {id: order.id})}
-          />
-        )
+        <>
+          <PrintOrderButton order={order} />
+          {mayEditOrder(order, me) && (
+            <Button
+              look="white"
+              label="Edit"
+              icon={Pencil}
+              onPress={() => navigation.navigate('EditOrder', {id: order.id})}
+            />
+          )}
+        </>
       }
       footer={
         actions.pinned.length > 0 && <ActionBar order={order} actions={actions} wide={wide} />
@@ -96,6 +101,7 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
           <OrderHeading order={order} />
           {!isFinal(order.status) && <MachineWarning assetId={order.assetId} />}
           <OrderNews order={order} />
+          {isFinal(order.status) && <FollowUp order={order} />}
           <MachineSection order={order} />
           {atWork ? [work, request] : [request, work]}
           {active && <OtherOrdersSection order={order} />}
@@ -105,8 +111,8 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
               <MachineNotes assetId={order.assetId} />
             </>
           )}
-          <OtherActions order={order} actions={actions} />
           {!wide && record}
+          <OtherActions actions={actions} />
         </Column>
         {wide && (
           <Column gap="xl" style={styles.side}>

@@ -26,6 +26,8 @@ export interface Moment {
 interface Wording {
   nameOf(id: string): string;
   money(amount: number | null): string;
+  /** For paper, which needs whole dates. */
+  timeText?(at: string): string;
 }
 
 const DEEDS: Record<Action, string> = {
@@ -46,7 +48,11 @@ function entryDeed(added: string, what: string, [from, to]: (string | null)[]): 
   return from ? `deleted ${what} of ${from}` : `${added} ${to}`;
 }
 
-function deedOf(detail: ActivityDetail, byUserId: string, {nameOf, money}: Wording): string {
+function deedOf(
+  detail: ActivityDetail,
+  byUserId: string,
+  {nameOf, money, timeText = dateTimeText}: Wording,
+): string {
   switch (detail.kind) {
     case 'assignees':
       return detail.ids.length > 0
@@ -154,12 +160,13 @@ function momentOf(order: Order, step: Step, wording: Wording): Moment {
   if (event && !details.some(detail => SAY_THE_STATUS.includes(detail.kind))) {
     deeds.unshift(statusDeed(order, event));
   }
+  const {timeText = whenText} = wording;
   const late = minutesBetween(first.at, first.receivedAt) >= LATE_MINUTES;
   return {
     step: first.step,
     sentence: `${authorOf(order, step, wording)} ${listed(deeds)}.`,
     quote: event?.note ?? details.map(quoteOf).find(Boolean),
-    when: whenText(first.at) + (late ? ` · synced ${whenText(first.receivedAt)}` : ''),
+    when: timeText(first.at) + (late ? ` · synced ${timeText(first.receivedAt)}` : ''),
     status: event?.to,
   };
 }

@@ -1,12 +1,9 @@
-import {isFinal, requestBar, stands} from '@mmt/domain';
-import {useNavigation} from '@react-navigation/native';
+import {stands} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button, type ButtonLook} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
-import {CornerDownRight} from '@/components/ui/icons';
-import {useAsset} from '@/data/assetHooks';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
 import {type Offer, offerLabel} from '@/screens/orders/offers';
@@ -46,15 +43,8 @@ export function ActionBar({order, actions, wide}: ActionsProps & {wide: boolean}
   );
 }
 
-/** What is rarely wanted. A finished order takes no action, so it only links to a new request. */
-export function OtherActions({order, actions}: ActionsProps): ReactElement | null {
-  const navigation = useNavigation();
-  const {asset} = useAsset(order.assetId);
-  const goesOn = !['resolved', 'closed', 'cancelled'].includes(
-    order.duplicateOf?.stage ?? 'closed',
-  );
-  const follows = isFinal(order.status) && !goesOn && asset && !requestBar(asset);
-  return actions.rest.length === 0 && !follows ? null : (
+export function OtherActions({actions}: Pick<ActionsProps, 'actions'>): ReactElement | null {
+  return actions.rest.length === 0 ? null : (
     <Row wrap>
       {actions.rest.map(offer => (
         <Button
@@ -64,17 +54,6 @@ export function OtherActions({order, actions}: ActionsProps): ReactElement | nul
           onPress={() => actions.begin(offer)}
         />
       ))}
-      {follows && (
-        <Button
-          role="link"
-          look="white"
-          icon={CornerDownRight}
-          label="Follow up"
-          onPress={() =>
-            navigation.navigate('NewRequest', {assetId: order.assetId, followsId: order.id})
-          }
-        />
-      )}
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import {LIMITS, mayAttend} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {NoteSheet} from '@/components/plant/entries/NoteSheet';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
@@ -10,6 +11,7 @@ import {failureText} from '@/data/failures';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useSubmit} from '@/data/queueHooks';
 import {useMe} from '@/data/sessionHooks';
+import {textWidth} from '@/theme/tokens';
 
 const SKIP_REASONS = ['Does not apply', 'No access', 'Part or tool missing'];
 
@@ -44,13 +46,17 @@ export function ChecklistSection({
                 onPress={() => tick(index, !done)}
               />
             </Column>
-            {me.settings.requireChecklist && !locked && !done && !skipReason && (
-              <Button
-                look="link"
-                label="Skip"
-                aria-label={`Skip ${text}`}
-                onPress={() => setSkipping(index)}
-              />
+            {me.settings.requireChecklist && !locked && (
+              <Column style={styles.skip}>
+                {!done && !skipReason && (
+                  <Button
+                    look="link"
+                    label="Skip"
+                    aria-label={`Skip ${text}`}
+                    onPress={() => setSkipping(index)}
+                  />
+                )}
+              </Column>
             )}
           </Row>
         ))}
@@ -72,3 +78,5 @@ export function ChecklistSection({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({skip: {minWidth: textWidth(48)}});

@@ -2,16 +2,21 @@ import {isActive, isOverdue} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {PendingBadge, PriorityBadge, OrderStatusBadge} from '@/components/plant/Badges';
 import {Column, Row} from '@/components/ui/Flex';
-import {CalendarClock, Clock} from '@/components/ui/icons';
+import {CalendarClock, Clock, Phone} from '@/components/ui/icons';
 import {Pill} from '@/components/ui/Pill';
 import {AppText} from '@/components/ui/AppText';
+import {useMe} from '@/data/sessionHooks';
 import {useNow} from '@/data/useNow';
+import {ageText} from '@/format/dates';
 import {orderName} from '@/format/words';
 import type {ShownOrder} from '@/data/orderHooks';
 import {ProgressTrack} from './ProgressTrack';
 
 export function OrderHeading({order}: {order: ShownOrder}): ReactElement {
-  const overdue = isOverdue(order, useNow());
+  const now = useNow();
+  const overdue = isOverdue(order, now);
+  // A requester has the receipt for this.
+  const calledAt = useMe().role !== 'requester' && order.calledAt;
   return (
     <Column gap="lg">
       <Column gap="sm" testID="order-heading">
@@ -26,6 +31,9 @@ export function OrderHeading({order}: {order: ShownOrder}): ReactElement {
           <OrderStatusBadge status={order.status} />
           <PriorityBadge priority={order.priority} />
           {order.machineDown && isActive(order.status) && <Pill label="Machine down" tone="red" />}
+          {calledAt && (
+            <Pill label={`Unanswered for ${ageText(calledAt, now)}`} tone="alarm" icon={Phone} />
+          )}
           {order.duplicateOf && <Pill label="Duplicate" tone="blue" />}
           {overdue && <Pill label="Overdue" tone="red" icon={Clock} />}
           {order.source === 'preventive' && (

@@ -4,12 +4,12 @@ import type {ReactElement} from 'react';
 import {Receipt} from '@/components/plant/Receipt';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
-import {MessageSquare, Phone, Users} from '@/components/ui/icons';
+import {MessageSquare, Users} from '@/components/ui/icons';
 import {useUsers} from '@/data/directoryHooks';
 import {useHasDraft} from '@/data/draftHooks';
+import {useHoldup} from '@/data/queueHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
 import {useDebouncedValue} from '@/data/useDebouncedValue';
-import {whenText} from '@/format/dates';
 import {listed} from '@/format/words';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useOrderNotifications} from '@/screens/inbox/useOrderNotifications';
@@ -33,6 +33,7 @@ const UNSENT_AFTER_MS = 1000;
 export function OrderNews({order}: {order: ShownOrder}): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
+  const holdup = useHoldup();
   const waited = useDebouncedValue(true, UNSENT_AFTER_MS, false);
   const me = useMe();
   const gone = useUsers().members.filter(
@@ -48,14 +49,8 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
     awaited || order.duplicateOf || (order.answeredAt && order.status !== 'in_progress');
   return (
     <>
-      {informs && !sending && <Receipt order={order} />}
-      {!awaited && order.calledAt && (
-        <Banner
-          tone="amber"
-          icon={Phone}
-          title="No one has answered this call"
-          message={`Waiting since ${whenText(order.calledAt)}.`}
-        />
+      {informs && !sending && (
+        <Receipt order={order} note={order.number === UNNUMBERED ? holdup : undefined} />
       )}
       {order.duplicateOfId && me.role !== 'requester' && (
         <OrderLink id={order.duplicateOfId} relation="Duplicate of" />

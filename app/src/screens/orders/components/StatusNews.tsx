@@ -25,7 +25,7 @@ function holdNews(order: ShownOrder, nameOf: NameOf): News[] {
       message: order.holdNote,
     },
     handover && {
-      tone: 'amber',
+      tone: 'violet',
       icon: ArrowRightLeft,
       title: `Handed over by ${nameOf(handover.byUserId)}, ${whenText(handover.at)}`,
       message: comment?.text ?? order.holdNote,
