@@ -83,20 +83,20 @@ test('a form that is closed while it saves tells the outcome, and a failure keep
     await expect(button(page, 'Print tag')).toBeVisible();
     return held;
   };
-  await button(page, 'New asset').click();
+  await button(page, 'Add asset').click();
   await field(page, 'Name').fill('Lathe 1');
   await field(page, 'Tag').fill('L-1');
   await (await saveAndLeave()).abort();
   await expect(page.getByRole('status')).toContainText('What you entered is kept in its form.');
 
   await button(page, 'Back').click();
-  await button(page, 'New asset').click();
+  await button(page, 'Add asset').click();
   await expect(field(page, 'Name')).toHaveValue('Lathe 1');
   await (await saveAndLeave()).continue();
   await expect(page.getByRole('status')).toContainText('Asset added');
   await expect(page).toHaveURL(new RegExp(plant.otherPress.id));
   await button(page, 'Back').click();
-  await button(page, 'New asset').click();
+  await button(page, 'Add asset').click();
   await expect(field(page, 'Name')).toHaveValue('');
 });
 
@@ -146,8 +146,7 @@ test('someone taken off a job keeps what they were typing', async ({plant, visit
   await expect(text(page, 'After photos (1 of 5)')).toBeVisible();
   await plant.manager.patch(`/workorders/${id}`, {assigneeIds: [other.id]});
 
-  await button(page, 'Keep what I entered').click();
-  await button(page, /2 changes not sent/).click();
+  await button(page, 'Review').click();
   await expect(part(page, 'queued-change')).toHaveText([
     /Work log of 2 h.*no longer on this order/,
     /Replaced the rod seal.*Send to a manager/,
@@ -208,7 +207,10 @@ test('a long list keeps its place after Back, and Tab reaches every row', async 
   await row(45).focus();
   for (let number = 44; number > 5; number--) {
     await expect(row(number)).toBeAttached();
-    await page.keyboard.press('Tab');
+    // Past the row's tick and its menu.
+    for (let stop = 0; stop < 3; stop++) {
+      await page.keyboard.press('Tab');
+    }
     await expect(row(number)).toBeFocused();
   }
   const place = await row(6).boundingBox();
