@@ -16,7 +16,6 @@ import {prepared} from '@/db/prepared';
 import {flag, type OrgDb, type Row} from '@/db/tables';
 import type {NotificationFacts} from '@/db/tables/notifications';
 import {toActor, usersById} from '@/db/users';
-import {findOrder} from '@/features/orders/loadOrder';
 import {queueNotification} from '@/features/outbox/outboxRows';
 import {toNotification} from './notificationRows';
 
@@ -125,15 +124,3 @@ export async function notifyOfLateEntry(
     lateEntryId,
   );
 }
-
-export const sendLateEntry = async (
-  org: OrgWrite,
-  byUserId: string,
-  {workOrderId, text}: {workOrderId: string; text: string},
-): Promise<void> =>
-  notifyOfLateEntry(org, {
-    lateEntryId: null,
-    byUserId,
-    text,
-    order: await findOrder(org, workOrderId),
-  });
