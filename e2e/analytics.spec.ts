@@ -1,4 +1,6 @@
+import {HOUR_MS} from '@mmt/domain';
 import type {Page} from '@playwright/test';
+import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 
@@ -21,11 +23,29 @@ test('Acceptance check 12: a range with no orders has no data, and compliance sh
   await expect(part(page, 'figure-compliance')).toContainText('—');
   await page.reload();
   await expect(text(page, 'No data in this range.')).toBeVisible();
+
+  const plan = await plant.manager.post('/plans', {
+    assetId: plant.press.id,
+    title: 'Change the oil',
+    checklist: [],
+    intervalDays: 30,
+    nextDueAt: '2020-01-10T08:00:00Z',
+    priority: 'low',
+  });
+  await plant.manager.post(`/plans/${plan.id}/generate`);
+  await expect(part(page, 'figure-compliance')).toContainText('0%');
+  await expect(text(page, 'No data in this range.')).toBeHidden();
 });
 
-test('a range that ends before it starts is refused at its field', async ({plant, visit}) => {
-  const page = await visit(plant.manager, 'analytics');
+test('a range that lacks an end, or ends before it starts, is never silently replaced', async ({
+  plant,
+  visit,
+}) => {
+  const page = await visit(plant.manager, 'analytics?to=2020-01-31');
+  await expect(text(page, 'A range needs a From and a To.')).toBeVisible();
   await button(page, / – /).click();
+  await chooseRange(page, '', '2020-01-31');
+  await expect(text(sheet(page), 'Enter a date.')).toBeVisible();
   await chooseRange(page, '2020-02-01', '2020-01-31');
   await expect(text(sheet(page), 'The range ends before it starts.')).toBeVisible();
   await expect(field(page, 'From')).toHaveValue('2020-02-01');
@@ -33,11 +53,16 @@ test('a range that ends before it starts is refused at its field', async ({plant
   await expect(text(sheet(page), 'The date must be between 1970 and 2199.')).toBeVisible();
 });
 
-test('the figures follow the orders and the asset filter', async ({plant, visit}) => {
+test('the figures follow the orders and the filters, and open the rows behind them', async ({
+  plant,
+  visit,
+}) => {
   await plant.orderIn('closed');
+  await plant.manager.patch(`/assets/${plant.otherPress.id}`, {location: 'Line 3'});
   const {id} = await plant.orderIn('in_progress', {
     assetId: plant.otherPress.id,
     machineDown: true,
+    occurredAt: new Date(Date.now() - 48 * HOUR_MS).toISOString(),
   });
   await plant.technician.post(`/workorders/${id}/logs`, {minutes: 90});
   const page = await visit(plant.manager, 'analytics', DESKTOP);
@@ -51,13 +76,29 @@ test('the figures follow the orders and the asset filter', async ({plant, visit}
     page.getByRole('img', {name: /^Monthly cost.*€80.00/}).locator('canvas'),
   ).toBeVisible();
 
-  await button(page, 'Asset').click();
-  await button(sheet(page), /Press 4/).click();
+  await expect(part(page, 'figure-downtime')).toContainText('48 h');
+  await expectNoViolation(page, 'analytics');
+  await button(page, /^Line 3/).click();
+  await expect(part(page, 'stop-row')).toHaveText([/Press 4.*still down2 d 0 h.*#2 Oil leak/s]);
+  await expectNoViolation(page, 'stops');
+  await part(page, 'stop-row').click();
+  await expect(page).toHaveURL(new RegExp(id));
+
+  await page.goto('analytics');
+  await button(page, 'Location').click();
+  await sheet(page).getByRole('checkbox', {name: 'Line 3'}).click();
   await expect(part(page, 'figure-cost')).toContainText('€60.00');
-  await button(page, /^Press 4/).click();
+  await page.getByRole('checkbox', {name: 'Last month'}).click();
+  await expect(part(page, 'figure-cost')).toContainText('€0.00');
+  await page.getByRole('checkbox', {name: 'This month'}).click();
+  await part(page, 'figure-cost').click();
+  await expect(part(page, 'figure-row')).toHaveText([/#2 Oil leak.*€60.00/]);
+  await expectNoViolation(page, 'costs');
   await plant.technician.post(`/workorders/${id}/logs`, {minutes: 15});
   await button(page, 'Back').click();
   await expect(part(page, 'figure-cost')).toContainText('€70.00');
+  await part(page, 'count-age-1').click();
+  await expect(part(page, 'order-card')).toHaveText([/#2/]);
 });
 
 test('an asset named <b>Press</b> shows as just that everywhere, the chart included', async ({

@@ -162,6 +162,8 @@ test("a deactivated technician's plan is flagged, and its order stays open with 
   const plan = await addPlan();
   await plant.manager.patch(`/users/${plant.technician.id}`, {active: false});
   expect((await plant.manager.get('/overview')).strandedPlans).toBe(1);
+  await addPlan({technicianId: null});
+  expect(await plant.manager.all('/plans?stranded=true')).toEqual([plan]);
   const {body: order} = await generateNow(plan);
   expect(order).toMatchObject({status: 'open', assigneeIds: []});
   expect((await plant.advance(order, 'assigned', plant.manager)).dueAt).toBe(plan.nextDueAt);
@@ -276,6 +278,7 @@ test('plans list soonest first, switch between days and hours, and leave their o
     metered.id,
   ]);
   expect(await manager.all(`/plans?assetId=${plant.otherPress.id}`)).toEqual([soon]);
+  expect(await manager.all('/plans?q=press+4&limit=1')).toEqual([soon]);
   await generateNow(late);
   await manager.delete(`/plans/${late.id}`);
   await manager.delete(`/assets/${plant.otherPress.id}`);

@@ -129,16 +129,13 @@ function calendarTime(
   }, 0);
 }
 
-function worstFirst<T>(losses: [T, Loss | undefined][]): (T & {minutes: number; stops: number})[] {
-  return losses
-    .flatMap(([subject, loss]) => (loss ? {subject, loss} : []))
-    .sort((a, b) => b.loss.time - a.loss.time)
-    .map(({subject, loss}) => ({
-      ...subject,
-      minutes: Math.round(loss.time / MINUTE_MS),
-      stops: loss.stops,
-    }));
-}
+const worstFirst = <T extends {loss: Loss}>(rows: T[]): T[] =>
+  rows.toSorted((a, b) => b.loss.time - a.loss.time);
+
+const rounded = ({time, stops}: Loss): {minutes: number; stops: number} => ({
+  minutes: Math.round(time / MINUTE_MS),
+  stops,
+});
 
 type Downtime = Pick<
   Analytics,
@@ -156,12 +153,14 @@ export async function downtimeOf(
   const {stops} = allOf(byAsset.values());
   const running = calendarTime(machines, byAsset, range) - totalTime(times);
 
-  const byLocation = new Map<string, [{location: string}, Loss]>();
-  for (const {id, location, locationKey} of machines) {
-    const loss = byAsset.get(id);
-    if (loss) {
-      byLocation.set(locationKey, [{location}, joined(loss, byLocation.get(locationKey)?.[1])]);
-    }
+  const stopped = machines.flatMap(machine => {
+    const loss = byAsset.get(machine.id);
+    return loss ? {machine, loss} : [];
+  });
+  const byLocation = new Map<string, {location: string; loss: Loss}>();
+  for (const {machine, loss} of stopped) {
+    const {location, locationKey} = machine;
+    byLocation.set(locationKey, {location, loss: joined(loss, byLocation.get(locationKey)?.loss)});
   }
   return {
     downtime: {
@@ -174,9 +173,12 @@ export async function downtimeOf(
       month,
       ...downMinutes(byMonth.get(month) ?? NO_TIME),
     })),
-    downtimeByAsset: worstFirst(
-      machines.map(({id, name, tag}) => [{assetId: id, name, tag}, byAsset.get(id)]),
-    ).slice(0, WORST_MACHINES),
-    downtimeByLocation: worstFirst([...byLocation.values()]),
+    downtimeByAsset: worstFirst(stopped)
+      .slice(0, WORST_MACHINES)
+      .map(({machine: {id, name, tag}, loss}) => ({assetId: id, name, tag, ...rounded(loss)})),
+    downtimeByLocation: worstFirst([...byLocation.values()]).map(({location, loss}) => ({
+      location,
+      ...rounded(loss),
+    })),
   };
 }

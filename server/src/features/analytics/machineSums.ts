@@ -24,21 +24,25 @@ export interface MachineSums extends Pick<Row<'assets'>, (typeof COLUMNS)[number
 
 export function machineSums({db}: OrgContext, query: AnalyticsQuery): Promise<MachineSums[]> {
   const runs = periodRuns(query).map(({from, to}) => sql`select ${from} as low, ${to} as high`);
-  return db
-    .selectFrom('assets')
-    .crossJoin(sql<{low: string; high: string}>`(${sql.join(runs, sql` union all `)})`.as('runs'))
-    .leftJoin('assetTallies', join =>
-      join
-        .onRef('assetId', '=', 'assets.id')
-        .onRef('period', '>=', 'runs.low')
-        .onRef('period', '<=', 'runs.high'),
-    )
-    .where(isChosen(query))
-    .groupBy(['assets.orgId', 'assets.id'])
-    .select(COLUMNS)
-    .select(sql<number>`coalesce(sum(count), 0)`.as('count'))
-    .select(sql<number>`coalesce(sum(cents), 0)`.as('cents'))
-    .execute();
+  return (
+    db
+      .selectFrom('assets')
+      .crossJoin(sql<{low: string; high: string}>`(${sql.join(runs, sql` union all `)})`.as('runs'))
+      .leftJoin('assetTallies', join =>
+        join
+          .onRef('assetId', '=', 'assets.id')
+          .onRef('period', '>=', 'runs.low')
+          .onRef('period', '<=', 'runs.high'),
+      )
+      .where(isChosen(query))
+      // Left to choose, SQLite takes the assets from another index, and sorts every row of the join.
+      .where('assets.id', '>', '')
+      .groupBy(['assets.orgId', 'assets.id'])
+      .select(COLUMNS)
+      .select(sql<number>`coalesce(sum(count), 0)`.as('count'))
+      .select(sql<number>`coalesce(sum(cents), 0)`.as('cents'))
+      .execute()
+  );
 }
 
 export async function centsByMonth(

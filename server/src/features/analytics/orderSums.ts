@@ -23,16 +23,19 @@ export async function orderSums(
 ): Promise<OrderSums[]> {
   const {count, countAll, sum} = db.fn;
   if (!isWholePlant(query)) {
-    return db
-      .selectFrom('orders')
-      .select(['status', 'priority', countAll<number>().as('count')])
-      .select(count<number>('resolutionMinutes').as('resolved'))
-      .select(count<number>('answerSeconds').as('answered'))
-      .select(sql<number>`coalesce(sum("resolutionMinutes"), 0)`.as('resolutionMinutes'))
-      .select(sql<number>`coalesce(sum("answerSeconds"), 0)`.as('answerSeconds'))
-      .where('number', 'in', numbersRaised(query, timeZone))
-      .groupBy(['status', 'priority'])
-      .execute();
+    return (
+      db
+        .selectFrom('orders')
+        .select(['status', 'priority', countAll<number>().as('count')])
+        .select(count<number>('resolutionMinutes').as('resolved'))
+        .select(count<number>('answerSeconds').as('answered'))
+        .select(sql<number>`coalesce(sum("resolutionMinutes"), 0)`.as('resolutionMinutes'))
+        .select(sql<number>`coalesce(sum("answerSeconds"), 0)`.as('answerSeconds'))
+        .where('number', 'in', numbersRaised(query, timeZone))
+        // Grouped by status first, SQLite would read every order in the order of an index.
+        .groupBy([sql`status || priority`, 'status', 'priority'])
+        .execute()
+    );
   }
   const runs = periodRuns(query).map(({from, to}) =>
     db
