@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
+import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
+import {settled} from './support/tour';
 
 const heading = (page: Page) => part(page, 'asset-heading');
 
@@ -176,6 +178,35 @@ test('after a scan, one tap verifies and starts the job, offline too', async ({p
   await expect
     .poll(() => plant.manager.get(`/workorders/${id}`))
     .toMatchObject({status: 'in_progress', assetVerifiedMethod: 'typed'});
+});
+
+test('a typed tag takes a job with its reason, and the other jobs still wait after Back', async ({
+  plant,
+  visit,
+}) => {
+  const {manager, press} = plant;
+  await plant.orderIn('closed');
+  await plant.orderIn('assigned');
+  await plant.orderIn('assigned');
+  await plant.configure({techniciansTakeWork: true, requireScan: true});
+  const {id} = await plant.raise({title: 'Ram stuck', machineDown: true});
+  await manager.patch(`/assets/${press.id}`, {notes: 'Manual: https://example.com/press.pdf'});
+  await manager.post(`/assets/${press.id}/warning`, {text: 'Guards are off'});
+  const page = await visit(plant.technician, 'scan');
+  await typeTag(page, 'P3-001');
+  await expect(part(page, 'scanned-job')).toHaveText([/Ram stuck/, /Oil leak/, /Oil leak/]);
+  await expect(part(page, 'fix')).toContainText('Replaced the seal.');
+  await settled(page);
+  await expectNoViolation(page, 'a scanned machine');
+
+  await button(page, 'Take this job and start').click();
+  await button(sheet(page), 'Label unreadable').click();
+  await expect
+    .poll(() => manager.get(`/workorders/${id}`))
+    .toMatchObject({status: 'in_progress', assetVerifiedReason: 'Label unreadable'});
+  await expect(part(page, 'order-heading')).toContainText('Ram stuck');
+  await page.goBack();
+  await expect(button(page, 'Verify and start')).toHaveCount(2);
 });
 
 test('a reload or a link never counts as a scan', async ({plant, visit}) => {

@@ -29,8 +29,8 @@ const onDisk = () => JSON.stringify([...phone.databases.values()].map(rows => [.
 
 test('a scanned machine tells its warning, state, jobs, fixes and notes, and one tap takes its call', async () => {
   const {manager, technician} = plant;
-  await plant.configure({techniciansTakeWork: true, requireScan: true});
   await plant.advance(await plant.raise(), 'closed', await plant.addPerson('technician'));
+  await plant.configure({techniciansTakeWork: true, requireScan: true});
   await plant.orderIn('assigned', {title: 'Loose guard'});
   const call = await plant.raise({title: 'Ram stuck', machineDown: true});
   await manager.patch(`/${path}`, {notes: 'Manual: https://example.com/press.pdf.'});

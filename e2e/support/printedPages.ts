@@ -18,8 +18,8 @@ export async function printedPages(page: Page) {
   const pictures = [];
   const texts: string[] = [];
   for (const sheet of pdf.pages()) {
-    const {data, width, height} = await sheet.render({scale: DPI / 72, render: 'bitmap'});
     texts.push(sheet.getText());
+    const {data, width, height} = await sheet.render({scale: DPI / 72, render: 'bitmap'});
     pictures.push(
       await sharp(data, {raw: {width, height, channels: 4}})
         .png()

@@ -18,12 +18,12 @@ import {useFreshScan} from '@/components/plant/useFreshScan';
 import {Button} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
 import {Pencil, Wrench} from '@/components/ui/icons';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {AppText} from '@/components/ui/AppText';
 import {useAsset} from '@/data/assetHooks';
 import {useOrderList} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
 import {ListedSection} from '@/screens/home/components/OrdersSection';
-import {AssetPlans} from '@/screens/plans/AssetPlans';
 import {AssetFacts} from './components/AssetFacts';
 import {AssetHeading} from './components/AssetHeading';
 import {AssetRemoval} from './components/AssetRemoval';
@@ -32,6 +32,15 @@ import {EditableWarning} from './components/EditableWarning';
 import {jobsAtHand, ScannedJob} from './components/ScannedJobs';
 
 type Props = PushedProps<'Asset'>;
+
+const AssetPlans = lazyComponent(
+  async () => (await import('@/screens/plans/AssetPlans')).AssetPlans,
+  Nothing,
+);
+const AssetFigures = lazyComponent(
+  async () => (await import('@/screens/analytics/AssetFigures')).AssetFigures,
+  Nothing,
+);
 
 const FINISHED = STATUSES.filter(status => !isActive(status));
 const HISTORY_SHOWN = 5;
@@ -107,6 +116,7 @@ function AssetPage({
       <MachineFixes assetId={asset.id} />
       <MachineNotes assetId={asset.id} />
       <AssetFacts asset={asset} />
+      {manager && <AssetFigures asset={asset} />}
       {manager && <AssetPlans asset={asset} />}
       <ListedSection
         title="Order history"

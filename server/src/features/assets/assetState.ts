@@ -11,12 +11,13 @@ import {
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
 import type {OrgDb} from '@/db/tables';
+import {ongoingStopStart} from '@/features/analytics/stopRows';
 import {loadAsset, saveAsset} from './assetRows';
 
 const activeOrders = prepared((db: OrgDb, assetId: string) =>
   db
     .selectFrom('orders')
-    .select(['status', 'statusAt', 'seenAt', 'answeredAt', 'source', 'machineDown', 'createdAt'])
+    .select(['status', 'statusAt', 'seenAt', 'answeredAt', 'source', 'machineDown'])
     .where('assetId', '=', assetId)
     .where('status', 'in', ACTIVE_STATUSES),
 );
@@ -25,11 +26,12 @@ export const statusOf = (archived: boolean, downSince: string | null): AssetStat
   archived ? 'archived' : downSince ? 'down' : 'running';
 
 /** The asset in the state that its orders give it. */
-export async function withOrderState({db}: OrgContext, asset: Asset): Promise<Asset> {
-  const orders = await activeOrders(db, asset.id);
-  const [downSince = null] = orders
-    .flatMap(each => (each.machineDown ? each.createdAt : []))
-    .sort();
+export async function withOrderState(org: OrgContext, asset: Asset): Promise<Asset> {
+  const orders = await activeOrders(org.db, asset.id);
+  const stopping = orders.find(order => order.machineDown);
+  const downSince = stopping
+    ? ((await ongoingStopStart(org, asset.id)) ?? stopping.statusAt)
+    : null;
   const status = statusOf(asset.status === 'archived', downSince);
   return {...asset, ...activityOf(orders), downSince, status};
 }
