@@ -11,15 +11,16 @@ import {parts} from './parts';
 import {plans} from './plans';
 import {sync} from './sync';
 
+/** Each may read what those before it have filled in. */
 export const schema3: Upgrade[] = [
   idempotency,
   accounts,
   orders,
+  analytics,
   assets,
   parts,
   plans,
   orderLists,
-  analytics,
   notifications,
   imports,
   sync,
