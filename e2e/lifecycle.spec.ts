@@ -30,7 +30,7 @@ test('Acceptance check 4: assigning as Critical is due in 4 h and tells the tech
 
   await expect(part(technician, 'order-card')).toContainText('Oil leak');
   await button(technician, 'Notifications, 1 unread').click();
-  await button(technician, /^Assigned to you/).click();
+  await button(technician.getByRole('main'), /^Assigned to you/).click();
   await expect(heading(technician)).toContainText('#1');
   await expect.poll(async () => (await plant.technician.get('/notifications')).unread).toBe(0);
 });
@@ -93,7 +93,7 @@ test('Acceptance check 11: a closed order offers no action and takes no change',
   for (const person of [plant.manager, plant.technician, plant.requester]) {
     const page = await visit(person, `orders/${id}`);
     await expect(part(page, 'timeline')).toContainText('closed it');
-    await expect(page.getByRole('main').getByRole('button')).toHaveText(['', /^Press 3/]);
+    await expect(button(page.getByRole('main'), /^(?!Back$|Print|Press 3)/)).toHaveCount(0);
     await expect(page.getByRole('textbox')).toHaveCount(0);
     const crafted = await person.send('POST', `/workorders/${id}/status`, {
       to: 'in_progress',
