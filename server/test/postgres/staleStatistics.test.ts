@@ -3,7 +3,7 @@ import {orderQuery} from '@mmt/domain';
 import {sql} from 'kysely';
 import {expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
-import {readOrg} from '@/db/orgContext';
+import {readOrg, toOrgFacts} from '@/db/orgContext';
 import {listOrders} from '@/features/orderLists/listOrders';
 import {overviewOf} from '@/features/orderLists/overview';
 import {openBed} from '../support/bed';
@@ -40,7 +40,7 @@ test.each([
     .executeTakeFirstOrThrow();
 
   const rowsRead = (work: (plant) => Promise<unknown>) =>
-    readOrg(bed.engine, facts, async plant => {
+    readOrg(bed.engine, toOrgFacts(facts), async plant => {
       const count = async () =>
         (
           await sql<{
@@ -58,13 +58,21 @@ test.each([
       {},
       {full: 'true'},
       {stranded: 'true'},
+      {location: 'Hall A', category: 'hydraulic', sort: 'urgency'},
+      {dueTo: '2100-01-01'},
+      {offered: 'true'},
       {q: 'oil', sort: 'urgency'},
       {to: '2100-01-01', sort: 'oldest'},
       {assetId: press.id, assigneeId: technician.id, sort: 'due'},
     ]) {
       const query = orderQuery.parse({...filter, limit: 200});
       costs[`${role} ${Object.keys(filter)}`] = await rowsRead(plant =>
-        listOrders(plant, {id, role}, query, bed.now()),
+        listOrders(
+          plant,
+          {id, role, settings: {...plant.settings, techniciansTakeWork: true}},
+          query,
+          bed.now(),
+        ),
       );
     }
   }

@@ -1,4 +1,4 @@
-import type {Status} from '@mmt/domain';
+import type {Category, OrderRow, Status} from '@mmt/domain';
 import type {Flag, Owned} from './columns';
 
 export interface OrderListTables {
@@ -9,6 +9,9 @@ export interface OrderListTables {
     number: number;
     assigned: Flag;
     requested: Flag;
+    source: OrderRow['source'];
+    category: Category;
+    assetId: string;
     dueKey: number;
     urgencyKey: number;
   }>;

@@ -42,42 +42,48 @@ export const isOneOf = (column: string, values: readonly string[]): Expression<S
 
 export const big = (value: number): Expression<number> => sql`cast(${value} as bigint)`;
 
-interface AskedFacet {
+/** The tables whose indexes hold what the facets ask about, but for calls, which are always few. */
+export type FacetTable = 'orders' | 'orderPeople' | 'ofAsset';
+
+export interface AskedFacet {
   name: Facet;
-  condition: Expression<SqlBool>;
+  holdsFor(table: FacetTable): Expression<SqlBool>;
   /** Its matches, through its own index. */
   numbers: OrderNumbers;
 }
+
+export const numbersWhere = (...conditions: Expression<SqlBool>[]): OrderNumbers =>
+  subquery.selectFrom('orders').select('orders.number').where(subquery.and(conditions));
 
 export function facetsOf(db: OrgDb, form: FacetForm, values: FacetValues): AskedFacet[] {
   const {statuses, calls, categories, sources} = form;
   const {locationKey, due} = values;
   const facets: AskedFacet[] = [];
-  const ask = (name: Facet, condition: Expression<SqlBool>, indexed = condition): void => {
-    const numbers = subquery.selectFrom('orders').select('orders.number').where(indexed);
-    facets.push({name, condition, numbers});
-  };
+  const ask = (name: Facet, holdsFor: AskedFacet['holdsFor'], indexed = holdsFor('orders')): void =>
+    void facets.push({name, holdsFor, numbers: numbersWhere(indexed)});
   if (calls) {
-    ask('calls', sql`orders."calledAt" is not null`);
+    ask('calls', () => sql`orders."calledAt" is not null`);
   }
   if (locationKey) {
     const assets = subquery
       .selectFrom('assets')
       .select('assets.id')
-      .where(sql.ref('assets.locationKey'), '=', locationKey);
-    ask(
-      'location',
-      sql`orders."assetId" in ${assets}`,
-      dialectOf(db).among('orders.assetId', assets),
-    );
+      .where('assets.locationKey', '=', locationKey);
+    const indexed = dialectOf(db).among('orders.assetId', assets);
+    ask('location', table => sql`${sql.ref(`${table}.assetId`)} in ${assets}`, indexed);
   }
   if (categories || sources) {
-    const ofSource = isOneOf('orders.source', sources ?? ORDER_SOURCES);
-    ask('kind', sql`${ofSource} and ${isOneOf('orders.category', categories ?? CATEGORIES)}`);
+    ask('kind', table =>
+      subquery.and([
+        isOneOf(`${table}.source`, sources ?? ORDER_SOURCES),
+        isOneOf(`${table}.category`, categories ?? CATEGORIES),
+      ]),
+    );
   }
   if (due) {
-    const isDue = sql<SqlBool>`orders."dueKey" between ${big(due.lowest)} and ${big(due.highest)}`;
-    ask('due', isDue, sql`${isOneOf('orders.status', statuses)} and ${isDue}`);
+    const isDue = (table: FacetTable): Expression<SqlBool> =>
+      sql`${sql.ref(`${table}.dueKey`)} between ${big(due.lowest)} and ${big(due.highest)}`;
+    ask('due', isDue, subquery.and([isOneOf('orders.status', statuses), isDue('orders')]));
   }
   return facets;
 }

@@ -9,7 +9,7 @@ import {
 } from 'kysely';
 import {dialectOf} from '@/db/dialects';
 import type {OrgDb, OrgTables} from '@/db/tables';
-import {isOneOf, type OrderNumbers} from './facets';
+import {type AskedFacet, type FacetTable, isOneOf, numbersWhere, type OrderNumbers} from './facets';
 import {
   hasParticipant,
   IS_HANDED_OVER,
@@ -36,7 +36,8 @@ export interface Wanted {
   priorities?: Priority[];
   search?: Search;
   assetId?: string;
-  /** The few orders that one of the filters leaves. */
+  facets: AskedFacet[];
+  /** The few orders that one of the facets leaves. */
   few?: OrderNumbers;
   offered?: boolean;
   participants: ParticipantFilter[];
@@ -51,7 +52,7 @@ export interface IndexScan {
   rows: SelectQueryBuilder<OrgTables, 'orders', object>;
   by: string;
   /** The table to take an order's number and sort keys from. */
-  keys: 'orders' | 'orderPeople' | 'ofAsset';
+  keys: FacetTable;
   /** It sorts its few orders, and must not turn to an index that has all orders in that order. */
   sorts?: boolean;
 }
@@ -60,15 +61,21 @@ export interface IndexScan {
 export const unindexed = (condition: Expression<SqlBool>): Expression<SqlBool> =>
   sql`(${condition}) is true`;
 
-const numbersWhere = (...conditions: Expression<SqlBool>[]): OrderNumbers =>
-  subquery.selectFrom('orders').select('orders.number').where(eb.and(conditions));
-
+const HANDED_OVER_NUMBERS = numbersWhere(isOneOf('orders.status', ['on_hold']), IS_HANDED_OVER);
 const OFFERED_NUMBERS = numbersWhere(isOneOf('orders.status', ['open'])).unionAll(
-  numbersWhere(isOneOf('orders.status', ['on_hold']), IS_HANDED_OVER),
+  HANDED_OVER_NUMBERS,
 );
 
-const ownFilters = ({priorities, filters}: Wanted): Expression<SqlBool>[] =>
-  priorities ? [isOneOf('orders.priority', priorities), ...filters] : filters;
+const facetsOn = (table: FacetTable, {facets, key}: Wanted): Expression<SqlBool>[] =>
+  facets.map(({name, holdsFor}) =>
+    name === 'due' && key === 'dueKey' ? holdsFor(table) : unindexed(holdsFor(table)),
+  );
+
+const ownFilters = (wanted: Wanted): Expression<SqlBool>[] => [
+  ...(wanted.priorities ? [unindexed(isOneOf('orders.priority', wanted.priorities))] : []),
+  ...facetsOn('orders', wanted),
+  ...wanted.filters,
+];
 
 /** An index that holds `urgencyKey` tells the priority, without a look at the order. */
 function isAsUrgent(column: RawBuilder<number>, priority: Priority): Expression<SqlBool> {
@@ -92,10 +99,15 @@ const conditionsOf = (wanted: Wanted): Expression<SqlBool>[] => [
 ];
 
 function throughSearch(db: OrgDb, wanted: Wanted, {words, offset}: Search): IndexScan {
-  const {statuses, participants} = wanted;
+  const {statuses, participants, few} = wanted;
   const number = sql<number>`"orderSearch".rowid - ${offset}`;
   const dialect = dialectOf(db);
-  // Asked of the match before the join, this spares reading the many orders of other people.
+  // Asked of the match before the join, these spare reading the many orders that fail them.
+  const amongFew =
+    few &&
+    (dialect.keepsJoinOrder
+      ? sql<SqlBool>`${number} in ${few}`
+      : dialect.among('orders.number', few));
   const isMet = (user: ParticipantFilter): Expression<SqlBool> =>
     dialect.keepsJoinOrder
       ? orOffered(
@@ -113,7 +125,13 @@ function throughSearch(db: OrgDb, wanted: Wanted, {words, offset}: Search): Inde
     .crossJoin('orders')
     .where(dialect.matching(words))
     .where('orders.number', '=', number)
-    .where(eb.and([...conditionsOf(wanted), ...participants.map(isMet)]));
+    .where(
+      eb.and([
+        ...(amongFew ? [amongFew] : []),
+        ...conditionsOf(wanted),
+        ...participants.map(isMet),
+      ]),
+    );
   return {rows: rows as IndexScan['rows'], by: 'orderSearch.rowid', keys: 'orders'};
 }
 
@@ -127,8 +145,11 @@ function throughFew(db: OrgDb, wanted: Wanted, few: OrderNumbers): IndexScan {
 }
 
 /** A scan that reads the orders themselves only when a filter needs them. */
-function scanOf(keys: IndexScan['keys'], index: unknown, {priorities, filters}: Wanted): IndexScan {
-  const all = index as SelectQueryBuilder<OrgTables, never, object>;
+function scanOf(keys: IndexScan['keys'], index: unknown, wanted: Wanted): IndexScan {
+  const {priorities, filters} = wanted;
+  const all = (index as SelectQueryBuilder<OrgTables, never, object>).where(
+    eb.and(facetsOn(keys, wanted)),
+  );
   const sorts = keys === 'ofAsset';
   const urgency = keyColumn({keys, sorts}, 'urgencyKey');
   const own = priorities
@@ -170,34 +191,36 @@ function throughStatus(status: Status, filters: Expression<SqlBool>[]): IndexSca
   return {rows, by: 'orders.number', keys: 'orders'};
 }
 
-function throughPriority(priority: Priority, status: Status, {key, filters}: Wanted): IndexScan {
-  const own = key
+function throughPriority(priority: Priority, status: Status, wanted: Wanted): IndexScan {
+  const own = wanted.key
     ? isAsUrgent(keyColumn({keys: 'orders'}, 'urgencyKey'), priority)
     : isOneOf('orders.priority', [priority]);
-  return throughStatus(status, [own, ...filters]);
+  return throughStatus(status, [own, ...ownFilters({...wanted, priorities: undefined})]);
 }
 
 function scansOfStatus(status: Status, wanted: Wanted): IndexScan[] {
-  const {priorities, assetId, participants, key, filters} = wanted;
+  const {priorities, assetId, participants, key, facets, filters} = wanted;
   if (assetId) {
     return [throughAsset(assetId, status, wanted)];
   }
   if (participants[0]) {
     return [throughUser(participants[0], status, wanted)];
   }
-  const inOrderByPriority = !key || (key === 'urgencyKey' && filters.length === 0);
+  const inOrderByPriority = key
+    ? key === 'urgencyKey' && filters.length === 0
+    : facets.length === 0;
   return priorities && inOrderByPriority
     ? priorities.map(priority => throughPriority(priority, status, wanted))
     : [throughStatus(status, ownFilters(wanted))];
 }
 
 /** Those of a status that are on offer. A taker sees them whatever their part in them. */
-function scansOnOffer(status: Status, wanted: Wanted): IndexScan[] {
-  const participants = wanted.participants.filter(user => user.as !== 'taker');
-  const filters = status === 'open' ? wanted.filters : [IS_HANDED_OVER, ...wanted.filters];
-  return status === 'open' || status === 'on_hold'
-    ? scansOfStatus(status, {...wanted, participants, filters})
-    : [];
+function scansOnOffer(db: OrgDb, status: Status, wanted: Wanted): IndexScan[] {
+  const forAnyone = {...wanted, participants: wanted.participants.filter(({as}) => as !== 'taker')};
+  if (status === 'on_hold') {
+    return [throughFew(db, forAnyone, HANDED_OVER_NUMBERS)];
+  }
+  return status === 'open' ? scansOfStatus(status, forAnyone) : [];
 }
 
 /**
@@ -217,6 +240,6 @@ export function indexScansFor(db: OrgDb, wanted: Wanted): IndexScan[] {
   const withOffered = offered || participants.some(user => user.as === 'taker');
   return statuses.flatMap(status => [
     ...(offered ? [] : scansOfStatus(status, wanted)),
-    ...(withOffered ? scansOnOffer(status, wanted) : []),
+    ...(withOffered ? scansOnOffer(db, status, wanted) : []),
   ]);
 }

@@ -8,7 +8,14 @@ import {dayOf, noteDay} from './orderDays';
 import {indexOrders, reindexOrders} from './searchIndex';
 
 /** What the `orderPeople` rows are made from. */
-const PEOPLE_FIELDS = ['status', 'assigneeIds', 'priority', 'dueAt'] as const;
+const PEOPLE_FIELDS = [
+  'status',
+  'assigneeIds',
+  'priority',
+  'dueAt',
+  'category',
+  'assetId',
+] as const;
 
 function peopleRows(order: OrderRow): Row<'orderPeople'>[] {
   const requesters = wasReported(order) ? [order.requesterId] : [];
@@ -19,6 +26,9 @@ function peopleRows(order: OrderRow): Row<'orderPeople'>[] {
     number: order.number,
     assigned: flag(order.assigneeIds.includes(userId)),
     requested: flag(requesters.includes(userId)),
+    source: order.source,
+    category: order.category,
+    assetId: order.assetId,
     ...sortKeysOf(order),
   }));
 }

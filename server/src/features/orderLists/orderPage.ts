@@ -91,19 +91,17 @@ function pageQuery(
   const {key, direction} = SORTS[form.sort];
   const count = sql.lit(form.count);
   const facets = facetsOf(db, form, values);
-  const ofFacets = facets.map(({name, condition}) =>
-    name === 'due' && key === 'dueKey' ? condition : unindexed(condition),
-  );
   const scans = indexScansFor(db, {
     statuses: form.statuses,
     priorities: form.priorities,
     search,
     assetId,
     participants: participants.map(({userId, as}) => ({userId, as: as.value})),
+    facets,
     few: facets.find(({name}) => name === form.rare)?.numbers,
     offered: form.offered,
     key,
-    filters: [...ofFacets, ...filtersOf(db, form, values)],
+    filters: filtersOf(db, form, values),
   });
   const heads = scans.map(scan => {
     const {rows, by, keys} = scan;

@@ -1,5 +1,5 @@
 import {refillSearch} from '@/features/orderLists/refillSearch';
-import {index, int, type Upgrade} from '@/migrations/ddl';
+import {addColumns, index, int, type Upgrade} from '@/migrations/ddl';
 
 /** The indexes that lists walk also hold these, so that filtering by them reads no order. */
 const FACETS = 'source, category, assetId';
@@ -12,6 +12,13 @@ export const orderLists: Upgrade = {
     index('orders', 'urgency', `orgId, status, urgencyKey, number, dueKey, ${FACETS}`),
     index('orders', 'kind', 'orgId, source, category, number'),
     index('orders', 'handedOver', 'orgId, status, handedOver, number', 'where "handedOver" = 1'),
+    ...addColumns('orderPeople', {
+      source: `${text} default ''`,
+      category: `${text} default ''`,
+      assetId: `${text} default ''`,
+    }),
+    `update "orderPeople" set (source, category, "assetId") = (select source, category, "assetId"
+       from orders where orders."orgId" = "orderPeople"."orgId" and orders.number = "orderPeople".number)`,
     owned('dueDays', 'day', {day: text, first: int, last: int}),
     `insert into "dueDays" ("orgId", day, first, last)
        select "orgId", substr("dueAt", 1, 10), min(number), max(number) from orders
