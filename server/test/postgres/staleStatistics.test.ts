@@ -46,7 +46,7 @@ test.each([
           await sql<{
             n: number;
           }>`select sum(pg_stat_get_xact_tuples_returned(oid)) as n from pg_class
-          where relnamespace = 'public'::regnamespace`.execute(plant.db)
+          where relnamespace = 'public'::regnamespace`.execute(plant.db.withoutPlugins())
         ).rows[0].n;
       const before = await count();
       await work(plant);
