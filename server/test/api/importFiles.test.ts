@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {expect, test} from 'vitest';
 import {createPlant} from '../../../testing/harness';
@@ -128,6 +128,28 @@ test('placeholders are empty, and codes stay text', async () => {
     {name: '7', tag: '1680821', model: '1.5', serial: '123456789012345'},
   ]);
   expect(placesOf(preview)).toEqual(['4 Tag', '5 Location']);
+});
+
+test("a workbook's broken formula is a problem, not an empty cell", async () => {
+  const {manager} = await createPlant(bed);
+  const files = unzipSync(
+    await workbookOf({
+      Parts: [
+        ['Name', 'Price'],
+        ['Belt', 77],
+      ],
+    }),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  files[sheet] = strToU8(
+    strFromU8(files[sheet]).replace(
+      /<c r="B2".*?<\/c>/,
+      '<c r="B2" t="e"><f>1/0</f><v>#DIV/0!</v></c>',
+    ),
+  );
+  expect(placesOf(await previewImport(manager, 'parts', Buffer.from(zipSync(files))))).toEqual([
+    '2 Price',
+  ]);
 });
 
 test('numbers follow their column, and one that could be either is asked about', async () => {

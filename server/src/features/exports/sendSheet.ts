@@ -40,12 +40,12 @@ const CONTENT_TYPES: Record<FileFormat, string> = {
 const exported = (row: SheetRow): SheetRow =>
   row.map(cell => (typeof cell === 'string' ? keepApostrophe(cell) || null : cell));
 
-/** All text is quoted, since a program that splits at semicolons could find a formula inside it. */
+/** A program that splits at semicolons or tabs could find a formula inside an unquoted text. */
 const csvOf = (rows: SheetRow[], bom = false): string =>
   stringify(rows, {
     bom,
     record_delimiter: 'windows',
-    quoted_string: true,
+    quoted_match: /[;\t\r\n]/,
     escape_formulas: true,
     cast: {number: unmistakable},
   });

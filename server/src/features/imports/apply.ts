@@ -12,7 +12,7 @@ import {judgeRows} from './importers';
 import {addProblems, loadImport, updateImport, type WaitingRow} from './importRows';
 
 /** How long one step may go on writing, since the plant's other writes wait for it. */
-const STEP_MS = 30;
+const STEP_MS = 50;
 
 /** The rows that a write has turned down, by their number. */
 export type Refusals = Map<number, FileRow['fault']>;

@@ -12,7 +12,7 @@ import {
   workbookDate,
 } from '@mmt/domain';
 import chardet from 'chardet';
-import {unzipSync} from 'fflate';
+import {unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
@@ -32,7 +32,7 @@ function toCell(value: unknown): Cell {
   return typeof value === 'number' ? value : tidyText(String(value ?? ''));
 }
 
-/** By the sizes that it declares, to which the reader keeps. */
+/** By the sizes that it declares, to which unpacking keeps. */
 function unpackedSize(bytes: Buffer): number {
   let size = 0;
   unzipSync(bytes, {
@@ -44,11 +44,24 @@ function unpackedSize(bytes: Buffer): number {
   return size;
 }
 
+/** The reader takes a cell such as #DIV/0! for an empty one, and a new part would then cost 0. */
+function withErrorsAsText(bytes: Buffer): Uint8Array {
+  const files = unzipSync(bytes, {filter: ({name}) => /\.(xml|rels)$/.test(name)});
+  for (const [name, {buffer, byteOffset, length}] of Object.entries(files)) {
+    const xml = Buffer.from(buffer, byteOffset, length);
+    if (xml.includes(' t="e"')) {
+      const text = xml.toString('latin1').replace(/(<(?:\w+:)?c\b[^<>]*) t="e"/g, '$1 t="str"');
+      files[name] = Buffer.from(text, 'latin1');
+    }
+  }
+  return zipSync(files, {level: 0});
+}
+
 async function sheetsIn(bytes: Buffer): Promise<{sheet: string; data: unknown[][]}[]> {
   const most = IMPORT_LIMITS.unpackedMegabytes;
   try {
     if (unpackedSize(bytes) <= most * 2 ** 20) {
-      return await readWorkbook(bytes);
+      return await readWorkbook(withErrorsAsText(bytes));
     }
   } catch {
     throw unusable(

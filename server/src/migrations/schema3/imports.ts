@@ -1,8 +1,19 @@
-import {int, type Upgrade} from '@/migrations/ddl';
+import {index, int, type Upgrade} from '@/migrations/ddl';
+
+// Left to guess, SQLite takes an organization to have ten rows in a table, and reads them all to
+// match each batch of a file.
+const FOR_SQLITE = [
+  ...['parts', 'plans'].map(
+    table => `insert into sqlite_stat1 values ('${table}', '${table}', '100000 1000 1')`,
+  ),
+  `insert into sqlite_stat1 values ('orders', 'orders_reference', '1000000 1000 1'),
+     ('parts', 'parts_match', '100000 1000 1'), ('plans', 'plans_asset', '100000 1000 2 1 1')`,
+  'analyze sqlite_schema',
+];
 
 export const imports: Upgrade = {
   // prettier-ignore
-  statements({text, maybeText, owned}) {
+  statements({kind, text, maybeText, owned}) {
     // Their rows are large, which a clustered table takes badly.
     const listOfImport = (name: string, columns: string): string =>
       `create table "${name}" ("orgId" ${text}, "importId" ${text}, position ${int}, ${columns},
@@ -15,7 +26,9 @@ export const imports: Upgrade = {
       }),
       listOfImport('importBatches', `"rows" ${text}`),
       listOfImport('importProblems', `"column" ${text}, message ${text}, cells ${text}`),
+      index('orders', 'reference', 'orgId, reference', 'where reference is not null'),
       owned('importKeys', 'key', {key: text, recordId: text}),
+      ...(kind === 'sqlite' ? FOR_SQLITE : []),
     ];
   },
 };
