@@ -49,7 +49,7 @@ export async function applyStep(org: OrgWrite, id: string, refusals: Refusals): 
   const {judged, flush} = await judgeRows(
     org,
     head.kind,
-    waiting.map(row => ({...row, fault: refusals.get(row.row)})),
+    waiting.map(row => Object.assign(row, {fault: refusals.get(row.row)})),
     {actor: toActor(manager, org.settings), now: org.now, clock: wallClock(org.timeZone)},
   );
   const counts: ImportRecord['counts'] = JSON.parse(head.counts);

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {
   type Page,
   pageQuery,
@@ -10,6 +9,7 @@ import {
   searchParam,
 } from '@mmt/domain';
 import type * as z from 'zod';
+import {orderedId} from '@/db/orderedId';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
 import {hasWords, sortedPage, sortKeyOf} from '@/db/paging';
 import {preparedWrite} from '@/db/prepared';
@@ -64,7 +64,7 @@ export async function savePart(org: OrgWrite, part: Part): Promise<Part> {
 
 export const createPart = (org: OrgWrite, input: PartInput): Promise<Part> =>
   savePart(org, {
-    id: randomUUID(),
+    id: orderedId(),
     orgId: org.orgId,
     partNumber: null,
     ...input,

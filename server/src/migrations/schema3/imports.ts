@@ -7,6 +7,7 @@ const FOR_SQLITE = [
     table => `insert into sqlite_stat1 values ('${table}', '${table}', '100000 1000 1')`,
   ),
   `insert into sqlite_stat1 values ('orders', 'orders_reference', '1000000 1000 1'),
+     ('orders', 'orders_plan', '1000000 1000 10 5'),
      ('parts', 'parts_match', '100000 1000 1'), ('plans', 'plans_asset', '100000 1000 2 1 1')`,
   'analyze sqlite_schema',
 ];

@@ -8,6 +8,7 @@ import {
   usageCost,
   withoutEmpty,
 } from '@mmt/domain';
+import {orderedId} from '@/db/orderedId';
 import {nextCount, type OrgWrite} from '@/db/orgContext';
 import {visibleOrder} from '@/features/orders/loadOrder';
 import {bareContext} from '@/features/orders/orderWrites';
@@ -76,6 +77,7 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
     order => `${order.number} ${clock.show(order.createdAt)}`,
   );
 
+  const raising = {...bareContext(actor, context.now), newId: orderedId};
   const unsaved: Order[] = [];
   async function flush(writing: OrgWrite): Promise<void> {
     if (unsaved.length > 0) {
@@ -90,9 +92,11 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
       const asset = machines.named(values);
       const createdAt = clock.show(values.createdAt);
       const resolvedAt = values.resolvedAt && clock.show(values.resolvedAt);
-      const said = {title, description, resolvedAt, resolutionNote};
       const shown = {
-        ...said,
+        title,
+        description,
+        resolvedAt,
+        resolutionNote,
         asset: `${asset.name} (${asset.tag})`,
         createdAt,
         cost,
@@ -115,7 +119,10 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
             machineDown: stored.machineDown === 1,
           },
           {
-            ...said,
+            title,
+            description,
+            resolvedAt,
+            resolutionNote,
             machineDown,
             totalCents: cost && toCents(usageCost({quantity: 1, unitCostSnapshot: cost})),
           },
@@ -135,7 +142,7 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
         shown,
         async write(writing) {
           const number = await nextCount(writing, 'lastNumber');
-          const order = importedOrder(values, asset, number, bareContext(actor, writing.now));
+          const order = importedOrder(values, asset, number, raising);
           await rememberKeys(writing, keys, order.id);
           if (unsaved.push(order) === AT_ONCE) {
             await flush(writing);
