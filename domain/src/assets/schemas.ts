@@ -32,7 +32,9 @@ export const assetSchema = z.object({
   status: z.enum(ASSET_STATUSES),
   downSince: time.nullable(),
   hasActiveOrder: z.boolean(),
-  progress: progressSchema.nullable().describe('How far its furthest active request has got'),
+  progress: progressSchema
+    .nullable()
+    .describe('How far its furthest active request has got, among those that stop it if any do'),
   work: progressSchema.nullable().describe('The same for started work, preventive work included'),
   meterHours: z.number().nullable(),
   meterReadAt: time.nullable(),

@@ -7,7 +7,8 @@ import type {Asset} from './schemas';
 
 const FURTHEST_FIRST: Stage[] = ['in_progress', 'on_hold', 'answered', 'assigned', 'seen', 'open'];
 
-export type ActiveOrder = Parameters<typeof progressOf>[0] & Pick<OrderRow, 'source'>;
+export type ActiveOrder = Parameters<typeof progressOf>[0] &
+  Pick<OrderRow, 'source' | 'machineDown'>;
 
 const furthest = (orders: readonly ActiveOrder[]): Progress | null =>
   orders
@@ -19,13 +20,17 @@ const furthest = (orders: readonly ActiveOrder[]): Progress | null =>
     )[0] ?? null;
 
 /** What everyone may know of a machine's active orders. */
-export const activityOf = (
+export function activityOf(
   orders: readonly ActiveOrder[],
-): Pick<Asset, 'hasActiveOrder' | 'progress' | 'work'> => ({
-  hasActiveOrder: orders.length > 0,
-  progress: furthest(orders.filter(order => order.source === 'request')),
-  work: furthest(orders.filter(({status}) => status === 'in_progress' || status === 'on_hold')),
-});
+): Pick<Asset, 'hasActiveOrder' | 'progress' | 'work'> {
+  const requests = orders.filter(order => order.source === 'request');
+  return {
+    hasActiveOrder: orders.length > 0,
+    // A small job that is in hand must not make a breakdown look attended to.
+    progress: furthest(requests.filter(order => order.machineDown)) ?? furthest(requests),
+    work: furthest(orders.filter(({status}) => status === 'in_progress' || status === 'on_hold')),
+  };
+}
 
 export type Condition = 'archived' | 'down' | 'working' | 'paused' | 'reported' | 'running';
 

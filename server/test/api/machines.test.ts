@@ -47,6 +47,12 @@ describe("a machine's true state", () => {
     expect(await state()).toEqual(['reported', {stage: 'open', since: first}]);
   });
 
+  test('a small job in hand does not make a breakdown look attended to', async () => {
+    await plant.orderIn('assigned');
+    const {createdAt} = await plant.raise({machineDown: true});
+    expect((await press()).progress).toEqual({stage: 'open', since: createdAt});
+  });
+
   test('preventive work is no problem, but shows once it has started', async () => {
     const plan = await plant.manager.post('/plans', {
       assetId: plant.press.id,
@@ -193,6 +199,24 @@ test('a location is its whole text, whatever its case and spacing', async () => 
   ]);
   const there = await plant.requester.all('/assets?location=HALL+A&limit=2');
   expect(there.map(asset => asset.name)).toEqual(['Press 3', 'Press 4', 'Saw 0']);
+});
+
+test('a search for a place finds the machines that are there', async () => {
+  const places = {
+    Capper: 'Hall B',
+    Filler: 'Hall C',
+    'Saw 3': 'Line 1',
+    Oven: 'Line 3',
+    Kiln: 'Line 30',
+  };
+  for (const [name, location] of Object.entries(places)) {
+    await plant.manager.post('/assets', {name, tag: name, location});
+  }
+  expect(await plant.requester.all('/assets?q=Hall+C')).toMatchObject([{name: 'Filler'}]);
+  expect(await plant.requester.all('/assets?q=line+3&status=running,down')).toMatchObject([
+    {name: 'Oven'},
+  ]);
+  expect(await plant.requester.all('/assets?status=archived')).toEqual([]);
 });
 
 test('a reading keeps its time, so that a jump of more hours than have passed can be told', async () => {

@@ -1,4 +1,4 @@
-import {type Asset, type Condition, conditionOf} from '@mmt/domain';
+import type {Asset, Condition} from '@mmt/domain';
 import type {IconShape} from '@/components/ui/AppIcon';
 import {
   Archive,
@@ -24,13 +24,15 @@ export const CONDITIONS: Record<Condition, {label: string; tone: Tone; icon: Ico
 
 /** What a machine's condition means, in a line or two. */
 export function conditionLines(asset: Asset, now: string): string[] {
-  if (conditionOf(asset) === 'archived') {
+  const {status, downSince, work, progress} = asset;
+  if (status === 'archived') {
     return ['It is out of use and takes no new requests.'];
   }
-  const {downSince} = asset;
-  const furthest = asset.work ?? asset.progress;
-  const progress = furthest ? [progressText(furthest, now)] : [];
-  return downSince
-    ? [`Stopped since ${whenText(downSince, now)} (${ageText(downSince, now)}).`, ...progress]
-    : [...progress, 'No one has reported it as stopped.'];
+  const since = (at: string): string => `Since ${whenText(at, now)} (${ageText(at, now)}).`;
+  const furthest = work ?? progress;
+  const stage = furthest ? [progressText(furthest, now)] : [];
+  if (status === 'down') {
+    return [...(downSince ? [since(downSince)] : []), ...stage];
+  }
+  return [...(work ? [since(work.since)] : stage), 'No one has reported it as stopped.'];
 }

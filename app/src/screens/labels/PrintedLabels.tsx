@@ -13,7 +13,7 @@ const mm = (length: number): number => (length * 96) / 25.4;
 const LONG_NAME = 26;
 
 /** The tag is never cut off, since it must be typed when its code is damaged. A long one shrinks. */
-const tagSize = (tag: string): number => Math.max(4.5, Math.min(12, 54 / Math.sqrt(tag.length)));
+const tagSize = (tag: string): number => Math.max(4.5, Math.min(12, 62 / Math.sqrt(tag.length)));
 
 /** As it is typed. Its spaces do not break, which would leave lines half empty. */
 const printedTag = (tag: string): string => tag.replace(/\s+/g, '\u00a0').replace(/\p{Cc}/gu, '');

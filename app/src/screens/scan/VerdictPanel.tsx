@@ -36,11 +36,7 @@ export function VerdictPanel({verdict}: {verdict: Verdict}): ReactElement {
           ) : (
             <ActivityIndicator aria-hidden color={colors.primary} />
           )}
-          <AppText
-            kind={right ? 'display' : icon ? 'greeting' : 'lead'}
-            centred={right}
-            color={text}
-          >
+          <AppText kind={right ? 'display' : icon ? 'title' : 'lead'} centred={right} color={text}>
             {title}
           </AppText>
         </Heading>
