@@ -9,7 +9,7 @@ test.each([
   ],
   ['https://example.com/Press_(type_3)!', ['https://example.com/Press_(type_3)']],
   ['<a href="https://example.com">', ['https://example.com']],
-  ['javascript:alert(1) file:///etc data:text/html,x https:// xhttp://a', []],
+  ['Not javascript:alert(1) file:///etc data:text/html,x https:// xhttp://a', []],
 ])('the links in %j are %j, and no text is lost', (text, links) => {
   const pieces = splitAtLinks(text);
   expect(pieces.filter((_piece, place) => place % 2)).toEqual(links);

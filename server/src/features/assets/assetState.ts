@@ -27,7 +27,8 @@ export const statusOf = (archived: boolean, downSince: string | null): AssetStat
 
 /** The asset in the state that its orders give it. */
 export async function withOrderState(org: OrgContext, asset: Asset): Promise<Asset> {
-  const orders = await activeOrders(org.db, asset.id);
+  const rows = await activeOrders(org.db, asset.id);
+  const orders = rows.map(row => ({...row, machineDown: row.machineDown === 1}));
   const stopping = orders.find(order => order.machineDown);
   const downSince = stopping
     ? ((await ongoingStopStart(org, asset.id)) ?? stopping.statusAt)
