@@ -1,17 +1,10 @@
-import type {Page} from '@playwright/test';
-import axe from 'axe-core';
 import {readBarcodes} from 'zxing-wasm/reader';
+import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {printedPages} from './support/printedPages';
 import {button, field, part, sheet, text} from './support/screen';
 import {addFromGallery, heading} from './support/steps';
-
-async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
-  const found = await page.evaluate<axe.AxeResults>('axe.run({resultTypes: ["violations"]})');
-  expect(found.violations.map(({id, nodes}) => `${id}: ${nodes[0]?.html}`)).toEqual([]);
-}
 
 test('from the printed poster a guest reports with a photo in four taps, and follows it to its end', async ({
   plant,
@@ -21,7 +14,7 @@ test('from the printed poster a guest reports with a photo in four taps, and fol
   const office = await visit(plant.manager, 'posters?location=hall a', DESKTOP);
   await button(office, 'Make 2 posters').click();
   await expect(text(office, 'No phone can open this link')).toBeVisible();
-  await expectAccessible(office);
+  await expectNoViolation(office, 'posters');
   const urls = (await printedPages(office)).map(({codes}) => codes[0]!.text);
   const posters = [await plant.posterOf(), await plant.posterOf(plant.otherPress)];
   expect(urls).toEqual(posters.map(poster => poster.url));
@@ -54,7 +47,7 @@ test('from the printed poster a guest reports with a photo in four taps, and fol
   await page.goto(urls[0]!);
   await expect(button(page, 'Report a problem on Press 3')).toBeVisible();
   await expect(part(page, 'order-card')).toHaveCount(1);
-  await expectAccessible(page);
+  await expectNoViolation(page, 'a guest’s Home');
   await part(page, 'order-card').click();
   await button(page, 'Yes, close').click();
   await expect(heading(page)).toContainText('Closed');
@@ -82,7 +75,7 @@ test('a member gets a poster’s form as themselves, and a revoked poster gives 
   const page = await visit(null, url);
   await expect(text(page, 'Poster revoked')).toBeVisible();
   await expect(button(page, 'Call 2200')).toBeVisible();
-  await expectAccessible(page);
+  await expectNoViolation(page, 'a revoked poster');
 });
 
 test('a manager adds a tablet, which its QR code signs in once, with nothing typed', async ({
@@ -94,13 +87,13 @@ test('a manager adds a tablet, which its QR code signs in once, with nothing typ
   await button(office, /^Add without e-mail/).click();
   await field(office, 'Name').fill('Line 2 tablet');
   await office.getByRole('switch', {name: 'Shared tablet'}).click();
-  await expectAccessible(office);
+  await expectNoViolation(office, 'adding a user');
   await button(office, 'Add and show QR code').click();
   const [code] = await readBarcodes(
     await office.getByRole('img', {name: 'Sign-in QR code'}).screenshot(),
   );
   const url = code!.text;
-  await expectAccessible(office);
+  await expectNoViolation(office, 'the sign-in code');
 
   await office.goto(url);
   await button(office, 'Stay signed in').click();

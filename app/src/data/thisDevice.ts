@@ -1,6 +1,7 @@
 import {showToast} from '@/components/ui/toasts';
 import {newId} from '@/device/ids';
 import {watchNetwork} from '@/device/network';
+import {findNewerVersion} from '@/device/newerVersion';
 import {tellOtherTabs, watchOtherTabs} from '@/device/otherTabs';
 import {storageOf, readWholeStorage} from '@/device/userStorage';
 import {dropPhoto, photoPart} from '@/device/photoFiles';
@@ -17,5 +18,6 @@ export const thisDevice: DevicePorts = {
   watchNetwork,
   tellOtherTabs,
   watchOtherTabs,
+  findNewerVersion,
   firstRetryMs: 1000,
 };

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import {assetSchema} from '../assets/schemas';
+import type {Asset} from '../assets/schemas';
 import {idField} from '../fields';
 import {linkSchema} from './links';
-import {signedInSchema} from './schemas';
+import type {SignedIn} from './schemas';
 
 /** What one guest, and all the guests of one poster together, may send in an hour. */
 export const GUEST_LIMITS = {
@@ -25,8 +25,7 @@ export const postersInput = z.object({
     .max(POSTERS_AT_ONCE, `Make at most ${POSTERS_AT_ONCE} posters at once.`),
 });
 
-export const guestSignedInSchema = signedInSchema.extend({
-  asset: assetSchema,
-  following: z.boolean().describe('The guest has a request to follow, or one that has just ended'),
-});
-export type GuestSignedIn = z.infer<typeof guestSignedInSchema>;
+export interface GuestSignedIn extends SignedIn {
+  asset: Asset;
+  following: boolean;
+}

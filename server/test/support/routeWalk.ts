@@ -1,6 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import WebSocket from 'ws';
 import {
   type Answer,
   type ApiCaller,
@@ -13,6 +11,7 @@ import {
   type TestPlant,
   type TestUser,
 } from '../../../testing/harness';
+import {listenLive} from '../../../testing/liveListener';
 import {smallJpeg} from './pictures';
 
 export interface Operation {
@@ -20,9 +19,13 @@ export interface Operation {
   template: string;
   access: string;
   queryNames: string[];
+  /** A value for each query parameter that it cannot do without. */
+  query: Record<string, string>;
   bodyNames: string[];
   multipart: boolean;
 }
+
+const DAYS: Record<string, string> = {from: '2020-01-01', to: '2100-12-31'};
 
 /** Every route that the server describes. */
 export async function operationsOf(caller: ApiCaller): Promise<Operation[]> {
@@ -31,13 +34,18 @@ export async function operationsOf(caller: ApiCaller): Promise<Operation[]> {
     Object.entries(methods).map(([method, operation]) => {
       const [type = '', content] =
         Object.entries<any>(operation.requestBody?.content ?? {})[0] ?? [];
+      const inQuery: any[] = (operation.parameters ?? []).filter(
+        (each: any) => each.in === 'query',
+      );
+      const needed = inQuery
+        .filter(each => each.required)
+        .map(({name, schema}) => [name, DAYS[name] ?? schema.enum?.[0]]);
       return {
         method: method.toUpperCase(),
         template,
         access: operation['x-access'],
-        queryNames: (operation.parameters ?? [])
-          .filter((each: any) => each.in === 'query')
-          .map((each: any) => each.name),
+        queryNames: inQuery.map(each => each.name),
+        query: Object.fromEntries(needed),
         bodyNames: Object.keys(content?.schema.properties ?? {}),
         multipart: type.startsWith('multipart'),
       };
@@ -147,7 +155,7 @@ export async function furnishedPlant(server: Reachable, options: Furnishing = {}
     return (await (preview ??= manager.post('/imports', bytes, headers))).id;
   }
 
-  async function callOf({template, bodyNames, queryNames, multipart}: Operation) {
+  async function callOf({template, bodyNames, query, multipart}: Operation) {
     const params: Record<string, string | undefined> = {
       id: template.includes('{id}') ? await idUnder(template.split('/')[1]!) : undefined,
       entryId: template.includes('/logs/') ? log.id : usage.id,
@@ -156,10 +164,9 @@ export async function furnishedPlant(server: Reachable, options: Furnishing = {}
     };
     const named = bodyNames.filter(name => name in values).map(name => [name, values[name]]);
     const [kind, file] = template === '/imports' ? ['assets', sheet] : ['issue', jpeg];
-    const byDays = queryNames.includes('from') && /analytics|downtime/.test(template);
     return {
       path: template.replace(/\{(\w+)\}/g, (_all, name) => params[name] ?? noSuch(template)),
-      query: (byDays ? {from: '2020-01-01', to: '2100-12-31'} : {}) as Record<string, string>,
+      query,
       body: multipart ? {kind} : bodyNames.length > 0 ? Object.fromEntries(named) : undefined,
       file: multipart ? file : undefined,
     };
@@ -214,15 +221,8 @@ export async function walk(caller: ApiCaller, victim: FurnishedPlant): Promise<W
 
 /** Opens both kinds of live socket, and gives a way to read all that they have been sent. */
 export async function overhear({url, token}: ApiCaller): Promise<() => string> {
-  const heard: string[] = [];
-  for (const sync of [false, true]) {
-    const socket = new WebSocket(`${url.replace('http', 'ws')}/live`);
-    socket.on('message', data => heard.push(String(data)));
-    await once(socket, 'open');
-    socket.send(JSON.stringify({token, sync}));
-    await once(socket, 'message');
-  }
-  return () => heard.join('\n');
+  const sockets = await Promise.all([false, true].map(sync => listenLive({url, token, sync})));
+  return () => JSON.stringify(sockets.map(socket => socket.messages));
 }
 
 function noSuch(template: string): never {

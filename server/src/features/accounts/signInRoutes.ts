@@ -1,15 +1,16 @@
 import {
+  assetSchema,
   codeInput,
   codeRequestInput,
   DomainError,
   guestInput,
   type GuestSignedIn,
-  guestSignedInSchema,
   linkInput,
   type SignedIn,
   signedInSchema,
 } from '@mmt/domain';
 import type {FastifyRequest} from 'fastify';
+import * as z from 'zod';
 import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
 import {invitesFor} from '@/db/users';
@@ -26,6 +27,11 @@ import {spendSignInLink} from './signInLinks';
 
 /** For each network address. A whole shift behind one address fits several times over. */
 const SIGN_IN = {...PUBLIC, rateLimit: {max: 2000, timeWindow: 60_000}};
+
+const guestSignedInSchema = signedInSchema.extend({
+  asset: assetSchema,
+  following: z.boolean().describe('The guest has a request to follow, or one that has just ended'),
+});
 
 const admit = async (write: AccountWrite, user: Row<'users'>): Promise<SignedIn> => ({
   token: await openSession(write, user),
