@@ -5,6 +5,8 @@ import {
   fill,
   followLink,
   openApp,
+  phone,
+  plainPhoto,
   press,
   serverForTests,
   setOnline,
@@ -114,7 +116,7 @@ test('the next shift takes a handed-over job, and clears the warning with Resolv
   await becomes(plant, `/assets/${plant.press.id}`, {warning: null});
 });
 
-test('“I’ll do it myself” is at work at once, also offline', async () => {
+test('“I’ll do it myself” is at work at once, also offline, and can add an after photo', async () => {
   const plant = await plantWith({});
   await openApp(plant.technician);
   await beginRequest(plant, 'Loose guard');
@@ -122,9 +124,15 @@ test('“I’ll do it myself” is at work at once, also offline', async () => {
   await press('I’ll do it myself', 'switch');
   await press('Submit and start');
   await screen.findByRole('button', {name: 'Start timer'});
+  phone.gallery = [await plainPhoto()];
+  await press('Add photo');
+  await press('Gallery');
+  await screen.findByRole('button', {name: 'View photo 1'});
   await act(async () => setOnline(true));
   await becomes(plant, '/workorders', {
-    items: [{status: 'in_progress', assigneeIds: [plant.technician.id]}],
+    items: [
+      {status: 'in_progress', assigneeIds: [plant.technician.id], attachments: [{kind: 'after'}]},
+    ],
   });
 });
 

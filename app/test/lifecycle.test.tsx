@@ -91,11 +91,12 @@ test('an edit of a log or a part leaves alone what a manager corrected meanwhile
   const {id} = await plant.orderIn('in_progress');
   const path = `/workorders/${id}`;
   await plant.technician.post(`${path}/logs`, {minutes: 90});
-  const {logs, parts} = await plant.technician.post(`${path}/parts`, {
+  await plant.technician.post(`${path}/parts`, {
     name: 'Hose',
     quantity: 1,
     unitCost: 5,
   });
+  const {logs, parts} = await plant.manager.get(path);
   await openApp(plant.technician, `orders/${id}`);
   await press(/^Edit 1 h 30 m/);
   await plant.manager.patch(`${path}/logs/${logs[0].id}`, {minutes: 60});

@@ -61,7 +61,7 @@ function deedOf(
     case 'priority':
       return `changed the priority from ${capitalized(detail.from)} to ${capitalized(detail.to)}`;
     case 'due':
-      return detail.dueAt ? `set it due ${dateTimeText(detail.dueAt)}` : 'removed the due date';
+      return detail.dueAt ? `set it due ${timeText(detail.dueAt)}` : 'removed the due date';
     case 'title':
       return `changed the title from “${detail.from}” to “${detail.to}”`;
     case 'description':
