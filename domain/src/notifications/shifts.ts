@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {HOUR_MS} from '../calendar';
 
 /** A shift that no one ends, ends by itself after this long. */
-export const SHIFT_MS = 12 * HOUR_MS;
+export const LONGEST_SHIFT_MS = 12 * HOUR_MS;
 
 export const shiftSchema = z.object({
   onShift: z.boolean(),

@@ -1,4 +1,4 @@
-import {isOnShift, SHIFT_MS, takesWork} from '@mmt/domain';
+import {isOnShift, LONGEST_SHIFT_MS, takesWork} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconTile} from '@/components/ui/AppIcon';
@@ -25,7 +25,7 @@ export function ShiftPanel(): ReactElement | null {
     return null;
   }
   const endsAt = isOnShift(me, now) ? me.shiftEndsAt : null;
-  const left = endsAt ? (Date.parse(endsAt) - Date.parse(now)) / SHIFT_MS : 0;
+  const left = endsAt ? (Date.parse(endsAt) - Date.parse(now)) / LONGEST_SHIFT_MS : 0;
 
   function start(): Promise<unknown> {
     // A browser allows sound and notifications only from a tap.

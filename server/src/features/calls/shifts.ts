@@ -1,4 +1,11 @@
-import {type Actor, forbidden, isOnShift, type Shift, SHIFT_MS, takesWork} from '@mmt/domain';
+import {
+  type Actor,
+  forbidden,
+  isOnShift,
+  type Shift,
+  LONGEST_SHIFT_MS,
+  takesWork,
+} from '@mmt/domain';
 import type {UserCallColumns} from '@/db/tables/notifications';
 
 type ShiftColumns = Pick<UserCallColumns, 'shiftEndsAt'>;
@@ -20,5 +27,5 @@ export function shiftColumns(
   if (!takesWork(user)) {
     throw forbidden('Shifts are for technicians, in a plant where they take work.');
   }
-  return {shiftEndsAt: new Date(Date.parse(now) + SHIFT_MS).toISOString()};
+  return {shiftEndsAt: new Date(Date.parse(now) + LONGEST_SHIFT_MS).toISOString()};
 }

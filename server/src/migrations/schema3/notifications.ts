@@ -1,5 +1,5 @@
 import {MAILED_BY_DEFAULT} from '@mmt/domain';
-import {addColumns, flag, index, int, unique, type Upgrade} from '@/migrations/ddl';
+import {addColumns, flag, int, unique, type Upgrade} from '@/migrations/ddl';
 
 export const notifications: Upgrade = {
   statements({text, maybeText, table, owned}) {
@@ -15,7 +15,6 @@ export const notifications: Upgrade = {
         channel: text, recipientId: text, id: text, at: text, number: 'integer', call: flag,
         content: text, dueAt: maybeText, attempts: int,
       }),
-      index('outbox', 'due', 'dueAt'),
       owned('channels', 'channel', {
         channel: text, holder: maybeText, heldUntil: `${text} default ''`, failing: flag,
         sentAt: maybeText, failedAt: maybeText, failure: maybeText,
