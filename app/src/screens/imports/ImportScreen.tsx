@@ -95,7 +95,7 @@ export function ImportScreen({route, navigation}: PushedProps<'Import'>): ReactE
     );
   }
   const shown = error ? undefined : preview;
-  const skipped = shown?.counts.problem;
+  const skipped = shown && !obstacleTo(shown) ? shown.counts.problem : 0;
   return (
     <PlantPage
       needsConnection

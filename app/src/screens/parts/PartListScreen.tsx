@@ -1,4 +1,5 @@
 import {type Part, partSearch} from '@mmt/domain';
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {ImportExport} from '@/components/plant/ImportExport';
 import {PlantPage} from '@/components/plant/PlantPage';
@@ -30,6 +31,7 @@ const columnsWith = (money: (amount: number | null) => string): TableColumn<Part
 ];
 
 export function PartListScreen(): ReactElement {
+  const navigation = useNavigation();
   const money = useMoney();
   const {parts, ...progress} = useCatalogue();
   const [search, setSearch] = useState('');
@@ -82,6 +84,11 @@ export function PartListScreen(): ReactElement {
             message="Technicians pick from this list on a job, and the cost is filled in for them."
           >
             <Button look="tinted" label="Add a part" onPress={add} />
+            <Button
+              look="link"
+              label="Import them from a spreadsheet"
+              onPress={() => navigation.navigate('Import', {kind: 'parts'})}
+            />
           </EmptyView>
         }
       />

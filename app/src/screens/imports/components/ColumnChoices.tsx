@@ -4,7 +4,6 @@ import {
   CONVENTIONS,
   IMPORT_FIELDS,
   type ImportRecord,
-  missingColumns,
 } from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {Banner} from '@/components/ui/Banner';
@@ -65,7 +64,9 @@ export function ColumnChoices({preview, upload, onChange}: ChoiceProps): ReactEl
     upload.columns ??
     Object.fromEntries(fields.map(([field]) => [field, preview.columns[field] ?? null]));
   const headings = [{value: '', label: 'Not imported'}, ...choicesOf(preview.headings, String)];
-  const missing = missingColumns(preview.kind, preview.columns);
+  // A problem in a field with no column is filed under the field's label.
+  const isMissed = (field: string, label: string): boolean =>
+    !preview.columns[field] && preview.problems.some(({column}) => column === label);
   const decided = preview.readings.filter(reading => reading.convention);
   return (
     <>
@@ -76,7 +77,7 @@ export function ColumnChoices({preview, upload, onChange}: ChoiceProps): ReactEl
               <PickerField
                 key={field}
                 label={label}
-                error={missing.includes(field) ? 'Choose its column.' : undefined}
+                error={isMissed(field, label) ? 'Choose its column.' : undefined}
                 choices={headings}
                 value={columns[field] ?? ''}
                 onChange={heading =>

@@ -31,7 +31,10 @@ const AFTERWARDS: Record<ImportKind, {list: keyof SectionParams; advice: string}
     list: 'Plans',
     advice: 'Each plan raises its order when it falls due. Check that each has a technician.',
   },
-  orders: {list: 'Orders', advice: 'They now show in each machine’s history, and in Analytics.'},
+  orders: {
+    list: 'Orders',
+    advice: 'The orders now show in each machine’s history, and in Analytics.',
+  },
 };
 
 interface NextProps {
@@ -48,24 +51,23 @@ function NextSteps({
   const {list, advice} = AFTERWARDS[kind];
   const next = IMPORT_KINDS[IMPORT_KINDS.indexOf(kind) + 1];
   return (
-    <GlassPanel>
-      <EmptyView icon={CircleCheck} tone="green" title="The import is done" message={advice}>
-        <Row wrap style={styles.steps}>
-          {kind === 'assets' && counts.create > 0 && (
-            <Button
-              icon={Printer}
-              label="Print the new labels"
-              onPress={() => navigation.navigate('TagLabel', {addedSince: createdAt})}
-            />
-          )}
-          <Button look="tinted" label={`See the ${kind}`} onPress={() => goTo(list)} />
+    <GlassPanel gap="none">
+      <EmptyView icon={CircleCheck} tone="green" title="The import is done" message={advice} />
+      <Row wrap style={styles.steps}>
+        {kind === 'assets' && counts.create > 0 && (
           <Button
-            look="tinted"
-            label={next ? `Import ${KIND_WORDS[next].name.toLowerCase()}` : 'Import another file'}
-            onPress={() => onNext(next ?? kind)}
+            icon={Printer}
+            label="Print the new labels"
+            onPress={() => navigation.navigate('TagLabel', {addedSince: createdAt})}
           />
-        </Row>
-      </EmptyView>
+        )}
+        <Button look="tinted" label={`See the ${kind}`} onPress={() => goTo(list)} />
+        <Button
+          look="tinted"
+          label={next ? `Import ${KIND_WORDS[next].name.toLowerCase()}` : 'Import another file'}
+          onPress={() => onNext(next ?? kind)}
+        />
+      </Row>
     </GlassPanel>
   );
 }
@@ -119,7 +121,7 @@ export function ImportProgress({id, onNext}: NextProps & {id: string}): ReactEle
 }
 
 const styles = StyleSheet.create({
-  steps: {justifyContent: 'center', alignSelf: 'stretch'},
+  steps: {justifyContent: 'center', paddingBottom: space.lg},
   track: {borderRadius: radii.round, backgroundColor: colors.placeholder, overflow: 'hidden'},
   bar: {height: space.md, backgroundColor: colors.primary},
 });
