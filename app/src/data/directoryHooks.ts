@@ -25,5 +25,3 @@ export function useUsers(): Fetching & {members: UserRecord[]} {
   );
   return {...useCopyState('users'), members};
 }
-
-export {useOverview} from './overviewHooks';

@@ -4,8 +4,6 @@ import type {CopyName} from '@/sync/CacheSync';
 import type {Fetching} from './fetchingOf';
 import {useUserSession} from './sessionHooks';
 
-export type {Fetching};
-
 /** The loading and error states of something that the device keeps, for as long as it lacks it. */
 export function useCachedTopic(topic: CopyName, present: boolean): Fetching {
   const {cacheSync} = useUserSession();

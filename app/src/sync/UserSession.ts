@@ -44,6 +44,7 @@ export class UserSession {
   private readonly live: LiveLink;
   private readonly undo: (() => void)[] = [];
   private membership?: string;
+  private serverStart?: number;
   private closed = false;
 
   constructor(
@@ -176,8 +177,8 @@ export class UserSession {
     } else {
       this.clock.inTouch();
     }
-    if (event.type === 'ready' && this.store.getState().connection.count > 0) {
-      void this.offerNewerVersion();
+    if (event.type === 'status') {
+      void this.offerNewerVersion(event.serverStart);
     }
     for (const id of event.type === 'changes' ? event.changes.deletedIds : []) {
       const lost = this.store.getState().orders[id]?.order;
@@ -188,9 +189,11 @@ export class UserSession {
     this.cacheSync.hear(event);
   }
 
-  /** An upgrade restarts the server, so the time to look is when a lost socket is back. */
-  private async offerNewerVersion(): Promise<void> {
-    const reload = await this.ports.findNewerVersion?.();
+  /** An upgrade restarts the server, so only then is it worth a look. */
+  private async offerNewerVersion(serverStart: number): Promise<void> {
+    const restarted = serverStart !== (this.serverStart ?? serverStart);
+    this.serverStart = serverStart;
+    const reload = restarted && (await this.ports.findNewerVersion?.());
     if (reload) {
       const action = {label: 'Reload', onPress: reload};
       this.ports.toast({tone: 'info', title: 'The app has been updated', action});

@@ -30,7 +30,7 @@ export type LiveMessage =
 /** What a socket gets that asked for `sync`: the pages of `/sync`, as they come about. */
 export type SyncMessage<Item> =
   | CommonMessage
-  | {type: 'status'; status: SyncStatus}
+  | {type: 'status'; status: SyncStatus; serverStart: number}
   | {type: 'changes'; kind: SyncKind; since: number; changes: Changes<Item>}
   | {type: 'behind'; kind: SyncKind; revision: number}
   | {type: 'inbox'; mark: SyncStatus['inbox']}

@@ -76,7 +76,7 @@ export class Subscriber {
     this.caller = caller;
     if (status) {
       this.scope = status.scope;
-      this.send({type: 'status', status});
+      this.send({type: 'status', status, serverStart: performance.timeOrigin});
     }
   }
 
