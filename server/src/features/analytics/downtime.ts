@@ -5,9 +5,7 @@ import {
   type Interval,
   meanOf,
   MINUTE_MS,
-  monthEnd,
   monthsOf,
-  monthStart,
   overlap,
   PHASES,
   type PhaseTimes,
@@ -53,6 +51,12 @@ const joined = (one: Loss, other?: Loss): Loss => ({
 const allOf = (losses: Iterable<Loss>): Loss =>
   [...losses].reduce(joined, {time: 0, stops: 0, start: Infinity, end: -Infinity});
 
+const monthIntervals = ({start, end}: Interval, timeZone: string): (Interval & {month: string})[] =>
+  monthsOf(dayAt(start, timeZone), dayAt(end, timeZone)).map(days => ({
+    month: days.month,
+    ...intervalOf(days, timeZone),
+  }));
+
 /** The database sums the stops that lie inside one month of the range. The few others are cut here. */
 async function sumStops(
   org: ReportContext,
@@ -87,16 +91,13 @@ async function sumStops(
   const byMonth = new Map<string, PhaseTimes>(months.map(row => [row.month, row]));
   const byAsset = new Map<string, Loss>(assets.map(row => [row.assetId, row]));
   const ended = allOf(assets);
-  const monthIntervals = new Map<string, Interval>();
+  const first = crossing.reduce((time, {start}) => Math.min(time, start), range.end);
+  const calendar = monthIntervals(overlap(range, {start: first, end: Infinity}), timeZone);
   for (const {assetId, start, end, spans: json} of crossing) {
     const spans = JSON.parse(json);
     const cut = overlap({start, end}, range);
-    for (const {month} of monthsOf(dayAt(cut.start, timeZone), dayAt(cut.end, timeZone))) {
-      const whole =
-        monthIntervals.get(month) ??
-        intervalOf({from: monthStart(month), to: monthEnd(month)}, timeZone);
-      monthIntervals.set(month, whole);
-      byMonth.set(month, plus(phaseTimes(spans, overlap(cut, whole)), byMonth.get(month)));
+    for (const each of calendar.filter(month => month.start < cut.end && month.end > cut.start)) {
+      byMonth.set(each.month, plus(phaseTimes(spans, overlap(cut, each)), byMonth.get(each.month)));
     }
     const loss = {start, end, time: cut.end - cut.start, stops: Number(start >= range.start)};
     byAsset.set(assetId, joined(loss, byAsset.get(assetId)));

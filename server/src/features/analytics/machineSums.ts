@@ -1,9 +1,8 @@
 import type {AnalyticsQuery} from '@mmt/domain';
 import {sql} from 'kysely';
-import type {OrgContext} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
 import {monthOfPeriod, periodRuns} from './periods';
-import {isChosen, isWholePlant, onMachines} from './scope';
+import {isChosen, isWholePlant, onMachines, type ReportContext} from './scope';
 import {WHOLE_PLANT} from './tallies';
 
 const COLUMNS = [
@@ -22,10 +21,12 @@ export interface MachineSums extends Pick<Row<'assets'>, (typeof COLUMNS)[number
   cents: number;
 }
 
-export function machineSums({db}: OrgContext, query: AnalyticsQuery): Promise<MachineSums[]> {
-  const runs = periodRuns(query).map(({from, to}) => sql`select ${from} as low, ${to} as high`);
+export function machineSums(org: ReportContext, query: AnalyticsQuery): Promise<MachineSums[]> {
+  const runs = periodRuns(query, org).map(
+    ({from, to}) => sql`select ${from} as low, ${to} as high`,
+  );
   return (
-    db
+    org.db
       .selectFrom('assets')
       .crossJoin(sql<{low: string; high: string}>`(${sql.join(runs, sql` union all `)})`.as('runs'))
       .leftJoin('assetTallies', join =>
@@ -46,14 +47,14 @@ export function machineSums({db}: OrgContext, query: AnalyticsQuery): Promise<Ma
 }
 
 export async function centsByMonth(
-  {db}: OrgContext,
+  org: ReportContext,
   query: AnalyticsQuery,
 ): Promise<Map<string, number>> {
   const sums = new Map<string, number>();
-  for (const {from, to} of periodRuns(query)) {
-    const periods = await db
+  for (const {from, to} of periodRuns(query, org)) {
+    const periods = await org.db
       .selectFrom('assetTallies')
-      .select(['period', db.fn.sum<number>('cents').as('cents')])
+      .select(['period', org.db.fn.sum<number>('cents').as('cents')])
       .where(eb => (isWholePlant(query) ? eb('assetId', '=', WHOLE_PLANT) : onMachines(query)))
       .where(eb => eb.between('period', from, to))
       .groupBy('period')

@@ -17,10 +17,8 @@ import {ORDER_AMOUNTS} from './tallies';
 export type OrderSums = Omit<Row<'periodTallies'>, 'orgId' | 'period'>;
 
 /** The plant's figures come from its kept sums, and those of some machines from their orders. */
-export async function orderSums(
-  {db, timeZone}: ReportContext,
-  query: AnalyticsQuery,
-): Promise<OrderSums[]> {
+export async function orderSums(org: ReportContext, query: AnalyticsQuery): Promise<OrderSums[]> {
+  const {db, timeZone} = org;
   const {count, countAll, sum} = db.fn;
   if (!isWholePlant(query)) {
     return (
@@ -37,7 +35,7 @@ export async function orderSums(
         .execute()
     );
   }
-  const runs = periodRuns(query).map(({from, to}) =>
+  const runs = periodRuns(query, org).map(({from, to}) =>
     db
       .selectFrom('periodTallies')
       .select(['status', 'priority'])
