@@ -19,9 +19,9 @@ export const ageName = ({minDays, maxDays}: Analytics['backlog'][number]): strin
   maxDays === 0 ? 'Today' : maxDays ? `${minDays}–${maxDays} days` : `Over ${minDays - 1} days`;
 
 export const PHASE_LOOKS = [
-  {field: 'waitingMinutes', name: 'Waiting', color: tones.amber.text},
-  {field: 'repairMinutes', name: 'Repairing', color: colors.primaryBright},
-  {field: 'holdMinutes', name: 'On hold', color: tones.grey.text},
+  {field: 'waitingMinutes', name: 'Waiting', color: colors.fieldBorder},
+  {field: 'repairMinutes', name: 'Repairing', color: colors.primary},
+  {field: 'holdMinutes', name: 'On hold', color: tones.amber.text},
 ] as const;
 
 export const OUTCOME_LOOKS = {
@@ -77,7 +77,7 @@ export const KEY_FIGURES = {
   },
   downtime: {
     label: 'Downtime',
-    note: () => 'Time that machines were down, around the clock',
+    note: () => 'Calendar time that machines were down',
     value: figures => figures.downtime.minutes,
     text: hoursText,
     rows: 'stops',

@@ -15,9 +15,7 @@ export function PaperChecklist({order}: {order: Order}): ReactElement {
       {order.checklist.map((item, place) => (
         <Row key={place} top gap="xs">
           <AppIcon shape={item.done ? SquareCheck : Square} size={15} color={colors.ink} />
-          <PaperText style={styles.item}>
-            {item.text} <PaperText look="quiet">· {itemState(item)}</PaperText>
-          </PaperText>
+          <PaperText style={styles.item}>{`${item.text} · ${itemState(item)}`}</PaperText>
         </Row>
       ))}
     </>
