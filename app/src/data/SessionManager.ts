@@ -6,6 +6,7 @@ import {readSecret, writeSecret} from '@/device/secureStore';
 import {readAddress, writeAddress} from '@/device/serverAddress';
 import {revokeToken} from '@/sync/revokeToken';
 import {type SignInKeys, UserSession} from '@/sync/UserSession';
+import {landingOf, posterAssets} from './posterArrival';
 import {openPoster, redeemLink} from './signInCalls';
 import {thisDevice} from './thisDevice';
 
@@ -106,7 +107,7 @@ export class SessionManager {
       if (link.kind === 'signIn') {
         return this.show({stage: 'link', link, holder});
       }
-      forgetAddress(`request?assetId=${link.assetId}`);
+      forgetAddress(landingOf(link.assetId));
       return this.resume();
     }
     await this.follow(link, keys).catch(error =>
@@ -137,7 +138,7 @@ export class SessionManager {
       return this.signIn(address, signedIn);
     }
     const {asset, following, ...signedIn} = await openPoster(address, key, keys?.token);
-    forgetAddress(following ? '' : `request?assetId=${asset.id}`);
+    forgetAddress(landingOf(asset.id, following));
     await this.signIn(address, signedIn, [asset]);
   }
 
@@ -146,7 +147,9 @@ export class SessionManager {
     const [address, keys] = await Promise.all([readAddress(), readKeys()]);
     // The keychain outlives the app on iOS: a token with no address is from an earlier install.
     if (address && keys?.address === address) {
-      return keys.token === this.session?.client.token ? undefined : this.enter(keys);
+      return keys.token === this.session?.client.token
+        ? undefined
+        : this.enter(keys, undefined, posterAssets.splice(0));
     }
     this.show(address ? {stage: 'signIn', address} : {stage: 'address'});
     await this.session?.close(true);

@@ -76,10 +76,7 @@ export function componentOf(route: AnyRoute): LazyComponent<object> {
 export function preloadScreenAt(path: string): void {
   const pattern = (route: AnyRoute): RegExp =>
     new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`);
-  // A poster's link leads to the request form.
-  const route = ROUTES.find(each =>
-    path.startsWith('report/') ? each.name === 'NewRequest' : pattern(each).test(path),
-  );
+  const route = ROUTES.find(each => pattern(each).test(path));
   // The screen itself shows a failure, and tries again.
   void (
     route &&

@@ -7,12 +7,18 @@ import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Hero} from '@/components/ui/Hero';
 import {Plus} from '@/components/ui/icons';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {Section} from '@/components/ui/Section';
 import {ConfirmSheet} from '@/components/ui/Sheet';
 import {useCopy} from '@/data/copyHooks';
 import {useOrderList} from '@/data/orderHooks';
 import {useMe, useOrganization, useSignOut, useSyncNow} from '@/data/sessionHooks';
 import {HeroWords} from '@/screens/home/components/HeroWords';
+
+const MachineWarning = lazyComponent(
+  async () => (await import('@/components/plant/machine/MachineWarning')).MachineWarning,
+  Nothing,
+);
 
 const REQUESTS_SHOWN = 50;
 
@@ -34,6 +40,9 @@ export function GuestHome(): ReactElement {
       subtitle={me.named ? `${me.name}, as a guest` : undefined}
       onRefresh={syncNow}
     >
+      {machines.map(({id}) => (
+        <MachineWarning key={id} assetId={id} />
+      ))}
       <Section title="My requests">
         <OrderStack
           list={requests}
