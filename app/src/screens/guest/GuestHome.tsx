@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {OrderStack} from '@/components/plant/OrderStack';
 import {PlantPage} from '@/components/plant/PlantPage';
@@ -22,8 +22,7 @@ const MachineWarning = lazyComponent(
 
 const REQUESTS_SHOWN = 50;
 
-/** All that a guest has besides the form and their orders: their machines and their requests. */
-export function GuestHome(): ReactElement {
+function MachinesAndRequests(): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const {name, phone} = useOrganization();
@@ -92,4 +91,9 @@ export function GuestHome(): ReactElement {
       )}
     </PlantPage>
   );
+}
+
+/** A poster opens the form on top of this, which is drawn only once it shows so as not to delay it. */
+export function GuestHome(): ReactElement | null {
+  return useIsFocused() ? <MachinesAndRequests /> : null;
 }
