@@ -4,7 +4,8 @@ import {Button} from '@/components/ui/Buttons';
 import {GlassPanel} from '@/components/ui/Glass';
 import {AppText} from '@/components/ui/AppText';
 import {useAsyncAction} from '@/data/useAsyncAction';
-import {SignInScreen as PlainSignIn} from '@/screens/entry/SignInScreen';
+// Through the alias, this would be the present file.
+import {SignInScreen as PlainSignIn} from '../../app/src/screens/entry/SignInScreen';
 import {enterDemo} from './demoCalls';
 
 /** Sign in, with one tap for each role. */
