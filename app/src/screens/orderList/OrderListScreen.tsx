@@ -54,7 +54,7 @@ export function OrderListScreen({
   const [decided, setDecided] = useState<{listKey: string; result: DecisionResult}>();
   const decisions = useDecisions(result => {
     const ids = [...result.queued, ...result.refused.map(({order}) => order)].map(({id}) => id);
-    selection.set(selection.orders.some(({id}) => ids.includes(id)) ? [] : selection.orders);
+    selection.set(selection.orders.filter(({id}) => !ids.includes(id)));
     setDecided({listKey, result});
   });
   useEffect(() => section.addListener('blur', () => setDecided(undefined)), [section]);

@@ -60,7 +60,11 @@ export function DecisionMenu({
     apply(`assigned to ${name}`, order =>
       reassigns
         ? {type: 'edit', body: {assigneeIds: [id], replaces: order.assigneeIds}}
-        : statusChange(order, 'assign', {assigneeIds: [id]}),
+        : statusChange(order, 'assign', {
+            assigneeIds: [id],
+            priority: order.priority,
+            replacesPriority: order.priority,
+          }),
     );
 
   const prioritize = (priority: Priority): Promise<void> =>

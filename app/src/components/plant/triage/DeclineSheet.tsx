@@ -1,4 +1,4 @@
-import {LIMITS, type OrderRow, textField, wasReported} from '@mmt/domain';
+import {type Change, LIMITS, notAllowed, type OrderRow, textField, wasReported} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import * as z from 'zod';
 import {FormText} from '@/components/plant/FormFields';
@@ -9,6 +9,7 @@ import {Banner} from '@/components/ui/Banner';
 import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {FieldFrame} from '@/components/ui/FieldFrame';
 import {useArmed} from '@/components/ui/useArmed';
+import {useHeldOrders} from '@/data/useHeldOrders';
 import {statusChange} from '@/data/statusChange';
 import {DecidedOrders} from './DecidedOrders';
 import {type DecisionSheetProps, ordersName, useDecide} from './decisions';
@@ -31,10 +32,24 @@ export function DeclineSheet({orders, onDecided, onClose}: DecisionSheetProps): 
   const armed = useArmed(true);
   const runningAgain = useRunningAgainNote(orders);
   const reported = orders.some(wasReported);
+  const held = useHeldOrders();
+
+  /** The rules allow it still, but this manager would not know what they were cancelling. */
+  function cancel(order: OrderRow, note: string): Change {
+    const present = held.get(order.id) ?? order;
+    if (present.status === 'assigned' && order.status === 'open') {
+      throw notAllowed('It has been assigned in the meantime.');
+    }
+    if (present.machineDown && !order.machineDown) {
+      throw notAllowed('Its machine has been reported down in the meantime.');
+    }
+    return statusChange(order, 'cancel', {note});
+  }
+
   const form = useForm({
     initial: {note: ''},
     schema: declineInput,
-    onSubmit: input => decide(orders, 'declined', order => statusChange(order, 'cancel', input)),
+    onSubmit: ({note}) => decide(orders, 'declined', order => cancel(order, note)),
     onDone(result) {
       onClose();
       onDecided?.(result);

@@ -61,7 +61,7 @@ export function useDecide(): Decide {
   const earlierEntryIds = useQueued().map(entry => entry.id);
   return async (orders, past, changeOf) => {
     const outcomes = await Promise.allSettled(
-      orders.map(order => submit(order.id, changeOf(order))),
+      orders.map(async order => submit(order.id, changeOf(order))),
     );
     const result: DecisionResult = {past, queued: [], refused: [], earlierEntryIds};
     orders.forEach((order, place) => {
