@@ -78,6 +78,9 @@ test('an old request that is resolved is on top of Home, and the list pages down
   plant,
   visit,
 }) => {
+  await plant.manager.patch(`/assets/${plant.otherPress.id}`, {
+    name: 'A very long name '.repeat(6),
+  });
   await plant.orderIn('resolved', {title: 'The oldest'});
   for (let count = 0; count < 11; count++) {
     await Promise.all(Array.from({length: 10}, () => plant.raise()));
@@ -93,6 +96,10 @@ test('an old request that is resolved is on top of Home, and the list pages down
     await expect(text(page, 'The oldest')).toBeInViewport({timeout: 200});
   }).toPass();
   await expect(text(page, /^111 orders/)).toBeVisible();
+
+  await button(page, 'Asset').click();
+  await button(sheet(page), /^A very long name/).click();
+  await expect(button(page, 'Clear Asset')).toBeInViewport({ratio: 1});
 });
 
 test("a manager's Home puts calls and long waits first, and its overdue count follows the clock", async ({

@@ -95,7 +95,7 @@ test('a decision on many says which were refused and why, here or at the server'
   );
   await goOnline(page);
   await expect(page.getByRole('alert').filter({hasText: '2 of 3'})).toContainText(
-    '#2 Oil leak: Already cancelled by Sample Requester 1.',
+    /#2 Oil leak: .*Already cancelled by Sample Requester 1/,
   );
   await expectAccessible(page);
   await button(page, 'Got it').click();

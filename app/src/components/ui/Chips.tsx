@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, radii, sizes, space, textWidth} from '@/theme/tokens';
 import {IconButton} from './Buttons';
@@ -90,15 +90,25 @@ export function ChipCloud({children}: {children: ReactNode}): ReactElement {
  */
 export function ChipStrip({
   inset = 'lg',
+  rewindOn,
   children,
 }: {
   inset?: keyof typeof space;
+  /** How many chips have moved to the front. It scrolls back to show them. */
+  rewindOn?: number;
   children: ReactNode;
 }): ReactElement {
+  const strip = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (rewindOn) {
+      strip.current?.scrollTo({x: 0});
+    }
+  }, [rewindOn]);
   return useWide() ? (
     <ChipCloud>{children}</ChipCloud>
   ) : (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

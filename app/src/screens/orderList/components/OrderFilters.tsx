@@ -103,7 +103,7 @@ export function OrderFilters({filter, onChange}: OrderFiltersProps): ReactElemen
   // Filters that are on come first, so that none narrows the list from out of sight.
   return (
     <>
-      <ChipStrip>
+      <ChipStrip rewindOn={entries.filter(({on}) => on).length}>
         {entries
           .filter(({on, offered}) => on || offered)
           .sort((a, b) => Number(b.on) - Number(a.on))
