@@ -48,6 +48,7 @@ test('a scanned machine tells its warning, state, jobs, fixes and notes, and one
   ];
   const told = () => screen.getAllByText(new RegExp(`^(${story.join('|')})$`));
   await waitFor(() => expect(told().map(text => text.props.children)).toEqual(story));
+  jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   await press('https://example.com/press.pdf', 'link');
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.com/press.pdf');
 

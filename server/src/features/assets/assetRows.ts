@@ -42,16 +42,16 @@ export const toAsset = (row: Row<'assets'>): Asset => ({
 });
 
 export const assetColumns = (asset: Asset): Row<'assets'> => ({
-  ...asset,
-  warning: toJson(asset.warning),
-  hasActiveOrder: flag(asset.hasActiveOrder),
-  progress: toJson(asset.progress),
-  work: toJson(asset.work),
   tagKey: tagKey(asset.tag),
   tagSkeleton: tagSkeleton(asset.tag),
   locationKey: locationKey(asset.location),
   sortKey: sortKeyOf(asset.name),
   words: searchKey(assetSearchText(asset)),
+  ...asset,
+  warning: toJson(asset.warning),
+  hasActiveOrder: flag(asset.hasActiveOrder),
+  progress: toJson(asset.progress),
+  work: toJson(asset.work),
 });
 
 const rowsById = prepared((db: OrgDb, id: string) =>
@@ -94,17 +94,26 @@ export async function assetsLike({db}: OrgContext, text: string): Promise<Asset[
 export const assetByTag = async (org: OrgContext, text: string): Promise<Asset | undefined> =>
   tagReader(await assetsLike(org, text))(text);
 
+/** Stores new assets, and sets their revisions. A batch shares the work of telling devices. */
+export async function insertAssets(org: OrgWrite, assets: Asset[]): Promise<void> {
+  const first = await recordChanges(
+    org,
+    'assets',
+    assets.map(asset => asset.id),
+  );
+  for (const [offset, asset] of assets.entries()) {
+    asset.revision = first + offset;
+    await insertAsset(org.db, assetColumns(asset));
+  }
+}
+
 /** Every change to an asset goes through here, so that its revision moves and devices hear of it. */
-export async function saveAsset(
-  org: OrgWrite,
-  before: Asset | null,
-  changed: Asset,
-): Promise<Asset> {
+export async function saveAsset(org: OrgWrite, before: Asset, changed: Asset): Promise<Asset> {
   if (JSON.stringify(before) === JSON.stringify(changed)) {
     return changed;
   }
   const asset = {...changed, revision: await recordChanges(org, 'assets', [changed.id])};
-  const {id, orgId, ...row} = assetColumns(asset);
-  await (before ? updateAsset(org.db, id, row) : insertAsset(org.db, {id, orgId, ...row}));
+  const {id, orgId: _owner, ...row} = assetColumns(asset);
+  await updateAsset(org.db, id, row);
   return asset;
 }

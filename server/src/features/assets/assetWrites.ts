@@ -1,6 +1,4 @@
-import {randomUUID} from 'node:crypto';
 import {
-  activityOf,
   type Actor,
   type Asset,
   type AssetInput,
@@ -13,15 +11,15 @@ import {
   taken,
   unmet,
 } from '@mmt/domain';
+import {orderedId} from '@/db/orderedId';
 import type {OrgWrite} from '@/db/orgContext';
 import {reindexAsset} from '@/features/orderLists/searchIndex';
 import {generateMeterPlans} from '@/features/plans/generate';
 import {recordChanges} from '@/features/sync/changeLog';
-import {assetsLike, loadAsset, saveAsset} from './assetRows';
+import {assetsLike, insertAssets, loadAsset, saveAsset} from './assetRows';
 import {statusOf} from './assetState';
 
-async function assertFreeTag(org: OrgWrite, {id, tag}: Asset): Promise<void> {
-  const others = (await assetsLike(org, tag)).filter(other => other.id !== id);
+export function assertTagAmong(tag: string, others: Asset[]): void {
   const holder = tagHolder(tag, others);
   if (holder) {
     const spelling = tagKey(holder.tag) === tagKey(tag) ? '' : ` as ${holder.tag}`;
@@ -30,26 +28,41 @@ async function assertFreeTag(org: OrgWrite, {id, tag}: Asset): Promise<void> {
   }
 }
 
+async function assertFreeTag(org: OrgWrite, {id, tag}: Asset): Promise<void> {
+  const others = (await assetsLike(org, tag)).filter(other => other.id !== id);
+  assertTagAmong(tag, others);
+}
+
+export const newAsset = (
+  {orgId, now}: Pick<OrgWrite, 'orgId' | 'now'>,
+  input: AssetInput,
+): Asset => ({
+  id: orderedId(),
+  orgId,
+  name: input.name,
+  tag: input.tag,
+  location: input.location,
+  model: input.model ?? null,
+  serial: input.serial ?? null,
+  notes: input.notes ?? null,
+  warning: null,
+  status: 'running',
+  downSince: null,
+  hasActiveOrder: false,
+  progress: null,
+  work: null,
+  meterHours: null,
+  meterReadAt: null,
+  revision: 0,
+  createdAt: now,
+  archivedAt: null,
+});
+
 export async function createAsset(org: OrgWrite, input: AssetInput): Promise<Asset> {
-  const asset: Asset = {
-    ...input,
-    id: randomUUID(),
-    orgId: org.orgId,
-    model: input.model ?? null,
-    serial: input.serial ?? null,
-    notes: input.notes ?? null,
-    warning: null,
-    status: 'running',
-    downSince: null,
-    ...activityOf([]),
-    meterHours: null,
-    meterReadAt: null,
-    revision: 0,
-    createdAt: org.now,
-    archivedAt: null,
-  };
+  const asset = newAsset(org, input);
   await assertFreeTag(org, asset);
-  return saveAsset(org, null, asset);
+  await insertAssets(org, [asset]);
+  return asset;
 }
 
 export async function changeAsset(org: OrgWrite, id: string, patch: AssetPatch): Promise<Asset> {
