@@ -62,7 +62,7 @@ test('a draft that is reached again through its machine is one form and one orde
   await expect(field(page, 'Title')).toHaveValue('Guard is loose');
   await button(page, 'Submit request').click();
   await expect(heading(page)).toContainText('#2');
-  await button(page, 'Back').click();
+  await page.goBack();
   await expect(text(page, 'My requests')).toBeVisible();
   await expect(button(page, /^Finish your request/)).toHaveCount(0);
   expect((await plant.manager.get('/workorders')).items).toHaveLength(2);
@@ -98,6 +98,29 @@ test('a form that is closed while it saves tells the outcome, and a failure keep
   await button(page, 'Back').click();
   await button(page, 'Add asset').click();
   await expect(field(page, 'Name')).toHaveValue('');
+});
+
+test('an order that is opened while the server is away gets its photos when it returns', async ({
+  server,
+  plant,
+  visit,
+}) => {
+  const requester = await visit(plant.requester, `orders/${(await plant.raise()).id}`);
+  await button(requester, 'Add photo').click();
+  await addFromGallery(requester, [
+    await pictureFile('red', 64, 48),
+    await pictureFile('blue', 64, 48),
+  ]);
+  await expect(button(requester, 'View photo 2')).toBeVisible();
+  await synced(requester);
+  const page = await visit(plant.manager, 'orders');
+  await goOffline(page);
+  await server.kill();
+  await goOnline(page);
+  await part(page, 'order-card').click();
+  await expect(heading(page)).toContainText('Oil leak');
+  await server.restart();
+  await expect(page.getByRole('img', {name: /^Photo \d/})).toHaveCount(2);
 });
 
 test('one draft in two tabs gives a request for each text', async ({plant, visit}) => {

@@ -65,6 +65,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
   const submitting = useRef(false);
   /** Nothing has been entered since the last success, so there is nothing to keep. */
   const saved = useRef(false);
+  const [tried, setTried] = useState(false);
   const [start, setStart] = useState(() => ({initial: setup.initial, kept: draft?.read()}));
 
   function pointAt(messages: Messages): void {
@@ -74,6 +75,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
 
   const formik = useFormik<Values>({
     initialValues: {...start.initial, ...start.kept},
+    validateOnChange: tried,
     validate: values => messagesOf(setup, values) as FormikErrors<Values>,
     async onSubmit(values, {setErrors, setStatus}) {
       try {
@@ -120,6 +122,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
   function submit(): void {
     if (!submitting.current) {
       submitting.current = true;
+      setTried(true);
       formik.setStatus(undefined);
       pointAt(messagesOf(setup, formik.values));
       void formik.submitForm().finally(() => (submitting.current = false));
@@ -130,7 +133,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
   const checked = useRef<string>(undefined);
   useEffect(() => {
     const messages = JSON.stringify(setup.check?.(formik.values));
-    if (messages !== checked.current && formik.submitCount > 0 && !submitting.current) {
+    if (messages !== checked.current && tried && !submitting.current) {
       void formik.validateForm();
     }
     checked.current = messages;
@@ -142,7 +145,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
 
   return {
     values: formik.values,
-    errors: formik.submitCount > 0 ? (formik.errors as Messages) : {},
+    errors: tried ? (formik.errors as Messages) : {},
     problem: formik.status as string | undefined,
     busy: formik.isSubmitting,
     dirty,
@@ -155,6 +158,7 @@ export function useForm<Values extends object, Input, Result = unknown>(
     reset(values = start.initial) {
       draft?.write();
       setStart({initial: values, kept: undefined});
+      setTried(false);
       formik.resetForm({values});
     },
     discard: () => draft?.write(),

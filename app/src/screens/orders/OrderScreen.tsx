@@ -1,9 +1,7 @@
-import {isActive, isFinal, mayEditOrder, stands} from '@mmt/domain';
+import {isFinal, mayEditOrder} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import {Fragment, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {MachineFixes} from '@/components/plant/machine/MachineFixes';
-import {MachineNotes} from '@/components/plant/machine/MachineNotes';
 import {MachineWarning} from '@/components/plant/machine/MachineWarning';
 import type {PushedProps} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
@@ -12,21 +10,15 @@ import {Pencil} from '@/components/ui/icons';
 import type {Fetching} from '@/data/fetchingOf';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
+import {useDebouncedValue} from '@/data/useDebouncedValue';
 import {PrintOrderButton} from '@/screens/print/PrintButton';
 import {ActionBar, OtherActions} from './components/ActionBar';
 import {ActionSheets} from './components/ActionSheets';
-import {ChecklistSection} from './components/ChecklistSection';
-import {DuplicatesSection} from './components/DuplicatesSection';
 import {FollowUp} from './components/FollowUp';
-import {LogsSection} from './components/LogsSection';
-import {MachineSection} from './components/MachineSection';
 import {OrderFrame} from './components/OrderFrame';
 import {OrderHeading} from './components/OrderHeading';
 import {OrderNews} from './components/OrderNews';
-import {OtherOrdersSection} from './components/OtherOrdersSection';
-import {PartsSection} from './components/PartsSection';
-import {PhotosSection} from './components/PhotosSection';
-import {RequestSection} from './components/RequestSection';
+import {OrderSections} from './components/OrderSections';
 import {TimelineSection} from './components/TimelineSection';
 import {TotalsSection} from './components/TotalsSection';
 import {NotYetHere, WithOrder} from './components/WithOrder';
@@ -45,27 +37,10 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
   const wide = useWide() && !onClose;
   const actions = useOrderActions(order);
   useMarkSeen(order);
-  const {whole} = order;
-  const active = isActive(order.status);
-  const worked = whole && order.startedAt !== null;
+  // The top of the page and its buttons are drawn first, which more than halves the wait for them.
+  const drawn = useDebouncedValue(true, 0, false);
 
-  const request = (
-    <Fragment key="request">
-      <RequestSection order={order} />
-      {whole && <PhotosSection order={order} />}
-      <DuplicatesSection order={order} />
-    </Fragment>
-  );
-  const work = (
-    <Fragment key="work">
-      <ChecklistSection ruled order={order} />
-      {worked && <LogsSection order={order} />}
-      {(worked || order.parts.length > 0) && <PartsSection order={order} />}
-    </Fragment>
-  );
-  // Whoever is doing the job has read the request, and needs the timer and the parts to hand.
-  const atWork = worked && active && stands(order, me, 'assignee');
-  const record = whole ? (
+  const record = !drawn ? null : order.whole ? (
     <>
       <TotalsSection order={order} ruled={!wide} />
       <TimelineSection order={order} />
@@ -102,17 +77,9 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
           {!isFinal(order.status) && <MachineWarning assetId={order.assetId} />}
           <OrderNews order={order} />
           {isFinal(order.status) && <FollowUp order={order} />}
-          <MachineSection order={order} />
-          {atWork ? [work, request] : [request, work]}
-          {active && <OtherOrdersSection order={order} />}
-          {active && me.role !== 'requester' && (
-            <>
-              <MachineFixes assetId={order.assetId} exceptOrderId={order.id} />
-              <MachineNotes assetId={order.assetId} />
-            </>
-          )}
+          {drawn && <OrderSections order={order} />}
           {!wide && record}
-          <OtherActions actions={actions} />
+          {drawn && <OtherActions actions={actions} />}
         </Column>
         {wide && (
           <Column gap="xl" style={styles.side}>

@@ -191,6 +191,12 @@ function placeOf({first}: Step, order: Order): number {
 
 /** Everything that happened to an order, newest first. What one action did is one sentence. */
 export function timelineOf(order: Order, wording: Wording): Moment[] {
+  const [start] = order.events;
+  if (order.imported && start) {
+    const {nameOf, timeText = whenText} = wording;
+    const sentence = `${nameOf(start.byUserId)} imported it from a spreadsheet.`;
+    return [{step: start.step, sentence, when: timeText(start.receivedAt), status: order.status}];
+  }
   const steps = new Map<number, Step>();
   for (const entry of [...order.events, ...order.activity]) {
     const step = steps.get(entry.step) ?? {first: entry, details: []};
