@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import {SERVER_HEADER} from '@mmt/domain';
+import {expectNoViolation} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, part, text} from './support/screen';
@@ -21,7 +21,7 @@ test('work on an order that was taken away offers only what can work, and a doub
   const cards = part(page, 'queued-change');
   await expect(cards.first().getByRole('button')).toHaveText(['Send to a manager', 'Discard']);
   await expect(text(page, 'Install the app to keep unsent work')).toBeVisible();
-  expect((await new AxeBuilder({page}).analyze()).violations).toEqual([]);
+  await expectNoViolation(page, 'Sync');
 
   const {x, y} = await button(page, 'Send to a manager').first().boundingBox();
   await page.mouse.click(x + 20, y + 20);
@@ -65,7 +65,7 @@ test('when the server is back after an upgrade, photos load and the tab offers t
   await goOffline(page);
   await server.kill();
   await goOnline(page);
-  await page.getByRole('tab', {name: 'Home'}).click();
+  await button(page, 'Home').click();
   await part(page, 'order-card').click();
   await expect(button(page, /^Offline/)).toBeVisible();
 
