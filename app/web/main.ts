@@ -2,6 +2,7 @@ import './jitless';
 import {withStoragePreloaded} from '@/device/userStorage.web';
 import {readSecret} from '@/device/secureStore';
 import type {SignInKeys} from '@/sync/UserSession';
+import {headStartForPoster} from './headStart';
 
 // This file is small, so it runs while the browser is still fetching and compiling the app.
 // With the disk read by then, the app starts and draws its first screen without a pause.
@@ -9,6 +10,7 @@ import type {SignInKeys} from '@/sync/UserSession';
 const startApp = async (): Promise<void> => (await import('./start')).start();
 
 async function main(): Promise<void> {
+  await headStartForPoster().catch(() => undefined);
   const secret = await readSecret().catch(() => null);
   const started = secret
     ? withStoragePreloaded((JSON.parse(secret) as SignInKeys).userId, startApp)

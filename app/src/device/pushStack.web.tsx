@@ -28,8 +28,8 @@ function Pushed({children}: {children: ReactNode}): ReactElement {
 }
 
 /**
- * What native-stack does in a browser, which is to show the top screen and hide the rest, without
- * the headers and animation code that it would add to the first download.
+ * In a browser native-stack hides covered screens with `display: none`. Here they keep their size, so
+ * that a list keeps its place, and their sheets close and the keyboard's focus follows.
  */
 function WebStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactElement {
   const {state, descriptors, NavigationContent} = useNavigationBuilder(StackRouter, props);

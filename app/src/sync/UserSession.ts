@@ -193,7 +193,7 @@ export class UserSession {
   private async offerNewerVersion(serverStart: number): Promise<void> {
     const restarted = serverStart !== (this.serverStart ?? serverStart);
     this.serverStart = serverStart;
-    const reload = restarted && (await this.ports.findNewerVersion?.());
+    const reload = restarted && (await this.ports.findNewerVersion());
     if (reload) {
       const action = {label: 'Reload', onPress: reload};
       this.ports.toast({tone: 'info', title: 'The app has been updated', action});

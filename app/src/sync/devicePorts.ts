@@ -15,7 +15,7 @@ export interface DevicePorts {
   /** Calls back when the network changes or the app comes to the front. */
   watchNetwork(listener: () => void): () => void;
   /** If the server was upgraded under this app, gives the way to load the new one. */
-  findNewerVersion?(): Promise<(() => void) | undefined>;
+  findNewerVersion(): Promise<(() => void) | undefined>;
   tellOtherTabs(topic: string): void;
   watchOtherTabs(topic: string, listener: () => void): () => void;
   /** The wait before the first retry. Each later one is twice as long. */

@@ -106,6 +106,7 @@ export class SimulatedDevice {
       watchNetwork: () => () => undefined,
       tellOtherTabs: () => undefined,
       watchOtherTabs: () => () => undefined,
+      findNewerVersion: async () => undefined,
       firstRetryMs: 5,
       ...this.overrides,
     };
