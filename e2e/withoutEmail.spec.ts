@@ -50,6 +50,7 @@ test('from the printed poster a guest reports with a photo in four taps, and fol
   await expectNoViolation(page, 'a guest’s Home');
   await part(page, 'order-card').click();
   await button(page, 'Yes, close').click();
+  await button(page, 'Close order').click();
   await expect(heading(page)).toContainText('Closed');
 });
 

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   fill,
+  followLink,
   launchApp,
   phone,
   press,
@@ -46,9 +47,7 @@ test('a new tablet pairs by QR with nothing typed, and offline asks who is repor
 
   await launchApp();
   await screen.findByText(/Belt is slipping/);
-  await press('New request');
-  await press(/^Machine:/);
-  await press(/^Press 4/);
+  await followLink(`request?assetId=${plant.otherPress.id}`);
   await fill('Title', 'Door is stuck');
   await press('Sample Ana', 'checkbox');
   await press('Submit request');

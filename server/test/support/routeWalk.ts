@@ -58,8 +58,8 @@ interface Furnishing extends PlantOptions {
   reporter?(plant: TestPlant): Promise<TestUser>;
 }
 
-/** Only amounts of money have three digits before a point, so `AMOUNT` finds them in any text. */
-export const AMOUNT = /\d{3}\.\d/;
+/** Only amounts of money have three or four digits before a point, so this finds them in any text. */
+export const AMOUNT = /\b\d{3,4}\.\d/;
 
 /** A plant with one of everything, and a well-formed call of any route that aims at those. */
 export async function furnishedPlant(server: Reachable, options: Furnishing = {}) {

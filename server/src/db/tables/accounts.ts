@@ -10,7 +10,7 @@ interface OrganizationsTable {
   name: string;
   currency: string;
   timeZone: string;
-  /** Those of `PlantSettings` that a manager has set. */
+  /** `PlantSettings`. One that is missing has its default. */
   settings: Generated<Json>;
   createdAt: string;
   lastNumber: number;
