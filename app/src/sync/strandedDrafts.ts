@@ -3,7 +3,7 @@ import {
   type Change,
   isFinal,
   LIFECYCLE,
-  logInput,
+  LIMITS,
   maySee,
   type Order,
   stands,
@@ -26,7 +26,9 @@ function changesIn(draft: Draft, id: string): Change[] {
     return draft.trim() ? [{type: 'comment', body: {id, text: draft}}] : [];
   }
   const {technicianId, photoIds} = draft;
-  const {data: log} = logInput.safeParse({id, technicianId, minutes: Number(draft.minutes)});
+  const minutes = Number(draft.minutes);
+  const fits = Number.isInteger(minutes) && minutes >= 1 && minutes <= LIMITS.logMinutes;
+  const log = fits && {id, technicianId, minutes};
   const unread = !log && draft.minutes.trim() && `Minutes: ${draft.minutes}`;
   const note = [draft.note.trim(), unread].filter(Boolean).join('\n');
   const changes: Change[] = log ? [{type: 'addLog', body: log}] : [];

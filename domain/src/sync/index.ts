@@ -1,3 +1,4 @@
 export * from './live';
 export * from './records';
 export * from './RecordPacker';
+export * from './schemas';

@@ -2,7 +2,8 @@ import * as z from 'zod';
 import type {Order} from '../orders/schemas';
 import type {Asset} from '../assets/schemas';
 import type {UserNotification} from '../notifications/schemas';
-import type {Changes, SyncKind, SyncStatus} from './records';
+import type {Changes, SyncKind} from './records';
+import type {SyncStatus} from './schemas';
 
 /** The first message on `/live`. A browser cannot set headers on a WebSocket, and URLs get logged. */
 export const liveHello = z.object({token: z.string().max(200), sync: z.boolean().optional()});
