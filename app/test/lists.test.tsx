@@ -11,8 +11,8 @@ const listOf = (count: number) => (
 );
 
 test('a list that has shrunk ignores the late measurement of a row that is gone', async () => {
-  render(listOf(5));
-  let cell = await screen.findByText('Row 4');
+  render(listOf(6));
+  let cell = await screen.findByText('Row 5');
   while (!cell.props.onLayout) {
     cell = cell.parent;
   }

@@ -15,8 +15,12 @@ function scorer(search: string): (key: string) => number {
   return key => {
     const nameEnd = key.indexOf('|', 1);
     let score = (key.includes(wholeLine) ? 4 * words.length : 0) + Number(key.startsWith(opening));
-    phrases.forEach(phrase => (score += key.includes(phrase) ? 3 : 0));
-    starts.forEach(start => (score += Number(key.lastIndexOf(start, nameEnd) >= 0)));
+    for (const phrase of phrases) {
+      score += key.includes(phrase) ? 3 : 0;
+    }
+    for (const start of starts) {
+      score += Number(key.lastIndexOf(start, nameEnd) >= 0);
+    }
     return score;
   };
 }

@@ -57,9 +57,9 @@ export interface IndexScan {
   sorts?: boolean;
 }
 
-/** A condition that is checked, and never decides which index is used. */
+/** A condition that is checked, but that no planner sees into, so it never decides on an index. */
 export const unindexed = (condition: Expression<SqlBool>): Expression<SqlBool> =>
-  sql`(${condition}) is true`;
+  sql`coalesce(${condition}, false)`;
 
 const HANDED_OVER_NUMBERS = numbersWhere(isOneOf('orders.status', ['on_hold']), IS_HANDED_OVER);
 const OFFERED_NUMBERS = numbersWhere(isOneOf('orders.status', ['open'])).unionAll(
@@ -71,11 +71,16 @@ const facetsOn = (table: FacetTable, {facets, key}: Wanted): Expression<SqlBool>
     name === 'due' && key === 'dueKey' ? holdsFor(table) : unindexed(holdsFor(table)),
   );
 
-const ownFilters = (wanted: Wanted): Expression<SqlBool>[] => [
-  ...(wanted.priorities ? [unindexed(isOneOf('orders.priority', wanted.priorities))] : []),
-  ...facetsOn('orders', wanted),
-  ...wanted.filters,
-];
+function ownFilters(wanted: Wanted): Expression<SqlBool>[] {
+  const {priorities, facets, filters} = wanted;
+  const ofPriority = priorities ? [isOneOf('orders.priority', priorities)] : [];
+  // The index by priority holds no facet, and so would read every order that it passes.
+  return [
+    ...(facets.length > 0 ? ofPriority.map(unindexed) : ofPriority),
+    ...facetsOn('orders', wanted),
+    ...filters,
+  ];
+}
 
 /** An index that holds `urgencyKey` tells the priority, without a look at the order. */
 function isAsUrgent(column: RawBuilder<number>, priority: Priority): Expression<SqlBool> {
