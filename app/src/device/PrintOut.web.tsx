@@ -44,7 +44,6 @@ export function PrintFlow({footer, children}: PrintFlowProps): ReactElement | nu
       @bottom-right { content: "Page " counter(page) " of " counter(pages); white-space: nowrap; ${small} }
     }
     #print-out { -webkit-print-color-adjust: exact; print-color-adjust: exact }
-    #print-out { text-rendering: geometricPrecision }
     #print-out > div { break-inside: avoid }
     #print-out > h3 { display: block; break-after: avoid }`;
   return onPaper(rules, children);
