@@ -96,7 +96,7 @@ const stopWithId = (stop: Stop): ShownStop => ({
   id: stop.assetId + stop.startedAt,
 });
 
-export const useStops = (asked: AnalyticsQuery): PagedRows<Stop> =>
+export const useStops = (asked: AnalyticsQuery): PagedRows<ShownStop> =>
   useRows(endpoints.stops.useInfiniteQuery(asked), stopWithId);
 
 /** One order can have many costs, so a row's id is not its order's. */

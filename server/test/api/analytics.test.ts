@@ -162,10 +162,10 @@ test('overlapping orders make one stop, which a cancelled one splits again', asy
   const plant = await createPlant(bed);
   const query = `from=2027-05-03&to=2027-05-03&assetId=${plant.press.id}`;
   const downtime = async () => (await plant.manager.get(`/analytics?${query}`)).downtime;
-  const after = <T>(minutes: number, act: () => Promise<T>) => (
-    bed.pass(minutes * MINUTE_MS),
-    act()
-  );
+  function after<T>(minutes: number, act: () => Promise<T>) {
+    bed.pass(minutes * MINUTE_MS);
+    return act();
+  }
 
   const first = await after(60, () => plant.raise({machineDown: true}));
   await after(10, () => plant.advance(first, 'in_progress'));

@@ -15,42 +15,23 @@ import {IconTile} from '@/components/ui/AppIcon';
 import {Factory, Pencil, Play, Square, Trash, Users} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {IconLine} from '@/components/ui/Pill';
-import {type Fact, Facts, Section} from '@/components/ui/Section';
+import {Section} from '@/components/ui/Section';
 import {showToast} from '@/components/ui/toasts';
-import {Toggle} from '@/components/ui/Toggles';
 import {AppText} from '@/components/ui/AppText';
 import {useOrderList} from '@/data/orderHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
-import {useNow} from '@/data/useNow';
-import {useOrganization} from '@/data/sessionHooks';
-import {clockText, whenText} from '@/format/dates';
-import {meterText} from '@/format/numbers';
-import {counted, subjectOf} from '@/format/words';
-import {colors} from '@/theme/tokens';
-import {PlanMark, PlanTechnician} from './components/PlanRows';
 import {
   generates,
   type ShownPlan,
-  useChangePlan,
   useDeletePlan,
   useGenerateOrder,
   usePlan,
 } from '@/data/planHooks';
-import {intervalText, nextDueText, nextOrderText, skippedText} from './planWords';
-
-const factsOf = (plan: ShownPlan, nextOrder: string | false): Fact[] => [
-  {
-    label: 'Next due',
-    value: nextDueText(plan) + (plan.nextDueAt ? `, ${clockText(plan.nextDueAt)}` : ''),
-  },
-  {label: 'Next order', value: nextOrder},
-  {label: 'Interval', value: intervalText(plan)},
-  plan.nextDueAt
-    ? {label: 'Lead time', value: counted(plan.leadDays, 'day')}
-    : {label: 'Hour meter', value: meterText(plan.asset?.meterHours ?? null)},
-  {label: 'Last generated', value: plan.lastGeneratedAt ? whenText(plan.lastGeneratedAt) : 'Never'},
-  {label: 'Technician', value: <PlanTechnician plan={plan} />},
-];
+import {useAsyncAction} from '@/data/useAsyncAction';
+import {useNow} from '@/data/useNow';
+import {subjectOf} from '@/format/words';
+import {colors} from '@/theme/tokens';
+import {PlanMark} from './components/PlanRows';
+import {ScheduleSection} from './components/ScheduleSection';
 
 interface PlanPageProps {
   plan: ShownPlan;
@@ -60,10 +41,8 @@ interface PlanPageProps {
 
 function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
   const navigation = useNavigation();
-  const {timeZone} = useOrganization();
-  const [generateOrder, changePlan] = [useGenerateOrder(), useChangePlan()];
+  const generateOrder = useGenerateOrder();
   const generating = useAsyncAction();
-  const switching = useAsyncAction();
   const {id, asset} = plan;
   const now = useNow();
   const unfinished = useOrderList({
@@ -81,9 +60,6 @@ function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
         action: {label: 'Open', onPress: () => navigation.navigate('Order', {id: order.id})},
       });
     });
-
-  const setActive = (active: boolean): Promise<void> =>
-    switching.run('Not saved', () => changePlan({id, active}));
 
   return (
     <PlantPage
@@ -146,25 +122,7 @@ function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
           </AppText>
         </Section>
       )}
-      <Section ruled title="Schedule">
-        <Facts
-          facts={factsOf(
-            plan,
-            generates(plan) && !unfinished && nextOrderText(plan, now, timeZone),
-          )}
-        />
-        {plan.skippedAt && (
-          <AppText kind="small" quiet>
-            {skippedText(plan)}
-          </AppText>
-        )}
-        <Toggle
-          label="Active"
-          hint="A plan generates orders only while this is on."
-          value={plan.active}
-          onChange={setActive}
-        />
-      </Section>
+      <ScheduleSection plan={plan} unfinished={unfinished !== undefined} />
       <Section ruled title="Checklist">
         {plan.checklist.map((item, index) => (
           <IconLine key={index} icon={Square} kind="body" color={colors.ink}>

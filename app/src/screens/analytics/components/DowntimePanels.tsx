@@ -16,6 +16,7 @@ export function DowntimePanels({figures, asked}: Report): ReactElement | null {
   if (figures.downtimeByAsset.length === 0) {
     return null;
   }
+  const locations = figures.downtimeByLocation.filter(({location}) => location !== '');
   return (
     <>
       <Panel
@@ -59,20 +60,22 @@ export function DowntimePanels({figures, asked}: Report): ReactElement | null {
           }))}
         />
       </Panel>
-      <Panel
-        title="Locations that lose most"
-        note="The downtime of the machines that are there now."
-      >
-        <Ranking
-          rows={figures.downtimeByLocation.map(({location, stops, minutes}) => ({
-            key: location,
-            label: location || 'No location',
-            detail: counted(stops, 'stop'),
-            value: hoursText(minutes),
-            onPress: () => open({location: location || undefined}),
-          }))}
-        />
-      </Panel>
+      {locations.length > 0 && (
+        <Panel
+          title="Locations that lose most"
+          note="The downtime of the machines that are there now."
+        >
+          <Ranking
+            rows={locations.map(({location, stops, minutes}) => ({
+              key: location,
+              label: location,
+              detail: counted(stops, 'stop'),
+              value: hoursText(minutes),
+              onPress: () => open({location}),
+            }))}
+          />
+        </Panel>
+      )}
     </>
   );
 }
