@@ -1,8 +1,7 @@
 import {chooseFiles} from './photos/chooseFiles';
 import type {SpreadsheetFiles} from './spreadsheets';
 
-/** The byte order mark says that the text is UTF-8. */
-const fromCells = (text: string): File => new File(['\uFEFF', text], 'Pasted cells');
+const fromCells = (text: string): File => new File([text], 'Pasted cells');
 
 export const spreadsheetFiles: SpreadsheetFiles | null = {
   choose: async () => (await chooseFiles({accept: '.csv,.tsv,.txt,.xlsx,.xlsm,.xls'}))[0],

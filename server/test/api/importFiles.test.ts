@@ -63,6 +63,8 @@ test('separators, encodings and line ends make no difference', async () => {
       {name: 'Pipe 2" long', tag: 'K-2'},
     ]);
   }
+  const prose = `Name,Notes\n-20 °C freezer,\n${'Press,Replaced the bearing and checked the motor\n'.repeat(50)}`;
+  expect(valuesOf(await previewImport(manager, 'assets', prose))[0].name).toBe('-20 °C freezer');
   const polish = iconv.encode('Name\nŁożysko', 'windows-1250');
   const chosen = await previewImport(manager, 'parts', polish, {encoding: 'windows-1250'});
   expect(valuesOf(chosen)[0].name).toBe('Łożysko');

@@ -38,8 +38,8 @@ export const CONVENTION_NAMES: Record<Convention, string> = {
 };
 
 export const ENCODING_NAMES: Record<string, string> = {
-  'UTF-8': 'Unicode (UTF-8)',
-  'UTF-16LE': 'Unicode (UTF-16)',
+  'utf-8': 'Unicode (UTF-8)',
+  'utf-16': 'Unicode (UTF-16)',
   'windows-1252': 'Western European (Windows)',
   macintosh: 'Western European (Mac)',
   'windows-1250': 'Central European',
@@ -50,10 +50,10 @@ export const ENCODING_NAMES: Record<string, string> = {
   'windows-1255': 'Hebrew',
   'windows-1256': 'Arabic',
   'windows-874': 'Thai',
-  GB18030: 'Chinese, simplified',
-  Big5: 'Chinese, traditional',
-  Shift_JIS: 'Japanese',
-  'EUC-KR': 'Korean',
+  gb18030: 'Chinese, simplified',
+  big5: 'Chinese, traditional',
+  cp932: 'Japanese',
+  cp949: 'Korean',
 };
 
 /** A value as the import has read it. A time is already on the plant's clock. */

@@ -11,9 +11,9 @@ import {
   unusable,
   workbookDate,
 } from '@mmt/domain';
-import chardet from 'chardet';
 import {unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
+import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 
@@ -24,6 +24,9 @@ export interface FileCells extends Pick<FileLayout, 'sheets' | 'sheet' | 'encodi
 const ZIP = '504b0304';
 /** The container of an old .xls, and of any workbook with a password. */
 const COMPOUND_FILE = 'd0cf11e0';
+
+/** Those that spreadsheet programs save in. Among all there are, a short file is often mistaken. */
+const ENCODINGS = 'utf-8 utf-16 cp1250 cp1251 cp1252 cp1253 cp1254 cp932 cp949 gb18030'.split(' ');
 
 function toCell(value: unknown): Cell {
   if (value instanceof Date) {
@@ -96,7 +99,8 @@ async function workbookCells(bytes: Buffer, choices: ImportChoices): Promise<Fil
 }
 
 function textCells(bytes: Buffer, choices: ImportChoices): FileCells {
-  const encoding = choices.encoding || String(chardet.detect(bytes));
+  const detected = chardet.detect(bytes, {maxBytes: bytes.length, includeEncodings: ENCODINGS});
+  const encoding = choices.encoding || String(detected.encoding).toLowerCase();
   if (!iconv.encodingExists(encoding)) {
     throw unusable('encoding', `Text in ${quoted(encoding)} cannot be read. Save it as CSV UTF-8.`);
   }

@@ -79,7 +79,7 @@ export function FilePanel({
             onChange={sheet => onChange({kind, file: upload.file, sheet})}
           />
         )}
-        {upload && encoding && encoding !== 'ASCII' && (
+        {upload && encoding && (
           <PickerField
             label="Encoding, if accents look wrong"
             choices={choicesOf(
