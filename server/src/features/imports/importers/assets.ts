@@ -6,11 +6,11 @@ import {
   matchKey,
   type RowValues,
   skeletonsFor,
-  tagHolder,
   tagKey,
-  taken,
+  tagSkeleton,
 } from '@mmt/domain';
-import {changeAsset, createAsset} from '@/features/assets/assetWrites';
+import {insertAssets} from '@/features/assets/assetRows';
+import {assertTagAmong, changeAsset, newAsset} from '@/features/assets/assetWrites';
 import {changesTo, type Importer, recordsByKey, rememberKeys, updateOrSame} from './importer';
 import {assetsWith} from './machines';
 
@@ -39,18 +39,23 @@ const contradicts = (values: Values, asset: Asset): boolean =>
     field => values[field] && asset[field] && matchKey(values[field]) !== matchKey(asset[field]),
   );
 
-export const assetImporter: Importer<Values> = async (org, rows) => {
+export const assetImporter: Importer<Values> = async (org, rows, {now}) => {
   const tagOf = ({values, keys}: FileRow<Values>): string => values.tag ?? madeTag(keys[0]);
   const skeletons = new Map(rows.map(row => [row, skeletonsFor(tagOf(row))]));
   const remembered = await recordsByKey(org, rows);
   const withSkeleton = await assetsWith(org, 'tagSkeleton', [...skeletons.values()].flat());
   const withId = await assetsWith(org, 'id', [...remembered.values()]);
 
+  const made = new Map<string, Asset>();
+  const unsaved: Asset[] = [];
+
   return {
+    flush: writing => insertAssets(writing, unsaved),
     judge(row) {
       const {values, keys} = row;
       const tag = tagOf(row);
-      const alike = skeletons.get(row)?.flatMap(withSkeleton) ?? [];
+      const readings = skeletons.get(row) ?? [];
+      const alike = readings.flatMap(withSkeleton);
       const [equal, similar] = keys.map(key => withId(remembered.get(key) ?? '')[0]);
       const stored =
         equal ??
@@ -66,15 +71,20 @@ export const assetImporter: Importer<Values> = async (org, rows) => {
           },
         });
       }
-      const holder = alike.length > 0 && tagHolder(tag, alike);
-      if (holder) {
-        throw taken('tag', `This tag is already on ${holder.name} as ${holder.tag}.`);
-      }
       const input = checked(assetInput, {...values, tag});
+      const others = [...alike, ...readings.flatMap(skeleton => made.get(skeleton) ?? [])];
+      if (others.length > 0) {
+        assertTagAmong(tag, others);
+      }
+      const asset = newAsset({orgId: org.orgId, now}, input);
+      made.set(tagSkeleton(tag), asset);
       return {
         outcome: 'create',
         shown: input,
-        write: async writing => rememberKeys(writing, keys, (await createAsset(writing, input)).id),
+        write(writing) {
+          unsaved.push(asset);
+          return rememberKeys(writing, keys, asset.id);
+        },
       };
     },
   };
