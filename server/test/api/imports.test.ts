@@ -65,10 +65,11 @@ test("assets keep the form's rules, and an empty cell erases nothing", async () 
       'L-2,,Hall B,',
       'L-3,Lathe,,',
       'L-3,Mill,,',
+      'L-3,Lathe,,',
     ),
   );
   expect([done.counts, placesOf(done)]).toEqual([
-    counts(1, 1, 0, 4),
+    counts(1, 1, 1, 4),
     ['3 Tag', '4 Name', '5 Name', '7 Tag'],
   ]);
   expect(await manager.get(`/assets/${press.id}`)).toMatchObject({

@@ -102,9 +102,12 @@ const OF_ORDER: ExportColumn<OfOrder>[] = [
   ...MACHINE_COLUMNS,
 ];
 
+const logPage = entryPage('workLogs', log => ({at: log.loggedAt, userId: log.technicianId}));
+const usagePage = entryPage('partUsages', used => ({at: used.addedAt, userId: used.addedById}));
+
 export const logExport = exporter({
   query: orderQuery,
-  page: entryPage('workLogs', log => ({at: log.loggedAt, userId: log.technicianId})),
+  page: logPage,
   columns: [
     ...OF_ORDER,
     {heading: 'Logged', cell: log => log.loggedAt, time: true},
@@ -118,7 +121,7 @@ export const logExport = exporter({
 
 export const usageExport = exporter({
   query: orderQuery,
-  page: entryPage('partUsages', used => ({at: used.addedAt, userId: used.addedById})),
+  page: usagePage,
   columns: [
     ...OF_ORDER,
     {heading: 'Added', cell: used => used.addedAt, time: true},

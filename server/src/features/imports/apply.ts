@@ -22,9 +22,14 @@ export class RowRefused extends Error {}
 
 /**
  * Applies some of an import's waiting rows, and takes them off its list in the same transaction. So
- * a row is applied once, whatever crashes and however many processes help. False when none is left.
+ * a row is applied once, whatever crashes and however many processes help. It gives how many
+ * are done, or false when none is left.
  */
-export async function applyStep(org: OrgWrite, id: string, refusals: Refusals): Promise<boolean> {
+export async function applyStep(
+  org: OrgWrite,
+  id: string,
+  refusals: Refusals,
+): Promise<number | false> {
   const head = await loadImport(org, id);
   if (head.state !== 'running') {
     return false;
@@ -85,5 +90,5 @@ export async function applyStep(org: OrgWrite, id: string, refusals: Refusals): 
       .execute();
   }
   await updateImport(org, id, {counts: JSON.stringify(counts), done: head.done + taken});
-  return true;
+  return head.done + taken;
 }

@@ -2,6 +2,7 @@ import {DAY_MS, DomainError} from '@mmt/domain';
 import {Cron} from 'croner';
 import type {FastifyBaseLogger} from 'fastify';
 import {type Backend, type OrgWrite, writeOrg} from '@/db/orgContext';
+import {refreshStatistics} from '@/db/statistics';
 import {giveWay} from '@/giveWay';
 import {applyStep, type Refusals, RowRefused} from './apply';
 import {updateImport} from './importRows';
@@ -18,6 +19,9 @@ export interface ImportRunner {
 
 const KEPT_DAYS = 7;
 const KEPT_IMPORTS = 20;
+
+/** Statistics are refreshed after this many rows, and whenever they have tripled since. */
+const FIRST_REFRESH = 300;
 
 /** How many of a list's rows one step removes. */
 const REMOVED_AT_ONCE = [
@@ -77,22 +81,29 @@ export function importRunner(backend: Backend, log: FastifyBaseLogger): ImportRu
     }
   }
 
-  async function repeat(orgId: string, step: (org: OrgWrite) => Promise<boolean>): Promise<void> {
+  async function repeat(step: () => Promise<boolean>): Promise<void> {
     for (let more = true; more && !stopped;) {
       await giveWay();
-      more = await writeOrg(backend, orgId, step).catch(
-        error => error instanceof RowRefused || Promise.reject(error),
-      );
+      more = await step().catch(error => error instanceof RowRefused || Promise.reject(error));
     }
   }
 
-  const tidy: ImportRunner['tidy'] = orgId => once(orgId, () => repeat(orgId, tidyStep));
+  const tidy: ImportRunner['tidy'] = orgId =>
+    once(orgId, () => repeat(() => writeOrg(backend, orgId, tidyStep)));
 
   const apply: ImportRunner['apply'] = (orgId, id) =>
     once(id, async () => {
       const refusals: Refusals = new Map();
       try {
-        await repeat(orgId, org => applyStep(org, id, refusals));
+        let refreshAt = FIRST_REFRESH;
+        await repeat(async () => {
+          const done = await writeOrg(backend, orgId, org => applyStep(org, id, refusals));
+          if (done && done >= refreshAt) {
+            refreshAt = done * 3;
+            await refreshStatistics(backend.engine);
+          }
+          return done !== false;
+        });
       } catch (error) {
         const failure =
           error instanceof DomainError

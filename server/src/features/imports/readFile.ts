@@ -28,6 +28,9 @@ const COMPOUND_FILE = 'd0cf11e0';
 /** Those that spreadsheet programs save in. Among all there are, a short file is often mistaken. */
 const ENCODINGS = 'utf-8 utf-16 cp1250 cp1251 cp1252 cp1253 cp1254 cp932 cp949 gb18030'.split(' ');
 
+/** How PDF, HTML, XML and JSON start. */
+const DOCUMENT = /^\s*(%PDF|<|[[{]\s*["{[])/;
+
 function toCell(value: unknown): Cell {
   if (value instanceof Date) {
     return Number.isNaN(value.getTime()) ? '#NUM!' : workbookDate(value.getTime());
@@ -100,16 +103,12 @@ async function workbookCells(bytes: Buffer, choices: ImportChoices): Promise<Fil
 
 function textCells(bytes: Buffer, choices: ImportChoices): FileCells {
   const detected = chardet.detect(bytes, {maxBytes: bytes.length, includeEncodings: ENCODINGS});
-  const encoding = choices.encoding || String(detected.encoding).toLowerCase();
-  if (!iconv.encodingExists(encoding)) {
+  const encoding = choices.encoding || detected.encoding?.toLowerCase();
+  if (encoding && !iconv.encodingExists(encoding)) {
     throw unusable('encoding', `Text in ${quoted(encoding)} cannot be read. Save it as CSV UTF-8.`);
   }
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
-  const start = text.slice(0, 2000);
-  if (
-    /^\s*(%PDF|<|[[{]\s*["{[])/.test(start) ||
-    start.replace(/[\s\P{Cc}]/gu, '').length > start.length / 20
-  ) {
+  const text = encoding && iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  if (!text || DOCUMENT.test(text)) {
     throw noTable(choices.kind);
   }
   // The parser takes its separator from the headings, which no title or decimal comma misleads.

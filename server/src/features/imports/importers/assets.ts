@@ -11,8 +11,9 @@ import {
 } from '@mmt/domain';
 import {insertAssets} from '@/features/assets/assetRows';
 import {assertTagAmong, changeAsset, newAsset} from '@/features/assets/assetWrites';
-import {changesTo, type Importer, recordsByKey, rememberKeys, updateOrSame} from './importer';
+import {changesTo, type Importer, updateOrSame} from './importer';
 import {assetsWith} from './machines';
+import {rowMemory} from './rowMemory';
 
 type Values = RowValues['assets'];
 
@@ -42,21 +43,21 @@ const contradicts = (values: Values, asset: Asset): boolean =>
 export const assetImporter: Importer<Values> = async (org, rows, {now}) => {
   const tagOf = ({values, keys}: FileRow<Values>): string => values.tag ?? madeTag(keys[0]);
   const skeletons = new Map(rows.map(row => [row, skeletonsFor(tagOf(row))]));
-  const remembered = await recordsByKey(org, rows);
+  const memory = await rowMemory(org, rows);
   const withSkeleton = await assetsWith(org, 'tagSkeleton', [...skeletons.values()].flat());
-  const withId = await assetsWith(org, 'id', [...remembered.values()]);
+  const withId = await assetsWith(org, 'id', [...memory.recordIds.values()]);
 
   const made = new Map<string, Asset>();
   const unsaved: Asset[] = [];
 
   return {
-    flush: writing => insertAssets(writing, unsaved),
+    flush: writing => insertAssets(writing, unsaved).then(() => memory.flush(writing)),
     judge(row) {
       const {values, keys} = row;
       const tag = tagOf(row);
       const readings = skeletons.get(row) ?? [];
       const alike = readings.flatMap(withSkeleton);
-      const [equal, similar] = keys.map(key => withId(remembered.get(key) ?? '')[0]);
+      const [equal, similar] = keys.map(key => withId(memory.recordIds.get(key) ?? '')[0]);
       const stored =
         equal ??
         alike.find(asset => tagKey(asset.tag) === tagKey(tag)) ??
@@ -67,12 +68,13 @@ export const assetImporter: Importer<Values> = async (org, rows, {now}) => {
           shown: {...fieldsOf(stored), ...changes},
           async write(writing) {
             await changeAsset(writing, stored.id, changes);
-            await rememberKeys(writing, keys, stored.id);
+            memory.remember(keys, stored.id);
           },
         });
       }
       const input = checked(assetInput, {...values, tag});
-      const others = [...alike, ...readings.flatMap(skeleton => made.get(skeleton) ?? [])];
+      const earlier = row.repeat ? [] : readings.flatMap(skeleton => made.get(skeleton) ?? []);
+      const others = [...alike, ...earlier];
       if (others.length > 0) {
         assertTagAmong(tag, others);
       }
@@ -81,9 +83,9 @@ export const assetImporter: Importer<Values> = async (org, rows, {now}) => {
       return {
         outcome: 'create',
         shown: input,
-        write(writing) {
+        async write() {
           unsaved.push(asset);
-          return rememberKeys(writing, keys, asset.id);
+          memory.remember(keys, asset.id);
         },
       };
     },

@@ -1,7 +1,5 @@
 import {type Actor, type Cell, type FileRow, tidyText, unmet, type WallClock} from '@mmt/domain';
 import type {OrgContext, OrgWrite} from '@/db/orgContext';
-import {preparedWrite} from '@/db/prepared';
-import type {OrgDb} from '@/db/tables';
 
 export interface Verdict {
   outcome: 'create' | 'update' | 'same';
@@ -71,34 +69,4 @@ export function onlyOne<T>(found: T[], field: string, alike: string): T | undefi
     throw unmet(field, `${found.length} ${alike}, so this row could mean any of them.`);
   }
   return found[0];
-}
-
-/** For each of the rows' keys that an earlier import has seen, the id of the record that it made. */
-export async function recordsByKey(
-  {db}: OrgContext,
-  rows: FileRow[],
-): Promise<Map<string, string>> {
-  const found = await db
-    .selectFrom('importKeys')
-    .select(['key', 'recordId'])
-    .where('key', 'in', distinct(rows.flatMap(row => row.keys)))
-    .execute();
-  return new Map(found.map(({key, recordId}) => [key, recordId]));
-}
-
-const putKey = preparedWrite((db: OrgDb, key: string, recordId: string) =>
-  db
-    .insertInto('importKeys')
-    .values({key, recordId})
-    .onConflict(conflict => conflict.columns(['orgId', 'key']).doUpdateSet({recordId})),
-);
-
-export async function rememberKeys(
-  {db}: OrgWrite,
-  keys: string[],
-  recordId: string,
-): Promise<void> {
-  for (const key of keys) {
-    await putKey(db, key, recordId);
-  }
 }

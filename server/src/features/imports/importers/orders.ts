@@ -9,7 +9,7 @@ import {
   withoutEmpty,
 } from '@mmt/domain';
 import {orderedId} from '@/db/orderedId';
-import {nextCount, type OrgWrite} from '@/db/orgContext';
+import type {OrgWrite} from '@/db/orgContext';
 import {visibleOrder} from '@/features/orders/loadOrder';
 import {bareContext} from '@/features/orders/orderWrites';
 import {insertOrders, saveOrder} from '@/features/orders/saveOrder';
@@ -19,11 +19,10 @@ import {
   groupBy,
   type ImportContext,
   type Importer,
-  recordsByKey,
-  rememberKeys,
   updateOrSame,
 } from './importer';
 import {machineFinder} from './machines';
+import {rowMemory} from './rowMemory';
 
 type Values = RowValues['orders'];
 
@@ -61,7 +60,7 @@ async function correctOrder(
 export const orderImporter: Importer<Values> = async (org, rows, context) => {
   const {actor, clock} = context;
   const machines = await machineFinder(org, rows);
-  const remembered = await recordsByKey(org, rows);
+  const memory = await rowMemory(org, rows);
   const orders = org.db
     .selectFrom('orders')
     .select(['id', 'number', 'reference', 'assetId', 'title', 'description', 'createdAt'])
@@ -79,14 +78,15 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
 
   const raising = {...bareContext(actor, context.now), newId: orderedId};
   const unsaved: Order[] = [];
-  async function flush(writing: OrgWrite): Promise<void> {
+  async function storeOrders(writing: OrgWrite): Promise<void> {
     if (unsaved.length > 0) {
+      await writing.db.updateTable('organizations').set(writing.counters).execute();
       await insertOrders(writing, unsaved.splice(0));
     }
   }
 
   return {
-    flush,
+    flush: writing => storeOrders(writing).then(() => memory.flush(writing)),
     judge({values, keys}) {
       const {title, description, resolutionNote, reference, cost, machineDown} = values;
       const asset = machines.named(values);
@@ -134,18 +134,18 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
       }
 
       const [exported] = withNumber(`${values.number} ${createdAt}`);
-      if (exported?.assetId === asset.id || keys.some(key => remembered.has(key))) {
+      if (exported?.assetId === asset.id || keys.some(key => memory.recordIds.has(key))) {
         return {outcome: 'same', shown};
       }
       return {
         outcome: 'create',
         shown,
         async write(writing) {
-          const number = await nextCount(writing, 'lastNumber');
+          const number = ++writing.counters.lastNumber;
           const order = importedOrder(values, asset, number, raising);
-          await rememberKeys(writing, keys, order.id);
+          memory.remember(keys, order.id);
           if (unsaved.push(order) === AT_ONCE) {
-            await flush(writing);
+            await storeOrders(writing);
           }
         },
       };

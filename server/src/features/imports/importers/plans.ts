@@ -89,18 +89,21 @@ export const planImporter: Importer<Values> = async (org, rows, {actor, now, clo
       : {nextDueAt: afterGenerating(today, null, now, org.timeZone).nextDueAt};
   }
 
+  const rowOfPlan = new Map<string, number>();
+
   return {
-    judge({values}) {
+    judge({row: number, values, repeat}) {
       const {title, interval, checklist, priority, leadDays, nextDueHours} = values;
       const asset = machines.named(values);
+      const key = `${asset.id} ${matchKey(title)}`;
+      if (rowOfPlan.has(key) && !repeat) {
+        throw unmet('title', `Row ${rowOfPlan.get(key)} has the same machine and title.`);
+      }
+      rowOfPlan.set(key, number);
       const technician = values.technician ? technicianNamed(values.technician) : undefined;
       const nextDueAt = values.nextDueAt && dueOn(values.nextDueAt);
       const fields = {...interval, checklist, priority, leadDays, technicianId: technician?.id};
-      const match = onlyOne(
-        withKey(`${asset.id} ${matchKey(title)}`),
-        'title',
-        'plans of this machine have this title',
-      );
+      const match = onlyOne(withKey(key), 'title', 'plans of this machine have this title');
       if (technician && technician.id !== match?.technicianId && !canTakeWork(technician)) {
         throw unmet('technician', `${technician.name} is deactivated, and takes no work.`);
       }
