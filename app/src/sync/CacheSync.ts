@@ -168,6 +168,10 @@ export class CacheSync {
   }
 
   private async fetchChanges(kind: SyncKind): Promise<void> {
+    if (kind !== 'users' && !cursorOf(this.store.getState(), kind)) {
+      // What a screen is waiting for goes before a first download, which may be large.
+      await Promise.all(this.store.dispatch(plantApi.util.getRunningQueriesThunk()));
+    }
     let more = kind !== 'orders' || !(await this.ordersCameLive());
     while (more && !this.stopped) {
       const {generation} = this;
