@@ -5,22 +5,29 @@ import {sql} from 'kysely';
 import {create} from 'tar';
 import {assertDatabaseIsThere, databaseFileIn, photoDirIn} from '@/dataFolder';
 import {openSqlite} from '@/db/sqlite';
+import type {UnscopedDb} from '@/db/tables';
 import {photoPath} from '@/features/photos/photoFiles';
 import {flushFile, flushFolder} from '@/flush';
 import {StartupError} from '@/settings';
+
+/** A database that has not been upgraded yet lacks some of the tables. */
+async function photoKeysIn(db: UnscopedDb): Promise<string[]> {
+  const keys = new Set<string>();
+  for (const {name} of await db.introspection.getTables()) {
+    if (name === 'attachments' || name === 'lateEntryPhotos') {
+      const rows = await db.selectFrom(name).select('storageKey').execute();
+      rows.forEach(({storageKey}) => storageKey && keys.add(storageKey));
+    }
+  }
+  return [...keys];
+}
 
 /** One moment of the database, taken while the server goes on writing. Gives its photos' keys. */
 async function takeSnapshot(databaseFile: string, snapshot: string): Promise<string[]> {
   const live = openSqlite(databaseFile);
   await sql`vacuum into ${snapshot}`.execute(live.db).finally(() => live.close());
   const copy = openSqlite(snapshot, {readonly: true});
-  const rows = await copy.db
-    .selectFrom('attachments')
-    .select('storageKey')
-    .union(copy.db.selectFrom('lateEntryPhotos').select('storageKey'))
-    .execute()
-    .finally(() => copy.close());
-  return rows.flatMap(row => row.storageKey ?? []);
+  return photoKeysIn(copy.db).finally(copy.close);
 }
 
 /**

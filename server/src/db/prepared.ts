@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {type Compilable, CompiledQuery, type Kysely} from 'kysely';
 import {scopeToOrg, ownerOf} from './scopeToOrg';
 import type {UnscopedDb} from './tables';
@@ -5,6 +6,9 @@ import type {UnscopedDb} from './tables';
 /** A query with more values, or in yet another shape, is rare enough to be built each time. */
 const MOST_VALUES = 100;
 const MOST_SHAPES = 200;
+
+/** So many of a query's first calls are also built directly, which shows an `===` on a stand-in. */
+const CHECKED_CALLS = 30;
 
 export interface Statement extends Pick<CompiledQuery, 'sql' | 'parameters'> {
   /** Under a name, a PostgreSQL connection parses and plans it once and not every time. */
@@ -104,6 +108,7 @@ function statementsOf<Tables, Args extends unknown[], Row>(
     return {...CompiledQuery.raw(sql, [...parameters]), name: `s${++compiledCount}`};
   }
 
+  let calls = 0;
   return (db, args) => {
     const owner = ownerOf(db);
     const values: unknown[] = [];
@@ -122,6 +127,12 @@ function statementsOf<Tables, Args extends unknown[], Row>(
     const parameters = compiled.parameters.map(each =>
       each instanceof Slot ? values[each.place] : each,
     );
+    if (++calls <= CHECKED_CALLS) {
+      const direct = build(db, ...args).compile();
+      if (direct.sql !== sql || !isDeepStrictEqual(direct.parameters, parameters)) {
+        lookedAt();
+      }
+    }
     return {query, queryId, sql, parameters, name, unheeded};
   };
 }

@@ -82,8 +82,6 @@ function idempotencyKeyOf({
   return {userId: caller.id, key, target, collection: COLLECTIONS.get(success)};
 }
 
-export const keyOf = (_request: FastifyRequest): undefined => undefined;
-
 /** Call it after the guard, which tells it who is calling. */
 export function readIdempotencyKeys(app: FastifyInstance): void {
   app.addHook('onRequest', async request => {

@@ -142,6 +142,7 @@ describe('a prepared query', () => {
 
   test.each([
     ['compares', tag => (tag > 'A' ? 'P3-001' : '')],
+    ['recognizes', tag => (tag === 'P3' ? 'P3-001' : '')],
     ['joins', tag => `${tag}-001`],
     ['reads', tag => tag.length],
   ])('fails when it %s a value that it may only place', async (_, use) => {

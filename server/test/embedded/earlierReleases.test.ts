@@ -1,6 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {isActive, isOverdue, type Order, STATUSES} from '@mmt/domain';
+import {extract} from 'tar';
 import {expect, test} from 'vitest';
 import {repositoryRoot, signInAs} from '../../../testing/harness';
 import {openDatabase} from '@/dataFolder';
@@ -62,4 +63,12 @@ test.each(releases)('the data of %s opens whole, and takes new work', async name
   expect((await manager.get(`/assets/${order.assetId}`)).status).toBe('running');
   const request = {assetId: order.assetId, title: 'Noise', category: 'other', machineDown: false};
   expect((await manager.post('/workorders', request)).number).toBe(4);
+});
+
+test.each(releases)('the data of %s can be backed up before it is upgraded', async name => {
+  const DATA_DIR = scratchFolder();
+  await extract({file: join(FOLDER, `${name}.tar.gz`), cwd: DATA_DIR});
+  const file = join(scratchFolder(), 'backup.tar.gz');
+  expect(await runCommand({DATA_DIR}, 'backup', file)).toMatchObject({code: 0});
+  expect(await runCommand({DATA_DIR: scratchFolder()}, 'restore', file)).toMatchObject({code: 0});
 });
