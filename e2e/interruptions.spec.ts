@@ -223,8 +223,12 @@ test('a long list keeps its place after Back, and Tab reaches every row', async 
   for (let count = 0; count < 45; count++) {
     await plant.raise();
   }
-  const page = await visit(plant.manager, 'orders?from=2027-13-45&q=oil&q=leak', DESKTOP);
-  const row = (number: number) => part(page, 'order-card').filter({hasText: `#${number}Oil`});
+  // Wide enough for a table, but not for an order beside it.
+  const page = await visit(plant.manager, 'orders?from=2027-13-45&q=oil&q=leak', {
+    viewport: {width: 1100, height: 900},
+  });
+  const row = (number: number) =>
+    part(page, 'order-card').filter({hasText: new RegExp(`#${number} ?Oil`)});
   // The first few rows are drawn once more when the whole list takes their place.
   await expect(row(40)).toBeVisible();
   await row(45).focus();

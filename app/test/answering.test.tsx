@@ -129,7 +129,7 @@ test('“I’ll do it myself” is at work at once, also offline, and can add an
   await press('Gallery');
   await screen.findByRole('button', {name: 'View photo 1'});
   await act(async () => setOnline(true));
-  await becomes(plant, '/workorders', {
+  await becomes(plant, '/workorders?full=true', {
     items: [
       {status: 'in_progress', assigneeIds: [plant.technician.id], attachments: [{kind: 'after'}]},
     ],
@@ -142,9 +142,9 @@ test('where a scan is required, “I’ll do it myself” leads to it', async ()
   await beginRequest(plant, 'Loose guard');
   await press('I’ll do it myself', 'switch');
   await press('Submit and start');
-  await becomes(plant, '/workorders', {items: [{status: 'assigned'}]});
+  await becomes(plant, '/workorders?full=true', {items: [{status: 'assigned'}]});
   await showCodes(['P3-001']);
-  await becomes(plant, '/workorders', {
+  await becomes(plant, '/workorders?full=true', {
     items: [{status: 'in_progress', assetVerifiedMethod: 'scanned'}],
   });
 });
@@ -158,7 +158,7 @@ test('a machine that was scanned for the request is not scanned again', async ()
   await screen.findByRole('button', {name: /^Machine: Press 3/});
   await press('I’ll do it myself', 'switch');
   await press('Submit and start');
-  await becomes(plant, '/workorders', {
+  await becomes(plant, '/workorders?full=true', {
     items: [{status: 'in_progress', assetVerifiedMethod: 'scanned'}],
   });
 });
