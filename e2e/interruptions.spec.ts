@@ -228,7 +228,7 @@ test('a long list keeps its place after Back, and Tab reaches every row', async 
     viewport: {width: 1100, height: 900},
   });
   const row = (number: number) =>
-    part(page, 'order-card').filter({hasText: new RegExp(`#${number} ?Oil`)});
+    part(page, 'order-card').filter({hasText: new RegExp(`#${number}\\D`)});
   // The first few rows are drawn once more when the whole list takes their place.
   await expect(row(40)).toBeVisible();
   await row(45).focus();
