@@ -29,9 +29,9 @@ function RerateSheet({order, log, onClose}: ZeroRateProps & {onClose(): void}): 
     draft: useDraft(`rate:${log.id}`),
     schema: userPatch,
     toInput: ({hourlyRate}) => ({hourlyRate: typedValue(hourlyRate) ?? NaN}),
-    async onSubmit(data) {
-      if (data.hourlyRate !== worker?.hourlyRate) {
-        await changeUser({id: log.technicianId, ...data});
+    async onSubmit(_, {changes}) {
+      if ('hourlyRate' in changes) {
+        await changeUser({id: log.technicianId, ...changes});
       }
       await submit(order.id, {type: 'editLog', entryId: log.id, body: {rerate: true}});
     },
