@@ -3,6 +3,7 @@ import {Cron} from 'croner';
 import type {FastifyBaseLogger} from 'fastify';
 import type {Backend} from './db/orgContext';
 import {forgetOldCodes} from './features/accounts/codes';
+import {forgetPassingGuests} from './features/guests/forgetGuests';
 import {runPreventiveJob} from './features/plans/preventiveJob';
 import {forgetIdleSessions} from './http/sessions';
 
@@ -21,6 +22,7 @@ export async function startHourlyJobs(
       await runPreventiveJob(backend, log, stopping.signal);
       await forgetOldCodes(backend.engine.db, backend.clock());
       await forgetIdleSessions(backend.engine.db, backend.clock());
+      await forgetPassingGuests(backend.engine.db);
     } catch (error) {
       log.error({err: error}, 'The hourly jobs failed, and will run again in an hour');
     }

@@ -2,6 +2,8 @@ import {DAY_MS, GUEST_LIMITS, HOUR_MS, NEW_GUESTS_AN_HOUR, readEntryLink} from '
 import {describe, expect, test} from 'vitest';
 import {type ApiCaller, callerOf, createPlant, startServer} from '../../../testing/harness';
 import {listenLive} from '../../../testing/liveListener';
+import {forgetPassingGuests} from '@/features/guests/forgetGuests';
+import {forgetIdleSessions} from '@/http/sessions';
 import {databaseEnv, sharedBed} from '../support/bed';
 import {smallJpeg} from '../support/pictures';
 
@@ -142,7 +144,6 @@ describe('posters', () => {
       token: guest.token,
       user: {id: guest.id},
       asset: {name: 'Press 4'},
-      following: true,
     });
     expect((await report(guest, plant.otherPress.id)).status).toBe(201);
     expect(
@@ -155,6 +156,49 @@ describe('posters', () => {
       const {user} = (await arrive(poster.key, holder)).body;
       expect([user.guest, user.id === holder.id]).toEqual([true, false]);
     }
+  });
+
+  test("a guest's request is found by its own poster, and another machine's opens the form", async () => {
+    const plant = await createPlant(bed);
+    const guest = await plant.addGuest();
+    const order = await plant.raise({}, guest);
+    const followsAt = async (asset: {id: string}) =>
+      (await arrive((await plant.posterOf(asset)).key, guest)).body.following;
+    expect([await followsAt(plant.otherPress), await followsAt(plant.press)]).toEqual([
+      false,
+      true,
+    ]);
+
+    const lathe = await plant.manager.post('/assets', {
+      name: 'Lathe',
+      tag: 'L-1',
+      location: 'Hall B',
+    });
+    await plant.manager.patch(`/workorders/${order.id}`, {assetId: lathe.id});
+    expect(await followsAt(plant.press)).toBe(true);
+  });
+
+  test('a guest who reported nothing is forgotten once their sign-in has ended', async () => {
+    const plant = await createPlant(bed);
+    const [passing, reporting] = [await plant.addGuest(), await plant.addGuest()];
+    await plant.raise({}, reporting);
+    bed.pass(29 * DAY_MS);
+    const recent = await plant.addGuest();
+    bed.pass(2 * DAY_MS);
+    const {db} = bed.engine;
+    await forgetIdleSessions(db, new Date(bed.now()));
+    await forgetPassingGuests(db);
+
+    const ids = [passing, reporting, recent, plant.technician].map(({id}) => id);
+    const kept = (rows: {id: string}[]) => ids.map(id => rows.some(row => row.id === id));
+    expect(kept(await db.selectFrom('users').select('id').execute())).toEqual([
+      false,
+      true,
+      true,
+      true,
+    ]);
+    const held = await db.selectFrom('posterGuests').select('userId as id').execute();
+    expect(kept(held)).toEqual([false, true, true, false]);
   });
 
   test('a guest who came without a name gives it with their request', async () => {

@@ -30,7 +30,9 @@ const SIGN_IN = {...PUBLIC, rateLimit: {max: 2000, timeWindow: 60_000}};
 
 const guestSignedInSchema = signedInSchema.extend({
   asset: assetSchema,
-  following: z.boolean().describe('The guest has a request to follow, or one that has just ended'),
+  following: z
+    .boolean()
+    .describe('The guest has a request to follow here, or one that has just ended'),
 });
 
 const admit = async (write: AccountWrite, user: Row<'users'>): Promise<SignedIn> => ({

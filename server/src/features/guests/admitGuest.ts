@@ -39,7 +39,15 @@ async function addGuest(org: OrgWrite, posterId: string): Promise<Row<'users'>> 
     .executeTakeFirstOrThrow();
 }
 
-async function isFollowing({db, now}: OrgWrite, guest: Row<'users'>): Promise<boolean> {
+/**
+ * Whether a guest comes to this poster for a request of theirs. One that has its own poster is found
+ * there, and one that the plant moved to another machine is found at any.
+ */
+async function isFollowing(
+  {db, now}: OrgWrite,
+  guest: Row<'users'>,
+  assetId: string,
+): Promise<boolean> {
   if (!guest.hasHistory) {
     return false;
   }
@@ -52,6 +60,14 @@ async function isFollowing({db, now}: OrgWrite, guest: Row<'users'>): Promise<bo
         .select('orderPeople.number')
         .where('orderPeople.status', 'in', STATUSES)
         .where('userId', '=', guest.id),
+    )
+    .where('assetId', 'not in', eb =>
+      eb
+        .selectFrom('posterGuests')
+        .innerJoin('posters', 'posters.id', 'posterId')
+        .select('posters.assetId')
+        .where('userId', '=', guest.id)
+        .where('posters.assetId', '!=', assetId),
     )
     .execute();
   // They come back to read why a request was declined, too.
@@ -100,6 +116,6 @@ export async function admitGuest(
     token: returning?.token ?? (await openSession(write, guest)),
     ...(await profileOf(write, guest.id)),
     asset,
-    following: await isFollowing(org, guest),
+    following: await isFollowing(org, guest, asset.id),
   });
 }
