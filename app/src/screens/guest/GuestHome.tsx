@@ -39,8 +39,8 @@ function MachinesAndRequests(): ReactElement {
       subtitle={me.named ? `${me.name}, as a guest` : undefined}
       onRefresh={syncNow}
     >
-      {machines.map(({id}) => (
-        <MachineWarning key={id} assetId={id} />
+      {machines.map(asset => (
+        <MachineWarning key={asset.id} assetId={asset.id} machineName={asset.name} />
       ))}
       <Section title="My requests">
         <OrderStack

@@ -1,4 +1,3 @@
-import type {AssetWarning} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppIcon} from '@/components/ui/AppIcon';
@@ -14,49 +13,40 @@ import {colors, radii, space, tones} from '@/theme/tokens';
 
 export const NO_LOCK = 'A warning informs. It does not replace a lock.';
 
-/** It needs no sign-in, so a poster's page can show it too. */
-export function WarningPanel({
-  warning,
-  children,
-}: {
-  warning: AssetWarning;
+interface MachineWarningProps {
+  assetId: string;
+  /** For a page that is not about this machine alone. */
+  machineName?: string;
+  /** Buttons under it. */
   children?: ReactNode;
-}): ReactElement {
-  return (
-    <Column testID="machine-warning" gap="sm" style={styles.panel}>
-      <Row role="alert" top gap="md">
-        <AppIcon shape={TriangleAlert} size={36} color={tones.amber.text} />
-        <Column gap="xs" fill>
-          <AppText kind="strong" color={tones.amber.text}>
-            Warning
-          </AppText>
-          <AppText kind="section" selectable>
-            {warning.text}
-          </AppText>
-          <AppText kind="small" quiet>
-            {warning.byName}, {whenText(warning.at)}. {NO_LOCK}
-          </AppText>
-        </Column>
-      </Row>
-      {children}
-    </Column>
-  );
 }
 
-/** A machine's warning, if it has one. `children` are buttons under it. */
+/** A machine's warning, if it has one. */
 export function MachineWarning({
   assetId,
+  machineName,
   children,
-}: {
-  assetId: string;
-  children?: ReactNode;
-}): ReactElement | null {
+}: MachineWarningProps): ReactElement | null {
   const {warning, unsent} = useWarning(assetId);
   const online = useOnline();
   const now = useNow();
   return (
     warning && (
-      <WarningPanel warning={warning}>
+      <Column testID="machine-warning" gap="sm" style={styles.panel}>
+        <Row role="alert" top gap="md">
+          <AppIcon shape={TriangleAlert} size={36} color={tones.amber.text} />
+          <Column gap="xs" fill>
+            <AppText kind="strong" color={tones.amber.text}>
+              {machineName ? `Warning on ${machineName}` : 'Warning'}
+            </AppText>
+            <AppText kind="section" selectable>
+              {warning.text}
+            </AppText>
+            <AppText kind="small" quiet>
+              {warning.byName}, {whenText(warning.at)}. {NO_LOCK}
+            </AppText>
+          </Column>
+        </Row>
         {unsent && (
           <IconLine icon={CloudOff} color={colors.pending}>
             Not sent. Others cannot see it yet.
@@ -68,7 +58,7 @@ export function MachineWarning({
           </IconLine>
         )}
         {children}
-      </WarningPanel>
+      </Column>
     )
   );
 }
