@@ -40,6 +40,19 @@ test('a technician on shift is called, takes the job at the machine, and hands i
   await waitFor(() => expect(screen.queryByText(CALL)).toBeNull());
 });
 
+test('a call that is answered offline stops calling at once', async () => {
+  const plant = await newPlant();
+  await plant.orderIn('assigned', {machineDown: true});
+  await openApp(plant.technician);
+  const dismiss = ['button', {name: 'Dismiss call'}] as const;
+  await screen.findByRole(...dismiss);
+  await screen.findByRole('button', {name: 'On my way'});
+  await setOnline(false);
+  await press('On my way');
+  await screen.findByTestId('receipt');
+  expect(screen.queryByRole(...dismiss)).toBeNull();
+});
+
 test('the next shift finds the call waiting, opens it, takes it and resolves it', async () => {
   const plant = await newPlant();
   await plant.configure({techniciansTakeWork: true});

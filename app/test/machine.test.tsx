@@ -74,6 +74,15 @@ test('a requester sees that it is being worked on, and nothing of the work', asy
   expect(screen.queryByText(/^(Running|Last fixes|Set a warning)$|Oil leak/)).toBeNull();
 });
 
+test('work on another job does not make a breakdown look attended to', async () => {
+  await plant.orderIn('in_progress');
+  await plant.raise({machineDown: true});
+  await openApp(plant.requester, path);
+  const state = within(await screen.findByTestId('asset-heading'));
+  expect(state.getByText(/^No one has seen it yet/)).toBeOnTheScreen();
+  expect(state.getByText('Someone is working on another job here.')).toBeOnTheScreen();
+});
+
 test('an unsent warning says so, and a clear made offline leaves a newer one alone', async () => {
   await openApp(plant.technician, path);
   await press('Set a warning');

@@ -85,14 +85,15 @@ export function useUnreadOfOrder(orderId: string): UserNotification[] {
   );
 }
 
-/** The unread notifications that ask for an answer to a call which no one has answered since. */
+/** The unread notifications of calls that no one has answered. An answer that is not sent yet counts. */
 export function useWaitingCalls(): UserNotification[] {
+  const {replayer} = useUserSession();
   const items = useNewest()?.items;
   return useStoreSelector(
     state =>
       items?.filter(
         ({call, read, workOrderId}) =>
-          call && !read && state.orders[workOrderId ?? '']?.order.calledAt !== null,
+          call && !read && replayer.orders(state).get(workOrderId ?? '')?.calledAt !== null,
       ) ?? [],
     shallowEqual,
   );

@@ -29,10 +29,15 @@ export function conditionLines(asset: Asset, now: string): string[] {
     return ['It is out of use and takes no new requests.'];
   }
   const since = (at: string): string => `Since ${whenText(at, now)} (${ageText(at, now)}).`;
-  const furthest = work ?? progress;
-  const stage = furthest ? [progressText(furthest, now)] : [];
+  const report = progress ?? work;
+  const stage = report ? [progressText(report, now)] : [];
   if (status === 'down') {
-    return [...(downSince ? [since(downSince)] : []), ...stage];
+    const otherJob = work?.stage === 'in_progress' && report?.stage !== 'in_progress';
+    return [
+      ...(downSince ? [since(downSince)] : []),
+      ...stage,
+      ...(otherJob ? ['Someone is working on another job here.'] : []),
+    ];
   }
   return [...(work ? [since(work.since)] : stage), 'No one has reported it as stopped.'];
 }

@@ -67,7 +67,7 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
     const move = other &&
       other.status !== 'archived' &&
       mayMove(order, me) && {
-        label: 'The job is on this machine',
+        label: 'Move the job to this machine',
         onPress: () => setMoving({proof: proofOf(text, other, method), moveTo: other}),
       };
     scanning.say({...wrongMachine(order.asset, text, other), actions: move ? [move] : []});

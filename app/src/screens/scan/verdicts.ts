@@ -61,6 +61,7 @@ export const rightMachine = (asset: Named, {method}: Proof, started: boolean): V
 
 export function wrongMachine(wanted: Named, text: string, found?: Named): Verdict {
   const read = found ? `That tag is on ${withPlace(found)}.` : `The tag reads ${quoted(text)}.`;
-  const where = wanted.location ? ` The job is in ${wanted.location}.` : '';
+  const elsewhere = wanted.location && wanted.location !== found?.location;
+  const where = elsewhere ? ` The job is in ${wanted.location}.` : '';
   return {tone: 'wrong', title: mismatchMessage(wanted), message: read + where};
 }
