@@ -61,7 +61,7 @@ export function amendOrder(order: Order, change: Amendment, context: ChangeConte
   if (!maySee(order, context.actor)) {
     throw notFound('work order');
   }
-  const draft = new OrderDraft(order, context, change.body.occurredAt);
+  const draft = new OrderDraft(order, context, change.body);
   run(draft, change);
   return draft.finish();
 }

@@ -61,6 +61,9 @@ export function takeOrder(draft: OrderDraft): void {
 export function handOver(draft: OrderDraft, input: HandoverInput): void {
   assertAllowed(draft, 'handover');
   assertComplete(draft, 'handover', input);
+  if (!stands(draft.order, draft.context.actor, 'assignee')) {
+    draft.assertSeen(draft.last('assignees', 'taken'), 'changed who has it');
+  }
   const text = input.note ?? '';
   if (draft.order.status === 'on_hold') {
     addComment(draft, {id: input.id, text});

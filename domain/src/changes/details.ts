@@ -13,6 +13,8 @@ export function verifyAsset(draft: OrderDraft, {tag, method, reason: why}: Verif
     const reason = found ? `That tag is on ${found.name} (${found.tag}).` : 'That tag is unknown.';
     throw new DomainError(422, 'mismatch', mismatchMessage(order.asset), {reason});
   }
+  // One tap can both take and verify, and each reaches the server with its own delay.
+  draft.comeAfter(order.answeredById === context.actor.id ? order.answeredAt : null);
   const excuse = (method === 'typed' && why) || null;
   draft.set({
     assetVerifiedAt: draft.at,
@@ -35,6 +37,12 @@ export function tickItem(draft: OrderDraft, {index, done, reason}: TickInput): v
   }
   const state = {done, ...(!done && reason && {skipReason: reason})};
   if (item.done !== done || item.skipReason !== state.skipReason) {
+    const ticks = order.activity.filter(
+      ({detail}) => detail.kind === 'checklist' && detail.item === item.text,
+    );
+    if (!done) {
+      draft.assertSeen(ticks.at(-1), `dealt with “${item.text}”`);
+    }
     draft.set({
       checklist: order.checklist.map(each => (each === item ? {text: item.text, ...state} : each)),
     });

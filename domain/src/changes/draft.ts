@@ -3,6 +3,7 @@ import {actionBetween, LIFECYCLE} from '../lifecycle';
 import {forbidden, notAllowed, type DomainError, taken} from '../errors';
 import type {Activity, ActivityDetail, Order} from '../orders/schemas';
 import {callAfter} from '../orders/calls';
+import type {DecisionInput} from '../orders/inputs';
 import {nameOnOrder} from '../orders/progress';
 import {isActive, type Status} from '../vocabulary';
 import type {ChangeContext} from './change';
@@ -28,8 +29,11 @@ export class OrderDraft {
   /** The time that it is stamped with. */
   at: string;
   private readonly original: Order;
+  private readonly seenVersion?: number;
 
-  constructor(order: Order, context: ChangeContext, occurredAt = context.now) {
+  constructor(order: Order, context: ChangeContext, input: DecisionInput = {}) {
+    const {occurredAt = context.now} = input;
+    this.seenVersion = input.seenVersion;
     this.order = order;
     this.original = order;
     this.context = context;
@@ -51,6 +55,24 @@ export class OrderDraft {
   /** Whether something happened after the change was made, and before it arrived. */
   missed(time: string): boolean {
     return this.claimedAt < time && time <= this.context.now;
+  }
+
+  /** Refuses a change whose author cannot have known of this entry, which it would undo. */
+  assertSeen(entry: Activity | undefined, what: string): void {
+    if (!entry || entry.byUserId === this.context.actor.id) {
+      return;
+    }
+    if (this.seenVersion === undefined ? this.missed(entry.at) : entry.step > this.seenVersion) {
+      throw notAllowed(`${this.nameOf(entry.byUserId)} has ${what} since.`);
+    }
+  }
+
+  /** For a change after which the order no longer holds its machine down. */
+  assertSeenStop(): void {
+    if (this.order.machineDown) {
+      this.assertSeen(this.last('machineDown'), 'reported the machine down');
+      this.assertSeen(this.last('duplicateAdded'), 'joined another report to it');
+    }
   }
 
   set(fields: Partial<Order>): void {

@@ -30,17 +30,10 @@ function switchMachine(draft: OrderDraft, down: boolean): void {
       ? 'Only the requester, an assignee or a manager can say that the machine is down.'
       : 'By now only an assignee or a manager can say that the machine runs.',
   );
-  const last = draft.last('machineDown');
-  if (
-    order.machineDown &&
-    !down &&
-    last &&
-    last.byUserId !== context.actor.id &&
-    draft.missed(last.at)
-  ) {
-    throw notAllowed(`${draft.nameOf(last.byUserId)} has reported the machine down since.`);
+  if (!down) {
+    draft.assertSeenStop();
   }
-  draft.comeAfter(last?.at);
+  draft.comeAfter(draft.last('machineDown')?.at);
   setMachineDown(draft, down);
   if (down && !order.machineDown && !draft.order.prioritySet) {
     raisePriority(draft, defaultPriority(true));
@@ -58,6 +51,7 @@ function move(draft: OrderDraft, assetId: string): void {
   if (!mayMove(order, context.actor)) {
     throw forbidden('Ask a manager to move this order to another machine.');
   }
+  draft.assertSeen(draft.last('moved'), `moved it to ${order.asset.name}`);
   const asset = context.asset(assetId);
   if (!asset) {
     throw notFound('asset');

@@ -47,12 +47,13 @@ export function addLog(draft: OrderDraft, input: LogInput): void {
   if (technicianId !== context.actor.id && !worked) {
     throw unmet('technicianId', 'Time can be logged only for an assignee.');
   }
+  const workedAt = draft.claimedAt < order.createdAt ? draft.at : draft.claimedAt;
   const log: WorkLog = {
     id: input.id ?? context.newId(),
     workOrderId: order.id,
     technicianId,
     minutes: input.minutes,
-    rateSnapshot: rateOf(draft, technicianId, draft.claimedAt),
+    rateSnapshot: rateOf(draft, technicianId, workedAt),
     note: input.note ?? null,
     loggedAt: draft.at,
   };

@@ -93,7 +93,7 @@ export function raiseOrder(
     attachments: [],
     ...preset,
   };
-  const draft = new OrderDraft(blank, context, createdAt);
+  const draft = new OrderDraft(blank, context, input);
   draft.set({reporterName: draft.reporterName(input.reporterName)});
   draft.moveTo('open', null);
   announcePhotos(draft, 'issue', input.photoIds);

@@ -104,6 +104,7 @@ export function changeStatus(draft: OrderDraft, input: StatusInput): void {
     case 'resume':
       assertKnownHold(draft, input);
       assertKnownAssignees(draft, input);
+      draft.assertSeen(order.handedOver ? draft.last('handedOver') : undefined, 'handed it over');
       move();
       return draft.answer();
     case 'resolve':
@@ -119,6 +120,10 @@ export function changeStatus(draft: OrderDraft, input: StatusInput): void {
       return draft.set({resolvedAt: null, resolutionNote: null, reopens: order.reopens + 1});
     case 'close':
       return draft.set({closedAt: move()});
+    case 'cancel':
+      draft.assertSeenStop();
+      move();
+      return;
     default:
       move();
   }

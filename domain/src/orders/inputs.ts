@@ -14,6 +14,12 @@ import {ACTIONS, CATEGORIES, PRIORITIES, STATUSES, VERIFY_METHODS} from '../voca
 /** Every change to an order may say when it was done. */
 export const timedInput = z.object({occurredAt: instantField.optional()});
 
+/** A change that could undo another says how much of the order its sender had seen. */
+const decisionInput = timedInput.extend({
+  seenVersion: z.int().min(0).optional().describe("The order's version that the sender knows of"),
+});
+export type DecisionInput = z.infer<typeof decisionInput>;
+
 const title = textField('Title', LIMITS.titleMin, LIMITS.titleMax);
 const description = optionalTextField('Description', LIMITS.longText);
 const category = z.enum(CATEGORIES, 'Choose a category.');
@@ -47,7 +53,7 @@ export const raiseInput = timedInput.extend({
 export type RaiseInput = z.infer<typeof raiseInput>;
 
 /** Who does the work, how urgently and by when, each beside the value that the sender knows of. */
-const planningInput = timedInput.extend({
+const planningInput = decisionInput.extend({
   assigneeIds,
   replaces: assigneeIds.describe('The assignees that the sender knows of'),
   priority,
@@ -80,7 +86,7 @@ export const statusInput = planningInput.extend({
 });
 export type StatusInput = z.infer<typeof statusInput>;
 
-export const handoverInput = timedInput.extend({id: idField.optional(), note});
+export const handoverInput = decisionInput.extend({id: idField.optional(), note});
 export type HandoverInput = z.infer<typeof handoverInput>;
 
 export const duplicateInput = timedInput.extend({ofId: idField});
@@ -128,7 +134,7 @@ export const commentInput = timedInput.extend({
 });
 export type CommentInput = z.infer<typeof commentInput>;
 
-export const tickInput = timedInput.extend({
+export const tickInput = decisionInput.extend({
   index: z.int().min(0),
   done: z.boolean(),
   reason: reason.describe('Skips an item that is not done'),

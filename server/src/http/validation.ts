@@ -1,6 +1,6 @@
 import {type DomainError, redactFor} from '@mmt/domain';
 import type {FastifyInstance} from 'fastify';
-import type * as z from 'zod';
+import * as z from 'zod';
 import {badInput, parseInput} from './errorHandler';
 
 const KNOWN_AS_EMPTY = new Set(['replacesDueAt']);
@@ -14,6 +14,15 @@ const withoutNulls = (input: unknown): unknown =>
         ),
       )
     : (input ?? {});
+
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** Many routes share a schema, and few of them are called in a process's life. */
+function compiled(schema: z.ZodType): z.ZodType {
+  const known = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, known);
+  return known;
+}
 
 export function applySchemas(app: FastifyInstance): void {
   // Many clients name a content type even when they send no body.
@@ -39,7 +48,7 @@ export function applySchemas(app: FastifyInstance): void {
   app.setSerializerCompiler<z.ZodType>(
     ({schema}) =>
       data =>
-        JSON.stringify(schema.parse(data)),
+        JSON.stringify(compiled(schema).parse(data)),
   );
   app.addHook('preSerialization', async ({caller}, _reply, payload) =>
     caller ? redactFor(caller, payload) : payload,

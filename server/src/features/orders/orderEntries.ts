@@ -7,7 +7,7 @@ import type {OrgDb, OrgTables, Row} from '@/db/tables';
 import {type StoredOrder, storedOrders, toOrderRow} from './orderRows';
 
 /** The table behind each of an order's lists. */
-export const TABLES = {
+const TABLES = {
   events: 'statusEvents',
   activity: 'activity',
   logs: 'workLogs',
@@ -62,7 +62,7 @@ export function toOrder(row: WholeOrder): Order {
   });
 }
 
-export function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
+function toEntryRow(entry: Entry, {orgId, number}: Order, position: number): EntryRow {
   const {workOrderId: _workOrderId, ...fields} = entry;
   const detail = 'detail' in fields && {detail: JSON.stringify(fields.detail)};
   return Object.assign(fields, {orgId, number, position}, detail) as EntryRow;
