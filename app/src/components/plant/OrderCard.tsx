@@ -1,4 +1,4 @@
-import {isActive, isCall, isOverdue, keepsAssetDown, stands} from '@mmt/domain';
+import {isActive, isCall, isOverdue, keepsAssetDown, nameOnOrder, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -34,6 +34,10 @@ const Summary = memo(({order, now}: SummaryProps): ReactElement => {
   const origin = [!own && reporterOf(order), dueAt && `Due ${whenText(dueAt, now)}`]
     .filter(Boolean)
     .join(' · ');
+  // A guest has no list of users.
+  const crew = order.assigneeIds.flatMap(id =>
+    me.guest ? (nameOnOrder(order, id) ?? []) : nameOf(id),
+  );
   return (
     <>
       <Row top>
@@ -67,9 +71,9 @@ const Summary = memo(({order, now}: SummaryProps): ReactElement => {
           <Row wrap gap="xs" style={styles.pills}>
             <OrderStatusBadge status={order.status} />
             <PriorityBadge priority={order.priority} />
-            {order.assigneeIds.length > 0 && (
+            {crew.length > 0 && (
               <View style={styles.crew}>
-                <AssigneesBadge plain names={order.assigneeIds.map(nameOf)} />
+                <AssigneesBadge plain names={crew} />
               </View>
             )}
           </Row>

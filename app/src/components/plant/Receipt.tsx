@@ -4,7 +4,7 @@ import {Linking, View} from 'react-native';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Phone} from '@/components/ui/icons';
-import {useOrganization} from '@/data/sessionHooks';
+import {useMe, useOrganization} from '@/data/sessionHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useNow} from '@/data/useNow';
 import {receiptOf} from './receiptOf';
@@ -25,7 +25,7 @@ export function PhoneButton({phone}: {phone: string}): ReactElement {
 /** Tells a requester who knows of their request and who is coming. */
 export function Receipt({order, note}: {order: OrderRow; note?: string}): ReactElement | null {
   const {phone} = useOrganization();
-  const receipt = receiptOf(order, useNow());
+  const receipt = receiptOf(order, useNow(), useMe().id);
   if (!receipt) {
     return null;
   }

@@ -26,15 +26,22 @@ function arrivalOf(order: OrderRow, answeredAt: string): string | undefined {
   return signs.find((at): at is string => Boolean(at && at >= answeredAt));
 }
 
-function answered(order: OrderRow, answeredAt: string, now: string): ReceiptWords | undefined {
+function answered(
+  order: OrderRow,
+  answeredAt: string,
+  now: string,
+  readerId?: string,
+): ReceiptWords | undefined {
   if (order.status === 'on_hold' && answeredAt <= order.statusAt) {
     return undefined;
   }
   const arrivedAt = arrivalOf(order, answeredAt);
+  const who =
+    order.answeredById === readerId ? 'You are' : `${order.answeredByName ?? 'A technician'} is`;
   return {
     tone: 'green',
     icon: arrivedAt ? Wrench : Footprints,
-    title: `${order.answeredByName ?? 'A technician'} is ${arrivedAt ? 'at the machine' : 'on the way'}`,
+    title: `${who} ${arrivedAt ? 'at the machine' : 'on the way'}`,
     message: `Since ${whenText(arrivedAt ?? answeredAt, now)}.`,
   };
 }
@@ -63,7 +70,11 @@ function unanswered(order: OrderRow): ReceiptWords {
 }
 
 /** What a requester can count on. Undefined where the status says it all: on hold, or over. */
-export function receiptOf(order: OrderRow, now: string): ReceiptWords | undefined {
+export function receiptOf(
+  order: OrderRow,
+  now: string,
+  readerId?: string,
+): ReceiptWords | undefined {
   if (order.duplicateOf) {
     return {
       tone: ANSWERED.includes(order.duplicateOf.stage) ? 'green' : 'blue',
@@ -79,5 +90,5 @@ export function receiptOf(order: OrderRow, now: string): ReceiptWords | undefine
     const message = 'Saved on this device. Maintenance has not been told yet.';
     return {tone: 'amber', ring: true, icon: CloudOff, title: 'Not sent yet', message};
   }
-  return order.answeredAt ? answered(order, order.answeredAt, now) : unanswered(order);
+  return order.answeredAt ? answered(order, order.answeredAt, now, readerId) : unanswered(order);
 }

@@ -46,6 +46,8 @@ function MachinesAndRequests(): ReactElement {
         <OrderStack
           list={requests}
           most={REQUESTS_SHOWN}
+          // This keeps them cards, since the page is too narrow for a table.
+          footerOf={Nothing}
           empty={
             <AppText quiet>What you report shows here. Scan the poster again to come back.</AppText>
           }

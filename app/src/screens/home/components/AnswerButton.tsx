@@ -1,4 +1,4 @@
-import {type Actor, isCall, mayAnswer, mayDo, type OrderRow} from '@mmt/domain';
+import {type Actor, isCall, mayAnswer, mayDo, type OrderRow, stands} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from '@/components/ui/Buttons';
@@ -24,12 +24,16 @@ export function AnswerButton({order}: {order: OrderRow}): ReactElement | null {
   const navigation = useNavigation();
   const submit = useSubmit();
   const {busy, run} = useAsyncAction();
-  const type = answerTo(order, useMe());
+  const me = useMe();
+  const type = answerTo(order, me);
+  const leaving = type === 'take' && order.handedOver && stands(order, me, 'assignee');
+  const urgent = isCall(order) && !leaving;
   return type ? (
     <Button
-      {...ANSWERS[type]}
-      look={isCall(order) ? 'primary' : 'tinted'}
-      large={isCall(order)}
+      label={leaving ? 'Take it back' : ANSWERS[type].label}
+      icon={ANSWERS[type].icon}
+      look={urgent ? 'primary' : 'tinted'}
+      large={urgent}
       busy={busy}
       onPress={() =>
         run('That did not go through', async () => {

@@ -20,12 +20,14 @@ interface ActionSheetProps {
   actions: OrderActions;
 }
 
+const COMES_BACK = 'If the problem comes back, it takes a new request.';
+
 function CancelSheet({order, actions: {attempt, dismiss}}: ActionSheetProps): ReactElement {
   const runningAgain = useRunningAgainNote([order]);
   return (
     <ConfirmSheet
       title="Cancel this order?"
-      message="Cancelling is final. If the problem comes back, it takes a new request."
+      message={`Cancelling is final. ${COMES_BACK}`}
       onClose={dismiss}
       dismiss={{label: 'Keep it', onPress: dismiss}}
       confirm={{label: 'Cancel order', look: 'danger', onPress: () => attempt('cancel')}}
@@ -38,7 +40,7 @@ function CancelSheet({order, actions: {attempt, dismiss}}: ActionSheetProps): Re
 /** What an action asks before it is done. A sheet stays open if the order changes under it. */
 export function ActionSheets({order, actions}: ActionSheetProps): ReactElement | null {
   const navigation = useNavigation();
-  const manager = useMe().role === 'manager';
+  const {role} = useMe();
   const {asking, scanNeeded, perform, attempt, proceed, dismiss} = actions;
   if (asking?.timer) {
     const goOn = (): void => proceed(asking.action);
@@ -99,7 +101,7 @@ export function ActionSheets({order, actions}: ActionSheetProps): ReactElement |
       return (
         <ConfirmSheet
           title={`Close ${orderName(order)}?`}
-          message="Closing is final. Its time and cost can no longer be changed."
+          message={`Closing is final. ${role === 'requester' ? COMES_BACK : 'Its time and cost can no longer be changed.'}`}
           onClose={dismiss}
           confirm={{
             label: 'Close order',
@@ -113,7 +115,7 @@ export function ActionSheets({order, actions}: ActionSheetProps): ReactElement |
         </ConfirmSheet>
       );
     case 'cancel':
-      return manager ? (
+      return role === 'manager' ? (
         <DeclineSheet orders={[order]} onClose={dismiss} />
       ) : (
         <CancelSheet order={order} actions={actions} />

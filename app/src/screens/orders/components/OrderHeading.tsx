@@ -32,7 +32,7 @@ export function OrderHeading({order}: {order: ShownOrder}): ReactElement {
           <PriorityBadge priority={order.priority} />
           {order.machineDown && isActive(order.status) && <Pill label="Machine down" tone="red" />}
           {calledAt && (
-            <Pill label={`Unanswered for ${ageText(calledAt, now)}`} tone="alarm" icon={Phone} />
+            <Pill label={`Not answered for ${ageText(calledAt, now)}`} tone="alarm" icon={Phone} />
           )}
           {order.duplicateOf && <Pill label="Duplicate" tone="blue" />}
           {overdue && <Pill label="Overdue" tone="red" icon={Clock} />}

@@ -1,15 +1,17 @@
+import {stands, takesWork} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useReducer, useState} from 'react';
 import {UnsavedForms} from '@/components/plant/unsaved';
 import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
 import {Button} from '@/components/ui/Buttons';
-import {CircleAlert, Search} from '@/components/ui/icons';
+import {CircleAlert, Search, Users} from '@/components/ui/icons';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useOrder} from '@/data/orderHooks';
 import {isUnsentRequest, useQueued} from '@/data/queueHooks';
 import type {Fetching} from '@/data/fetchingOf';
 import {OFF_THE_ORDER} from '@/data/failures';
 import type {ShownOrder} from '@/data/orderHooks';
+import {useMe} from '@/data/sessionHooks';
 import {NotSentBanner} from './NotSentBanner';
 import {OrderFrame} from './OrderFrame';
 
@@ -37,6 +39,28 @@ function UnsentRequest({reason}: {reason?: string}): ReactElement {
   );
 }
 
+/** `last` is the order as this page last showed it, if it did. */
+function Unavailable({last}: {last?: ShownOrder}): ReactElement {
+  const me = useMe();
+  const unknown =
+    takesWork(me) && me.role === 'technician'
+      ? 'If you were called to it, someone else has it now or it was withdrawn.'
+      : 'It does not exist, or it is not one of yours.';
+  return last && stands(last, me, 'taker') ? (
+    <EmptyView
+      icon={Users}
+      title="This job is no longer on offer"
+      message="Someone else has it now, or it was withdrawn."
+    />
+  ) : (
+    <EmptyView
+      icon={Search}
+      title="This order isn’t available"
+      message={last?.number ? OFF_THE_ORDER : unknown}
+    />
+  );
+}
+
 /** The loading, error and not-found states of every screen that is about one order. */
 export function WithOrder({id, title, early, onClose, children}: WithOrderProps): ReactElement {
   const {order, missing, ...fetching} = useOrder(id);
@@ -57,11 +81,7 @@ export function WithOrder({id, title, early, onClose, children}: WithOrderProps)
       {unsent ? (
         <UnsentRequest reason={unsent.reason} />
       ) : missing ? (
-        <EmptyView
-          icon={Search}
-          title="This order isn’t available"
-          message={last?.number ? OFF_THE_ORDER : 'It does not exist, or it is not one of yours.'}
-        />
+        <Unavailable last={last} />
       ) : (
         <NotYetHere {...fetching} />
       )}
