@@ -60,7 +60,7 @@ function assertKnownHold(draft: OrderDraft, {holdId}: StatusInput): void {
   }
 }
 
-/** A manager resumes or resolves for the assignees, and so must know who they are. */
+/** A manager resumes, resolves or cancels for the assignees, and so must know who they are. */
 function assertKnownAssignees(draft: OrderDraft, {crew}: StatusInput): void {
   const {order, context} = draft;
   const [, ...reassignments] = order.activity.filter(({detail}) =>
@@ -122,6 +122,10 @@ export function changeStatus(draft: OrderDraft, input: StatusInput): void {
       return draft.set({closedAt: move()});
     case 'cancel':
       draft.assertSeenStop();
+      // A requester may withdraw a request whoever has it.
+      if (input.crew && context.actor.role === 'manager') {
+        assertKnownAssignees(draft, input);
+      }
       move();
       return;
     default:

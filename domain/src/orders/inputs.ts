@@ -80,7 +80,7 @@ export const statusInput = planningInput.extend({
   action: z.enum(ACTIONS).optional(),
   reopens: z.int().min(0).optional(),
   holdId: idField.optional().describe('The hold that a Resume lifts'),
-  crew: assigneeIds.describe('The assignees for whom a manager resumes or resolves'),
+  crew: assigneeIds.describe('The assignees for whom a manager resumes, resolves or cancels'),
   note,
   photoIds,
 });

@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MissingRecord} from '@/components/plant/MissingRecord';
+import {machineLine} from '@/components/plant/orderWords';
 import {StoredPicture} from '@/components/plant/photos/PhotoThumb';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
@@ -15,7 +16,7 @@ import {Facts} from '@/components/ui/Section';
 import {useNameOf} from '@/data/directoryHooks';
 import {useBookLateEntry, useLateEntry} from '@/data/lateEntryHooks';
 import {useOrder} from '@/data/orderHooks';
-import {useMe} from '@/data/sessionHooks';
+import {useMe, useMoney} from '@/data/sessionHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {dateTimeText} from '@/format/dates';
 import {figureText} from '@/format/numbers';
@@ -27,6 +28,7 @@ const TITLE = 'Late entry';
 function LateEntryPage({entry}: {entry: LateEntry}): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
+  const money = useMoney();
   const sender = useNameOf()(entry.byUserId);
   const {order} = useOrder(entry.workOrderId);
   const book = useBookLateEntry();
@@ -41,6 +43,7 @@ function LateEntryPage({entry}: {entry: LateEntry}): ReactElement {
       narrow
       needsConnection
       title={TITLE}
+      subtitle="It arrived too late to go on its order by itself"
       footer={
         bookable && (
           <Button
@@ -74,13 +77,17 @@ function LateEntryPage({entry}: {entry: LateEntry}): ReactElement {
       <GlassPanel>
         <Facts
           facts={[
+            {label: 'Machine', value: order && machineLine(order)},
             {label: 'From', value: sender},
             {label: 'Done', value: dateTimeText(entry.doneAt)},
             {label: 'Time', value: minutes > 0 && durationText(minutes)},
             {
               label: 'Parts',
               value: entry.parts
-                .map(({quantity, name = 'part'}) => `${figureText(quantity)} × ${name}`)
+                .map(
+                  ({quantity, name = 'part', unitCost}) =>
+                    `${figureText(quantity)} × ${name}${unitCost ? ` at ${money(unitCost)}` : ''}`,
+                )
                 .join('\n'),
             },
           ]}

@@ -5,6 +5,7 @@ import type {OrgDb, Row} from '@/db/tables';
 import {updateAnalytics} from '@/features/analytics/tallies';
 import {updateAssetState} from '@/features/assets/assetState';
 import {guardGuest} from '@/features/guests/guestGuard';
+import {heldCallAfter} from '@/features/guests/heldCall';
 import {publishOrder} from '@/features/live/publishOrder';
 import {notifyOfChange} from '@/features/notifications/notify';
 import {addToLists, updateLists} from '@/features/orderLists/listIndexes';
@@ -107,6 +108,10 @@ export async function saveOrder(
     if (duplicate?.duplicateOfId) {
       await saveOrder(org, duplicate, followOriginal(duplicate, after, org.now), actorId);
     }
+  }
+  const next = await heldCallAfter(org, before, after, actorId);
+  if (next) {
+    await saveOrder(org, next.held, next.calling, null);
   }
   return after;
 }
