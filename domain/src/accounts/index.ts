@@ -4,4 +4,5 @@ export * from './posters';
 export * from './schemas';
 export * from './rates';
 export * from './roles';
+export * from './search';
 export * from './settings';

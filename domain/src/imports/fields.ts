@@ -16,6 +16,8 @@ const OF_MACHINE = {
   assetTag: {label: 'Asset’s tag or ID', type: 'code', helps: 'asset'},
 } as const;
 
+const STATUS_LABEL = 'Status, for new rows';
+
 const FIELDS = {
   assets: {
     name: {label: 'Name', required: 'tag'},
@@ -25,12 +27,14 @@ const FIELDS = {
     model: {label: 'Model'},
     serial: {label: 'Serial'},
     notes: {label: 'Notes'},
+    status: {label: STATUS_LABEL, helps: 'name'},
   },
   parts: {
     name: {label: 'Name', required: 'partNumber'},
     partNumber: {label: 'Part number', type: 'code'},
     unit: {label: 'Unit'},
     unitCost: {label: 'Unit cost', type: 'number'},
+    priceUnit: {label: 'Units that the cost is for', type: 'number', helps: 'unitCost'},
   },
   users: {
     email: {label: 'E-mail'},
@@ -38,18 +42,21 @@ const FIELDS = {
     lastName: {label: 'Last name', helps: 'name'},
     role: {label: 'Role'},
     hourlyRate: {label: 'Hourly rate', type: 'number'},
+    status: {label: STATUS_LABEL, helps: 'email'},
   },
   plans: {
     ...OF_MACHINE,
     title: {label: 'Title', required: true},
     interval: {label: 'Interval'},
     intervalUnit: {label: 'Interval’s unit', helps: 'interval'},
+    weekdays: {label: 'Day of the week', helps: 'interval'},
     nextDueAt: {label: 'Next due', type: 'date'},
     nextDueHours: {label: 'Due at meter reading', type: 'number'},
     checklist: {label: 'Checklist'},
     technician: {label: 'Technician'},
     priority: {label: 'Priority'},
     leadDays: {label: 'Lead days', type: 'number'},
+    status: {label: STATUS_LABEL, helps: 'asset'},
   },
   orders: {
     ...OF_MACHINE,
@@ -62,6 +69,7 @@ const FIELDS = {
     machineDown: {label: 'Machine down'},
     reference: {label: 'Reference', type: 'code'},
     number: {label: 'Number', helps: 'reference'},
+    status: {label: STATUS_LABEL, helps: 'asset'},
   },
 } as const;
 

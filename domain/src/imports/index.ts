@@ -10,3 +10,4 @@ export {checked, type FileRow, type RowValues, withoutEmpty} from './rows';
 export * from './schemas';
 export * from './table';
 export * from './wallClock';
+export {isRetired, saysDone} from './words';

@@ -39,7 +39,7 @@ const unitNamed = dictionary<[keyof Interval, number]>([
 
 const EVERY = /^(every|each|alle|jede[ns]?|a cada|cada|tous les|toutes les|chaque) /i;
 
-/** MaintainX writes the unit, how many of it, and then the day, which the due date already gives. */
+/** MaintainX writes the unit, how many of it, and then the days, which `scheduleOf` reads. */
 const UNIT_THEN_COUNT = /^([^|]+)\|(\d*)/;
 const COUNT_THEN_UNIT = /^([\d.,' ]*)(\D*)$/;
 

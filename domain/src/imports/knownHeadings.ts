@@ -19,6 +19,8 @@ const DESCRIPTION = 'description, Beschreibung, descripción, descrição, descr
 
 const TITLE = `title, work order title, task, job, Titel, Aufgabe, título, tarea, titre, tâche, titolo`;
 
+const STATUS = 'status, state, estado, statut, état, stato';
+
 /**
  * The headings under which each field is known, the surest first: our own, those of MaintainX,
  * Atlas CMMS, Snipe-IT and SAP, and those of home-made lists. Fields take their pick in this order.
@@ -39,6 +41,7 @@ export const KNOWN_HEADINGS: {[Kind in ImportKind]: Record<FieldName<Kind>, stri
       número de serie, serie, matricola`,
     notes: `notes, note, ${DESCRIPTION}, comments, comment, remarks, Bemerkung, Bemerkungen, Notizen,
       notas, observaciones, remarques`,
+    status: STATUS,
   },
   parts: {
     name: `part name, item name, ${NAME}, material description, part description, item description,
@@ -54,6 +57,7 @@ export const KNOWN_HEADINGS: {[Kind in ImportKind]: Record<FieldName<Kind>, stri
       moving average price, moving price, standard price, average cost, Einzelpreis, Stückpreis,
       Preis, precio unitario, costo unitario, precio, costo, coste, prix unitaire, prix, coût, preço,
       prezzo`,
+    priceUnit: 'price unit, Preiseinheit',
   },
   users: {
     email: 'e-mail, e-mail address, mail, E-Mail-Adresse, correo, correo electrónico, courriel',
@@ -63,6 +67,7 @@ export const KNOWN_HEADINGS: {[Kind in ImportKind]: Record<FieldName<Kind>, stri
     role: 'role, user role, account type, user type, Rolle, rol, ruolo',
     hourlyRate: `hourly rate, rate, rate per hour, labour rate, labor rate, hourly cost, Stundensatz,
       tarifa por hora, tarifa, taux horaire`,
+    status: STATUS,
   },
   plans: {
     ...OF_MACHINE,
@@ -72,6 +77,7 @@ export const KNOWN_HEADINGS: {[Kind in ImportKind]: Record<FieldName<Kind>, stri
       interval months, interval hours, frequency days, Intervall, Turnus, Zyklus, frecuencia,
       intervalo, periodicidad, fréquence, périodicité, recurrence type`,
     intervalUnit: 'recurrence type, interval unit, frequency unit, unit, Einheit',
+    weekdays: 'days of week, day of week, day of the week, weekdays, weekday, Wochentag',
     nextDueAt: `next due, next due date, next due at, next date, due date, due, starts on, start date,
       nächste Fälligkeit, nächster Termin, fällig, fällig am, próxima fecha, fecha de vencimiento,
       prochaine échéance, échéance`,
@@ -81,6 +87,7 @@ export const KNOWN_HEADINGS: {[Kind in ImportKind]: Record<FieldName<Kind>, stri
     technician: 'technician, Techniker, técnico, technicien',
     priority: 'priority, Priorität, prioridad, priorité, prioridade',
     leadDays: 'lead days, lead time, Vorlauf, Vorlauftage',
+    status: STATUS,
   },
   orders: {
     ...OF_MACHINE,
@@ -103,5 +110,6 @@ export const KNOWN_HEADINGS: {[Kind in ImportKind]: Record<FieldName<Kind>, stri
     reference: `reference, order, order number, order ID, work order number, work order ID, work order,
       WO number, WO, ID, ref, Auftrag, Auftragsnummer, orden, referencia, number`,
     number: 'number',
+    status: `work order status, order status, WO status, system status, ${STATUS}`,
   },
 };

@@ -14,10 +14,12 @@ const disagreement = (one: Values, other: Values): string | undefined =>
 
 /** Rows about one record become one if they agree, where an empty cell agrees with any. */
 export function mergeRepeats(kind: ImportKind, first: FileRow, later: FileRow[]): void {
+  const nameOf = (field: string): string =>
+    (IMPORT_FIELDS[kind][field]?.label ?? 'value').replace(/,.*/, '').toLowerCase();
   const faultOf = (field: string, {row}: FileRow): FileRow['fault'] => {
-    const label = IMPORT_FIELDS[kind][field]?.label.toLowerCase();
+    const label = nameOf(field);
     const subject = first.identity?.field ?? field;
-    const same = IMPORT_FIELDS[kind][subject]?.label.toLowerCase();
+    const same = nameOf(subject);
     return {
       field: FIRST_ROW_STANDS.includes(kind) ? subject : field,
       message: `Row ${row} has the same ${same}, but a different ${field === subject ? 'spelling' : label}.`,

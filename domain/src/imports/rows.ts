@@ -11,8 +11,9 @@ import {planPatch} from '../plans/schemas';
 import type {Priority, Role} from '../vocabulary';
 import {type Cell, matchKey, quoted} from './cells';
 import type {FieldValues} from './fields';
-import {type Interval, intervalIn} from './intervals';
+import {intervalIn} from './intervals';
 import type {ImportKind} from './kinds';
+import {type Schedule, scheduleOf} from './schedules';
 import type {WallClock} from './wallClock';
 import {priorityNamed, roleNamed, yesOrNo} from './words';
 
@@ -20,12 +21,12 @@ type Replacing<Values, Fields> = Omit<Values, keyof Fields> & Fields;
 
 /** What a row says, checked by the forms' rules as far as that needs none of the plant's records. */
 export interface RowValues {
-  assets: Omit<FieldValues<'assets'>, 'oldId'>;
-  parts: FieldValues<'parts'>;
+  assets: FieldValues<'assets'>;
+  parts: Omit<FieldValues<'parts'>, 'priceUnit'>;
   users: Replacing<Omit<FieldValues<'users'>, 'lastName'>, {role?: Role}>;
   plans: Replacing<
-    Omit<FieldValues<'plans'>, 'intervalUnit'>,
-    {title: string; interval?: Interval; checklist?: string[]; priority?: Priority}
+    Omit<FieldValues<'plans'>, 'intervalUnit' | 'weekdays' | 'interval'>,
+    Schedule & {title: string; checklist?: string[]; priority?: Priority}
   >;
   /** Its times are instants. */
   orders: Replacing<
@@ -91,8 +92,8 @@ function assetRow({
   tag = oldId,
   ...rest
 }: FieldValues<'assets'>): Shaped<RowValues['assets']> {
-  const values = {...rest, tag};
-  checked(assetPatch, values);
+  const values = {...rest, tag, oldId: oldId === tag ? undefined : oldId};
+  checked(assetPatch, {...values, status: undefined});
   if (tag) {
     return {values, identity: {field: 'tag', key: tagSkeleton(tag)}};
   }
@@ -101,7 +102,15 @@ function assetRow({
   return {values, likeness: [traits, traits.slice(0, 2)]};
 }
 
-function partRow(values: FieldValues<'parts'>): Shaped<RowValues['parts']> {
+function partRow(
+  {priceUnit, ...cells}: FieldValues<'parts'>,
+  {columns}: RowContext,
+): Shaped<RowValues['parts']> {
+  // SAP prices small parts by the hundred. Elsewhere "Price/unit" heads the cost itself.
+  const units = (columns.priceUnit !== columns.unitCost && priceUnit) || 1;
+  const {unitCost} = cells;
+  const values =
+    unitCost && units !== 1 ? {...cells, unitCost: Number((unitCost / units).toFixed(4))} : cells;
   const {partNumber, name = partNumber ? undefined : ''} = values;
   checked(partPatch, {...values, name});
   return {values, identity: {field: partNumber ? 'partNumber' : 'name', key: partKey(values)}};
@@ -130,8 +139,8 @@ function machineOf({asset, assetTag}: {asset?: string; assetTag?: string}): stri
 }
 
 function planRow(
-  {intervalUnit, title = '', ...cells}: FieldValues<'plans'>,
-  {clock, columns}: RowContext,
+  {intervalUnit, weekdays, title = '', ...cells}: FieldValues<'plans'>,
+  {clock, now, columns}: RowContext,
 ): Shaped<RowValues['plans']> {
   const key = JSON.stringify([machineOf(cells), matchKey(title)]);
   const interval = meaningOf(
@@ -143,7 +152,7 @@ function planRow(
   const values = {
     ...cells,
     title,
-    interval,
+    ...scheduleOf(interval, {...cells, weekdays}, clock.show(now).slice(0, 10)),
     checklist: cells.checklist?.split('\n').flatMap(line => line.trim() || []),
     priority: meaningOf('priority', cells.priority, priorityNamed, 'Low, Medium, High or Critical'),
   };

@@ -50,3 +50,32 @@ export const yesOrNo = dictionary([
   [true, 'yes, y, true, 1, x, down, ja, wahr, sí, sim, verdadero, oui, vrai'],
   [false, 'no, n, false, 0, running, nein, falsch, não, falso, non, faux'],
 ]);
+
+/** The statuses of a machine, a person or a plan that is no longer in use. */
+export const isRetired = dictionary([
+  [
+    true,
+    `archived, deactivated, paused, inactive, disabled, retired, scrapped, disposed, decommissioned,
+     archiviert, inaktiv, stillgelegt, archivado, inactivo, archivé, inactif`,
+  ],
+]);
+
+const endedWell = dictionary([
+  [
+    true,
+    `closed, resolved, done, complete, completed, finished, fixed, TECO, CLSD, CNF, TABG, ABGS, COMP,
+     close, erledigt, abgeschlossen, geschlossen, cerrado, cerrada, completado, completada, terminado,
+     terminada, finalizado, finalizada, hecho, terminé, clôturé, concluído, concluída, chiuso`,
+  ],
+  [
+    false,
+    `not, open, reopened, new, assigned, progress, hold, cancelled, canceled, skipped, rejected, NCMP,
+     nicht, offen, storniert, abierto, abierta, cancelado, cancelada, ouvert, annulé`,
+  ],
+]);
+
+/** Whether an order's status says that its work was done. SAP lists several, as in "TECO CNF PRT". */
+export function saysDone(status: string): boolean | undefined {
+  const meanings = searchWords(status).flatMap(word => endedWell(word) ?? []);
+  return meanings.length > 0 ? meanings.every(Boolean) : undefined;
+}

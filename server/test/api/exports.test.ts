@@ -48,6 +48,7 @@ test("an export takes its list's filters, over all pages", async () => {
   await importFile(manager, 'assets', csvOf([['Name', 'Tag', 'Location'], ...saws]));
   expect(new Set((await recordsAt(manager, 'assets')).map(asset => asset.Tag)).size).toBe(902);
   expect(await recordsAt(manager, 'assets?location=hall+b&q=saw')).toHaveLength(450);
+  expect(await recordsAt(manager, 'users?q=technician')).toMatchObject([{Name: technician.name}]);
 
   await raise({assetId: otherPress.id});
   const {id} = await orderIn('in_progress', {machineDown: true});
@@ -204,7 +205,7 @@ test.each([1, 2, 3])(
         assetId,
         technicianId: user.role === 'technician' ? user.id : null,
       });
-      await source.orderIn(n % 4 ? 'open' : 'closed', {...set.order, assetId});
+      await source.orderIn(n % 4 ? 'resolved' : 'closed', {...set.order, assetId});
     }
     const contents = await contentsOf(source);
 

@@ -122,9 +122,9 @@ export function ImportScreen({route, navigation}: PushedProps<'Import'>): ReactE
         <>
           <OpenQuestions preview={shown} upload={upload} onChange={setUpload} />
           <RowCounts counts={shown.counts} />
+          {missingColumns(kind, shown.columns).length === 0 && <ProblemList record={shown} />}
           <FirstRows preview={shown} />
           <ColumnChoices preview={shown} upload={upload} onChange={setUpload} />
-          <ProblemList record={shown} />
         </>
       )}
     </PlantPage>

@@ -19,7 +19,7 @@ export const KIND_WORDS: Record<ImportKind, {name: string; hint: string}> = {
   },
   orders: {
     name: 'Past work orders',
-    hint: 'Every row becomes a Closed order, which cannot be deleted, and no one is notified. Import the assets first.',
+    hint: 'Each finished job becomes a Closed order, which cannot be deleted, and no one is notified. They are numbered after the orders that you have. Import the assets first.',
   },
 };
 
@@ -40,8 +40,8 @@ export const CONVENTION_NAMES: Record<Convention, string> = {
 export const ENCODING_NAMES: Record<string, string> = {
   'utf-8': 'Unicode (UTF-8)',
   'utf-16': 'Unicode (UTF-16)',
-  'windows-1252': 'Western European (Windows)',
-  macintosh: 'Western European (Mac)',
+  'windows-1252': 'Western (Windows)',
+  macintosh: 'Western (Mac)',
   'windows-1250': 'Central European',
   'windows-1257': 'Baltic',
   'windows-1251': 'Cyrillic',

@@ -1,4 +1,4 @@
-import {type Invite, searcher, searchKey} from '@mmt/domain';
+import {type Invite, userSearcher, wayInOf} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
@@ -24,7 +24,6 @@ import {dateText} from '@/format/dates';
 import {capitalized, counted} from '@/format/words';
 import {joined, type Seat, SeatStatus} from './components/SeatStatus';
 import {UserSheet} from './components/UserSheet';
-import {wayInOf} from './userWords';
 
 const namesOf = (seat: Seat): {name: string; detail: string} =>
   joined(seat)
@@ -63,14 +62,11 @@ export function UserListScreen(): ReactElement {
   const [opened, setOpened] = useState<Seat>();
   const close = (): void => setOpened(undefined);
 
-  const matches = searcher(search);
   const seats = [
     ...invites,
     ...members.filter(member => member.active),
     ...members.filter(member => !member.active),
-  ].filter(seat =>
-    matches(searchKey(`${namesOf(seat).name} ${seat.email ?? namesOf(seat).detail} ${seat.role}`)),
-  );
+  ].filter(userSearcher(search));
   const rateOf = (seat: Seat): string | undefined =>
     seat.role === 'requester' ? undefined : `${money(seat.hourlyRate)} / h`;
 
@@ -85,7 +81,7 @@ export function UserListScreen(): ReactElement {
       title="Users"
       scroll={false}
       addInHeader
-      actions={<ImportExport kind="users" />}
+      actions={<ImportExport kind="users" filters={{q: search}} />}
       add={{label: 'Invite', onPress: () => navigation.navigate('Invite')}}
     >
       <Row>

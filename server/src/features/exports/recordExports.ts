@@ -1,4 +1,11 @@
-import {intervalCell, type Page, pageQuery, type UserRecord} from '@mmt/domain';
+import {
+  intervalCell,
+  type Page,
+  pageQuery,
+  searchParam,
+  type UserRecord,
+  userSearcher,
+} from '@mmt/domain';
 import {sortedPage} from '@/db/paging';
 import {usersById} from '@/db/users';
 import {assetQuery, listAssets} from '@/features/assets/listAssets';
@@ -43,22 +50,24 @@ type Listed = Pick<UserRecord, 'email' | 'role' | 'hourlyRate'> & {
 const INVITES = 'invites ';
 
 export const userExport = exporter({
-  query: pageQuery,
-  async page({db}, {limit, cursor}): Promise<Page<Listed>> {
+  query: pageQuery.extend({q: searchParam}),
+  async page({db}, {limit, cursor, q}): Promise<Page<Listed>> {
+    const matches = userSearcher(q);
     if (!cursor?.startsWith(INVITES)) {
       const {items, nextCursor} = await sortedPage(selectMembers(db), {limit, cursor}, user => ({
         ...user,
         name: user.named ? user.name : null,
+        shared: user.shared === 1,
         status: user.active ? 'Active' : 'Deactivated',
       }));
-      return {items, nextCursor: nextCursor ?? INVITES};
+      return {items: items.filter(matches), nextCursor: nextCursor ?? INVITES};
     }
     const {items, nextCursor} = await sortedPage(
       db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null),
       {limit, cursor: cursor.slice(INVITES.length)},
       invite => ({...invite, status: 'Invited'}),
     );
-    return {items, nextCursor: nextCursor && INVITES + nextCursor};
+    return {items: items.filter(matches), nextCursor: nextCursor && INVITES + nextCursor};
   },
   columns: [
     {heading: 'Name', cell: user => user.name},

@@ -6,6 +6,7 @@ import {
   type ImportRecord,
 } from '@mmt/domain';
 import type {ReactElement} from 'react';
+import {AppText} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
@@ -67,6 +68,7 @@ export function ColumnChoices({preview, upload, onChange}: ChoiceProps): ReactEl
   // A problem in a field with no column is filed under the field's label.
   const isMissed = (field: string, label: string): boolean =>
     !preview.columns[field] && preview.problems.some(({column}) => column === label);
+  const unread = preview.headings.filter(each => !Object.values(preview.columns).includes(each));
   const decided = preview.readings.filter(reading => reading.convention);
   return (
     <>
@@ -86,6 +88,9 @@ export function ColumnChoices({preview, upload, onChange}: ChoiceProps): ReactEl
               />
             ))}
           </FieldGrid>
+          {unread.length > 0 && (
+            <AppText kind="small" quiet>{`Left out: ${unread.join(' · ')}`}</AppText>
+          )}
         </GlassPanel>
       </Section>
       {decided.length > 0 && (

@@ -6,8 +6,12 @@ import {Hairline, Row, useWide} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Pill} from '@/components/ui/Pill';
 import {Facts, Section} from '@/components/ui/Section';
+import {capitalized} from '@/format/words';
 import {cellText, OUTCOME_LOOKS} from '@/screens/imports/importWords';
 import {textWidth} from '@/theme/tokens';
+
+/** Their values are the API's words, in lower case. */
+const NAMED_CHOICES = ['role', 'priority'];
 
 export function FirstRows({
   preview: {kind, firstRows},
@@ -37,10 +41,10 @@ export function FirstRows({
           </Row>
         )}
         {firstRows.map(({row, outcome, values}, place) => {
-          const facts = fields.map(([field, {label, type}]) => ({
-            label,
-            value: values[field] === undefined ? '' : cellText(values[field], type),
-          }));
+          const facts = fields.map(([field, {label, type}]) => {
+            const value = values[field] === undefined ? '' : cellText(values[field], type);
+            return {label, value: NAMED_CHOICES.includes(field) ? capitalized(value) : value};
+          });
           return (
             <Fragment key={row}>
               {(wide || place > 0) && <Hairline />}

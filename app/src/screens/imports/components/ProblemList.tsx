@@ -11,7 +11,7 @@ import {useDownload} from '@/data/useDownload';
 import {spreadsheetFiles} from '@/device/spreadsheets';
 import {colors} from '@/theme/tokens';
 
-const AT_FIRST = 10;
+const AT_FIRST = 3;
 
 export function ProblemList({
   record: {id, sheet, counts, problems},

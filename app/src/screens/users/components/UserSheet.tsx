@@ -1,4 +1,4 @@
-import {isOnShift, rolesFor, type UserRecord, userPatch} from '@mmt/domain';
+import {isOnShift, rolesFor, type UserRecord, userPatch, wayInOf} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import {type ReactElement, useState} from 'react';
@@ -17,7 +17,6 @@ import {useNow} from '@/data/useNow';
 import {useChangeUser, useSignOutUser} from '@/data/userHooks';
 import {fieldText} from '@/format/numbers';
 import {counted} from '@/format/words';
-import {wayInOf} from '../userWords';
 import {RoleFields, withRate} from './RoleFields';
 
 /** `member` is as they were when the sheet opened. */

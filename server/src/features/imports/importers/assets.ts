@@ -3,6 +3,7 @@ import {
   assetInput,
   checked,
   type FileRow,
+  isRetired,
   matchKey,
   type RowValues,
   skeletonsFor,
@@ -12,7 +13,7 @@ import {
 import {insertAssets} from '@/features/assets/assetRows';
 import {assertTagAmong, changeAsset, newAsset} from '@/features/assets/assetWrites';
 import {changesTo, type Importer, updateOrSame} from './importer';
-import {assetsWith} from './machines';
+import {assetsWith, oldIdKey} from './machines';
 import {rowMemory} from './rowMemory';
 
 type Values = RowValues['assets'];
@@ -33,7 +34,14 @@ const fieldsOf = ({
   model,
   serial,
   notes,
-}: Asset): Pick<Asset, keyof Values> => ({name, tag, location, model, serial, notes});
+}: Asset): Pick<Asset, Exclude<keyof Values, 'status' | 'oldId'>> => ({
+  name,
+  tag,
+  location,
+  model,
+  serial,
+  notes,
+});
 
 const contradicts = (values: Values, asset: Asset): boolean =>
   (['model', 'serial'] as const).some(
@@ -53,7 +61,8 @@ export const assetImporter: Importer<Values> = async (org, rows, {now}) => {
   return {
     flush: writing => insertAssets(writing, unsaved).then(() => memory.flush(writing)),
     judge(row) {
-      const {values, keys} = row;
+      const {keys} = row;
+      const {status = '', oldId, ...values} = row.values;
       const tag = tagOf(row);
       const readings = skeletons.get(row) ?? [];
       const alike = readings.flatMap(withSkeleton);
@@ -78,14 +87,17 @@ export const assetImporter: Importer<Values> = async (org, rows, {now}) => {
       if (others.length > 0) {
         assertTagAmong(tag, others);
       }
-      const asset = newAsset({orgId: org.orgId, now}, input);
+      const asset: Asset = {
+        ...newAsset({orgId: org.orgId, now}, input),
+        ...(isRetired(status) && {status: 'archived', archivedAt: now}),
+      };
       made.set(tagSkeleton(tag), asset);
       return {
         outcome: 'create',
-        shown: input,
+        shown: {...input, status: asset.archivedAt && 'Archived'},
         async write() {
           unsaved.push(asset);
-          memory.remember(keys, asset.id);
+          memory.remember(oldId ? [oldIdKey(oldId)] : keys, asset.id);
         },
       };
     },

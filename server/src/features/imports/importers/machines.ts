@@ -1,6 +1,7 @@
 import {
   type Asset,
   type FileRow,
+  LIMITS,
   matchKey,
   quoted,
   tagReader,
@@ -11,6 +12,7 @@ import type {OrgContext} from '@/db/orgContext';
 import {sortKeyOf} from '@/db/paging';
 import {toAsset} from '@/features/assets/assetRows';
 import {distinct, groupBy} from './importer';
+import {rowMemory} from './rowMemory';
 
 interface Named {
   asset?: string;
@@ -37,7 +39,10 @@ export async function assetsWith(
   return value => groups(value).map(toAsset);
 }
 
-/** Finds the machine that a row names: by its tag, or else by a name that no other has. */
+/** A machine that is tagged with its barcode still has its ID in the old system's other files. */
+export const oldIdKey = (oldId = ''): string => `asset ${oldId.slice(0, LIMITS.name)}`;
+
+/** Finds a row's machine: by its tag, by its old ID and name, or by a name that no other has. */
 export async function machineFinder(
   org: OrgContext,
   rows: FileRow<Named>[],
@@ -56,17 +61,19 @@ export async function machineFinder(
     .groupBy('name')
     .execute();
   const withName = groupBy(names, ({name}) => matchKey(name));
-  const withId = await assetsWith(
-    org,
-    'id',
-    names.map(({id}) => id),
-  );
+  const {recordIds} = await rowMemory(org, [
+    {keys: texts.filter(text => !tagged.get(text)).map(oldIdKey)},
+  ]);
+  const withId = await assetsWith(org, 'id', [...names.map(({id}) => id), ...recordIds.values()]);
 
   const countNamed = (name: string): number =>
     withName(matchKey(name)).reduce((all, {count}) => all + Number(count), 0);
   const find = ({assetTag = '', asset = assetTag}: Named): Asset | undefined =>
     tagged.get(assetTag) ??
     tagged.get(asset) ??
+    withId(recordIds.get(oldIdKey(assetTag)) ?? '').find(
+      ({name}) => matchKey(name) === matchKey(asset),
+    ) ??
     (countNamed(asset) === 1 ? withId(withName(matchKey(asset))[0]?.id ?? '')[0] : undefined);
 
   return {

@@ -2,7 +2,9 @@ import {
   type Asset,
   importedOrder,
   type Order,
+  quoted,
   type RowValues,
+  saysDone,
   toCents,
   unmet,
   usageCost,
@@ -30,6 +32,16 @@ type Values = RowValues['orders'];
 const AT_ONCE = 25;
 
 const numberIn = ({number = ''}: Values): number => (/^\d{1,9}$/.test(number) ? Number(number) : 0);
+
+/** A status that we do not know counts as done if the row says when the work ended. */
+function assertDone({status, resolvedAt}: Values): void {
+  if (status && !(saysDone(status) ?? resolvedAt)) {
+    throw unmet(
+      'status',
+      `Only finished work is imported, and this is ${quoted(status)}. Write Done if it was, or else raise it as a request.`,
+    );
+  }
+}
 
 async function correctOrder(
   org: OrgWrite,
@@ -137,6 +149,7 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
       if (exported?.assetId === asset.id || keys.some(key => memory.recordIds.has(key))) {
         return {outcome: 'same', shown};
       }
+      assertDone(values);
       return {
         outcome: 'create',
         shown,

@@ -5,6 +5,7 @@ import {
   checked,
   firstDueHours,
   intervalCell,
+  isRetired,
   matchKey,
   patchedPlan,
   type Plan,
@@ -78,10 +79,13 @@ export const planImporter: Importer<Values> = async (org, rows, {actor, now, clo
   const dueOn = (text: string): string =>
     clock.instantOf(text.includes(' ') ? text : `${text} ${USUAL_TIME}`);
 
-  /** One interval from now, for a plan whose row does not say when it is due. */
-  function firstDue(plan: StoredPlan, {meterHours}: Asset): PlanPatch {
+  /** For a plan with no due point: the day that its row names, or else one interval from now. */
+  function firstDue(plan: StoredPlan, {meterHours}: Asset, {firstDay}: Values): PlanPatch {
     if (plan.nextDueAt !== null || plan.nextDueHours !== null) {
       return {};
+    }
+    if (firstDay && !plan.intervalHours) {
+      return {nextDueAt: dueOn(firstDay)};
     }
     const today = {...plan, nextDueAt: dueOn(clock.show(now).slice(0, 10))};
     return plan.intervalHours
@@ -117,6 +121,7 @@ export const planImporter: Importer<Values> = async (org, rows, {actor, now, clo
         technician: technician?.name,
         priority: plan.priority,
         leadDays: plan.leadDays,
+        status: plan.active ? undefined : 'Paused',
       });
 
       if (match) {
@@ -133,7 +138,7 @@ export const planImporter: Importer<Values> = async (org, rows, {actor, now, clo
           nextDueAt: dateStands ? undefined : nextDueAt,
           nextDueHours: readingStands ? undefined : nextDueHours,
         });
-        Object.assign(patch, firstDue(patchedPlan(stored, patch), asset));
+        Object.assign(patch, firstDue(patchedPlan(stored, patch), asset, values));
         const plan = patchedPlan(stored, patch);
         return updateOrSame(changesTo(stored, plan), {
           shown: shown(plan),
@@ -153,11 +158,12 @@ export const planImporter: Importer<Values> = async (org, rows, {actor, now, clo
         title,
         nextDueAt,
         nextDueHours,
+        active: !isRetired(values.status ?? ''),
       });
       const input = checked(planInput, {checklist: [], priority: 'medium', ...said});
       const planned = (): StoredPlan =>
         planFromInput(input, {id: '', orgId: org.orgId, createdById: actor.id});
-      Object.assign(input, firstDue(planned(), asset));
+      Object.assign(input, firstDue(planned(), asset, values));
       return {
         outcome: 'create',
         shown: shown(planned()),

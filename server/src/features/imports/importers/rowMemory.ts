@@ -9,27 +9,31 @@ interface RowMemory {
   flush(org: OrgWrite): Promise<void>;
 }
 
-export async function rowMemory(org: OrgContext, rows: FileRow[]): Promise<RowMemory> {
+export async function rowMemory(
+  org: OrgContext,
+  rows: Pick<FileRow, 'keys'>[],
+): Promise<RowMemory> {
   const found = await org.db
     .selectFrom('importKeys')
     .select(['key', 'recordId'])
     .where('key', 'in', distinct(rows.flatMap(row => row.keys)))
     .execute();
-  const unsaved: typeof found = [];
+  const unsaved = new Map<string, string>();
   return {
     recordIds: new Map(found.map(({key, recordId}) => [key, recordId])),
-    remember: (keys, recordId) => keys.forEach(key => unsaved.push({key, recordId})),
+    remember: (keys, recordId) => keys.forEach(key => unsaved.set(key, recordId)),
     async flush({db}) {
-      if (unsaved.length > 0) {
+      if (unsaved.size > 0) {
         await db
           .insertInto('importKeys')
-          .values(unsaved.splice(0))
+          .values([...unsaved].map(([key, recordId]) => ({key, recordId})))
           .onConflict(conflict =>
             conflict
               .columns(['orgId', 'key'])
               .doUpdateSet(eb => ({recordId: eb.ref('excluded.recordId')})),
           )
           .execute();
+        unsaved.clear();
       }
     },
   };

@@ -1,4 +1,13 @@
-import {checked, matchKey, roleBar, type RowValues, unmet, userInput} from '@mmt/domain';
+import {
+  checked,
+  isRetired,
+  matchKey,
+  quoted,
+  roleBar,
+  type RowValues,
+  unmet,
+  userInput,
+} from '@mmt/domain';
 import {inviteUser} from '@/features/users/invites';
 import {selectMembers, toUser} from '@/features/users/userRows';
 import {addUser, changeUser} from '@/features/users/userWrites';
@@ -48,11 +57,14 @@ export const userImporter: Importer<Values> = async ({db}, rows, {actor}) => {
   }
 
   return {
-    judge({values}) {
+    judge({values: {status = '', ...values}}) {
       const {email, name = ''} = values;
       const row = email
         ? withEmail(email)[0]
         : onlyOne(withName(matchKey(name)), 'name', 'people have this name and no address');
+      if (!row && isRetired(status)) {
+        throw unmet('status', `Someone who is ${quoted(status)} is neither added nor invited.`);
+      }
       if (email && !row) {
         return invited(email, values);
       }
