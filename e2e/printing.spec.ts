@@ -34,6 +34,11 @@ test('the fullest report prints on one page, beside the period before', async ({
     await technician.post(`${path}/status`, {to: 'resolved', note: 'Fitted a seal.', ...at(3)});
   }
   const page = await visit(manager, 'analytics', DESKTOP);
+  // The browser's own Print gives it from Analytics too.
+  await expect(async () => {
+    const printed = await readPdf(page, 'A4');
+    expect(printed.lacks(['MTTR 3 h 0 m 3 h 0 m', ...APP_FRAME])).toEqual(APP_FRAME);
+  }).toPass();
   await button(page, 'Print report').click();
   await expect(button(page, 'Print')).toBeVisible();
   await expectNoViolation(page, 'the report');
@@ -41,7 +46,12 @@ test('the fullest report prints on one page, beside the period before', async ({
     const printed = await readPdf(page, paper);
     expect(printed.pages).toBe(1);
     expect(
-      printed.lacks(['MTTR 3 h 0 m 3 h 0 m', 'running calendar time', 'Over 90 days']),
+      printed.lacks([
+        'MTTR 3 h 0 m 3 h 0 m',
+        'Preventive compliance',
+        'running calendar time ÷ stops',
+        'Over 90 days',
+      ]),
     ).toEqual([]);
     expect(printed.lacks(APP_FRAME)).toEqual(APP_FRAME);
   }
@@ -71,7 +81,12 @@ test('a work order prints with its checklist, verification, photos and whole tim
   await plant.advance(order, 'closed');
 
   const page = await visit(manager, `orders/${order.id}`);
+  await expect(page.locator('#print-out img')).toHaveCount(2);
+  const direct = await readPdf(page, 'A4');
+  expect([direct.pictures, direct.lacks([...remarks, ...APP_FRAME])]).toEqual([2, APP_FRAME]);
+
   await button(page, 'Print order').click();
+  await expect(button(page, 'Print')).toBeVisible();
   await expect(page.locator('#print-out img')).toHaveCount(2);
   await expectNoViolation(page, 'the order');
   for (const paper of PAPERS) {
@@ -87,6 +102,13 @@ test('a work order prints with its checklist, verification, photos and whole tim
     ).toEqual([]);
     expect([printed.pictures, printed.lacks(APP_FRAME)]).toEqual([2, APP_FRAME]);
   }
+});
+
+test("a requester's own printout has no money in it", async ({plant, visit}) => {
+  const {id} = await plant.orderIn('closed');
+  const page = await visit(plant.requester, `orders/${id}`);
+  await expect(text(page, 'Timeline')).toBeVisible();
+  expect((await readPdf(page, 'A4')).lacks(['Work order #1', 'Total 30 m', '€'])).toEqual(['€']);
 });
 
 test("a machine's page has its last 12 months, and its record prints all 500 orders", async ({
@@ -112,7 +134,8 @@ test("a machine's page has its last 12 months, and its record prints all 500 ord
   const page = await visit(manager, `assets/${plant.press.id}`, DESKTOP);
   await expect(part(page, 'figure-stops')).toContainText('Stops1');
   await expect(part(page, 'figure-cost')).toContainText('€20.00');
-  await button(page, 'Print record').click();
+  await expect(button(page, 'Print record')).toBeVisible();
+  await page.keyboard.press('ControlOrMeta+p');
   await expect(text(page, '500 work orders')).toBeVisible();
   await expectNoViolation(page, 'the record');
   for (const paper of PAPERS) {

@@ -1,10 +1,37 @@
-import type {ReactElement, ReactNode} from 'react';
-import {createPortal} from 'react-dom';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
+import {createPortal, flushSync} from 'react-dom';
 import {colors, fonts} from '@/theme/tokens';
 import type {PrintFlowProps} from './printFlow';
 import type {PrintOutProps} from './twinProps';
 
 export const openPrintDialog: (() => void) | null = () => window.print();
+
+/** Whether the browser is printing. What depends on it is drawn before the pages are laid out. */
+export function usePrinting(): boolean {
+  const [printing, setPrinting] = useState(false);
+  useEffect(() => {
+    const leaving = new AbortController();
+    const {signal} = leaving;
+    window.addEventListener('beforeprint', () => flushSync(() => setPrinting(true)), {signal});
+    window.addEventListener('afterprint', () => setPrinting(false), {signal});
+    return () => leaving.abort();
+  }, []);
+  return printing;
+}
+
+/** Gives Ctrl+P to a screen whose document has yet to be fetched. */
+export function usePrintKey(onPress?: () => void): void {
+  useEffect(() => {
+    function onKey(event: KeyboardEvent): void {
+      if (onPress && (event.ctrlKey || event.metaKey) && event.key === 'p') {
+        event.preventDefault();
+        onPress();
+      }
+    }
+    window.addEventListener('keydown', onKey);
+    return () => window.removeEventListener('keydown', onKey);
+  }, [onPress]);
+}
 
 const IN_PLACE_OF_THE_SCREEN = `
   @media screen { #print-out { display: none } }

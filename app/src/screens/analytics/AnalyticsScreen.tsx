@@ -6,7 +6,9 @@ import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
 import {ChartColumn} from '@/components/ui/icons';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useAnalytics} from '@/data/analyticsHooks';
+import {openPrintDialog} from '@/device/PrintOut';
 import {PrintButton} from '@/screens/print/PrintButton';
+import {ReportPrintOut} from '@/screens/print/ReportPrintOut';
 import {CostPanels} from './components/CostPanels';
 import {DowntimePanels} from './components/DowntimePanels';
 import {KeyFigures} from './components/KeyFigures';
@@ -32,6 +34,7 @@ export function AnalyticsScreen({navigation, route}: SectionProps<'Analytics'>):
         <LoadFailed message={error} onRetry={refresh} />
       ) : report ? (
         <>
+          {openPrintDialog && <ReportPrintOut asked={asked} />}
           <KeyFigures {...report} names={['orders', 'cost', 'mean', 'compliance']} />
           {isEmpty(figures) ? (
             <>

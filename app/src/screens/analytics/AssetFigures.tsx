@@ -1,5 +1,5 @@
 import type {Asset} from '@mmt/domain';
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
@@ -9,7 +9,7 @@ import {Section} from '@/components/ui/Section';
 import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useAnalytics} from '@/data/analyticsHooks';
 import {useOnline} from '@/data/sessionHooks';
-import {openPrintDialog} from '@/device/PrintOut';
+import {openPrintDialog, usePrintKey} from '@/device/PrintOut';
 import {KeyFigures} from './components/KeyFigures';
 import {useReportQuery} from './useReportQuery';
 
@@ -20,6 +20,7 @@ export function AssetFigures({asset: {id: assetId}}: {asset: Asset}): ReactEleme
   const {asked} = useReportQuery({assetId});
   const {figures, error, refresh} = useAnalytics(asked);
   const print = (): void => navigation.navigate('PrintRecord', {assetId});
+  usePrintKey(useIsFocused() ? print : undefined);
   return (
     <Section
       ruled

@@ -1,107 +1,8 @@
-import {durationText, logCost, nameOnOrder, type Order, STATUS_NAMES, usageCost} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import type {PushedProps} from '@/components/plant/routing';
-import {useNameOf} from '@/data/directoryHooks';
-import {useMoney} from '@/data/sessionHooks';
-import {figureText} from '@/format/numbers';
-import {capitalized, listed} from '@/format/words';
-import {usePlantTime} from '@/screens/analytics/usePlantTime';
 import {WithOrder} from '@/screens/orders/components/WithOrder';
-import {timelineOf} from '@/screens/orders/timeline';
-import {Letterhead, PaperFacts, PaperHeading, PaperTable, PaperText} from './components/Paper';
-import {PaperChecklist} from './components/PaperChecklist';
-import {PaperPhotos} from './components/PaperPhotos';
 import {PrintPage} from './components/PrintPage';
-import {doneBy, type PaperWording, reportedBy, tickedText, verificationText} from './orderWords';
-
-function Costs({order, wording}: {order: Order; wording: PaperWording}): ReactElement | null {
-  const money = useMoney();
-  const rows = [
-    ...order.logs.map(log => [
-      wording.timeText(log.loggedAt),
-      [wording.nameOf(log.technicianId), log.note].filter(Boolean).join(': '),
-      durationText(log.minutes),
-      money(logCost(log)),
-    ]),
-    ...order.parts.map(part => [
-      wording.timeText(part.addedAt),
-      part.nameSnapshot,
-      `${figureText(part.quantity)} × ${money(part.unitCostSnapshot)}`,
-      money(usageCost(part)),
-    ]),
-  ];
-  return rows.length === 0 ? null : (
-    <>
-      <PaperHeading>Time and parts</PaperHeading>
-      <PaperTable
-        columns={[
-          {flex: 1, look: 'quiet'},
-          {flex: 2.4},
-          {flex: 1, right: true},
-          {flex: 0.8, right: true},
-        ]}
-        rows={[
-          ...rows,
-          ['', 'Total', durationText(order.totals.minutes), money(order.totals.total)],
-        ]}
-      />
-    </>
-  );
-}
-
-function Passage({title, text}: {title: string; text: string | null}): ReactElement | null {
-  return text ? (
-    <>
-      <PaperHeading>{title}</PaperHeading>
-      <PaperText>{text}</PaperText>
-    </>
-  ) : null;
-}
-
-function OrderDocument({order}: {order: Order}): ReactElement {
-  const [userName, timeText, money] = [useNameOf(), usePlantTime(), useMoney()];
-  const nameOf = (id: string): string => nameOnOrder(order, id) ?? userName(id);
-  const wording = {nameOf, timeText, money};
-  const photos = order.attachments.filter(photo => photo.uploadState === 'uploaded');
-  return (
-    <>
-      <Letterhead title={`Work order #${order.number}`} subtitle={order.title} />
-      <PaperFacts
-        facts={{
-          Machine: order.asset.name,
-          Tag: order.asset.tag,
-          Location: order.asset.location,
-          'Machine down': order.machineDown ? 'Yes' : 'No',
-          Status: STATUS_NAMES[order.status],
-          Priority: capitalized(order.priority),
-          Category: capitalized(order.category),
-          'Raised by': reportedBy(order, wording),
-          Raised: timeText(order.createdAt),
-          Due: order.dueAt && timeText(order.dueAt),
-          Resolved: order.resolvedAt && timeText(order.resolvedAt),
-          Closed: order.closedAt && timeText(order.closedAt),
-          'Assigned to': listed(order.assigneeIds.map(nameOf)),
-          'Done by': doneBy(order, wording),
-        }}
-      />
-      <Passage title="Description" text={order.description} />
-      <Passage title="What was done" text={order.resolutionNote} />
-      <Passage title="Verification" text={verificationText(order, wording)} />
-      {order.checklistTotal > 0 && <PaperHeading>{tickedText(order)}</PaperHeading>}
-      <PaperChecklist order={order} />
-      <Costs order={order} wording={wording} />
-      {photos.length > 0 && <PaperHeading>Photos</PaperHeading>}
-      <PaperPhotos photos={photos} />
-      <PaperHeading>Timeline</PaperHeading>
-      <PaperTable
-        columns={[{flex: 1, look: 'quiet'}, {flex: 4.35}]}
-        rows={timelineOf(order, wording)
-          .reverse()
-          .map(({when, sentence, quote}) => [when, quote ? `${sentence}\n“${quote}”` : sentence])}
-      />
-    </>
-  );
-}
+import {OrderDocument} from './OrderDocument';
 
 export function PrintOrderScreen({route}: PushedProps<'PrintOrder'>): ReactElement {
   return (
@@ -109,9 +10,6 @@ export function PrintOrderScreen({route}: PushedProps<'PrintOrder'>): ReactEleme
       {order => (
         <PrintPage title="Print order" subject={`Work order #${order.number}`}>
           <OrderDocument order={order} />
-          {order.pending && (
-            <Passage title="Pending sync" text="Some of this has not reached the server yet." />
-          )}
         </PrintPage>
       )}
     </WithOrder>

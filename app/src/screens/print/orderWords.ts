@@ -22,7 +22,7 @@ export function reportedBy(order: Order, {nameOf}: PaperWording): string {
 export function verificationText(order: Order, {nameOf, timeText}: PaperWording): string {
   const {assetVerifiedAt: at, assetVerifiedById: by, assetVerifiedReason: reason} = order;
   if (!at || !by) {
-    return 'Not verified';
+    return order.imported ? 'Imported with no record of verification' : 'Not verified';
   }
   const how = order.assetVerifiedMethod === 'scanned' ? 'Verified by scan' : 'Tag typed';
   return `${how}${reason ? ` (${reason})` : ''}: ${nameOf(by)}, ${timeText(at)}`;

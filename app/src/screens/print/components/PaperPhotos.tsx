@@ -8,8 +8,8 @@ import {PaperText} from './Paper';
 
 const ABREAST = 3;
 
-function PaperPhoto({photo}: {photo: Attachment}): ReactElement {
-  const source = useStoredPhoto(photo, true);
+function PaperPhoto({photo, whole}: {photo: Attachment; whole: boolean}): ReactElement {
+  const source = useStoredPhoto(photo, whole);
   const caption = photo.kind === 'issue' ? 'The issue' : 'After the work';
   return (
     <View style={styles.photo}>
@@ -25,7 +25,13 @@ function PaperPhoto({photo}: {photo: Attachment}): ReactElement {
   );
 }
 
-export function PaperPhotos({photos}: {photos: Attachment[]}): ReactElement {
+export function PaperPhotos({
+  photos,
+  thumbnails,
+}: {
+  photos: Attachment[];
+  thumbnails?: boolean;
+}): ReactElement {
   return (
     <>
       {photos.map(
@@ -33,7 +39,7 @@ export function PaperPhotos({photos}: {photos: Attachment[]}): ReactElement {
           place % ABREAST === 0 && (
             <Row key={first.id} top>
               {photos.slice(place, place + ABREAST).map(photo => (
-                <PaperPhoto key={photo.id} photo={photo} />
+                <PaperPhoto key={photo.id} photo={photo} whole={!thumbnails} />
               ))}
             </Row>
           ),
