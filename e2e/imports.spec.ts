@@ -83,7 +83,7 @@ test('pasted history asks about its dates, and its problems are mended in a file
     ),
   );
   await page.keyboard.press('ControlOrMeta+v');
-  await button(page, 'Apply, and skip 2 rows').click();
+  await button(page, 'Apply').click();
   await expect(text(page, 'Say how “Date” is written')).toBeVisible();
   await expectNoViolation(page, 'A question');
   await button(page, 'Day first: 31/12/2026').click();

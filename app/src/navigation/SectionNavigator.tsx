@@ -3,7 +3,6 @@ import {
   type DefaultNavigatorOptions,
   type ParamListBase,
   type TabNavigationState,
-  TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
@@ -11,6 +10,7 @@ import {StyleSheet, View} from 'react-native';
 import {useWide} from '@/components/ui/Flex';
 import {Scene} from '@/device/Scene';
 import {BottomTabs} from './BottomTabs';
+import {SectionRouter} from './SectionRouter';
 
 type Props = DefaultNavigatorOptions<
   ParamListBase,
@@ -21,9 +21,9 @@ type Props = DefaultNavigatorOptions<
   unknown
 >;
 
-/** Tabs on the core's tab router. A section mounts when first shown, and then keeps its place. */
+/** A section mounts when first shown, and then keeps its place. */
 function Tabs(props: Props): ReactElement {
-  const {state, descriptors, NavigationContent} = useNavigationBuilder(TabRouter, {
+  const {state, descriptors, NavigationContent} = useNavigationBuilder(SectionRouter, {
     ...props,
     backBehavior: 'fullHistory',
   });
