@@ -78,11 +78,12 @@ test("an export takes its list's filters, over all pages", async () => {
 test('the export of an empty list is a template with every field', async () => {
   const {manager} = await createPlant(bed);
   const fields = {
-    'assets?q=nothing': 'name tag location model serial notes',
+    'assets?q=nothing': 'name tag location model serial notes status',
     'parts?': 'name partNumber unit unitCost',
-    'plans?': 'asset title interval nextDueAt nextDueHours checklist technician priority leadDays',
+    'plans?':
+      'asset title interval nextDueAt nextDueHours checklist technician priority leadDays status',
     'orders?':
-      'asset title description createdAt resolvedAt resolutionNote cost machineDown reference number',
+      'asset title description createdAt resolvedAt resolutionNote cost machineDown reference number status',
   };
   for (const [path, names] of Object.entries(fields)) {
     for (const format of ['csv', 'xlsx']) {
