@@ -53,10 +53,13 @@ select {
   outline-offset: 2px;
 }
 
-button:hover,
-[role='checkbox']:hover,
-[role='radio']:hover {
-  filter: brightness(0.97);
+/* On a touch screen, whatever was tapped last would stay hovered. */
+@media (hover: hover) {
+  button:hover,
+  [role='checkbox']:hover,
+  [role='radio']:hover {
+    filter: brightness(0.97);
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {
