@@ -12,9 +12,11 @@ export interface DueNotification {
   call: boolean;
 }
 
-/** The active people who can hear of an order that does not name them. */
+/** The active people who can act on an order. */
 export interface Staff {
   managerIds: readonly string[];
+  /** None of its assignees can take work. */
+  unattended: boolean;
   /** Empty where technicians take no work. */
   technicians: readonly {id: string; onShift: boolean}[];
 }
@@ -61,7 +63,7 @@ function* newWork(before: Order | null, after: Order, staff: Staff): Generator<N
 
   yield [!before && after.source === 'preventive' ? 'preventive' : 'assigned', assigned];
   if (reopened) {
-    yield ['reopened', after.assigneeIds, note];
+    yield ['reopened', staff.unattended ? staff.managerIds : after.assigneeIds, note];
   }
   if (isCall(after)) {
     const called = startsCall(before, after) ? crewOf(after, staff) : assigned;
@@ -77,7 +79,11 @@ function* newWork(before: Order | null, after: Order, staff: Staff): Generator<N
 }
 
 /** What only keeps someone informed. */
-function* otherNews(before: Order | null, after: Order, {managerIds}: Staff): Generator<News> {
+function* otherNews(
+  before: Order | null,
+  after: Order,
+  {managerIds, unattended}: Staff,
+): Generator<News> {
   const {requesterId, assigneeIds, status} = after;
   const note = after.events.at(-1)?.note;
   if (!before && wasReported(after)) {
@@ -91,7 +97,7 @@ function* otherNews(before: Order | null, after: Order, {managerIds}: Staff): Ge
   }
   for (const {text} of commentsOf(after, before?.activity.length)) {
     const speakers = commentsOf(after).map(({byUserId}) => byUserId);
-    const standIns = status === 'open' || after.handedOver ? managerIds : [];
+    const standIns = status === 'open' || after.handedOver || unattended ? managerIds : [];
     yield ['comment', [requesterId, ...assigneeIds, ...speakers, ...standIns], text];
   }
 }

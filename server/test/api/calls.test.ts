@@ -118,6 +118,18 @@ describe('other news', () => {
     expect(await ask(resolved)).toEqual({technician: 'comment'});
   });
 
+  test.each([{active: false}, {role: 'requester'}])(
+    'managers hear in the place of an assignee who is now %j',
+    async change => {
+      const order = await plant.orderIn('resolved');
+      await plant.manager.patch(`/users/${plant.technician.id}`, change);
+      await act(plant.requester, order, 'status', {to: 'in_progress', note: 'It still leaks'})();
+      await act(plant.requester, order, 'comments', {text: 'Anyone?'})();
+      const kinds = (await inbox(plant.manager)).map(({kind}) => kind);
+      expect(kinds).toEqual(['comment', 'reopened', 'new_request']);
+    },
+  );
+
   test('a second assignee hears of the Resolve', async () => {
     const order = await plant.orderIn('in_progress');
     await plant.manager.patch(`/workorders/${order.id}`, {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  canTakeWork,
   type DueNotification,
   isOnOffer,
   isOnShift,
@@ -43,12 +44,16 @@ const activeInRole = prepared((db: OrgDb, role: Role) =>
     .where('active', '=', 1),
 );
 
-export async function staffFor({db, settings, now}: OrgWrite, order: OrderRow): Promise<Staff> {
+export async function staffFor(org: OrgWrite, order: OrderRow): Promise<Staff> {
+  const {db, settings, now} = org;
+  const users = await usersById(org, order.assigneeIds);
+  const assignees = order.assigneeIds.flatMap(id => users.get(id) ?? []);
   const offered = settings.techniciansTakeWork && isOnOffer(order);
   const managers = await activeInRole(db, 'manager');
   const technicians = offered ? await activeInRole(db, 'technician') : [];
   return {
     managerIds: managers.map(({id}) => id),
+    unattended: !assignees.some(({role, active}) => canTakeWork({role, active: active === 1})),
     technicians: technicians.map(row => ({id: row.id, onShift: isOnShift(row, now)})),
   };
 }
