@@ -1,9 +1,10 @@
 import {type Asset, assetInput} from '@mmt/domain';
-import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {type ReactElement, useEffect, useEffectEvent} from 'react';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {FormText} from '@/components/plant/FormFields';
 import {FormPage} from '@/components/plant/FormFrames';
 import type {PushedProps} from '@/components/plant/routing';
+import {useFirstLoaded} from '@/components/plant/useFirstLoaded';
 import {useForm} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
 import {GlassPanel} from '@/components/ui/Glass';
@@ -19,7 +20,7 @@ const SCANNABLE = {autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: 
 function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): ReactElement {
   const addAsset = useAddAsset();
   const changeAsset = useChangeAsset();
-  const [oldTag] = useState(asset?.tag);
+  const oldTag = asset?.tag;
   const form = useForm({
     initial: {
       name: asset?.name ?? '',
@@ -94,7 +95,8 @@ function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): React
 
 export function AssetFormScreen(props: Props): ReactElement {
   const id = props.route.params?.id;
-  const {asset, ...fetching} = useAsset(id);
+  const {asset: present, ...fetching} = useAsset(id);
+  const asset = useFirstLoaded(id, present);
   return id && !asset ? (
     <MissingRecord title="Asset" {...fetching} />
   ) : (

@@ -1,9 +1,10 @@
 import {canTakeWork, type Plan, planBatchInput, type PlanBatchInput, PRIORITIES} from '@mmt/domain';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {FormPicker, FormText} from '@/components/plant/FormFields';
 import {FormPage} from '@/components/plant/FormFrames';
 import type {PushedProps} from '@/components/plant/routing';
+import {useFirstLoaded} from '@/components/plant/useFirstLoaded';
 import {useForm} from '@/components/plant/useForm';
 import {GlassPanel} from '@/components/ui/Glass';
 import {showToast} from '@/components/ui/toasts';
@@ -92,11 +93,7 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
 
 function ExistingPlan({id, ...props}: Props & {id: string}): ReactElement {
   const {plan, ...fetching} = usePlan(id);
-  // If someone deletes the plan meanwhile, what was typed stays on screen.
-  const [opened, setOpened] = useState(plan);
-  if (plan && !opened) {
-    setOpened(plan);
-  }
+  const opened = useFirstLoaded(id, plan);
   return opened ? (
     <PlanFields {...props} plan={opened} />
   ) : (
