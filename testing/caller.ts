@@ -96,23 +96,23 @@ export class ApiCaller {
   }
 
   get<Body = Loose>(path: string): Promise<Body> {
-    return this.demand('GET', path);
+    return this.sendOrThrow('GET', path);
   }
 
   post<Body = Loose>(path: string, body?: unknown, headers?: Headers): Promise<Body> {
-    return this.demand('POST', path, body, headers);
+    return this.sendOrThrow('POST', path, body, headers);
   }
 
   put<Body = Loose>(path: string, body: unknown): Promise<Body> {
-    return this.demand('PUT', path, body);
+    return this.sendOrThrow('PUT', path, body);
   }
 
   patch<Body = Loose>(path: string, body: unknown): Promise<Body> {
-    return this.demand('PATCH', path, body);
+    return this.sendOrThrow('PATCH', path, body);
   }
 
   delete<Body = Loose>(path: string): Promise<Body> {
-    return this.demand('DELETE', path);
+    return this.sendOrThrow('DELETE', path);
   }
 
   /** Every item of a list, over all of its pages. */
@@ -126,7 +126,7 @@ export class ApiCaller {
     return items;
   }
 
-  private async demand<Body>(
+  private async sendOrThrow<Body>(
     method: string,
     path: string,
     body?: unknown,

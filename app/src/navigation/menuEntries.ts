@@ -34,7 +34,7 @@ const MENU: [Destination, string, IconShape][] = [
   ['Assets', 'Assets', Factory],
   ['Plans', 'Plans', CalendarClock],
   ['Parts', 'Parts', Package],
-  ['People', 'Users', Users],
+  ['Users', 'Users', Users],
   ['Analytics', 'Analytics', ChartColumn],
   ['Settings', 'Settings', Settings],
 ];

@@ -13,7 +13,7 @@ export const GUEST_LIMITS = {
 
 export const NEW_GUESTS_AN_HOUR = 120;
 
-export const POSTERS_AT_ONCE = 500;
+const POSTERS_AT_ONCE = 500;
 
 export const posterSchema = linkSchema.extend({assetId: z.string()});
 export type Poster = z.infer<typeof posterSchema>;

@@ -12,7 +12,6 @@ export const MUTABLE_KINDS = [
   'cancelled',
   'comment',
 ] as const;
-export type MutableKind = (typeof MUTABLE_KINDS)[number];
 
 /** A late entry always arrives in the app, since nothing else leads a manager to it. */
 export const NOTIFICATION_KINDS = [...MUTABLE_KINDS, 'late_entry'] as const;

@@ -2,7 +2,7 @@ import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 
 declare global {
   interface SectionParams {
-    People: undefined;
+    Users: undefined;
   }
   namespace ReactNavigation {
     interface RootParamList {
@@ -16,7 +16,7 @@ declare global {
 export const userRoutes: ModuleRoutes = {
   sections: [
     {
-      name: 'People',
+      name: 'Users',
       path: 'users',
       title: 'Users',
       roles: MANAGERS,

@@ -22,7 +22,7 @@ export async function tellOfInbox(
   );
   for (const subscriber of own) {
     if (found && found.position === position) {
-      subscriber.send({type: 'notice', notice: found.notice});
+      subscriber.send({type: 'notice', notice: found.notification});
     }
     if (subscriber.syncs) {
       subscriber.send({type: 'inbox', mark});

@@ -6,7 +6,7 @@ import {visibleTo} from '@/features/orderLists/participants';
 import {ordersOf, toNotification} from './notificationRows';
 
 /** A notice goes out of sight with its order, and a late entry with the manager's role. */
-function visibleNotices({db}: OrgContext, actor: Actor) {
+function visibleNotifications({db}: OrgContext, actor: Actor) {
   return db
     .selectFrom('notices')
     .leftJoin('orders', 'orders.number', 'notices.number')
@@ -22,8 +22,8 @@ export async function notificationsUpTo(
   last: number,
   limit: number,
   unreadOf?: string,
-): Promise<{position: number; notice: UserNotification}[]> {
-  const rows = await visibleNotices(org, actor)
+): Promise<{position: number; notification: UserNotification}[]> {
+  const rows = await visibleNotifications(org, actor)
     .selectAll('notices')
     .$if(unreadOf !== undefined, query =>
       query.where('read', '=', 0).where('orders.id', '=', unreadOf ?? ''),
@@ -35,7 +35,7 @@ export async function notificationsUpTo(
   const orders = await ordersOf(org.db, rows);
   return rows.map(row => ({
     position: row.position,
-    notice: toNotification(row, orders.get(row.number), row.read === 1),
+    notification: toNotification(row, orders.get(row.number), row.read === 1),
   }));
 }
 
@@ -47,9 +47,9 @@ export async function inboxPage(
   const last = cursor ? readCursor(cursor, z.int32()) : 2 ** 31 - 1;
   const rows = await notificationsUpTo(org, actor, last, limit + 1, unreadOf);
   const {items, nextCursor} = pageOf(rows, limit, row => row.position - 1);
-  const {unread} = await visibleNotices(org, actor)
+  const {unread} = await visibleNotifications(org, actor)
     .select(eb => eb.fn.countAll<number>().as('unread'))
     .where('read', '=', 0)
     .executeTakeFirstOrThrow();
-  return {items: items.map(row => row.notice), nextCursor, unread};
+  return {items: items.map(row => row.notification), nextCursor, unread};
 }

@@ -23,7 +23,7 @@ const ORDERS_A_PAGE = 200;
 
 type Item = SyncRecords[SyncKind];
 
-/** A stretch of one kind's log, with its records as they are now. */
+/** Some rows of one kind's log, with their records as they are now. */
 export interface Batch {
   kind: SyncKind;
   rows: LogRow[];

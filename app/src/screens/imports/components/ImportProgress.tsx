@@ -23,7 +23,7 @@ const AFTERWARDS: Record<ImportKind, {list: keyof SectionParams; advice: string}
   assets: {list: 'Assets', advice: 'Put a label on each new machine, so that it can be scanned.'},
   parts: {list: 'Parts', advice: 'Technicians can now pick these parts on a job.'},
   users: {
-    list: 'People',
+    list: 'Users',
     advice:
       'People with an address join by signing in with it. Show the others their QR, from the list of users.',
   },
