@@ -3,10 +3,11 @@ import type {ApiClient} from '@/api/ApiClient';
 import {plantApi, type Tag, TAGS} from '@/api/plantApi';
 import {reconnected} from '@/redux/connectionSlice';
 import {changesReceived} from '@/redux/copySlices';
-import {draftsChanged} from '@/redux/draftsSlice';
 import {nextMoment, ordersForgotten} from '@/redux/ordersSlice';
 import {copiesDropped, profileSeen} from '@/redux/profileSlice';
 import {replyKept} from '@/redux/repliesSlice';
+import type {DevicePorts} from './devicePorts';
+import {dropDrafts} from './dropDrafts';
 import {joinedRuns, type LiveChanges} from './liveChanges';
 import type {LiveEvent, LiveLink} from './LiveLink';
 import {cursorOf} from './lookups';
@@ -50,6 +51,7 @@ export class CacheSync {
     private readonly client: ApiClient,
     private readonly store: UserStore,
     private readonly live: LiveLink,
+    private readonly ports: DevicePorts,
   ) {}
 
   /** Resolves once a copy has all that was committed before this call. */
@@ -94,8 +96,7 @@ export class CacheSync {
     const moved = before?.orgId && (before.orgId !== orgId || before.role !== role);
     this.store.dispatch(profileSeen(profile));
     if (before?.orgId && before.orgId !== orgId) {
-      const keys = Object.keys(this.store.getState().drafts);
-      this.store.dispatch(draftsChanged(Object.fromEntries(keys.map(key => [key, undefined]))));
+      dropDrafts(this.store, this.ports);
     }
     if (moved) {
       this.startAfresh();

@@ -4,6 +4,7 @@ import {isAssetChange, queueChanged, type QueuedChange, type QueueEntry} from '@
 import type {StorePersistor} from '@/redux/StorePersistor';
 import type {ChangeUploader} from './ChangeUploader';
 import {refusalText} from './changeWords';
+import {withCorrections} from './corrections';
 import {announcedPhotos, refusedWith} from './dependence';
 import type {DevicePorts} from './devicePorts';
 import {queueOf} from './lookups';
@@ -78,13 +79,16 @@ export class ChangeQueue {
     key?: string,
   ): Promise<void> {
     const entries = this.inLine(
-      changes.flatMap(change => withPhotos({orderId, subject, change: this.completed(change)})),
+      changes.flatMap(change =>
+        withPhotos({orderId, subject, change: this.completed(orderId, change)}),
+      ),
     ).map((entry, index) => (key ? {...entry, id: `${key}-${index}`} : entry));
     const heads = entries.filter(entry => entry.change.type !== 'photo' || entry.unannounced);
-    await this.commit(
-      [],
-      heads.flatMap(head => refusedWith(head, reason, entries)),
-    );
+    const earlier = queueOf(this.parts.store.getState())
+      .filter(each => each.orderId === orderId && each.state === 'refused')
+      .filter(each => !entries.some(({id}) => id === each.id));
+    const refused = heads.flatMap(head => refusedWith(head, reason, entries));
+    await this.commit(earlier, withCorrections([...earlier, ...refused]));
     this.parts.ports.toast({
       tone: 'error',
       title: 'Kept under “Not sent”',
@@ -133,15 +137,19 @@ export class ChangeQueue {
     const order = this.orderOf(orderId);
     const expected =
       change.type === 'photo' && !entry.unannounced && order && !isFinal(order.status);
-    const notice: NewEntry[] = expected
+    const abandoning: NewEntry[] = expected
       ? [
           {
             ...entry,
-            change: this.completed({type: 'abandonPhoto', entryId: change.body.id, body: {}}),
+            change: this.completed(orderId, {
+              type: 'abandonPhoto',
+              entryId: change.body.id,
+              body: {},
+            }),
           },
         ]
       : [];
-    return this.commit(this.familyOf(entry), this.inLine(notice));
+    return this.commit(this.familyOf(entry), this.inLine(abandoning));
   };
 
   /** Delivers time, a part, words or photos that came too late to the managers. */
@@ -169,18 +177,24 @@ export class ChangeQueue {
     ];
   }
 
-  /** With its time, and the id by which a later change names a hold or warning that is still queued. */
-  private completed<Given extends QueuedChange>(change: Given): Given {
-    const {clock, ports} = this.parts;
+  /**
+   * With its time, the version of the order that its author had, and the id by which a later change
+   * names a hold or warning that is still queued.
+   */
+  private completed<Given extends QueuedChange>(recordId: string, change: Given): Given {
+    const {store, clock, ports} = this.parts;
     const named = ['status', 'handover', 'setWarning'].includes(change.type) && {id: ports.newId()};
+    const seen = ['edit', 'status', 'handover', 'tick'].includes(change.type) && {
+      seenVersion: store.getState().orders[recordId]?.order.version ?? 0,
+    };
     const occurredAt = change.body.occurredAt ?? new Date(clock.now()).toISOString();
-    return {...change, body: {...named, ...change.body, occurredAt}};
+    return {...change, body: {...named, ...seen, ...change.body, occurredAt}};
   }
 
   private checked(recordId: string, changes: QueuedChange[]): NewEntry[] {
     const preview = new Preview(this.parts.store.getState(), id => this.orderOf(id));
     return changes
-      .map(change => this.completed(change))
+      .map(change => this.completed(recordId, change))
       .flatMap(change => {
         if (isAssetChange(change)) {
           const {name, tag} = preview.applyToAsset(recordId, change);

@@ -68,7 +68,7 @@ export class UserSession {
     this.reachability = new Reachability(client, store, ports, () => this.connect());
     this.clock = new ServerClock(store);
     this.live = new LiveLink(client, ports);
-    this.cacheSync = new CacheSync(client, store, this.live);
+    this.cacheSync = new CacheSync(client, store, this.live, ports);
     const {clock, cacheSync, replayer} = this;
     this.uploader = new ChangeUploader({client, store, cacheSync, clock, ports});
     this.sender = new Sender(store, this.uploader, this.reachability, ports);

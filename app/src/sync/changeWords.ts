@@ -55,8 +55,11 @@ export function changeTitle(change: QueuedChange): string {
 
 /** The words that its author typed. */
 export function changeText({body}: QueuedChange): string {
-  const {title, description, note, text} = body as Record<string, string | null | undefined>;
-  return [title, description, note, text].filter(Boolean).join('\n');
+  const {title, description, note, text, reason} = body as Record<
+    string,
+    string | null | undefined
+  >;
+  return [title, description, note, text, reason].filter(Boolean).join('\n');
 }
 
 export const OFF_THE_ORDER = 'You are no longer on this order.';

@@ -43,11 +43,11 @@ function merged(first: QueueEntry, second: QueueEntry): QueueEntry[] {
   const moves = (name: string): boolean =>
     type === 'raise'
       ? REQUEST_FIELDS.includes(name)
-      : !(/^(occurredAt|replaces)/.test(name) && name in body);
+      : !(/^(occurredAt|seenVersion|replaces)/.test(name) && name in body);
   const renamed = type === 'addPart' && (later.name ?? body.name) !== body.name && {partId: null};
   const whole = withBody(first, {...body, ...pick(later, moves), ...renamed});
   const rest = pick(later, name => type === 'raise' && !moves(name));
-  return Object.keys(rest).some(name => name !== 'occurredAt')
+  return Object.keys(rest).some(name => !['occurredAt', 'seenVersion'].includes(name))
     ? [whole, withBody(second, rest)]
     : [whole];
 }

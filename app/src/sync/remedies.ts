@@ -43,7 +43,7 @@ export function remediesFor(
     return {retry: entry.state === 'failed', edit: false, sendPhotos: false, forward: false};
   }
   const refusalOf = (...changes: Change[]): DomainError | undefined => {
-    const preview = new Preview(state, id => orders.get(id));
+    const preview = new Preview(state, id => orders.get(id), orders.get(orderId)?.updatedAt);
     try {
       changes.forEach(each => preview.apply(orderId, each));
       return undefined;

@@ -35,6 +35,8 @@ export class Preview {
   constructor(
     private readonly state: StoreState,
     private readonly base: (id: string) => Order | undefined,
+    /** The changes arrive no earlier than this, and otherwise as they are made. */
+    private readonly arrival = '',
   ) {}
 
   order(id: string): Order | undefined {
@@ -44,7 +46,9 @@ export class Preview {
   /** Gives the changed order, or throws a DomainError. Ids that the change lacks come from `seed`. */
   apply(orderId: string, change: Change, seed = orderId): Order {
     const before = this.order(orderId);
-    const context = this.context(change.body.occurredAt ?? '', seed, before);
+    const {occurredAt = ''} = change.body;
+    const now = occurredAt > this.arrival ? occurredAt : this.arrival;
+    const context = this.context(now, seed, before);
     const after = changedOrder(before, change, context);
     const original = change.type === 'duplicate' && this.order(after.duplicateOfId ?? '');
     if (original && before) {
@@ -95,7 +99,7 @@ function changedOrder(order: Order | undefined, change: Change, context: ChangeC
   return raiseOrder(change.body, asset, UNNUMBERED, context);
 }
 
-/** The entries that bear on each order. Orders that one entry ties together share one list. */
+/** The entries that bear on each order. Orders that one entry names together share one list. */
 function entriesByOrder(queue: QueueEntry[]): Map<string, QueueEntry[]> {
   const lists = new Map<string, QueueEntry[]>();
   for (const entry of queue.filter(each => each.state !== 'refused' && !each.assetId)) {

@@ -60,12 +60,30 @@ const upgradedProfile = ({user, organization, invites}: Profile): Profile => ({
   invites,
 });
 
-/** A queued hold gets an id, so that a Resume made after the upgrade can name it. */
-function upgradedQueue(queue: QueueEntry[]): QueueEntry[] {
-  const named = queue.map(({change, ...entry}) => ({
-    ...entry,
-    change: change.type === 'status' ? {...change, body: {id: entry.id, ...change.body}} : change,
-  }));
+const actionOf = ({change}: QueueEntry): string | undefined =>
+  change.type === 'status' ? change.body.action : undefined;
+
+/** The hold that the author of a Resume saw: their own, or one that the device had by then. */
+function holdLiftedBy(resume: QueueEntry, queue: QueueEntry[], order?: Order): string | undefined {
+  const [own] = queue
+    .filter(each => each.orderId === resume.orderId && each.place < resume.place)
+    .filter(each => actionOf(each) === 'hold')
+    .sort((a, b) => b.place - a.place);
+  const known = order && order.statusAt <= (resume.change.body.occurredAt ?? '') && order.holdId;
+  return own?.id ?? (known || undefined);
+}
+
+/** A queued hold gets an id, and a queued Resume names the hold that it lifts. */
+function upgradedQueue(queue: QueueEntry[], orders: Record<string, HeldOrder>): QueueEntry[] {
+  const named = queue.map(entry => {
+    const {id, orderId, change} = entry;
+    const lifts = actionOf(entry) === 'resume' && {
+      holdId: holdLiftedBy(entry, queue, orders[orderId]?.order),
+    };
+    return change.type === 'status'
+      ? {...entry, change: {...change, body: {id, ...lifts, ...change.body}}}
+      : entry;
+  });
   return [
     ...named.filter(entry => entry.state !== 'refused'),
     ...withCorrections(named.filter(entry => entry.state === 'refused')),
@@ -106,7 +124,9 @@ function toFormat3({
   };
   return {
     ...(current ? redactFor({...current.user, settings: DEFAULT_SETTINGS}, copies) : {}),
-    queue: Object.fromEntries(upgradedQueue(Object.values(queue)).map(entry => [entry.id, entry])),
+    queue: Object.fromEntries(
+      upgradedQueue(Object.values(queue), copies.orders).map(entry => [entry.id, entry]),
+    ),
     drafts,
   };
 }

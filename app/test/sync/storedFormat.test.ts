@@ -1,5 +1,6 @@
 // The fixtures are what released versions left on a technician's device. Never edit one: when
 // STORED_FORMAT goes up, add a migration, and a new fixture beside them.
+import {randomUUID} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {assetSchema, orderSchema, profileSchema} from '@mmt/domain';
 import {afterAll, describe, expect, test} from 'vitest';
@@ -95,4 +96,36 @@ test('a requester’s device from release 1.0.0 drops its money', async () => {
   await (await device.start({id: ids.technician, token: 'none'})).close();
   const stored = JSON.stringify([...device.disks.get(ids.technician)]);
   expect([stored.includes('Seal kit'), stored.includes('777.25')]).toEqual([true, false]);
+});
+
+test.each([
+  ['its own hold', 'in_progress'],
+  ['a lock-out that it had not seen', 'on_hold'],
+])('a Resume that release 1.0.0 queued meets %s, and leaves it %s', async (_hold, status) => {
+  const {manager, technician, orderIn} = await createPlant(server);
+  const order = await orderIn('in_progress');
+  if (status === 'on_hold') {
+    await manager.post(`/workorders/${order.id}/status`, {to: status, note: 'Stop, locked out'});
+  }
+  const entries = [
+    {to: 'on_hold', action: 'hold', note: 'Lunch'},
+    {to: 'in_progress', action: 'resume'},
+  ].map((body, place) => ({
+    id: randomUUID(),
+    orderId: order.id,
+    change: {type: 'status', body},
+    place: Date.now() + place,
+    state: 'waiting',
+  }));
+  const disk = Object.fromEntries([
+    ['queue/_persist', '{"version":2}'],
+    ...entries.map(entry => [`queue/${entry.id}`, JSON.stringify(entry)]),
+  ]);
+  const device = deviceHolding(
+    JSON.stringify({ids: {technician: technician.id}, disk}),
+    server.url,
+  );
+  await (await device.start(technician)).drained();
+  expect(await manager.get(`/workorders/${order.id}`)).toMatchObject({status});
+  await device.kill();
 });
