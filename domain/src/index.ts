@@ -22,6 +22,7 @@ export * from './orders';
 export * from './parts';
 export * from './permissions';
 export * from './plans';
+export * from './problem';
 export * from './protocol';
 export * from './redact';
 export * from './sync';

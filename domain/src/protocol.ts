@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 /** Marks a reply as the server's own, which tells it from a Wi-Fi portal's page. */
 export const SERVER_HEADER = 'x-machine-maintenance';
 
@@ -21,14 +19,6 @@ export function correctClock(occurredAt: string, deviceNow: string, serverNow: s
 
 /** A rule's refusal is an answer like any other: the same idempotency key gets it again. */
 export const KEPT_REFUSALS: readonly number[] = [404, 409, 422];
-
-export const problemSchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  reason: z.string().optional(),
-  fields: z.record(z.string(), z.string()).optional(),
-});
-export type Problem = z.infer<typeof problemSchema>;
 
 export interface Page<T> {
   items: T[];

@@ -1,5 +1,7 @@
+export * from './defaultSettings';
 export * from './inputs';
 export * from './links';
+export * from './linkSchemas';
 export * from './posters';
 export * from './schemas';
 export * from './rates';

@@ -1,7 +1,3 @@
-import * as z from 'zod';
-import {textField} from '../fields';
-import {LIMITS} from '../limits';
-
 /** A link that lets someone in. Its key is in the fragment, which a browser sends to no server. */
 export type EntryLink =
   | {kind: 'signIn'; address: string; key: string}
@@ -23,13 +19,3 @@ export function readEntryLink(text: string): EntryLink | undefined {
   const address = origin.toLowerCase();
   return assetId ? {kind: 'poster', address, key, assetId} : {kind: 'signIn', address, key};
 }
-
-export const linkInput = z.object({key: textField('The key', 0, 200)});
-
-export const guestInput = linkInput.extend({name: textField('Name', 1, LIMITS.name)});
-
-export const linkSchema = z.object({key: z.string(), url: z.string()});
-export type Link = z.infer<typeof linkSchema>;
-
-export const signInLinkSchema = linkSchema.extend({expiresAt: z.iso.datetime()});
-export type SignInLink = z.infer<typeof signInLinkSchema>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {moneySchema} from '../fields';
 import {MUTABLE_KINDS, NOTIFICATION_KINDS} from '../notifications/kinds';
-import {shiftSchema} from '../notifications/shifts';
+import {shiftSchema} from '../notifications/shiftSchema';
 import {ROLES} from '../vocabulary';
 import {plantSettingsSchema} from './settings';
 

@@ -10,12 +10,3 @@ export const plantSettingsSchema = z.object({
   requireChecklist: z.boolean(),
 });
 export type PlantSettings = z.infer<typeof plantSettingsSchema>;
-
-export const DEFAULT_SETTINGS: PlantSettings = {
-  requestersSeeCosts: false,
-  techniciansTakeWork: false,
-  remindAfterMinutes: 10,
-  phone: null,
-  requireScan: false,
-  requireChecklist: false,
-};

@@ -3,4 +3,5 @@ export * from './locations';
 export * from './schemas';
 export * from './state';
 export * from './tags';
+export * from './warningInputs';
 export * from './warnings';

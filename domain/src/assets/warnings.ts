@@ -1,29 +1,11 @@
-import * as z from 'zod';
 import type {ChangeContext} from '../changes/change';
 import {forbidden, notAllowed} from '../errors';
-import {idField, textField} from '../fields';
-import {timedInput} from '../orders/inputs';
 import type {Actor} from '../permissions';
-import {type Asset, ASSET_LIMITS} from './schemas';
+import type {Asset} from './schemas';
+import type {AssetChange} from './warningInputs';
 
 /** What `replaces` says when its sender saw no warning. */
 export const NO_WARNING = 'none';
-
-export const clearWarningInput = timedInput.extend({
-  replaces: idField
-    .optional()
-    .describe(`The id of the warning that the sender saw, or "${NO_WARNING}"`),
-});
-
-export const warningInput = clearWarningInput.extend({
-  id: idField.optional(),
-  text: textField('The warning', 1, ASSET_LIMITS.warning),
-});
-
-/** What can be done to an asset at the machine, and so also offline. */
-export type AssetChange =
-  | {type: 'setWarning'; body: z.infer<typeof warningInput>}
-  | {type: 'clearWarning'; body: z.infer<typeof clearWarningInput>};
 
 export const mayWarn = (actor: Pick<Actor, 'role'>): boolean => actor.role !== 'requester';
 

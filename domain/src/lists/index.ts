@@ -1,3 +1,4 @@
+export * from './choices';
 export * from './orderFilter';
 export * from './recordSearch';
 export * from './schemas';

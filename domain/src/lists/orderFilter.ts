@@ -4,8 +4,9 @@ import {isCall} from '../orders/calls';
 import type {OrderRow} from '../orders/schemas';
 import {isOnOffer, wasReported} from '../permissions';
 import {isActive, PRIORITIES, type Priority} from '../vocabulary';
+import type {OrderSort} from './choices';
 import {recordSearch} from './recordSearch';
-import type {OrderFilter, OrderSort} from './schemas';
+import type {OrderFilter} from './schemas';
 import {type NamesMachine, searcher} from './search';
 import {locationKey} from './words';
 

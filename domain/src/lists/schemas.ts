@@ -12,12 +12,9 @@ import {
 } from '../fields';
 import {LIMITS} from '../limits';
 import {CATEGORIES, PRIORITIES, STATUSES} from '../vocabulary';
+import {ORDER_SORTS, ORDER_SOURCES} from './choices';
 
 const id = z.string();
-
-/** `urgency` is by priority, then due date. Orders with no due date sort last. */
-export const ORDER_SORTS = ['newest', 'oldest', 'urgency', 'due'] as const;
-export type OrderSort = (typeof ORDER_SORTS)[number];
 
 const commaList = <T extends string>(
   values: readonly [T, ...T[]],
@@ -35,8 +32,6 @@ const bound = z.union([dayField, instantField], 'Give a date, such as 2027-03-01
 export const locationParam = textField('The location', 0, LIMITS.name)
   .optional()
   .describe('The whole text, whatever its letter case and spacing');
-
-export const ORDER_SOURCES = ['request', 'preventive'] as const;
 
 const inOrder = (from?: string, to?: string): boolean =>
   runsForward({from: from?.slice(0, to?.length), to});

@@ -4,5 +4,6 @@ export * from './links';
 export * from './recipients';
 export * from './schemas';
 export * from './shifts';
+export * from './shiftSchema';
 export * from './timing';
 export * from './words';
