@@ -3,8 +3,8 @@ import helmet from '@fastify/helmet';
 import {SERVER_HEADER} from '@mmt/domain';
 import type {FastifyInstance} from 'fastify';
 
-/** Compressing a smaller reply takes longer than sending it over a plant's network. */
-const COMPRESS_FROM_BYTES = 16 * 1024;
+/** A smaller reply fits in a packet or two as it is. */
+const COMPRESS_FROM_BYTES = 2 * 1024;
 
 /** A host name or address with its port, and nothing that could add a directive to a policy. */
 const PLAIN_HOST = /^[\w.-]+(:\d+)?$/;
