@@ -28,6 +28,8 @@ export interface ServerOptions {
   env?: Record<string, string>;
   dataDir?: string;
   demo?: boolean;
+  /** Another built checkout, whose server runs in place of this one's. */
+  checkout?: string;
 }
 
 /** The server's settings, which a test's server never takes from the developer's own shell. */
@@ -88,7 +90,7 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
     };
     const command = options.demo
       ? ['--import', 'tsx', join(repositoryRoot(), 'demo/demoCommand.ts')]
-      : [join(repositoryRoot(), 'dist/server/cli.js'), 'serve'];
+      : [join(options.checkout ?? repositoryRoot(), 'dist/server/cli.js'), 'serve'];
     child = spawn(process.execPath, command, {env, stdio: ['ignore', 'pipe', 'pipe']});
     child.stdout?.setEncoding('utf8').on('data', text => (printed.stdout += text));
     child.stderr?.setEncoding('utf8').on('data', text => (printed.stderr += text));
