@@ -44,6 +44,8 @@ export const startChunks: Plugin = {
                 tags: ['$initial'],
                 includeDependenciesRecursively: false,
               },
+              // With all else that it imports, so that a poster waits for one more file and not twenty.
+              {name: 'requestForm', test: /NewRequestScreen|GuestHome/},
             ],
           },
         },

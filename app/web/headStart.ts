@@ -20,13 +20,11 @@ async function admitNewGuest(): Promise<void> {
 }
 
 /**
- * On a poster's page, signs a new guest in and fetches the form while the app is still on its way.
+ * On a poster's page, signs a new guest in while the app is still on its way.
  * If that fails, `SessionManager` follows the link as it does for anyone else, and says why.
  */
 export async function headStartForPoster(): Promise<void> {
-  if (location.pathname.startsWith(`${import.meta.env.BASE_URL}report/`)) {
-    const admitted = (await readSecret()) ? undefined : admitNewGuest();
-    import('@/screens/orders/NewRequestScreen').catch(() => undefined);
-    await admitted;
+  if (location.pathname.startsWith(`${import.meta.env.BASE_URL}report/`) && !(await readSecret())) {
+    await admitNewGuest();
   }
 }

@@ -7,17 +7,20 @@ import {headStartForPoster} from './headStart';
 // This file is small, so it runs while the browser is still fetching and compiling the app.
 // With the disk read by then, the app starts and draws its first screen without a pause.
 
+/** An app that has not started by then is waiting for the network. */
+const IDLE_AFTER_MS = 500;
+
 const startApp = async (): Promise<void> => (await import('./start')).start();
 
 async function main(): Promise<void> {
+  // The first use of the locale's data is slow, so it is made while there is nothing else to do.
+  const idle = setTimeout(() => new Date().toLocaleString(), IDLE_AFTER_MS);
   await headStartForPoster().catch(() => undefined);
   const secret = await readSecret().catch(() => null);
-  const started = secret
+  await (secret
     ? withStoragePreloaded((JSON.parse(secret) as SignInKeys).userId, startApp)
-    : startApp();
-  // The first use of the locale's data is slow, so it is made while the disk opens.
-  (0).toLocaleString();
-  await started;
+    : startApp());
+  clearTimeout(idle);
 }
 
 void main();

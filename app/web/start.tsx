@@ -1,3 +1,4 @@
+import './nextDownloads';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
@@ -17,10 +18,6 @@ function install(): void {
 }
 
 export function start(): void {
-  // Asked for now, the fonts are there for the first layout, which is then not done twice.
-  for (const font of ['Lato-Bold', 'Lato-Black']) {
-    document.fonts.load(`1em ${font}`).catch(() => undefined);
-  }
   preloadScreenAt(location.pathname.slice(import.meta.env.BASE_URL.length));
   const root = createRoot(document.getElementById('root') as HTMLElement);
   // Drawn at once, and without waiting for the insets, it comes before the browser's own chores.

@@ -9,7 +9,7 @@ export interface OrderListRequest {
 }
 
 /** The rows themselves go to the device's copy of the orders. */
-interface ListedPage {
+export interface ListedPage {
   /** By id. */
   versions: Record<string, number>;
   last?: OrderRow;

@@ -1,18 +1,9 @@
-import {
-  assetSearch,
-  canTakeWork,
-  LIMITS,
-  ORDER_COMPARISONS,
-  type OrderFilter,
-  orderMatcher,
-  searchedNumber,
-  UNNUMBERED,
-} from '@mmt/domain';
-import {useEffect, useMemo} from 'react';
+import {LIMITS, type OrderFilter, searchedNumber, UNNUMBERED} from '@mmt/domain';
+import {useCallback, useEffect, useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {failureOf, failureText} from '@/api/ApiClient';
 import {orderApi} from '@/api/orderQueries';
-import {UNCONFIRMED} from '@/redux/ordersSlice';
-import {recordsOf, usersOf} from '@/sync/lookups';
+import {listSelector} from '@/sync/listSelector';
 import type {ShownOrder} from '@/sync/replay';
 import type {Fetching} from './fetchingOf';
 import {useNow} from './useNow';
@@ -43,10 +34,6 @@ export function useOrderList(
 ): OrderList {
   const {replayer} = useUserSession();
   const {timeZone} = useOrganization();
-  const shown = useStoreSelector(replayer.orders);
-  const held = useStoreSelector(state => state.orders);
-  const users = useStoreSelector(usersOf);
-  const assets = useStoreSelector(state => (filter.q ? recordsOf(state, 'assets') : undefined));
   const online = useOnline();
   const now = useNow();
   const query = orderApi.useOrderPagesInfiniteQuery({filter, pageSize}, {skip});
@@ -54,37 +41,15 @@ export function useOrderList(
   const pages = query.currentData?.pages;
   const filterKey = JSON.stringify(filter);
 
-  const orders = useMemo(() => {
-    if (skip) {
-      return [];
-    }
-    const wanted = JSON.parse(filterKey) as OrderFilter;
-    const compare = ORDER_COMPARISONS[wanted.sort ?? 'newest'];
-    const listed = new Map(pages?.flatMap(page => Object.entries(page.versions)));
-    const [first, last] = [pages?.[0], pages?.at(-1)];
-    const edge = last?.nextCursor ? last.last : undefined;
-    const inReach = (order: ShownOrder): boolean => {
-      const seenAt = held[order.id]?.seenAt;
-      return !first || !online
-        ? order.pending || seenAt !== UNCONFIRMED
-        : (order.pending || (seenAt ?? 0) >= first.askedAt) && (!edge || compare(order, edge) < 0);
-    };
-    const matches = orderMatcher(wanted, {
-      now,
-      timeZone,
-      namesMachine: assets && assetSearch.namesAmong(assets),
-      canTakeWork(id: string): boolean {
-        const user = users.get(id);
-        return !user || !('role' in user) || canTakeWork(user);
-      },
-    });
-    // The server searches with more knowledge than a device has, so its word stands until a change.
-    const found = (order: ShownOrder): boolean =>
-      Boolean(wanted.q) && listed.get(order.id) === order.version;
-    return [...shown.values()]
-      .filter(order => (listed.has(order.id) || inReach(order)) && (found(order) || matches(order)))
-      .sort(compare);
-  }, [shown, held, users, assets, pages, online, filterKey, now, timeZone, skip]);
+  const selectOrders = useMemo(
+    () =>
+      skip
+        ? () => []
+        : listSelector(replayer, JSON.parse(filterKey), pages, {online, now, timeZone}),
+    [replayer, pages, online, filterKey, now, timeZone, skip],
+  );
+  // A change to an order that is not on the list draws nothing.
+  const orders = useStoreSelector(selectOrders, shallowEqual);
 
   const more = online && hasNextPage && pages !== undefined;
   const low = more && orders.length < RUNNING_LOW && !isFetching && !isError;
@@ -137,6 +102,6 @@ export function useOrder(id: string): Fetching & {order?: ShownOrder; missing: b
     loading: !order?.whole && !failed,
     missing: !order && failed && [400, 404].includes(failureOf(query.error).status),
     error: failed && !order?.whole ? failureText(query.error) : undefined,
-    refresh: () => void (skip || refetch()),
+    refresh: useCallback(() => void (skip || refetch()), [skip, refetch]),
   };
 }

@@ -7,6 +7,7 @@ import {
   useEffectEvent,
 } from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
+import {usePainted} from '@/components/ui/usePainted';
 
 /** Whether the screen around a component is covered by another. */
 const Offstage = createContext(false);
@@ -14,9 +15,11 @@ const Offstage = createContext(false);
 /** One of several screens in the same place. Hidden, it keeps its size, so a list keeps its place. */
 export function Scene({shown, children}: {shown: boolean; children: ReactNode}): ReactElement {
   const offstage = use(Offstage) || !shown;
+  // What a link opens beneath its screen waits until that has been painted.
+  const drawn = usePainted() || shown;
   return (
     <View aria-hidden={!shown} style={shown ? styles.shown : styles.hidden}>
-      <Offstage value={offstage}>{children}</Offstage>
+      <Offstage value={offstage}>{drawn && children}</Offstage>
     </View>
   );
 }
@@ -29,13 +32,23 @@ export function useOnstage(onClose: () => void): boolean {
   return !offstage;
 }
 
+/**
+ * Either keeps the keyboard's focus out. The first also spares a browser that has it from styling
+ * and laying out what is covered.
+ */
+const unseenOnWeb = (): object =>
+  (globalThis as {CSS?: {supports(rule: string): boolean}}).CSS?.supports(
+    'content-visibility: hidden',
+  )
+    ? {contentVisibility: 'hidden'}
+    : {visibility: 'hidden'};
+
 const styles = StyleSheet.create({
   shown: {flex: 1},
   hidden: {
     ...StyleSheet.absoluteFill,
     opacity: 0,
     pointerEvents: 'none',
-    // This also keeps the keyboard's focus out of it.
-    ...(Platform.OS === 'web' && {visibility: 'hidden'}),
+    ...(Platform.OS === 'web' && unseenOnWeb()),
   },
 });

@@ -1,17 +1,18 @@
 import {type DecimalMark, readNumber, writeNumber} from '@mmt/domain';
 
-const localMark: DecimalMark = (1.5).toLocaleString().includes(',') ? ',' : '.';
+/** Not a constant, since the first use of the locale's data is too slow for start-up. */
+const localMark = (): DecimalMark => ((1.5).toLocaleString().includes(',') ? ',' : '.');
 
 /** What was typed, for a schema to judge: undefined when empty, NaN when it is no number. */
 export const typedValue = (text: string): number | undefined =>
-  text.trim() === '' ? undefined : (readNumber(text, localMark)?.value ?? NaN);
+  text.trim() === '' ? undefined : (readNumber(text, localMark())?.value ?? NaN);
 
 export const fieldText = (value: number | null | undefined): string =>
-  value === null || value === undefined ? '' : writeNumber(value, localMark);
+  value === null || value === undefined ? '' : writeNumber(value, localMark());
 
 /** Shows back a number that could have meant two things. */
 export function readingHint(text: string): string | undefined {
-  const typed = readNumber(text, localMark);
+  const typed = readNumber(text, localMark());
   if (!typed?.ambiguous) {
     return undefined;
   }

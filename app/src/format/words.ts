@@ -2,8 +2,12 @@ import {type OrderRow, UNNUMBERED} from '@mmt/domain';
 
 export const capitalized = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
+/** Most counts need no separator, and so spare the first screen the locale's slow start. */
+export const countText = (count: number): string =>
+  count < 1000 ? String(count) : count.toLocaleString();
+
 export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+  `${countText(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "A", "A and B", "A, B and C". */
 export const listed = (words: readonly string[]): string =>

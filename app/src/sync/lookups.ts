@@ -20,7 +20,7 @@ export type {ListKind};
 
 type Lookup<T> = (state: StoreState) => T;
 
-const LATEST_ONLY = {memoize: lruMemoize, argsMemoize: lruMemoize};
+export const LATEST_ONLY = {memoize: lruMemoize, argsMemoize: lruMemoize};
 
 /** Every entry, in the order in which it was made. */
 export const queueOf: Lookup<QueueEntry[]> = createSelector(

@@ -9,7 +9,7 @@ import {useNow} from '@/data/useNow';
 import {OrderCard} from './OrderCard';
 import {useOrderColumns} from './orderColumns';
 
-const FIRST_PAINTED = 3;
+export const FIRST_PAINTED = 3;
 
 export interface OrderStackProps {
   list: OrderList;

@@ -1,8 +1,12 @@
 import type {ModuleRoutes, PushedParams} from '@/components/plant/routing';
-import {GuestHome} from './GuestHome';
 
 export const GUEST_SECTIONS: NonNullable<ModuleRoutes['sections']> = [
-  {name: 'Home', path: '', title: 'My requests', load: () => GuestHome},
+  {
+    name: 'Home',
+    path: '',
+    title: 'My requests',
+    load: async () => (await import('./GuestHome')).GuestHome,
+  },
 ];
 
 /** The pushed screens of other modules that a guest has. Any other is closed to them. */

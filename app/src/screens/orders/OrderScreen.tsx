@@ -1,16 +1,16 @@
 import {isFinal, mayEditOrder} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {MachineWarning} from '@/components/plant/machine/MachineWarning';
 import type {PushedProps} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row, useWide} from '@/components/ui/Flex';
 import {Pencil} from '@/components/ui/icons';
+import {usePainted} from '@/components/ui/usePainted';
 import type {Fetching} from '@/data/fetchingOf';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
-import {useDebouncedValue} from '@/data/useDebouncedValue';
 import {PrintOrderButton} from '@/screens/print/PrintButton';
 import {ActionBar, OtherActions} from './components/ActionBar';
 import {ActionSheets} from './components/ActionSheets';
@@ -25,20 +25,18 @@ import {NotYetHere, WithOrder} from './components/WithOrder';
 import {useMarkSeen} from './useMarkSeen';
 import {useOrderActions} from './useOrderActions';
 
-interface LoadedOrderProps {
+interface LoadedOrderProps extends Fetching {
   order: ShownOrder;
-  fetching: Fetching;
   onClose?(): void;
 }
 
-function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement {
+const LoadedOrder = memo(({order, onClose, ...fetching}: LoadedOrderProps): ReactElement => {
   const navigation = useNavigation();
   const me = useMe();
   const wide = useWide() && !onClose;
   const actions = useOrderActions(order);
   useMarkSeen(order);
-  // The top of the page and its buttons are drawn first, which more than halves the wait for them.
-  const drawn = useDebouncedValue(true, 0, false);
+  const drawn = usePainted();
 
   const record = !drawn ? null : order.whole ? (
     <>
@@ -90,13 +88,20 @@ function LoadedOrder({order, fetching, onClose}: LoadedOrderProps): ReactElement
       <ActionSheets order={order} actions={actions} />
     </OrderFrame>
   );
+});
+
+/** A new comment shows in the timeline, which follows the order itself, before the rest is redrawn. */
+function CommentsFirst({order, ...rest}: LoadedOrderProps): ReactElement {
+  const before = useDeferredValue(order);
+  const commented = order.activity[before.activity.length]?.detail.kind === 'comment';
+  return <LoadedOrder {...rest} order={commented ? before : order} />;
 }
 
 /** An order with all its actions. With `onClose` it is a pane, which fills its parent. */
 export function OrderPage({id, onClose}: {id: string; onClose?(): void}): ReactElement {
   return (
     <WithOrder early key={id} id={id} title="Work order" onClose={onClose}>
-      {(order, fetching) => <LoadedOrder order={order} fetching={fetching} onClose={onClose} />}
+      {(order, fetching) => <CommentsFirst {...fetching} order={order} onClose={onClose} />}
     </WithOrder>
   );
 }

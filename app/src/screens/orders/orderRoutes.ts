@@ -1,7 +1,6 @@
 import type {VerifyMethod} from '@mmt/domain';
 import {MANAGERS, type ModuleRoutes} from '@/components/plant/routing';
 import type {ListParams} from '@/screens/orderList/listParams';
-import {OrderListScreen} from '@/screens/orderList/OrderListScreen';
 
 declare global {
   interface SectionParams {
@@ -21,7 +20,14 @@ declare global {
 }
 
 export const orderRoutes: ModuleRoutes = {
-  sections: [{name: 'Orders', path: 'orders', title: 'Work orders', load: () => OrderListScreen}],
+  sections: [
+    {
+      name: 'Orders',
+      path: 'orders',
+      title: 'Work orders',
+      load: async () => (await import('@/screens/orderList/OrderListScreen')).OrderListScreen,
+    },
+  ],
   pushed: [
     {
       name: 'NewRequest',

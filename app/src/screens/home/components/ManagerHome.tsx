@@ -1,21 +1,24 @@
 import type {OrderFilter} from '@mmt/domain';
-import {type ReactElement, useDeferredValue} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {NoRequests} from '@/components/plant/NoRequests';
+import {FIRST_PAINTED} from '@/components/plant/OrderStack';
 import {useGoToSection} from '@/components/plant/routing';
 import {ordersName} from '@/components/plant/triage/decisions';
-import {useDecisions} from '@/components/plant/triage/useDecisions';
+import {type Decisions, useDecisions} from '@/components/plant/triage/useDecisions';
 import {AppText} from '@/components/ui/AppText';
 import {Row} from '@/components/ui/Flex';
 import {ActionTile} from '@/components/ui/Hero';
 import {ClipboardList, Clock, TriangleAlert} from '@/components/ui/icons';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {showToast} from '@/components/ui/toasts';
+import {usePainted} from '@/components/ui/usePainted';
+import type {ShownOrder} from '@/data/orderHooks';
 import {useMachinesDown, useOverview} from '@/data/overviewHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
 import {useTimer} from '@/data/timerHooks';
 import {ReachWarning} from '@/screens/calls/ReachWarning';
 import {useOpenList} from '@/screens/orderList/useOpenList';
-import {DuePlans} from '@/screens/plans/DuePlans';
 import {FirstSteps} from './FirstSteps';
 import {ListedSection, OrdersSection, useHomeList} from './OrdersSection';
 import {StatusCounts} from './StatusCounts';
@@ -24,12 +27,22 @@ import {SyncPanel} from './SyncPanel';
 import {CALLS, jobsOf, MOST_CALLS} from './TechnicianHome';
 import {TimerHero} from './TimerHero';
 
+const DuePlans = lazyComponent(
+  async () => (await import('@/screens/plans/DuePlans')).DuePlans,
+  Nothing,
+);
+
 const WAITED_LONG: OrderFilter = {waitedLong: true, sort: 'urgency'};
 const MOST_WAITING = 3;
 const UNASSIGNED: OrderFilter = {status: ['open'], sort: 'urgency'};
 const OVERDUE: OrderFilter = {overdue: true, sort: 'due'};
 
-export function ManagerHome(): ReactElement {
+interface PlantAtLargeProps extends Pick<Decisions, 'menuOf'> {
+  /** The orders that are shown above it. */
+  urgent: ShownOrder[];
+}
+
+function PlantAtLarge({urgent, menuOf}: PlantAtLargeProps): ReactElement {
   const goToSection = useGoToSection();
   const openList = useOpenList();
   const {id} = useMe();
@@ -37,15 +50,7 @@ export function ManagerHome(): ReactElement {
   const online = useOnline();
   const overview = useOverview();
   const down = useMachinesDown();
-  const {menuOf, sheet} = useDecisions(({queued, past}) =>
-    showToast({tone: online ? 'success' : 'pending', title: `${ordersName(queued)} ${past}`}),
-  );
-  const calls = useHomeList(CALLS);
-  const shownCalls = calls.orders.slice(0, MOST_CALLS);
-  const waiting = useHomeList(WAITED_LONG, shownCalls);
-  const urgent = [...shownCalls, ...waiting.orders.slice(0, MOST_WAITING)];
-  // What is below the fold waits until the top of the page has been painted.
-  const painted = useDeferredValue(true, false);
+  const painted = usePainted();
   const anyOrder = Object.values(overview?.byStatus ?? {}).some(count => count > 0);
   const noneUnassigned =
     overview && !anyOrder ? (
@@ -56,14 +61,6 @@ export function ManagerHome(): ReactElement {
 
   return (
     <>
-      <ListedSection title="Calls" filter={CALLS} list={calls} most={MOST_CALLS} menuOf={menuOf} />
-      <ListedSection
-        title="Waiting too long"
-        filter={WAITED_LONG}
-        list={waiting}
-        most={MOST_WAITING}
-        menuOf={menuOf}
-      />
       <FirstSteps />
       {timer && <TimerHero timer={timer} />}
       <SyncPanel />
@@ -117,6 +114,34 @@ export function ManagerHome(): ReactElement {
           <DuePlans />
         </>
       )}
+    </>
+  );
+}
+
+export function ManagerHome(): ReactElement {
+  const online = useOnline();
+  const {menuOf, sheet} = useDecisions(({queued, past}) =>
+    showToast({tone: online ? 'success' : 'pending', title: `${ordersName(queued)} ${past}`}),
+  );
+  const calls = useHomeList(CALLS);
+  const shownCalls = calls.orders.slice(0, MOST_CALLS);
+  const waiting = useHomeList(WAITED_LONG, shownCalls);
+  const urgent = [...shownCalls, ...waiting.orders.slice(0, MOST_WAITING)];
+  const painted = usePainted();
+  const drawnBelow = (above: ShownOrder[]): boolean => painted || above.length < FIRST_PAINTED;
+  return (
+    <>
+      <ListedSection title="Calls" filter={CALLS} list={calls} most={MOST_CALLS} menuOf={menuOf} />
+      {drawnBelow(shownCalls) && (
+        <ListedSection
+          title="Waiting too long"
+          filter={WAITED_LONG}
+          list={waiting}
+          most={MOST_WAITING}
+          menuOf={menuOf}
+        />
+      )}
+      {drawnBelow(urgent) && <PlantAtLarge urgent={urgent} menuOf={menuOf} />}
       {sheet}
     </>
   );

@@ -1,5 +1,5 @@
 import {mayComment} from '@mmt/domain';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
@@ -7,7 +7,7 @@ import {IconTile} from '@/components/ui/AppIcon';
 import {CircleDot, MessageSquare, Pencil} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
 import {AppText} from '@/components/ui/AppText';
-import type {ShownOrder} from '@/data/orderHooks';
+import {type ShownOrder, useHeldOrder} from '@/data/orderHooks';
 import {useMe, useMoney} from '@/data/sessionHooks';
 import {STATUS_TONES} from '@/theme/statusTones';
 import {colors, radii, space} from '@/theme/tokens';
@@ -17,7 +17,7 @@ import {CommentBox} from './CommentBox';
 
 const FIRST_SHOWN = 25;
 
-function MomentRow({moment, last}: {moment: Moment; last: boolean}): ReactElement {
+const MomentRow = memo(({last, ...moment}: Moment & {last: boolean}): ReactElement => {
   const {status, quote} = moment;
   const shape = status ? CircleDot : quote ? MessageSquare : Pencil;
   return (
@@ -43,9 +43,10 @@ function MomentRow({moment, last}: {moment: Moment; last: boolean}): ReactElemen
       </Column>
     </Row>
   );
-}
+});
 
-export function TimelineSection({order}: {order: ShownOrder}): ReactElement {
+export function TimelineSection({order: given}: {order: ShownOrder}): ReactElement {
+  const order = useHeldOrder(given.id) ?? given;
   const [all, setAll] = useState(false);
   const moments = timelineOf(order, {nameOf: useOrderNames(order), money: useMoney()});
   const shown = all ? moments : moments.slice(0, FIRST_SHOWN);
@@ -54,7 +55,7 @@ export function TimelineSection({order}: {order: ShownOrder}): ReactElement {
       {mayComment(order, useMe()) && <CommentBox orderId={order.id} />}
       <View testID="timeline">
         {shown.map((moment, index) => (
-          <MomentRow key={moment.step} moment={moment} last={index === shown.length - 1} />
+          <MomentRow key={moment.step} {...moment} last={index === shown.length - 1} />
         ))}
       </View>
       {shown.length < moments.length && (
