@@ -1,4 +1,6 @@
 export * from './accounts';
+export * from './accounts/defaultSettings';
+export * from './accounts/entryLinks';
 export * from './analytics';
 export * from './assets';
 export * from './calendar';

@@ -1,7 +1,5 @@
-export * from './defaultSettings';
 export * from './inputs';
 export * from './links';
-export * from './linkSchemas';
 export * from './posters';
 export * from './schemas';
 export * from './rates';

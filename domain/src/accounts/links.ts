@@ -1,21 +1,13 @@
-/** A link that lets someone in. Its key is in the fragment, which a browser sends to no server. */
-export type EntryLink =
-  | {kind: 'signIn'; address: string; key: string}
-  | {kind: 'poster'; address: string; key: string; assetId: string};
+import * as z from 'zod';
+import {textField} from '../fields';
+import {LIMITS} from '../limits';
 
-export const signInUrl = (address: string, key: string): string => `${address}/app/signin#${key}`;
+export const linkInput = z.object({key: textField('The key', 0, 200)});
 
-export const posterUrl = (address: string, assetId: string, key: string): string =>
-  `${address}/app/report/${assetId}#${key}`;
+export const guestInput = linkInput.extend({name: textField('Name', 1, LIMITS.name)});
 
-const ENTRY_LINK =
-  /^(https?:\/\/[^\s/?#@]+)\/app\/(?:signin|report\/([\w-]+))\/?(?:\?[^#]*)?(?:#(.*))?$/i;
+export const linkSchema = z.object({key: z.string(), url: z.string()});
+export type Link = z.infer<typeof linkSchema>;
 
-export function readEntryLink(text: string): EntryLink | undefined {
-  const [, origin, assetId, key = ''] = ENTRY_LINK.exec(text.trim()) ?? [];
-  if (!origin) {
-    return undefined;
-  }
-  const address = origin.toLowerCase();
-  return assetId ? {kind: 'poster', address, key, assetId} : {kind: 'signIn', address, key};
-}
+export const signInLinkSchema = linkSchema.extend({expiresAt: z.iso.datetime()});
+export type SignInLink = z.infer<typeof signInLinkSchema>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type {Asset} from '../assets/schemas';
 import {idField} from '../fields';
-import {linkSchema} from './linkSchemas';
+import {linkSchema} from './links';
 import type {SignedIn} from './schemas';
 
 /** What one guest, and all the guests of one poster together, may send in an hour. */

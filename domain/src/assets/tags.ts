@@ -1,4 +1,4 @@
-import {readEntryLink} from '../accounts/links';
+import {readEntryLink} from '../accounts/entryLinks';
 import {retypedOnUsKeyboard} from './keyboards';
 
 /** Two tags are exactly the same when their keys are. */
