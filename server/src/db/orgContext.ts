@@ -48,10 +48,10 @@ export interface PushGateway {
   post(message: PushMessage): void;
 }
 
-type Counters = Pick<Row<'organizations'>, 'lastNumber' | 'assetRevision'>;
+type Counters = Pick<Row<'organizations'>, 'lastNumber'>;
 
 export interface OrgWrite extends OrgContext, Pick<Backend, 'channels'> {
-  /** As they stand in this transaction. `nextCount` moves them. */
+  /** As they stand in this transaction. */
   counters: Counters;
   now: string;
   signals: Signal[];
@@ -84,7 +84,7 @@ export function readOrg<T>(
 const lockedRow = prepared((db: UnscopedDb, orgId: string) =>
   db
     .selectFrom('organizations')
-    .select(['orgId', 'slot', 'timeZone', 'settings', 'lastNumber', 'assetRevision'])
+    .select(['orgId', 'slot', 'timeZone', 'settings', 'lastNumber'])
     .where('orgId', '=', orgId)
     .modifyEnd(dialectOf(db).rowLock),
 );
@@ -98,8 +98,7 @@ export async function lockOrg(
   if (!row) {
     throw notFound('organization');
   }
-  const {lastNumber, assetRevision} = row;
-  return {...toOrgFacts(row), counters: {lastNumber, assetRevision}};
+  return {...toOrgFacts(row), counters: {lastNumber: row.lastNumber}};
 }
 
 export interface AccountWrite extends Pick<OrgWrite, 'now' | 'signals' | 'pushes' | 'channels'> {
@@ -149,12 +148,8 @@ const setCounters = preparedWrite((db: OrgDb, counters: Counters) =>
   db.updateTable('organizations').set(counters),
 );
 
-/** Moves one of the organization's counters on, and gives its new value. */
-export async function nextCount(
-  {db, counters}: OrgWrite,
-  counter: keyof Counters,
-): Promise<number> {
-  const next = ++counters[counter];
+export async function nextOrderNumber({db, counters}: OrgWrite): Promise<number> {
+  const next = ++counters.lastNumber;
   await setCounters(db, counters);
   return next;
 }

@@ -62,7 +62,7 @@ test.each(releases)('the data of %s opens whole, and takes new work', async name
   expect(order.totals.total).toBe(85);
   expect((await manager.get(`/assets/${order.assetId}`)).status).toBe('running');
   const request = {assetId: order.assetId, title: 'Noise', category: 'other', machineDown: false};
-  expect((await manager.post('/workorders', request)).number).toBe(4);
+  expect((await manager.post('/workorders', request)).number).toBe(orders.length + 1);
 });
 
 test.each(releases)('the data of %s can be backed up before it is upgraded', async name => {

@@ -31,6 +31,12 @@ const plan = await manager.post('/plans', {
 await manager.post(`/plans/${plan.id}/generate`);
 await plant.orderIn('closed', {assetId: plant.otherPress.id});
 await manager.post('/invites', {email: freshEmail(), role: 'requester'});
+await plant.configure({techniciansTakeWork: true, phone: '555 0100'});
+await manager.patch(`/assets/${press.id}`, {notes: 'Oil: HLP 46'});
+await technician.post(`/assets/${press.id}/warning`, {text: 'The guard is off'});
+await plant.addTablet();
+const twin = await plant.raise({title: 'Puddle', machineDown: true}, await plant.addGuest());
+await manager.post(`/workorders/${twin.id}/duplicate`, {ofId: order.id});
 
 const year = new Date().getFullYear();
 const answers: Record<string, unknown> = {};
@@ -42,11 +48,14 @@ for (const read of [
 ]) {
   answers[read] = await manager.get(read);
 }
+// These figures move with the clock.
+const MOVING = /^(downtime|backlog|preventive(Late|NotDueYet))/;
+const lasting = (field: string, value: unknown) => (MOVING.test(field) ? undefined : value);
 const stem = `server/test/releases/${version}`;
 execFileSync(process.execPath, ['dist/server/cli.js', 'backup', `${stem}.tar.gz`], {
   env: {DATA_DIR: server.dataDir},
 });
 const people = {manager: manager.email, technician: technician.email};
 const record = {people, orderId: order.id, photoId: photo.id, key, log, answers};
-writeFileSync(`${stem}.json`, JSON.stringify(record, null, 2));
+writeFileSync(`${stem}.json`, JSON.stringify(record, lasting, 2));
 await server.stop();

@@ -14,7 +14,6 @@ interface OrganizationsTable {
   settings: Generated<Json>;
   createdAt: string;
   lastNumber: number;
-  assetRevision: number;
 }
 
 interface UsersTable extends Sorted, UserCallColumns {

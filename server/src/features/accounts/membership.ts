@@ -63,7 +63,7 @@ export async function foundOrganization(
     .executeTakeFirstOrThrow();
   const row = await db
     .insertInto('organizations')
-    .values({...facts, slot: (slot ?? 0) + 1, lastNumber: 0, assetRevision: 0})
+    .values({...facts, slot: (slot ?? 0) + 1, lastNumber: 0})
     .returningAll()
     .executeTakeFirstOrThrow();
   await join(write, userId, {orgId, role: 'manager'});

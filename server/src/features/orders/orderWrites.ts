@@ -14,7 +14,7 @@ import {
   withdrawAnswer,
 } from '@mmt/domain';
 import {usersById} from '@/db/users';
-import {nextCount, type OrgContext, type OrgWrite} from '@/db/orgContext';
+import {nextOrderNumber, type OrgContext, type OrgWrite} from '@/db/orgContext';
 import {prepared} from '@/db/prepared';
 import type {OrgDb} from '@/db/tables';
 import {assetByTag, findAsset, loadAsset} from '@/features/assets/assetRows';
@@ -105,7 +105,7 @@ export async function createOrder(org: OrgWrite, actor: Actor, input: RaiseInput
   if (input.followsId) {
     await visibleOrder(org, actor, input.followsId);
   }
-  const number = await nextCount(org, 'lastNumber');
+  const number = await nextOrderNumber(org);
   const context = await withUsers(org, bareContext(actor, org.now), input, []);
   return saveOrder(org, null, raiseOrder(input, asset, number, context), actor.id);
 }

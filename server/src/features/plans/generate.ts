@@ -14,7 +14,7 @@ import {
   raiseOrder,
   type StoredPlan,
 } from '@mmt/domain';
-import {nextCount, type OrgWrite} from '@/db/orgContext';
+import {nextOrderNumber, type OrgWrite} from '@/db/orgContext';
 import {loadAsset} from '@/features/assets/assetRows';
 import {bareContext, contextFor} from '@/features/orders/orderWrites';
 import {saveOrder} from '@/features/orders/saveOrder';
@@ -59,7 +59,7 @@ export async function generateOrder(
   let order = raiseOrder(
     {assetId: asset.id, title: plan.title, category: 'other', machineDown: false},
     asset,
-    await nextCount(org, 'lastNumber'),
+    await nextOrderNumber(org),
     base,
     {
       source: 'preventive',

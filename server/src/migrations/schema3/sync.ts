@@ -12,6 +12,7 @@ export const sync: Upgrade = {
     ...['assets', 'deletedAssets'].map(
       table => `${INTO_LOG} select "orgId", 'assets', id, '', revision from "${table}"`,
     ),
+    'alter table organizations drop column "assetRevision"',
     'drop table "deletedAssets"',
     ...['users', 'parts', 'plans'].map(
       table => `${INTO_LOG} select "orgId", '${table}', id, '',
