@@ -1,5 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
+import {MachineWarning} from '@/components/plant/machine/MachineWarning';
 import {OrderStack} from '@/components/plant/OrderStack';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {AppText} from '@/components/ui/AppText';
@@ -7,18 +8,13 @@ import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Hero} from '@/components/ui/Hero';
 import {Plus} from '@/components/ui/icons';
-import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
+import {Nothing} from '@/components/ui/lazyComponent';
 import {Section} from '@/components/ui/Section';
 import {ConfirmSheet} from '@/components/ui/Sheet';
 import {useCopy} from '@/data/copyHooks';
 import {useOrderList} from '@/data/orderHooks';
 import {useMe, useOrganization, useSignOut, useSyncNow} from '@/data/sessionHooks';
 import {HeroWords} from '@/screens/home/components/HeroWords';
-
-const MachineWarning = lazyComponent(
-  async () => (await import('@/components/plant/machine/MachineWarning')).MachineWarning,
-  Nothing,
-);
 
 const REQUESTS_SHOWN = 50;
 
