@@ -3,6 +3,7 @@ import {freshEmail, signInAs} from '../testing/harness';
 import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
+import {settled} from './support/tour';
 
 /** Lists the sounds and system notifications that a page makes from now on, as a background tab. */
 async function listenTo(page: Page): Promise<string[]> {
@@ -24,7 +25,9 @@ test('the wall board follows a call, says when it has lost the server, and ends 
   const manager = await visit(plant.manager, 'settings', DESKTOP);
   await button(manager, /^Wall board/).click();
   await button(manager, 'Make a link').click();
-  const wall = await visit(null, await field(manager, 'Link').inputValue(), DESKTOP);
+  const link = await field(manager, 'Link').inputValue();
+  await expectNoViolation(manager, 'the board’s link');
+  const wall = await visit(null, link, DESKTOP);
   await text(wall, 'No machine is down').click();
   const [onWall, atDesk] = [await listenTo(wall), await listenTo(manager)];
 
@@ -39,6 +42,7 @@ test('the wall board follows a call, says when it has lost the server, and ends 
 
   await server.kill();
   await expect(wall.getByRole('alert')).toContainText('No connection to the server');
+  await expectNoViolation(wall, 'a board without its server');
   await server.restart();
   await plant.advance(order, 'in_progress');
   await expect(row).toContainText(/Being repaired.*Sample Technician 1/);
@@ -47,6 +51,7 @@ test('the wall board follows a call, says when it has lost the server, and ends 
   await button(manager, 'Revoke').click();
   await expect(wall.getByRole('alert')).toContainText('This board’s link does not work');
   await expect(row).toHaveCount(0);
+  await expectNoViolation(wall, 'a revoked board');
 });
 
 test('a new plant says who answers a breakdown, and its settings keep another’s change', async ({
@@ -59,6 +64,8 @@ test('a new plant says who answers a breakdown, and its settings keep another’
   await button(page, /^Who answers a breakdown/).click();
   await page.getByRole('radio', {name: 'Technicians on shift'}).click();
   await field(page, 'Phone number').fill('2200');
+  await settled(page);
+  await expectNoViolation(page, 'who answers');
   await button(sheet(page), 'Save').click();
 
   await button(page, /^Nothing reaches a closed app/).click();

@@ -79,6 +79,7 @@ test('a night with no manager: reported, reminded, taken, verified, handed over,
   const morning = await visit(null, /^http\S+/m.exec(call)?.[0]);
   await signInByCode(morning, server, relief.email);
   await button(morning, 'Take this job').click();
+  await expect(receipt).toContainText('Sample Technician 2 is on the way');
   await button(morning, 'Resume').click();
   await expect(receipt).toContainText('Sample Technician 2 is at the machine');
   await button(morning, 'Resolve').click();

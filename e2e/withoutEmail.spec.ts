@@ -28,6 +28,7 @@ test('from the printed poster a guest reports with a photo in four taps, and fol
   await page.keyboard.type('Sample <i>Ana</i>');
   await addFromGallery(page, await pictureFile('red', 400, 300));
   await expect(button(page, /^Remove photo/)).toBeVisible();
+  await expectNoViolation(page, 'a guest’s form');
   await button(page, 'Submit request').click();
   await expect(part(page, 'receipt')).toContainText('No one has seen it yet');
   expect(await page.evaluate('taps')).toBe(4);
@@ -42,11 +43,18 @@ test('from the printed poster a guest reports with a photo in four taps, and fol
   await office.goto(`orders/${order.id}`);
   await expect(text(office, /Sample <i>Ana<\/i>.*guest/i)).toBeVisible();
   await expect(part(page, 'receipt')).toContainText('Seen by Sample Manager');
+  await expectNoViolation(page, 'a guest’s request');
+
+  await page.goto(urls[1]!);
+  await expect(text(page, 'Press 4')).toBeVisible();
+  await expect(field(page, 'Your name')).toHaveValue('Sample <i>Ana</i>');
 
   await plant.advance(order, 'resolved');
+  await plant.technician.post(`/assets/${plant.otherPress.id}/warning`, {text: 'Do not start'});
   await page.goto(urls[0]!);
   await expect(button(page, 'Report a problem on Press 3')).toBeVisible();
-  await expect(part(page, 'order-card')).toHaveCount(1);
+  await expect(part(page, 'machine-warning')).toContainText('Warning on Press 4');
+  await expect(part(page, 'order-card')).toContainText('Sample Technician 1');
   await expectNoViolation(page, 'a guest’s Home');
   await part(page, 'order-card').click();
   await button(page, 'Yes, close').click();
@@ -62,6 +70,7 @@ test('a member gets a poster’s form as themselves, and a revoked poster gives 
   const office = await visit(plant.manager, `posters?assetId=${plant.press.id}`);
   await button(office, 'Make poster').click();
   await expect(button(office, 'Print 1 poster')).toBeVisible();
+  await expectNoViolation(office, 'one poster');
   const {url} = await plant.posterOf();
 
   const member = await visit(plant.requester, url);
@@ -97,6 +106,8 @@ test('a manager adds a tablet, which its QR code signs in once, with nothing typ
   await expectNoViolation(office, 'the sign-in code');
 
   await office.goto(url);
+  await expect(button(office, 'Use the link')).toBeVisible();
+  await expectNoViolation(office, 'a link in a browser that is signed in');
   await button(office, 'Stay signed in').click();
   await expect(button(office, 'Analytics')).toBeVisible();
 

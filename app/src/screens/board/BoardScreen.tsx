@@ -30,13 +30,21 @@ interface WallMessageProps {
   title: string;
   lines?: (string | null | undefined)[];
   color?: string;
+  heading?: 1 | 2;
 }
 
-function WallMessage({icon, tone, title, lines = [], color}: WallMessageProps): ReactElement {
+function WallMessage({
+  icon,
+  tone,
+  title,
+  lines = [],
+  color,
+  heading = 2,
+}: WallMessageProps): ReactElement {
   return (
     <Column fill gap="xl" role={tone === 'green' ? 'status' : 'alert'} style={styles.centred}>
       <IconTile shape={icon} tone={tone} size={240 * useWallScale()} />
-      <WallText size={110} color={color} centred numberOfLines={3}>
+      <WallText size={110} heading={heading} color={color} centred numberOfLines={3}>
         {title}
       </WallText>
       {lines.filter(Boolean).map(line => (
@@ -109,6 +117,7 @@ export function BoardScreen({
           icon={WifiOff}
           tone="alarm"
           color={colors.white}
+          heading={1}
           title="No connection to the server"
           lines={[
             'Breakdowns cannot show here until it is back.',
