@@ -13,9 +13,10 @@ import type {ShownOrder} from '@/data/orderHooks';
 /** A person has one timer, so starting it here first asks to save one that runs elsewhere. */
 export function TimerControl({order}: {order: ShownOrder}): ReactElement {
   const {timer, start} = useTimer();
-  const {run} = useAsyncAction();
+  const {run, busy} = useAsyncAction();
   const working = stands(order, useMe(), 'assignee') && order.status === 'in_progress';
-  const here = timer?.orderId === order.id;
+  // It shows as running only once it is on disk.
+  const here = timer?.orderId === order.id && !busy;
   const [stopping, setStopping] = useState<RunningTimer>();
   const close = (): void => setStopping(undefined);
   const begin = (): Promise<void> => run('The timer did not start', () => start(order));
@@ -27,6 +28,7 @@ export function TimerControl({order}: {order: ShownOrder}): ReactElement {
           <Button
             look="tinted"
             grow={!here}
+            busy={busy}
             label={here ? 'Stop timer' : 'Start timer'}
             icon={here ? Square : Play}
             onPress={() => (timer ? setStopping(timer) : begin())}
