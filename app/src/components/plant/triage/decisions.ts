@@ -10,7 +10,7 @@ import {failureOf} from '@/data/failures';
 import {useQueued, useSubmit} from '@/data/queueHooks';
 import {counted, orderName} from '@/format/words';
 
-export const DECISIONS = ['assign', 'priority', 'duplicate', 'decline', 'close'] as const;
+const DECISIONS = ['assign', 'priority', 'duplicate', 'decline', 'close'] as const;
 export type Decision = (typeof DECISIONS)[number];
 
 const APPLIES: Record<Decision, (order: OrderRow, actor: Actor) => boolean> = {
