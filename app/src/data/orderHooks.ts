@@ -3,9 +3,11 @@ import {useCallback, useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {failureOf, failureText} from '@/api/ApiClient';
 import {orderApi} from '@/api/orderQueries';
+import {usePainted} from '@/components/ui/usePainted';
 import {listSelector} from '@/sync/listSelector';
+import {cursorOf} from '@/sync/lookups';
 import type {ShownOrder} from '@/sync/replay';
-import type {Fetching} from './fetchingOf';
+import {type Fetching, fetchingOf} from './fetchingOf';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
@@ -36,7 +38,10 @@ export function useOrderList(
   const {timeZone} = useOrganization();
   const online = useOnline();
   const now = useNow();
-  const query = orderApi.useOrderPagesInfiniteQuery({filter, pageSize}, {skip});
+  // What the device has is painted before the server is asked.
+  const hasCopy = useStoreSelector(state => cursorOf(state, 'orders') !== undefined);
+  const asks = usePainted() || !hasCopy;
+  const query = orderApi.useOrderPagesInfiniteQuery({filter, pageSize}, {skip: skip || !asks});
   const {hasNextPage, isFetching, isError, fetchNextPage} = query;
   const pages = query.currentData?.pages;
   const filterKey = JSON.stringify(filter);
@@ -64,7 +69,7 @@ export function useOrderList(
     loading: online && !pages && (isFetching || !isError),
     error: online && isError && !isFetching ? failureText(query.error) : undefined,
     local: !online || (isError && !pages),
-    refresh: () => void query.refetch(),
+    refresh: fetchingOf(query).refresh,
     loadMore: more ? () => void (isFetching || fetchNextPage()) : undefined,
   };
 }

@@ -5,6 +5,7 @@ import {
   type TypedUseQuery,
 } from '@reduxjs/toolkit/query/react';
 import type {BaseQuery} from '@/api/plantApi';
+import {usePainted} from '@/components/ui/usePainted';
 import type {StoreState} from '@/sync/userStore';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useStoreSelector} from './sessionHooks';
@@ -27,11 +28,12 @@ export function useOfflineQuery<Result, Arg>(
   arg: NoInfer<Arg> | SkipToken,
   options?: {refetchOnMountOrArgChange: boolean},
 ): Fetching & {data?: Result} {
-  const fetching = fetchingOf(endpoint.useQuery(arg, options));
   const skipped = arg === skipToken;
   const data = useStoreSelector(state =>
     skipped ? undefined : keptReply<Result>(state, endpoint, arg),
   );
+  const skip = !usePainted() && data !== undefined;
+  const fetching = fetchingOf(endpoint.useQuery(arg, {...options, skip}));
   return data === undefined && !skipped
     ? fetching
     : {data, loading: false, refresh: fetching.refresh};
