@@ -10,6 +10,7 @@ import type {AnyRoute} from '@/components/plant/routing';
 import {useWide} from '@/components/ui/Flex';
 import {useFixesOfOwnJobs} from '@/data/assetHooks';
 import {useJobPhotos} from '@/data/useJobPhotos';
+import {ScreenStore} from '@/data/ScreenStore';
 import {useMe} from '@/data/sessionHooks';
 import {Stack} from '@/device/pushStack';
 import {CallAlerts} from '@/screens/calls/CallAlerts';
@@ -27,6 +28,10 @@ const screenOf = (
   options: {title: route.title},
 });
 
+const withStore = ({children}: {children: ReactNode}): ReactElement => (
+  <ScreenStore>{children}</ScreenStore>
+);
+
 function useAudience(): Audience {
   const {role, guest} = useMe();
   return guest ? 'guest' : role;
@@ -34,7 +39,7 @@ function useAudience(): Audience {
 
 function Sections(): ReactElement {
   return (
-    <Tabs.Navigator>
+    <Tabs.Navigator screenLayout={withStore}>
       {routesFor(useAudience(), 'sections').map(route => (
         <Tabs.Screen key={route.name} {...screenOf(route)} />
       ))}
@@ -79,7 +84,7 @@ export function PlantNavigator(): ReactElement {
       linking={links}
       documentTitle={{formatter: options => `${options?.title ?? 'Home'} · Machine Maintenance`}}
     >
-      <Stack.Navigator layout={shell} screenOptions={{headerShown: false}}>
+      <Stack.Navigator layout={shell} screenLayout={withStore} screenOptions={{headerShown: false}}>
         <Stack.Screen name="Sections" component={Sections} />
         {routesFor(audience, 'pushed').map(route => (
           <Stack.Screen key={route.name} {...screenOf(route)} />

@@ -5,7 +5,7 @@ import {Receipt} from '@/components/plant/Receipt';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {MessageSquare, Users} from '@/components/ui/icons';
-import {useUsers} from '@/data/directoryHooks';
+import {useRecordLookup} from '@/data/copyHooks';
 import {useHasDraft} from '@/data/draftHooks';
 import {useHoldup} from '@/data/queueHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
@@ -36,9 +36,10 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
   const holdup = useHoldup();
   const waited = useDebouncedValue(true, UNSENT_AFTER_MS, false);
   const me = useMe();
-  const gone = useUsers().members.filter(
-    member => order.assigneeIds.includes(member.id) && !canTakeWork(member),
-  );
+  const userOf = useRecordLookup('users');
+  const gone = order.assigneeIds
+    .flatMap(id => userOf(id) ?? [])
+    .filter(member => 'role' in member && !canTakeWork(member));
   const begun = useHasDraft('resolve', order.id);
   const nameOf = useOrderNames(order);
   const messages = useOrderNotifications(order.id).filter(({kind}) => kind in MESSAGE_NAMES);
