@@ -37,9 +37,10 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
   const waited = useDebouncedValue(true, UNSENT_AFTER_MS, false);
   const me = useMe();
   const userOf = useRecordLookup('users');
-  const gone = order.assigneeIds
-    .flatMap(id => userOf(id) ?? [])
-    .filter(member => 'role' in member && !canTakeWork(member));
+  const gone = order.assigneeIds.filter(id => {
+    const user = userOf(id);
+    return user && 'role' in user && !canTakeWork(user);
+  });
   const begun = useHasDraft('resolve', order.id);
   const nameOf = useOrderNames(order);
   const messages = useOrderNotifications(order.id).filter(({kind}) => kind in MESSAGE_NAMES);
@@ -81,7 +82,7 @@ export function OrderNews({order}: {order: ShownOrder}): ReactElement {
           tone="amber"
           icon={Users}
           title="Needs reassigning"
-          message={`${listed(gone.map(member => member.name))} can no longer take work.`}
+          message={`${listed(gone.map(nameOf))} can no longer take work.`}
         />
       )}
     </>
