@@ -111,7 +111,7 @@ test('an edit of a log or a part leaves alone what a manager corrected meanwhile
   await becomes(plant, id, {parts: [{quantity: 3, unitCostSnapshot: 7}]});
 });
 
-test('a manager’s Resolve draft remembers whose time it is', async () => {
+test('a manager’s Resolve draft remembers whose time it is, whatever others log meanwhile', async () => {
   const plant = await newPlant();
   const {id} = await plant.orderIn('in_progress');
   await openApp(plant.manager, `orders/${id}`);
@@ -120,8 +120,13 @@ test('a manager’s Resolve draft remembers whose time it is', async () => {
   await fill('Minutes worked', '20');
   await pick('Whose time', plant.manager.id);
   await press('Back');
+  await plant.technician.post(`/workorders/${id}/logs`, {minutes: 5, note: 'Fetched the seal'});
+  await screen.findAllByText(/Fetched the seal/);
   await press('Resolve');
   await screen.findByDisplayValue('20');
   await press('Resolve');
-  await becomes(plant, id, {status: 'resolved', logs: [{technicianId: plant.manager.id}]});
+  await becomes(plant, id, {
+    status: 'resolved',
+    logs: [{minutes: 5}, {technicianId: plant.manager.id}],
+  });
 });

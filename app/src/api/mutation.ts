@@ -11,6 +11,9 @@ interface MutationOptions<Result, Input> {
   correct?(made: Result, input: Input): AxiosRequestConfig;
 }
 
+/** Each sign-in's creates whose reply was lost, so that the same one from a new form makes no twin. */
+const lostCreates = new WeakMap<ApiClient, Map<string, string>>();
+
 /** Gives the tries of one write the same idempotency key until the server has answered one. */
 export class RetryKeys {
   private unanswered?: {key: string; request: string};
@@ -24,7 +27,9 @@ export class RetryKeys {
   ): Promise<Result> {
     const request = call.data instanceof FormData ? this.newId() : JSON.stringify(call);
     const earlier = correct || this.unanswered?.request === request ? this.unanswered : undefined;
-    const key = earlier?.key ?? this.newId();
+    const lost = lostCreates.get(client) ?? new Map<string, string>();
+    const key = earlier?.key ?? lost.get(request) ?? this.newId();
+    lost.delete(earlier?.request ?? request);
     const edited = earlier !== undefined && earlier.request !== request;
     this.unanswered = undefined;
     let made: Result;
@@ -35,6 +40,9 @@ export class RetryKeys {
       if (!KEPT_REFUSALS.includes(status)) {
         const inDoubt = status === 0 || status >= 500;
         this.unanswered = inDoubt ? {key, request: edited ? '' : request} : earlier;
+        if (inDoubt && correct && !edited) {
+          lostCreates.set(client, lost.set(request, key));
+        }
       } else if (edited) {
         // That refusal may have been of the earlier values.
         return this.send(client, call, correct);

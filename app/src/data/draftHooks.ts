@@ -43,19 +43,23 @@ export function useCommentDraft(orderId: string): DraftSlot<{text: string}> {
   };
 }
 
-/** Its minutes are dropped once their author has logged more, which may well be the same time. */
+/** Its minutes are dropped once more is logged for the same person, which may well be the same time. */
 export function useResolveDraft(
   orderId: string,
-  blank: Required<ResolveDraft>,
+  blank: Required<Omit<ResolveDraft, 'logCount'>>,
+  logCountOf: (technicianId: string) => number,
 ): DraftSlot<ResolveDraft> {
   const stored = useStored(`resolve:${orderId}`);
   return {
     read() {
-      const {logCount, ...kept} = stored.read() ?? {};
-      return logCount === blank.logCount ? kept : {...kept, minutes: ''};
+      const {logCount, ...kept}: Partial<ResolveDraft> = stored.read() ?? {};
+      return logCount === logCountOf(kept.technicianId ?? blank.technicianId)
+        ? kept
+        : {...kept, minutes: ''};
     },
     write(edits) {
-      const {note, minutes, photoIds, logCount, technicianId} = {...blank, ...edits};
+      const {note, minutes, photoIds, technicianId} = {...blank, ...edits};
+      const logCount = logCountOf(technicianId);
       const begun = note || minutes || photoIds.length > 0;
       stored.write(begun ? {note, minutes, photoIds, logCount, technicianId} : undefined);
     },

@@ -159,3 +159,22 @@ test('a create whose reply is lost makes one record, with the values of the last
   await add('Valve');
   expect(await manager.all('/parts')).toMatchObject([{name: 'Seal'}, {name: 'Valve'}]);
 });
+
+test('the same create from a reopened form makes no twin of one whose reply was lost', async () => {
+  const {manager} = scene.plant;
+  const client = new ApiClient(scene.link.url, manager.token);
+  const data = {name: 'Seal', unit: 'pc', unitCost: 1};
+  const addInNewForm = () =>
+    new RetryKeys(() => crypto.randomUUID()).send(
+      client,
+      {method: 'POST', url: '/parts', data},
+      ({id}) => ({method: 'PATCH', url: `/parts/${id}`, data}),
+    );
+  scene.link.choose = () => 'dropReply';
+  await expect(addInNewForm()).rejects.toThrow();
+  scene.link.choose = () => undefined;
+  await addInNewForm();
+  expect(await manager.all('/parts')).toHaveLength(1);
+  await addInNewForm();
+  expect(await manager.all('/parts')).toHaveLength(2);
+});

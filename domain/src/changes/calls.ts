@@ -1,4 +1,3 @@
-import {forbidden} from '../errors';
 import {suggestedDue} from '../lifecycle';
 import {marksSeen, mayAnswer, UNANSWERED} from '../orders/calls';
 import type {HandoverInput} from '../orders/inputs';

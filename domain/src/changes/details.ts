@@ -1,6 +1,6 @@
 import {LIMITS} from '../limits';
 import {mayAttend, mayComment} from '../permissions';
-import {forbidden, notFound, DomainError, taken, unmet} from '../errors';
+import {notFound, DomainError, taken, unmet} from '../errors';
 import type {CommentInput, TickInput, VerifyInput} from '../orders/inputs';
 import {mismatchMessage} from '../assets/tags';
 import type {OrderDraft} from './draft';

@@ -122,6 +122,7 @@ test('both run the preventive job at start-up, and each plan gets one order', as
     });
   }
   await Promise.all([first.restart(), second.restart()]);
+  await eventually('the orders', async () => (await manager.all('/workorders')).length >= 10);
   const planIds = (await manager.all('/workorders')).map(order => order.planId);
   expect([planIds.length, new Set(planIds).size]).toEqual([10, 10]);
 });

@@ -52,12 +52,11 @@ export function useResolveForm(order: ShownOrder, opened: ShownOrder): ResolveFo
 
   const [technicianId = me.id] = loggableFor(opened, me);
   const initial: ResolveValues = {note: '', minutes: '', photoIds: [], technicianId, clears: ''};
-  const logCount = opened.logs.filter(
-    log => me.role === 'manager' || log.technicianId === me.id,
-  ).length;
+  const logCountOf = (id: string): number =>
+    opened.logs.filter(log => log.technicianId === id).length;
   const form = useForm({
     initial,
-    draft: useResolveDraft(order.id, {...initial, logCount}),
+    draft: useResolveDraft(order.id, initial, logCountOf),
     schema: resolveInput,
     toInput: values => ({...values, minutes: typedValue(values.minutes)}),
     check: ({note, minutes}) => ({
