@@ -3,7 +3,7 @@ import {useCallback, useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {failureOf, failureText} from '@/api/ApiClient';
 import {orderApi} from '@/api/orderQueries';
-import {usePainted} from '@/components/ui/usePainted';
+import {usePainted} from '@/device/usePainted';
 import {listSelector} from '@/sync/listSelector';
 import {cursorOf} from '@/sync/lookups';
 import type {ShownOrder} from '@/sync/replay';

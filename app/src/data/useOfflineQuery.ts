@@ -5,7 +5,7 @@ import {
   type TypedUseQuery,
 } from '@reduxjs/toolkit/query/react';
 import type {BaseQuery} from '@/api/plantApi';
-import {usePainted} from '@/components/ui/usePainted';
+import {usePainted} from '@/device/usePainted';
 import type {StoreState} from '@/sync/userStore';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useStoreSelector} from './sessionHooks';

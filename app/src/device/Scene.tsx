@@ -7,7 +7,7 @@ import {
   useEffectEvent,
 } from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
-import {usePainted} from '@/components/ui/usePainted';
+import {usePainted} from '@/device/usePainted';
 
 /** Whether the screen around a component is covered by another. */
 const Offstage = createContext(false);

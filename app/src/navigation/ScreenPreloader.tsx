@@ -1,16 +1,25 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {OfflineReadiness} from '@/components/plant/OfflineReadiness';
+import type {AnyRoute} from '@/components/plant/routing';
 import {preloadEverything} from '@/components/ui/lazyComponent';
 import {type Audience, componentOf, routesFor} from './routeTable';
 
 /** Long enough for the first screen and its data to have the connection to themselves. */
 const PRELOAD_AFTER_MS = 1500;
 
+const EVERYDAY: AnyRoute['name'][] = ['Orders', 'Order', 'NewRequest'];
+
 /** A guest is likely on their own mobile data, and so fetches only the screens that they have. */
-const preloadFor = (audience: Audience): Promise<unknown> =>
-  audience === 'guest'
-    ? Promise.allSettled(routesFor(audience, 'pushed').map(route => componentOf(route).preload()))
-    : preloadEverything();
+async function preloadFor(audience: Audience): Promise<void> {
+  const guest = audience === 'guest';
+  const first = [...routesFor(audience, 'sections'), ...routesFor(audience, 'pushed')].filter(
+    ({name}) => guest || EVERYDAY.includes(name),
+  );
+  await Promise.allSettled(first.map(route => componentOf(route).preload()));
+  if (!guest) {
+    await preloadEverything();
+  }
+}
 
 /** Where there is no service worker, this is what lets every screen open after the Wi-Fi drops. */
 export function ScreenPreloader({audience}: {audience: Audience}): ReactElement {

@@ -7,7 +7,7 @@ import type {PushedProps} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row, useWide} from '@/components/ui/Flex';
 import {Pencil} from '@/components/ui/icons';
-import {usePainted} from '@/components/ui/usePainted';
+import {usePainted} from '@/device/usePainted';
 import type {Fetching} from '@/data/fetchingOf';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';

@@ -12,7 +12,8 @@ import {ActionTile} from '@/components/ui/Hero';
 import {ClipboardList, Clock, TriangleAlert} from '@/components/ui/icons';
 import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {showToast} from '@/components/ui/toasts';
-import {usePainted} from '@/components/ui/usePainted';
+import {usePainted} from '@/device/usePainted';
+import {useHasAllCopies} from '@/data/copyHooks';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMachinesDown, useOverview} from '@/data/overviewHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
@@ -128,11 +129,12 @@ export function ManagerHome(): ReactElement {
   const waiting = useHomeList(WAITED_LONG, shownCalls);
   const urgent = [...shownCalls, ...waiting.orders.slice(0, MOST_WAITING)];
   const painted = usePainted();
-  const drawnBelow = (above: ShownOrder[]): boolean => painted || above.length < FIRST_PAINTED;
+  // A new device has nothing to fill the rest with, and asks for its top lists first.
+  const stocked = useHasAllCopies();
   return (
     <>
       <ListedSection title="Calls" filter={CALLS} list={calls} most={MOST_CALLS} menuOf={menuOf} />
-      {drawnBelow(shownCalls) && (
+      {(painted || shownCalls.length < FIRST_PAINTED) && (
         <ListedSection
           title="Waiting too long"
           filter={WAITED_LONG}
@@ -141,7 +143,9 @@ export function ManagerHome(): ReactElement {
           menuOf={menuOf}
         />
       )}
-      {drawnBelow(urgent) && <PlantAtLarge urgent={urgent} menuOf={menuOf} />}
+      {(painted || (stocked && urgent.length < FIRST_PAINTED)) && (
+        <PlantAtLarge urgent={urgent} menuOf={menuOf} />
+      )}
       {sheet}
     </>
   );
