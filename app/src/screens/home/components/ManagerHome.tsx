@@ -1,5 +1,5 @@
 import type {OrderFilter} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {NoRequests} from '@/components/plant/NoRequests';
 import {FIRST_PAINTED} from '@/components/plant/OrderStack';
@@ -11,6 +11,7 @@ import {Row} from '@/components/ui/Flex';
 import {ActionTile} from '@/components/ui/Hero';
 import {ClipboardList, Clock, TriangleAlert} from '@/components/ui/icons';
 import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
+import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {showToast} from '@/components/ui/toasts';
 import {usePainted} from '@/device/usePainted';
 import {useHasAllCopies} from '@/data/copyHooks';
@@ -119,6 +120,11 @@ function PlantAtLarge({urgent, menuOf}: PlantAtLargeProps): ReactElement {
   );
 }
 
+/** Under enough cards to fill a phone's first frame, its children wait for the next. */
+function Below({cards, children}: PropsWithChildren<{cards: number}>): ReactNode {
+  return (usePainted() || cards < FIRST_PAINTED) && children;
+}
+
 export function ManagerHome(): ReactElement {
   const online = useOnline();
   const {menuOf, sheet} = useDecisions(({queued, past}) =>
@@ -128,13 +134,12 @@ export function ManagerHome(): ReactElement {
   const shownCalls = calls.orders.slice(0, MOST_CALLS);
   const waiting = useHomeList(WAITED_LONG, shownCalls);
   const urgent = [...shownCalls, ...waiting.orders.slice(0, MOST_WAITING)];
-  const painted = usePainted();
-  // A new device has nothing to fill the rest with, and asks for its top lists first.
-  const stocked = useHasAllCopies();
+  // A new device has nothing to fill the rest with, and waits for what is urgent first.
+  const known = useHasAllCopies() || !waiting.loading;
   return (
     <>
       <ListedSection title="Calls" filter={CALLS} list={calls} most={MOST_CALLS} menuOf={menuOf} />
-      {(painted || shownCalls.length < FIRST_PAINTED) && (
+      <Below cards={shownCalls.length}>
         <ListedSection
           title="Waiting too long"
           filter={WAITED_LONG}
@@ -142,10 +147,10 @@ export function ManagerHome(): ReactElement {
           most={MOST_WAITING}
           menuOf={menuOf}
         />
-      )}
-      {(painted || (stocked && urgent.length < FIRST_PAINTED)) && (
-        <PlantAtLarge urgent={urgent} menuOf={menuOf} />
-      )}
+      </Below>
+      <Below key={String(known)} cards={urgent.length}>
+        {known ? <PlantAtLarge urgent={urgent} menuOf={menuOf} /> : <SkeletonCards count={2} />}
+      </Below>
       {sheet}
     </>
   );
