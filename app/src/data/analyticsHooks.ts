@@ -9,6 +9,7 @@ import type {
 } from '@mmt/domain';
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
+import {orderApi} from '@/api/orderApi';
 import {plantApi} from '@/api/plantApi';
 import {type Fetching, fetchingOf} from './fetchingOf';
 
@@ -38,14 +39,6 @@ const {endpoints} = plantApi.injectEndpoints({
         url: '/analytics/orders',
         params: {...queryArg, cursor},
       }),
-    }),
-    ordersOnRecord: build.query<Order[], AnalyticsQuery>({
-      query: range => ({
-        url: '/workorders',
-        params: {...range, sort: 'oldest', full: true},
-        allPages: true,
-      }),
-      keepUnusedDataFor: 0,
     }),
   }),
 });
@@ -113,7 +106,7 @@ export const useFigureRows = (asked: FigureQuery): PagedRows<ShownFigureRow> =>
 
 /** Every order raised in a range, whole and oldest first. */
 export function useOrdersOnRecord(asked: AnalyticsQuery): Fetching & {orders?: Order[]} {
-  const query = endpoints.ordersOnRecord.useQuery(asked);
+  const query = orderApi.endpoints.ordersOnRecord.useQuery(asked);
   // Imported history is numbered after the orders that it is older than.
   const orders = useMemo(
     () =>

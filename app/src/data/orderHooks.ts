@@ -2,7 +2,7 @@ import {LIMITS, type OrderFilter, searchedNumber, UNNUMBERED} from '@mmt/domain'
 import {useCallback, useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {failureOf, failureText} from '@/api/ApiClient';
-import {orderApi} from '@/api/orderQueries';
+import {orderApi} from '@/api/orderApi';
 import {usePainted} from '@/device/usePainted';
 import {listSelector} from '@/sync/listSelector';
 import {cursorOf} from '@/sync/lookups';
@@ -11,7 +11,7 @@ import {type Fetching, fetchingOf} from './fetchingOf';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
-export {filterParams} from '@/api/orderRequests';
+export {filterParams} from '@/api/orderApi';
 export type {ShownOrder};
 
 export interface OrderList extends Fetching {

@@ -1,7 +1,7 @@
 import {DEVICE_TIME_HEADER, type LateEntryBody, type Order, type PhotoInput} from '@mmt/domain';
 import type {AxiosRequestConfig} from 'axios';
 import {ApiCallError, type ApiClient, failureOf, FILE_TIMEOUT_MS} from '@/api/ApiClient';
-import {callFor} from '@/api/orderRequests';
+import {callFor, orderCall} from '@/api/orderApi';
 import {uploadMoved} from '@/redux/connectionSlice';
 import {ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
 import type {QueueEntry} from '@/redux/queueSlice';
@@ -56,7 +56,7 @@ export class ChangeUploader {
   async fetchOrder(orderId: string): Promise<Order | undefined> {
     const {client, store} = this.parts;
     try {
-      const order = await client.call<Order>({url: `/workorders/${orderId}`});
+      const order = await client.call<Order>(orderCall(orderId));
       store.dispatch(ordersSeen([order]));
       return order;
     } catch (error) {

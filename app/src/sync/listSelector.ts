@@ -6,7 +6,7 @@ import {
   orderMatcher,
 } from '@mmt/domain';
 import {createSelector} from '@reduxjs/toolkit';
-import type {ListedPage} from '@/api/orderQueries';
+import type {ListedPage} from '@/api/orderApi';
 import {UNCONFIRMED} from '@/redux/ordersSlice';
 import {LATEST_ONLY, recordsOf, usersOf} from './lookups';
 import type {Replayer, ShownOrder} from './replay';

@@ -1,5 +1,5 @@
 import {isCall, isFinal, stands} from '@mmt/domain';
-import {orderIdsInUse} from '@/api/orderQueries';
+import {orderIdsInUse} from '@/api/orderApi';
 import {heldOrders, UNCONFIRMED} from '@/redux/ordersSlice';
 import {currentActor, queueOf} from './lookups';
 import type {StoreState} from './userStore';

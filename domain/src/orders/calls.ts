@@ -2,7 +2,7 @@ import {type Actor, type OrderAccess, stands} from '../permissions';
 import {isActive} from '../vocabulary';
 import type {OrderRow} from './schemas';
 
-export const isUrgent = (order: Pick<OrderRow, 'status' | 'machineDown' | 'priority'>): boolean =>
+const isUrgent = (order: Pick<OrderRow, 'status' | 'machineDown' | 'priority'>): boolean =>
   isActive(order.status) && (order.machineDown || order.priority === 'critical');
 
 /** A machine-down or Critical order that waits for someone to answer. */

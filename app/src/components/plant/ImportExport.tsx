@@ -1,13 +1,11 @@
 import {type ExportKind, FILE_FORMATS, type FileFormat, type ImportKind} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import Download from 'lucide-react-native/icons/download';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Upload from 'lucide-react-native/icons/upload';
 import {type ReactElement, useState} from 'react';
 import {Button, IconButton} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
 import {PickerField} from '@/components/ui/PickerField';
 import {Sheet} from '@/components/ui/Sheet';
+import {Download, FileSpreadsheet, Upload} from '@/components/ui/icons';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useDownload} from '@/data/useDownload';
 import {spreadsheetFiles} from '@/device/spreadsheets';

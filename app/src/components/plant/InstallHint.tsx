@@ -1,6 +1,6 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
 import {Banner} from '@/components/ui/Banner';
+import {Smartphone} from '@/components/ui/icons';
 import {useQueueCounts} from '@/data/queueHooks';
 import {useOnline} from '@/data/sessionHooks';
 import {useStorageAtRisk} from '@/device/storageRisk';

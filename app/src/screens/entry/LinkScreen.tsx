@@ -1,8 +1,7 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type {ReactElement} from 'react';
 import {PhoneButton} from '@/components/plant/Receipt';
 import {Button} from '@/components/ui/Buttons';
-import {CircleAlert} from '@/components/ui/icons';
+import {CircleAlert, QrCode} from '@/components/ui/icons';
 import type {LinkState} from '@/data/SessionManager';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {EntryFrame} from './EntryFrame';

@@ -1,8 +1,7 @@
 import {readEntryLink, type SignedIn} from '@mmt/domain';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import {type ReactElement, useRef, useState} from 'react';
 import {Button} from '@/components/ui/Buttons';
-import {Image} from '@/components/ui/icons';
+import {Image, QrCode} from '@/components/ui/icons';
 import {InputField} from '@/components/ui/InputField';
 import {failureText} from '@/data/failures';
 import {findServer, NO_SERVER, redeemLink} from '@/data/signInCalls';

@@ -6,7 +6,6 @@ import {
   missingColumns,
 } from '@mmt/domain';
 import {useIsFocused} from '@react-navigation/native';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {type ReactElement, useEffect, useState} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
@@ -14,6 +13,7 @@ import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {showToast} from '@/components/ui/toasts';
+import {FileSpreadsheet} from '@/components/ui/icons';
 import {type ImportUpload, useApplyImport, useImportPreview} from '@/data/importHooks';
 import {useServerAddress} from '@/data/sessionHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';

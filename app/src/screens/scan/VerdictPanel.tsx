@@ -1,10 +1,9 @@
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, ActivityIndicator, StyleSheet} from 'react-native';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
 import {AppIcon} from '@/components/ui/AppIcon';
-import {CircleAlert, CircleCheck, TriangleAlert} from '@/components/ui/icons';
+import {CircleAlert, CircleCheck, Keyboard, TriangleAlert} from '@/components/ui/icons';
 import {AppText} from '@/components/ui/AppText';
 import {colors, space, tones} from '@/theme/tokens';
 import {isAcceptance, type Verdict} from './verdicts';

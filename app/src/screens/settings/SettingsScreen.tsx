@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import Monitor from 'lucide-react-native/icons/monitor';
 import {type PropsWithChildren, type ReactElement, useState} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {GlassPanel} from '@/components/ui/Glass';
 import {IconTile} from '@/components/ui/AppIcon';
-import {CloudUpload, Factory} from '@/components/ui/icons';
+import {CloudUpload, Factory, Monitor} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {Avatar} from '@/components/ui/Pill';
 import {Facts, Section} from '@/components/ui/Section';

@@ -1,5 +1,4 @@
 import {type Invite, inviteInput, type Role} from '@mmt/domain';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type {ReactElement} from 'react';
 import {FormText} from '@/components/plant/FormFields';
 import {FormPage} from '@/components/plant/FormFrames';
@@ -10,6 +9,7 @@ import {Banner} from '@/components/ui/Banner';
 import {GlassPanel} from '@/components/ui/Glass';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {showToast} from '@/components/ui/toasts';
+import {QrCode} from '@/components/ui/icons';
 import {useUsers} from '@/data/directoryHooks';
 import {useDraft} from '@/data/draftHooks';
 import {useServerAddress} from '@/data/sessionHooks';

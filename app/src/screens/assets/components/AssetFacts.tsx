@@ -1,10 +1,9 @@
 import {type Asset, mayWarn} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import {type ReactElement, useState} from 'react';
 import {Button} from '@/components/ui/Buttons';
 import {Row, useWide} from '@/components/ui/Flex';
-import {Clock, Printer} from '@/components/ui/icons';
+import {Clock, Printer, QrCode} from '@/components/ui/icons';
 import {Facts, Section} from '@/components/ui/Section';
 import {useMe} from '@/data/sessionHooks';
 import {dateText} from '@/format/dates';

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type {ReactElement} from 'react';
 import {Button, IconButton} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
-import {Printer} from '@/components/ui/icons';
+import {Printer, QrCode} from '@/components/ui/icons';
 import type {AssetFilter} from '@/screens/assets/useFilteredAssets';
 
 /** Labels and posters start from what the list shows. */

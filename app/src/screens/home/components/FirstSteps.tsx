@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type {ReactElement} from 'react';
 import {IconTile} from '@/components/ui/AppIcon';
 import {AppText} from '@/components/ui/AppText';
 import {GlassPanel} from '@/components/ui/Glass';
-import {Check, Factory, UserPlus} from '@/components/ui/icons';
+import {Check, Factory, FileSpreadsheet, UserPlus} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {useCopy} from '@/data/copyHooks';
 import {WhoAnswers} from '@/screens/calls/WhoAnswers';

@@ -5,7 +5,6 @@ import {
   type ImportKind,
   type ImportRecord,
 } from '@mmt/domain';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {IconTile} from '@/components/ui/AppIcon';
@@ -16,6 +15,7 @@ import {Column, Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {InputField} from '@/components/ui/InputField';
 import {PickerField} from '@/components/ui/PickerField';
+import {FileSpreadsheet} from '@/components/ui/icons';
 import type {ImportUpload} from '@/data/importHooks';
 import {spreadsheetFiles} from '@/device/spreadsheets';
 import {choicesOf, counted, listed} from '@/format/words';

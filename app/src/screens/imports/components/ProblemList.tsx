@@ -1,11 +1,11 @@
 import type {ImportRecord} from '@mmt/domain';
-import Download from 'lucide-react-native/icons/download';
 import {type ReactElement, useState} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Column} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Section} from '@/components/ui/Section';
+import {Download} from '@/components/ui/icons';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useDownload} from '@/data/useDownload';
 import {spreadsheetFiles} from '@/device/spreadsheets';

@@ -1,10 +1,9 @@
 import type {Order} from '@mmt/domain';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppIcon} from '@/components/ui/AppIcon';
 import {Row} from '@/components/ui/Flex';
-import {Square} from '@/components/ui/icons';
+import {Square, SquareCheck} from '@/components/ui/icons';
 import {itemState} from '@/screens/print/orderWords';
 import {colors} from '@/theme/tokens';
 import {PaperText} from './Paper';

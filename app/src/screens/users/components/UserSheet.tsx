@@ -1,6 +1,5 @@
 import {isOnShift, rolesFor, type UserRecord, userPatch, wayInOf} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import {type ReactElement, useState} from 'react';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
 import {FormText} from '@/components/plant/FormFields';
@@ -10,6 +9,7 @@ import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
 import {showToast} from '@/components/ui/toasts';
+import {QrCode} from '@/components/ui/icons';
 import {useDraft} from '@/data/draftHooks';
 import {useOverview} from '@/data/overviewHooks';
 import {useMe} from '@/data/sessionHooks';

@@ -1,7 +1,52 @@
-import type {Order, OrderFilter, OrderRow, Page} from '@mmt/domain';
+import type {AnalyticsQuery, Order, OrderFilter, OrderRow, Page} from '@mmt/domain';
+import type {AxiosRequestConfig} from 'axios';
 import {nextMoment, ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
+import {isAssetChange, type QueuedChange} from '@/redux/queueSlice';
 import {plantApi} from './plantApi';
-import {filterParams} from './orderRequests';
+
+/** A filter as text, for a query string. Lists are joined by commas. */
+export const filterParams = (filter: OrderFilter): Record<string, string | undefined> =>
+  Object.fromEntries(Object.entries(filter).map(([name, value]) => [name, value?.toString()]));
+
+const ROUTES: Record<Exclude<QueuedChange['type'], 'raise'>, [method: string, path: string]> = {
+  edit: ['PATCH', ''],
+  status: ['POST', '/status'],
+  seen: ['POST', '/seen'],
+  answer: ['POST', '/answer'],
+  take: ['POST', '/take'],
+  handover: ['POST', '/handover'],
+  duplicate: ['POST', '/duplicate'],
+  verify: ['POST', '/verify'],
+  addLog: ['POST', '/logs'],
+  editLog: ['PATCH', '/logs'],
+  deleteLog: ['DELETE', '/logs'],
+  addPart: ['POST', '/parts'],
+  editPart: ['PATCH', '/parts'],
+  deletePart: ['DELETE', '/parts'],
+  comment: ['POST', '/comments'],
+  tick: ['POST', '/checklist'],
+  photo: ['POST', '/attachments'],
+  abandonPhoto: ['DELETE', '/attachments'],
+  setWarning: ['POST', '/warning'],
+  clearWarning: ['DELETE', '/warning'],
+};
+
+/** The call that carries a change. A photo's caller puts the form in place of `data`. */
+export function callFor(recordId: string, change: QueuedChange): AxiosRequestConfig {
+  if (change.type === 'raise') {
+    return {method: 'POST', url: '/workorders', data: change.body};
+  }
+  const [method, path] = ROUTES[change.type];
+  const entry = 'entryId' in change ? `/${change.entryId}` : '';
+  const url = `/${isAssetChange(change) ? 'assets' : 'workorders'}/${recordId}${path}${entry}`;
+  return method === 'DELETE'
+    ? {method, url, params: change.body}
+    : {method, url, data: change.body};
+}
+
+export const orderCall = (id: string): AxiosRequestConfig => ({
+  url: `/workorders/${encodeURIComponent(id)}`,
+});
 
 export interface OrderListRequest {
   filter: OrderFilter;
@@ -40,10 +85,18 @@ export const orderApi = plantApi.injectEndpoints({
         return {data: {versions, last: items.at(-1), nextCursor, askedAt}};
       },
     }),
+    ordersOnRecord: build.query<Order[], AnalyticsQuery>({
+      query: range => ({
+        url: '/workorders',
+        params: {...range, sort: 'oldest', full: true},
+        allPages: true,
+      }),
+      keepUnusedDataFor: 0,
+    }),
     wholeOrder: build.query<null, string>({
       providesTags: ['orders'],
       async queryFn(id, {dispatch}, _options, call) {
-        const {data, error} = await call({url: `/workorders/${encodeURIComponent(id)}`});
+        const {data, error} = await call(orderCall(id));
         if (error) {
           if (error.status === 404) {
             dispatch(ordersForgotten([id]));
