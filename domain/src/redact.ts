@@ -17,13 +17,18 @@ export function redactFor<T>(viewer: Actor, whole: T): T {
       return value;
     }
     let copy: Record<string, unknown> | undefined;
-    for (const [key, field] of Object.entries(value)) {
+    for (const key in value) {
+      const field: unknown = value[key as keyof typeof value];
       let shown = nulled.has(key) ? null : visit(field, key === 'totals' ? hiddenInTotals : hidden);
-      if (key === 'duplicates' && field?.length > 0 && !mayReadDuplicates(value as Order, viewer)) {
+      if (
+        key === 'duplicates' &&
+        (field as unknown[]).length > 0 &&
+        !mayReadDuplicates(value as Order, viewer)
+      ) {
         shown = [];
       }
       if (shown !== field) {
-        copy ??= Object.assign(Array.isArray(value) ? [] : {}, value) as Record<string, unknown>;
+        copy ??= (Array.isArray(value) ? [...value] : {...value}) as Record<string, unknown>;
         copy[key] = shown;
       }
     }

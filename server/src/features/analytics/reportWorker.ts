@@ -1,7 +1,10 @@
 import {Tinypool} from 'tinypool';
 import {readOrg} from '@/db/orgContext';
 import {openSqlite} from '@/db/sqlite';
+import {keepHeapSmall} from '@/smallHeap';
 import {type ReportJob, runReport} from './reportJobs';
+
+keepHeapSmall();
 
 const engine = openSqlite(Tinypool.workerData, {readonly: true});
 

@@ -19,7 +19,7 @@ const EXPORTS: Record<ExportKind, Exporter> = {
   downtime: downtimeExport,
 };
 
-const PAGE_ROWS = 250;
+const PAGE_ROWS = 600;
 
 export async function exportRoutes(
   app: Api,
