@@ -49,9 +49,18 @@ export function recordSearch<T extends object>(
     return key;
   }
 
+  const keyLists = new WeakMap<readonly T[], string[]>();
+
+  /** Each key that is typed searches the same list again. */
+  function keysOf(records: readonly T[]): string[] {
+    const list = keyLists.get(records) ?? records.map(keyOf);
+    keyLists.set(records, list);
+    return list;
+  }
+
   const namesAmong: RecordSearch<T>['namesAmong'] = records => start => {
     const wanted = ` ${start}`;
-    return records.some(record => keyOf(record).includes(wanted));
+    return keysOf(records).some(key => key.includes(wanted));
   };
 
   function find<R extends T>(records: readonly R[], search: string): R[] {
@@ -61,13 +70,12 @@ export function recordSearch<T extends object>(
     const matches = searcher(search, exactNames ? namesAmong(records) : undefined);
     const scoreOf = scorer(search);
     const byScore: R[][] = [];
-    for (const record of records) {
-      const key = keyOf(record);
+    keysOf(records).forEach((key, place) => {
       if (matches(key)) {
-        (byScore[scoreOf(key)] ??= []).push(record);
+        (byScore[scoreOf(key)] ??= []).push(records[place] as R);
       }
-    }
-    return byScore.reverse().flat();
+    });
+    return byScore.reduceRight((better, equal) => better.concat(equal), []);
   }
 
   return {keyOf, namesAmong, find};

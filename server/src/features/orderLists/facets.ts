@@ -73,12 +73,13 @@ export function facetsOf(db: OrgDb, form: FacetForm, values: FacetValues): Asked
     ask('location', table => sql`${sql.ref(`${table}.assetId`)} in ${assets}`, indexed);
   }
   if (categories || sources) {
-    ask('kind', table =>
+    const isOfKind = (table: FacetTable): Expression<SqlBool> =>
       subquery.and([
-        isOneOf(`${table}.source`, sources ?? ORDER_SOURCES),
-        isOneOf(`${table}.category`, categories ?? CATEGORIES),
-      ]),
-    );
+        ...(sources ? [isOneOf(`${table}.source`, sources)] : []),
+        ...(categories ? [isOneOf(`${table}.category`, categories)] : []),
+      ]);
+    const anySource = isOneOf('orders.source', ORDER_SOURCES);
+    ask('kind', isOfKind, subquery.and([...(sources ? [] : [anySource]), isOfKind('orders')]));
   }
   if (due) {
     const isDue = (table: FacetTable): Expression<SqlBool> =>
