@@ -74,11 +74,8 @@ export async function pick(label: string, value: string) {
 export async function showCodes(texts: string[], {frames = 1, type = 'qr' as CodeType} = {}) {
   await waitFor(() => expect(phone.camera.running).toBeDefined());
   await act(async () => {
-    // The frames follow at once, even if the first has to wait while Jest compiles a module.
-    const stopped = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     for (let frame = 0; frame < frames; frame++) {
       phone.camera.running?.deliver(texts.map(value => ({type, value})));
     }
-    stopped.mockRestore();
   });
 }

@@ -70,7 +70,10 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
         label: 'Move the job to this machine',
         onPress: () => setMoving({proof: proofOf(text, other, method), moveTo: other}),
       };
-    scanning.say({...wrongMachine(order.asset, text, other), actions: move ? [move] : []});
+    scanning.say(
+      {...wrongMachine(order.asset, text, other), actions: move ? [move] : []},
+      {refined: serverAsked},
+    );
     // The warning does not wait for the network, but the server may know a tag that is brand new.
     if (!other && !serverAsked) {
       await Promise.allSettled(texts.map(tags.anywhere));

@@ -19,7 +19,8 @@ export interface Scanning {
   accepted: boolean;
   take(texts: string[], method: VerifyMethod): void;
   takeKeys(read: HandheldRead): void;
-  say(verdict: Verdict): void;
+  /** A `refined` verdict adds to the one that is showing, and does not vibrate again. */
+  say(verdict: Verdict, options?: {refined?: boolean}): void;
   /** Acts on a scan and takes no more of them, unless `act` fails. */
   accept(act: () => Promise<Verdict> | void): Promise<void>;
 }
@@ -43,10 +44,10 @@ export function useScanning(judge: (scan: Scan) => Promise<void> | void): Scanni
     setAccepted(now);
   }
 
-  function say(next: Verdict): void {
+  function say(next: Verdict, {refined = false} = {}): void {
     if (!gate.shut) {
       setVerdict(next);
-      if (next.tone !== 'waiting') {
+      if (next.tone !== 'waiting' && !refined) {
         vibrate(false);
       }
     }
