@@ -13,6 +13,8 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'UTC',
+    // A sheet that is about to slide looks still, and would move from under a click.
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: testBrowser(),
