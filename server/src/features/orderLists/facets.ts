@@ -1,4 +1,4 @@
-import {CATEGORIES, type Category, ORDER_SOURCES, type OrderRow, type Status} from '@mmt/domain';
+import {type Category, ORDER_SOURCES, type OrderRow, type Status} from '@mmt/domain';
 import {
   type Expression,
   expressionBuilder,
