@@ -1,7 +1,7 @@
 import {expect} from 'vitest';
 import {eventually} from '../../testing/harness';
 import type {Control, Driver} from './driver';
-import {hasPicture, holdFileDialog, reachable, shownText} from './inPage';
+import {clickLanded, guardClick, hasPicture, holdFileDialog, reachable, shownText} from './inPage';
 
 const part = (testId: string): string => `[data-testid="${testId}"]`;
 
@@ -9,23 +9,30 @@ const part = (testId: string): string => `[data-testid="${testId}"]`;
 export class Phone {
   constructor(readonly driver: Driver) {}
 
-  private control(css: string, name?: string | RegExp): Promise<Control> {
+  private click(css: string, name?: string | RegExp): Promise<Control> {
     const wanted = name instanceof RegExp ? {css, pattern: name.source} : {css, name};
-    return eventually(name ? `“${name}”` : css, () => this.driver.find(reachable, wanted));
+    return eventually(name ? `“${name}”` : css, async () => {
+      const control = await this.driver.find(reachable, wanted);
+      if (!control) {
+        return null;
+      }
+      await this.driver.run(guardClick);
+      // A driver refuses to click what has just been covered or drawn anew.
+      await control.click().catch(() => undefined);
+      return (await this.driver.run(clickLanded)) && control;
+    });
   }
 
   async press(name: string | RegExp): Promise<void> {
-    await (await this.control('button, [role=button], [role=checkbox]', name)).click();
+    await this.click('button, [role=button], [role=checkbox]', name);
   }
 
   async pressPart(testId: string): Promise<void> {
-    await (await this.control(part(testId))).click();
+    await this.click(part(testId));
   }
 
   async type(label: string, text: string): Promise<void> {
-    const field = await this.control('input, textarea', label);
-    await field.click();
-    await field.type(text);
+    await (await this.click('input, textarea', label)).type(text);
   }
 
   async chooseFile(button: string, path: string): Promise<void> {

@@ -6,6 +6,8 @@ interface Wanted {
   pattern?: string;
 }
 
+type AimedPage = Window & {aim?: Element; guard?: AbortController; landed?: boolean};
+
 /** The control that a finger could reach now: enabled, at rest, and under nothing else. */
 export function reachable({css, name, pattern = ''}: Wanted): Element | null {
   const moving = document
@@ -22,7 +24,36 @@ export function reachable({css, name, pattern = ''}: Wanted): Element | null {
     const {x, y, width, height} = element.getBoundingClientRect();
     return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
   };
-  return moving ? null : (named.find(onTop) ?? null);
+  const page: AimedPage = window;
+  page.aim = moving ? undefined : named.find(onTop);
+  return page.aim ?? null;
+}
+
+/** The page can move before a click arrives. One that misses the control last found does nothing. */
+export function guardClick(): void {
+  const page: AimedPage = window;
+  const guard = new AbortController();
+  Object.assign(page, {guard, landed: false});
+  const check = (event: Event): void => {
+    const hit = Boolean(page.aim?.contains(event.target as Node));
+    if (!hit) {
+      event.stopImmediatePropagation();
+      event.preventDefault();
+    }
+    if (event.type === 'click') {
+      page.landed = hit;
+      guard.abort();
+    }
+  };
+  for (const type of ['pointerdown', 'mousedown', 'click']) {
+    addEventListener(type, check, {capture: true, signal: guard.signal});
+  }
+}
+
+export function clickLanded(): boolean {
+  const {guard, landed = false}: AimedPage = window;
+  guard?.abort();
+  return landed;
 }
 
 /** Screens under the one in front stay in the page, hidden, and are left out. */
