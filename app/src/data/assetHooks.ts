@@ -29,6 +29,7 @@ import {type Fetching, fetchingOf} from './fetchingOf';
 import {useQueued, useSubmit} from './queueHooks';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
 import {keptReply, useOfflineQuery} from './useOfflineQuery';
+import {useQueuedStops} from './useQueuedStops';
 import {useSearch} from './useSearch';
 import {useWrite, type Write} from './useWrite';
 
@@ -92,12 +93,15 @@ export const useRemoveAsset = (): Write<Asset | undefined, string> =>
 export function useAssets(search = ''): Fetching & {assets: Asset[]} {
   const {items, ...fetching} = useCopy('assets');
   const sorted = useMemo(() => [...items].sort(byName), [items]);
-  return {...fetching, assets: useSearch(assetSearch, sorted, search)};
+  const withStops = useQueuedStops();
+  const shown = useMemo(() => sorted.map(withStops), [sorted, withStops]);
+  return {...fetching, assets: useSearch(assetSearch, shown, search)};
 }
 
 export function useAsset(id: string | undefined): Fetching & {asset?: Asset} {
   const {record, ...fetching} = useRecord('assets', id);
-  return {...fetching, asset: record};
+  const withStops = useQueuedStops();
+  return {...fetching, asset: useMemo(() => record && withStops(record), [record, withStops])};
 }
 
 export function useLocations(): PlantLocation[] {

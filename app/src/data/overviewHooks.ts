@@ -6,6 +6,7 @@ import {hasCopyOf, queueOf, recordsOf} from '@/sync/lookups';
 import {useOnline, useStoreSelector, useUserSession} from './sessionHooks';
 import {useNow} from './useNow';
 import {useOfflineQuery} from './useOfflineQuery';
+import {useQueuedStops} from './useQueuedStops';
 
 const {endpoints} = plantApi.injectEndpoints({
   endpoints: build => ({
@@ -83,9 +84,11 @@ export function useOverview(): Overview | undefined {
 }
 
 /** Undefined until the device has all the assets. */
-export const useMachinesDown = (): number | undefined =>
-  useStoreSelector(state =>
+export function useMachinesDown(): number | undefined {
+  const withStops = useQueuedStops();
+  return useStoreSelector(state =>
     hasCopyOf(state, 'assets')
-      ? recordsOf(state, 'assets').filter(asset => asset.status === 'down').length
+      ? recordsOf(state, 'assets').filter(asset => withStops(asset).status === 'down').length
       : undefined,
   );
+}
