@@ -9,9 +9,7 @@ export type {RequestDraft};
 /** What a request form was opened for. */
 export type RequestSubject = Partial<Pick<RaiseInput, 'assetId' | 'followsId'>>;
 
-export const requestDraftOf = (
-  some: Partial<RaiseInput & Pick<RequestDraft, 'doItMyself'>>,
-): RequestDraft => ({
+export const requestDraftOf = (some: Partial<RaiseInput>): RequestDraft => ({
   id: some.id ?? newId(),
   assetId: some.assetId ?? '',
   title: some.title ?? '',
@@ -21,7 +19,7 @@ export const requestDraftOf = (
   machineDown: some.machineDown ?? false,
   photoIds: some.photoIds ?? [],
   followsId: some.followsId ?? '',
-  doItMyself: some.doItMyself ?? false,
+  take: some.take ?? false,
 });
 
 export const isBegun = (draft: RequestDraft): boolean =>

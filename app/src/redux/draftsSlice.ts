@@ -1,13 +1,12 @@
 import type {RaiseInput} from '@mmt/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {TimeStamp} from './queueSlice';
 
 /** A form has a value for every field of its input, so a field that it leaves out is a type error. */
 type Entered<Input> = {[Name in Exclude<keyof Input, 'occurredAt'>]-?: NonNullable<Input[Name]>};
 
 /** Its `id` is the one that the order will have, so that a draft can never be raised twice. */
-export interface RequestDraft extends Entered<RaiseInput> {
-  doItMyself: boolean;
-}
+export type RequestDraft = Entered<RaiseInput>;
 
 export interface KeptRequest {
   /** An earlier version's draft lacks the fields that came later. */
@@ -28,7 +27,9 @@ export interface ResolveDraft {
 export interface RunningTimer {
   orderId: string;
   subject: string;
+  /** By the device's clock, which is all that a timer from release 1.0.0 has. */
   startedAt: string;
+  stamp?: TimeStamp;
 }
 
 /** What a person has begun on this device and not yet handed to the queue. */

@@ -36,9 +36,9 @@ export class UserSession {
   readonly queue: ChangeQueue;
   readonly cacheSync: CacheSync;
   readonly push: PushGateway;
+  readonly clock: ServerClock;
   private readonly storePersistor: StorePersistor;
   private readonly reachability: Reachability;
-  private readonly clock: ServerClock;
   private readonly uploader: ChangeUploader;
   private readonly sender: Sender;
   private readonly live: LiveLink;
@@ -118,6 +118,13 @@ export class UserSession {
     const wasOnline = this.store.getState().connection.online;
     if (!this.closed && (await this.reachability.checkAfresh()) && wasOnline) {
       this.connect();
+    }
+  }
+
+  /** Has the server tell the time. Offline, it is being asked already. */
+  checkClock(): void {
+    if (this.store.getState().connection.online && !this.clock.isMeasured()) {
+      void this.reachability.check();
     }
   }
 

@@ -2,7 +2,7 @@ import {maySee} from '../permissions';
 import {notFound} from '../errors';
 import type {Order} from '../orders/schemas';
 import type {Amendment, ChangeContext} from './change';
-import {answerCall, handOver, markSeen, takeOrder} from './calls';
+import {answerCall, handOver, lostRace, markSeen, takeOrder} from './calls';
 import {markDuplicate} from './duplicates';
 import {editOrder} from './edit';
 import {addComment, tickItem, verifyAsset} from './details';
@@ -58,10 +58,10 @@ function run(draft: OrderDraft, change: Amendment): void {
  * order itself, its lists and their entries. `events` and `activity` only ever grow.
  */
 export function amendOrder(order: Order, change: Amendment, context: ChangeContext): Order {
-  if (!maySee(order, context.actor)) {
-    throw notFound('work order');
-  }
   const draft = new OrderDraft(order, context, change.body);
+  if (!maySee(order, context.actor)) {
+    throw (change.type === 'take' && lostRace(draft)) || notFound('work order');
+  }
   run(draft, change);
   return draft.finish();
 }

@@ -1,3 +1,4 @@
+import type {DomainError} from '../errors';
 import {suggestedDue} from '../lifecycle';
 import {marksSeen, mayAnswer, UNANSWERED} from '../orders/calls';
 import type {HandoverInput} from '../orders/inputs';
@@ -35,6 +36,12 @@ export function answerCall(draft: OrderDraft): void {
     draft.record({kind: 'answered'});
   }
 }
+
+/** Whoever reaches for a job that another took first no longer sees it, but is told who has it. */
+export const lostRace = (draft: OrderDraft): DomainError | false =>
+  takesWork(draft.context.actor) &&
+  draft.last('assignees', 'taken')?.detail.kind === 'taken' &&
+  reassigned(draft);
 
 export function takeOrder(draft: OrderDraft): void {
   const {order, context} = draft;

@@ -5,6 +5,8 @@ import type {Order} from '../orders/schemas';
 import type {Asset} from '../assets/schemas';
 import type {ChangeContext, RaisedOn} from './change';
 import {UNANSWERED} from '../orders/calls';
+import {takesWork} from '../permissions';
+import {takeOrder} from './calls';
 import {OrderDraft} from './draft';
 import {announcePhotos} from './photos';
 
@@ -23,7 +25,7 @@ export function placedOn(asset: RaisedOn): Pick<Order, 'assetId' | 'asset'> {
 
 type Preset = 'source' | 'planId' | 'priority' | 'dueAt' | 'checklist' | 'imported' | 'reference';
 
-/** A new, open order. `preset` holds what a preventive plan or an import decides for it. */
+/** A new order. `preset` holds what a preventive plan or an import decides for it. */
 export function raiseOrder(
   input: RaiseInput,
   asset: RaisedOn,
@@ -33,6 +35,7 @@ export function raiseOrder(
 ): Order {
   const {occurredAt = context.now} = input;
   const createdAt = occurredAt < context.now ? occurredAt : context.now;
+  const taken = input.take && takesWork(context.actor);
   const blank: Order = {
     id: input.id ?? context.newId(),
     orgId: asset.orgId,
@@ -73,7 +76,7 @@ export function raiseOrder(
     photoId: null,
     resolutionNote: null,
     createdAt,
-    calledAt: input.machineDown && !context.quiet ? context.now : null,
+    calledAt: input.machineDown && !context.quiet && !taken ? context.now : null,
     seenAt: null,
     seenById: null,
     seenByName: null,
@@ -97,5 +100,10 @@ export function raiseOrder(
   draft.set({reporterName: draft.reporterName(input.reporterName)});
   draft.moveTo('open', null);
   announcePhotos(draft, 'issue', input.photoIds);
-  return draft.finish();
+  if (!taken) {
+    return draft.finish();
+  }
+  const next = new OrderDraft(draft.finish(), context, input);
+  takeOrder(next);
+  return next.finish();
 }

@@ -49,6 +49,10 @@ export const raiseInput = timedInput.extend({
   photoIds,
   reporterName,
   followsId: idField.optional(),
+  take: z
+    .boolean()
+    .optional()
+    .describe('If its sender takes work, it is theirs and starts no call'),
 });
 export type RaiseInput = z.infer<typeof raiseInput>;
 

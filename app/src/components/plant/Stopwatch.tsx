@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDeviceNow} from '@/data/useNow';
+import {type RunningTimer, useTimedSpan} from '@/data/timerHooks';
 import {stopwatchText} from '@/format/dates';
 import {AppText} from '@/components/ui/AppText';
 
-export function Stopwatch({since, color}: {since: string; color?: string}): ReactElement {
+export function Stopwatch({timer, color}: {timer: RunningTimer; color?: string}): ReactElement {
+  const {since, now} = useTimedSpan(timer);
   return (
     <AppText kind="display" role="timer" color={color} style={styles.digits}>
-      {stopwatchText(since, useDeviceNow(1000))}
+      {stopwatchText(since, now)}
     </AppText>
   );
 }

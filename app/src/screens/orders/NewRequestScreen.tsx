@@ -48,11 +48,10 @@ function RequestPage({
   const form = useRequestForm(
     draft.blank,
     async (body, {values}) => {
-      const own = values.doItMyself && takesWork(me);
+      const own = values.take && takesWork(me);
       const scan = route.params?.assetId === body.assetId ? fresh.scan : undefined;
       const mustScan = own && me.settings.requireScan && scan?.method !== 'scanned';
       const steps: (Amendment | false)[] = [
-        {type: 'take', body: {}},
         scan !== undefined && !mustScan && {type: 'verify', body: scan},
         !mustScan && {type: 'status', body: {to: 'in_progress', action: 'start'}},
       ];
@@ -109,7 +108,7 @@ function RequestPage({
         )
       }
       form={form}
-      submitLabel={values.doItMyself && takesWork(me) ? 'Submit and start' : 'Submit request'}
+      submitLabel={values.take && takesWork(me) ? 'Submit and start' : 'Submit request'}
     >
       <RequestSections
         form={form}
@@ -120,8 +119,8 @@ function RequestPage({
           <Toggle
             label="I’ll do it myself"
             hint={`The job is yours, and starts ${me.settings.requireScan ? 'once the machine is scanned' : 'at once'}.`}
-            value={values.doItMyself}
-            onChange={own => form.set('doItMyself', own)}
+            value={values.take}
+            onChange={own => form.set('take', own)}
           />
         )}
       </RequestSections>

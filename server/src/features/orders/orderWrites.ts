@@ -7,6 +7,7 @@ import {
   amendOrder,
   type ChangeContext,
   followOriginal,
+  notFound,
   type Order,
   type RaiseInput,
   raiseOrder,
@@ -116,7 +117,10 @@ export async function changeOrder(
   id: string,
   change: Amendment,
 ): Promise<Order> {
-  const before = await visibleOrder(org, actor, id);
+  const before = await findOrder(org, id);
+  if (!before) {
+    throw notFound('work order');
+  }
   const context = await contextFor(org, bareContext(actor, org.now), before, change);
   const after = amendOrder(before, change, context);
   if (after.duplicateOfId && !before.duplicateOfId) {

@@ -1,6 +1,6 @@
 import {type Change, type LogInput, timerMinutes} from '@mmt/domain';
-import {type ReactElement, useState} from 'react';
-import {type RunningTimer, useTimer} from '@/data/timerHooks';
+import type {ReactElement} from 'react';
+import {type RunningTimer, useTimedSpan, useTimer} from '@/data/timerHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useSubmitSpent} from '@/data/queueHooks';
 import {newId} from '@/device/ids';
@@ -28,7 +28,8 @@ export function StopTimerSheet({
   const submitSpent = useSubmitSpent();
   const {timer: running, clear} = useTimer();
   const {run} = useAsyncAction();
-  const [minutes] = useState(() => timerMinutes(timer.startedAt, new Date().toISOString()));
+  const {since, now} = useTimedSpan(timer);
+  const minutes = timerMinutes(since, now);
 
   async function save(logs: LogInput[]): Promise<void> {
     if (running?.startedAt !== timer.startedAt) {
@@ -51,7 +52,7 @@ export function StopTimerSheet({
       dismiss={onKeepRunning && {label: 'Keep running', onPress: onKeepRunning}}
     >
       <AppText kind="meta" quiet>
-        {timer.subject}, timed since {whenText(timer.startedAt)}.
+        {timer.subject}, timed since {whenText(since, now)}.
       </AppText>
       <TwoStepButton
         label="Discard this timer"

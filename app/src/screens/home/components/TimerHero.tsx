@@ -22,7 +22,7 @@ export function TimerHero({timer}: {timer: RunningTimer}): ReactElement {
     <Hero>
       <HeroWords
         eyebrow="Timer running"
-        title={<Stopwatch since={timer.startedAt} color={colors.white} />}
+        title={<Stopwatch timer={timer} color={colors.white} />}
         message={timer.subject}
       >
         <Button

@@ -24,7 +24,7 @@ export function TimerControl({order}: {order: ShownOrder}): ReactElement {
     <>
       {(here || working) && (
         <Row wrap spread>
-          {here && <Stopwatch since={timer.startedAt} />}
+          {here && <Stopwatch timer={timer} />}
           <Button
             look="tinted"
             grow={!here}

@@ -1,0 +1,69 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {listenLive} from '../../testing/liveListener';
+import {fill, followLink, openApp, press, serverForTests, setOnline} from './support/openApp';
+
+const HOUR = 3_600_000;
+const {newPlant} = serverForTests();
+let plant;
+beforeEach(async () => {
+  plant = await newPlant();
+});
+
+async function beginBreakdown() {
+  await followLink(`request?assetId=${plant.press.id}`);
+  await screen.findByRole('button', {name: /^Machine: Press 3/});
+  await fill('Title', 'Ram is stuck');
+  await press('Machine is down', 'switch');
+}
+
+test('offline, a queued breakdown counts on Home, and is in the list behind the count', async () => {
+  await openApp(plant.manager);
+  await screen.findByRole('button', {name: '0 Machines down'});
+  await beginBreakdown();
+  setOnline(false);
+  await press('Submit request');
+  await screen.findByTestId('order-heading');
+  await press('Back');
+  await press('1 Machines down');
+  expect(await screen.findByTestId('asset-row')).toHaveTextContent(/Press 3.*Down/);
+});
+
+test('“I’ll do it myself” on a stopped machine is never a call', async () => {
+  await plant.configure({techniciansTakeWork: true});
+  const live = await listenLive(plant.manager);
+  await openApp(plant.technician);
+  await beginBreakdown();
+  await press('I’ll do it myself', 'switch');
+  await press('Submit and start');
+  const {notice} = await live.heard('notice');
+  expect(notice).toMatchObject({kind: 'machine_down', call: false});
+  await waitFor(async () =>
+    expect(await plant.manager.all('/workorders')).toMatchObject([{status: 'in_progress'}]),
+  );
+});
+
+describe('a device whose clock is set while its timer runs', () => {
+  const RealDate = Date;
+  const setClock = (ahead: number) =>
+    Object.assign(globalThis, {
+      Date: class extends RealDate {
+        static override now = () => RealDate.now() + ahead;
+        constructor(...given: [number?]) {
+          super(...((given.length > 0 ? given : [Date.now()]) as [number]));
+        }
+      },
+    });
+  afterEach(() => void Object.assign(globalThis, {Date: RealDate}));
+
+  test('offers the time that has really passed', async () => {
+    const {id} = await plant.orderIn('in_progress');
+    setClock(-3 * HOUR);
+    await openApp(plant.technician, `orders/${id}`);
+    await press('Start timer');
+    await screen.findByRole('button', {name: 'Stop timer'});
+    setClock(0);
+    await waitFor(() => expect(screen.getByRole('timer')).toHaveTextContent(/^0:00:(?!0[01])/));
+    await press('Stop timer');
+    expect(await screen.findByLabelText('Minutes')).toHaveDisplayValue('1');
+  });
+});
