@@ -4,11 +4,15 @@ import Fastify, {LogController} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {Engine} from './db/engine';
 import type {Backend, PushGateway} from './db/orgContext';
+import {organizationRoutes} from './features/accounts/organizationRoutes';
 import {profileRoutes} from './features/accounts/profileRoutes';
 import {signInRoutes} from './features/accounts/signInRoutes';
 import {analyticsRoutes} from './features/analytics/analyticsRoutes';
 import {reportThread} from './features/analytics/reportThread';
 import {assetRoutes} from './features/assets/assetRoutes';
+import {warningRoutes} from './features/assets/warningRoutes';
+import {boardRoutes} from './features/board/boardRoutes';
+import {posterRoutes} from './features/guests/posterRoutes';
 import {importRoutes} from './features/imports/importRoutes';
 import {lateEntryRoutes} from './features/lateEntries/lateEntryRoutes';
 import {liveRoutes} from './features/live/liveRoutes';
@@ -17,6 +21,7 @@ import {notificationRoutes} from './features/notifications/notificationRoutes';
 import {orderListRoutes} from './features/orderLists/orderListRoutes';
 import {entryRoutes} from './features/orders/entryRoutes';
 import {orderRoutes} from './features/orders/orderRoutes';
+import {channelRoutes} from './features/outbox/channelRoutes';
 import type {PostWebhook} from './features/outbox/webhook';
 import {partRoutes} from './features/parts/partRoutes';
 import {inviteRoutes} from './features/users/inviteRoutes';
@@ -24,9 +29,10 @@ import {userRoutes} from './features/users/userRoutes';
 import {photoRoutes} from './features/photos/photoRoutes';
 import {openPhotoStore} from './features/photos/photoStore';
 import {planRoutes} from './features/plans/planRoutes';
+import {syncRoutes} from './features/sync/syncRoutes';
 import {guardRoutes} from './http/access';
 import {registerErrorHandler, BODY_BYTES, sendError} from './http/errorHandler';
-import {type Api, PUBLIC} from './http/schemas';
+import type {Api} from './http/schemas';
 import {webApp} from './http/webApp';
 import {addHeaders} from './http/headers';
 import {healthRoute} from './http/health';
@@ -34,6 +40,7 @@ import {readIdempotencyKeys} from './http/idempotency';
 import {describeRoutes} from './http/openApi';
 import {trackPublicUrl} from './http/publicUrl';
 import {limitRate} from './http/rateLimit';
+import {forAnyone} from './http/routeOptions';
 import {applySchemas} from './http/validation';
 import type {Mailer} from './mail';
 
@@ -103,11 +110,15 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
   // The backend reaches every organization, so a plugin gets it only for work outside of one.
   await app.register(signInRoutes, {backend, mailer, newOrganizations});
   await app.register(profileRoutes, {backend, newOrganizations});
+  await app.register(organizationRoutes);
   await app.register(liveRoutes, {backend});
+  await app.register(syncRoutes);
 
   await app.register(userRoutes);
-  await app.register(inviteRoutes);
+  await app.register(inviteRoutes, {backend});
+  await app.register(posterRoutes);
   await app.register(assetRoutes);
+  await app.register(warningRoutes);
   await app.register(partRoutes);
   await app.register(planRoutes);
   await app.register(orderListRoutes, {clock});
@@ -120,7 +131,9 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
     new URL('photoWorker.js', workerDir),
   );
   await app.register(photoRoutes, {photos, clock});
-  await app.register(notificationRoutes, {backend, mailer, postWebhook: options.postWebhook});
+  await app.register(notificationRoutes);
+  await app.register(channelRoutes, {mailer, postWebhook: options.postWebhook});
+  await app.register(boardRoutes, {backend});
   await app.register(analyticsRoutes, {
     clock,
     thread: engine.file
@@ -133,8 +146,6 @@ export async function buildApp(options: AppOptions): Promise<{app: Api; backend:
     await app.register(webApp, {root: options.webDir});
   }
 
-  app.get('/openapi.json', {config: PUBLIC, schema: {summary: 'This description'}}, async () =>
-    app.swagger(),
-  );
+  app.get('/openapi.json', forAnyone({summary: 'This description'}), async () => app.swagger());
   return {app, backend};
 }

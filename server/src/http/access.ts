@@ -16,8 +16,6 @@ import {bearerOf, type Caller, deactivated, digestOf, identify, signedOut} from 
 /** Who may call a route: anyone, anyone signed in, an organization's people, or its managers. */
 export type Access = 'public' | 'account' | 'member' | 'manager';
 
-export const GUESTS_TOO = {guests: true} as const;
-
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** A route that says nothing is for members. */

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import type {Engine} from '@/db/engine';
 import {isDamage} from './errorHandler';
-import {type Api, PUBLIC} from './schemas';
+import {forAnyone} from './routeOptions';
+import type {Api} from './schemas';
 
 const healthSchema = z.object({status: z.literal('ok')});
 
@@ -14,13 +15,10 @@ export function healthRoute(app: Api, engine: Engine): void {
 
   app.get(
     '/health',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: 'Answers when the database does, and no call has found it damaged',
-        response: {200: healthSchema},
-      },
-    },
+    forAnyone({
+      summary: 'Answers when the database does, and no call has found it damaged',
+      response: {200: healthSchema},
+    }),
     async () => {
       if (damage) {
         throw damage;

@@ -18,10 +18,6 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-export const PUBLIC = {access: 'public'} as const;
-export const ANY_ACCOUNT = {access: 'account'} as const;
-export const MANAGERS = {access: 'manager'} as const;
-
 export const byId = z.object({id: idField});
 
 export const NO_CONTENT = {204: z.void().describe('Done')};

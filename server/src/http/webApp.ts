@@ -1,9 +1,9 @@
 import {extname, join, sep} from 'node:path';
 import serveFiles from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
-import {PUBLIC} from './schemas';
+import {forAnyone} from './routeOptions';
 
-const OPEN = {config: PUBLIC, schema: {hide: true}, compress: false} as const;
+const OPEN = {...forAnyone({hide: true}), compress: false} as const;
 
 /** Serves the built web app under /app/. */
 export async function webApp(app: FastifyInstance, {root}: {root: string}): Promise<void> {

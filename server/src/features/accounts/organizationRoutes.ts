@@ -1,20 +1,18 @@
 import {notFound, organizationPatch, organizationSchema} from '@mmt/domain';
 import {recountAnalytics} from '@/features/analytics/recount';
-import {type Api, byId, MANAGERS} from '@/http/schemas';
+import {forManagers} from '@/http/routeOptions';
+import {type Api, byId} from '@/http/schemas';
 import {toOrganization} from './profiles';
 
 export async function organizationRoutes(app: Api): Promise<void> {
   app.patch(
     '/orgs/:id',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: "Change the organization's name, time zone or settings",
-        params: byId,
-        body: organizationPatch,
-        response: {200: organizationSchema},
-      },
-    },
+    forManagers({
+      summary: "Change the organization's name, time zone or settings",
+      params: byId,
+      body: organizationPatch,
+      response: {200: organizationSchema},
+    }),
     ({params, body: {name, timeZone, ...chosen}}, reply) =>
       reply.commit(async org => {
         if (params.id !== org.orgId) {

@@ -8,18 +8,14 @@ import {
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
-import {sendInviteRoute} from '@/features/users/sendInviteRoute';
-import {GUESTS_TOO} from '@/http/access';
 import {replyOnce} from '@/http/idempotency';
-import {ANY_ACCOUNT, type Api, byId} from '@/http/schemas';
+import {forAnyAccount, forAnySession} from '@/http/routeOptions';
+import {type Api, byId} from '@/http/schemas';
 import {identify} from '@/http/sessions';
 import {mayFound, type NewOrganizations} from './founding';
 import {leaveOrganization} from './leaving';
 import {acceptInvite, declineInvite, foundOrganization} from './membership';
-import {organizationRoutes} from './organizationRoutes';
 import {changeProfile, profileOf} from './profiles';
-
-const EVERYONE = {...ANY_ACCOUNT, ...GUESTS_TOO};
 
 const response = {200: profileSchema};
 
@@ -45,28 +41,25 @@ export async function profileRoutes(
       return profileOf(write, reply.request.caller.id);
     });
 
-  await app.register(organizationRoutes);
-  await app.register(sendInviteRoute, {backend});
-
-  app.get('/me', {config: EVERYONE, schema: {summary: 'My profile', response}}, ({caller}) =>
+  app.get('/me', forAnySession({summary: 'My profile', response}), ({caller}) =>
     profileOf({db: backend.engine.db, now: backend.clock().toISOString()}, caller.id),
   );
 
   app.patch(
     '/me',
-    {config: EVERYONE, schema: {summary: 'Change my profile', body: profilePatch, response}},
+    forAnySession({summary: 'Change my profile', body: profilePatch, response}),
     ({caller, body}, reply) => commitProfile(reply, write => changeProfile(write, caller, body)),
   );
 
   app.post(
     '/me/leave',
-    {config: ANY_ACCOUNT, schema: {summary: 'Leave my organization', response}},
+    forAnyAccount({summary: 'Leave my organization', response}),
     ({caller}, reply) => commitProfile(reply, write => leaveOrganization(write, caller.id)),
   );
 
   app.post(
     '/invites/:id/accept',
-    {config: ANY_ACCOUNT, schema: {summary: 'Accept one of my invites', params: byId, response}},
+    forAnyAccount({summary: 'Accept one of my invites', params: byId, response}),
     async (request, reply) => {
       const {caller, params} = request;
       const profile = await commit(reply, async write =>
@@ -80,21 +73,18 @@ export async function profileRoutes(
 
   app.post(
     '/invites/:id/decline',
-    {config: ANY_ACCOUNT, schema: {summary: 'Decline one of my invites', params: byId, response}},
+    forAnyAccount({summary: 'Decline one of my invites', params: byId, response}),
     ({caller, params}, reply) =>
       commitProfile(reply, write => declineInvite(write, caller.id, params.id)),
   );
 
   app.post(
     '/orgs',
-    {
-      config: ANY_ACCOUNT,
-      schema: {
-        summary: 'Create an organization and become its manager',
-        body: organizationInput,
-        response: {201: organizationSchema},
-      },
-    },
+    forAnyAccount({
+      summary: 'Create an organization and become its manager',
+      body: organizationInput,
+      response: {201: organizationSchema},
+    }),
     ({caller, body}, reply) =>
       commit(reply.code(201), async write => {
         if (!caller.org && !(await mayFound(write.db, newOrganizations))) {

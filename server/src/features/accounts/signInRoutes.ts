@@ -15,9 +15,9 @@ import {type AccountWrite, type Backend, writeAccounts} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
 import {invitesFor} from '@/db/users';
 import {admitGuest} from '@/features/guests/admitGuest';
-import {GUESTS_TOO} from '@/http/access';
+import {forAnyone, forAnySession} from '@/http/routeOptions';
 import {bearerOf, deactivated, digestOf, identify, openSession} from '@/http/sessions';
-import {ANY_ACCOUNT, type Api, NO_CONTENT, PUBLIC} from '@/http/schemas';
+import {type Api, NO_CONTENT} from '@/http/schemas';
 import type {Mailer} from '@/mail';
 import {issueCode, spendCode, withdrawCode} from './codes';
 import {isExpected, type NewOrganizations} from './founding';
@@ -26,7 +26,7 @@ import {accountFor, profileOf} from './profiles';
 import {spendSignInLink} from './signInLinks';
 
 /** For each network address. A whole shift behind one address fits several times over. */
-const SIGN_IN = {...PUBLIC, rateLimit: {max: 2000, timeWindow: 60_000}};
+const SIGN_IN_LIMIT = {rateLimit: {max: 2000, timeWindow: 60_000}};
 
 const guestSignedInSchema = signedInSchema.extend({
   asset: assetSchema,
@@ -77,10 +77,10 @@ export async function signInRoutes(
 
   app.post(
     '/auth/code',
-    {
-      config: SIGN_IN,
-      schema: {summary: 'Send a sign-in code', body: codeRequestInput, response: NO_CONTENT},
-    },
+    forAnyone(
+      {summary: 'Send a sign-in code', body: codeRequestInput, response: NO_CONTENT},
+      SIGN_IN_LIMIT,
+    ),
     async (request, reply) => {
       const issued = await writeAccounts(backend, write => issueCode(write, request.body.email));
       // A stranger's code is issued too, so that no reply tells who is known here.
@@ -102,10 +102,10 @@ export async function signInRoutes(
 
   app.post(
     '/auth/verify',
-    {
-      config: SIGN_IN,
-      schema: {summary: 'Sign in with a code', body: codeInput, response: {200: signedInSchema}},
-    },
+    forAnyone(
+      {summary: 'Sign in with a code', body: codeInput, response: {200: signedInSchema}},
+      SIGN_IN_LIMIT,
+    ),
     async ({body: {email, code}}) => {
       const outcome = await writeAccounts(
         backend,
@@ -120,10 +120,10 @@ export async function signInRoutes(
 
   app.post(
     '/auth/link',
-    {
-      config: SIGN_IN,
-      schema: {summary: 'Sign in with a link', body: linkInput, response: {200: signedInSchema}},
-    },
+    forAnyone(
+      {summary: 'Sign in with a link', body: linkInput, response: {200: signedInSchema}},
+      SIGN_IN_LIMIT,
+    ),
     ({body}) =>
       writeAccounts(backend, async write => admit(write, await spendSignInLink(write, body.key))),
   );
@@ -131,32 +131,29 @@ export async function signInRoutes(
   const response = {200: guestSignedInSchema};
   app.post(
     '/auth/guest',
-    {
-      config: SIGN_IN,
-      schema: {summary: "Come in by a machine's poster", body: guestInput, response},
-    },
+    forAnyone(
+      {summary: "Come in by a machine's poster", body: guestInput, response},
+      SIGN_IN_LIMIT,
+    ),
     request => welcomeGuest(request, request.body),
   );
 
   app.post(
     '/auth/poster',
-    {
-      config: SIGN_IN,
-      schema: {
+    forAnyone(
+      {
         summary: 'The same, for a guest who gives their name as the reporterName of a request',
         body: linkInput,
         response,
       },
-    },
+      SIGN_IN_LIMIT,
+    ),
     request => welcomeGuest(request, request.body),
   );
 
   app.post(
     '/auth/signout',
-    {
-      config: {...ANY_ACCOUNT, ...GUESTS_TOO},
-      schema: {summary: 'End this sign-in', response: NO_CONTENT},
-    },
+    forAnySession({summary: 'End this sign-in', response: NO_CONTENT}),
     async ({caller}, reply) => {
       await writeAccounts(backend, async ({db, signals}) => {
         await db.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute();

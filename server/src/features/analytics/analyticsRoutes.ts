@@ -10,7 +10,8 @@ import type {FastifyRequest} from 'fastify';
 import type {Tinypool} from 'tinypool';
 import {readCursor} from '@/db/paging';
 import {orgOf} from '@/http/access';
-import {type Api, MANAGERS, pageSchema} from '@/http/schemas';
+import {forManagers} from '@/http/routeOptions';
+import {type Api, pageSchema} from '@/http/schemas';
 import {rowPlace} from './figureRows';
 import {type ReportJob, type ReportName, type ReportResult, runReport} from './reportJobs';
 import {stopPlace} from './stopList';
@@ -19,8 +20,6 @@ interface Options {
   clock(): Date;
   thread?: Tinypool;
 }
-
-const config = MANAGERS;
 
 export async function analyticsRoutes(app: Api, {clock, thread}: Options): Promise<void> {
   app.addHook('onClose', async () => thread?.destroy());
@@ -36,27 +35,21 @@ export async function analyticsRoutes(app: Api, {clock, thread}: Options): Promi
 
   app.get(
     '/analytics',
-    {
-      config,
-      schema: {
-        summary: 'Orders, costs and downtime in a range',
-        querystring: analyticsQuery,
-        response: {200: analyticsSchema},
-      },
-    },
+    forManagers({
+      summary: 'Orders, costs and downtime in a range',
+      querystring: analyticsQuery,
+      response: {200: analyticsSchema},
+    }),
     request => run(request, 'buildReport', request.query),
   );
 
   app.get(
     '/analytics/stops',
-    {
-      config,
-      schema: {
-        summary: 'The stops that lie at least partly in a range, the last to end first',
-        querystring: stopQuery,
-        response: {200: pageSchema(stopSchema)},
-      },
-    },
+    forManagers({
+      summary: 'The stops that lie at least partly in a range, the last to end first',
+      querystring: stopQuery,
+      response: {200: pageSchema(stopSchema)},
+    }),
     request => {
       const {cursor, ...query} = request.query;
       return run(request, 'listStops', {
@@ -68,14 +61,11 @@ export async function analyticsRoutes(app: Api, {clock, thread}: Options): Promi
 
   app.get(
     '/analytics/orders',
-    {
-      config,
-      schema: {
-        summary: 'What a figure is counted from, newest first',
-        querystring: figureQuery,
-        response: {200: pageSchema(figureRowSchema)},
-      },
-    },
+    forManagers({
+      summary: 'What a figure is counted from, newest first',
+      querystring: figureQuery,
+      response: {200: pageSchema(figureRowSchema)},
+    }),
     request => {
       const {cursor, ...query} = request.query;
       return run(request, 'listFigureRows', {

@@ -9,35 +9,30 @@ import {
   notFound,
   pageQuery,
 } from '@mmt/domain';
-import {GUESTS_TOO} from '@/http/access';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
+import {forGuestsToo, forManagers, forMembers} from '@/http/routeOptions';
+import {type Api, byId, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {maySeeAsset} from '@/http/sessions';
 import {loadAsset} from './assetRows';
 import {changeAsset, createAsset, recordMeter, removeAsset} from './assetWrites';
 import {listFixes} from './fixes';
 import {assetQuery, listAssets} from './listAssets';
-import {warningRoutes} from './warningRoutes';
 
 const response = {200: assetSchema};
 
 export async function assetRoutes(app: Api): Promise<void> {
-  await app.register(warningRoutes);
-
   app.get(
     '/assets',
-    {
-      schema: {
-        summary: 'Assets by name, archived ones included',
-        querystring: assetQuery,
-        response: {200: pageSchema(assetSchema)},
-      },
-    },
+    forMembers({
+      summary: 'Assets by name, archived ones included',
+      querystring: assetQuery,
+      response: {200: pageSchema(assetSchema)},
+    }),
     request => request.read(org => listAssets(org, request.query)),
   );
 
   app.get(
     '/assets/:id',
-    {config: GUESTS_TOO, schema: {summary: 'One asset', params: byId, response}},
+    forGuestsToo({summary: 'One asset', params: byId, response}),
     async request => {
       const {caller, params} = request;
       if (!maySeeAsset(caller, params.id)) {
@@ -49,26 +44,22 @@ export async function assetRoutes(app: Api): Promise<void> {
 
   app.get(
     '/assets/:id/fixes',
-    {
-      schema: {
-        summary: 'Its resolved and closed orders, newest first and without money',
-        params: byId,
-        querystring: pageQuery,
-        response: {200: pageSchema(fixSchema).extend({revision: assetSchema.shape.revision})},
-      },
-    },
+    forMembers({
+      summary: 'Its resolved and closed orders, newest first and without money',
+      params: byId,
+      querystring: pageQuery,
+      response: {200: pageSchema(fixSchema).extend({revision: assetSchema.shape.revision})},
+    }),
     request =>
       request.read(org => listFixes(org, request.caller, request.params.id, request.query)),
   );
 
   app.get(
     '/locations',
-    {
-      schema: {
-        summary: 'Every location with its number of assets, on one page',
-        response: {200: pageSchema(locationSchema)},
-      },
-    },
+    forMembers({
+      summary: 'Every location with its number of assets, on one page',
+      response: {200: pageSchema(locationSchema)},
+    }),
     request =>
       request.read(async ({db}) => ({
         items: locationsOf(await db.selectFrom('assets').select('location').execute()),
@@ -78,37 +69,28 @@ export async function assetRoutes(app: Api): Promise<void> {
 
   app.post(
     '/assets',
-    {
-      config: MANAGERS,
-      schema: {summary: 'Add an asset', body: assetInput, response: {201: assetSchema}},
-    },
+    forManagers({summary: 'Add an asset', body: assetInput, response: {201: assetSchema}}),
     ({body}, reply) => reply.code(201).commit(org => createAsset(org, body)),
   );
 
   app.patch(
     '/assets/:id',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'Change, archive or restore an asset',
-        params: byId,
-        body: assetPatch,
-        response,
-      },
-    },
+    forManagers({
+      summary: 'Change, archive or restore an asset',
+      params: byId,
+      body: assetPatch,
+      response,
+    }),
     ({params, body}, reply) => reply.commit(org => changeAsset(org, params.id, body)),
   );
 
   app.delete(
     '/assets/:id',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'Delete an asset, or archive one that has orders',
-        params: byId,
-        response: {...response, ...NO_CONTENT},
-      },
-    },
+    forManagers({
+      summary: 'Delete an asset, or archive one that has orders',
+      params: byId,
+      response: {...response, ...NO_CONTENT},
+    }),
     ({params}, reply) =>
       reply.commit(async org => {
         const archived = await removeAsset(org, params.id);
@@ -119,14 +101,12 @@ export async function assetRoutes(app: Api): Promise<void> {
 
   app.post(
     '/assets/:id/meter',
-    {
-      schema: {
-        summary: 'Enter an hour reading, which generates the plans that it makes due',
-        params: byId,
-        body: meterInput,
-        response,
-      },
-    },
+    forMembers({
+      summary: 'Enter an hour reading, which generates the plans that it makes due',
+      params: byId,
+      body: meterInput,
+      response,
+    }),
     ({params, body}, reply) =>
       reply.commit((org, actor) => recordMeter(org, actor, params.id, body)),
   );

@@ -19,6 +19,7 @@ import type {OrgContext} from '@/db/orgContext';
 import {pageOf, type PageRequest, readCursor} from '@/db/paging';
 import {usersById} from '@/db/users';
 import {onServerClock} from '@/features/orders/amending';
+import {forMembers} from '@/http/routeOptions';
 import {type Api, byId, pageSchema} from '@/http/schemas';
 import {loadAsset, saveAsset} from './assetRows';
 
@@ -75,41 +76,35 @@ const response = {200: assetSchema};
 export async function warningRoutes(app: Api): Promise<void> {
   app.post(
     '/assets/:id/warning',
-    {
-      schema: {
-        summary: 'Set or replace the warning that everyone sees on this machine',
-        params: byId,
-        body: warningInput,
-        response,
-      },
-    },
+    forMembers({
+      summary: 'Set or replace the warning that everyone sees on this machine',
+      params: byId,
+      body: warningInput,
+      response,
+    }),
     ({params, body}, reply) => changeWarning(reply, params.id, {type: 'setWarning', body}),
   );
 
   app.delete(
     '/assets/:id/warning',
-    {
-      schema: {
-        summary: 'Clear its warning',
-        params: byId,
-        querystring: clearWarningInput,
-        response,
-      },
-    },
+    forMembers({
+      summary: 'Clear its warning',
+      params: byId,
+      querystring: clearWarningInput,
+      response,
+    }),
     ({params, query}, reply) =>
       changeWarning(reply, params.id, {type: 'clearWarning', body: query}),
   );
 
   app.get(
     '/assets/:id/warnings',
-    {
-      schema: {
-        summary: 'Who set and cleared its warnings, newest first',
-        params: byId,
-        querystring: pageQuery,
-        response: {200: pageSchema(warningEventSchema)},
-      },
-    },
+    forMembers({
+      summary: 'Who set and cleared its warnings, newest first',
+      params: byId,
+      querystring: pageQuery,
+      response: {200: pageSchema(warningEventSchema)},
+    }),
     request => {
       if (!mayWarn(request.caller)) {
         throw forbidden('Only a technician or a manager can read past warnings.');

@@ -2,7 +2,8 @@ import {randomBytes} from 'node:crypto';
 import {type BoardLink, boardLinkSchema, boardSchema, DomainError} from '@mmt/domain';
 import * as z from 'zod';
 import {type Backend, type OrgContext, type OrgFacts, readOrg} from '@/db/orgContext';
-import {type Api, MANAGERS, NO_CONTENT, PUBLIC} from '@/http/schemas';
+import {forAnyone, forManagers} from '@/http/routeOptions';
+import {type Api, NO_CONTENT} from '@/http/schemas';
 import {digestOf} from '@/http/sessions';
 import {boardTokenOf, orgOfBoard} from './boardTokens';
 import {readBoard} from './readBoard';
@@ -28,13 +29,10 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
 
   app.get(
     '/board-link',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: "The wall board's link, if there is one",
-        response: {200: z.object({link: boardLinkSchema.nullable()})},
-      },
-    },
+    forManagers({
+      summary: "The wall board's link, if there is one",
+      response: {200: z.object({link: boardLinkSchema.nullable()})},
+    }),
     request =>
       request.read(async org => {
         const key = await keyOf(org);
@@ -44,13 +42,10 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
 
   app.post(
     '/board-link',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: "Make the wall board's link. Asking again gives the same one",
-        response: {200: boardLinkSchema},
-      },
-    },
+    forManagers({
+      summary: "Make the wall board's link. Asking again gives the same one",
+      response: {200: boardLinkSchema},
+    }),
     (_request, reply) =>
       reply.commit(async org => {
         const key = (await keyOf(org)) ?? randomBytes(16).toString('base64url');
@@ -66,7 +61,7 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
 
   app.delete(
     '/board-link',
-    {config: MANAGERS, schema: {summary: "Revoke the wall board's link", response: NO_CONTENT}},
+    forManagers({summary: "Revoke the wall board's link", response: NO_CONTENT}),
     (_request, reply) =>
       reply.code(204).commit(async ({db, orgId, signals}) => {
         await db.deleteFrom('boardLinks').execute();
@@ -76,14 +71,11 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
 
   app.post(
     '/auth/board',
-    {
-      config: PUBLIC,
-      schema: {
-        summary: "Get the wall board's token with its link's key",
-        body: z.object({key: z.string().max(200)}),
-        response: {200: z.object({token: z.string()})},
-      },
-    },
+    forAnyone({
+      summary: "Get the wall board's token with its link's key",
+      body: z.object({key: z.string().max(200)}),
+      response: {200: z.object({token: z.string()})},
+    }),
     async ({body}) => {
       const token = boardTokenOf(body.key);
       await orgOfToken(token);
@@ -93,14 +85,11 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
 
   app.get(
     '/board',
-    {
-      // The guard knows only users' tokens, which is what keeps a board's out of every other route.
-      config: PUBLIC,
-      schema: {
-        summary: 'The wall board. It takes the bearer token of POST /auth/board',
-        response: {200: boardSchema},
-      },
-    },
+    // The guard knows only users' tokens, which is what keeps a board's out of every other route.
+    forAnyone({
+      summary: 'The wall board. It takes the bearer token of POST /auth/board',
+      response: {200: boardSchema},
+    }),
     async ({headers: {authorization = ''}}) =>
       readOrg(engine, await orgOfToken(authorization.replace(/^Bearer +/i, '')), org =>
         readBoard(org, clock().toISOString()),

@@ -1,7 +1,8 @@
 import {type ExportKind, type FileFormat, wallClock} from '@mmt/domain';
 import type {SheetPool} from '@/features/imports/sheetPool';
 import {orgOf} from '@/http/access';
-import {type Api, MANAGERS} from '@/http/schemas';
+import {forManagers} from '@/http/routeOptions';
+import type {Api} from '@/http/schemas';
 import {downtimeExport} from './downtimeExport';
 import type {Exporter} from './exporter';
 import {logExport, orderExport, usageExport} from './orderExports';
@@ -28,13 +29,10 @@ export async function exportRoutes(
   for (const [name, {query, page, columns}] of Object.entries(EXPORTS)) {
     app.get(
       `/exports/${name}`,
-      {
-        config: MANAGERS,
-        schema: {
-          summary: `The ${name} as a file, by their list's filters`,
-          querystring: query.safeExtend(formatQuery.shape),
-        },
-      },
+      forManagers({
+        summary: `The ${name} as a file, by their list's filters`,
+        querystring: query.safeExtend(formatQuery.shape),
+      }),
       (request, reply) => {
         const asker = {actor: request.caller, now: clock().toISOString()};
         const {show} = wallClock(orgOf(request).timeZone);

@@ -1,20 +1,18 @@
 import {type Poster, posterSchema, postersInput} from '@mmt/domain';
 import * as z from 'zod';
 import {loadAsset} from '@/features/assets/assetRows';
-import {type Api, byId, MANAGERS, NO_CONTENT} from '@/http/schemas';
+import {forManagers} from '@/http/routeOptions';
+import {type Api, byId, NO_CONTENT} from '@/http/schemas';
 import {findPoster, makePoster, revokePoster, toPoster} from './posters';
 
 export async function posterRoutes(app: Api): Promise<void> {
   app.get(
     '/assets/:id/report-link',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: "A machine's poster, if it has one",
-        params: byId,
-        response: {200: z.object({poster: posterSchema.nullable()})},
-      },
-    },
+    forManagers({
+      summary: "A machine's poster, if it has one",
+      params: byId,
+      response: {200: z.object({poster: posterSchema.nullable()})},
+    }),
     request =>
       request.read(async org => {
         const found = await findPoster(org, (await loadAsset(org, request.params.id)).id);
@@ -24,28 +22,22 @@ export async function posterRoutes(app: Api): Promise<void> {
 
   app.post(
     '/assets/:id/report-link',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: "Make a machine's poster, or get the one that it has",
-        params: byId,
-        response: {201: posterSchema},
-      },
-    },
+    forManagers({
+      summary: "Make a machine's poster, or get the one that it has",
+      params: byId,
+      response: {201: posterSchema},
+    }),
     ({params}, reply) =>
       reply.code(201).commit(async org => makePoster(org, params.id, await app.publicUrlOf(org))),
   );
 
   app.post(
     '/report-links',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'The same for many machines',
-        body: postersInput,
-        response: {201: z.object({items: z.array(posterSchema)})},
-      },
-    },
+    forManagers({
+      summary: 'The same for many machines',
+      body: postersInput,
+      response: {201: z.object({items: z.array(posterSchema)})},
+    }),
     ({body}, reply) =>
       reply.code(201).commit(async org => {
         const address = await app.publicUrlOf(org);
@@ -59,10 +51,7 @@ export async function posterRoutes(app: Api): Promise<void> {
 
   app.delete(
     '/assets/:id/report-link',
-    {
-      config: MANAGERS,
-      schema: {summary: "Revoke a machine's poster", params: byId, response: NO_CONTENT},
-    },
+    forManagers({summary: "Revoke a machine's poster", params: byId, response: NO_CONTENT}),
     ({params}, reply) => reply.code(204).commit(org => revokePoster(org, params.id)),
   );
 }

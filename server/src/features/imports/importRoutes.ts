@@ -16,7 +16,8 @@ import {formatQuery, sendSheet} from '@/features/exports/sendSheet';
 import {orgOf} from '@/http/access';
 import {parseInput} from '@/http/errorHandler';
 import {receiveFile} from '@/http/multipart';
-import {type Api, byId, MANAGERS} from '@/http/schemas';
+import {forManagers} from '@/http/routeOptions';
+import {type Api, byId} from '@/http/schemas';
 import {importRecord, loadImport, problemsAfter, updateImport} from './importRows';
 import {importRunner} from './importRunner';
 import {stageImport} from './preview';
@@ -41,19 +42,15 @@ export async function importRoutes(
 
   app.post(
     '/imports',
-    {
-      config: {
-        ...MANAGERS,
+    forManagers(
+      {summary: 'Preview a spreadsheet. It changes no record', response: {201: importSchema}},
+      {
         describedAs: {
           consumes: ['multipart/form-data'],
           body: importChoices.extend({file: z.file()}),
         },
       },
-      schema: {
-        summary: 'Preview a spreadsheet. It changes no record',
-        response: {201: importSchema},
-      },
-    },
+    ),
     (request, reply) =>
       withJobFiles(async files => {
         const fields = await receiveFile(request, files.input, () =>
@@ -78,15 +75,12 @@ export async function importRoutes(
 
   app.post(
     '/imports/:id/apply',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'Start an import, or go on with one that has failed',
-        params: byId,
-        body: applyInput,
-        response: {202: importSchema},
-      },
-    },
+    forManagers({
+      summary: 'Start an import, or go on with one that has failed',
+      params: byId,
+      body: applyInput,
+      response: {202: importSchema},
+    }),
     async (request, reply) => {
       const {id} = request.params;
       const started = await reply.code(202).commit(async (org, actor) => {
@@ -109,14 +103,11 @@ export async function importRoutes(
 
   app.get(
     '/imports/:id',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'An import, with its progress',
-        params: byId,
-        response: {200: importSchema},
-      },
-    },
+    forManagers({
+      summary: 'An import, with its progress',
+      params: byId,
+      response: {200: importSchema},
+    }),
     async request => {
       const record = await request.read(org => importRecord(org, request.params.id));
       if (record.state === 'running') {
@@ -129,14 +120,11 @@ export async function importRoutes(
 
   app.get(
     '/imports/:id/problems',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'The rows with problems, as a file to mend and import',
-        params: byId,
-        querystring: formatQuery,
-      },
-    },
+    forManagers({
+      summary: 'The rows with problems, as a file to mend and import',
+      params: byId,
+      querystring: formatQuery,
+    }),
     async (request, reply) => {
       const {id, kind, layout, createdAt} = await request.read(org =>
         loadImport(org, request.params.id),

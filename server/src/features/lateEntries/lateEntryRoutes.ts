@@ -12,7 +12,8 @@ import {PHOTO_DOWNLOAD, PHOTO_UPLOAD} from '@/features/photos/photoRoutes';
 import type {PhotoStore} from '@/features/photos/photoStore';
 import {UPLOAD_LIMITS, withUpload} from '@/features/photos/receive';
 import {orgOf} from '@/http/access';
-import {type Api, byId, MANAGERS, NO_CONTENT} from '@/http/schemas';
+import {forManagers, forMembers} from '@/http/routeOptions';
+import {type Api, byId, NO_CONTENT} from '@/http/schemas';
 import {addLateEntryPhoto, bookLateEntry, createLateEntry, loadLateEntry} from './lateEntries';
 
 export async function lateEntryRoutes(app: Api, {photos}: {photos: PhotoStore}): Promise<void> {
@@ -20,13 +21,11 @@ export async function lateEntryRoutes(app: Api, {photos}: {photos: PhotoStore}):
 
   app.post(
     '/late-entries',
-    {
-      schema: {
-        summary: 'Send the managers work that came too late for its order',
-        body: lateEntryBody,
-        response: NO_CONTENT,
-      },
-    },
+    forMembers({
+      summary: 'Send the managers work that came too late for its order',
+      body: lateEntryBody,
+      response: NO_CONTENT,
+    }),
     ({body}, reply) =>
       reply.code(204).commit((org, actor) =>
         createLateEntry(org, actor, {
@@ -39,36 +38,30 @@ export async function lateEntryRoutes(app: Api, {photos}: {photos: PhotoStore}):
 
   app.get(
     '/late-entries/:id',
-    {
-      config: MANAGERS,
-      schema: {summary: 'A late entry', params: byId, response: {200: lateEntrySchema}},
-    },
+    forManagers({summary: 'A late entry', params: byId, response: {200: lateEntrySchema}}),
     request => request.read(org => loadLateEntry(org, request.caller, request.params.id)),
   );
 
   app.post(
     '/late-entries/:id/book',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'Put a late entry on its order',
-        params: byId,
-        response: {200: orderSchema},
-      },
-    },
+    forManagers({
+      summary: 'Put a late entry on its order',
+      params: byId,
+      response: {200: orderSchema},
+    }),
     ({params}, reply) => reply.commit((org, actor) => bookLateEntry(org, actor, params.id)),
   );
 
   app.post(
     '/late-entries/:id/attachments',
-    {
-      config: PHOTO_UPLOAD,
-      schema: {
+    forMembers(
+      {
         summary: 'Add a photo to my late entry',
         params: byId,
         response: {201: lateEntryPhotoSchema},
       },
-    },
+      PHOTO_UPLOAD,
+    ),
     async (request, reply) => {
       const entry = await request.read(org =>
         loadLateEntry(org, request.caller, request.params.id),
@@ -85,14 +78,11 @@ export async function lateEntryRoutes(app: Api, {photos}: {photos: PhotoStore}):
 
   app.get(
     '/late-entries/:id/attachments/:attachmentId',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: "A late entry's photo",
-        params: byId.extend({attachmentId: idField}),
-        ...PHOTO_DOWNLOAD,
-      },
-    },
+    forManagers({
+      summary: "A late entry's photo",
+      params: byId.extend({attachmentId: idField}),
+      ...PHOTO_DOWNLOAD,
+    }),
     async (request, reply) => {
       const entry = await request.read(org =>
         loadLateEntry(org, request.caller, request.params.id),

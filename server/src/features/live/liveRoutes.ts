@@ -3,10 +3,10 @@ import type {RawData, WebSocket} from 'ws';
 import type {ZodType} from 'zod';
 import type {Backend} from '@/db/orgContext';
 import {digestOf} from '@/http/sessions';
-import {type Api, PUBLIC} from '@/http/schemas';
+import type {Api} from '@/http/schemas';
 import {BoardSockets} from '@/features/board/BoardSockets';
 import {isBoardToken} from '@/features/board/boardTokens';
-import {syncRoutes} from '@/features/sync/syncRoutes';
+import {forAnyone} from '@/http/routeOptions';
 import {LiveHub} from './hub';
 
 const HELLO_MS = 10_000;
@@ -29,7 +29,6 @@ export async function liveRoutes(app: Api, {backend}: {backend: Backend}): Promi
     },
     linkChanged: up => hub.linkChanged(up),
   });
-  await app.register(syncRoutes);
 
   const unanswered = new WeakSet<WebSocket>();
   const beats = setInterval(() => {
@@ -54,8 +53,7 @@ export async function liveRoutes(app: Api, {backend}: {backend: Backend}): Promi
     {
       websocket: true,
       // The token comes in the first message, and nothing is sent before it.
-      config: PUBLIC,
-      schema: {summary: 'A WebSocket of live updates. Send {"token": "…"} first'},
+      ...forAnyone({summary: 'A WebSocket of live updates. Send {"token": "…"} first'}),
     },
     socket => {
       const silence = setTimeout(() => socket.terminate(), HELLO_MS);

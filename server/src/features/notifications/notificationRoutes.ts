@@ -1,10 +1,6 @@
 import {idField, LIMITS, notificationSchema, pageQuery} from '@mmt/domain';
 import * as z from 'zod';
-import type {Backend} from '@/db/orgContext';
-import {boardRoutes} from '@/features/board/boardRoutes';
-import {channelRoutes} from '@/features/outbox/channelRoutes';
-import type {Transports} from '@/features/outbox/messages';
-import {GUESTS_TOO} from '@/http/access';
+import {forGuestsToo} from '@/http/routeOptions';
 import {type Api, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {inboxPage} from './inbox';
 
@@ -12,34 +8,22 @@ const readInput = z.object({
   ids: z.array(idField).max(LIMITS.pageMax).optional().describe('All of them when left out'),
 });
 
-export async function notificationRoutes(
-  app: Api,
-  {backend, mailer, postWebhook}: {backend: Backend} & Omit<Transports, 'publicUrlOf'>,
-): Promise<void> {
-  await app.register(channelRoutes, {mailer, postWebhook});
-  await app.register(boardRoutes, {backend});
-
+export async function notificationRoutes(app: Api): Promise<void> {
   app.get(
     '/notifications',
-    {
-      config: GUESTS_TOO,
-      schema: {
-        summary: 'My notifications, newest first',
-        querystring: pageQuery.extend({
-          unreadOf: idField.optional().describe('Only the unread ones of this work order'),
-        }),
-        response: {200: pageSchema(notificationSchema).extend({unread: z.int()})},
-      },
-    },
+    forGuestsToo({
+      summary: 'My notifications, newest first',
+      querystring: pageQuery.extend({
+        unreadOf: idField.optional().describe('Only the unread ones of this work order'),
+      }),
+      response: {200: pageSchema(notificationSchema).extend({unread: z.int()})},
+    }),
     request => request.read(org => inboxPage(org, request.caller, request.query)),
   );
 
   app.post(
     '/notifications/read',
-    {
-      config: GUESTS_TOO,
-      schema: {summary: 'Mark notifications as read', body: readInput, response: NO_CONTENT},
-    },
+    forGuestsToo({summary: 'Mark notifications as read', body: readInput, response: NO_CONTENT}),
     ({body: {ids}}, reply) =>
       reply.code(204).commit(async ({db, orgId, signals}, actor) => {
         if (ids?.length === 0) {

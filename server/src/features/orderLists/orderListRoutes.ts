@@ -1,6 +1,6 @@
 import {orderQuery, orderRowSchema, orderSchema, overviewSchema} from '@mmt/domain';
-import {GUESTS_TOO} from '@/http/access';
-import {type Api, MANAGERS, pageSchema} from '@/http/schemas';
+import {forGuestsToo, forManagers} from '@/http/routeOptions';
+import {type Api, pageSchema} from '@/http/schemas';
 import {listOrders} from './listOrders';
 import {overviewOf} from './overview';
 
@@ -10,24 +10,18 @@ const listedOrder = orderSchema.partial().extend(orderRowSchema.shape);
 export async function orderListRoutes(app: Api, {clock}: {clock(): Date}): Promise<void> {
   app.get(
     '/workorders',
-    {
-      config: GUESTS_TOO,
-      schema: {
-        summary: 'The orders that I may see',
-        querystring: orderQuery,
-        response: {200: pageSchema(listedOrder)},
-      },
-    },
+    forGuestsToo({
+      summary: 'The orders that I may see',
+      querystring: orderQuery,
+      response: {200: pageSchema(listedOrder)},
+    }),
     request =>
       request.read(org => listOrders(org, request.caller, request.query, clock().toISOString())),
   );
 
   app.get(
     '/overview',
-    {
-      config: MANAGERS,
-      schema: {summary: "Counts for a manager's Home", response: {200: overviewSchema}},
-    },
+    forManagers({summary: "Counts for a manager's Home", response: {200: overviewSchema}}),
     request => request.read(org => overviewOf(org, clock().toISOString())),
   );
 }

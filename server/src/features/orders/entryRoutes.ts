@@ -8,6 +8,7 @@ import {
   usagePatch,
   workLogSchema,
 } from '@mmt/domain';
+import {forMembers} from '@/http/routeOptions';
 import {type Api, byId, NO_CONTENT} from '@/http/schemas';
 import {amend} from './amending';
 
@@ -20,21 +21,19 @@ const nothing = (): void => {};
 export async function entryRoutes(app: Api): Promise<void> {
   app.post(
     '/workorders/:id/logs',
-    {schema: {summary: 'Log time', params: byId, body: logInput, response: {201: workLogSchema}}},
+    forMembers({summary: 'Log time', params: byId, body: logInput, response: {201: workLogSchema}}),
     ({params: {id}, body}, reply) =>
       amend(reply.code(201), id, {type: 'addLog', body}, order => order.logs.at(-1)),
   );
 
   app.patch(
     '/workorders/:id/logs/:entryId',
-    {
-      schema: {
-        summary: 'Change a work log',
-        params,
-        body: logPatch,
-        response: {200: workLogSchema},
-      },
-    },
+    forMembers({
+      summary: 'Change a work log',
+      params,
+      body: logPatch,
+      response: {200: workLogSchema},
+    }),
     ({params: {id, entryId}, body}, reply) =>
       amend(reply, id, {type: 'editLog', entryId, body}, order =>
         order.logs.find(log => log.id === entryId),
@@ -43,35 +42,31 @@ export async function entryRoutes(app: Api): Promise<void> {
 
   app.delete(
     '/workorders/:id/logs/:entryId',
-    {schema: {summary: 'Delete a work log', ...REMOVAL}},
+    forMembers({summary: 'Delete a work log', ...REMOVAL}),
     ({params: {id, entryId}, query}, reply) =>
       amend(reply.code(204), id, {type: 'deleteLog', entryId, body: query}, nothing),
   );
 
   app.post(
     '/workorders/:id/parts',
-    {
-      schema: {
-        summary: 'Add a used part',
-        params: byId,
-        body: usageInput,
-        response: {201: partUsageSchema},
-      },
-    },
+    forMembers({
+      summary: 'Add a used part',
+      params: byId,
+      body: usageInput,
+      response: {201: partUsageSchema},
+    }),
     ({params: {id}, body}, reply) =>
       amend(reply.code(201), id, {type: 'addPart', body}, order => order.parts.at(-1)),
   );
 
   app.patch(
     '/workorders/:id/parts/:entryId',
-    {
-      schema: {
-        summary: 'Change a used part',
-        params,
-        body: usagePatch,
-        response: {200: partUsageSchema},
-      },
-    },
+    forMembers({
+      summary: 'Change a used part',
+      params,
+      body: usagePatch,
+      response: {200: partUsageSchema},
+    }),
     ({params: {id, entryId}, body}, reply) =>
       amend(reply, id, {type: 'editPart', entryId, body}, order =>
         order.parts.find(used => used.id === entryId),
@@ -80,7 +75,7 @@ export async function entryRoutes(app: Api): Promise<void> {
 
   app.delete(
     '/workorders/:id/parts/:entryId',
-    {schema: {summary: 'Delete a used part', ...REMOVAL}},
+    forMembers({summary: 'Delete a used part', ...REMOVAL}),
     ({params: {id, entryId}, query}, reply) =>
       amend(reply.code(204), id, {type: 'deletePart', entryId, body: query}, nothing),
   );

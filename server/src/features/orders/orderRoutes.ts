@@ -12,8 +12,8 @@ import {
   timedInput,
   verifyInput,
 } from '@mmt/domain';
-import {GUESTS_TOO} from '@/http/access';
-import {type Api, byId, MANAGERS} from '@/http/schemas';
+import {forGuestsToo, forManagers, forMembers} from '@/http/routeOptions';
+import {type Api, byId} from '@/http/schemas';
 import {amend, onServerClock} from './amending';
 import {readableOrder} from './loadOrder';
 import {createOrder} from './orderWrites';
@@ -31,96 +31,77 @@ const whole = (order: Order): Order => order;
 export async function orderRoutes(app: Api): Promise<void> {
   app.post(
     '/workorders',
-    {
-      config: GUESTS_TOO,
-      schema: {summary: 'Raise a request', body: raiseInput, response: {201: orderSchema}},
-    },
+    forGuestsToo({summary: 'Raise a request', body: raiseInput, response: {201: orderSchema}}),
     ({body}, reply) =>
       reply
         .code(201)
         .commit((org, actor) => createOrder(org, actor, onServerClock(reply, body, org.now))),
   );
 
-  app.get(
-    '/workorders/:id',
-    {config: GUESTS_TOO, schema: {summary: 'One whole order', ...ONE_ORDER}},
-    request => request.read(org => readableOrder(org, request.caller, request.params.id)),
+  app.get('/workorders/:id', forGuestsToo({summary: 'One whole order', ...ONE_ORDER}), request =>
+    request.read(org => readableOrder(org, request.caller, request.params.id)),
   );
 
   app.patch(
     '/workorders/:id',
-    {
-      config: GUESTS_TOO,
-      schema: {summary: 'Change the given fields', body: orderPatch, ...ONE_ORDER},
-    },
+    forGuestsToo({summary: 'Change the given fields', body: orderPatch, ...ONE_ORDER}),
     ({params, body}, reply) => amend(reply, params.id, {type: 'edit', body}, whole),
   );
 
   app.post(
     '/workorders/:id/status',
-    {
-      config: GUESTS_TOO,
-      schema: {summary: 'Take a lifecycle action', body: statusInput, ...ONE_ORDER},
-    },
+    forGuestsToo({summary: 'Take a lifecycle action', body: statusInput, ...ONE_ORDER}),
     ({params, body}, reply) => amend(reply, params.id, {type: 'status', body}, whole),
   );
 
   for (const [type, summary] of BARE_ACTIONS) {
     app.post(
       `/workorders/:id/${type}`,
-      {schema: {summary, body: timedInput, ...ONE_ORDER}},
+      forMembers({summary, body: timedInput, ...ONE_ORDER}),
       ({params, body}, reply) => amend(reply, params.id, {type, body}, whole),
     );
   }
 
   app.post(
     '/workorders/:id/handover',
-    {
-      schema: {
-        summary: 'Hold it, and offer it to the other technicians',
-        body: handoverInput,
-        ...ONE_ORDER,
-      },
-    },
+    forMembers({
+      summary: 'Hold it, and offer it to the other technicians',
+      body: handoverInput,
+      ...ONE_ORDER,
+    }),
     ({params, body}, reply) => amend(reply, params.id, {type: 'handover', body}, whole),
   );
 
   app.post(
     '/workorders/:id/duplicate',
-    {
-      config: MANAGERS,
-      schema: {
-        summary: 'Cancel it as a duplicate of another order',
-        body: duplicateInput,
-        ...ONE_ORDER,
-      },
-    },
+    forManagers({
+      summary: 'Cancel it as a duplicate of another order',
+      body: duplicateInput,
+      ...ONE_ORDER,
+    }),
     ({params, body}, reply) => amend(reply, params.id, {type: 'duplicate', body}, whole),
   );
 
   app.post(
     '/workorders/:id/verify',
-    {schema: {summary: 'Verify the asset by its tag', body: verifyInput, ...ONE_ORDER}},
+    forMembers({summary: 'Verify the asset by its tag', body: verifyInput, ...ONE_ORDER}),
     ({params, body}, reply) => amend(reply, params.id, {type: 'verify', body}, whole),
   );
 
   app.post(
     '/workorders/:id/checklist',
-    {schema: {summary: 'Tick or untick a checklist item', body: tickInput, ...ONE_ORDER}},
+    forMembers({summary: 'Tick or untick a checklist item', body: tickInput, ...ONE_ORDER}),
     ({params, body}, reply) => amend(reply, params.id, {type: 'tick', body}, whole),
   );
 
   app.post(
     '/workorders/:id/comments',
-    {
-      config: GUESTS_TOO,
-      schema: {
-        summary: 'Comment',
-        params: byId,
-        body: commentInput,
-        response: {201: activitySchema},
-      },
-    },
+    forGuestsToo({
+      summary: 'Comment',
+      params: byId,
+      body: commentInput,
+      response: {201: activitySchema},
+    }),
     ({params, body}, reply) =>
       amend(reply.code(201), params.id, {type: 'comment', body}, order => order.activity.at(-1)),
   );

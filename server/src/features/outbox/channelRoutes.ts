@@ -3,7 +3,8 @@ import {CHANNELS, channelsSchema, DomainError} from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
-import {type Api, MANAGERS, NO_CONTENT} from '@/http/schemas';
+import {forManagers, forMembers} from '@/http/routeOptions';
+import {type Api, NO_CONTENT} from '@/http/schemas';
 import {channelStatus, failureOf, recordAttempt} from './channelStatus';
 import {addresseeOf, type Transports} from './messages';
 
@@ -33,12 +34,10 @@ export async function channelRoutes(
 
   app.get(
     '/me/channels',
-    {
-      schema: {
-        summary: 'Whether notifications can be mailed to me',
-        response: {200: z.object({mail: z.boolean()})},
-      },
-    },
+    forMembers({
+      summary: 'Whether notifications can be mailed to me',
+      response: {200: z.object({mail: z.boolean()})},
+    }),
     request =>
       request.read(async org => ({
         mail: configured.mail && (await userOf(org, request.caller)).email !== null,
@@ -47,10 +46,7 @@ export async function channelRoutes(
 
   app.get(
     '/channels',
-    {
-      config: MANAGERS,
-      schema: {summary: 'Whether mail and the webhook work', response: {200: channelsSchema}},
-    },
+    forManagers({summary: 'Whether mail and the webhook work', response: {200: channelsSchema}}),
     request =>
       request.read(async org => ({
         mail: await channelStatus(org, 'mail', configured.mail),
@@ -62,14 +58,14 @@ export async function channelRoutes(
 
   app.post(
     '/channels/:channel/test',
-    {
-      config: {...MANAGERS, rateLimit: {max: 60, timeWindow: '1 hour'}},
-      schema: {
+    forManagers(
+      {
         summary: 'Send myself a test by mail or through the webhook',
         params: z.object({channel: z.enum(CHANNELS)}),
         response: NO_CONTENT,
       },
-    },
+      {rateLimit: {max: 60, timeWindow: '1 hour'}},
+    ),
     async (request, reply) => {
       const {channel} = request.params;
       if (!configured[channel]) {

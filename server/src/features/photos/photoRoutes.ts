@@ -12,11 +12,12 @@ import {
 } from '@mmt/domain';
 import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
-import {GUESTS_TOO, orgOf} from '@/http/access';
+import {orgOf} from '@/http/access';
 import {type Api, byId, NO_CONTENT} from '@/http/schemas';
 import {amend} from '@/features/orders/amending';
 import {readableOrder, visibleOrder} from '@/features/orders/loadOrder';
 import {bareContext, contextFor} from '@/features/orders/orderWrites';
+import {forGuestsToo} from '@/http/routeOptions';
 import type {PhotoStore} from './photoStore';
 import {UPLOAD_LIMITS, uploadFields, withUpload} from './receive';
 
@@ -70,10 +71,10 @@ export async function photoRoutes(
 
   app.post(
     '/workorders/:id/attachments',
-    {
-      config: {...PHOTO_UPLOAD, ...GUESTS_TOO},
-      schema: {summary: 'Upload a photo', params: byId, response: {201: attachmentSchema}},
-    },
+    forGuestsToo(
+      {summary: 'Upload a photo', params: byId, response: {201: attachmentSchema}},
+      PHOTO_UPLOAD,
+    ),
     async (request, reply) => {
       const orderId = request.params.id;
       await request.read(org => visibleOrder(org, request.caller, orderId));
@@ -85,15 +86,12 @@ export async function photoRoutes(
 
   app.delete(
     '/workorders/:id/attachments/:attachmentId',
-    {
-      config: GUESTS_TOO,
-      schema: {
-        summary: 'Remove a photo, or give up on one that has not arrived',
-        params: byPhoto,
-        querystring: timedInput,
-        response: NO_CONTENT,
-      },
-    },
+    forGuestsToo({
+      summary: 'Remove a photo, or give up on one that has not arrived',
+      params: byPhoto,
+      querystring: timedInput,
+      response: NO_CONTENT,
+    }),
     ({params: {id, attachmentId}, query}, reply) =>
       amend(
         reply.code(204),
@@ -105,14 +103,7 @@ export async function photoRoutes(
 
   app.get(
     '/workorders/:id/attachments/:attachmentId',
-    {
-      config: GUESTS_TOO,
-      schema: {
-        summary: 'A photo or its thumbnail',
-        params: byPhoto,
-        ...PHOTO_DOWNLOAD,
-      },
-    },
+    forGuestsToo({summary: 'A photo or its thumbnail', params: byPhoto, ...PHOTO_DOWNLOAD}),
     async (request, reply) => {
       const {id, attachmentId} = request.params;
       const order = await request.read(org => readableOrder(org, request.caller, id));

@@ -7,64 +7,55 @@ import {
   planSchema,
 } from '@mmt/domain';
 import {recordChanges} from '@/features/sync/changeLog';
-import {type Api, byId, MANAGERS, NO_CONTENT, pageSchema} from '@/http/schemas';
+import {forManagers} from '@/http/routeOptions';
+import {type Api, byId, NO_CONTENT, pageSchema} from '@/http/schemas';
 import {generateOrder} from './generate';
 import {listPlans, planQuery} from './listPlans';
 import {loadPlan} from './planRows';
 import {changePlan, createPlan, createPlans} from './planWrites';
 
-const config = MANAGERS;
 const ONE_PLAN = {params: byId, response: {200: planSchema}};
 
 export async function planRoutes(app: Api): Promise<void> {
   app.get(
     '/plans',
-    {
-      config,
-      schema: {
-        summary: 'Plans, soonest due first',
-        querystring: planQuery,
-        response: {200: pageSchema(planSchema)},
-      },
-    },
+    forManagers({
+      summary: 'Plans, soonest due first',
+      querystring: planQuery,
+      response: {200: pageSchema(planSchema)},
+    }),
     request => request.read(org => listPlans(org, request.query)),
   );
 
-  app.get('/plans/:id', {config, schema: {summary: 'One plan', ...ONE_PLAN}}, request =>
+  app.get('/plans/:id', forManagers({summary: 'One plan', ...ONE_PLAN}), request =>
     request.read(org => loadPlan(org, request.params.id)),
   );
 
   app.post(
     '/plans',
-    {config, schema: {summary: 'Add a plan', body: planInput, response: {201: planSchema}}},
+    forManagers({summary: 'Add a plan', body: planInput, response: {201: planSchema}}),
     ({body}, reply) => reply.code(201).commit((org, actor) => createPlan(org, actor.id, body)),
   );
 
   app.post(
     '/plans/batch',
-    {
-      config,
-      schema: {
-        summary: 'Add the same plan to many machines',
-        body: planBatchInput,
-        response: {201: planBatchSchema},
-      },
-    },
+    forManagers({
+      summary: 'Add the same plan to many machines',
+      body: planBatchInput,
+      response: {201: planBatchSchema},
+    }),
     ({body}, reply) => reply.code(201).commit((org, actor) => createPlans(org, actor.id, body)),
   );
 
   app.patch(
     '/plans/:id',
-    {config, schema: {summary: 'Change a plan', body: planPatch, ...ONE_PLAN}},
+    forManagers({summary: 'Change a plan', body: planPatch, ...ONE_PLAN}),
     ({params, body}, reply) => reply.commit(org => changePlan(org, params.id, body)),
   );
 
   app.delete(
     '/plans/:id',
-    {
-      config,
-      schema: {summary: 'Delete a plan. Its orders stay', params: byId, response: NO_CONTENT},
-    },
+    forManagers({summary: 'Delete a plan. Its orders stay', params: byId, response: NO_CONTENT}),
     ({params}, reply) =>
       reply.code(204).commit(async org => {
         const {id} = await loadPlan(org, params.id);
@@ -75,14 +66,11 @@ export async function planRoutes(app: Api): Promise<void> {
 
   app.post(
     '/plans/:id/generate',
-    {
-      config,
-      schema: {
-        summary: "Generate the plan's next order now",
-        params: byId,
-        response: {201: orderSchema},
-      },
-    },
+    forManagers({
+      summary: "Generate the plan's next order now",
+      params: byId,
+      response: {201: orderSchema},
+    }),
     ({params}, reply) =>
       reply
         .code(201)

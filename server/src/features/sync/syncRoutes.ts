@@ -12,7 +12,7 @@ import {
   userSummarySchema,
 } from '@mmt/domain';
 import * as z from 'zod';
-import {GUESTS_TOO} from '@/http/access';
+import {forGuestsToo, forMembers} from '@/http/routeOptions';
 import type {Api} from '@/http/schemas';
 import {changesSince, syncStatusOf} from './readChanges';
 
@@ -32,22 +32,17 @@ const cursorQuery = z.object({
 export async function syncRoutes(app: Api): Promise<void> {
   app.get(
     '/sync',
-    {
-      config: GUESTS_TOO,
-      schema: {summary: 'The latest revision of each kind', response: {200: syncStatusSchema}},
-    },
+    forGuestsToo({summary: 'The latest revision of each kind', response: {200: syncStatusSchema}}),
     request => request.read(org => syncStatusOf(org, request.caller)),
   );
 
   app.get(
     '/assets/changes',
-    {
-      schema: {
-        summary: 'What changed since a revision, like `/sync/assets`',
-        querystring: cursorQuery,
-        response: {200: changesSchema(ITEM_SCHEMAS.assets)},
-      },
-    },
+    forMembers({
+      summary: 'What changed since a revision, like `/sync/assets`',
+      querystring: cursorQuery,
+      response: {200: changesSchema(ITEM_SCHEMAS.assets)},
+    }),
     request => {
       const {since: revision = 0, scope} = request.query;
       return request.read(org => changesSince(org, request.caller, 'assets', {revision, scope}));
@@ -57,14 +52,11 @@ export async function syncRoutes(app: Api): Promise<void> {
   for (const kind of SYNC_KINDS) {
     app.get(
       `/sync/${kind}`,
-      {
-        config: GUESTS_TOO,
-        schema: {
-          summary: `The ${kind} that I may see and that changed since a revision`,
-          querystring: cursorQuery,
-          response: {200: changesSchema(ITEM_SCHEMAS[kind])},
-        },
-      },
+      forGuestsToo({
+        summary: `The ${kind} that I may see and that changed since a revision`,
+        querystring: cursorQuery,
+        response: {200: changesSchema(ITEM_SCHEMAS[kind])},
+      }),
       request => {
         const {since: revision, scope} = request.query;
         return request.read(org => changesSince(org, request.caller, kind, {revision, scope}));
