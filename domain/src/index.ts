@@ -21,7 +21,7 @@ export * from './lists';
 export * from './money';
 export * from './notifications';
 export * from './orders';
-export * from './parts';
+export * from './parts/schemas';
 export * from './permissions';
 export * from './plans';
 export * from './problem';

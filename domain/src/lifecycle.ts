@@ -1,5 +1,5 @@
 import type {PlantSettings} from './accounts';
-import {HOUR_MS, minutesBetween} from './calendar';
+import {HOUR_MS, minutesBetween, timePlus} from './calendar';
 import {LIMITS} from './limits';
 import {type Actor, type OrderAccess, type Standing, stands} from './permissions';
 import type {Order, OrderRow, StatusEvent} from './orders/schemas';
@@ -128,7 +128,7 @@ export const defaultPriority = (machineDown: boolean): Priority =>
 export const DUE_HOURS: Record<Priority, number> = {critical: 4, high: 24, medium: 72, low: 168};
 
 export const suggestedDue = (priority: Priority, now: string): string =>
-  new Date(Date.parse(now) + DUE_HOURS[priority] * HOUR_MS).toISOString();
+  timePlus(now, DUE_HOURS[priority] * HOUR_MS);
 
 export const isOverdue = (order: Pick<OrderRow, 'status' | 'dueAt'>, now: string): boolean =>
   order.dueAt !== null && order.dueAt < now && isActive(order.status);

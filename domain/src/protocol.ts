@@ -17,6 +17,10 @@ export function correctClock(occurredAt: string, deviceNow: string, serverNow: s
   return new Date(Math.max(0, Date.parse(serverNow) - Math.max(0, age))).toISOString();
 }
 
+/** When a change was made: as its sender says, but never after `now`, when it arrived. */
+export const claimedTime = ({occurredAt}: {occurredAt?: string}, now: string): string =>
+  occurredAt && occurredAt < now ? occurredAt : now;
+
 /** A rule's refusal is an answer like any other: the same idempotency key gets it again. */
 export const KEPT_REFUSALS: readonly number[] = [404, 409, 422];
 

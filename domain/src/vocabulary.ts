@@ -59,8 +59,7 @@ export const ACTIONS = [
 ] as const;
 export type Action = (typeof ACTIONS)[number];
 /** Actions that exist only where technicians take work. They add no status and no transition. */
-export const SHIFT_ACTIONS = ['take', 'handover'] as const;
-export type ShiftAction = (typeof SHIFT_ACTIONS)[number];
+export type ShiftAction = 'take' | 'handover';
 
 /** How far a report has got: its status, and before work starts, whether it is seen or answered. */
 export const STAGES = ['seen', 'answered', ...STATUSES] as const;

@@ -1,4 +1,4 @@
-import type {Board, BoardLink} from '@mmt/domain';
+import type {Board, Link} from '@mmt/domain';
 import {useEffect, useState} from 'react';
 import {ApiClient, failureOf} from '@/api/ApiClient';
 import {mutation} from '@/api/mutation';
@@ -10,11 +10,11 @@ import {useWrite, type Write} from './useWrite';
 
 const {endpoints} = plantApi.injectEndpoints({
   endpoints: build => ({
-    boardLink: build.query<{link: BoardLink | null}, void>({
+    boardLink: build.query<{link: Link | null}, void>({
       query: () => ({url: '/board-link'}),
       providesTags: ['board'],
     }),
-    makeBoardLink: mutation<BoardLink>(build, {
+    makeBoardLink: mutation<Link>(build, {
       query: () => ({method: 'POST', url: '/board-link'}),
       invalidatesTags: ['board'],
     }),
@@ -25,12 +25,12 @@ const {endpoints} = plantApi.injectEndpoints({
   }),
 });
 
-export function useBoardLink(): Fetching & {link?: BoardLink | null} {
+export function useBoardLink(): Fetching & {link?: Link | null} {
   const query = endpoints.boardLink.useQuery();
   return {...fetchingOf(query), link: query.data?.link};
 }
 
-export const useMakeBoardLink = (): Write<BoardLink> => useWrite(endpoints.makeBoardLink);
+export const useMakeBoardLink = (): Write<Link> => useWrite(endpoints.makeBoardLink);
 
 export const useRevokeBoardLink = (): Write<void> => useWrite(endpoints.revokeBoardLink);
 

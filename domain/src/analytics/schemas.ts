@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {dayField, idField, pageQuery, RANGE_BACKWARDS, runsForward} from '../fields';
 import {locationParam} from '../lists/schemas';
-import {orderRowSchema} from '../orders/schemas';
+import {assetFacts, orderRowSchema} from '../orders/schemas';
 import {PRIORITIES, STATUSES} from '../vocabulary';
 
 const id = z.string();
@@ -75,7 +75,7 @@ export const stopQuery = analyticsQuery.safeExtend(pageQuery.shape);
 /** Its minutes are those inside the range that was asked for. */
 export const stopSchema = downMinutesSchema.extend({
   assetId: id,
-  asset: orderRowSchema.shape.asset,
+  asset: assetFacts,
   startedAt: time,
   endedAt: time.nullable(),
   lengthMinutes: z.int().describe('The whole stop, or up to now'),

@@ -71,7 +71,7 @@ export function downSpans(order: Order): DownSpan[] {
   const spans: DownSpan[] = [];
   for (const event of lasting(order.events.map(({at, to}) => ({at, status: to})))) {
     for (const state of states) {
-      const [start, end] = [Math.max(event.start, state.start), Math.min(event.end, state.end)];
+      const {start, end} = overlap(event, state);
       if (start < end && keepsAssetDown({status: event.status, machineDown: state.machineDown})) {
         const [last, phase] = [spans.at(-1), phaseOf(event.status)];
         if (last?.end === start && last.phase === phase) {
@@ -129,10 +129,6 @@ export function downMinutes(times: PhaseTimes): DownMinutes {
   const minutes = rounded(totalTime(times));
   const repairMinutes = rounded(times.repair);
   const holdMinutes = rounded(times.repair + times.hold) - repairMinutes;
-  return {
-    minutes,
-    waitingMinutes: minutes - repairMinutes - holdMinutes,
-    repairMinutes,
-    holdMinutes,
-  };
+  const waitingMinutes = minutes - repairMinutes - holdMinutes;
+  return {minutes, waitingMinutes, repairMinutes, holdMinutes};
 }

@@ -1,5 +1,6 @@
 import {readEntryLink} from '../accounts/entryLinks';
 import {retypedOnUsKeyboard} from './keyboards';
+import {nameWithTag} from './names';
 
 /** Two tags are exactly the same when their keys are. */
 export const tagKey = (tag: string): string =>
@@ -141,4 +142,4 @@ export const tagHolder = <T extends Tagged>(tag: string, others: readonly T[]): 
   tagReader(others)(tag) ?? others.find(other => tagSkeleton(other.tag) === tagSkeleton(tag));
 
 export const mismatchMessage = (asset: {name: string; tag: string}): string =>
-  `This is not asset ${asset.name} (${asset.tag})`;
+  `This is not asset ${nameWithTag(asset)}`;

@@ -1,6 +1,7 @@
 import type {ChangeContext} from '../changes/change';
 import {forbidden, notAllowed} from '../errors';
 import type {Actor} from '../permissions';
+import {claimedTime} from '../protocol';
 import type {Asset} from './schemas';
 import type {AssetChange} from './warningInputs';
 
@@ -20,8 +21,8 @@ export function amendAsset(
     throw forbidden('Only a technician or a manager can set or clear a warning.');
   }
   const {warning} = asset;
-  const {replaces, occurredAt = now} = change.body;
-  const at = occurredAt < now ? occurredAt : now;
+  const {replaces} = change.body;
+  const at = claimedTime(change.body, now);
   if (warning && (replaces ? replaces !== warning.id : at < warning.at && warning.at <= now)) {
     throw notAllowed(`${warning.byName} has set another warning: “${warning.text}”`);
   }

@@ -1,3 +1,4 @@
+import {nameWithTag} from '../assets/names';
 import {LIMITS} from '../limits';
 import {mayAttend, mayComment} from '../permissions';
 import {notFound, DomainError, taken, unmet} from '../errors';
@@ -10,7 +11,7 @@ export function verifyAsset(draft: OrderDraft, {tag, method, reason: why}: Verif
   draft.assertActive(mayAttend(order, context.actor), 'Only an assignee or a manager can verify.');
   const found = context.assetByTag(tag);
   if (found?.id !== order.assetId) {
-    const reason = found ? `That tag is on ${found.name} (${found.tag}).` : 'That tag is unknown.';
+    const reason = found ? `That tag is on ${nameWithTag(found)}.` : 'That tag is unknown.';
     throw new DomainError(422, 'mismatch', mismatchMessage(order.asset), {reason});
   }
   // One tap can both take and verify, and each reaches the server with its own delay.

@@ -5,6 +5,7 @@ import type {Activity, ActivityDetail, Order} from '../orders/schemas';
 import {callAfter} from '../orders/calls';
 import type {DecisionInput} from '../orders/inputs';
 import {nameOnOrder} from '../orders/progress';
+import {claimedTime} from '../protocol';
 import {isActive, type Status} from '../vocabulary';
 import type {ChangeContext} from './change';
 
@@ -32,12 +33,11 @@ export class OrderDraft {
   private readonly seenVersion?: number;
 
   constructor(order: Order, context: ChangeContext, input: DecisionInput = {}) {
-    const {occurredAt = context.now} = input;
     this.seenVersion = input.seenVersion;
     this.order = order;
     this.original = order;
     this.context = context;
-    this.claimedAt = occurredAt < context.now ? occurredAt : context.now;
+    this.claimedAt = claimedTime(input, context.now);
     this.at = this.claimedAt;
     const own = order.events.filter(event => event.byUserId === context.actor.id);
     this.comeAfter(order.createdAt, own.at(-1)?.at);

@@ -1,3 +1,4 @@
+import {nameWithTag} from '../assets/names';
 import {forbidden, notAllowed, notFound, unmet} from '../errors';
 import {mayDo} from '../lifecycle';
 import {LIMITS} from '../limits';
@@ -41,7 +42,7 @@ export function markDuplicate(draft: OrderDraft, {ofId}: DuplicateInput): void {
   if (original.assetId !== order.assetId) {
     throw unmet(
       'ofId',
-      `#${original.number} is on another machine: ${original.asset.name} (${original.asset.tag}).`,
+      `#${original.number} is on another machine: ${nameWithTag(original.asset)}.`,
     );
   }
   if (original.duplicateCount + order.duplicateCount >= LIMITS.duplicatesPerOrder) {

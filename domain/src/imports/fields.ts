@@ -84,6 +84,10 @@ export type FieldValues<Kind extends ImportKind> = {
 
 export const IMPORT_FIELDS: Record<ImportKind, Record<string, ImportField>> = FIELDS;
 
+/** The labels of a kind's fields, without those that only add to another. */
+export const mainLabels = (kind: ImportKind): string[] =>
+  Object.values(IMPORT_FIELDS[kind]).flatMap(({label, helps}) => (helps ? [] : label));
+
 /** The fields that cannot do without the column that they lack. */
 export const missingColumns = (kind: ImportKind, columns: Record<string, unknown>): string[] =>
   Object.entries(IMPORT_FIELDS[kind])

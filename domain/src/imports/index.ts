@@ -1,6 +1,6 @@
 export {type Cell, keepApostrophe, matchKey, quoted, tidyText, unescapeCell} from './cells';
 export {workbookDate} from './dates';
-export {IMPORT_FIELDS, missingColumns} from './fields';
+export {IMPORT_FIELDS, mainLabels, missingColumns} from './fields';
 export {findHeadings, HEADINGS_WITHIN, unusable} from './headings';
 export * from './history';
 export {intervalCell} from './intervals';

@@ -1,7 +1,7 @@
 import {DomainError, unmet} from '../errors';
 import {type Cell, isPlaceholder} from './cells';
 import {columnReader} from './columns';
-import {IMPORT_FIELDS, missingColumns} from './fields';
+import {IMPORT_FIELDS, mainLabels, missingColumns} from './fields';
 import {columnNames, type ColumnPlaces, findHeadings, placeColumns, unusable} from './headings';
 import {IMPORT_LIMITS, type ImportKind} from './kinds';
 import {mergeRepeats} from './repeats';
@@ -38,9 +38,7 @@ function isRecord(cells: Cell[], headings: Cell[], places: number[]): boolean {
 }
 
 export function noTable(kind: ImportKind): DomainError {
-  const labels = Object.values(IMPORT_FIELDS[kind]).flatMap(({label, helps}) =>
-    helps ? [] : label,
-  );
+  const labels = mainLabels(kind);
   return unusable(
     'file',
     `No table was found in this file. It needs a row of headings, such as ${labels.slice(0, 3).join(', ')}, above a row for each record. Save it as .xlsx or CSV.`,

@@ -1,4 +1,4 @@
-import {dayIn, HOUR_MS} from '../calendar';
+import {dayIn, HOUR_MS, timePlus} from '../calendar';
 import {DUE_HOURS, isOverdue} from '../lifecycle';
 import {isCall} from '../orders/calls';
 import type {OrderRow} from '../orders/schemas';
@@ -37,9 +37,9 @@ const orderSearch = recordSearch(orderSearchText);
 
 /** An Open request of this priority that was raised before then has waited too long. */
 export const longWaitStart = (priority: Priority, now: string): string =>
-  new Date(Date.parse(now) - DUE_HOURS[priority] * HOUR_MS).toISOString();
+  timePlus(now, -DUE_HOURS[priority] * HOUR_MS);
 
-export const hasWaitedLong = (order: OrderRow, now: string): boolean =>
+const hasWaitedLong = (order: OrderRow, now: string): boolean =>
   order.status === 'open' &&
   order.source === 'request' &&
   order.createdAt < longWaitStart(order.priority, now);

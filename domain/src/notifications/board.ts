@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {assetFacts} from '../orders/schemas';
 import {PRIORITIES, STAGES} from '../vocabulary';
 
 const time = z.iso.datetime();
@@ -6,7 +7,7 @@ const time = z.iso.datetime();
 const boardEntrySchema = z.object({
   number: z.int(),
   title: z.string(),
-  asset: z.object({name: z.string(), tag: z.string(), location: z.string()}),
+  asset: assetFacts,
   machineDown: z.boolean().describe('False for a Critical call on a machine that runs'),
   priority: z.enum(PRIORITIES),
   since: time.describe('When the machine stopped, or else when the call began'),
@@ -25,6 +26,3 @@ export const boardSchema = z.object({
     .describe('One for each machine that is stopped or has a call. Calls first, then the oldest'),
 });
 export type Board = z.infer<typeof boardSchema>;
-
-export const boardLinkSchema = z.object({key: z.string(), url: z.string()});
-export type BoardLink = z.infer<typeof boardLinkSchema>;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {assetFacts} from '../orders/schemas';
 import {NOTIFICATION_KINDS} from './kinds';
 import type {Page} from '../protocol';
 
@@ -17,7 +18,7 @@ export const notificationSchema = z.object({
   orderTitle: z.string().nullable(),
   text: z.string().nullable().describe('The comment, note or late entry that it carries'),
   lateEntryId: id.nullable(),
-  asset: z.object({name: z.string(), tag: z.string(), location: z.string()}).nullable(),
+  asset: assetFacts.nullable(),
   machineDown: z.boolean().describe('Its order holds the machine down now'),
   call: z.boolean().describe('It asks for an answer to a call that still waits for one'),
   joined: z.boolean().describe('It tells that its order was marked as a duplicate'),

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../calendar';
+import {MINUTE_MS, timePlus} from '../calendar';
 
 export const MOST_REMINDERS = 6;
 
@@ -33,5 +33,5 @@ export function nextMailAt(
   // A mail from the future was stamped by a wrong clock.
   return !last || (call && !last.call) || last.sentAt > now
     ? now
-    : new Date(Date.parse(last.sentAt) + MINUTE_MS).toISOString();
+    : timePlus(last.sentAt, MINUTE_MS);
 }

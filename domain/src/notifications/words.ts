@@ -1,3 +1,4 @@
+import {nameWithTag} from '../assets/names';
 import type {NotificationKind} from './kinds';
 import type {UserNotification} from './schemas';
 
@@ -28,4 +29,4 @@ export const notificationSubject = ({orderNumber, orderTitle}: UserNotification)
 
 /** The machine and where it stands. */
 export const notificationPlace = ({asset}: UserNotification): string =>
-  asset ? [`${asset.name} (${asset.tag})`, asset.location].filter(Boolean).join(', ') : '';
+  asset ? [nameWithTag(asset), asset.location].filter(Boolean).join(', ') : '';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {moneySchema} from '../fields';
+import {ORDER_SOURCES} from '../lists/choices';
 import {CATEGORIES, PHOTO_KINDS, PRIORITIES, STAGES, STATUSES, VERIFY_METHODS} from '../vocabulary';
 
 const id = z.string();
@@ -18,7 +19,7 @@ export type StatusEvent = z.infer<typeof statusEventSchema>;
 
 const logFacts = z.object({technicianId: id, minutes: z.int(), rate: moneySchema});
 const partFacts = z.object({name: z.string(), quantity: z.number(), unitCost: moneySchema});
-const assetFacts = z.object({name: z.string(), tag: z.string(), location: z.string()});
+export const assetFacts = z.object({name: z.string(), tag: z.string(), location: z.string()});
 
 const activityDetailSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('assignees'), ids: z.array(id)}),
@@ -138,7 +139,7 @@ export const orderRowSchema = z.object({
   holdId: id.nullable().describe('The status event that put it on hold, while it is'),
   handedOver: z.boolean().describe('On hold, and offered to the other technicians'),
   reopens: z.int(),
-  source: z.enum(['request', 'preventive']),
+  source: z.enum(ORDER_SOURCES),
   planId: id.nullable(),
   followsId: id.nullable().describe('The order that this one follows up'),
   imported: z.boolean(),

@@ -28,6 +28,9 @@ export async function usersById(
   return users;
 }
 
+export const findUser = async (org: OrgContext, id: string): Promise<Row<'users'> | undefined> =>
+  (await usersById(org, [id])).get(id);
+
 export const invitesFor = (db: UnscopedDb, email: string | null): Promise<Profile['invites']> =>
   db
     .selectFrom('invites')

@@ -1,5 +1,5 @@
 import {randomBytes, randomInt} from 'node:crypto';
-import {HOUR_MS, MINUTE_MS, DomainError} from '@mmt/domain';
+import {DomainError, HOUR_MS, MINUTE_MS, timePlus} from '@mmt/domain';
 import type {AccountWrite} from '@/db/orgContext';
 import type {UnscopedDb} from '@/db/tables';
 import {digestOf} from '@/http/sessions';
@@ -7,8 +7,6 @@ import {digestOf} from '@/http/sessions';
 const LIFE_MS = 10 * MINUTE_MS;
 const TRIES = 5;
 const CODES_AN_HOUR = 10;
-
-const before = (now: string, ms: number): string => new Date(Date.parse(now) - ms).toISOString();
 
 export interface IssuedCode {
   email: string;
@@ -25,7 +23,7 @@ export async function issueCode({db, now}: AccountWrite, email: string): Promise
     .orderBy('position', 'desc')
     .limit(CODES_AN_HOUR)
     .execute();
-  if ((earlier[CODES_AN_HOUR - 1]?.createdAt ?? '') > before(now, HOUR_MS)) {
+  if ((earlier[CODES_AN_HOUR - 1]?.createdAt ?? '') > timePlus(now, -HOUR_MS)) {
     const message = `This address has had ${CODES_AN_HOUR} codes in the last hour. Use the latest, or try again later.`;
     throw new DomainError(429, 'too_often', message);
   }
@@ -63,7 +61,7 @@ export async function spendCode(
     .orderBy('position', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (!latest || latest.triesLeft === 0 || latest.createdAt <= before(now, LIFE_MS)) {
+  if (!latest || latest.triesLeft === 0 || latest.createdAt <= timePlus(now, -LIFE_MS)) {
     return refusal('This code no longer works. Ask for a new one.');
   }
   const right = latest.hash === digestOf(latest.salt + code);
@@ -82,8 +80,6 @@ export async function spendCode(
 }
 
 export async function forgetOldCodes(db: UnscopedDb, now: Date): Promise<void> {
-  await db
-    .deleteFrom('signInCodes')
-    .where('createdAt', '<', before(now.toISOString(), HOUR_MS))
-    .execute();
+  const hourAgo = timePlus(now.toISOString(), -HOUR_MS);
+  await db.deleteFrom('signInCodes').where('createdAt', '<', hourAgo).execute();
 }

@@ -1,3 +1,4 @@
+import {timePlus} from '@mmt/domain';
 import type {OrgWrite} from '@/db/orgContext';
 
 /** At most so many of something in a period, which starts with the first of them. */
@@ -26,7 +27,7 @@ export async function spendQuota(
   if (used > most) {
     return false;
   }
-  const until = running?.until ?? new Date(Date.parse(now) + periodMs).toISOString();
+  const until = running?.until ?? timePlus(now, periodMs);
   await db
     .insertInto('quotas')
     .values({key, used, until})

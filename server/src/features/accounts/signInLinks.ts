@@ -1,4 +1,4 @@
-import {DAY_MS, DomainError, notAllowed, type SignInLink, signInUrl} from '@mmt/domain';
+import {DAY_MS, DomainError, notAllowed, type SignInLink, signInUrl, timePlus} from '@mmt/domain';
 import type {AccountWrite, OrgWrite} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
 import {loadMember} from '@/features/users/userRows';
@@ -19,7 +19,7 @@ export async function makeSignInLink(
     throw notAllowed(`${name} is deactivated.`);
   }
   const key = newKey();
-  const expiresAt = new Date(Date.parse(org.now) + DAY_MS).toISOString();
+  const expiresAt = timePlus(org.now, DAY_MS);
   await org.db
     .insertInto('signInLinks')
     .values({keyHash: digestOf(key), userId, epoch, expiresAt})

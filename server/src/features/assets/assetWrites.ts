@@ -92,14 +92,8 @@ export async function changeAsset(org: OrgWrite, id: string, patch: AssetPatch):
 export async function removeAsset(org: OrgWrite, id: string): Promise<Asset | undefined> {
   const {db} = org;
   await loadAsset(org, id);
-  if (
-    await db
-      .selectFrom('orders')
-      .select('number')
-      .where('assetId', '=', id)
-      .limit(1)
-      .executeTakeFirst()
-  ) {
+  const orders = db.selectFrom('orders').select('number').where('assetId', '=', id);
+  if (await orders.limit(1).executeTakeFirst()) {
     return changeAsset(org, id, {archived: true});
   }
   const plans = await db.selectFrom('plans').select('id').where('assetId', '=', id).execute();

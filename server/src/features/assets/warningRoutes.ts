@@ -4,6 +4,7 @@ import {
   type Asset,
   type AssetChange,
   assetSchema,
+  claimedTime,
   clearWarningInput,
   forbidden,
   mayWarn,
@@ -17,7 +18,7 @@ import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
 import {pageOf, type PageRequest, readCursor} from '@/db/paging';
-import {usersById} from '@/db/users';
+import {findUser} from '@/db/users';
 import {onServerClock} from '@/features/orders/amending';
 import {forMembers} from '@/http/routeOptions';
 import {type Api, byId, pageSchema} from '@/http/schemas';
@@ -27,14 +28,9 @@ function changeWarning(reply: FastifyReply, assetId: string, change: AssetChange
   return reply.commit(async (org, actor) => {
     const {now} = org;
     const before = await loadAsset(org, assetId);
-    const user = (await usersById(org, [actor.id])).get(actor.id);
+    const user = await findUser(org, actor.id);
     const body = onServerClock(reply, change.body, now);
-    const context = {
-      actor,
-      now,
-      newId: randomUUID,
-      user: () => user && {id: user.id, name: user.name},
-    };
+    const context = {actor, now, newId: randomUUID, user: () => user};
     const after = amendAsset(before, {...change, body} as AssetChange, context);
     const saved = await saveAsset(org, before, after);
     const warning = after.warning ?? before.warning;
@@ -48,7 +44,7 @@ function changeWarning(reply: FastifyReply, assetId: string, change: AssetChange
           text: warning.text,
           byUserId: actor.id,
           byName: user?.name ?? '',
-          at: body.occurredAt && body.occurredAt < now ? body.occurredAt : now,
+          at: claimedTime(body, now),
         })
         .execute();
     }

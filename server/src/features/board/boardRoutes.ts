@@ -1,10 +1,9 @@
-import {randomBytes} from 'node:crypto';
-import {type BoardLink, boardLinkSchema, boardSchema, DomainError} from '@mmt/domain';
+import {type Link, linkSchema, boardSchema, DomainError} from '@mmt/domain';
 import * as z from 'zod';
 import {type Backend, type OrgContext, type OrgFacts, readOrg} from '@/db/orgContext';
 import {forAnyone, forManagers} from '@/http/routeOptions';
 import {type Api, NO_CONTENT} from '@/http/schemas';
-import {digestOf} from '@/http/sessions';
+import {digestOf, newKey} from '@/http/sessions';
 import {boardTokenOf, orgOfBoard} from './boardTokens';
 import {readBoard} from './readBoard';
 
@@ -20,7 +19,7 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
     return org;
   }
 
-  async function linkOf(org: OrgContext, key: string): Promise<BoardLink> {
+  async function linkOf(org: OrgContext, key: string): Promise<Link> {
     return {key, url: `${await app.publicUrlOf(org)}/app/board#${key}`};
   }
 
@@ -31,7 +30,7 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
     '/board-link',
     forManagers({
       summary: "The wall board's link, if there is one",
-      response: {200: z.object({link: boardLinkSchema.nullable()})},
+      response: {200: z.object({link: linkSchema.nullable()})},
     }),
     request =>
       request.read(async org => {
@@ -44,11 +43,11 @@ export async function boardRoutes(app: Api, {backend}: {backend: Backend}): Prom
     '/board-link',
     forManagers({
       summary: "Make the wall board's link. Asking again gives the same one",
-      response: {200: boardLinkSchema},
+      response: {200: linkSchema},
     }),
     (_request, reply) =>
       reply.commit(async org => {
-        const key = (await keyOf(org)) ?? randomBytes(16).toString('base64url');
+        const key = (await keyOf(org)) ?? newKey();
         await org.db
           .insertInto('boardLinks')
           .values({key, tokenHash: digestOf(boardTokenOf(key))})

@@ -1,4 +1,4 @@
-import {DAY_MS, isReminderDue, remindersFor} from '@mmt/domain';
+import {DAY_MS, isReminderDue, remindersFor, timePlus} from '@mmt/domain';
 import {type Backend, type OrgWrite, toOrgFacts, writeOrg} from '@/db/orgContext';
 import type {OrgDb} from '@/db/tables';
 import {ordersOf} from '@/features/notifications/notificationRows';
@@ -25,7 +25,7 @@ async function dueCalls(db: OrgDb, now: string): Promise<DueCall[]> {
     .selectAll('organizations')
     .select(['orders.number', 'calledAt', 'count', 'lastAt'])
     .whereRef('orders.orgId', '=', 'organizations.orgId')
-    .where('calledAt', '>', new Date(Date.parse(now) - OLDEST_CALL_MS).toISOString())
+    .where('calledAt', '>', timePlus(now, -OLDEST_CALL_MS))
     .$narrowType<{calledAt: string}>()
     .execute();
   return calls.filter(call =>

@@ -2,9 +2,10 @@ import {
   type Actor,
   forbidden,
   isOnShift,
-  type Shift,
   LONGEST_SHIFT_MS,
+  type Shift,
   takesWork,
+  timePlus,
 } from '@mmt/domain';
 import type {UserCallColumns} from '@/db/tables/notifications';
 
@@ -27,5 +28,5 @@ export function shiftColumns(
   if (!takesWork(user)) {
     throw forbidden('Shifts are for technicians, in a plant where they take work.');
   }
-  return {shiftEndsAt: new Date(Date.parse(now) + LONGEST_SHIFT_MS).toISOString()};
+  return {shiftEndsAt: timePlus(now, LONGEST_SHIFT_MS)};
 }

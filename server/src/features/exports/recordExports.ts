@@ -12,6 +12,7 @@ import {assetQuery, listAssets} from '@/features/assets/listAssets';
 import {assetsWith} from '@/features/imports/importers/machines';
 import {listParts, partQuery} from '@/features/parts/catalogue';
 import {listPlans, planQuery} from '@/features/plans/listPlans';
+import {pendingInvites} from '@/features/users/invites';
 import {selectMembers} from '@/features/users/userRows';
 import {capitalized, exporter, MACHINE_COLUMNS} from './exporter';
 
@@ -63,7 +64,7 @@ export const userExport = exporter({
       return {items: items.filter(matches), nextCursor: nextCursor ?? INVITES};
     }
     const {items, nextCursor} = await sortedPage(
-      db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null),
+      pendingInvites(db),
       {limit, cursor: cursor.slice(INVITES.length)},
       invite => ({...invite, status: 'Invited'}),
     );

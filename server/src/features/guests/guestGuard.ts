@@ -1,6 +1,6 @@
 import {GUEST_LIMITS, HOUR_MS, notFound, type Order, unmet} from '@mmt/domain';
 import type {OrgWrite} from '@/db/orgContext';
-import {usersById} from '@/db/users';
+import {findUser} from '@/db/users';
 import {spendQuota} from '@/features/accounts/quotas';
 import {namedAs} from '@/features/users/userRows';
 import {guestRefusal, posterRevoked} from './posters';
@@ -36,7 +36,7 @@ async function posterBehind(
 }
 
 async function keepName(org: OrgWrite, {requesterId: id, reporterName}: Order): Promise<void> {
-  const guest = (await usersById(org, [id])).get(id);
+  const guest = await findUser(org, id);
   if (reporterName && reporterName !== guest?.name) {
     await org.db.updateTable('users').set(namedAs(reporterName)).where('id', '=', id).execute();
     org.signals.push({kind: 'account', userId: id});

@@ -7,7 +7,7 @@ import {
   wallClock,
 } from '@mmt/domain';
 import type {OrgWrite} from '@/db/orgContext';
-import {toActor, usersById} from '@/db/users';
+import {findUser, toActor} from '@/db/users';
 import {judgeRows} from './importers';
 import {addProblems, loadImport, updateImport, type WaitingRow} from './importRows';
 
@@ -45,7 +45,7 @@ export async function applyStep(
     await updateImport(org, id, {state: 'done'});
     return false;
   }
-  const manager = (await usersById(org, [head.userId])).get(head.userId);
+  const manager = await findUser(org, head.userId);
   if (!manager?.active || manager.role !== 'manager') {
     throw forbidden('The person who applied it is no longer a manager.');
   }

@@ -13,18 +13,13 @@ import type {JudgedRow} from './importers';
 /** A row that waits to be applied, with what the preview foresaw for it. */
 export type WaitingRow = Pick<JudgedRow, 'row' | 'cells' | 'values' | 'keys' | 'outcome'>;
 
-export async function loadImport({db}: OrgContext, id: string): Promise<Row<'imports'>> {
-  const row = await db
+export const loadImport = ({db}: OrgContext, id: string): Promise<Row<'imports'>> =>
+  db
     .selectFrom('imports')
     .selectAll()
     .where('id', '=', id)
     .where('state', '!=', 'hidden')
-    .executeTakeFirst();
-  if (!row) {
-    throw notFound('import');
-  }
-  return row;
-}
+    .executeTakeFirstOrThrow(() => notFound('import'));
 
 export const problemsAfter = (
   {db}: OrgContext,

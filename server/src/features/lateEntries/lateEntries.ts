@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   type Actor,
   type Amendment,
+  claimedTime,
   type LateEntry,
   type LateEntryBody,
   LIMITS,
@@ -47,8 +48,8 @@ export async function createLateEntry(
   actor: Actor,
   input: LateEntryBody,
 ): Promise<void> {
-  const {id = randomUUID(), workOrderId, text, occurredAt = org.now} = input;
-  const doneAt = occurredAt < org.now ? occurredAt : org.now;
+  const {id = randomUUID(), workOrderId, text} = input;
+  const doneAt = claimedTime(input, org.now);
   const stored = (lines: object[] = []): string =>
     JSON.stringify(lines.map(line => ({id: randomUUID(), occurredAt: doneAt, ...line})));
   const added = await org.db
@@ -68,12 +69,8 @@ export async function createLateEntry(
   if (!added) {
     throw taken('id', 'This entry has been sent already.');
   }
-  await notifyOfLateEntry(org, {
-    lateEntryId: id,
-    byUserId: actor.id,
-    text,
-    order: await findOrder(org, workOrderId),
-  });
+  const order = await findOrder(org, workOrderId);
+  await notifyOfLateEntry(org, {lateEntryId: id, byUserId: actor.id, text, order});
 }
 
 /** The first bytes to arrive under an id stay. */

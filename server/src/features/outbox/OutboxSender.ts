@@ -1,17 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {CHANNELS, type Channel, MINUTE_MS} from '@mmt/domain';
+import {type Channel, CHANNELS, MINUTE_MS, timePlus} from '@mmt/domain';
 import {type Backend, type OrgWrite, writeOrg} from '@/db/orgContext';
 import {failureOf, recordAttempt} from './channelStatus';
-import {
-  type Lane,
-  later,
-  LATEST_RETRY_MS,
-  markFailed,
-  markSent,
-  postpone,
-  removeRows,
-} from './lanes';
+import {type Lane, LATEST_RETRY_MS, markFailed, markSent, postpone, removeRows} from './lanes';
 import {nextStep, type OutboxStep, type Transports} from './messages';
 
 /** How long a process that has died keeps the others from sending. */
@@ -78,7 +70,7 @@ export class OutboxSender {
   private async startLanes(channel: Channel, now: string): Promise<void> {
     const sending = this.sending[channel];
     // Further ahead than any retry, a time came from a wrong clock.
-    const tooLate = later(now, 2 * LATEST_RETRY_MS);
+    const tooLate = timePlus(now, 2 * LATEST_RETRY_MS);
     const lanes = await this.backend.engine.db
       .selectFrom('outbox')
       .select(['orgId', 'channel', 'recipientId'])
@@ -103,7 +95,7 @@ export class OutboxSender {
 
   /** Whether this is the one process that sends for an organization's channel. */
   private async takeTurn({orgId, channel}: Lane, now: string): Promise<boolean> {
-    const turn = {holder: this.id, heldUntil: later(now, LEASE_MS)};
+    const turn = {holder: this.id, heldUntil: timePlus(now, LEASE_MS)};
     const taken = await this.backend.engine.db
       .insertInto('channels')
       .values({orgId, channel, failing: 0, ...turn})
@@ -114,7 +106,7 @@ export class OutboxSender {
           .where(eb =>
             eb('channels.holder', '=', this.id)
               .or('channels.heldUntil', '<', now)
-              .or('channels.heldUntil', '>', later(now, MINUTE_MS)),
+              .or('channels.heldUntil', '>', timePlus(now, MINUTE_MS)),
           ),
       )
       .returning('channel')

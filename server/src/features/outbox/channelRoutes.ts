@@ -2,16 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {CHANNELS, channelsSchema, DomainError} from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
-import type {Row} from '@/db/tables';
+import {loadMember} from '@/features/users/userRows';
 import {forManagers, forMembers} from '@/http/routeOptions';
 import {type Api, NO_CONTENT} from '@/http/schemas';
 import {channelStatus, failureOf, recordAttempt} from './channelStatus';
 import {addresseeOf, type Transports} from './messages';
 
 const VARIABLES = {mail: 'SMTP_URL', webhook: 'WEBHOOK_URL'};
-
-const userOf = ({db}: OrgContext, {id}: {id: string}): Promise<Row<'users'>> =>
-  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 async function callsAreMailed({db, settings}: OrgContext): Promise<boolean> {
   const reader = await db
@@ -40,7 +37,7 @@ export async function channelRoutes(
     }),
     request =>
       request.read(async org => ({
-        mail: configured.mail && (await userOf(org, request.caller)).email !== null,
+        mail: configured.mail && (await loadMember(org, request.caller.id)).email !== null,
       })),
   );
 
@@ -73,7 +70,7 @@ export async function channelRoutes(
         throw new DomainError(409, 'not_configured', message);
       }
       const attempt = await request.read(async org => {
-        const me = await userOf(org, request.caller);
+        const me = await loadMember(org, request.caller.id);
         const data = await addresseeOf(org, me);
         const mail = {
           to: me.email ?? '',

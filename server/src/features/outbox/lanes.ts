@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@mmt/domain';
+import {MINUTE_MS, timePlus} from '@mmt/domain';
 import type {OrgWrite} from '@/db/orgContext';
 import {flag, type Row} from '@/db/tables';
 
@@ -7,9 +7,6 @@ export const LATEST_RETRY_MS = 5 * MINUTE_MS;
 
 /** What one recipient has waiting in one channel. */
 export type Lane = Pick<Row<'outbox'>, 'orgId' | 'channel' | 'recipientId'>;
-
-export const later = (now: string, ms: number): string =>
-  new Date(Date.parse(now) + ms).toISOString();
 
 const idsOf = (rows: Row<'outbox'>[]): string[] => rows.map(({id}) => id);
 
@@ -25,7 +22,10 @@ export async function markSent(org: OrgWrite, lane: Lane, rows: Row<'outbox'>[])
   await removeRows(org, lane, rows);
   if (lane.channel === 'mail') {
     const last = {sentAt: org.now, call: flag(rows.some(row => row.call))};
-    await org.db.deleteFrom('lastMails').where('sentAt', '<', later(org.now, -MINUTE_MS)).execute();
+    await org.db
+      .deleteFrom('lastMails')
+      .where('sentAt', '<', timePlus(org.now, -MINUTE_MS))
+      .execute();
     await org.db
       .insertInto('lastMails')
       .values({userId: lane.recipientId, ...last})
@@ -48,7 +48,7 @@ export async function markFailed(
   const waited = Date.parse(now) - Date.parse(at ?? now);
   const rest = Math.min(Math.max(waited / 10, SOONEST_RETRY_MS), LATEST_RETRY_MS);
   const ofLane = db.updateTable('outbox').where(eb => eb.and(lane));
-  await ofLane.set({dueAt: later(now, rest)}).execute();
+  await ofLane.set({dueAt: timePlus(now, rest)}).execute();
   await ofLane
     .set(eb => ({attempts: eb('attempts', '+', 1)}))
     .where('id', 'in', idsOf(rows))

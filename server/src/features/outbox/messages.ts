@@ -2,7 +2,7 @@ import {DAY_MS, maySee, nextMailAt} from '@mmt/domain';
 import type {FastifyInstance} from 'fastify';
 import type {OrgContext} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
-import {toActor, usersById} from '@/db/users';
+import {findUser, toActor} from '@/db/users';
 import {ordersOf, toNotification} from '@/features/notifications/notificationRows';
 import type {Mailer} from '@/mail';
 import type {Lane} from './lanes';
@@ -59,7 +59,7 @@ async function notificationStep(
   {mailer, postWebhook, publicUrlOf}: Transports,
   now: string,
 ): Promise<OutboxStep> {
-  const user = (await usersById(org, [recipientId])).get(recipientId);
+  const user = await findUser(org, recipientId);
   const orders = await ordersOf(org.db, rows);
   const [first, ...rest] = rows.map((row): MailItem & {row: Row<'outbox'>} => {
     const order = orders.get(row.number);

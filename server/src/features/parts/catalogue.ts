@@ -18,12 +18,7 @@ import {recordChanges} from '@/features/sync/changeLog';
 
 export const partQuery = pageQuery.extend({q: searchParam});
 
-export const toPart = ({
-  sortKey: _sortKey,
-  words: _words,
-  matchKey: _matchKey,
-  ...row
-}: Row<'parts'>): Part => ({
+export const toPart = ({sortKey, words, matchKey, ...row}: Row<'parts'>): Part => ({
   ...row,
   deleted: row.deleted === 1,
 });
@@ -63,10 +58,4 @@ export async function savePart(org: OrgWrite, part: Part): Promise<Part> {
 }
 
 export const createPart = (org: OrgWrite, input: PartInput): Promise<Part> =>
-  savePart(org, {
-    id: orderedId(),
-    orgId: org.orgId,
-    partNumber: null,
-    ...input,
-    deleted: false,
-  });
+  savePart(org, {id: orderedId(), orgId: org.orgId, partNumber: null, ...input, deleted: false});

@@ -13,7 +13,7 @@ import {
   type StoredPlan,
   unmet,
 } from '@mmt/domain';
-import {usersById} from '@/db/users';
+import {findUser} from '@/db/users';
 import type {OrgWrite} from '@/db/orgContext';
 import {badInput} from '@/http/errorHandler';
 import {loadAsset} from '@/features/assets/assetRows';
@@ -32,7 +32,7 @@ async function saveChecked(org: OrgWrite, before: Plan | null, plan: StoredPlan)
     }
   }
   if (plan.technicianId && plan.technicianId !== before?.technicianId) {
-    const user = (await usersById(org, [plan.technicianId])).get(plan.technicianId);
+    const user = await findUser(org, plan.technicianId);
     if (!user || !canTakeWork(toUser(user))) {
       throw unmet('technicianId', 'Choose an active technician of your organization.');
     }

@@ -13,7 +13,7 @@ import {sortedPage} from '@/db/paging';
 import {dropInviteMail, unsentInviteMails} from '@/features/outbox/outboxRows';
 import {forManagers} from '@/http/routeOptions';
 import {type Api, byId, NO_CONTENT, pageSchema} from '@/http/schemas';
-import {addressIsFull, invitesToday, inviteUser, toInvite} from './invites';
+import {addressIsFull, invitesToday, inviteUser, pendingInvites, toInvite} from './invites';
 
 const MAIL_WAIT_MS = 1000;
 const MAIL_LOOK_MS = 50;
@@ -69,8 +69,7 @@ export async function inviteRoutes(app: Api, {backend}: {backend: Backend}): Pro
     }),
     request =>
       request.read(async org => {
-        const pending = org.db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null);
-        const page = await sortedPage(pending, request.query, row => row);
+        const page = await sortedPage(pendingInvites(org.db), request.query, row => row);
         const unsent = await unsentInviteMails(
           org,
           page.items.map(row => row.id),

@@ -8,8 +8,9 @@ import {
   type InviteInput,
   taken,
 } from '@mmt/domain';
+import type {SelectQueryBuilder} from 'kysely';
 import type {OrgWrite} from '@/db/orgContext';
-import type {Row, UnscopedDb} from '@/db/tables';
+import type {OrgDb, OrgTables, Row, UnscopedDb} from '@/db/tables';
 import {spendQuota} from '@/features/accounts/quotas';
 import {queueInviteMail} from '@/features/outbox/outboxRows';
 
@@ -17,6 +18,11 @@ export const toInvite = (
   {sortKey: _sortKey, ...invite}: Row<'invites'>,
   mail: Invite['mail'] = null,
 ): Invite => ({...invite, mail});
+
+export const pendingInvites = (
+  db: OrgDb,
+): SelectQueryBuilder<OrgTables, 'invites', Row<'invites'>> =>
+  db.selectFrom('invites').selectAll().where('acceptedAt', 'is', null);
 
 const quotaKeyOf = (email: string): string => `invites ${email}`;
 

@@ -55,13 +55,10 @@ export const newUserRow = (name: string): Insertable<OrgTables['users']> => ({
 export const selectMembers = (db: OrgDb): SelectQueryBuilder<OrgTables, 'users', Row<'users'>> =>
   db.selectFrom('users').selectAll().where('guest', '=', 0);
 
-export async function loadMember({db}: OrgContext, id: string): Promise<Row<'users'>> {
-  const row = await selectMembers(db).where('id', '=', id).executeTakeFirst();
-  if (!row) {
-    throw notFound('person');
-  }
-  return row;
-}
+export const loadMember = ({db}: OrgContext, id: string): Promise<Row<'users'>> =>
+  selectMembers(db)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('person'));
 
 /** Lets a user's own devices, and the plant's lists of people, know that they changed. */
 export async function announceUser(org: OrgWrite, userId: string): Promise<void> {

@@ -1,9 +1,9 @@
 import {
-  IMPORT_FIELDS,
   IMPORT_KINDS,
   IMPORT_LIMITS,
   type ImportKind,
   type ImportRecord,
+  mainLabels,
 } from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
@@ -47,9 +47,6 @@ export function FilePanel({
       onChange({kind, file});
     }
   }
-  const labels = Object.values(IMPORT_FIELDS[kind]).flatMap(({label, helps}) =>
-    helps ? [] : label,
-  );
   const encoding = upload?.encoding ?? preview?.encoding;
 
   return (
@@ -100,7 +97,7 @@ export function FilePanel({
             <EmptyView
               icon={FileSpreadsheet}
               title="Drop your spreadsheet here"
-              message={`An .xlsx, CSV or TSV file as it is, of up to ${counted(IMPORT_LIMITS.rows, 'row')}. We look for ${listed(labels)}.`}
+              message={`An .xlsx, CSV or TSV file as it is, of up to ${counted(IMPORT_LIMITS.rows, 'row')}. We look for ${listed(mainLabels(kind))}.`}
             >
               <Button label="Choose a file" onPress={choose} />
             </EmptyView>

@@ -27,21 +27,10 @@ function madeTag(key = ''): string {
   return `${letters.slice(0, 4)}-${letters.slice(4, 8)}`;
 }
 
-const fieldsOf = ({
-  name,
-  tag,
-  location,
-  model,
-  serial,
-  notes,
-}: Asset): Pick<Asset, Exclude<keyof Values, 'status' | 'oldId'>> => ({
-  name,
-  tag,
-  location,
-  model,
-  serial,
-  notes,
-});
+function fieldsOf(asset: Asset): Pick<Asset, Exclude<keyof Values, 'status' | 'oldId'>> {
+  const {name, tag, location, model, serial, notes} = asset;
+  return {name, tag, location, model, serial, notes};
+}
 
 const contradicts = (values: Values, asset: Asset): boolean =>
   (['model', 'serial'] as const).some(

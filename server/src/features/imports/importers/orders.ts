@@ -1,6 +1,7 @@
 import {
   type Asset,
   importedOrder,
+  nameWithTag,
   type Order,
   quoted,
   type RowValues,
@@ -109,7 +110,7 @@ export const orderImporter: Importer<Values> = async (org, rows, context) => {
         description,
         resolvedAt,
         resolutionNote,
-        asset: `${asset.name} (${asset.tag})`,
+        asset: nameWithTag(asset),
         createdAt,
         cost,
         machineDown: machineDown ? 'Yes' : undefined,

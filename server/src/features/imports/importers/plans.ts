@@ -7,6 +7,7 @@ import {
   intervalCell,
   isRetired,
   matchKey,
+  nameWithTag,
   patchedPlan,
   type Plan,
   planFromInput,
@@ -112,7 +113,7 @@ export const planImporter: Importer<Values> = async (org, rows, {actor, now, clo
         throw unmet('technician', `${technician.name} is deactivated, and takes no work.`);
       }
       const shown = (plan: Plan): Verdict['shown'] => ({
-        asset: `${asset.name} (${asset.tag})`,
+        asset: nameWithTag(asset),
         title: plan.title,
         interval: intervalCell(plan),
         nextDueAt: plan.nextDueAt && clock.show(plan.nextDueAt),

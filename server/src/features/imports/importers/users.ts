@@ -8,7 +8,7 @@ import {
   unmet,
   userInput,
 } from '@mmt/domain';
-import {inviteUser} from '@/features/users/invites';
+import {inviteUser, pendingInvites} from '@/features/users/invites';
 import {selectMembers, toUser} from '@/features/users/userRows';
 import {addUser, changeUser} from '@/features/users/userWrites';
 import {sortKeyOf} from '@/db/paging';
@@ -37,12 +37,7 @@ export const userImporter: Importer<Values> = async ({db}, rows, {actor}) => {
     user => matchKey(user.name),
   );
   const inviteTo = groupBy(
-    await db
-      .selectFrom('invites')
-      .selectAll()
-      .where('email', 'in', emails)
-      .where('acceptedAt', 'is', null)
-      .execute(),
+    await pendingInvites(db).where('email', 'in', emails).execute(),
     invite => invite.email,
   );
 
