@@ -2,7 +2,6 @@ import {accessSync, constants, existsSync, mkdirSync, readdirSync, statSync} fro
 import {join} from 'node:path';
 import type {Engine} from './db/engine';
 import {migrate} from './migrations/migrate';
-import {openPostgres} from './db/postgres';
 import {lockFile, openSqlite} from './db/sqlite';
 import {type Settings, StartupError} from './settings';
 
@@ -65,7 +64,9 @@ export async function openDatabase(
   }
   let engine: Engine | undefined;
   try {
-    engine = DATABASE_URL ? openPostgres(DATABASE_URL) : openSqlite(file);
+    engine = DATABASE_URL
+      ? (await import('./db/postgres')).openPostgres(DATABASE_URL)
+      : openSqlite(file);
     await migrate(engine);
     return engine;
   } catch (error) {

@@ -1,5 +1,4 @@
 import type {Role} from '@mmt/domain';
-import {createTransport} from 'nodemailer';
 
 export interface InviteMail extends Pick<Mail, 'to' | 'id'> {
   orgName: string;
@@ -35,9 +34,13 @@ export const consoleMailer: Mailer = {
 const PATIENCE = {connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000};
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({url, ...PATIENCE});
+  const transport = import('nodemailer').then(({createTransport}) =>
+    createTransport({url, ...PATIENCE}),
+  );
   const send = async ({to, subject, paragraphs, id}: Mail): Promise<void> => {
-    await transport.sendMail({
+    await (
+      await transport
+    ).sendMail({
       from,
       to: {name: '', address: to},
       subject,

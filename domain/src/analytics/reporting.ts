@@ -1,5 +1,4 @@
-import {TZDate} from '@date-fns/tz';
-import Big from 'big.js';
+import {wallClock} from '../imports/wallClock';
 import {dayPlus} from './ranges';
 import type {Analytics} from './schemas';
 
@@ -9,20 +8,13 @@ export interface Span {
   end: string;
 }
 
-function midnight(day: string, daysLater: number, timeZone: string): string {
-  const [year = 0, month = 1, date = 1] = day.split('-').map(Number);
-  const local = new TZDate(year, month - 1, date + daysLater, timeZone);
-  return new Date(local.getTime()).toISOString();
-}
-
 /** The time that the days `from` to `to`, both included, cover in a zone. */
 export const spanOfDays = (from: string, to: string, timeZone: string): Span => ({
-  start: midnight(from, 0, timeZone),
-  end: midnight(to, 1, timeZone),
+  start: wallClock(timeZone).instantOf(from),
+  end: wallClock(timeZone).instantOf(dayPlus(to, 1)),
 });
 
-export const toCents = (amount: number | null): number =>
-  new Big(amount ?? 0).times(100).toNumber();
+export const toCents = (amount: number | null): number => Math.round((amount ?? 0) * 100);
 
 export const fromCents = (cents: number): number => cents / 100;
 

@@ -7,11 +7,13 @@ export interface WallClock {
   show(instant: string): string;
   /** A day with no time starts at midnight. An offset in the text overrides the zone. */
   instantOf(shown: string): string;
+  /** As YYYY-MM-DD, of milliseconds since 1970. */
+  dayAt(time: number): string;
 }
 
 const utcText = (time: number): string => new Date(time).toISOString();
 
-export function wallClock(timeZone: string): WallClock {
+function newClock(timeZone: string): WallClock {
   const lookUp = (time: number): number => tzOffset(timeZone, new Date(time)) * MINUTE_MS;
 
   // Looking an offset up is slow, and it changes on only two days a year.
@@ -48,5 +50,14 @@ export function wallClock(timeZone: string): WallClock {
       const iso = `${day}T${time}`;
       return utcText(/[-+]/.test(time) ? Date.parse(iso) : firstShowing(Date.parse(`${iso}Z`)));
     },
+    dayAt: time => utcText(time + offsetAt(time)).slice(0, 10),
   };
+}
+
+const clocks = new Map<string, WallClock>();
+
+export function wallClock(timeZone: string): WallClock {
+  const clock = clocks.get(timeZone) ?? newClock(timeZone);
+  clocks.set(timeZone, clock);
+  return clock;
 }

@@ -12,6 +12,8 @@ import {UNOWNED_SQL} from './rawSql';
 export interface Dialect {
   /** Whether it reads the tables of a cross join in the order in which they are written. */
   keepsJoinOrder: boolean;
+  /** Whether it looks at a query's values when it plans it. */
+  plansByValues: boolean;
   /** Ends a select that locks its rows until the transaction ends. */
   rowLock: Expression<unknown>;
   /** `column in (values)`, where the select of values runs once however few rows are expected. */
@@ -37,22 +39,22 @@ const firstWordFrom = (bound: Expression<string>): Expression<string> =>
  * before it gives the first, and for whole words it does not. So a few such words are spelled out.
  */
 function wordsFrom(start: string): Expression<string> {
-  const prefix = sql.val(`"${start}"*`);
+  const prefix = sql`'"' || ${start} || '"*'`;
   const fits = sql`substr(word, 1, length(${start})) = ${start}`;
   const most = sql.lit(MOST_ENDINGS);
-  return [...start].length <= INDEXED_LETTERS
-    ? prefix
-    : sql`${sql.raw(UNOWNED_SQL)}(with recursive known(word) as (
-        select ${firstWordFrom(sql.val(start))}
-        union all select ${firstWordFrom(sql`word || char(1)`)} from known where ${fits}
-        limit ${most} + 1)
-      select iif(count(*) between 1 and ${most},
-        '(' || group_concat('"' || word || '"', ' OR ') || ')', ${prefix})
-      from known where ${fits})`;
+  const spelledOut = sql`${sql.raw(UNOWNED_SQL)}(with recursive known(word) as (
+      select ${firstWordFrom(sql.val(start))}
+      union all select ${firstWordFrom(sql`word || char(1)`)} from known where ${fits}
+      limit ${most} + 1)
+    select iif(count(*) between 1 and ${most},
+      '(' || group_concat('"' || word || '"', ' OR ') || ')', ${prefix})
+    from known where ${fits})`;
+  return sql`iif(length(${start}) <= ${sql.lit(INDEXED_LETTERS)}, ${prefix}, ${spelledOut})`;
 }
 
 const SQLITE: Dialect = {
   keepsJoinOrder: true,
+  plansByValues: false,
   rowLock: sql``,
   among: (column, values) => sql`${sql.ref(column)} in ${values}`,
   matching: starts =>
@@ -63,6 +65,7 @@ const SQLITE: Dialect = {
 
 const POSTGRES: Dialect = {
   keepsJoinOrder: false,
+  plansByValues: true,
   rowLock: sql`for no key update`,
   among: (column, values) => sql`${sql.ref(column)} = any(array${values})`,
   matching: starts =>

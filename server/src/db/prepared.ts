@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {type Compilable, CompiledQuery, type Kysely} from 'kysely';
+import {type Compilable, CompiledQuery, type Kysely, type QueryResult} from 'kysely';
 import {scopeToOrg, ownerOf} from './scopeToOrg';
 import type {UnscopedDb} from './tables';
 
@@ -60,8 +60,8 @@ function shapeOf(input: unknown, values: unknown[]): string {
     return JSON.stringify([input.value]);
   }
   let shape = '(';
-  for (const [key, value] of Object.entries(input)) {
-    shape += `${key}:${shapeOf(value, values)},`;
+  for (const key in input) {
+    shape += `${key}:${shapeOf(input[key as keyof typeof input], values)},`;
   }
   return `${shape})`;
 }
@@ -137,6 +137,12 @@ function statementsOf<Tables, Args extends unknown[], Row>(
   };
 }
 
+const run = <Tables, Row>(
+  db: Kysely<Tables>,
+  query: CompiledQuery<Row>,
+): Promise<QueryResult<Row>> =>
+  db.getExecutor().provideConnection(connection => connection.executeQuery(query));
+
 /**
  * A query that is built once for each shape of its arguments, since building one takes longer than
  * running it. `build` gets stand-ins for the values, so it may place them and never look at them.
@@ -147,7 +153,7 @@ export function prepared<Tables, Args extends unknown[], Row>(
   build: Build<Tables, Args, Row>,
 ): (db: Kysely<Tables>, ...args: Args) => Promise<Row[]> {
   const statementFor = statementsOf(build, false);
-  return async (db, ...args) => (await db.executeQuery<Row>(statementFor(db, args))).rows;
+  return async (db, ...args) => (await run<Tables, Row>(db, statementFor(db, args))).rows;
 }
 
 /**
@@ -158,5 +164,5 @@ export function preparedWrite<Tables, Args extends unknown[]>(
   build: Build<Tables, Args, unknown>,
 ): (db: Kysely<Tables>, ...args: Args) => Promise<unknown> {
   const statementFor = statementsOf(build, true);
-  return (db, ...args) => db.executeQuery(statementFor(db, args));
+  return (db, ...args) => run(db, statementFor(db, args));
 }

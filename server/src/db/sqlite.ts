@@ -1,3 +1,4 @@
+import {compileFunction} from 'node:vm';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -18,21 +19,16 @@ const CACHED_STATEMENTS = 500;
 
 type Statement = ReturnType<SqliteDatabase['prepare']>;
 
-/** The driver makes rows as slow dictionaries. Copies of one blank row share a fast layout. */
+/** The driver makes rows as slow dictionaries. Those of one object literal share a fast layout. */
 function withQuickRows(statement: Sqlite.Statement): Statement {
   if (!statement.reader) {
     return statement;
   }
-  const names = statement
+  const fields = statement
     .raw()
     .columns()
-    .map(column => column.name);
-  const blank = {...Object.fromEntries<unknown>(names.map(name => [name, null]))};
-  const toRow = (values: unknown): unknown => {
-    const row = {...blank};
-    names.forEach((name, place) => (row[name] = (values as unknown[])[place]));
-    return row;
-  };
+    .map(({name}, place) => `${JSON.stringify(name)}: values[${place}]`);
+  const toRow = compileFunction(`return {${fields}}`, ['values']) as (values: unknown) => unknown;
   return {
     reader: true,
     all: parameters => statement.all(parameters).map(toRow),
@@ -54,11 +50,10 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
     },
     prepare(text) {
       const statement = statements.get(text) ?? withQuickRows(connection.prepare(text));
-      statements.delete(text);
       statements.set(text, statement);
       if (statements.size > CACHED_STATEMENTS) {
-        const [leastRecent = ''] = statements.keys();
-        statements.delete(leastRecent);
+        const [oldest = ''] = statements.keys();
+        statements.delete(oldest);
       }
       return statement;
     },

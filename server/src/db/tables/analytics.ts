@@ -3,12 +3,12 @@ import type {Json, Owned} from './columns';
 
 interface StopsTable extends Interval, PhaseTimes {
   assetId: string;
-  /** The month that holds all of it, if one does. Only then do its phases' times count as stored. */
+  /** The month that holds all of it, if one does. Only then is it tallied, on its last day. */
   month: string | null;
   spans: Json;
 }
 
-/** A `period` is a day or a month of the organization's time zone. */
+/** A `period` is a day, a month or a year of the organization's time zone. */
 export interface AnalyticsTables {
   /** Sums over the orders raised in each period. */
   periodTallies: Owned<{
@@ -21,8 +21,10 @@ export interface AnalyticsTables {
     answered: number;
     answerSeconds: number;
   }>;
-  /** The orders raised and the costs logged in each period. */
-  assetTallies: Owned<{assetId: string; period: string; count: number; cents: number}>;
+  /** The orders raised, the costs logged and the stops that ended in each period. */
+  assetTallies: Owned<
+    {assetId: string; period: string; count: number; cents: number; stops: number} & PhaseTimes
+  >;
   /** Each change of an order's total. */
   costEntries: Owned<{at: string; number: number; cents: number}>;
   stops: Owned<StopsTable>;

@@ -11,17 +11,18 @@ import {
   type PhaseTimes,
   phaseTimes,
   totalTime,
+  wallClock,
 } from '@mmt/domain';
 import {sql, type SqlBool} from 'kysely';
+import {calendarTime} from './calendarTime';
 import type {MachineSums} from './machineSums';
-import {intervalOf, type ReportContext, upToNow} from './scope';
-import {stopsIn} from './stopList';
-import {dayAt} from './stopRows';
+import {intervalOf, onMachines, type ReportContext, upToNow} from './scope';
+import type {StopRow} from './stopRows';
 
 const WORST_MACHINES = 10;
 
-/** What some stops of a machine took from a range, with the first one's start and the last one's end. */
-interface Loss extends Interval {
+/** What some stops took from a range. */
+interface Loss {
   time: number;
   stops: number;
 }
@@ -30,7 +31,7 @@ interface StopSums {
   byMonth: Map<string, PhaseTimes>;
   byAsset: Map<string, Loss>;
   /** The whole lengths of the stops that ended in the range. */
-  ended: {time: number; stops: number};
+  ended: Loss;
 }
 
 const NO_TIME: PhaseTimes = {repair: 0, hold: 0, waiting: 0};
@@ -41,93 +42,65 @@ const plus = (one: PhaseTimes, other = NO_TIME): PhaseTimes => ({
   waiting: one.waiting + other.waiting,
 });
 
-const joined = (one: Loss, other?: Loss): Loss => ({
-  time: one.time + (other?.time ?? 0),
-  stops: one.stops + (other?.stops ?? 0),
-  start: Math.min(one.start, other?.start ?? Infinity),
-  end: Math.max(one.end, other?.end ?? -Infinity),
+const NO_LOSS: Loss = {time: 0, stops: 0};
+
+const joined = (one: Loss, other = NO_LOSS): Loss => ({
+  time: one.time + other.time,
+  stops: one.stops + other.stops,
 });
 
-const allOf = (losses: Iterable<Loss>): Loss =>
-  [...losses].reduce(joined, {time: 0, stops: 0, start: Infinity, end: -Infinity});
+const allOf = (losses: Iterable<Loss>): Loss => [...losses].reduce(joined, NO_LOSS);
 
 const monthIntervals = ({start, end}: Interval, timeZone: string): (Interval & {month: string})[] =>
-  monthsOf(dayAt(start, timeZone), dayAt(end, timeZone)).map(days => ({
+  monthsOf(wallClock(timeZone).dayAt(start), wallClock(timeZone).dayAt(end)).map(days => ({
     month: days.month,
     ...intervalOf(days, timeZone),
   }));
 
-/** The database sums the stops that lie inside one month of the range. The few others are cut here. */
-async function sumStops(
-  org: ReportContext,
-  query: AnalyticsQuery,
-  range: Interval,
-): Promise<StopSums> {
-  const {db, timeZone} = org;
-  const {countAll, max, min, sum} = db.fn;
-  const stops = stopsIn(org, query);
-  const inside = sql<SqlBool>`(month is not null and start >= ${range.start} and "end" <= ${range.end})`;
-  const [months, assets, crossing] = await Promise.all([
-    stops
-      .where(inside)
-      .groupBy('month')
-      .select([
-        sql<string>`month`.as('month'),
-        ...PHASES.map(phase => sum<number>(phase).as(phase)),
-      ])
-      .execute(),
-    stops
-      .where(inside)
-      .groupBy('assetId')
-      .select(['assetId', min<number>('start').as('start'), max<number>('end').as('end')])
-      .select([countAll<number>().as('stops'), sql<number>`sum("end" - start)`.as('time')])
-      .execute(),
-    stops
-      .where(eb => eb.not(inside))
-      .select(['assetId', 'start', 'end', 'spans'])
-      .execute(),
-  ]);
-
-  const byMonth = new Map<string, PhaseTimes>(months.map(row => [row.month, row]));
-  const byAsset = new Map<string, Loss>(assets.map(row => [row.assetId, row]));
-  const ended = allOf(assets);
-  const first = crossing.reduce((time, {start}) => Math.min(time, start), range.end);
-  const calendar = monthIntervals(overlap(range, {start: first, end: Infinity}), timeZone);
-  for (const {assetId, start, end, spans: json} of crossing) {
-    const spans = JSON.parse(json);
-    const cut = overlap({start, end}, range);
-    for (const each of calendar.filter(month => month.start < cut.end && month.end > cut.start)) {
-      byMonth.set(each.month, plus(phaseTimes(spans, overlap(cut, each)), byMonth.get(each.month)));
-    }
-    const loss = {start, end, time: cut.end - cut.start, stops: Number(start >= range.start)};
-    byAsset.set(assetId, joined(loss, byAsset.get(assetId)));
-    if (end <= range.end) {
-      ended.time += end - start;
-      ended.stops += 1;
-    }
-  }
-  return {byMonth, byAsset, ended};
+/** The few stops that reach into a range, and do not lie inside one month of its past. */
+function edgeStops(org: ReportContext, query: AnalyticsQuery): Promise<StopRow[]> {
+  const days = intervalOf(query, org.timeZone);
+  const {start, end} = upToNow(days, org.now);
+  return org.db
+    .selectFrom('stops')
+    .selectAll()
+    .where(onMachines(query))
+    .where('end', '>', start)
+    .where('start', '<', days.end)
+    .where(sql<SqlBool>`(month is null or start < ${start} or "end" > ${end})`)
+    .execute();
 }
 
-/**
- * A machine counts from when it was added until it was archived. Where stops are older than their
- * machine's record, as imported ones are, the machines were there before they were added.
- */
-function calendarTime(
-  machines: MachineSums[],
-  byAsset: Map<string, Loss>,
-  range: Interval,
-): number {
-  const predated = machines.some(
-    ({id, createdAt}) => (byAsset.get(id)?.start ?? Infinity) < Date.parse(createdAt),
-  );
-  return machines.reduce((total, {id, createdAt, archivedAt}) => {
-    const {start, end} = overlap(range, {
-      start: predated ? -Infinity : Date.parse(createdAt),
-      end: archivedAt ? Math.max(Date.parse(archivedAt), byAsset.get(id)?.end ?? 0) : Infinity,
-    });
-    return total + Math.max(0, end - start);
-  }, 0);
+/** Puts what lies in the range of each edge stop in the place of what was tallied of it. */
+function cutEdges(sums: StopSums, edges: StopRow[], days: Interval, org: ReportContext): void {
+  const {byMonth, byAsset} = sums;
+  const range = upToNow(days, org.now);
+  const first = edges.reduce((time, {start}) => Math.min(time, start), range.end);
+  const calendar = monthIntervals(overlap(range, {start: first, end: Infinity}), org.timeZone);
+  for (const {assetId, start, end, month, repair, hold, waiting, spans: json} of edges) {
+    if (month && end <= days.end) {
+      const tallied = {time: start - end, stops: -1};
+      byMonth.set(
+        month,
+        plus({repair: -repair, hold: -hold, waiting: -waiting}, byMonth.get(month)),
+      );
+      byAsset.set(assetId, joined(tallied, byAsset.get(assetId)));
+      sums.ended = joined(tallied, sums.ended);
+    }
+    const cut = overlap({start, end}, range);
+    if (cut.start > cut.end) {
+      continue;
+    }
+    const spans = JSON.parse(json);
+    for (const each of calendar.filter(one => one.start < cut.end && one.end > cut.start)) {
+      byMonth.set(each.month, plus(phaseTimes(spans, overlap(cut, each)), byMonth.get(each.month)));
+    }
+    const loss = {time: cut.end - cut.start, stops: Number(start >= range.start)};
+    byAsset.set(assetId, joined(loss, byAsset.get(assetId)));
+    if (end <= range.end) {
+      sums.ended = joined({time: end - start, stops: 1}, sums.ended);
+    }
+  }
 }
 
 const worstFirst = <T extends {loss: Loss}>(rows: T[]): T[] =>
@@ -147,16 +120,23 @@ export async function downtimeOf(
   org: ReportContext,
   query: AnalyticsQuery,
   machines: MachineSums[],
+  months: ReadonlyMap<string, PhaseTimes>,
 ): Promise<Downtime> {
-  const range = upToNow(intervalOf(query, org.timeZone), org.now);
-  const {byMonth, byAsset, ended} = await sumStops(org, query, range);
+  const edges = await edgeStops(org, query);
+  const byMonth = new Map(months);
+  const byAsset = new Map(
+    machines.map(each => [each.id, {time: totalTime(each.sums), stops: each.sums.stops}]),
+  );
+  const sums = {byMonth, byAsset, ended: allOf(byAsset.values())};
+  cutEdges(sums, edges, intervalOf(query, org.timeZone), org);
+  const {ended} = sums;
   const times = [...byMonth.values()].reduce(plus, NO_TIME);
   const {stops} = allOf(byAsset.values());
-  const running = calendarTime(machines, byAsset, range) - totalTime(times);
+  const running = (await calendarTime(org, query, machines, edges)) - totalTime(times);
 
   const stopped = machines.flatMap(machine => {
     const loss = byAsset.get(machine.id);
-    return loss ? {machine, loss} : [];
+    return loss?.time || loss?.stops ? {machine, loss} : [];
   });
   const byLocation = new Map<string, {location: string; loss: Loss}>();
   for (const {machine, loss} of stopped) {

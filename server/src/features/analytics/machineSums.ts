@@ -1,9 +1,9 @@
 import type {AnalyticsQuery} from '@mmt/domain';
 import {sql} from 'kysely';
 import type {Row} from '@/db/tables';
-import {monthOfPeriod, periodRuns} from './periods';
+import {monthOf, monthsAndDays, sumsOver, withYears} from './periods';
 import {isChosen, isWholePlant, onMachines, type ReportContext} from './scope';
-import {WHOLE_PLANT} from './tallies';
+import {ASSET_AMOUNTS, type AssetAmounts, NO_AMOUNTS, WHOLE_PLANT} from './tallies';
 
 const COLUMNS = [
   'id',
@@ -15,53 +15,42 @@ const COLUMNS = [
   'archivedAt',
 ] as const;
 
-/** A machine with the orders raised on it and the cost logged in a range. */
+/** A machine with what is tallied for it in a range. */
 export interface MachineSums extends Pick<Row<'assets'>, (typeof COLUMNS)[number]> {
-  count: number;
-  cents: number;
+  sums: AssetAmounts;
 }
 
-export function machineSums(org: ReportContext, query: AnalyticsQuery): Promise<MachineSums[]> {
-  const runs = periodRuns(query, org).map(
-    ({from, to}) => sql`select ${from} as low, ${to} as high`,
-  );
-  return (
-    org.db
-      .selectFrom('assets')
-      .crossJoin(sql<{low: string; high: string}>`(${sql.join(runs, sql` union all `)})`.as('runs'))
-      .leftJoin('assetTallies', join =>
-        join
-          .onRef('assetId', '=', 'assets.id')
-          .onRef('period', '>=', 'runs.low')
-          .onRef('period', '<=', 'runs.high'),
-      )
-      .where(isChosen(query))
-      // Left to choose, SQLite takes the assets from another index, and sorts every row of the join.
-      .where('assets.id', '>', '')
-      .groupBy(['assets.orgId', 'assets.id'])
-      .select(COLUMNS)
-      .select(sql<number>`coalesce(sum(count), 0)`.as('count'))
-      .select(sql<number>`coalesce(sum(cents), 0)`.as('cents'))
-      .execute()
-  );
-}
-
-export async function centsByMonth(
+export async function machineSums(
   org: ReportContext,
   query: AnalyticsQuery,
-): Promise<Map<string, number>> {
-  const sums = new Map<string, number>();
-  for (const {from, to} of periodRuns(query, org)) {
-    const periods = await org.db
-      .selectFrom('assetTallies')
-      .select(['period', org.db.fn.sum<number>('cents').as('cents')])
-      .where(eb => (isWholePlant(query) ? eb('assetId', '=', WHOLE_PLANT) : onMachines(query)))
-      .where(eb => eb.between('period', from, to))
-      .groupBy('period')
-      .execute();
-    for (const {period, cents} of periods) {
-      sums.set(monthOfPeriod(period), (sums.get(monthOfPeriod(period)) ?? 0) + cents);
-    }
+): Promise<MachineSums[]> {
+  const periods = withYears(monthsAndDays(query, org), org);
+  const columns = {keys: ['assetId'], amounts: ASSET_AMOUNTS} as const;
+  const [machines, sums] = await Promise.all([
+    org.db.selectFrom('assets').select(COLUMNS).where(isChosen(query)).orderBy('id').execute(),
+    sumsOver(org.db, periods, 'assetTallies', columns, onMachines(query)),
+  ]);
+  const byAsset = new Map(sums.map(row => [row.assetId, row]));
+  return machines.map(row => Object.assign(row, {sums: byAsset.get(row.id) ?? NO_AMOUNTS}));
+}
+
+/** What is tallied for all of the machines, in each month of a range. */
+export async function monthSums(
+  org: ReportContext,
+  query: AnalyticsQuery,
+): Promise<Map<string, AssetAmounts>> {
+  const rows = await sumsOver(
+    org.db,
+    monthsAndDays(query, org),
+    'assetTallies',
+    {keys: ['period'], amounts: ASSET_AMOUNTS},
+    isWholePlant(query) ? sql`"assetId" = ${WHOLE_PLANT}` : onMachines(query),
+  );
+  const months = new Map<string, AssetAmounts>();
+  for (const row of rows) {
+    const sums = months.get(monthOf(row.period)) ?? {...NO_AMOUNTS};
+    ASSET_AMOUNTS.forEach(name => (sums[name] += row[name]));
+    months.set(monthOf(row.period), sums);
   }
-  return sums;
+  return months;
 }

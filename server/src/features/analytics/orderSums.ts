@@ -10,7 +10,7 @@ import {
 } from '@mmt/domain';
 import {type Expression, type RawBuilder, sql, type SqlBool} from 'kysely';
 import type {Row} from '@/db/tables';
-import {periodRuns} from './periods';
+import {monthsAndDays, sumsOver} from './periods';
 import {isWholePlant, type Machines, numbersRaised, onMachines, type ReportContext} from './scope';
 import {ORDER_AMOUNTS} from './tallies';
 
@@ -19,7 +19,7 @@ export type OrderSums = Omit<Row<'periodTallies'>, 'orgId' | 'period'>;
 /** The plant's figures come from its kept sums, and those of some machines from their orders. */
 export async function orderSums(org: ReportContext, query: AnalyticsQuery): Promise<OrderSums[]> {
   const {db, timeZone} = org;
-  const {count, countAll, sum} = db.fn;
+  const {count, countAll} = db.fn;
   if (!isWholePlant(query)) {
     return (
       db
@@ -35,16 +35,8 @@ export async function orderSums(org: ReportContext, query: AnalyticsQuery): Prom
         .execute()
     );
   }
-  const runs = periodRuns(query, org).map(({from, to}) =>
-    db
-      .selectFrom('periodTallies')
-      .select(['status', 'priority'])
-      .select(ORDER_AMOUNTS.map(amount => sum<number>(amount).as(amount)))
-      .where(eb => eb.between('period', from, to))
-      .groupBy(['status', 'priority'])
-      .execute(),
-  );
-  return (await Promise.all(runs)).flat();
+  const columns = {keys: ['status', 'priority'], amounts: ORDER_AMOUNTS} as const;
+  return sumsOver(db, monthsAndDays(query, org), 'periodTallies', columns);
 }
 
 export function dueIn({from, to}: AnalyticsQuery, timeZone: string): Expression<SqlBool> {

@@ -1,27 +1,91 @@
-import {dayIn, type DayRange, monthEnd, monthStart} from '@mmt/domain';
+import {type DayRange, monthEnd, monthsOf, wallClock} from '@mmt/domain';
+import {type Expression, expressionBuilder, sql, type SqlBool} from 'kysely';
+import type {OrgDb, OrgTables, Row} from '@/db/tables';
 import type {ReportContext} from './scope';
 
-/** A month's period is marked, so that the months sort apart from the days. */
-const monthPeriod = (day: string): string => `M${day.slice(0, 7)}`;
+/** A period is written as the start of its days' dates: 2027-03-01, 2027-03 or 2027. */
+export const monthOf = (period: string): string => period.slice(0, 7);
+export const yearOf = (period: string): string => period.slice(0, 4);
 
-/** The periods that hold a day. */
-export const periodsOf = (day: string): string[] => [day, monthPeriod(day)];
+/** A range of days, as some periods less some others. */
+export interface Periods {
+  added: string[];
+  taken: string[];
+}
 
-export const monthOfPeriod = (period: string): string => period.replace('M', '').slice(0, 7);
+const joined = (all: Periods[]): Periods => ({
+  added: all.flatMap(({added}) => added),
+  taken: all.flatMap(({taken}) => taken),
+});
 
-/**
- * A range as runs of periods: its whole months, and the days before and after them. Days to come
- * hold nothing, so a range that reaches today has all of its last month.
- */
-export function periodRuns({from, to}: DayRange, {now, timeZone}: ReportContext): DayRange[] {
-  const first = from === monthStart(from) ? from : monthStart(from, 1);
-  const last = to === monthEnd(to) || to >= dayIn(now, timeZone) ? monthEnd(to) : monthEnd(to, -1);
-  if (first > last) {
-    return [{from, to}];
-  }
-  return [
-    {from, to: monthEnd(first, -1)},
-    {from: monthPeriod(first), to: monthPeriod(last)},
-    {from: monthStart(last, 1), to},
-  ].filter(run => run.from <= run.to);
+/** Some parts of a period, or the whole less the others if they are fewer. Those to come are empty. */
+function partsOf(
+  whole: string,
+  count: number,
+  isWanted: (part: string) => boolean,
+  {now, timeZone}: ReportContext,
+): Periods {
+  const today = wallClock(timeZone).dayAt(Date.parse(now));
+  const begun = (some: string[]): number => some.filter(part => part <= today).length;
+  const parts = Array.from(
+    {length: count},
+    (_, place) => `${whole}-${`${place + 1}`.padStart(2, '0')}`,
+  );
+  const [wanted, others] = [parts.filter(isWanted), parts.filter(part => !isWanted(part))];
+  return begun(wanted) > begun(others) || others.length === 0
+    ? {added: [whole], taken: others}
+    : {added: wanted, taken: []};
+}
+
+export const monthsAndDays = (range: DayRange, org: ReportContext): Periods =>
+  joined(
+    monthsOf(range.from, range.to).map(({month, from, to}) =>
+      range.from < from && to < range.to
+        ? {added: [month], taken: []}
+        : partsOf(month, Number(monthEnd(from).slice(8)), day => from <= day && day <= to, org),
+    ),
+  );
+
+/** The same range in fewer periods. */
+export function withYears({added, taken}: Periods, org: ReportContext): Periods {
+  const months = new Set(added.filter(period => period === monthOf(period)));
+  const years = [...new Set([...months].map(yearOf))];
+  return joined([
+    {added: added.filter(period => !months.has(period)), taken},
+    ...years.map(year => partsOf(year, 12, month => months.has(month), org)),
+  ]);
+}
+
+const eb = expressionBuilder<OrgTables, never>();
+
+/** A table's amounts over a range, summed for each value of its `keys`. */
+export function sumsOver<
+  Table extends 'assetTallies' | 'periodTallies',
+  Column extends keyof Row<Table> & string,
+>(
+  db: OrgDb,
+  {added, taken}: Periods,
+  table: Table,
+  {keys, amounts}: Record<'keys' | 'amounts', readonly Column[]>,
+  condition: Expression<SqlBool> = eb.and([]),
+): Promise<Pick<Row<Table>, Column>[]> {
+  const names = sql.join(keys.map(key => sql.ref(key)));
+  const rowsOf = (periods: string[], sign: string): Expression<unknown> =>
+    eb
+      .selectFrom(table as 'assetTallies')
+      .select(keys as readonly string[] as 'period'[])
+      .select(amounts.map(name => sql`${sql.raw(sign)}${sql.ref(name)}`.as(name)))
+      .where('period', 'in', ['', ...periods])
+      .where(condition);
+  return db
+    .selectFrom(
+      sql`(select * from ${rowsOf(added, '')} as added union all select * from ${rowsOf(taken, '-')} as taken)`.as(
+        'signed',
+      ),
+    )
+    .select(keys.map(key => sql.ref(key).as(key)))
+    .select(amounts.map(name => db.fn.sum(sql.ref(name)).as(name)))
+    .groupBy(names)
+    .$castTo<Pick<Row<Table>, Column>>()
+    .execute();
 }

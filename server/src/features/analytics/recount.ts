@@ -1,4 +1,4 @@
-import {type CostEntry, dayIn} from '@mmt/domain';
+import {type CostEntry, wallClock} from '@mmt/domain';
 import {sql, type SqlBool} from 'kysely';
 import type {OrgContext} from '@/db/orgContext';
 import {monthHolding} from './stopRows';
@@ -8,7 +8,8 @@ const ROWS_A_PAGE = 5000;
 
 /** Moves all that is summed by day and month from the days of one time zone to those of another. */
 export async function recountAnalytics({db}: OrgContext, from: string, to: string): Promise<void> {
-  const changesDay = (at: string): boolean => dayIn(at, from) !== dayIn(at, to);
+  const dayOf = (at: string, zone: string): string => wallClock(zone).dayAt(Date.parse(at));
+  const changesDay = (at: string): boolean => dayOf(at, from) !== dayOf(at, to);
 
   for (let last: number | undefined = 0; last !== undefined;) {
     const page = await db
@@ -39,11 +40,13 @@ export async function recountAnalytics({db}: OrgContext, from: string, to: strin
     last = page.at(-1);
   }
 
-  const stops = await db.selectFrom('stops').select(['assetId', 'start', 'end', 'month']).execute();
-  for (const stop of stops.filter(each => monthHolding(each, to) !== each.month)) {
+  const stops = await db.selectFrom('stops').selectAll().execute();
+  const moved = stops.map(stop => ({...stop, month: monthHolding(stop, to)}));
+  await updateTallies(db, {stops, timeZone: from}, {stops: moved, timeZone: to});
+  for (const stop of moved.filter(({month}, place) => month !== stops[place]?.month)) {
     await db
       .updateTable('stops')
-      .set({month: monthHolding(stop, to)})
+      .set({month: stop.month})
       .where('end', '=', stop.end)
       .where('assetId', '=', stop.assetId)
       .execute();

@@ -10,7 +10,7 @@ import {
   STATUSES,
 } from '@mmt/domain';
 import {downtimeOf} from './downtime';
-import {centsByMonth, machineSums} from './machineSums';
+import {machineSums, monthSums} from './machineSums';
 import {backlogOf, type OrderSums, orderSums, preventiveOutcomes} from './orderSums';
 import type {ReportContext} from './scope';
 import type {ORDER_AMOUNTS} from './tallies';
@@ -34,23 +34,23 @@ function countsBy<Field extends 'status' | 'priority'>(
 }
 
 export async function buildReport(org: ReportContext, query: AnalyticsQuery): Promise<Analytics> {
-  const [orders, machines, monthCents, {onTime, late, cancelled, notDueYet}, backlog] =
+  const [orders, machines, months, {onTime, late, cancelled, notDueYet}, backlog] =
     await Promise.all([
       orderSums(org, query),
       machineSums(org, query),
-      centsByMonth(org, query),
+      monthSums(org, query),
       preventiveOutcomes(org, query),
       backlogOf(org, query),
     ]);
   const due = onTime + late + cancelled + notDueYet;
   const costs = machines
-    .filter(({count, cents}) => count !== 0 || cents !== 0)
-    .map(({id, name, tag, count, cents}) => ({
+    .filter(({sums}) => sums.count !== 0 || sums.cents !== 0)
+    .map(({id, name, tag, sums}) => ({
       assetId: id,
       name,
       tag,
-      orderCount: count,
-      cost: fromCents(cents),
+      orderCount: sums.count,
+      cost: fromCents(sums.cents),
     }));
   return {
     orderCount: totalOf(orders, 'count'),
@@ -62,7 +62,7 @@ export async function buildReport(org: ReportContext, query: AnalyticsQuery): Pr
     ),
     answeredCalls: totalOf(orders, 'answered'),
     meanAnswerSeconds: meanOf(totalOf(orders, 'answerSeconds'), totalOf(orders, 'answered')),
-    totalCost: fromCents(machines.reduce((total, {cents}) => total + cents, 0)),
+    totalCost: fromCents(machines.reduce((total, {sums}) => total + sums.cents, 0)),
     ...rankAssets(costs),
     compliance: complianceOf(onTime, due),
     preventiveDue: due,
@@ -72,9 +72,9 @@ export async function buildReport(org: ReportContext, query: AnalyticsQuery): Pr
     preventiveNotDueYet: notDueYet,
     monthly: monthsOf(query.from, query.to).map(({month}) => ({
       month,
-      cost: fromCents(monthCents.get(month) ?? 0),
+      cost: fromCents(months.get(month)?.cents ?? 0),
     })),
-    ...(await downtimeOf(org, query, machines)),
+    ...(await downtimeOf(org, query, machines, months)),
     backlog,
   };
 }

@@ -1,6 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
 import {
-  dayIn,
   type DownSpan,
   downSpans,
   type Interval,
@@ -8,11 +7,17 @@ import {
   type Order,
   phaseTimes,
   stopsFrom,
+  wallClock,
 } from '@mmt/domain';
-import type {Insertable} from 'kysely';
 import type {OrgContext} from '@/db/orgContext';
 import {prepared, preparedWrite} from '@/db/prepared';
-import type {OrgDb, OrgTables} from '@/db/tables';
+import type {OrgDb, Row} from '@/db/tables';
+import {monthOf} from './periods';
+
+export type StopRow = Omit<Row<'stops'>, 'orgId'>;
+
+/** Stops as they were, and those that took their place. */
+export type StopChange = Record<'gone' | 'come', StopRow[]>;
 
 /** A machine's stops do not overlap, so the first that reaches `end` is the last that can touch. */
 const takeStopsTouching = prepared((db: OrgDb, assetId: string, {start, end}: Interval) =>
@@ -28,12 +33,10 @@ const takeStopsTouching = prepared((db: OrgDb, assetId: string, {start, end}: In
         .where('later.assetId', '=', assetId)
         .where('later.end', '>=', end),
     )
-    .returning('spans'),
+    .returningAll(),
 );
 
-const insertStop = preparedWrite((db: OrgDb, row: Insertable<OrgTables['stops']>) =>
-  db.insertInto('stops').values(row),
-);
+const insertStop = preparedWrite((db: OrgDb, row: StopRow) => db.insertInto('stops').values(row));
 
 const ongoingStop = prepared((db: OrgDb, assetId: string) =>
   db.selectFrom('stops').select('start').where('end', '=', ONGOING).where('assetId', '=', assetId),
@@ -45,12 +48,10 @@ export async function ongoingStopStart({db}: OrgContext, assetId: string): Promi
   return stop ? new Date(stop.start).toISOString() : null;
 }
 
-export const dayAt = (time: number, timeZone: string): string =>
-  dayIn(new Date(time).toISOString(), timeZone);
-
 export function monthHolding({start, end}: Interval, timeZone: string): string | null {
-  const month = dayAt(start, timeZone).slice(0, 7);
-  return dayAt(end - 1, timeZone).startsWith(month) ? month : null;
+  const {dayAt} = wallClock(timeZone);
+  const month = monthOf(dayAt(start));
+  return monthOf(dayAt(end - 1)) === month ? month : null;
 }
 
 /** Puts new spans of one order in place of its old ones, which can split stops or join them. */
@@ -59,9 +60,9 @@ async function replaceSpans(
   {assetId, number}: Order,
   gone: DownSpan[],
   come: DownSpan[],
-): Promise<void> {
+): Promise<StopChange> {
   if (isDeepStrictEqual(gone, come)) {
-    return;
+    return {gone: [], come: []};
   }
   const touched = await takeStopsTouching(db, assetId, {
     start: Math.min(...[...gone, ...come].map(span => span.start)),
@@ -70,26 +71,26 @@ async function replaceSpans(
   const others = touched
     .flatMap((stop): DownSpan[] => JSON.parse(stop.spans))
     .filter(span => span.number !== number);
-  for (const {spans, ...stop} of stopsFrom([...others, ...come])) {
-    await insertStop(db, {
-      ...stop,
-      ...phaseTimes(spans, stop),
-      assetId,
-      month: monthHolding(stop, timeZone),
-      spans: JSON.stringify(spans),
-    });
+  const stops = stopsFrom([...others, ...come]).map(({spans, ...stop}) => ({
+    ...stop,
+    ...phaseTimes(spans, stop),
+    assetId,
+    month: monthHolding(stop, timeZone),
+    spans: JSON.stringify(spans),
+  }));
+  for (const stop of stops) {
+    await insertStop(db, stop);
   }
+  return {gone: touched, come: stops};
 }
 
 export async function updateStops(
   org: OrgContext,
   before: Order | undefined,
   after: Order,
-): Promise<void> {
-  const gone = before ? downSpans(before) : [];
-  const moved = before !== undefined && before.assetId !== after.assetId;
-  if (moved) {
-    await replaceSpans(org, before, gone, []);
-  }
-  await replaceSpans(org, after, moved ? [] : gone, downSpans(after));
+): Promise<StopChange[]> {
+  const [gone, come] = [before ? downSpans(before) : [], downSpans(after)];
+  return before && before.assetId !== after.assetId
+    ? [await replaceSpans(org, before, gone, []), await replaceSpans(org, after, [], come)]
+    : [await replaceSpans(org, after, gone, come)];
 }

@@ -22,12 +22,10 @@ import {machineNames, pageOf, readCursor} from '@/db/paging';
 import {toOrder, type WholeOrder} from '@/features/orders/orderEntries';
 import {toOrderRow} from '@/features/orders/orderRows';
 import {rareFacet} from './facets';
-import {type NumberRange, numberRangeOf} from './orderDays';
+import {ALL_NUMBERS, type NumberRange, numberRangeOf} from './orderDays';
 import {lowestNumber, type PageForm, pageRows, type PageValues, SORTS} from './orderPage';
 import {type ParticipantFilter, visibilityFilters} from './participants';
 import {firstSearchKey, shortened} from './searchIndex';
-
-const HIGHEST_NUMBER = 2 ** 31 - 1;
 
 /** Wider than the dates that can be stored, in any time zone. */
 const ALL_TIME: Span = {start: '1969-01-01T00:00:00.000Z', end: '2201-01-01T00:00:00.000Z'};
@@ -108,8 +106,8 @@ export async function listOrders(
     // A range keeps the shared search index to this organization, and spares it long-closed matches.
     search && {first: statuses.includes('closed') ? 1 : await lowestNumber(db, statuses)},
   ].flatMap(limit => limit || []);
-  const first = Math.max(1, ...limits.map(limit => limit.first ?? 1));
-  const last = Math.min(HIGHEST_NUMBER, ...limits.map(limit => limit.last ?? HIGHEST_NUMBER));
+  const first = Math.max(ALL_NUMBERS.first, ...limits.flatMap(limit => limit.first ?? []));
+  const last = Math.min(ALL_NUMBERS.last, ...limits.flatMap(limit => limit.last ?? []));
   if (last < first) {
     return {items: [], nextCursor: null};
   }

@@ -10,6 +10,8 @@ export interface NumberRange {
   last: number;
 }
 
+export const ALL_NUMBERS: NumberRange = {first: 1, last: 2 ** 31 - 1};
+
 /** By the day on which orders were raised, or are due. */
 type DayTable = 'orderDays' | 'dueDays';
 

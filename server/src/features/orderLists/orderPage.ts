@@ -1,16 +1,10 @@
 import {type OrderSort, PRIORITIES, type Priority, type Span, type Status} from '@mmt/domain';
-import {
-  type Expression,
-  expressionBuilder,
-  type SelectQueryBuilder,
-  sql,
-  type SqlBool,
-} from 'kysely';
+import {type Expression, expressionBuilder, type RawBuilder, sql, type SqlBool} from 'kysely';
 import {dialectOf} from '@/db/dialects';
 import {Fixed, prepared} from '@/db/prepared';
 import type {OrgDb, OrgTables} from '@/db/tables';
 import {strandedPeople, type ParticipantFilter} from './participants';
-import type {NumberRange} from './orderDays';
+import {ALL_NUMBERS, type NumberRange} from './orderDays';
 import {wholeOrders} from '@/features/orders/orderEntries';
 import {type StoredOrder, storedOrders} from '@/features/orders/orderRows';
 import {big, type Facet, type FacetForm, facetsOf, type FacetValues} from './facets';
@@ -81,12 +75,13 @@ function filtersOf(
   ].flatMap(condition => condition || []);
 }
 
-function pageQuery(
+/** A select of the numbers of a list's first `count` orders, in its order. */
+function pageNumbers(
   db: OrgDb,
   {value: form}: Fixed<PageForm>,
   participants: FixedParticipant[],
   values: PageValues,
-): SelectQueryBuilder<OrgTables, 'orders' | 'assets', StoredOrder> {
+): RawBuilder<number> {
   const {search, assetId, range, after, dueBefore} = values;
   const {key, direction} = SORTS[form.sort];
   const count = sql.lit(form.count);
@@ -119,12 +114,31 @@ function pageQuery(
     return sql`select * from ${head} as head`;
   });
   const order = sql.raw(direction);
-  const numbers = sql<number>`(select number from (${sql.join(heads, sql` union `)}) as heads
+  return sql`(select number from (${sql.join(heads, sql` union `)}) as heads
     order by rank ${order}, number ${order} limit ${count})`;
-  return (form.whole ? wholeOrders(db) : storedOrders(db)).where(
-    dialectOf(db).among('orders.number', numbers),
-  );
 }
+
+const pageQuery = (...args: Parameters<typeof pageNumbers>): ReturnType<typeof storedOrders> => {
+  const [db, {value: form}] = args;
+  return (form.whole ? wholeOrders(db) : storedOrders(db)).where(
+    dialectOf(db).among('orders.number', pageNumbers(...args)),
+  );
+};
+
+const pageEnds = prepared((...args: Parameters<typeof pageNumbers>) => {
+  const [db] = args;
+  return db
+    .selectFrom(
+      pageNumbers(...args)
+        .$castTo<{number: number}>()
+        .as('page'),
+    )
+    .select(({fn}) => [
+      fn.min<number>('number').as('first'),
+      fn.max<number>('number').as('last'),
+      fn.countAll<number>().as('count'),
+    ]);
+});
 
 const lowestOfEach = prepared((db: OrgDb, {value: statuses}: Fixed<Status[]>) =>
   db.selectNoFrom(
@@ -146,16 +160,39 @@ export async function lowestNumber(db: OrgDb, statuses: Status[]): Promise<numbe
 
 const preparedPage = prepared(pageQuery);
 
+/**
+ * A status with few matches of a facet would be walked to its end. But most orders are closed, and a
+ * page of a list by number ends no later than a page of its closed orders does.
+ */
+async function narrowed(
+  db: OrgDb,
+  form: PageForm,
+  participants: FixedParticipant[],
+  values: PageValues,
+): Promise<PageValues> {
+  const {statuses, sort, rare, categories, sources} = form;
+  const walks = (categories || sources || values.locationKey) && !rare && !values.search;
+  if (!walks || SORTS[sort].key || statuses.length === 1 || !statuses.includes('closed')) {
+    return values;
+  }
+  const closedOnly = new Fixed<PageForm>({...form, statuses: ['closed']});
+  const [closed] = await pageEnds(db, closedOnly, participants, values);
+  const end = sort === 'newest' ? 'first' : 'last';
+  return closed?.count === form.count
+    ? {...values, range: {...(values.range ?? ALL_NUMBERS), [end]: closed[end]}}
+    : values;
+}
+
 /** The first `count` orders of a list, in no order. */
-export function pageRows(
+export async function pageRows(
   db: OrgDb,
   form: PageForm,
   participants: ParticipantFilter[],
   values: PageValues,
 ): Promise<StoredOrder[]> {
   const fixed = participants.map(({userId, as}) => ({userId, as: new Fixed(as)}));
-  // A search is built afresh, since its best plan depends on how common its words are.
-  return values.search
+  // The best plan for a search depends on how common its words are.
+  return values.search && dialectOf(db).plansByValues
     ? pageQuery(db, new Fixed(form), fixed, values).execute()
-    : preparedPage(db, new Fixed(form), fixed, values);
+    : preparedPage(db, new Fixed(form), fixed, await narrowed(db, form, fixed, values));
 }

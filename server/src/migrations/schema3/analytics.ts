@@ -13,7 +13,10 @@ export const analytics: Upgrade = {
       period: text, status: text, priority: text, count: int, resolved: int,
       resolutionMinutes: big, answered: int, answerSeconds: big,
     }),
-    owned('assetTallies', 'assetId, period', {assetId: text, period: text, count: int, cents: big}),
+    owned('assetTallies', 'period, assetId', {
+      period: text, assetId: text, count: int, cents: big, stops: int, repair: big, hold: big,
+      waiting: big,
+    }),
     owned('costEntries', 'at, number', {at: text, number: int, cents: big}),
     owned('stops', 'end, assetId', {
       end: big, assetId: text, start: big, month: maybeText, repair: big, hold: big, waiting: big,

@@ -4,12 +4,20 @@ import {addColumns, index, int, type Upgrade} from '@/migrations/ddl';
 /** The indexes that lists walk also hold these, so that filtering by them reads no order. */
 const FACETS = 'source, category, assetId';
 
+/** What an asset's state is made from, beside its orders' statuses. */
+const ASSET_STATE = 'source, machineDown, statusAt, seenAt, answeredAt';
+
 export const orderLists: Upgrade = {
   statements: ({text, owned}) => [
-    ...['status', 'due', 'urgency'].map(name => `drop index "orders_${name}"`),
+    ...['status', 'due', 'urgency', 'asset'].map(name => `drop index "orders_${name}"`),
     index('orders', 'status', `orgId, status, number, priority, createdAt, dueKey, ${FACETS}`),
     index('orders', 'due', `orgId, status, dueKey, number, urgencyKey, priority, ${FACETS}`),
     index('orders', 'urgency', `orgId, status, urgencyKey, number, dueKey, ${FACETS}`),
+    index(
+      'orders',
+      'asset',
+      `orgId, assetId, status, number, dueKey, urgencyKey, category, ${ASSET_STATE}`,
+    ),
     index('orders', 'kind', 'orgId, source, category, number'),
     index('orders', 'handedOver', 'orgId, status, handedOver, number', 'where "handedOver" = 1'),
     ...addColumns('orderPeople', {
