@@ -11,9 +11,8 @@ export const dayPlus = (day: string, days: number): string =>
 
 /** The first day of the month that lies so many months after that of `day`. */
 export function monthStart(day: string, months = 0): string {
-  const first = new Date(`${day.slice(0, 7)}-01`);
-  first.setUTCMonth(first.getUTCMonth() + months);
-  return first.toISOString().slice(0, 10);
+  const month = Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1 + months;
+  return `${Math.floor(month / 12)}-${`${(month % 12) + 1}`.padStart(2, '0')}-01`;
 }
 
 export const monthEnd = (day: string, months = 0): string =>

@@ -23,7 +23,14 @@ export interface AnalyticsTables {
   }>;
   /** The orders raised, the costs logged and the stops that ended in each period. */
   assetTallies: Owned<
-    {assetId: string; period: string; count: number; cents: number; stops: number} & PhaseTimes
+    {
+      assetId: string;
+      period: string;
+      count: number;
+      cents: number;
+      stops: number;
+      time: number;
+    } & PhaseTimes
   >;
   /** Each change of an order's total. */
   costEntries: Owned<{at: string; number: number; cents: number}>;

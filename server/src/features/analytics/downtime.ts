@@ -124,9 +124,7 @@ export async function downtimeOf(
 ): Promise<Downtime> {
   const edges = await edgeStops(org, query);
   const byMonth = new Map(months);
-  const byAsset = new Map(
-    machines.map(each => [each.id, {time: totalTime(each.sums), stops: each.sums.stops}]),
-  );
+  const byAsset = new Map<string, Loss>(machines.map(each => [each.id, each.sums]));
   const sums = {byMonth, byAsset, ended: allOf(byAsset.values())};
   cutEdges(sums, edges, intervalOf(query, org.timeZone), org);
   const {ended} = sums;

@@ -15,9 +15,11 @@ const COLUMNS = [
   'archivedAt',
 ] as const;
 
+const MACHINE_AMOUNTS = ['count', 'cents', 'stops', 'time'] as const;
+
 /** A machine with what is tallied for it in a range. */
 export interface MachineSums extends Pick<Row<'assets'>, (typeof COLUMNS)[number]> {
-  sums: AssetAmounts;
+  sums: Pick<AssetAmounts, (typeof MACHINE_AMOUNTS)[number]>;
 }
 
 export async function machineSums(
@@ -25,7 +27,7 @@ export async function machineSums(
   query: AnalyticsQuery,
 ): Promise<MachineSums[]> {
   const periods = withYears(monthsAndDays(query, org), org);
-  const columns = {keys: ['assetId'], amounts: ASSET_AMOUNTS} as const;
+  const columns = {keys: ['assetId'], amounts: MACHINE_AMOUNTS} as const;
   const [machines, sums] = await Promise.all([
     org.db.selectFrom('assets').select(COLUMNS).where(isChosen(query)).orderBy('id').execute(),
     sumsOver(org.db, periods, 'assetTallies', columns, onMachines(query)),

@@ -16,12 +16,13 @@ export const ORDER_AMOUNTS = [
   'answerSeconds',
 ] as const;
 
-export const ASSET_AMOUNTS = ['count', 'cents', 'stops', ...PHASES] as const;
+export const ASSET_AMOUNTS = ['count', 'cents', 'stops', 'time', ...PHASES] as const;
 export type AssetAmounts = Record<(typeof ASSET_AMOUNTS)[number], number>;
 export const NO_AMOUNTS: AssetAmounts = {
   count: 0,
   cents: 0,
   stops: 0,
+  time: 0,
   repair: 0,
   hold: 0,
   waiting: 0,
@@ -55,9 +56,20 @@ function talliesOf({orders = [], costs = [], stops = [], timeZone}: Counted): {
   const {dayAt} = wallClock(timeZone);
   function add(assetId: string, day: string, amounts: Partial<AssetAmounts>): void {
     const {count = 0, cents = 0, stops: stopped = 0, repair = 0, hold = 0, waiting = 0} = amounts;
+    const time = repair + hold + waiting;
     const under = (id: string, ...held: string[]): void =>
       held.forEach(period =>
-        assets.push({assetId: id, period, count, cents, stops: stopped, repair, hold, waiting}),
+        assets.push({
+          assetId: id,
+          period,
+          count,
+          cents,
+          stops: stopped,
+          time,
+          repair,
+          hold,
+          waiting,
+        }),
       );
     under(assetId, day, monthOf(day), yearOf(day));
     if (count === 0) {

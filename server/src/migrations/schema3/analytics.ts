@@ -14,8 +14,8 @@ export const analytics: Upgrade = {
       resolutionMinutes: big, answered: int, answerSeconds: big,
     }),
     owned('assetTallies', 'period, assetId', {
-      period: text, assetId: text, count: int, cents: big, stops: int, repair: big, hold: big,
-      waiting: big,
+      period: text, assetId: text, count: int, cents: big, stops: int, time: big, repair: big,
+      hold: big, waiting: big,
     }),
     owned('costEntries', 'at, number', {at: text, number: int, cents: big}),
     owned('stops', 'end, assetId', {
