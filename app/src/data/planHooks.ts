@@ -128,7 +128,7 @@ export function usePlans({assetId, withinDays = Infinity}: PlanScope = {}): Fetc
 }
 
 /** With no plan, no error and nothing loading, it does not exist. */
-export function usePlan(id: string): Fetching & {plan?: ShownPlan} {
+export function usePlan(id: string | undefined): Fetching & {plan?: ShownPlan} {
   const {record, ...fetching} = useRecord('plans', id);
   const show = useShowPlan(useNow());
   return {...fetching, plan: record && show(record)};

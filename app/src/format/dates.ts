@@ -1,4 +1,4 @@
-import {DAY_MS, minutesBetween} from '@mmt/domain';
+import {minutesBetween} from '@mmt/domain';
 
 type Instant = string | number | Date;
 
@@ -22,9 +22,6 @@ export const dayOf = (date: Date): string =>
 
 /** Noon on a YYYY-MM-DD day, which no change of the clocks moves to another day. */
 export const noonOn = (day: string): Date => new Date(`${day}T12:00:00`);
-
-export const daysBefore = (day: string, days: number): string =>
-  new Date(Date.parse(day) - days * DAY_MS).toISOString().slice(0, 10);
 
 /** "10:40" today, "3 Mar, 10:40" this year, and with the year otherwise. */
 export function whenText(at: Instant, now: Instant = Date.now()): string {

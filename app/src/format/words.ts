@@ -3,7 +3,7 @@ import {type OrderRow, UNNUMBERED} from '@mmt/domain';
 export const capitalized = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** Most counts need no separator, and so spare the first screen the locale's slow start. */
-export const countText = (count: number): string =>
+const countText = (count: number): string =>
   count < 1000 ? String(count) : count.toLocaleString();
 
 export const counted = (count: number, noun: string): string =>
@@ -12,6 +12,12 @@ export const counted = (count: number, noun: string): string =>
 /** "A", "A and B", "A, B and C". */
 export const listed = (words: readonly string[]): string =>
   words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+
+/** "A · B", without the parts that are missing. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+export const assetLine = (asset: OrderRow['asset']): string => dotted(asset.tag, asset.location);
 
 /** The values of an enum as the choices of a picker or sheet. */
 export const choicesOf = <T extends string>(

@@ -9,7 +9,6 @@ export const colors = {
   ink: '#181B1F',
   secondary: '#5B5F66',
   label: '#667085',
-  divider: '#EEF0F2',
   hairline: '#DADFE6',
   white: '#FFFFFF',
   black: '#000000',

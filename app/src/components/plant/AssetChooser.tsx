@@ -1,11 +1,10 @@
 import type {Asset} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {EmptyView, LoadState} from '@/components/ui/EmptyView';
 import {Factory, Search} from '@/components/ui/icons';
 import {SearchSheet} from '@/components/ui/SearchSheet';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useAssets} from '@/data/assetHooks';
-import type {Fetching} from '@/data/fetchingOf';
+import {assetLine} from '@/format/words';
 import {AssetStatusBadge} from './Badges';
 import {useBackCloses} from './leaving';
 
@@ -16,27 +15,12 @@ interface AssetChooserProps {
   onClose(): void;
 }
 
-export const assetLine = (asset: Pick<Asset, 'tag' | 'location'>): string =>
-  [asset.tag, asset.location].filter(Boolean).join(' · ');
-
-function NoMachine({
-  searched,
-  loading,
-  error,
-  refresh,
-}: Fetching & {searched: boolean}): ReactElement {
-  if (error) {
-    return <LoadFailed message={error} onRetry={refresh} />;
-  }
-  if (loading) {
-    return <SkeletonCards count={1} />;
-  }
-  return searched ? (
-    <EmptyView icon={Search} title="No match" message="Try a part of its name, tag or location." />
-  ) : (
-    <EmptyView icon={Factory} title="No machines yet" message="A manager adds them under Assets." />
-  );
-}
+const NO_MATCH = (
+  <EmptyView icon={Search} title="No match" message="Try a part of its name, tag or location." />
+);
+const NO_MACHINES = (
+  <EmptyView icon={Factory} title="No machines yet" message="A manager adds them under Assets." />
+);
 
 /** Searches the machines on this device, so it works offline. */
 export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProps): ReactElement {
@@ -53,7 +37,7 @@ export function AssetChooser({withArchived, onChoose, onClose}: AssetChooserProp
         detail: assetLine(asset),
         trailing: asset.status !== 'running' && <AssetStatusBadge status={asset.status} />,
       })}
-      empty={<NoMachine {...fetching} searched={value !== ''} />}
+      empty={<LoadState {...fetching}>{value === '' ? NO_MACHINES : NO_MATCH}</LoadState>}
       onChoose={onChoose}
       onClose={onClose}
     />

@@ -1,6 +1,7 @@
 import {
   dayField,
   dayIn,
+  dayPlus,
   lastTwelveMonths,
   monthEnd,
   monthStart,
@@ -10,7 +11,7 @@ import {
 import {type ReactElement, useState} from 'react';
 import {useNow} from '@/data/useNow';
 import {useOrganization} from '@/data/sessionHooks';
-import {type DaySpan, daysBefore} from '@/format/dates';
+import type {DaySpan} from '@/format/dates';
 import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {DateInputField} from '@/components/ui/DateInputField';
 import {Sheet} from '@/components/ui/Sheet';
@@ -22,8 +23,8 @@ export const recentMonths = (today: string): Record<string, DaySpan> => ({
 
 const usualSpans = (today: string): Record<string, DaySpan> => ({
   Today: {from: today, to: today},
-  'Last 7 days': {from: daysBefore(today, 6), to: today},
-  'Last 30 days': {from: daysBefore(today, 29), to: today},
+  'Last 7 days': {from: dayPlus(today, -6), to: today},
+  'Last 30 days': {from: dayPlus(today, -29), to: today},
   ...recentMonths(today),
   'Last 12 months': lastTwelveMonths(today),
 });

@@ -1,11 +1,12 @@
 import {type ExportKind, FILE_FORMATS, type FileFormat, type ImportKind} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
-import {Button, IconButton} from '@/components/ui/Buttons';
+import {Button} from '@/components/ui/Buttons';
 import {useWide} from '@/components/ui/Flex';
 import {PickerField} from '@/components/ui/PickerField';
 import {Sheet} from '@/components/ui/Sheet';
 import {Download, FileSpreadsheet, Upload} from '@/components/ui/icons';
+import {PageAction} from '@/components/ui/PageAction';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useDownload} from '@/data/useDownload';
 import {spreadsheetFiles} from '@/device/spreadsheets';
@@ -92,19 +93,15 @@ export function ImportExport({kind, filters}: ImportExportProps): ReactElement |
     return null;
   }
   const onImport = kind === 'downtime' ? undefined : () => navigation.navigate('Import', {kind});
-  const label = onImport ? 'Export' : 'Export stops';
+  const label = onImport ? (wide ? 'Export' : 'Import or export') : 'Export stops';
   return (
     <>
-      {wide && onImport && <Button look="white" icon={Upload} label="Import" onPress={onImport} />}
-      {wide ? (
-        <Button look="white" icon={Download} label={label} onPress={() => setOpen(true)} />
-      ) : (
-        <IconButton
-          icon={FileSpreadsheet}
-          label={onImport ? 'Import or export' : label}
-          onPress={() => setOpen(true)}
-        />
-      )}
+      {wide && onImport && <PageAction icon={Upload} label="Import" onPress={onImport} />}
+      <PageAction
+        icon={wide ? Download : FileSpreadsheet}
+        label={label}
+        onPress={() => setOpen(true)}
+      />
       {open && (
         <ExportSheet
           kind={kind}

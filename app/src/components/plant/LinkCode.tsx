@@ -1,33 +1,13 @@
 import {isLoopbackUrl} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {Banner} from '@/components/ui/Banner';
-import {colors} from '@/theme/tokens';
+import {QrImage, type QrImageProps} from '@/components/ui/QrImage';
 
 /** Four modules of the coarsest QR that a link fits into. */
 const QUIET_ZONE = 4 / 29;
 
-export function LinkCode({
-  url,
-  label,
-  size,
-}: {
-  url: string;
-  label: string;
-  size: number;
-}): ReactElement {
-  return (
-    <View accessible role="img" aria-label={label}>
-      <QRCode
-        value={url}
-        size={size}
-        quietZone={size * QUIET_ZONE}
-        color={colors.black}
-        backgroundColor={colors.white}
-      />
-    </View>
-  );
+export function LinkCode(code: Pick<QrImageProps, 'value' | 'label' | 'size'>): ReactElement {
+  return <QrImage {...code} quietZone={code.size * QUIET_ZONE} />;
 }
 
 /** Says why a link would open on no other device, if it would not. */

@@ -18,8 +18,8 @@ import {useOrderList} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
 import {useNow} from '@/data/useNow';
 import {progressText} from '@/format/progress';
-import {subjectOf} from '@/format/words';
-import {AssetChooser, assetLine} from './AssetChooser';
+import {assetLine, subjectOf} from '@/format/words';
+import {AssetChooser} from './AssetChooser';
 import {MachineWarning} from './machine/MachineWarning';
 
 /** Of someone else's report it says how far that has got, and nothing of its content. */

@@ -1,26 +1,16 @@
 import type {ReactElement} from 'react';
 import type {Fetching} from '@/data/fetchingOf';
-import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {EmptyView, LoadState} from '@/components/ui/EmptyView';
 import {Search} from '@/components/ui/icons';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {PlantPage} from './PlantPage';
 
 /** The page of an asset or plan that is on its way, could not be loaded, or does not exist. */
-export function MissingRecord({
-  title,
-  loading,
-  error,
-  refresh,
-}: Fetching & {title: string}): ReactElement {
+export function MissingRecord({title, ...fetching}: Fetching & {title: string}): ReactElement {
   return (
-    <PlantPage title={title} onRefresh={refresh}>
-      {loading ? (
-        <SkeletonCards count={2} />
-      ) : error ? (
-        <LoadFailed message={error} onRetry={refresh} />
-      ) : (
+    <PlantPage title={title} onRefresh={fetching.refresh}>
+      <LoadState {...fetching} cards={2}>
         <EmptyView icon={Search} title={`${title} not found`} message="It may have been deleted." />
-      )}
+      </LoadState>
     </PlantPage>
   );
 }

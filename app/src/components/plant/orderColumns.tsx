@@ -8,7 +8,7 @@ import {useNameOf} from '@/data/directoryHooks';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
 import {ageText, whenText} from '@/format/dates';
-import {orderName} from '@/format/words';
+import {assetLine, orderName} from '@/format/words';
 import {colors} from '@/theme/tokens';
 import {AssigneesBadge, DownMark, OrderStatusBadge, PendingBadge, PriorityBadge} from './Badges';
 import {noteOn, OrderNote} from './OrderNote';
@@ -74,7 +74,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
           <AppText kind="small" numberOfLines={1}>
             {asset.name}
           </AppText>
-          <Aside>{[asset.tag, asset.location].filter(Boolean).join(' · ')}</Aside>
+          <Aside>{assetLine(asset)}</Aside>
         </>
       ),
     },

@@ -1,9 +1,10 @@
 import {nameOnOrder, type OrderRow, wasReported} from '@mmt/domain';
 import {useNameOf} from '@/data/directoryHooks';
+import {assetLine, dotted} from '@/format/words';
 
 /** The machine, told from its namesakes by its tag and place. */
 export const machineLine = ({asset}: Pick<OrderRow, 'asset'>): string =>
-  [asset.name, asset.tag, asset.location].filter(Boolean).join(' · ');
+  dotted(asset.name, assetLine(asset));
 
 /** Who reported an order, or else where it came from. */
 export function useReporterOf(): (order: OrderRow) => string {

@@ -1,4 +1,4 @@
-import {ACTIVE_STATUSES, keepsAssetDown, LIMITS, type OrderRow} from '@mmt/domain';
+import {ACTIVE_STATUSES, keepsAssetDown, LIMITS, nameWithTag, type OrderRow} from '@mmt/domain';
 import {useOrderList} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
 import {listed} from '@/format/words';
@@ -20,7 +20,7 @@ export function useRunningAgainNote(orders: readonly OrderRow[]): string | undef
       stopped.delete(other.assetId);
     }
   }
-  const names = [...stopped.values()].map(({name, tag}) => `${name} (${tag})`);
+  const names = [...stopped.values()].map(nameWithTag);
   return names.length === 0
     ? undefined
     : `${listed(names)} will show as Running${seesAll ? '' : ', unless someone else has reported it down'}.`;

@@ -5,7 +5,7 @@ import {fieldLook} from './FieldFrame';
 import {Row} from './Flex';
 import {AppText} from './AppText';
 
-interface CodeBoxesProps {
+interface CodeInputProps {
   label: string;
   length: number;
   value: string;
@@ -14,7 +14,7 @@ interface CodeBoxesProps {
 }
 
 /** A box for each digit, under one real input, so that paste and autofill work. */
-export function CodeInput({label, length, value, invalid, onChange}: CodeBoxesProps): ReactElement {
+export function CodeInput({label, length, value, invalid, onChange}: CodeInputProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View>

@@ -6,8 +6,9 @@ import {Column} from './Flex';
 import {type IconShape, IconTile} from './AppIcon';
 import {RotateCcw, TriangleAlert} from './icons';
 import {AppText} from './AppText';
+import {SkeletonCards} from './SkeletonCards';
 
-interface BlankProps {
+interface EmptyViewProps {
   icon: IconShape;
   title: string;
   message?: string;
@@ -17,9 +18,9 @@ interface BlankProps {
 }
 
 /** Stands in for content when there is none. */
-export function EmptyView({icon, title, message, tone, children}: BlankProps): ReactElement {
+export function EmptyView({icon, title, message, tone, children}: EmptyViewProps): ReactElement {
   return (
-    <Column style={styles.blank}>
+    <Column style={styles.empty}>
       <IconTile shape={icon} tone={tone} size={64} />
       <AppText kind="section" centred>
         {title}
@@ -42,6 +43,23 @@ export function LoadFailed({message, onRetry}: {message?: string; onRetry(): voi
   );
 }
 
+interface LoadStateProps {
+  loading: boolean;
+  error?: string;
+  refresh(): void;
+  /** How many cards stand in while it loads. */
+  cards?: number;
+  children?: ReactNode;
+}
+
+/** Its children, unless what they show is still on its way or could not be loaded. */
+export function LoadState({loading, error, refresh, cards, children}: LoadStateProps): ReactNode {
+  if (error) {
+    return <LoadFailed message={error} onRetry={refresh} />;
+  }
+  return loading ? <SkeletonCards count={cards ?? 1} /> : children;
+}
+
 const styles = StyleSheet.create({
-  blank: {alignItems: 'center', alignSelf: 'center', maxWidth: 420, padding: space.xxl},
+  empty: {alignItems: 'center', alignSelf: 'center', maxWidth: 420, padding: space.xxl},
 });

@@ -61,7 +61,6 @@ export {default as Trash} from 'lucide-react-native/icons/trash';
 export {default as TriangleAlert} from 'lucide-react-native/icons/triangle-alert';
 export {default as Upload} from 'lucide-react-native/icons/upload';
 export {default as UserPlus} from 'lucide-react-native/icons/user-plus';
-export {default as UserRound} from 'lucide-react-native/icons/user-round';
 export {default as Users} from 'lucide-react-native/icons/users';
 export {default as WifiOff} from 'lucide-react-native/icons/wifi-off';
 export {default as Wrench} from 'lucide-react-native/icons/wrench';

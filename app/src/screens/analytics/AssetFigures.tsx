@@ -3,10 +3,9 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
-import {LoadFailed} from '@/components/ui/EmptyView';
+import {LoadState} from '@/components/ui/EmptyView';
 import {Printer} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useAnalytics} from '@/data/analyticsHooks';
 import {useOnline} from '@/data/sessionHooks';
 import {openPrintDialog, usePrintKey} from '@/device/PrintOut';
@@ -18,7 +17,7 @@ export function AssetFigures({asset: {id: assetId}}: {asset: Asset}): ReactEleme
   const navigation = useNavigation();
   const online = useOnline();
   const {asked} = useReportQuery({assetId});
-  const {figures, error, refresh} = useAnalytics(asked);
+  const {figures, ...fetching} = useAnalytics(asked);
   const print = (): void => navigation.navigate('PrintRecord', {assetId});
   usePrintKey(useIsFocused() ? print : undefined);
   return (
@@ -33,12 +32,10 @@ export function AssetFigures({asset: {id: assetId}}: {asset: Asset}): ReactEleme
     >
       {figures ? (
         <KeyFigures figures={figures} asked={asked} names={['stops', 'downtime', 'cost']} />
-      ) : !online ? (
-        <AppText quiet>These figures need a connection.</AppText>
-      ) : error ? (
-        <LoadFailed message={error} onRetry={refresh} />
+      ) : online ? (
+        <LoadState {...fetching} />
       ) : (
-        <SkeletonCards count={1} />
+        <AppText quiet>These figures need a connection.</AppText>
       )}
     </Section>
   );

@@ -1,20 +1,18 @@
 import {durationText, type FigureRow, ORDER_FIGURES, type OrderFigure} from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {OrderStatusBadge} from '@/components/plant/Badges';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordName, RecordTile} from '@/components/plant/RecordTile';
 import type {PushedProps} from '@/components/plant/routing';
 import {AppText} from '@/components/ui/AppText';
 import type {TableColumn} from '@/components/ui/DataTable';
-import {EmptyView} from '@/components/ui/EmptyView';
 import {Row} from '@/components/ui/Flex';
-import {ChartColumn} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {Pill} from '@/components/ui/Pill';
 import {type ShownFigureRow, useFigureRows} from '@/data/analyticsHooks';
 import {useMoney} from '@/data/sessionHooks';
-import {subjectOf} from '@/format/words';
+import {assetLine, subjectOf} from '@/format/words';
+import {NoData} from './components/Panel';
 import {ReportFilters} from './components/ReportFilters';
 import {OUTCOME_LOOKS, secondsText} from './figures';
 import {usePlantTime} from './usePlantTime';
@@ -82,13 +80,7 @@ export function FigureRowsScreen({navigation, route}: PushedProps<'FigureRows'>)
             </Row>
           </RecordTile>
         )}
-        empty={
-          <EmptyView
-            icon={ChartColumn}
-            title="No data in this range."
-            message="Choose other dates, or other machines."
-          />
-        }
+        empty={<NoData />}
       />
     </PlantPage>
   );

@@ -1,6 +1,5 @@
 import {durationText, type Stop} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {ImportExport} from '@/components/plant/ImportExport';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordName, RecordTile} from '@/components/plant/RecordTile';
@@ -14,6 +13,7 @@ import {PagedList} from '@/components/ui/PagedList';
 import {Facts} from '@/components/ui/Section';
 import {Sheet} from '@/components/ui/Sheet';
 import {type ShownStop, useStops} from '@/data/analyticsHooks';
+import {assetLine} from '@/format/words';
 import {ReportFilters} from './components/ReportFilters';
 import {PHASE_LOOKS} from './figures';
 import {usePlantTime} from './usePlantTime';

@@ -1,7 +1,6 @@
 import {type Asset, ASSET_STATUSES, type AssetStatus, conditionOf} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useDeferredValue, useState} from 'react';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {ImportExport} from '@/components/plant/ImportExport';
 import {LocationFilter} from '@/components/plant/LocationFilter';
 import {PlantPage} from '@/components/plant/PlantPage';
@@ -13,14 +12,14 @@ import {Chip, ChipStrip} from '@/components/ui/Chips';
 import type {TableColumn} from '@/components/ui/DataTable';
 import {Row} from '@/components/ui/Flex';
 import {IconTile} from '@/components/ui/AppIcon';
-import {Factory} from '@/components/ui/icons';
+import {Factory, Printer, QrCode} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {Pill} from '@/components/ui/Pill';
 import {SearchField} from '@/components/ui/InputField';
 import {AppText} from '@/components/ui/AppText';
+import {PageAction} from '@/components/ui/PageAction';
 import {useMe} from '@/data/sessionHooks';
-import {capitalized, counted} from '@/format/words';
-import {PrintButtons} from './components/PrintButtons';
+import {assetLine, capitalized, counted} from '@/format/words';
 import {CONDITIONS} from './conditions';
 import {useFilteredAssets} from './useFilteredAssets';
 
@@ -54,6 +53,9 @@ export function AssetListScreen({
   const narrowTo = (wanted?: AssetStatus): void => section.setParams({status: wanted});
   const open = ({id}: Asset): void => navigation.navigate('Asset', {id});
   const add = {label: 'Add asset', onPress: () => navigation.navigate('AssetForm')};
+  // Labels and posters start from what the list shows.
+  const printLabels = (): void => navigation.navigate('TagLabel', filter);
+  const printPosters = (): void => navigation.navigate('Posters', {location});
   function clear(): void {
     setSearch('');
     section.setParams({status: undefined, location: undefined});
@@ -73,7 +75,8 @@ export function AssetListScreen({
               kind="assets"
               filters={{...filter, status: status ?? ['running', 'down']}}
             />
-            <PrintButtons filter={filter} />
+            <PageAction label="Print labels" icon={Printer} onPress={printLabels} />
+            <PageAction label="Posters" icon={QrCode} onPress={printPosters} />
           </>
         )
       }

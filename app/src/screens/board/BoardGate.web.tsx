@@ -1,11 +1,7 @@
 import {lazy, type PropsWithChildren, type ReactNode, Suspense, useSyncExternalStore} from 'react';
+import {watchFragment} from '@/device/pageAddress';
 
 const BoardScreen = lazy(async () => ({default: (await import('./BoardScreen')).BoardScreen}));
-
-function watchFragment(onChange: () => void): () => void {
-  addEventListener('hashchange', onChange);
-  return () => removeEventListener('hashchange', onChange);
-}
 
 const keyInAddress = (): string | null =>
   location.pathname === `${import.meta.env.BASE_URL}board` ? location.hash.slice(1) : null;

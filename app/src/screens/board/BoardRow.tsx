@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Column, Row} from '@/components/ui/Flex';
 import {stopwatchText} from '@/format/dates';
-import {listed} from '@/format/words';
+import {dotted, listed} from '@/format/words';
 import {colors, shadows, tones} from '@/theme/tokens';
 import {useWallScale, WallText} from './WallText';
 
@@ -54,7 +54,7 @@ export function BoardRow({entry, now}: {entry: BoardEntry; now: string}): ReactE
           {asset.name}
         </WallText>
         <WallText size={42} color={onRed} quiet>
-          {[asset.location, asset.tag, title].filter(Boolean).join(' · ')}
+          {dotted(asset.location, asset.tag, title)}
         </WallText>
       </Column>
       <Column gap="none" style={styles.stage}>

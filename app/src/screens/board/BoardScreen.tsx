@@ -9,7 +9,7 @@ import {Bell, CircleAlert, CircleCheck, WifiOff} from '@/components/ui/icons';
 import {useBoardFeed} from '@/data/boardHooks';
 import {useDeviceNow} from '@/data/useNow';
 import {useForeground} from '@/device/camera/useForeground';
-import {counted} from '@/format/words';
+import {counted, dotted} from '@/format/words';
 import {colors, type Tone} from '@/theme/tokens';
 import {BoardRow, ROW_HEIGHT} from './BoardRow';
 import {useBoardAlarm} from './useBoardAlarm';
@@ -77,13 +77,11 @@ function Machines({board: {items}, now}: {board: Board; now: string}): ReactElem
         ))}
       </Column>
       <WallText size={36} quiet centred>
-        {[
+        {dotted(
           `${counted(items.filter(entry => entry.machineDown).length, 'machine')} down`,
           calls > 0 && `${calls} not answered`,
           pages > 1 && `page ${page + 1} of ${pages}`,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
       </WallText>
     </>
   );

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {FormText} from '@/components/plant/FormFields';
 import {useForm} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
-import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {GlassPanel} from '@/components/ui/Glass';
 import {IconTile} from '@/components/ui/AppIcon';
 import {Factory, Mail} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
+import {QuickAnswers} from '@/components/ui/QuickAnswers';
 import {showToast} from '@/components/ui/toasts';
 import {useAnswerInvite, useCheckProfile, useCreateOrganization} from '@/data/accountHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
@@ -40,11 +40,7 @@ function FoundingForm(): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <ChipCloud>
-        {COMMON_CURRENCIES.map(code => (
-          <Chip key={code} label={code} onPress={() => form.set('currency', code)} />
-        ))}
-      </ChipCloud>
+      <QuickAnswers answers={COMMON_CURRENCIES} onChoose={code => form.set('currency', code)} />
       <FormText
         form={form}
         name="timeZone"

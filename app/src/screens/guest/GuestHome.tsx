@@ -14,6 +14,7 @@ import {ConfirmSheet} from '@/components/ui/Sheet';
 import {useCopy} from '@/data/copyHooks';
 import {useOrderList} from '@/data/orderHooks';
 import {useMe, useOrganization, useSignOut, useSyncNow} from '@/data/sessionHooks';
+import {assetLine} from '@/format/words';
 import {HeroWords} from '@/screens/home/components/HeroWords';
 
 const REQUESTS_SHOWN = 50;
@@ -51,10 +52,7 @@ function MachinesAndRequests(): ReactElement {
       </Section>
       {machines.map(asset => (
         <Hero key={asset.id}>
-          <HeroWords
-            title={asset.name}
-            message={[asset.tag, asset.location].filter(Boolean).join(' · ')}
-          >
+          <HeroWords title={asset.name} message={assetLine(asset)}>
             <Button
               large
               grow

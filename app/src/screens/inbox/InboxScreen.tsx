@@ -1,20 +1,18 @@
 import type {ReactElement} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {AppText} from '@/components/ui/AppText';
-import {Button} from '@/components/ui/Buttons';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Row} from '@/components/ui/Flex';
 import {Bell} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {useInbox, useReadNotifications, useUnreadCount} from '@/data/notificationHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {InboxTile} from './InboxTile';
 
 export function InboxScreen(): ReactElement {
   const inbox = useInbox();
   const unread = useUnreadCount();
   const readNotifications = useReadNotifications();
-  const {busy, run} = useAsyncAction();
   return (
     <PlantPage narrow title="Notifications" scroll={false}>
       {unread > 0 && (
@@ -22,11 +20,12 @@ export function InboxScreen(): ReactElement {
           <AppText kind="small" quiet>
             {unread.toLocaleString()} unread
           </AppText>
-          <Button
+          <AsyncButton
             look="link"
             label="Mark all read"
-            busy={busy}
-            onPress={() => run('They are still unread', () => readNotifications(undefined))}
+
+            failedTitle="They are still unread"
+            onPress={() => readNotifications(undefined)}
           />
         </Row>
       )}

@@ -26,6 +26,7 @@ import {
 import {Pill} from '@/components/ui/Pill';
 import {useNameOf} from '@/data/directoryHooks';
 import {whenText} from '@/format/dates';
+import {dotted} from '@/format/words';
 import {colors, type Tone} from '@/theme/tokens';
 import {useOpenNotification} from './useOpenNotification';
 
@@ -72,7 +73,7 @@ export function InboxTile({notification}: {notification: UserNotification}): Rea
             </AppText>
           ) : null}
           <AppText kind="meta" quiet>
-            {[byName ?? (byUserId && nameOf(byUserId)), whenText(at)].filter(Boolean).join(' · ')}
+            {dotted(byName ?? (byUserId && nameOf(byUserId)), whenText(at))}
           </AppText>
         </Column>
       </Row>

@@ -1,6 +1,5 @@
 import {type Asset, compareLocations, locationKey} from '@mmt/domain';
 import {type ReactElement, useMemo, useState} from 'react';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {LocationFilter} from '@/components/plant/LocationFilter';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {EmptyView} from '@/components/ui/EmptyView';
@@ -14,10 +13,10 @@ import {SearchField} from '@/components/ui/InputField';
 import {showToast} from '@/components/ui/toasts';
 import {AppText} from '@/components/ui/AppText';
 import {useAssets} from '@/data/assetHooks';
-import {capitalized} from '@/format/words';
+import {assetLine, capitalized} from '@/format/words';
 import {type AssetFilter, useFilteredAssets} from '@/screens/assets/useFilteredAssets';
 import {MOST_LABELS} from './papers';
-import {PrintControls} from './PrintControls';
+import {PrintStickers} from './PrintedLabels';
 
 const inUse = (asset: Asset): boolean => asset.status !== 'archived';
 
@@ -62,7 +61,7 @@ export function ManyLabels({addedSince = '', ...start}: ManyLabelsProps): ReactE
   const untick = ({id}: Asset): void => setTicked(new Set([...ticked].filter(each => each !== id)));
 
   return (
-    <PlantPage form title="Print tags" scroll={false} footer={<PrintControls assets={chosen} />}>
+    <PlantPage form title="Print tags" scroll={false} footer={<PrintStickers assets={chosen} />}>
       <Row>
         <SearchField
           label="Search by name, tag or location"

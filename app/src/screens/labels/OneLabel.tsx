@@ -1,21 +1,20 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {PlantPage} from '@/components/plant/PlantPage';
-import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {EmptyView, LoadState} from '@/components/ui/EmptyView';
 import {Column} from '@/components/ui/Flex';
 import {Factory} from '@/components/ui/icons';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {AppText} from '@/components/ui/AppText';
 import {useAsset} from '@/data/assetHooks';
 import {colors, radii, shadows, space} from '@/theme/tokens';
-import {PrintControls} from './PrintControls';
+import {PrintPlacard} from './PrintedLabels';
 import {TagCode} from './TagCode';
 
 export function OneLabel({assetId}: {assetId: string}): ReactElement {
-  const {asset, loading, error, refresh} = useAsset(assetId);
+  const {asset, ...fetching} = useAsset(assetId);
   const {width} = useWindowDimensions();
   return (
-    <PlantPage form title="Print tag" footer={asset && <PrintControls large assets={[asset]} />}>
+    <PlantPage form title="Print tag" footer={asset && <PrintPlacard asset={asset} />}>
       {asset ? (
         <Column gap="xs" style={styles.label}>
           <TagCode tag={asset.tag} size={Math.min(320, width - 4 * space.lg)} />
@@ -31,12 +30,10 @@ export function OneLabel({assetId}: {assetId: string}): ReactElement {
             </AppText>
           ) : null}
         </Column>
-      ) : loading ? (
-        <SkeletonCards count={1} />
-      ) : error ? (
-        <LoadFailed message={error} onRetry={refresh} />
       ) : (
-        <EmptyView icon={Factory} title="No such asset" message="It may have been deleted." />
+        <LoadState {...fetching}>
+          <EmptyView icon={Factory} title="No such asset" message="It may have been deleted." />
+        </LoadState>
       )}
     </PlantPage>
   );

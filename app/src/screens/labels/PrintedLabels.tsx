@@ -1,14 +1,12 @@
 import type {Asset} from '@mmt/domain';
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
-import {PrintOut} from '@/device/PrintOut';
+import {showToast} from '@/components/ui/toasts';
+import {counted} from '@/format/words';
 import {colors, fonts} from '@/theme/tokens';
-import {inSheets, labelCorner, type Paper} from './papers';
+import {inSheets, labelCorner, LABELS_A_SHEET, mm, type Paper} from './papers';
+import {PrintControls} from './PrintControls';
 import {TagCode} from './TagCode';
-
-/** Millimetres in CSS pixels. Print keeps its own sizes, whatever the screen's text size. */
-const mm = (length: number): number => (length * 96) / 25.4;
 
 const LONG_NAME = 26;
 
@@ -55,25 +53,33 @@ function Placard({asset}: {asset: Asset}): ReactElement {
   );
 }
 
-interface PrintedLabelsProps {
-  assets: Asset[];
-  paper: Paper;
-  /** One large label to a page, in place of sheets of stickers. */
-  large?: boolean;
+/** One large label to a page. */
+export function PrintPlacard({asset}: {asset: Asset}): ReactElement {
+  return <PrintControls label="Print" pagesOn={() => [<Placard asset={asset} />]} />;
 }
 
-/** What the printer gets. Nothing of it shows on the screen. */
-export function PrintedLabels({assets, paper, large}: PrintedLabelsProps): ReactElement | null {
-  const pages = large
-    ? assets.map(asset => <Placard asset={asset} />)
-    : inSheets(assets).map(sheet =>
-        sheet.map((asset, place) => (
-          <Sticker key={asset.id} asset={asset} paper={paper} place={place} />
-        )),
-      );
-  return useIsFocused() ? (
-    <PrintOut widthMm={paper.width} heightMm={paper.height} pages={pages} />
-  ) : null;
+function stickerHint({label}: Paper): string {
+  const size = [label.width, label.height].map(length => +length.toFixed(1)).join(' × ');
+  return `${LABELS_A_SHEET} labels of ${size} mm. Print at 100% scale.`;
+}
+
+export function PrintStickers({assets}: {assets: Asset[]}): ReactElement {
+  const sheets = inSheets(assets);
+  const amount = `${counted(assets.length, 'label')} on ${counted(sheets.length, 'sheet')}`;
+  const remind = (): void => showToast({tone: 'info', title: 'Tick the machines to print first'});
+  return (
+    <PrintControls
+      {...(assets.length > 0 ? {label: `Print ${amount}`} : {label: 'Print', onPress: remind})}
+      hintFor={stickerHint}
+      pagesOn={paper =>
+        sheets.map(sheet =>
+          sheet.map((asset, place) => (
+            <Sticker key={asset.id} asset={asset} paper={paper} place={place} />
+          )),
+        )
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({

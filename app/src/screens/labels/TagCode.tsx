@@ -1,7 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import {colors} from '@/theme/tokens';
+import {QrImage} from '@/components/ui/QrImage';
 
 /** Four modules of the coarsest QR, which is 21 across, and so at least four of any other. */
 const QUIET_ZONE = 4 / 21;
@@ -11,16 +9,7 @@ const SHORT_TAG = 40;
 
 /** A QR of the bare tag, with its quiet zone. A short tag survives the loss of 30% of its code. */
 export function TagCode({tag, size}: {tag: string; size: number}): ReactElement {
-  return (
-    <View accessible role="img" aria-label={`QR code for ${tag}`}>
-      <QRCode
-        value={tag}
-        size={size}
-        quietZone={size * QUIET_ZONE}
-        ecl={tag.length <= SHORT_TAG ? 'H' : 'M'}
-        color={colors.black}
-        backgroundColor={colors.white}
-      />
-    </View>
-  );
+  const ecl = tag.length <= SHORT_TAG ? 'H' : 'M';
+  const label = `QR code for ${tag}`;
+  return <QrImage value={tag} label={label} size={size} quietZone={size * QUIET_ZONE} ecl={ecl} />;
 }

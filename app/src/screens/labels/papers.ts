@@ -13,6 +13,9 @@ export const PAPERS = {
 } as const satisfies Record<string, Paper>;
 export type PaperName = keyof typeof PAPERS;
 
+/** Millimetres in CSS pixels. Print keeps its own sizes, whatever the screen's text size. */
+export const mm = (length: number): number => (length * 96) / 25.4;
+
 const COLUMNS = 3;
 const ROWS = 10;
 export const LABELS_A_SHEET = COLUMNS * ROWS;

@@ -2,6 +2,7 @@ import {durationText, entriesAreOpen, isFinal, type LateEntry} from '@mmt/domain
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {machineLine} from '@/components/plant/orderWords';
 import {StoredPicture} from '@/components/plant/photos/PhotoThumb';
@@ -17,7 +18,6 @@ import {useNameOf} from '@/data/directoryHooks';
 import {useBookLateEntry, useLateEntry} from '@/data/lateEntryHooks';
 import {useOrder} from '@/data/orderHooks';
 import {useMe, useMoney} from '@/data/sessionHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {dateTimeText} from '@/format/dates';
 import {figureText} from '@/format/numbers';
 import {subjectOf} from '@/format/words';
@@ -32,7 +32,6 @@ function LateEntryPage({entry}: {entry: LateEntry}): ReactElement {
   const sender = useNameOf()(entry.byUserId);
   const {order} = useOrder(entry.workOrderId);
   const book = useBookLateEntry();
-  const {busy, run} = useAsyncAction();
   const minutes = entry.logs.reduce((all, log) => all + log.minutes, 0);
   const costs = minutes > 0 || entry.parts.length > 0;
   const waiting = order && !entry.bookedAt && (costs || entry.photos.length > 0);
@@ -46,11 +45,12 @@ function LateEntryPage({entry}: {entry: LateEntry}): ReactElement {
       subtitle="It arrived too late to go on its order by itself"
       footer={
         bookable && (
-          <Button
+          <AsyncButton
             large
-            busy={busy}
+
             label={minutes > 0 ? `Book ${durationText(minutes)} to ${sender}` : 'Add to the order'}
-            onPress={() => run('It was not booked', () => book(entry.id))}
+            failedTitle="It was not booked"
+            onPress={() => book(entry.id)}
           />
         )
       }

@@ -1,14 +1,15 @@
-import {type DaySpan, daysBefore} from '@/format/dates';
+import {dayPlus} from '@mmt/domain';
+import type {DaySpan} from '@/format/dates';
 
 /** Monday to Sunday. */
 export function weekOf(day: string): DaySpan {
-  const from = daysBefore(day, (new Date(day).getUTCDay() + 6) % 7);
-  return {from, to: daysBefore(from, -6)};
+  const from = dayPlus(day, -((new Date(day).getUTCDay() + 6) % 7));
+  return {from, to: dayPlus(from, 6)};
 }
 
 export const dueSpans = (today: string): Record<string, DaySpan> => ({
   Today: {from: today, to: today},
   'This week': weekOf(today),
-  'Next week': weekOf(daysBefore(today, -7)),
-  'Next 30 days': {from: today, to: daysBefore(today, -29)},
+  'Next week': weekOf(dayPlus(today, 7)),
+  'Next 30 days': {from: today, to: dayPlus(today, 29)},
 });

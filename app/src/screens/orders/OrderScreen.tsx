@@ -11,7 +11,7 @@ import {usePainted} from '@/device/usePainted';
 import type {Fetching} from '@/data/fetchingOf';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
-import {PrintOrderButton} from '@/screens/print/PrintButton';
+import {PrintOrderButton} from '@/screens/print/PrintOrderButton';
 import {ActionBar, OtherActions} from './components/ActionBar';
 import {ActionSheets} from './components/ActionSheets';
 import {FollowUp} from './components/FollowUp';

@@ -6,6 +6,7 @@ import {
   durationText,
   isByPlan,
   minutesBetween,
+  nameWithTag,
   type Order,
   type Status,
   type StatusEvent,
@@ -15,7 +16,7 @@ import {figureText} from '@/format/numbers';
 import {capitalized, listed} from '@/format/words';
 
 /** One thing that someone did, in a plain sentence. */
-export interface Moment {
+export interface TimelineEntry {
   step: number;
   sentence: string;
   quote?: string;
@@ -30,7 +31,7 @@ interface Wording {
   timeText?(at: string): string;
 }
 
-const DEEDS: Record<Action, string> = {
+const ACTION_PHRASES: Record<Action, string> = {
   assign: 'assigned it',
   start: 'started work',
   hold: 'put it on hold',
@@ -41,14 +42,14 @@ const DEEDS: Record<Action, string> = {
   cancel: 'cancelled it',
 };
 
-function entryDeed(added: string, what: string, [from, to]: (string | null)[]): string {
+function entryPhrase(added: string, what: string, [from, to]: (string | null)[]): string {
   if (from && to) {
     return from === to ? `edited ${what} of ${to}` : `changed ${what} from ${from} to ${to}`;
   }
   return from ? `deleted ${what} of ${from}` : `${added} ${to}`;
 }
 
-function deedOf(
+function activityPhrase(
   detail: ActivityDetail,
   byUserId: string,
   {nameOf, money, timeText = dateTimeText}: Wording,
@@ -79,7 +80,7 @@ function deedOf(
       );
       const owner = (detail.to ?? detail.from)?.technicianId ?? byUserId;
       return (
-        entryDeed('logged', 'a work log', logs) +
+        entryPhrase('logged', 'a work log', logs) +
         (owner === byUserId ? '' : ` for ${nameOf(owner)}`)
       );
     }
@@ -89,7 +90,7 @@ function deedOf(
           part &&
           `${figureText(part.quantity)} × ${part.name}${part.unitCost === null ? '' : ` at ${money(part.unitCost)}`}`,
       );
-      return entryDeed('added', 'a part entry', parts);
+      return entryPhrase('added', 'a part entry', parts);
     }
     case 'checklist':
       return `${detail.done ? 'ticked' : detail.skipReason ? 'skipped' : 'unticked'} “${detail.item}”`;
@@ -102,7 +103,7 @@ function deedOf(
     case 'handedOver':
       return 'handed it over';
     case 'moved':
-      return `moved it from ${detail.from.name} (${detail.from.tag}) to ${detail.to.name} (${detail.to.tag})`;
+      return `moved it from ${nameWithTag(detail.from)} to ${nameWithTag(detail.to)}`;
     case 'duplicateAdded':
       return `marked #${detail.number} as its duplicate`;
     case 'photoRemoved':
@@ -122,10 +123,12 @@ interface Step {
   details: ActivityDetail[];
 }
 
-function statusDeed(order: Order, {from, to}: StatusEvent): string {
+function statusPhrase(order: Order, {from, to}: StatusEvent): string {
   const action = actionBetween(from, to);
   if (action) {
-    return action === 'cancel' && order.duplicateOfId ? 'marked it as a duplicate' : DEEDS[action];
+    return action === 'cancel' && order.duplicateOfId
+      ? 'marked it as a duplicate'
+      : ACTION_PHRASES[action];
   }
   return order.source === 'preventive' ? 'generated this order' : 'raised the request';
 }
@@ -153,18 +156,18 @@ function quoteOf(detail: ActivityDetail): string | undefined {
   }
 }
 
-function momentOf(order: Order, step: Step, wording: Wording): Moment {
+function entryOf(order: Order, step: Step, wording: Wording): TimelineEntry {
   const {first, details} = step;
   const event = 'to' in first ? first : undefined;
-  const deeds = details.map(detail => deedOf(detail, first.byUserId, wording));
+  const phrases = details.map(detail => activityPhrase(detail, first.byUserId, wording));
   if (event && !details.some(detail => SAY_THE_STATUS.includes(detail.kind))) {
-    deeds.unshift(statusDeed(order, event));
+    phrases.unshift(statusPhrase(order, event));
   }
   const {timeText = whenText} = wording;
   const late = minutesBetween(first.at, first.receivedAt) >= LATE_MINUTES;
   return {
     step: first.step,
-    sentence: `${authorOf(order, step, wording)} ${listed(deeds)}.`,
+    sentence: `${authorOf(order, step, wording)} ${listed(phrases)}.`,
     quote: event?.note ?? details.map(quoteOf).find(Boolean),
     when: timeText(first.at) + (late ? ` · synced ${timeText(first.receivedAt)}` : ''),
     status: event?.to,
@@ -190,7 +193,7 @@ function placeOf({first}: Step, order: Order): number {
 }
 
 /** Everything that happened to an order, newest first. What one action did is one sentence. */
-export function timelineOf(order: Order, wording: Wording): Moment[] {
+export function timelineOf(order: Order, wording: Wording): TimelineEntry[] {
   const [start] = order.events;
   if (order.imported && start) {
     const {nameOf, timeText = whenText} = wording;
@@ -208,5 +211,5 @@ export function timelineOf(order: Order, wording: Wording): Moment[] {
   return [...steps.values()]
     .map(step => ({...step, place: placeOf(step, order)}))
     .sort((a, b) => b.place - a.place || b.first.step - a.first.step)
-    .map(step => momentOf(order, step, wording));
+    .map(step => entryOf(order, step, wording));
 }

@@ -16,7 +16,7 @@ import {AppText} from '@/components/ui/AppText';
 import {useCatalogue} from '@/data/partHooks';
 import {useMoney} from '@/data/sessionHooks';
 import {useSearch} from '@/data/useSearch';
-import {counted} from '@/format/words';
+import {counted, dotted} from '@/format/words';
 import {CatalogueSheet} from './components/CatalogueSheet';
 
 const columnsWith = (money: (amount: number | null) => string): TableColumn<Part>[] => [
@@ -65,7 +65,7 @@ export function PartListScreen(): ReactElement {
           <RecordTile
             testID="part-row"
             name={part.name}
-            detail={[part.partNumber, `per ${part.unit}`].filter(Boolean).join(' · ')}
+            detail={dotted(part.partNumber, `per ${part.unit}`)}
             leading={<IconTile shape={Package} />}
             trailing={<AppText kind="strong">{money(part.unitCost)}</AppText>}
             onPress={() => setOpened({part})}

@@ -91,17 +91,13 @@ function PlanFields({navigation, route, plan}: Props & {plan?: ShownPlan}): Reac
   );
 }
 
-function ExistingPlan({id, ...props}: Props & {id: string}): ReactElement {
-  const {plan, ...fetching} = usePlan(id);
-  const opened = useFirstLoaded(id, plan);
-  return opened ? (
-    <PlanFields {...props} plan={opened} />
-  ) : (
-    <MissingRecord title="Plan" {...fetching} />
-  );
-}
-
 export function PlanFormScreen(props: Props): ReactElement {
   const id = props.route.params?.id;
-  return id ? <ExistingPlan key={id} {...props} id={id} /> : <PlanFields {...props} />;
+  const {plan: present, ...fetching} = usePlan(id);
+  const plan = useFirstLoaded(id, present);
+  return id && !plan ? (
+    <MissingRecord title="Plan" {...fetching} />
+  ) : (
+    <PlanFields key={id} {...props} plan={plan} />
+  );
 }

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {MissingRecord} from '@/components/plant/MissingRecord';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
-import {assetLine} from '@/components/plant/AssetChooser';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {AssetStatusBadge, PriorityBadge} from '@/components/plant/Badges';
 import {OrderCard} from '@/components/plant/OrderCard';
 import {PlantPage} from '@/components/plant/PlantPage';
@@ -26,9 +26,8 @@ import {
   useGenerateOrder,
   usePlan,
 } from '@/data/planHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {useNow} from '@/data/useNow';
-import {subjectOf} from '@/format/words';
+import {assetLine, subjectOf} from '@/format/words';
 import {colors} from '@/theme/tokens';
 import {PlanMark} from './components/PlanRows';
 import {ScheduleSection} from './components/ScheduleSection';
@@ -42,7 +41,6 @@ interface PlanPageProps {
 function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
   const navigation = useNavigation();
   const generateOrder = useGenerateOrder();
-  const generating = useAsyncAction();
   const {id, asset} = plan;
   const now = useNow();
   const unfinished = useOrderList({
@@ -50,16 +48,15 @@ function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
     status: [...ACTIVE_STATUSES],
   }).orders.find(order => order.planId === id);
 
-  const generate = (): Promise<void> =>
-    generating.run('No order was generated', async () => {
-      const order = await generateOrder(id);
-      showToast({
-        tone: 'success',
-        title: 'Order generated',
-        message: subjectOf(order),
-        action: {label: 'Open', onPress: () => navigation.navigate('Order', {id: order.id})},
-      });
+  async function generate(): Promise<void> {
+    const order = await generateOrder(id);
+    showToast({
+      tone: 'success',
+      title: 'Order generated',
+      message: subjectOf(order),
+      action: {label: 'Open', onPress: () => navigation.navigate('Order', {id: order.id})},
     });
+  }
 
   return (
     <PlantPage
@@ -77,11 +74,11 @@ function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
       }
       footer={
         generates(plan) && (
-          <Button
+          <AsyncButton
             large
             label="Generate now"
             icon={Play}
-            busy={generating.busy}
+            failedTitle="No order was generated"
             onPress={generate}
           />
         )

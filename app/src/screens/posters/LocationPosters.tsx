@@ -1,7 +1,7 @@
 import {locationKey, locationsOf} from '@mmt/domain';
 import {type ReactElement, useMemo, useState} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {PlantPage} from '@/components/plant/PlantPage';
-import {Button} from '@/components/ui/Buttons';
 import {LoadFailed} from '@/components/ui/EmptyView';
 import {GlassPanel} from '@/components/ui/Glass';
 import {PickerField} from '@/components/ui/PickerField';
@@ -9,8 +9,7 @@ import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useCopy} from '@/data/copyHooks';
 import {byName} from '@/data/directoryHooks';
 import {useMakePosters} from '@/data/posterHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
-import {counted} from '@/format/words';
+import {choicesOf, counted} from '@/format/words';
 import {PosterPreview} from './PosterPreview';
 import {PosterTerms} from './PosterTerms';
 import {PrintPosters} from './PrintPosters';
@@ -24,7 +23,6 @@ interface LocationPostersProps {
 export function LocationPosters({location, onLocation}: LocationPostersProps): ReactElement {
   const {items, loading, error, refresh} = useCopy('assets');
   const makePosters = useMakePosters();
-  const making = useAsyncAction();
   const [urls, setUrls] = useState(new Map<string, string>());
 
   const inUse = useMemo(() => items.filter(asset => asset.status !== 'archived'), [items]);
@@ -58,11 +56,12 @@ export function LocationPosters({location, onLocation}: LocationPostersProps): R
   const footer = first ? (
     <PrintPosters posters={posters} />
   ) : (
-    <Button
+    <AsyncButton
       large
       label={`Make ${counted(machines.length, 'poster')}`}
-      busy={making.busy}
-      onPress={() => making.run('No posters were made', make)}
+
+      failedTitle="No posters were made"
+      onPress={make}
     />
   );
   return (
@@ -76,10 +75,7 @@ export function LocationPosters({location, onLocation}: LocationPostersProps): R
             label="Location"
             hint="One page for each machine. A machine that has a poster keeps its link."
             value={places.find(place => locationKey(place) === key) ?? ''}
-            choices={[
-              {value: '', label: 'The whole plant'},
-              ...places.map(place => ({value: place, label: place})),
-            ]}
+            choices={[{value: '', label: 'The whole plant'}, ...choicesOf(places, String)]}
             onChange={onLocation}
           />
         </GlassPanel>

@@ -1,25 +1,23 @@
 import {requestBar} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
-import {LoadFailed} from '@/components/ui/EmptyView';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
+import {LoadState} from '@/components/ui/EmptyView';
 import {showToast} from '@/components/ui/toasts';
 import {useRecord} from '@/data/copyHooks';
 import {useMakePosters, usePoster, useRevokePoster} from '@/data/posterHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {PosterPreview} from './PosterPreview';
 import {PosterTerms} from './PosterTerms';
 import {PrintPosters} from './PrintPosters';
 
 export function MachinePoster({assetId}: {assetId: string}): ReactElement {
   const {record: asset} = useRecord('assets', assetId);
-  const {poster, loading, error, refresh} = usePoster(assetId);
+  const {poster, ...fetching} = usePoster(assetId);
   const makePosters = useMakePosters();
   const revokePoster = useRevokePoster();
-  const making = useAsyncAction();
   const [revoking, setRevoking] = useState(false);
   const made = asset && poster && {asset, url: poster.url};
   const barred = asset && requestBar(asset);
@@ -28,11 +26,12 @@ export function MachinePoster({assetId}: {assetId: string}): ReactElement {
     <PrintPosters posters={[made]} />
   ) : (
     poster === null && (
-      <Button
+      <AsyncButton
         large
         label="Make poster"
-        busy={making.busy}
-        onPress={() => making.run('No poster was made', () => makePosters([assetId]))}
+
+        failedTitle="No poster was made"
+        onPress={() => makePosters([assetId])}
       />
     )
   );
@@ -44,8 +43,7 @@ export function MachinePoster({assetId}: {assetId: string}): ReactElement {
       subtitle={asset?.name}
       footer={!barred && footer}
     >
-      {loading && <SkeletonCards count={1} />}
-      {error && <LoadFailed message={error} onRetry={refresh} />}
+      <LoadState {...fetching} />
       {barred && <Banner tone="amber" title={barred} />}
       {poster === null && <PosterTerms />}
       {made && (

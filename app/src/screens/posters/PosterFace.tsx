@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {LinkCode} from '@/components/plant/LinkCode';
 import {useOrganization} from '@/data/sessionHooks';
+import {dotted} from '@/format/words';
 import {colors, fonts} from '@/theme/tokens';
 
 export interface MachineLink {
@@ -30,11 +31,11 @@ export function PosterFace({asset, url, width}: MachineLink & {width: number}): 
       {line(name, 3.6, styles.plain)}
       {line('Something wrong?', 9.5, styles.heavy)}
       {line('Scan to report', 9.5, styles.call)}
-      <LinkCode url={url} label={`QR code of the poster for ${asset.name}`} size={54 * unit} />
+      <LinkCode value={url} label={`QR code of the poster for ${asset.name}`} size={54 * unit} />
       {asset.name.length > LONG_NAME
         ? line(asset.name, 3.6, styles.heavy, 3)
         : line(asset.name, 5.5, styles.heavy, 2)}
-      {line([asset.location, asset.tag].filter(Boolean).join(' · '), 3.6, styles.plain)}
+      {line(dotted(asset.location, asset.tag), 3.6, styles.plain)}
       {line('Use your phone’s camera. No app, no account.', 3.6, styles.plain)}
       {phone && line(`Or ring ${phone}`, 3.6, styles.heavy)}
     </View>

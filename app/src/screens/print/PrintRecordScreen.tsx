@@ -1,4 +1,4 @@
-import {type Order, STATUS_NAMES} from '@mmt/domain';
+import {nameWithTag, type Order, STATUS_NAMES} from '@mmt/domain';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {MissingRecord} from '@/components/plant/MissingRecord';
@@ -9,7 +9,7 @@ import {useAsset} from '@/data/assetHooks';
 import {useNameOf} from '@/data/directoryHooks';
 import {useMoney} from '@/data/sessionHooks';
 import {spanText} from '@/format/dates';
-import {counted, listed, subjectOf} from '@/format/words';
+import {counted, dotted, listed, subjectOf} from '@/format/words';
 import {ReportFilters} from '@/screens/analytics/components/ReportFilters';
 import {KEY_FIGURES, valueText} from '@/screens/analytics/figures';
 import {usePlantTime} from '@/screens/analytics/usePlantTime';
@@ -23,14 +23,10 @@ import {doneBy, type PaperWording, reportedBy, tickedText, verificationText} fro
 const PREVIEWED = 20;
 const SUMMARY = [KEY_FIGURES.stops, KEY_FIGURES.downtime, KEY_FIGURES.cost, KEY_FIGURES.compliance];
 
-const inLine = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
-
 function RecordEntry({order, wording}: {order: Order; wording: PaperWording}): ReactElement {
   const {nameOf, timeText} = wording;
-  const [crew, assignees] = [
-    doneBy(order, wording),
-    listed(order.assigneeIds.map(id => nameOf(id))),
-  ];
+  const crew = doneBy(order, wording);
+  const assignees = listed(order.assigneeIds.map(nameOf));
   return (
     <View style={styles.entry}>
       <Row top>
@@ -42,7 +38,7 @@ function RecordEntry({order, wording}: {order: Order; wording: PaperWording}): R
         </PaperText>
       </Row>
       <PaperText look="quiet">
-        {inLine(
+        {dotted(
           `Raised ${timeText(order.createdAt)} by ${reportedBy(order, wording)}`,
           order.source === 'preventive' && order.dueAt && `Due ${timeText(order.dueAt)}`,
           order.resolvedAt && `Resolved ${timeText(order.resolvedAt)}`,
@@ -50,7 +46,7 @@ function RecordEntry({order, wording}: {order: Order; wording: PaperWording}): R
         )}
       </PaperText>
       <PaperText look="quiet">
-        {inLine(
+        {dotted(
           crew ? `Done by ${crew}` : assignees && `Assigned to ${assignees}`,
           verificationText(order, wording),
           order.checklistTotal > 0 && tickedText(order),
@@ -106,7 +102,7 @@ export function PrintRecordScreen({navigation, route}: PushedProps<'PrintRecord'
   return (
     <PrintPage
       title="Print record"
-      subject={`${asset.name} (${asset.tag}), ${spanText(asked)}`}
+      subject={`${nameWithTag(asset)}, ${spanText(asked)}`}
       sources={[summing, listing]}
       controls={<ReportFilters rangeOnly {...query} onChange={navigation.setParams} />}
       preview={documentOf(orders?.slice(0, PREVIEWED))}

@@ -2,6 +2,7 @@ import {
   type Analytics,
   type AnalyticsQuery,
   dayField,
+  nameWithTag,
   OUTCOMES,
   periodBefore,
   PRIORITIES,
@@ -113,7 +114,7 @@ export function useReportDocument(asked: AnalyticsQuery): ReportDocument {
   const [figures, earlierFigures] = [present.figures, earlier.figures];
   const {asset} = useAsset(asked.assetId);
   const money = useMoney();
-  const machines = asset ? `${asset.name} (${asset.tag})` : asked.location || 'All machines';
+  const machines = asset ? nameWithTag(asset) : asked.location || 'All machines';
   return {
     subject: `${TITLE}, ${spanText(asked)}`,
     sources: [present, earlier],

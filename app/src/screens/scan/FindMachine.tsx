@@ -1,4 +1,4 @@
-import {type Asset, scannedTextField} from '@mmt/domain';
+import {type Asset, nameWithTag, scannedTextField} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {AssetChooser} from '@/components/plant/AssetChooser';
@@ -7,7 +7,7 @@ import {useTagLookup} from '@/data/assetHooks';
 import {type Proof, proofOf} from './proof';
 import {Scanner} from './Scanner';
 import {type Scan, useScanning} from './useScanning';
-import {severalTags, uncheckedTag, unknownTag, withTag} from './verdicts';
+import {severalTags, uncheckedTag, unknownTag} from './verdicts';
 
 interface Tagged {
   asset: Asset;
@@ -78,7 +78,7 @@ export function FindMachine({forRequest}: {forRequest: boolean}): ReactElement {
       choose(scan, first);
     } else {
       const choices = [first, ...others].map(each => ({
-        label: withTag(each.asset),
+        label: nameWithTag(each.asset),
         onPress: () => choose(scan, each),
       }));
       scanning.say(severalTags(choices));

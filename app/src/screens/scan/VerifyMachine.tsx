@@ -3,10 +3,9 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useEffect, useState} from 'react';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
-import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {EmptyView, LoadState} from '@/components/ui/EmptyView';
 import {ShieldCheck} from '@/components/ui/icons';
 import {ConfirmSheet} from '@/components/ui/Sheet';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useTagLookup} from '@/data/assetHooks';
 import {useOrder} from '@/data/orderHooks';
 import {useSubmit} from '@/data/queueHooks';
@@ -122,7 +121,7 @@ function VerifyOrder({order, thenStart}: {order: Order; thenStart: boolean}): Re
 
 /** Checks that the person stands at the order's machine. A mismatch records nothing. */
 export function VerifyMachine(props: {orderId: string; thenStart: boolean}): ReactElement {
-  const {order, loading, missing, error, refresh} = useOrder(props.orderId);
+  const {order, missing, ...fetching} = useOrder(props.orderId);
   const me = useMe();
   if (order && mayAttend(order, me)) {
     return <VerifyOrder order={order} thenStart={props.thenStart} />;
@@ -135,10 +134,8 @@ export function VerifyMachine(props: {orderId: string; thenStart: boolean}): Rea
           title="Nothing to verify"
           message="An assignee or a manager can verify the machine while its order is active."
         />
-      ) : loading ? (
-        <SkeletonCards count={1} />
       ) : (
-        <LoadFailed message={error} onRetry={refresh} />
+        <LoadState {...fetching} />
       )}
     </PlantPage>
   );

@@ -1,4 +1,4 @@
-import {type Asset, mismatchMessage} from '@mmt/domain';
+import {type Asset, mismatchMessage, nameWithTag} from '@mmt/domain';
 import {type Proof, verifiedTitle} from './proof';
 
 export interface VerdictAction {
@@ -20,10 +20,8 @@ type Named = Pick<Asset, 'name' | 'tag' | 'location'>;
 
 const SHOWN_CHARACTERS = 60;
 
-export const withTag = ({name, tag}: Named): string => `${name} (${tag})`;
-
 export const withPlace = (asset: Named): string =>
-  asset.location ? `${withTag(asset)} in ${asset.location}` : withTag(asset);
+  asset.location ? `${nameWithTag(asset)} in ${asset.location}` : nameWithTag(asset);
 
 /** A QR can hold pages of text. */
 export function quoted(text: string): string {
@@ -56,7 +54,8 @@ export const severalTags = (choices: VerdictAction[]): Verdict => ({
 export const rightMachine = (asset: Named, {method}: Proof, started: boolean): Verdict => ({
   tone: method === 'typed' ? 'typed' : 'right',
   title: verifiedTitle(started),
-  message: method === 'typed' ? `Tag typed for ${withTag(asset)}.` : `This is ${withTag(asset)}.`,
+  message:
+    method === 'typed' ? `Tag typed for ${nameWithTag(asset)}.` : `This is ${nameWithTag(asset)}.`,
 });
 
 export function wrongMachine(wanted: Named, text: string, found?: Named): Verdict {

@@ -15,7 +15,7 @@ import {AlarmSection} from './components/AlarmSection';
 import {ChannelsSection} from './components/ChannelsSection';
 import {NameSheet} from './components/NameSheet';
 import {NotificationToggles} from './components/NotificationToggles';
-import {WaysOut} from './components/WaysOut';
+import {AccountActions} from './components/AccountActions';
 
 export function SettingsScreen({children}: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
@@ -85,7 +85,7 @@ export function SettingsScreen({children}: PropsWithChildren): ReactElement {
           />
         </GlassPanel>
       </Section>
-      <WaysOut unsent={unsent} />
+      <AccountActions unsent={unsent} />
       {sheet === 'name' && <NameSheet onClose={close} />}
       {sheet === 'board' && <BoardLinkSheet onClose={close} />}
     </PlantPage>

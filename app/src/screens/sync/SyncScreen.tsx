@@ -1,14 +1,13 @@
 import {type ReactElement, useEffect, useState} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {InstallHint} from '@/components/plant/InstallHint';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {Banner} from '@/components/ui/Banner';
 import {EmptyView} from '@/components/ui/EmptyView';
-import {Button} from '@/components/ui/Buttons';
 import {CircleCheck, WifiOff} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {afterPause} from '@/components/ui/tapGuard';
 import {needsAttention, useQueued} from '@/data/queueHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {useOnline, useSyncNow} from '@/data/sessionHooks';
 import {QueuedPanel} from './components/QueuedPanel';
 import {RemedyButtons} from './components/RemedyButtons';
@@ -29,7 +28,6 @@ function useJustShrunk(count: number): boolean {
 export function SyncScreen(): ReactElement {
   const syncNow = useSyncNow();
   const online = useOnline();
-  const {busy, run} = useAsyncAction();
   const entries = useQueued();
   const notSent = entries.filter(needsAttention);
   const waiting = entries.filter(entry => entry.state === 'waiting');
@@ -55,11 +53,12 @@ export function SyncScreen(): ReactElement {
       }
       actions={
         (!online || waiting.length > 0) && (
-          <Button
+          <AsyncButton
             look="white"
             label="Try now"
-            busy={busy}
-            onPress={() => run('Could not sync', syncNow)}
+
+            failedTitle="Could not sync"
+            onPress={syncNow}
           />
         )
       }

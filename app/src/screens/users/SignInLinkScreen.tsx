@@ -48,7 +48,7 @@ export function SignInLinkScreen({navigation, route}: PushedProps<'SignInLink'>)
           <LoopbackWarning url={url} />
           <Column gap="sm" style={styles.card}>
             <LinkCode
-              url={url}
+              value={url}
               label="Sign-in QR code"
               size={Math.min(300, width - 4 * space.lg)}
             />

@@ -21,34 +21,36 @@ import {useUsers} from '@/data/directoryHooks';
 import {useMoney, useOnline} from '@/data/sessionHooks';
 import {useInvites, useWithdrawInvite} from '@/data/userHooks';
 import {dateText} from '@/format/dates';
-import {capitalized, counted} from '@/format/words';
-import {joined, type Seat, SeatStatus} from './components/SeatStatus';
+import {capitalized, counted, dotted} from '@/format/words';
+import {isMember, type UserOrInvite, UserStatus} from './components/UserStatus';
 import {UserSheet} from './components/UserSheet';
 
-const namesOf = (seat: Seat): {name: string; detail: string} =>
-  joined(seat)
-    ? {name: seat.name, detail: wayInOf(seat)}
-    : {name: seat.email, detail: `Invited on ${dateText(seat.createdAt)}`};
+const namesOf = (user: UserOrInvite): {name: string; detail: string} =>
+  isMember(user)
+    ? {name: user.name, detail: wayInOf(user)}
+    : {name: user.email, detail: `Invited on ${dateText(user.createdAt)}`};
 
-const faceOf = (seat: Seat): ReactElement =>
-  joined(seat) ? <Avatar name={seat.name} /> : <IconTile shape={Mail} size={36} />;
+const avatarOf = (user: UserOrInvite): ReactElement =>
+  isMember(user) ? <Avatar name={user.name} /> : <IconTile shape={Mail} size={36} />;
 
-const columnsWith = (rateOf: (seat: Seat) => string | undefined): TableColumn<Seat>[] => [
+const columnsWith = (
+  rateOf: (user: UserOrInvite) => string | undefined,
+): TableColumn<UserOrInvite>[] => [
   {
     title: 'Name',
     flex: 5,
-    cell: seat => (
+    cell: user => (
       <Row gap="md">
-        {faceOf(seat)}
+        {avatarOf(user)}
         <Column fill>
-          <RecordName {...namesOf(seat)} />
+          <RecordName {...namesOf(user)} />
         </Column>
       </Row>
     ),
   },
-  {title: 'Role', flex: 2, cell: seat => capitalized(seat.role)},
-  {title: 'Hourly rate', flex: 2, cell: seat => rateOf(seat) ?? '—'},
-  {title: 'Status', flex: 1.5, cell: seat => <SeatStatus seat={seat} />},
+  {title: 'Role', flex: 2, cell: user => capitalized(user.role)},
+  {title: 'Hourly rate', flex: 2, cell: user => rateOf(user) ?? '—'},
+  {title: 'Status', flex: 1.5, cell: user => <UserStatus user={user} />},
 ];
 
 export function UserListScreen(): ReactElement {
@@ -59,16 +61,16 @@ export function UserListScreen(): ReactElement {
   const {members, ...progress} = useUsers();
   const {invites, ...inviting} = useInvites();
   const [search, setSearch] = useState('');
-  const [opened, setOpened] = useState<Seat>();
+  const [opened, setOpened] = useState<UserOrInvite>();
   const close = (): void => setOpened(undefined);
 
-  const seats = [
+  const users = [
     ...invites,
     ...members.filter(member => member.active),
     ...members.filter(member => !member.active),
   ].filter(userSearcher(search));
-  const rateOf = (seat: Seat): string | undefined =>
-    seat.role === 'requester' ? undefined : `${money(seat.hourlyRate)} / h`;
+  const rateOf = (user: UserOrInvite): string | undefined =>
+    user.role === 'requester' ? undefined : `${money(user.hourlyRate)} / h`;
 
   async function withdraw({id, email}: Invite): Promise<void> {
     await withdrawInvite(id);
@@ -96,21 +98,19 @@ export function UserListScreen(): ReactElement {
         {counted(members.length, 'user')}
         {invites.length > 0 && ` · ${counted(invites.length, 'pending invite')}`}
       </AppText>
-      <PagedList<Seat>
+      <PagedList<UserOrInvite>
         {...progress}
-        items={progress.loading || progress.error ? [] : seats}
-        card={seat => (
+        items={progress.loading || progress.error ? [] : users}
+        card={user => (
           <RecordTile
             testID="person-row"
-            {...namesOf(seat)}
-            leading={faceOf(seat)}
-            onPress={() => setOpened(seat)}
+            {...namesOf(user)}
+            leading={avatarOf(user)}
+            onPress={() => setOpened(user)}
           >
             <Row wrap spread>
-              <AppText kind="small">
-                {[capitalized(seat.role), rateOf(seat)].filter(Boolean).join(' · ')}
-              </AppText>
-              <SeatStatus seat={seat} />
+              <AppText kind="small">{dotted(capitalized(user.role), rateOf(user))}</AppText>
+              <UserStatus user={user} />
             </Row>
           </RecordTile>
         )}
@@ -121,7 +121,7 @@ export function UserListScreen(): ReactElement {
         }
       />
       {opened &&
-        (joined(opened) ? (
+        (isMember(opened) ? (
           <UserSheet member={opened} onClose={close} />
         ) : (
           <ConfirmAction

@@ -1,36 +1,17 @@
 import {LIMITS, textField} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import * as z from 'zod';
-import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {FormText} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {type Form, useForm} from '@/components/plant/useForm';
+import {QuickAnswers} from '@/components/ui/QuickAnswers';
 
 export const noteInput = (most: number = LIMITS.longText): z.ZodObject<{note: z.ZodString}> =>
   z.object({note: textField('A note', 1, most)});
 
-/** Common notes, each of which submits on one tap, with whatever is already typed. */
-export function QuickNotes({
-  form,
-  notes,
-}: {
-  form: Form<{note: string}>;
-  notes: readonly string[];
-}): ReactElement {
-  return (
-    <ChipCloud>
-      {notes.map(note => (
-        <Chip
-          key={note}
-          label={note}
-          onPress={() =>
-            form.submitWith({note: [note, form.values.note.trim()].filter(Boolean).join('. ')})
-          }
-        />
-      ))}
-    </ChipCloud>
-  );
-}
+/** Submits a common note on one tap, with whatever is already typed. */
+export const submitNote = (form: Form<{note: string}>, note: string): void =>
+  form.submitWith({note: [note, form.values.note.trim()].filter(Boolean).join('. ')});
 
 interface NoteSheetProps {
   title: string;
@@ -63,7 +44,9 @@ export function NoteSheet({
   });
   return (
     <FormSheet {...sheet} form={form}>
-      {quickNotes && <QuickNotes form={form} notes={quickNotes} />}
+      {quickNotes && (
+        <QuickAnswers answers={quickNotes} onChoose={note => submitNote(form, note)} />
+      )}
       <FormText form={form} name="note" label={label} hint={hint} required multiline />
     </FormSheet>
   );

@@ -6,6 +6,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {useCatalogue} from '@/data/partHooks';
 import {useMoney} from '@/data/sessionHooks';
 import {useSearch} from '@/data/useSearch';
+import {dotted} from '@/format/words';
 
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 30;
@@ -29,9 +30,7 @@ export function PartMatches({
         <OptionRow
           key={part.id}
           label={part.name}
-          detail={[part.partNumber, `${money(part.unitCost)} / ${part.unit}`]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={dotted(part.partNumber, `${money(part.unitCost)} / ${part.unit}`)}
           onPress={() => onChoose(part)}
         />
       ))}

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
-import {LoadFailed} from '@/components/ui/EmptyView';
+import {LoadState} from '@/components/ui/EmptyView';
 import {Column} from '@/components/ui/Flex';
 import {Package} from '@/components/ui/icons';
 import {IconLine} from '@/components/ui/Pill';
@@ -13,7 +13,7 @@ import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {LAST_FIXES, useAllFixes, useLastFixes} from '@/data/assetHooks';
 import {useMe} from '@/data/sessionHooks';
 import {dateText} from '@/format/dates';
-import {listed, orderName} from '@/format/words';
+import {dotted, listed, orderName} from '@/format/words';
 import {colors, space} from '@/theme/tokens';
 
 function FixEntry({fix}: {fix: Fix}): ReactElement {
@@ -25,21 +25,20 @@ function FixEntry({fix}: {fix: Fix}): ReactElement {
       {fix.resolutionNote ? <AppText selectable>{fix.resolutionNote}</AppText> : null}
       {fix.partNames.length > 0 && <IconLine icon={Package}>{fix.partNames.join(', ')}</IconLine>}
       <AppText kind="meta" quiet>
-        {[dateText(fix.resolvedAt), listed(fix.byNames)].filter(Boolean).join(' · ')}
+        {dotted(dateText(fix.resolvedAt), listed(fix.byNames))}
       </AppText>
     </Column>
   );
 }
 
 function AllFixesSheet({assetId, onClose}: {assetId: string; onClose(): void}): ReactElement {
-  const {fixes, loading, error, refresh, loadMore} = useAllFixes(assetId);
+  const {fixes, loadMore, ...fetching} = useAllFixes(assetId);
   return (
     <Sheet title="All fixes" onClose={onClose}>
       {fixes.map(fix => (
         <FixEntry key={fix.id} fix={fix} />
       ))}
-      {loading && <SkeletonCards count={2} />}
-      {error && <LoadFailed message={error} onRetry={refresh} />}
+      <LoadState {...fetching} cards={2} />
       {loadMore ? (
         <Button look="white" label="Show older fixes" onPress={loadMore} />
       ) : (

@@ -19,10 +19,7 @@ export function CloseSheet({orders, onDecided, onClose}: DecisionSheetProps): Re
     initial: {},
     schema: timedInput,
     onSubmit: () => decide(orders, 'closed', order => statusChange(order, 'close')),
-    onDone(result) {
-      onClose();
-      onDecided?.(result);
-    },
+    onDone: onDecided ?? onClose,
   });
   const worstFirst = [...orders].sort((a, b) => skippedChecks(b).length - skippedChecks(a).length);
   return (

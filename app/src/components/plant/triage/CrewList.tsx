@@ -6,7 +6,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {Avatar} from '@/components/ui/Pill';
 import {useUsers} from '@/data/directoryHooks';
 import {useOverview} from '@/data/overviewHooks';
-import {counted} from '@/format/words';
+import {counted, dotted} from '@/format/words';
 
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 40;
@@ -40,9 +40,7 @@ export function CrewList({chosen, disabled, onPress}: CrewListProps): ReactEleme
         <OptionRow
           key={user.id}
           label={user.name}
-          detail={[loadText(user.id), user.role === 'manager' && 'Manager']
-            .filter(Boolean)
-            .join(' · ')}
+          detail={dotted(loadText(user.id), user.role === 'manager' && 'Manager')}
           leading={<Avatar name={user.name} />}
           checked={isChosen(user)}
           disabled={disabled}

@@ -47,8 +47,7 @@ export function DecisionMenu({
       deciding.current = true;
       try {
         const result = await decide(orders, past, changeOf);
-        onClose();
-        onDecided?.(result);
+        (onDecided ?? onClose)(result);
       } catch (error) {
         setProblem(failureText(error));
         deciding.current = false;

@@ -6,11 +6,12 @@ import {FormSheet} from '@/components/plant/FormFrames';
 import {useForm} from '@/components/plant/useForm';
 import {useRunningAgainNote} from '@/components/plant/useRunningAgainNote';
 import {Banner} from '@/components/ui/Banner';
-import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {FieldFrame} from '@/components/ui/FieldFrame';
+import {QuickAnswers} from '@/components/ui/QuickAnswers';
 import {useArmed} from '@/components/ui/useArmed';
 import {useHeldOrders} from '@/data/useHeldOrders';
 import {statusChange} from '@/data/statusChange';
+import {submitNote} from '../entries/NoteSheet';
 import {DecidedOrders} from './DecidedOrders';
 import {type DecisionSheetProps, ordersName, useDecide} from './decisions';
 
@@ -50,14 +51,10 @@ export function DeclineSheet({orders, onDecided, onClose}: DecisionSheetProps): 
     initial: {note: ''},
     schema: declineInput,
     onSubmit: ({note}) => decide(orders, 'declined', order => cancel(order, note)),
-    onDone(result) {
-      onClose();
-      onDecided?.(result);
-    },
+    onDone: onDecided ?? onClose,
     failedTitle: 'That was not declined',
   });
-  const declineAs = (reason: string): void =>
-    form.submitWith({note: [reason, form.values.note.trim()].filter(Boolean).join('. ')});
+  const reasons = COMMON_REASONS[reported ? 'request' : 'preventive'];
   return (
     <FormSheet
       title={`Decline ${ordersName(orders)}`}
@@ -69,11 +66,7 @@ export function DeclineSheet({orders, onDecided, onClose}: DecisionSheetProps): 
       <DecidedOrders orders={orders} />
       {runningAgain && <Banner tone="amber" title={runningAgain} />}
       <FieldFrame label="Decline in one tap">
-        <ChipCloud>
-          {COMMON_REASONS[reported ? 'request' : 'preventive'].map(reason => (
-            <Chip key={reason} label={reason} disabled={!armed} onPress={() => declineAs(reason)} />
-          ))}
-        </ChipCloud>
+        <QuickAnswers answers={reasons} disabled={!armed} onChoose={why => submitNote(form, why)} />
       </FieldFrame>
       <FormText
         form={form}

@@ -55,10 +55,7 @@ export function DuplicateSheet({
         type: 'duplicate',
         body,
       })),
-    onDone(result) {
-      onClose();
-      onDecided?.(result);
-    },
+    onDone: onDecided ?? onClose,
   });
   const kept = keptBy(form.values);
 

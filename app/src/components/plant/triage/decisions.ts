@@ -45,6 +45,7 @@ export interface DecisionResult {
 export interface DecisionSheetProps {
   /** As the manager saw them, so that nothing that happened since is undone unseen. */
   orders: readonly OrderRow[];
+  /** Takes the place of `onClose` after a decision. */
   onDecided?(result: DecisionResult): void;
   onClose(): void;
 }

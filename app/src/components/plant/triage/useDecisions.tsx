@@ -22,6 +22,11 @@ export interface Decisions {
 /** Lets a manager decide on orders without opening them. */
 export function useDecisions(onDecided: (result: DecisionResult) => void): Decisions {
   const [open, setOpen] = useState<{orders: readonly OrderRow[]; decision?: Decision}>();
+  function finish(result: DecisionResult): void {
+    setOpen(undefined);
+    onDecided(result);
+  }
+
   return {
     begin: (orders, decision) => setOpen({orders, decision}),
     menuOf: order =>
@@ -34,7 +39,7 @@ export function useDecisions(onDecided: (result: DecisionResult) => void): Decis
         />
       ),
     sheet: open && (
-      <DecisionSheets {...open} onDecided={onDecided} onClose={() => setOpen(undefined)} />
+      <DecisionSheets {...open} onDecided={finish} onClose={() => setOpen(undefined)} />
     ),
   };
 }

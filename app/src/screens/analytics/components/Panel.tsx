@@ -3,8 +3,10 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
+import {EmptyView} from '@/components/ui/EmptyView';
 import {Column, Row, useWide} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
+import {ChartColumn} from '@/components/ui/icons';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {Section} from '@/components/ui/Section';
 import {type Bar, BarChart} from '@/device/BarChart';
@@ -13,6 +15,11 @@ import {type Bar, BarChart} from '@/device/BarChart';
 export interface Report {
   figures: Analytics;
   asked: AnalyticsQuery;
+}
+
+export function NoData(): ReactElement {
+  const message = 'Choose other dates, or other machines.';
+  return <EmptyView icon={ChartColumn} title="No data in this range." message={message} />;
 }
 
 export function PanelGrid({children}: {children: ReactNode}): ReactElement {

@@ -1,4 +1,4 @@
-import type {AnalyticsQuery} from '@mmt/domain';
+import {type AnalyticsQuery, nameWithTag} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {AssetChooser} from '@/components/plant/AssetChooser';
 import {DaySpanSheet, recentMonths} from '@/components/plant/DaySpanSheet';
@@ -38,7 +38,7 @@ export function ReportFilters({
             <LocationFilter value={asked.location} onChange={location => onChange({location})} />
             <FilterChip
               label="Asset"
-              value={asked.assetId && (asset ? `${asset.name} (${asset.tag})` : 'Unknown')}
+              value={asked.assetId && (asset ? nameWithTag(asset) : 'Unknown')}
               onOpen={() => setChoosing('asset')}
               onClear={() => onChange({assetId: undefined})}
             />

@@ -1,7 +1,6 @@
 import {type Asset, conditionOf} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {AppIcon} from '@/components/ui/AppIcon';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
@@ -12,6 +11,7 @@ import {useChangeAsset} from '@/data/assetHooks';
 import {useMe, useOnline} from '@/data/sessionHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {useNow} from '@/data/useNow';
+import {assetLine} from '@/format/words';
 import {conditionLines, CONDITIONS} from '@/screens/assets/conditions';
 import {radii, space, tones} from '@/theme/tokens';
 

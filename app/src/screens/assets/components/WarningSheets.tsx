@@ -7,11 +7,10 @@ import {NO_LOCK} from '@/components/plant/machine/MachineWarning';
 import {useForm} from '@/components/plant/useForm';
 import {AppText} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
-import {Chip, ChipCloud} from '@/components/ui/Chips';
-import {LoadFailed} from '@/components/ui/EmptyView';
+import {LoadState} from '@/components/ui/EmptyView';
 import {Column} from '@/components/ui/Flex';
+import {QuickAnswers} from '@/components/ui/QuickAnswers';
 import {Sheet} from '@/components/ui/Sheet';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {usePastWarnings, useWarning} from '@/data/assetHooks';
 import {whenText} from '@/format/dates';
 import {capitalized} from '@/format/words';
@@ -43,15 +42,10 @@ export function SetWarningSheet({assetId, onClose}: WarningSheetProps): ReactEle
       submitLabel="Set warning"
       onClose={onClose}
     >
-      <ChipCloud>
-        {COMMON_WARNINGS.map(words => (
-          <Chip
-            key={words}
-            label={words}
-            onPress={() => form.values.text.includes(words) || add(words)}
-          />
-        ))}
-      </ChipCloud>
+      <QuickAnswers
+        answers={COMMON_WARNINGS}
+        onChoose={words => form.values.text.includes(words) || add(words)}
+      />
       <FormText form={form} name="text" label="Warning" required multiline hint={NO_LOCK} />
     </FormSheet>
   );
@@ -74,7 +68,7 @@ export function ClearWarningSheet({assetId, onClose}: WarningSheetProps): ReactE
 }
 
 export function PastWarningsSheet({assetId, onClose}: WarningSheetProps): ReactElement {
-  const {events, loading, error, refresh} = usePastWarnings(assetId);
+  const {events, ...fetching} = usePastWarnings(assetId);
   return (
     <Sheet title="Past warnings" onClose={onClose}>
       {events?.map(({kind, text, byName, at}, place) => (
@@ -90,8 +84,7 @@ export function PastWarningsSheet({assetId, onClose}: WarningSheetProps): ReactE
           This machine has never had a warning.
         </AppText>
       )}
-      {loading && <SkeletonCards count={1} />}
-      {error && <LoadFailed message={error} onRetry={refresh} />}
+      <LoadState {...fetching} />
       <Button look="grey" label="Done" onPress={onClose} />
     </Sheet>
   );

@@ -2,17 +2,16 @@ import {IMPORT_KINDS, type ImportKind, type ImportRecord} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {useGoToSection} from '@/components/plant/routing';
 import {AppText} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
-import {EmptyView, LoadFailed} from '@/components/ui/EmptyView';
+import {EmptyView, LoadState} from '@/components/ui/EmptyView';
 import {Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {CircleCheck, Printer} from '@/components/ui/icons';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {useApplyImport, useImportProgress} from '@/data/importHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {counted} from '@/format/words';
 import {KIND_WORDS} from '@/screens/imports/importWords';
 import {colors, radii, space} from '@/theme/tokens';
@@ -74,11 +73,10 @@ function NextSteps({
 
 /** An import from Apply on: how far it has got, and then what to do next. */
 export function ImportProgress({id, onNext}: NextProps & {id: string}): ReactElement {
-  const {record, error, refresh} = useImportProgress(id);
+  const {record, ...fetching} = useImportProgress(id);
   const applyImport = useApplyImport();
-  const {busy, run} = useAsyncAction();
   if (!record) {
-    return error ? <LoadFailed message={error} onRetry={refresh} /> : <SkeletonCards />;
+    return <LoadState {...fetching} cards={3} />;
   }
   const {done, total} = record.progress;
   const share = `${done.toLocaleString()} of ${counted(total, 'row')}`;
@@ -104,12 +102,11 @@ export function ImportProgress({id, onNext}: NextProps & {id: string}): ReactEle
       )}
       {record.state === 'failed' && (
         <Banner tone="red" title={`The import stopped after ${share}`} message={record.failure}>
-          <Button
+          <AsyncButton
             label="Go on from there"
-            busy={busy}
-            onPress={() =>
-              run('The import did not start', () => applyImport({id, skipProblems: true}))
-            }
+
+            failedTitle="The import did not start"
+            onPress={() => applyImport({id, skipProblems: true})}
           />
         </Banner>
       )}

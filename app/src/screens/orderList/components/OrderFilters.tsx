@@ -1,4 +1,4 @@
-import {ACTIVE_STATUSES, dayIn, type OrderFilter, STATUS_NAMES} from '@mmt/domain';
+import {ACTIVE_STATUSES, dayIn, nameWithTag, type OrderFilter, STATUS_NAMES} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {Chip, ChipStrip, FilterChip} from '@/components/ui/Chips';
 import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
@@ -84,7 +84,7 @@ export function OrderFilters({filter, onChange}: OrderFiltersProps): ReactElemen
       active ? 'Active' : summary(status?.map(each => STATUS_NAMES[each])),
     ),
     choice('Priority', ['priority'], summary(filter.priority?.map(capitalized))),
-    choice('Asset', ['assetId'], assetId && (asset ? `${asset.name} (${asset.tag})` : '…')),
+    choice('Asset', ['assetId'], assetId && (asset ? nameWithTag(asset) : '…')),
     choice('Location', ['location'], filter.location, crew),
     choice('Assignee', ['assigneeId'], assigneeId && nameOf(assigneeId)),
     choice('Category', ['category'], summary(filter.category?.map(capitalized)), crew),

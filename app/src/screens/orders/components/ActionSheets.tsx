@@ -1,3 +1,4 @@
+import {nameWithTag} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {NoteSheet} from '@/components/plant/entries/NoteSheet';
@@ -68,7 +69,7 @@ export function ActionSheets({order, actions}: ActionSheetProps): ReactElement |
       return (
         <ConfirmSheet
           title={scanNeeded ? 'Work starts with a scan' : 'Verify the machine first?'}
-          message={`Scan its tag to be sure that you are at\n${order.asset.name} (${order.asset.tag}).`}
+          message={`Scan its tag to be sure that you are at\n${nameWithTag(order.asset)}.`}
           onClose={dismiss}
           dismiss={
             scanNeeded ? undefined : {label: 'Skip and start', onPress: () => attempt('start')}

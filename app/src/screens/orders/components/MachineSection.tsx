@@ -1,7 +1,6 @@
 import {conditionOf, mayAttend} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {MachineName} from '@/components/plant/MachineField';
 import {Button} from '@/components/ui/Buttons';
 import {IconTile} from '@/components/ui/AppIcon';
@@ -13,6 +12,7 @@ import {useAsset} from '@/data/assetHooks';
 import {useMe} from '@/data/sessionHooks';
 import {whenText} from '@/format/dates';
 import type {ShownOrder} from '@/data/orderHooks';
+import {assetLine} from '@/format/words';
 import {CONDITIONS} from '@/screens/assets/conditions';
 import {useOrderNames} from '@/screens/orders/useOrderNames';
 import {colors, tones} from '@/theme/tokens';

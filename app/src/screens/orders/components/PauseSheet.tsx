@@ -1,10 +1,11 @@
 import {warningInput} from '@mmt/domain';
 import {type ReactElement, useRef} from 'react';
-import {noteInput, QuickNotes} from '@/components/plant/entries/NoteSheet';
+import {noteInput, submitNote} from '@/components/plant/entries/NoteSheet';
 import {FormText} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {NO_LOCK} from '@/components/plant/machine/MachineWarning';
 import {useForm} from '@/components/plant/useForm';
+import {QuickAnswers} from '@/components/ui/QuickAnswers';
 import {Toggle} from '@/components/ui/Toggles';
 import {useWarning} from '@/data/assetHooks';
 import {useMe} from '@/data/sessionHooks';
@@ -58,7 +59,9 @@ export function PauseSheet({action, actions, assetId}: PauseSheetProps): ReactEl
   const reasons = techniciansTakeWork ? HOLD_REASONS : [...HOLD_REASONS, 'Shift handover'];
   return (
     <FormSheet {...sheet} form={form} onClose={actions.dismiss}>
-      {action === 'hold' && <QuickNotes form={form} notes={reasons} />}
+      {action === 'hold' && (
+        <QuickAnswers answers={reasons} onChoose={note => submitNote(form, note)} />
+      )}
       <FormText form={form} name="note" required multiline {...field} />
       <Toggle
         label={warning ? 'Change the machine’s warning' : 'Put a warning on the machine'}

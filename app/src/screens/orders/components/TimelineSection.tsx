@@ -11,17 +11,17 @@ import {type ShownOrder, useHeldOrder} from '@/data/orderHooks';
 import {useMe, useMoney} from '@/data/sessionHooks';
 import {STATUS_TONES} from '@/theme/statusTones';
 import {colors, radii, space} from '@/theme/tokens';
-import {type Moment, timelineOf} from '@/screens/orders/timeline';
+import {type TimelineEntry, timelineOf} from '@/screens/orders/timeline';
 import {useOrderNames} from '@/screens/orders/useOrderNames';
 import {CommentBox} from './CommentBox';
 
 const FIRST_SHOWN = 25;
 
-const MomentRow = memo(({last, ...moment}: Moment & {last: boolean}): ReactElement => {
-  const {status, quote} = moment;
+const TimelineRow = memo(({last, ...entry}: TimelineEntry & {last: boolean}): ReactElement => {
+  const {status, quote} = entry;
   const shape = status ? CircleDot : quote ? MessageSquare : Pencil;
   return (
-    <Row gap="md" style={styles.moment}>
+    <Row gap="md" style={styles.entry}>
       <View style={styles.rail}>
         <IconTile
           shape={shape}
@@ -31,14 +31,14 @@ const MomentRow = memo(({last, ...moment}: Moment & {last: boolean}): ReactEleme
         {!last && <View style={styles.thread} />}
       </View>
       <Column gap="xs" fill style={!last && styles.words}>
-        <AppText kind="small">{moment.sentence}</AppText>
+        <AppText kind="small">{entry.sentence}</AppText>
         {quote ? (
           <AppText selectable style={styles.quote}>
             {quote}
           </AppText>
         ) : null}
         <AppText kind="meta" quiet>
-          {moment.when}
+          {entry.when}
         </AppText>
       </Column>
     </Row>
@@ -48,20 +48,20 @@ const MomentRow = memo(({last, ...moment}: Moment & {last: boolean}): ReactEleme
 export function TimelineSection({order: given}: {order: ShownOrder}): ReactElement {
   const order = useHeldOrder(given.id) ?? given;
   const [all, setAll] = useState(false);
-  const moments = timelineOf(order, {nameOf: useOrderNames(order), money: useMoney()});
-  const shown = all ? moments : moments.slice(0, FIRST_SHOWN);
+  const entries = timelineOf(order, {nameOf: useOrderNames(order), money: useMoney()});
+  const shown = all ? entries : entries.slice(0, FIRST_SHOWN);
   return (
     <Section ruled title="Timeline">
       {mayComment(order, useMe()) && <CommentBox orderId={order.id} />}
       <View testID="timeline">
-        {shown.map((moment, index) => (
-          <MomentRow key={moment.step} {...moment} last={index === shown.length - 1} />
+        {shown.map((entry, index) => (
+          <TimelineRow key={entry.step} {...entry} last={index === shown.length - 1} />
         ))}
       </View>
-      {shown.length < moments.length && (
+      {shown.length < entries.length && (
         <Button
           look="link"
-          label={`Show ${moments.length - shown.length} earlier`}
+          label={`Show ${entries.length - shown.length} earlier`}
           onPress={() => setAll(true)}
         />
       )}
@@ -70,7 +70,7 @@ export function TimelineSection({order: given}: {order: ShownOrder}): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  moment: {alignItems: 'stretch'},
+  entry: {alignItems: 'stretch'},
   rail: {alignItems: 'center'},
   thread: {flex: 1, width: 2, backgroundColor: colors.hairline},
   words: {paddingBottom: space.lg},

@@ -1,5 +1,4 @@
 import {type ReactElement, useState} from 'react';
-import {assetLine} from '@/components/plant/AssetChooser';
 import {useBackCloses} from '@/components/plant/leaving';
 import {toggled} from '@/components/ui/ChoiceSheet';
 import {Column} from '@/components/ui/Flex';
@@ -8,7 +7,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {Sheet} from '@/components/ui/Sheet';
 import {AppText} from '@/components/ui/AppText';
 import {useAssets} from '@/data/assetHooks';
-import {counted} from '@/format/words';
+import {assetLine, counted} from '@/format/words';
 
 const MOST_SHOWN = 40;
 

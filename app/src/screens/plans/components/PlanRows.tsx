@@ -2,12 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {AssigneesBadge, PriorityBadge} from '@/components/plant/Badges';
 import {RecordTile, RecordName} from '@/components/plant/RecordTile';
-import {LoadFailed} from '@/components/ui/EmptyView';
+import {LoadState} from '@/components/ui/EmptyView';
 import {type TableColumn, TableHead, TableRow} from '@/components/ui/DataTable';
 import {Column, Row, useWide} from '@/components/ui/Flex';
 import {TriangleAlert} from '@/components/ui/icons';
 import {Pill} from '@/components/ui/Pill';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import {Facts} from '@/components/ui/Section';
 import type {Fetching} from '@/data/fetchingOf';
 import type {Tone} from '@/theme/tokens';
@@ -75,14 +74,11 @@ interface PlanStackProps extends Fetching {
 }
 
 /** A few plans, inside a page that scrolls. */
-export function PlanStack({plans, empty, loading, error, refresh}: PlanStackProps): ReactElement {
+export function PlanStack({plans, empty, ...fetching}: PlanStackProps): ReactElement {
   const navigation = useNavigation();
   const wide = useWide();
   if (plans.length === 0) {
-    if (error) {
-      return <LoadFailed message={error} onRetry={refresh} />;
-    }
-    return loading ? <SkeletonCards count={1} /> : <>{empty}</>;
+    return <LoadState {...fetching}>{empty}</LoadState>;
   }
   return wide ? (
     <Column gap="xs">

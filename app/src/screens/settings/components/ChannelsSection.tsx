@@ -1,8 +1,8 @@
 import {type Channel, type ChannelStatus, isLoopbackUrl} from '@mmt/domain';
 import type {ReactElement} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {AppText} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
-import {Button} from '@/components/ui/Buttons';
 import {LoadFailed} from '@/components/ui/EmptyView';
 import {Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
@@ -12,7 +12,6 @@ import {Facts, Section} from '@/components/ui/Section';
 import {showToast} from '@/components/ui/toasts';
 import {useChannels, useTestChannel} from '@/data/notificationHooks';
 import {useMe} from '@/data/sessionHooks';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {whenText} from '@/format/dates';
 import {capitalized, counted} from '@/format/words';
 import type {Tone} from '@/theme/tokens';
@@ -30,7 +29,6 @@ function healthOf({configured, failing, sentAt}: ChannelStatus): {label: string;
 function ChannelPanel({channel, status}: {channel: Channel; status: ChannelStatus}): ReactElement {
   const {email} = useMe();
   const testChannel = useTestChannel();
-  const {busy, run} = useAsyncAction();
   const {configured, sentAt, failedAt, failure, waiting} = status;
   const byMail = channel === 'mail';
 
@@ -57,12 +55,13 @@ function ChannelPanel({channel, status}: {channel: Channel; status: ChannelStatu
               {label: 'Waiting to be sent', value: waiting > 0 && counted(waiting, 'message')},
             ]}
           />
-          <Button
+          <AsyncButton
             look="tinted"
             icon={Send}
             label={byMail ? 'Send a test' : 'Test the webhook'}
-            busy={busy}
-            onPress={() => run('The test failed', sendTest)}
+
+            failedTitle="The test failed"
+            onPress={sendTest}
           />
         </>
       ) : (

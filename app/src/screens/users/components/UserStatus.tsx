@@ -6,24 +6,24 @@ import {useMe} from '@/data/sessionHooks';
 import {useNow} from '@/data/useNow';
 
 /** A row of the list of users. */
-export type Seat = UserRecord | Invite;
+export type UserOrInvite = UserRecord | Invite;
 
-export const joined = (seat: Seat): seat is UserRecord => 'active' in seat;
+export const isMember = (user: UserOrInvite): user is UserRecord => 'active' in user;
 
-export function SeatStatus({seat}: {seat: Seat}): ReactElement {
+export function UserStatus({user}: {user: UserOrInvite}): ReactElement {
   const {techniciansTakeWork} = useMe().settings;
   const now = useNow();
-  if (!joined(seat)) {
-    return seat.mail === 'failed' ? (
+  if (!isMember(user)) {
+    return user.mail === 'failed' ? (
       <Pill label="Mail failed" tone="red" icon={TriangleAlert} />
     ) : (
       <Pill label="Pending" tone="amber" />
     );
   }
-  if (!seat.active) {
+  if (!user.active) {
     return <Pill label="Deactivated" tone="grey" />;
   }
-  return techniciansTakeWork && isOnShift(seat, now) ? (
+  return techniciansTakeWork && isOnShift(user, now) ? (
     <Pill label="On shift" tone="blue" icon={Clock} />
   ) : (
     <Pill label="Active" tone="green" />

@@ -38,7 +38,7 @@ function useSignOutRisks(unsent: number): {title: string; message: string}[] {
 }
 
 /** Signing out, and leaving the organization. `unsent` counts the changes in the queue. */
-export function WaysOut({unsent}: {unsent: number}): ReactElement {
+export function AccountActions({unsent}: {unsent: number}): ReactElement {
   const signOut = useSignOut();
   const leaveOrganization = useLeaveOrganization();
   const goToSection = useGoToSection();
