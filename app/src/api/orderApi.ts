@@ -2,7 +2,7 @@ import type {AnalyticsQuery, Order, OrderFilter, OrderRow, Page} from '@mmt/doma
 import type {AxiosRequestConfig} from 'axios';
 import {nextMoment, ordersForgotten, ordersSeen} from '@/redux/ordersSlice';
 import {isAssetChange, type QueuedChange} from '@/redux/queueSlice';
-import {plantApi} from './plantApi';
+import {BY_CURSOR, plantApi} from './plantApi';
 
 /** A filter as text, for a query string. Lists are joined by commas. */
 export const filterParams = (filter: OrderFilter): Record<string, string | undefined> =>
@@ -65,7 +65,7 @@ export interface ListedPage {
 export const orderApi = plantApi.injectEndpoints({
   endpoints: build => ({
     orderPages: build.infiniteQuery<ListedPage, OrderListRequest, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions: BY_CURSOR,
       providesTags: ['orders'],
       keepUnusedDataFor: 0,
       async queryFn({queryArg, pageParam}, {dispatch}, _options, call) {

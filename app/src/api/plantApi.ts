@@ -1,4 +1,4 @@
-import {SYNC_KINDS} from '@mmt/domain';
+import {type Page, SYNC_KINDS} from '@mmt/domain';
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 import type {AxiosRequestConfig} from 'axios';
 import {replyKept} from '@/redux/repliesSlice';
@@ -51,6 +51,12 @@ const overHttp: BaseQuery = async ({allPages, ...request}, api, options) => {
   } catch (error) {
     return {error: failureOf(error)};
   }
+};
+
+/** The `infiniteQueryOptions` of a list that the server pages. */
+export const BY_CURSOR = {
+  initialPageParam: null,
+  getNextPageParam: (page: Pick<Page<unknown>, 'nextCursor'>): string | null => page.nextCursor,
 };
 
 /** Each feature's hooks file adds its endpoints to this. */

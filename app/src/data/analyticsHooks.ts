@@ -10,15 +10,10 @@ import type {
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {orderApi} from '@/api/orderApi';
-import {plantApi} from '@/api/plantApi';
+import {BY_CURSOR, plantApi} from '@/api/plantApi';
 import {type Fetching, fetchingOf} from './fetchingOf';
 
 type FigureQuery = AnalyticsQuery & {figure: OrderFigure};
-
-const byCursor = {
-  initialPageParam: null,
-  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-};
 
 const {endpoints} = plantApi.injectEndpoints({
   endpoints: build => ({
@@ -27,14 +22,14 @@ const {endpoints} = plantApi.injectEndpoints({
       providesTags: ['analytics'],
     }),
     stops: build.infiniteQuery<Page<Stop>, AnalyticsQuery, string | null>({
-      infiniteQueryOptions: byCursor,
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg, pageParam: cursor}) => ({
         url: '/analytics/stops',
         params: {...queryArg, cursor},
       }),
     }),
     figureRows: build.infiniteQuery<Page<FigureRow>, FigureQuery, string | null>({
-      infiniteQueryOptions: byCursor,
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg, pageParam: cursor}) => ({
         url: '/analytics/orders',
         params: {...queryArg, cursor},

@@ -20,7 +20,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {mutation} from '@/api/mutation';
-import {plantApi} from '@/api/plantApi';
+import {BY_CURSOR, plantApi} from '@/api/plantApi';
 import {assetScannedFor, assetWithTag, recordOf} from '@/sync/lookups';
 import type {StoreState} from '@/sync/userStore';
 import {useCopy, useRecord} from './copyHooks';
@@ -50,7 +50,7 @@ const {endpoints} = plantApi.injectEndpoints({
       extraOptions: {offline: true},
     }),
     allFixes: build.infiniteQuery<FixesPage, string, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.nextCursor},
+      infiniteQueryOptions: BY_CURSOR,
       query: ({queryArg: id, pageParam: cursor}) => ({
         url: `/assets/${id}/fixes`,
         params: {cursor},

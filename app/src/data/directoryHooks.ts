@@ -5,11 +5,10 @@ import {useCopyState} from './copyHooks';
 import type {Fetching} from './fetchingOf';
 import {useStoreSelector} from './sessionHooks';
 
-export const byName = (() => {
-  let collator: Intl.Collator | undefined;
-  return (a: {name: string}, b: {name: string}): number =>
-    (collator ??= new Intl.Collator(undefined, {numeric: true})).compare(a.name, b.name);
-})();
+let collator: Intl.Collator | undefined;
+
+export const byName = (a: {name: string}, b: {name: string}): number =>
+  (collator ??= new Intl.Collator(undefined, {numeric: true})).compare(a.name, b.name);
 
 export function useNameOf(): (userId: string) => string {
   const users = useStoreSelector(usersOf);

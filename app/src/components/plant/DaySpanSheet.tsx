@@ -1,6 +1,5 @@
 import {
   dayField,
-  dayIn,
   dayPlus,
   lastTwelveMonths,
   monthEnd,
@@ -9,8 +8,7 @@ import {
   runsForward,
 } from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {useNow} from '@/data/useNow';
-import {useOrganization} from '@/data/sessionHooks';
+import {usePlantToday} from '@/data/useNow';
 import type {DaySpan} from '@/format/dates';
 import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {DateInputField} from '@/components/ui/DateInputField';
@@ -48,7 +46,7 @@ export function DaySpanSheet({
   onChoose,
   onClose,
 }: DaySpanSheetProps): ReactElement {
-  const today = dayIn(useNow(), useOrganization().timeZone);
+  const today = usePlantToday();
   const [from, setFrom] = useState(span.from ?? '');
   const [to, setTo] = useState(span.to ?? '');
   const [tried, setTried] = useState(false);

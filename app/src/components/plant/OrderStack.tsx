@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useDeferredValue} from 'react';
 import {TableHead, TableRow} from '@/components/ui/DataTable';
-import {LoadFailed} from '@/components/ui/EmptyView';
+import {LoadState} from '@/components/ui/EmptyView';
 import {Column, useWide} from '@/components/ui/Flex';
-import {SkeletonCards} from '@/components/ui/SkeletonCards';
 import type {OrderList, ShownOrder} from '@/data/orderHooks';
 import {useNow} from '@/data/useNow';
 import {OrderCard} from './OrderCard';
@@ -31,10 +30,11 @@ export function OrderStack({list, most, empty, menuOf, footerOf}: OrderStackProp
   const drawn = useDeferredValue(list.orders.length > 0 && most, false) || FIRST_PAINTED;
   const orders = list.orders.slice(0, wide ? most : Math.min(most, drawn));
   if (orders.length === 0) {
-    if (list.error) {
-      return <LoadFailed message={list.error} onRetry={list.refresh} />;
-    }
-    return list.loading ? <SkeletonCards count={2} /> : <>{empty}</>;
+    return (
+      <LoadState {...list} cards={2}>
+        {empty}
+      </LoadState>
+    );
   }
   if (!wide) {
     return (

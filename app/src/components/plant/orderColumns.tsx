@@ -1,7 +1,7 @@
 import {isActive, isOverdue, keepsAssetDown} from '@mmt/domain';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import type {TableColumn} from '@/components/ui/DataTable';
 import {Column, Row} from '@/components/ui/Flex';
 import {useNameOf} from '@/data/directoryHooks';
@@ -18,14 +18,6 @@ import {machineLine, useReporterOf} from './orderWords';
 /** Under this width the age, the asset and the priority move under their neighbours. */
 const ALL_COLUMNS_FROM = 1280;
 
-function Aside({children}: {children: ReactNode}): ReactElement {
-  return (
-    <AppText kind="meta" quiet numberOfLines={1}>
-      {children}
-    </AppText>
-  );
-}
-
 /** An order as a row of the table that a wide screen shows in place of cards. */
 export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
   const me = useMe();
@@ -39,11 +31,11 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
       <Row>
         <Column gap="none" fill>
           <AppText numberOfLines={1}>{order.title}</AppText>
-          {!roomy && <Aside>{machineLine(order)}</Aside>}
-          <Aside>
+          {!roomy && <Caption numberOfLines={1}>{machineLine(order)}</Caption>}
+          <Caption numberOfLines={1}>
             {keepsAssetDown(order) && <DownMark followed />}
             {reporterOf(order)}
-          </Aside>
+          </Caption>
           {note && <OrderNote note={note} />}
           {order.pending && <PendingBadge />}
         </Column>
@@ -61,7 +53,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
           <AppText kind="strong" color={colors.primary}>
             {orderName(order)}
           </AppText>
-          {!roomy && <Aside>{ageText(order.createdAt, now)}</Aside>}
+          {!roomy && <Caption numberOfLines={1}>{ageText(order.createdAt, now)}</Caption>}
         </>
       ),
     },
@@ -74,7 +66,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
           <AppText kind="small" numberOfLines={1}>
             {asset.name}
           </AppText>
-          <Aside>{assetLine(asset)}</Aside>
+          <Caption numberOfLines={1}>{assetLine(asset)}</Caption>
         </>
       ),
     },
@@ -100,7 +92,7 @@ export function useOrderColumns(now: string): TableColumn<ShownOrder>[] {
         <>
           {order.assigneeIds.length > 0 && <AssigneesBadge names={order.assigneeIds.map(nameOf)} />}
           {order.dueAt && isActive(order.status) && !isOverdue(order, now) && (
-            <Aside>Due {whenText(order.dueAt, now)}</Aside>
+            <Caption numberOfLines={1}>Due {whenText(order.dueAt, now)}</Caption>
           )}
         </>
       ),

@@ -47,6 +47,16 @@ export function AppText({
   );
 }
 
+/** The smallest line of secondary text, such as a time or a count. */
+export function Caption(text: AppTextProps): ReactElement {
+  return <AppText kind="meta" quiet {...text} />;
+}
+
+/** A sentence of help, in secondary text. */
+export function Hint(text: AppTextProps): ReactElement {
+  return <AppText kind="small" quiet {...text} />;
+}
+
 const styles = StyleSheet.create({
   ink: {color: colors.ink, flexShrink: 1},
   quiet: {color: colors.secondary, flexShrink: 1},

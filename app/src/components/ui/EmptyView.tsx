@@ -5,7 +5,7 @@ import {Button} from './Buttons';
 import {Column} from './Flex';
 import {type IconShape, IconTile} from './AppIcon';
 import {RotateCcw, TriangleAlert} from './icons';
-import {AppText} from './AppText';
+import {AppText, Hint} from './AppText';
 import {SkeletonCards} from './SkeletonCards';
 
 interface EmptyViewProps {
@@ -25,11 +25,7 @@ export function EmptyView({icon, title, message, tone, children}: EmptyViewProps
       <AppText kind="section" centred>
         {title}
       </AppText>
-      {message ? (
-        <AppText kind="small" quiet centred>
-          {message}
-        </AppText>
-      ) : null}
+      {message ? <Hint centred>{message}</Hint> : null}
       {children}
     </Column>
   );

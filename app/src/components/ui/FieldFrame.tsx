@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radii, shadows, sizes, space, tones, type} from '@/theme/tokens';
 import {Column} from './Flex';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 
 export interface FieldProps {
   label: string;
@@ -43,11 +43,7 @@ export function FieldNote({error, hint}: Pick<FieldProps, 'error' | 'hint'>): Re
       </AppText>
     );
   }
-  return hint ? (
-    <AppText kind="meta" quiet>
-      {hint}
-    </AppText>
-  ) : null;
+  return hint ? <Caption>{hint}</Caption> : null;
 }
 
 export const fieldLook = StyleSheet.create({

@@ -10,6 +10,8 @@ import {Search, X} from './icons';
 
 export interface InputFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** For an address or a code, which the keyboard must neither capitalize nor correct. */
+  verbatim?: boolean;
   /** A button beside the field. */
   beside?: ReactNode;
 }
@@ -20,6 +22,7 @@ export function InputField({
   error,
   hint,
   style,
+  verbatim,
   beside,
   ...input
 }: InputFieldProps): ReactElement {
@@ -32,6 +35,7 @@ export function InputField({
           aria-required={required}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.secondary}
+          {...(verbatim && {autoCapitalize: 'none', autoCorrect: false})}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

@@ -6,7 +6,7 @@ import {AppIcon} from './AppIcon';
 import {CheckMark} from './Checkbox';
 import {ChevronRight} from './icons';
 import {Touchable} from './Touchable';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 
 export interface OptionRowProps {
   label: string;
@@ -41,11 +41,7 @@ export function OptionRow({
       {leading}
       <Column gap="none" fill>
         <AppText>{label}</AppText>
-        {detail ? (
-          <AppText kind="meta" quiet>
-            {detail}
-          </AppText>
-        ) : null}
+        {detail ? <Caption>{detail}</Caption> : null}
       </Column>
       {trailing}
       {checked === undefined ? (

@@ -7,7 +7,7 @@ import {Column, Row, useWide} from './Flex';
 import {glass} from './Glass';
 import {ChevronLeft, X} from './icons';
 import {Backdrop} from './Gradients';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 import {hearsTouches} from './tapGuard';
 
 export interface PageFrameProps {
@@ -85,11 +85,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
                 <AppText kind={onBack ? 'bar' : 'title'} heading={pane ? 2 : 1} numberOfLines={2}>
                   {title}
                 </AppText>
-                {subtitle ? (
-                  <AppText kind="meta" quiet numberOfLines={1}>
-                    {subtitle}
-                  </AppText>
-                ) : null}
+                {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
               </Column>
               {props.actions ? <Row>{props.actions}</Row> : null}
             </Row>

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, space, textWidth} from '@/theme/tokens';
 import {Column, Row} from './Flex';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 
 interface SectionProps {
   title: string;
@@ -53,9 +53,7 @@ export function Facts({
       {facts.map(({label, value, snug}) =>
         value ? (
           <Column key={label} gap="xs" style={snug ? styles.snug : [styles.fact, WIDTHS[columns]]}>
-            <AppText kind="meta" quiet>
-              {label}
-            </AppText>
+            <Caption>{label}</Caption>
             {typeof value === 'string' ? (
               <AppText kind={columns === 3 ? 'small' : 'body'}>{value}</AppText>
             ) : (

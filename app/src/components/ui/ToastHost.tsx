@@ -8,7 +8,7 @@ import {Column, useWide} from './Flex';
 import {IconTile} from './AppIcon';
 import {Bell, CircleAlert, CircleCheck, CloudOff, X} from './icons';
 import {hideToast, type ShownToast, shownToasts, watchToasts} from './toasts';
-import {AppText} from './AppText';
+import {AppText, Caption} from './AppText';
 
 const SHOWN_MS = 6000;
 
@@ -32,11 +32,7 @@ function ToastPanel({toast}: {toast: ShownToast}): ReactElement {
       <IconTile {...look} size={36} />
       <Column gap="none" fill>
         <AppText kind="strong">{title}</AppText>
-        {message ? (
-          <AppText kind="meta" quiet numberOfLines={4}>
-            {message}
-          </AppText>
-        ) : null}
+        {message ? <Caption numberOfLines={4}>{message}</Caption> : null}
       </Column>
       {action && (
         <Button

@@ -4,7 +4,7 @@ import {OrderStatusBadge} from '@/components/plant/Badges';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordName, RecordTile} from '@/components/plant/RecordTile';
 import type {PushedProps} from '@/components/plant/routing';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import type {TableColumn} from '@/components/ui/DataTable';
 import {Row} from '@/components/ui/Flex';
 import {PagedList} from '@/components/ui/PagedList';
@@ -73,9 +73,9 @@ export function FigureRowsScreen({navigation, route}: PushedProps<'FigureRows'>)
             onPress={() => open(row)}
           >
             <Row spread wrap>
-              <AppText kind="meta" quiet>
+              <Caption>
                 {words.when} {timeText(row.at)}
-              </AppText>
+              </Caption>
               <OrderStatusBadge status={row.status} />
             </Row>
           </RecordTile>

@@ -4,7 +4,7 @@ import {ImportExport} from '@/components/plant/ImportExport';
 import {PlantPage} from '@/components/plant/PlantPage';
 import {RecordName, RecordTile} from '@/components/plant/RecordTile';
 import type {PushedProps} from '@/components/plant/routing';
-import {AppText} from '@/components/ui/AppText';
+import {Caption} from '@/components/ui/AppText';
 import type {TableColumn} from '@/components/ui/DataTable';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Factory} from '@/components/ui/icons';
@@ -66,9 +66,9 @@ export function StopsScreen({navigation, route}: PushedProps<'Stops'>): ReactEle
       actions={<ImportExport kind="downtime" filters={query.asked} />}
     >
       <ReportFilters {...query} onChange={navigation.setParams} />
-      <AppText kind="meta" quiet>
+      <Caption>
         Overlapping orders make one stop. Its minutes are cut at the edges of the range.
-      </AppText>
+      </Caption>
       <PagedList
         {...stops}
         table={{columns, onOpen: open, rowTestID: 'stop-row'}}

@@ -1,8 +1,5 @@
-import {type AnalyticsQuery, analyticsQuery, dayIn, lastTwelveMonths} from '@mmt/domain';
-import {useOrganization} from '@/data/sessionHooks';
-import {useNow} from '@/data/useNow';
-
-export const usePlantToday = (): string => dayIn(useNow(), useOrganization().timeZone);
+import {type AnalyticsQuery, analyticsQuery, lastTwelveMonths} from '@mmt/domain';
+import {usePlantToday} from '@/data/useNow';
 
 export interface ReportQuery {
   asked: AnalyticsQuery;

@@ -15,7 +15,7 @@ import {useDraft} from '@/data/draftHooks';
 type Props = PushedProps<'AssetForm'>;
 
 /** A handheld scanner ends its code with Enter, which must not save a half-filled form. */
-const SCANNABLE = {autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: undefined} as const;
+const SCANNABLE = {verbatim: true, onSubmitEditing: undefined};
 
 function AssetFields({navigation, route, asset}: Props & {asset?: Asset}): ReactElement {
   const addAsset = useAddAsset();

@@ -16,7 +16,7 @@ import {Factory, Printer, QrCode} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {Pill} from '@/components/ui/Pill';
 import {SearchField} from '@/components/ui/InputField';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {PageAction} from '@/components/ui/PageAction';
 import {useMe} from '@/data/sessionHooks';
 import {assetLine, capitalized, counted} from '@/format/words';
@@ -96,10 +96,10 @@ export function AssetListScreen({
         ))}
       </ChipStrip>
       {shown.length + hidden > 0 && (
-        <AppText kind="meta" quiet>
+        <Caption>
           {counted(shown.length, 'asset')}
           {hidden > 0 && ` · ${hidden.toLocaleString()} archived not shown`}
-        </AppText>
+        </Caption>
       )}
       <PagedList
         key={`${status} ${location} ${words}`}

@@ -2,7 +2,7 @@ import {isLoopbackUrl} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {Linking} from 'react-native';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {LoadFailed} from '@/components/ui/EmptyView';
@@ -37,10 +37,10 @@ export function BoardLinkSheet({onClose}: {onClose(): void}): ReactElement {
       };
   return (
     <Sheet title="Wall board" confirm={confirm} onClose={onClose}>
-      <AppText kind="small" quiet>
+      <Hint>
         For a screen in the workshop: stopped machines, for how long, and who has them. Whoever has
         its link sees that without signing in, and can do nothing else.
-      </AppText>
+      </Hint>
       {error && <LoadFailed message={error} onRetry={refresh} />}
       {link && (
         <>

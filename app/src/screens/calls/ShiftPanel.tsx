@@ -2,7 +2,7 @@ import {isOnShift, LONGEST_SHIFT_MS, takesWork} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconTile} from '@/components/ui/AppIcon';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
@@ -39,11 +39,11 @@ export function ShiftPanel(): ReactElement | null {
         <IconTile shape={Clock} tone={endsAt ? 'green' : 'grey'} />
         <Column gap="none" fill style={styles.words}>
           <AppText kind="lead">{endsAt ? 'On shift' : 'Off shift'}</AppText>
-          <AppText kind="meta" quiet>
+          <Caption>
             {endsAt
               ? `Calls come to you until ${clockText(endsAt)}`
               : 'Calls go to those on shift first'}
-          </AppText>
+          </Caption>
         </Column>
         {endsAt ? (
           <Button

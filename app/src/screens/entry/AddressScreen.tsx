@@ -54,8 +54,7 @@ export function AddressScreen({
           label="Server address"
           placeholder="maintenance.example.com"
           inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
+          verbatim
         />
       </EntryPanel>
       <PairButton onPress={onPair} />

@@ -6,7 +6,7 @@ import {Button} from '@/components/ui/Buttons';
 import {CodeInput} from '@/components/ui/CodeInput';
 import {FieldNote} from '@/components/ui/FieldFrame';
 import {ShieldCheck} from '@/components/ui/icons';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {failureOf} from '@/data/failures';
 import {askForCode, redeemCode} from '@/data/signInCalls';
 import {useAsyncAction} from '@/data/useAsyncAction';
@@ -91,9 +91,7 @@ export function CodeStep({
         />
       </EntryPanel>
       {waited < RESEND_AFTER_S ? (
-        <AppText kind="small" quiet centred>
-          You can ask for a new code in {RESEND_AFTER_S - waited} s
-        </AppText>
+        <Hint centred>You can ask for a new code in {RESEND_AFTER_S - waited} s</Hint>
       ) : (
         <Button look="link" label="Send a new code" busy={resending.busy} onPress={resend} />
       )}

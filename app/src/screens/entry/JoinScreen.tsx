@@ -47,8 +47,7 @@ function FoundingForm(): ReactElement {
         label="Time zone"
         required
         hint="Where the plant is, such as America/Chicago."
-        autoCapitalize="none"
-        autoCorrect={false}
+        verbatim
       />
     </EntryPanel>
   );

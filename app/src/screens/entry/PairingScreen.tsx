@@ -98,8 +98,7 @@ export function PairingScreen({ownAddress, onSignedIn, onBack}: PairingScreenPro
         onChangeText={setPasted}
         onSubmitEditing={() => pair([pasted])}
         inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        verbatim
       />
       {pasted !== '' && <Button label="Sign in" onPress={() => pair([pasted])} />}
       <Button look="link" label="Back" onPress={onBack} />

@@ -73,8 +73,7 @@ export function SignInScreen({
           placeholder="name@example.com"
           inputMode="email"
           autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+          verbatim
         />
       </EntryPanel>
       <PairButton onPress={onPair} />

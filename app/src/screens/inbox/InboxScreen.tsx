@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {AsyncButton} from '@/components/plant/AsyncButton';
 import {PlantPage} from '@/components/plant/PlantPage';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Row} from '@/components/ui/Flex';
 import {Bell} from '@/components/ui/icons';
@@ -17,9 +17,7 @@ export function InboxScreen(): ReactElement {
     <PlantPage narrow title="Notifications" scroll={false}>
       {unread > 0 && (
         <Row spread wrap>
-          <AppText kind="small" quiet>
-            {unread.toLocaleString()} unread
-          </AppText>
+          <Hint>{unread.toLocaleString()} unread</Hint>
           <AsyncButton
             look="link"
             label="Mark all read"

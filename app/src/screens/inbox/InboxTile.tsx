@@ -7,7 +7,7 @@ import {
 } from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {type IconShape, IconTile} from '@/components/ui/AppIcon';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption, Hint} from '@/components/ui/AppText';
 import {Column, Row} from '@/components/ui/Flex';
 import {GlassTouchable} from '@/components/ui/Glass';
 import {
@@ -67,14 +67,8 @@ export function InboxTile({notification}: {notification: UserNotification}): Rea
               {(machineDown ? 'Down: ' : '') + notificationPlace(notification)}
             </AppText>
           )}
-          {text ? (
-            <AppText kind="small" quiet numberOfLines={kind === 'late_entry' ? undefined : 3}>
-              {text}
-            </AppText>
-          ) : null}
-          <AppText kind="meta" quiet>
-            {dotted(byName ?? (byUserId && nameOf(byUserId)), whenText(at))}
-          </AppText>
+          {text ? <Hint numberOfLines={kind === 'late_entry' ? undefined : 3}>{text}</Hint> : null}
+          <Caption>{dotted(byName ?? (byUserId && nameOf(byUserId)), whenText(at))}</Caption>
         </Column>
       </Row>
     </GlassTouchable>

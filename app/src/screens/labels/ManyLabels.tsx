@@ -11,7 +11,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {PagedList} from '@/components/ui/PagedList';
 import {SearchField} from '@/components/ui/InputField';
 import {showToast} from '@/components/ui/toasts';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {useAssets} from '@/data/assetHooks';
 import {assetLine, capitalized} from '@/format/words';
 import {type AssetFilter, useFilteredAssets} from '@/screens/assets/useFilteredAssets';
@@ -79,9 +79,7 @@ export function ManyLabels({addedSince = '', ...start}: ManyLabelsProps): ReactE
         )}
       </ChipStrip>
       <Row>
-        <AppText kind="small" quiet fill>
-          {chosen.length.toLocaleString()} ticked
-        </AppText>
+        <Hint fill>{chosen.length.toLocaleString()} ticked</Hint>
         {chosen.length > 0 && (
           <Button look="link" label="Untick all" onPress={() => setTicked(new Set())} />
         )}

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Printer} from '@/components/ui/icons';
 import {Segments} from '@/components/ui/Toggles';
@@ -30,11 +30,7 @@ export function PrintControls({
   const [paperName, setPaperName] = useState(usualPaper(useOrganization().currency));
   const focused = useIsFocused();
   if (!openPrintDialog) {
-    return (
-      <AppText kind="small" quiet centred>
-        To print, open the web app in a browser.
-      </AppText>
-    );
+    return <Hint centred>To print, open the web app in a browser.</Hint>;
   }
   const paper = PAPERS[paperName];
   return (

@@ -6,7 +6,7 @@ import {PlantPage} from '@/components/plant/PlantPage';
 import type {SectionProps} from '@/components/plant/routing';
 import type {DecisionResult} from '@/components/plant/triage/decisions';
 import {useDecisions} from '@/components/plant/triage/useDecisions';
-import {AppText} from '@/components/ui/AppText';
+import {Caption} from '@/components/ui/AppText';
 import {Column, useWide} from '@/components/ui/Flex';
 import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {useOrderSearch} from '@/data/orderHooks';
@@ -95,11 +95,7 @@ export function OrderListScreen({
             onDismiss={() => setDecided(undefined)}
           />
         ) : (
-          length > 0 && (
-            <AppText kind="meta" quiet>
-              {counts}
-            </AppText>
-          )
+          length > 0 && <Caption>{counts}</Caption>
         )}
       </Column>
       <View style={styles.panes}>

@@ -12,7 +12,7 @@ import {IconTile} from '@/components/ui/AppIcon';
 import {Package} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {SearchField} from '@/components/ui/InputField';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {useCatalogue} from '@/data/partHooks';
 import {useMoney} from '@/data/sessionHooks';
 import {useSearch} from '@/data/useSearch';
@@ -52,11 +52,7 @@ export function PartListScreen(): ReactElement {
       <Row>
         <SearchField label="Search name or part number" value={search} onChange={setSearch} />
       </Row>
-      {shown.length > 0 && (
-        <AppText kind="meta" quiet>
-          {counted(shown.length, 'part')}
-        </AppText>
-      )}
+      {shown.length > 0 && <Caption>{counted(shown.length, 'part')}</Caption>}
       <PagedList
         key={words}
         {...progress}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useGoToSection} from '@/components/plant/routing';
 import {Button} from '@/components/ui/Buttons';
 import {Section} from '@/components/ui/Section';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {PlanStack} from './components/PlanRows';
 import {usePlans} from '@/data/planHooks';
 
@@ -35,9 +35,7 @@ export function DuePlans(): ReactElement {
         empty={<AppText quiet>No plan is waiting to raise its order.</AppText>}
       />
       {due.length > MOST_SHOWN && (
-        <AppText kind="meta" quiet>
-          And {(due.length - MOST_SHOWN).toLocaleString()} more.
-        </AppText>
+        <Caption>And {(due.length - MOST_SHOWN).toLocaleString()} more.</Caption>
       )}
     </Section>
   );

@@ -10,7 +10,7 @@ import {Row} from '@/components/ui/Flex';
 import {CalendarClock, TriangleAlert} from '@/components/ui/icons';
 import {PagedList} from '@/components/ui/PagedList';
 import {SearchField} from '@/components/ui/InputField';
-import {AppText} from '@/components/ui/AppText';
+import {Caption} from '@/components/ui/AppText';
 import {useSearch} from '@/data/useSearch';
 import {counted} from '@/format/words';
 import {PLAN_COLUMNS, PlanTile} from './components/PlanRows';
@@ -55,11 +55,7 @@ export function PlanListScreen(): ReactElement {
           />
         </Row>
       )}
-      {shown.length > 0 && (
-        <AppText kind="meta" quiet>
-          {counted(shown.length, 'plan')} · Soonest first
-        </AppText>
-      )}
+      {shown.length > 0 && <Caption>{counted(shown.length, 'plan')} · Soonest first</Caption>}
       <PagedList
         {...progress}
         items={shown}

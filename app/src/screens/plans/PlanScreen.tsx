@@ -17,7 +17,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {IconLine} from '@/components/ui/Pill';
 import {Section} from '@/components/ui/Section';
 import {showToast} from '@/components/ui/toasts';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {useOrderList} from '@/data/orderHooks';
 import {
   generates,
@@ -114,9 +114,7 @@ function PlanPage({plan, refresh, onDelete}: PlanPageProps): ReactElement {
       {unfinished && (
         <Section ruled title="Its current order">
           <OrderCard order={unfinished} now={now} />
-          <AppText kind="meta" quiet>
-            The plan raises no other until this one is resolved or cancelled.
-          </AppText>
+          <Caption>The plan raises no other until this one is resolved or cancelled.</Caption>
         </Section>
       )}
       <ScheduleSection plan={plan} unfinished={unfinished !== undefined} />

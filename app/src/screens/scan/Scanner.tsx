@@ -5,7 +5,7 @@ import {PlantPage} from '@/components/plant/PlantPage';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
 import {Image} from '@/components/ui/icons';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {failureText} from '@/data/failures';
 import {readLabelPhoto} from '@/device/labelPhoto';
 import {colors} from '@/theme/tokens';
@@ -61,9 +61,7 @@ export function Scanner(props: ScannerProps): ReactElement {
         />
         <Row aria-hidden gap="md">
           <View style={styles.rule} />
-          <AppText kind="meta" quiet>
-            or
-          </AppText>
+          <Caption>or</Caption>
           <View style={styles.rule} />
         </Row>
         <TagEntry

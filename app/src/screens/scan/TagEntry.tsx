@@ -57,9 +57,8 @@ export function TagEntry({
             {...handlers}
             // On the web this selects a moment late, and would swallow a scanner's first keys.
             selectTextOnFocus={Platform.OS !== 'web'}
-            autoCapitalize="none"
+            verbatim
             autoComplete="off"
-            autoCorrect={false}
             enterKeyHint="go"
           />
         </Column>

@@ -60,8 +60,7 @@ export function PlantSettingsScreen({navigation}: PushedProps<'PlantSettings'>):
           name="timeZone"
           label="Time zone"
           hint="Such as America/Chicago. Reports count their days and months by it."
-          autoCapitalize="none"
-          autoCorrect={false}
+          verbatim
         />
       </GlassPanel>
       <GlassPanel>

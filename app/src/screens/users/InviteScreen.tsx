@@ -71,8 +71,7 @@ export function InviteScreen({navigation}: PushedProps<'Invite'>): ReactElement 
           label="E-mail"
           hint="They join by signing in with this address."
           inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+          verbatim
         />
         {former ? (
           <Banner

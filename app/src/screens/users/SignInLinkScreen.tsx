@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {LinkCode, LoopbackWarning} from '@/components/plant/LinkCode';
 import {PlantPage} from '@/components/plant/PlantPage';
 import type {PushedProps} from '@/components/plant/routing';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption, Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {LoadFailed} from '@/components/ui/EmptyView';
 import {Column} from '@/components/ui/Flex';
@@ -55,13 +55,13 @@ export function SignInLinkScreen({navigation, route}: PushedProps<'SignInLink'>)
             <AppText kind="bar" centred style={styles.words}>
               {name}
             </AppText>
-            <AppText kind="small" quiet centred>
+            <Hint centred>
               Scan it with the device’s camera, or from the phone app’s first screen. It works once,
               within a day.
-            </AppText>
-            <AppText kind="meta" quiet centred selectable style={styles.words}>
+            </Hint>
+            <Caption centred selectable style={styles.words}>
               {url}
-            </AppText>
+            </Caption>
           </Column>
           <Button look="link" label="New code for another device" onPress={renew} />
         </>

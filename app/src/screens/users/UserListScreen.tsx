@@ -16,7 +16,7 @@ import {PagedList} from '@/components/ui/PagedList';
 import {Avatar} from '@/components/ui/Pill';
 import {SearchField} from '@/components/ui/InputField';
 import {showToast} from '@/components/ui/toasts';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {useUsers} from '@/data/directoryHooks';
 import {useMoney, useOnline} from '@/data/sessionHooks';
 import {useInvites, useWithdrawInvite} from '@/data/userHooks';
@@ -94,10 +94,10 @@ export function UserListScreen(): ReactElement {
           <Button look="white" label="Retry" onPress={inviting.refresh} />
         </Banner>
       )}
-      <AppText kind="meta" quiet>
+      <Caption>
         {counted(members.length, 'user')}
         {invites.length > 0 && ` · ${counted(invites.length, 'pending invite')}`}
-      </AppText>
+      </Caption>
       <PagedList<UserOrInvite>
         {...progress}
         items={progress.loading || progress.error ? [] : users}

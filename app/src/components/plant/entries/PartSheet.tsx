@@ -1,4 +1,4 @@
-import {type Part, usageCost, type UsageInput, usageInput} from '@mmt/domain';
+import {type Part, type PartUsage, usageCost, usageInput, type UsageInput} from '@mmt/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useRecordLookup} from '@/data/copyHooks';
 import {useMoney} from '@/data/sessionHooks';
@@ -20,21 +20,23 @@ interface PartSheetProps {
   children?: ReactNode;
 }
 
+export const usageInputOf = (used: PartUsage): UsageInput => ({
+  name: used.nameSnapshot,
+  quantity: used.quantity,
+  unitCost: used.unitCostSnapshot ?? 0,
+});
+
+const toInput = (values: Record<'name' | 'quantity' | 'unitCost' | 'partId', string>): object => ({
+  name: values.name,
+  partId: values.partId || null,
+  quantity: typedValue(values.quantity),
+  unitCost: typedValue(values.unitCost) ?? NaN,
+});
+
 /** One field searches the catalogue and, if nothing there is chosen, is the part's name. */
 export function PartSheet({initial, onSave, children, ...sheet}: PartSheetProps): ReactElement {
   const money = useMoney();
   const partOf = useRecordLookup('parts');
-  const toInput = (values: {
-    name: string;
-    quantity: string;
-    unitCost: string;
-    partId: string;
-  }): object => ({
-    name: values.name,
-    partId: values.partId || null,
-    quantity: typedValue(values.quantity),
-    unitCost: typedValue(values.unitCost) ?? NaN,
-  });
   const form = useForm({
     initial: {
       name: initial?.name ?? '',

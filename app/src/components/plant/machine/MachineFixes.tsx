@@ -1,7 +1,7 @@
 import {type Fix, maySeeFixes} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {LoadState} from '@/components/ui/EmptyView';
 import {Column} from '@/components/ui/Flex';
@@ -24,9 +24,7 @@ function FixEntry({fix}: {fix: Fix}): ReactElement {
       </AppText>
       {fix.resolutionNote ? <AppText selectable>{fix.resolutionNote}</AppText> : null}
       {fix.partNames.length > 0 && <IconLine icon={Package}>{fix.partNames.join(', ')}</IconLine>}
-      <AppText kind="meta" quiet>
-        {dotted(dateText(fix.resolvedAt), listed(fix.byNames))}
-      </AppText>
+      <Caption>{dotted(dateText(fix.resolvedAt), listed(fix.byNames))}</Caption>
     </Column>
   );
 }

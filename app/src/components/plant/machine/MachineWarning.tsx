@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppIcon} from '@/components/ui/AppIcon';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {Column, Row} from '@/components/ui/Flex';
 import {CloudOff, TriangleAlert, WifiOff} from '@/components/ui/icons';
 import {IconLine} from '@/components/ui/Pill';
@@ -42,9 +42,9 @@ export function MachineWarning({
             <AppText kind="section" selectable>
               {warning.text}
             </AppText>
-            <AppText kind="small" quiet>
+            <Hint>
               {warning.byName}, {whenText(warning.at)}. {NO_LOCK}
-            </AppText>
+            </Hint>
           </Column>
         </Row>
         {unsent && (

@@ -1,6 +1,6 @@
 import {canTakeWork, matchesSearch, type UserRecord} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {Caption} from '@/components/ui/AppText';
 import {SearchField} from '@/components/ui/InputField';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {Avatar} from '@/components/ui/Pill';
@@ -48,9 +48,9 @@ export function CrewList({chosen, disabled, onPress}: CrewListProps): ReactEleme
         />
       ))}
       {found.length > shown.length && (
-        <AppText kind="meta" quiet centred>
+        <Caption centred>
           Type to search {(found.length - shown.length).toLocaleString()} more.
-        </AppText>
+        </Caption>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {machineLine} from '@/components/plant/orderWords';
 import {Column} from '@/components/ui/Flex';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {subjectOf} from '@/format/words';
 import {colors, radii, space} from '@/theme/tokens';
 
@@ -21,16 +21,12 @@ export function DecidedOrders({orders, most = 3, children}: DecidedOrdersProps):
       {orders.slice(0, most).map(order => (
         <Column key={order.id} gap="none">
           <AppText kind="strong">{subjectOf(order)}</AppText>
-          <AppText kind="meta" quiet>
-            {machineLine(order)}
-          </AppText>
+          <Caption>{machineLine(order)}</Caption>
           {children?.(order)}
         </Column>
       ))}
       {orders.length > most && (
-        <AppText kind="meta" quiet>
-          And {(orders.length - most).toLocaleString()} more.
-        </AppText>
+        <Caption>And {(orders.length - most).toLocaleString()} more.</Caption>
       )}
     </Column>
   );

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {AppIcon} from '@/components/ui/AppIcon';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Row, useWide} from '@/components/ui/Flex';
 import {GlassTouchable} from '@/components/ui/Glass';
 import {ChevronRight} from '@/components/ui/icons';
@@ -45,9 +45,7 @@ export function KeyFigures({figures, asked, names}: Report & {names: FigureName[
               <AppIcon shape={ChevronRight} size={16} color={colors.secondary} />
             </Row>
             <AppText kind={wide ? 'title' : 'bar'}>{valueText(figure, figures, money)}</AppText>
-            <AppText kind="meta" quiet>
-              {figure.note(figures)}
-            </AppText>
+            <Caption>{figure.note(figures)}</Caption>
           </GlassTouchable>
         );
       })}

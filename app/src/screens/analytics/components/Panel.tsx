@@ -1,7 +1,7 @@
 import type {Analytics, AnalyticsQuery} from '@mmt/domain';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Column, Row, useWide} from '@/components/ui/Flex';
@@ -44,9 +44,7 @@ export function Panel({title, note, whole, link, children}: PanelProps): ReactEl
   return (
     <GlassPanel style={useWide() && !whole ? styles.half : styles.whole}>
       <Section title={title} action={link && <Button look="link" {...link} />}>
-        <AppText kind="meta" quiet>
-          {note}
-        </AppText>
+        <Caption>{note}</Caption>
         {children}
       </Section>
     </GlassPanel>

@@ -5,7 +5,7 @@ import {FormText} from '@/components/plant/FormFields';
 import {FormSheet} from '@/components/plant/FormFrames';
 import {NO_LOCK} from '@/components/plant/machine/MachineWarning';
 import {useForm} from '@/components/plant/useForm';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {LoadState} from '@/components/ui/EmptyView';
 import {Column} from '@/components/ui/Flex';
@@ -74,9 +74,9 @@ export function PastWarningsSheet({assetId, onClose}: WarningSheetProps): ReactE
       {events?.map(({kind, text, byName, at}, place) => (
         <Column key={place} gap="none">
           <AppText quiet={kind === 'cleared'}>{text}</AppText>
-          <AppText kind="meta" quiet>
+          <Caption>
             {capitalized(kind)} by {byName}, {whenText(at)}
-          </AppText>
+          </Caption>
         </Column>
       ))}
       {events?.length === 0 && (

@@ -6,7 +6,7 @@ import {
   type ImportRecord,
 } from '@mmt/domain';
 import type {ReactElement} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
@@ -88,9 +88,7 @@ export function ColumnChoices({preview, upload, onChange}: ChoiceProps): ReactEl
               />
             ))}
           </FieldGrid>
-          {unread.length > 0 && (
-            <AppText kind="small" quiet>{`Left out: ${unread.join(' · ')}`}</AppText>
-          )}
+          {unread.length > 0 && <Hint>{`Left out: ${unread.join(' · ')}`}</Hint>}
         </GlassPanel>
       </Section>
       {decided.length > 0 && (

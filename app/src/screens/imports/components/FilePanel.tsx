@@ -8,7 +8,7 @@ import {
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {IconTile} from '@/components/ui/AppIcon';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {EmptyView} from '@/components/ui/EmptyView';
 import {Column, Row} from '@/components/ui/Flex';
@@ -88,9 +88,7 @@ export function FilePanel({
           />
         )}
       </FieldGrid>
-      <AppText kind="small" quiet>
-        {KIND_WORDS[kind].hint}
-      </AppText>
+      <Hint>{KIND_WORDS[kind].hint}</Hint>
       {!upload && (
         <>
           <Column style={styles.zone}>

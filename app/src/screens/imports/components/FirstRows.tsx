@@ -1,7 +1,7 @@
 import {IMPORT_FIELDS, type ImportRecord} from '@mmt/domain';
 import {Fragment, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Hairline, Row, useWide} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Pill} from '@/components/ui/Pill';
@@ -30,9 +30,7 @@ export function FirstRows({
       <GlassPanel>
         {wide && (
           <Row gap="md">
-            <AppText kind="meta" quiet style={styles.lead}>
-              Row
-            </AppText>
+            <Caption style={styles.lead}>Row</Caption>
             {fields.map(([field, {label}]) => (
               <AppText key={field} kind="meta" quiet fill>
                 {label}

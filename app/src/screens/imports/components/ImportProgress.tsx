@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AsyncButton} from '@/components/plant/AsyncButton';
 import {useGoToSection} from '@/components/plant/routing';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {EmptyView, LoadState} from '@/components/ui/EmptyView';
@@ -95,9 +95,7 @@ export function ImportProgress({id, onNext}: NextProps & {id: string}): ReactEle
           >
             <View style={[styles.bar, {width: `${(100 * done) / (total || 1)}%`}]} />
           </View>
-          <AppText kind="small" quiet>
-            It goes on if you leave this page.
-          </AppText>
+          <Hint>It goes on if you leave this page.</Hint>
         </GlassPanel>
       )}
       {record.state === 'failed' && (

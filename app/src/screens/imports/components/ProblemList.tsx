@@ -1,6 +1,6 @@
 import type {ImportRecord} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Column} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
@@ -55,10 +55,10 @@ export function ProblemList({
         {shown.length < problems.length && (
           <Button look="grey" label="Show more" onPress={() => setUnfolded(true)} />
         )}
-        <AppText kind="small" quiet>
+        <Hint>
           {more > 0 ? `And ${more.toLocaleString()} more. ` : ''}
           Download these rows, mend them and import that file, now or later.
-        </AppText>
+        </Hint>
       </GlassPanel>
     </Section>
   );

@@ -1,7 +1,7 @@
 import {type ImportRecord, ROW_OUTCOMES} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {OUTCOME_LOOKS} from '@/screens/imports/importWords';
@@ -17,9 +17,7 @@ export function RowCounts({counts}: Pick<ImportRecord, 'counts'>): ReactElement 
             <AppText kind="title" color={tones[counts[outcome] > 0 ? tone : 'grey'].text}>
               {counts[outcome].toLocaleString()}
             </AppText>
-            <AppText kind="small" quiet>
-              {label}
-            </AppText>
+            <Hint>{label}</Hint>
           </GlassPanel>
         );
       })}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {type DecisionResult, ordersName} from '@/components/plant/triage/decisions';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
@@ -31,14 +31,14 @@ export function DecisionReport({counts, result, onDismiss}: DecisionReportProps)
   ];
   return (
     <>
-      <AppText kind="meta" quiet numberOfLines={1} aria-live="polite">
+      <Caption numberOfLines={1} aria-live="polite">
         {done.length > 0 && (
           <AppText kind="pill" color={waiting ? colors.pending : tones.green.text}>
             {`${ordersName(done)} ${result.past} · `}
           </AppText>
         )}
         {counts}
-      </AppText>
+      </Caption>
       {refused.length > 0 && (
         <Banner
           tone="red"

@@ -2,7 +2,7 @@ import type {Duplicate} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {StoredPicture, ThumbFrame} from '@/components/plant/photos/PhotoThumb';
 import {PhotoViewer} from '@/components/plant/photos/PhotoViewer';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Column, Row} from '@/components/ui/Flex';
 import {Section} from '@/components/ui/Section';
 import {Touchable} from '@/components/ui/Touchable';
@@ -25,9 +25,9 @@ function OtherReport({report, author}: {report: Duplicate; author: string}): Rea
       <AppText kind="strong" selectable>
         #{report.number} {report.title}
       </AppText>
-      <AppText kind="meta" quiet>
+      <Caption>
         {author}, {whenText(report.createdAt)}
-      </AppText>
+      </Caption>
       {report.description ? <AppText selectable>{report.description}</AppText> : null}
       <Row wrap>
         {report.photoIds.map((id, index) => (

@@ -3,7 +3,7 @@ import {IconButton} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
 import {Pencil} from '@/components/ui/icons';
 import {TwoStepButton} from '@/components/ui/TwoStepButton';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {useAsyncAction} from '@/data/useAsyncAction';
 import {colors} from '@/theme/tokens';
 
@@ -23,9 +23,7 @@ export function EntryRow({title, detail, cost, onEdit, children}: EntryRowProps)
     <Row>
       <Column gap="none" fill>
         <AppText>{title}</AppText>
-        <AppText kind="meta" quiet>
-          {detail}
-        </AppText>
+        <Caption>{detail}</Caption>
         {children}
       </Column>
       {cost ? <AppText kind="strong">{cost}</AppText> : null}

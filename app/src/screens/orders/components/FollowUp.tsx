@@ -1,7 +1,7 @@
 import {type OrderRow, requestBar, type Stage} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
 import {CornerDownRight} from '@/components/ui/icons';
@@ -16,9 +16,7 @@ export function FollowUp({order}: {order: OrderRow}): ReactElement | null {
   const goesOn = order.duplicateOf && !OVER.includes(order.duplicateOf.stage);
   return !asset || requestBar(asset) || goesOn ? null : (
     <Row wrap spread>
-      <AppText kind="small" quiet>
-        Is there more to do?
-      </AppText>
+      <Hint>Is there more to do?</Hint>
       <Button
         role="link"
         look="link"

@@ -11,12 +11,12 @@ import {LogSheet} from '@/components/plant/entries/LogSheet';
 import {Button} from '@/components/ui/Buttons';
 import {Plus} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {useSubmit, useSubmitSpent} from '@/data/queueHooks';
 import {useMe, useMoney} from '@/data/sessionHooks';
 import {newId} from '@/device/ids';
 import {whenText} from '@/format/dates';
-import {subjectOf} from '@/format/words';
+import {choicesOf, subjectOf} from '@/format/words';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useOrderNames} from '@/screens/orders/useOrderNames';
 import {DeleteEntry, EntryRow} from './EntryRow';
@@ -37,10 +37,7 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
     }
   }
   const manager = me.role === 'manager';
-  const workers = loggableFor(order, me).map(id => ({
-    value: id,
-    label: nameOf(id),
-  }));
+  const workers = choicesOf(loggableFor(order, me), nameOf);
 
   return (
     <Section
@@ -68,11 +65,7 @@ export function LogsSection({order}: {order: ShownOrder}): ReactElement {
           {manager && log.rateSnapshot === 0 && <ZeroRate order={order} log={log} />}
         </EntryRow>
       ))}
-      {order.logs.length === 0 && (
-        <AppText kind="small" quiet>
-          No time logged yet.
-        </AppText>
-      )}
+      {order.logs.length === 0 && <Hint>No time logged yet.</Hint>}
       {editing === 'new' && (
         <LogSheet
           title="Log time"

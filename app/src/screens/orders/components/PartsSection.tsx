@@ -1,10 +1,10 @@
 import {type Change, mayEditEntry, type PartUsage, usageCost} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {PartSheet} from '@/components/plant/entries/PartSheet';
+import {PartSheet, usageInputOf} from '@/components/plant/entries/PartSheet';
 import {Button} from '@/components/ui/Buttons';
 import {Plus} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {useSubmit, useSubmitSpent} from '@/data/queueHooks';
 import {useMe, useMoney} from '@/data/sessionHooks';
 import {newId} from '@/device/ids';
@@ -51,11 +51,7 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
           onEdit={mayEditEntry(order, me, used.addedById) ? () => setEditing(used) : undefined}
         />
       ))}
-      {order.parts.length === 0 && (
-        <AppText kind="small" quiet>
-          No parts used.
-        </AppText>
-      )}
+      {order.parts.length === 0 && <Hint>No parts used.</Hint>}
       {editing === 'new' && (
         <PartSheet
           title="Add part"
@@ -66,11 +62,7 @@ export function PartsSection({order}: {order: ShownOrder}): ReactElement {
       {editing && editing !== 'new' && (
         <PartSheet
           title="Edit part"
-          initial={{
-            name: editing.nameSnapshot,
-            quantity: editing.quantity,
-            unitCost: editing.unitCostSnapshot ?? 0,
-          }}
+          initial={usageInputOf(editing)}
           onSave={(_, body) => save({type: 'editPart', entryId: editing.id, body})}
           onClose={close}
         >

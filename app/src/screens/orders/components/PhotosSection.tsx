@@ -16,7 +16,7 @@ import {
   ThumbFrame,
 } from '@/components/plant/photos/PhotoThumb';
 import {PhotoViewer} from '@/components/plant/photos/PhotoViewer';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Column, Row} from '@/components/ui/Flex';
 import {Camera} from '@/components/ui/icons';
@@ -149,9 +149,7 @@ export function PhotosSection({order}: {order: ShownOrder}): ReactElement | null
     >
       {PHOTO_KINDS.filter(kind => all.some(({photo}) => photo.kind === kind)).map(kind => (
         <Column key={kind} gap="xs">
-          <AppText kind="meta" quiet>
-            {KIND_NAMES[kind]}
-          </AppText>
+          <Caption>{KIND_NAMES[kind]}</Caption>
           <Row wrap top>
             {all.map(
               (shown, index) =>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {AssigneesBadge} from '@/components/plant/Badges';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {Row} from '@/components/ui/Flex';
 import {Pill} from '@/components/ui/Pill';
 import {Facts, Section} from '@/components/ui/Section';
@@ -17,11 +17,7 @@ function Requester({order, account}: {order: ShownOrder; account: string}): Reac
     <Row wrap gap="xs">
       <AssigneesBadge names={[order.reporterName ?? account]} />
       {order.fromGuest && !guest && <Pill label="Guest" tone="grey" />}
-      {order.reporterName !== null && !order.fromGuest && (
-        <AppText kind="meta" quiet>
-          on {account}
-        </AppText>
-      )}
+      {order.reporterName !== null && !order.fromGuest && <Caption>on {account}</Caption>}
     </Row>
   );
 }

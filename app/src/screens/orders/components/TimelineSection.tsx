@@ -6,7 +6,7 @@ import {Column, Row} from '@/components/ui/Flex';
 import {IconTile} from '@/components/ui/AppIcon';
 import {CircleDot, MessageSquare, Pencil} from '@/components/ui/icons';
 import {Section} from '@/components/ui/Section';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {type ShownOrder, useHeldOrder} from '@/data/orderHooks';
 import {useMe, useMoney} from '@/data/sessionHooks';
 import {STATUS_TONES} from '@/theme/statusTones';
@@ -37,9 +37,7 @@ const TimelineRow = memo(({last, ...entry}: TimelineEntry & {last: boolean}): Re
             {quote}
           </AppText>
         ) : null}
-        <AppText kind="meta" quiet>
-          {entry.when}
-        </AppText>
+        <Caption>{entry.when}</Caption>
       </Column>
     </Row>
   );

@@ -5,7 +5,7 @@ import {Column} from '@/components/ui/Flex';
 import {SearchField} from '@/components/ui/InputField';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {Sheet} from '@/components/ui/Sheet';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption} from '@/components/ui/AppText';
 import {useAssets} from '@/data/assetHooks';
 import {assetLine, counted} from '@/format/words';
 
@@ -63,9 +63,9 @@ export function MachinesSheet({chosen, onChoose, onClose}: MachinesSheetProps): 
         ))}
       </Column>
       {found.length > MOST_SHOWN && (
-        <AppText kind="meta" quiet centred>
+        <Caption centred>
           Type to search {(found.length - MOST_SHOWN).toLocaleString()} more.
-        </AppText>
+        </Caption>
       )}
       {found.length === 0 && (
         <AppText quiet centred>

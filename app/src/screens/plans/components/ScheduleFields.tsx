@@ -5,7 +5,7 @@ import type {Form} from '@/components/plant/useForm';
 import {DateInputField} from '@/components/ui/DateInputField';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Segments} from '@/components/ui/Toggles';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {useAsset} from '@/data/assetHooks';
 import {fieldText, meterText, typedValue} from '@/format/numbers';
 import {nextDueOf, type PlanValues} from '@/screens/plans/planValues';
@@ -81,9 +81,7 @@ export function ScheduleFields({
         <>
           <FormNumber required form={form} name="intervalHours" label="Interval in hours" />
           {assetIds.length > 1 ? (
-            <AppText kind="small" quiet>
-              Each machine is first due one interval after its present reading.
-            </AppText>
+            <Hint>Each machine is first due one interval after its present reading.</Hint>
           ) : (
             <FormNumber
               required

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {type Fact, Facts, Section} from '@/components/ui/Section';
 import {Toggle} from '@/components/ui/Toggles';
 import {generates, type ShownPlan, useChangePlan} from '@/data/planHooks';
@@ -44,11 +44,7 @@ export function ScheduleSection({plan, unfinished}: ScheduleSectionProps): React
       <Facts
         facts={factsOf(plan, generates(plan) && !unfinished && nextOrderText(plan, now, timeZone))}
       />
-      {plan.skippedAt && (
-        <AppText kind="small" quiet>
-          {skippedText(plan)}
-        </AppText>
-      )}
+      {plan.skippedAt && <Hint>{skippedText(plan)}</Hint>}
       <Toggle
         label="Active"
         hint="A plan generates orders only while this is on."

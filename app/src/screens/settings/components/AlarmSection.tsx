@@ -1,5 +1,5 @@
 import {type ReactElement, useState} from 'react';
-import {AppText} from '@/components/ui/AppText';
+import {Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
@@ -19,9 +19,9 @@ export function AlarmSection(): ReactElement {
   return (
     <Section title="Calls on this device">
       <GlassPanel>
-        <AppText kind="small" quiet>
+        <Hint>
           While the app is open, a call sets off an alarm and stays on screen. {BACKGROUND[state]}
-        </AppText>
+        </Hint>
         <Row wrap>
           <Button grow look="tinted" icon={Bell} label="Try the alarm" onPress={soundAlarm} />
           {state === 'default' && (

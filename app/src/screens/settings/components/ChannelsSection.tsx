@@ -1,7 +1,7 @@
 import {type Channel, type ChannelStatus, isLoopbackUrl} from '@mmt/domain';
 import type {ReactElement} from 'react';
 import {AsyncButton} from '@/components/plant/AsyncButton';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Hint} from '@/components/ui/AppText';
 import {Banner} from '@/components/ui/Banner';
 import {LoadFailed} from '@/components/ui/EmptyView';
 import {Row} from '@/components/ui/Flex';
@@ -65,10 +65,10 @@ function ChannelPanel({channel, status}: {channel: Channel; status: ChannelStatu
           />
         </>
       ) : (
-        <AppText kind="small" quiet>
+        <Hint>
           Ask whoever runs this server to set SMTP_URL and MAIL_FROM to the plant’s mail server, or
           WEBHOOK_URL to its pager.
-        </AppText>
+        </Hint>
       )}
     </GlassPanel>
   );

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {LogSheet} from '@/components/plant/entries/LogSheet';
 import {NoteSheet} from '@/components/plant/entries/NoteSheet';
-import {PartSheet} from '@/components/plant/entries/PartSheet';
+import {PartSheet, usageInputOf} from '@/components/plant/entries/PartSheet';
 import {useHeldOrder} from '@/data/orderHooks';
 import {changeTitle, type QueuedChange, type QueueEntry, useRemedies} from '@/data/queueHooks';
 import {capitalized} from '@/format/words';
@@ -37,11 +37,7 @@ export function CorrectionSheet({
   }
   if (change.type === 'addPart' || change.type === 'editPart') {
     const used = order?.parts.find(each => each.id === entryId);
-    const stored = used && {
-      name: used.nameSnapshot,
-      quantity: used.quantity,
-      unitCost: used.unitCostSnapshot ?? 0,
-    };
+    const stored = used && usageInputOf(used);
     return <PartSheet {...sheet} initial={{...stored, ...change.body}} onSave={resend} />;
   }
   const field = noteFieldOf(change) ?? 'note';

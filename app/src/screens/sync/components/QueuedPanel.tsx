@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {KeptPicture, ThumbFrame} from '@/components/plant/photos/PhotoThumb';
-import {AppText} from '@/components/ui/AppText';
+import {AppText, Caption, Hint} from '@/components/ui/AppText';
 import {Column, Row} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {CircleAlert} from '@/components/ui/icons';
@@ -40,9 +40,9 @@ export function QueuedPanel({entry, followers, children}: QueuedPanelProps): Rea
           </AppText>
           <Pill {...STATES[state]} />
         </Row>
-        <AppText kind="meta" quiet>
+        <Caption>
           {entry.subject} · {whenText(change.body.occurredAt ?? entry.place)}
-        </AppText>
+        </Caption>
       </Column>
       {text ? <AppText selectable>{text}</AppText> : null}
       {photoIds.length > 0 && (
@@ -54,11 +54,7 @@ export function QueuedPanel({entry, followers, children}: QueuedPanelProps): Rea
           ))}
         </Row>
       )}
-      {others.length > 0 && (
-        <AppText kind="small" quiet>
-          Kept with it: {listed(others)}
-        </AppText>
-      )}
+      {others.length > 0 && <Hint>Kept with it: {listed(others)}</Hint>}
       {reason ? (
         <IconLine icon={CircleAlert} color={colors.error}>
           {reason}
