@@ -5,6 +5,10 @@ export const DAY_MS = 24 * HOUR_MS;
 export const timePlus = (instant: string, ms: number): string =>
   new Date(Date.parse(instant) + ms).toISOString();
 
+/** The day, as YYYY-MM-DD, that lies so many days after `day`. */
+export const dayPlus = (day: string, days: number): string =>
+  timePlus(day, days * DAY_MS).slice(0, 10);
+
 export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en', {timeZone: name}).format(0);

@@ -1,6 +1,5 @@
-import {dayIn} from '@mmt/domain';
 import {useContext, useEffect, useState, useSyncExternalStore} from 'react';
-import {SignedInContext, useOrganization} from './sessionHooks';
+import {SignedInContext} from './sessionHooks';
 
 /** All who ask for the same interval tick together, so that a count and its list stay in step. */
 function useTick(everyMs: number, offset = 0): string {
@@ -32,6 +31,3 @@ export function useNow(everyMs = 30_000): string {
   );
   return useTick(everyMs, offset);
 }
-
-/** The plant's calendar day, wherever the device is. */
-export const usePlantToday = (): string => dayIn(useNow(), useOrganization().timeZone);

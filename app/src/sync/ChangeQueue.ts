@@ -1,4 +1,4 @@
-import {type Change, DomainError, isFinal, type Order} from '@mmt/domain';
+import {type Change, DomainError, isFinal, nameWithTag, type Order} from '@mmt/domain';
 import {subjectOf} from '@/format/words';
 import {isAssetChange, queueChanged, type QueuedChange, type QueueEntry} from '@/redux/queueSlice';
 import type {StorePersistor} from '@/redux/StorePersistor';
@@ -197,8 +197,8 @@ export class ChangeQueue {
       .map(change => this.completed(recordId, change))
       .flatMap(change => {
         if (isAssetChange(change)) {
-          const {name, tag} = preview.applyToAsset(recordId, change);
-          return {orderId: '', assetId: recordId, change, subject: `${name} (${tag})`};
+          const subject = nameWithTag(preview.applyToAsset(recordId, change));
+          return {orderId: '', assetId: recordId, change, subject};
         }
         return withPhotos({
           orderId: recordId,

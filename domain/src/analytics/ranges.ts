@@ -1,13 +1,10 @@
-import {DAY_MS} from '../calendar';
+import {DAY_MS, dayPlus} from '../calendar';
 
 /** Calendar days as YYYY-MM-DD, both included. */
 export interface DayRange {
   from: string;
   to: string;
 }
-
-export const dayPlus = (day: string, days: number): string =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** The first day of the month that lies so many months after that of `day`. */
 export function monthStart(day: string, months = 0): string {

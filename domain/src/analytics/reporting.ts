@@ -1,5 +1,5 @@
+import {dayPlus} from '../calendar';
 import {wallClock} from '../imports/wallClock';
-import {dayPlus} from './ranges';
 import type {Analytics} from './schemas';
 
 /** From `start` up to, and not including, `end`. */

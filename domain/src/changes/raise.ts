@@ -6,6 +6,7 @@ import type {Asset} from '../assets/schemas';
 import type {ChangeContext, RaisedOn} from './change';
 import {UNANSWERED} from '../orders/calls';
 import {takesWork} from '../permissions';
+import {claimedTime} from '../protocol';
 import {takeOrder} from './calls';
 import {OrderDraft} from './draft';
 import {announcePhotos} from './photos';
@@ -33,8 +34,7 @@ export function raiseOrder(
   context: ChangeContext,
   preset: Partial<Pick<Order, Preset>> = {},
 ): Order {
-  const {occurredAt = context.now} = input;
-  const createdAt = occurredAt < context.now ? occurredAt : context.now;
+  const createdAt = claimedTime(input, context.now);
   const taken = input.take && takesWork(context.actor);
   const blank: Order = {
     id: input.id ?? context.newId(),

@@ -1,5 +1,6 @@
 import {
   dayField,
+  dayIn,
   dayPlus,
   lastTwelveMonths,
   monthEnd,
@@ -8,11 +9,12 @@ import {
   runsForward,
 } from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {usePlantToday} from '@/data/useNow';
+import {useNow} from '@/data/useNow';
 import type {DaySpan} from '@/format/dates';
 import {Chip, ChipCloud} from '@/components/ui/Chips';
 import {DateInputField} from '@/components/ui/DateInputField';
 import {Sheet} from '@/components/ui/Sheet';
+import {useOrganization} from '@/data/sessionHooks';
 
 export const recentMonths = (today: string): Record<string, DaySpan> => ({
   'This month': {from: monthStart(today), to: today},
@@ -46,7 +48,7 @@ export function DaySpanSheet({
   onChoose,
   onClose,
 }: DaySpanSheetProps): ReactElement {
-  const today = usePlantToday();
+  const today = dayIn(useNow(), useOrganization().timeZone);
   const [from, setFrom] = useState(span.from ?? '');
   const [to, setTo] = useState(span.to ?? '');
   const [tried, setTried] = useState(false);

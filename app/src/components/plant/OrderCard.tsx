@@ -11,7 +11,7 @@ import {useNameOf} from '@/data/directoryHooks';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useMe} from '@/data/sessionHooks';
 import {ageText, whenText} from '@/format/dates';
-import {orderName} from '@/format/words';
+import {dotted, orderName} from '@/format/words';
 import {colors, radii, space, textWidth} from '@/theme/tokens';
 import {AssigneesBadge, DownMark, OrderStatusBadge, PendingBadge, PriorityBadge} from './Badges';
 import {noteOn, OrderNote} from './OrderNote';
@@ -31,9 +31,7 @@ const Summary = memo(({order, now}: SummaryProps): ReactElement => {
   const down = keepsAssetDown(order);
   const own = stands(order, me, 'requester') && !me.shared;
   const dueAt = isActive(order.status) && !isOverdue(order, now) && order.dueAt;
-  const origin = [!own && reporterOf(order), dueAt && `Due ${whenText(dueAt, now)}`]
-    .filter(Boolean)
-    .join(' · ');
+  const origin = dotted(!own && reporterOf(order), dueAt && `Due ${whenText(dueAt, now)}`);
   // A guest has no list of users.
   const crew = order.assigneeIds.flatMap(id =>
     me.guest ? (nameOnOrder(order, id) ?? []) : nameOf(id),

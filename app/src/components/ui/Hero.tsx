@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radii, ramps, shadows, space, type Tone} from '@/theme/tokens';
-import {Column} from './Flex';
+import {Column, Row} from './Flex';
 import {type IconShape, IconTile} from './AppIcon';
 import {RampFill} from './Gradients';
 import {Touchable} from './Touchable';
@@ -30,10 +30,10 @@ export function ActionTile({label, icon, tone, figure, onPress}: ActionTileProps
   const count = figure?.toLocaleString() ?? '–';
   return (
     <Touchable onPress={onPress} aria-label={`${count} ${label}`} style={styles.tile}>
-      <Column style={styles.tileTop}>
+      <Row gap="md">
         <IconTile shape={icon} tone={tone} size={36} />
         <AppText kind="greeting">{count}</AppText>
-      </Column>
+      </Row>
       <AppText kind="small">{label}</AppText>
     </Touchable>
   );
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
     boxShadow: shadows.glass,
   },
-  tileTop: {flexDirection: 'row', alignItems: 'center'},
 });

@@ -1,5 +1,8 @@
-import {type AnalyticsQuery, analyticsQuery, lastTwelveMonths} from '@mmt/domain';
-import {usePlantToday} from '@/data/useNow';
+import {type AnalyticsQuery, analyticsQuery, dayIn, lastTwelveMonths} from '@mmt/domain';
+import {useOrganization} from '@/data/sessionHooks';
+import {useNow} from '@/data/useNow';
+
+export const usePlantToday = (): string => dayIn(useNow(), useOrganization().timeZone);
 
 export interface ReportQuery {
   asked: AnalyticsQuery;

@@ -1,13 +1,13 @@
 import {type ReactElement, useState} from 'react';
 import {IconTile} from '@/components/ui/AppIcon';
 import {Bell, Check} from '@/components/ui/icons';
-import {lazyComponent} from '@/components/ui/lazyComponent';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {OptionRow} from '@/components/ui/OptionRow';
 import {useOrganization} from '@/data/sessionHooks';
 
 const WhoAnswersSheet = lazyComponent(
   async () => (await import('./WhoAnswersSheet')).WhoAnswersSheet,
-  () => null,
+  Nothing,
 );
 
 /** One of a new plant's first steps. */

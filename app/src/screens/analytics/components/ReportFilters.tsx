@@ -7,9 +7,9 @@ import {Banner} from '@/components/ui/Banner';
 import {Chip, ChipCloud, FilterChip} from '@/components/ui/Chips';
 import {Calendar} from '@/components/ui/icons';
 import {useAsset} from '@/data/assetHooks';
-import {usePlantToday} from '@/data/useNow';
 import {spanText} from '@/format/dates';
 import type {ReportQuery} from '@/screens/analytics/useReportQuery';
+import {usePlantToday} from '../useReportQuery';
 
 interface ReportFiltersProps extends ReportQuery {
   onChange(params: Partial<AnalyticsQuery>): void;

@@ -1,11 +1,11 @@
-import {ACTIVE_STATUSES, nameWithTag, type OrderFilter, STATUS_NAMES} from '@mmt/domain';
+import {ACTIVE_STATUSES, dayIn, type OrderFilter, STATUS_NAMES} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
 import {Chip, ChipStrip, FilterChip} from '@/components/ui/Chips';
 import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {useRecord} from '@/data/copyHooks';
 import {useNameOf} from '@/data/directoryHooks';
-import {useMe} from '@/data/sessionHooks';
-import {usePlantToday} from '@/data/useNow';
+import {useMe, useOrganization} from '@/data/sessionHooks';
+import {useNow} from '@/data/useNow';
 import {spanText} from '@/format/dates';
 import {capitalized} from '@/format/words';
 import {weekOf} from '@/screens/orderList/dueSpans';
@@ -33,7 +33,7 @@ export function OrderFilters({filter, onChange}: OrderFiltersProps): ReactElemen
   const [opened, setOpened] = useState<FilterName>();
   const nameOf = useNameOf();
   const crew = useMe().role !== 'requester';
-  const week = weekOf(usePlantToday());
+  const week = weekOf(dayIn(useNow(), useOrganization().timeZone));
   const asset = useRecord('assets', filter.assetId).record;
   const {status, assetId, assigneeId, requesterId, dueFrom, dueTo} = filter;
   const thisWeek = dueFrom === week.from && dueTo === week.to;
@@ -84,7 +84,7 @@ export function OrderFilters({filter, onChange}: OrderFiltersProps): ReactElemen
       active ? 'Active' : summary(status?.map(each => STATUS_NAMES[each])),
     ),
     choice('Priority', ['priority'], summary(filter.priority?.map(capitalized))),
-    choice('Asset', ['assetId'], assetId && (asset ? nameWithTag(asset) : '…')),
+    choice('Asset', ['assetId'], assetId && (asset ? `${asset.name} (${asset.tag})` : '…')),
     choice('Location', ['location'], filter.location, crew),
     choice('Assignee', ['assigneeId'], assigneeId && nameOf(assigneeId)),
     choice('Category', ['category'], summary(filter.category?.map(capitalized)), crew),

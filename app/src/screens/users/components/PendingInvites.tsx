@@ -1,6 +1,5 @@
 import type {Profile} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {AsyncButton} from '@/components/plant/AsyncButton';
 import {ConfirmAction} from '@/components/plant/ConfirmAction';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
@@ -9,11 +8,13 @@ import {Mail} from '@/components/ui/icons';
 import {useAnswerInvite} from '@/data/accountHooks';
 import {useQueued} from '@/data/queueHooks';
 import {useOrganization, useProfile} from '@/data/sessionHooks';
+import {useAsyncAction} from '@/data/useAsyncAction';
 
 function InviteBanner({id, orgName, role}: Profile['invites'][number]): ReactElement {
   const {name} = useOrganization();
   const answerInvite = useAnswerInvite();
   const unsent = useQueued().length;
+  const declining = useAsyncAction();
   const [moving, setMoving] = useState(false);
 
   async function move(): Promise<void> {
@@ -32,12 +33,13 @@ function InviteBanner({id, orgName, role}: Profile['invites'][number]): ReactEle
     >
       <Row wrap>
         <Button label="Move there" onPress={() => setMoving(true)} />
-        <AsyncButton
+        <Button
           look="white"
           label="Decline invite"
-
-          failedTitle="Could not decline"
-          onPress={() => answerInvite({id, answer: 'decline'})}
+          busy={declining.busy}
+          onPress={() =>
+            declining.run('Could not decline', () => answerInvite({id, answer: 'decline'}))
+          }
         />
       </Row>
       {moving && (
