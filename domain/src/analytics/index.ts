@@ -1,4 +1,5 @@
 export * from './costs';
+export * from './outcomes';
 export * from './ranges';
 export * from './reporting';
 export * from './schemas';

@@ -14,6 +14,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import * as z from 'zod';
+import {pageOf} from './pageOf';
 import {prepared} from './prepared';
 import type {OrgDb} from './tables';
 
@@ -29,15 +30,6 @@ export function readCursor<T>(cursor: string, shape: z.ZodType<T>): T {
     const message = 'This cursor did not come from this list. Start again without it.';
     throw new DomainError(400, 'bad_input', message, {fields: {cursor: message}});
   }
-}
-
-/** `rows` holds one more than the limit when there is a next page. */
-export function pageOf<T>(rows: T[], limit: number, placeOf: (last: T) => unknown): Page<T> {
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: last ? Buffer.from(JSON.stringify(placeOf(last))).toString('base64url') : null,
-  };
 }
 
 const storable = z.string().refine(text => !text.includes('\0'));

@@ -12,9 +12,8 @@ import {readCursor} from '@/db/paging';
 import {orgOf} from '@/http/access';
 import {forManagers} from '@/http/routeOptions';
 import {type Api, pageSchema} from '@/http/schemas';
-import {rowPlace} from './figureRows';
+import {rowPlace, stopPlace} from './cursors';
 import {type ReportJob, type ReportName, type ReportResult, runReport} from './reportJobs';
-import {stopPlace} from './stopList';
 
 interface Options {
   clock(): Date;

@@ -7,8 +7,7 @@ import {
   spanOfDays,
 } from '@mmt/domain';
 import {type AliasableExpression, expressionBuilder, sql, type SqlBool} from 'kysely';
-import * as z from 'zod';
-import {pageOf} from '@/db/paging';
+import {pageOf} from '@/db/pageOf';
 import type {OrgTables} from '@/db/tables';
 import {dueIn, outcomeAt} from './orderSums';
 import {isWholePlant, numbersRaised, onMachines, type ReportContext} from './scope';
@@ -16,12 +15,10 @@ import {isWholePlant, numbersRaised, onMachines, type ReportContext} from './sco
 interface FigureQuery extends AnalyticsQuery {
   figure: OrderFigure;
   limit: number;
-  after?: z.infer<typeof rowPlace>;
+  after?: [at: string, number: number];
 }
 
 type Counted = Pick<FigureRow, 'number' | 'at' | 'value' | 'outcome'>;
-
-export const rowPlace = z.tuple([z.iso.datetime(), z.int32()]);
 
 const eb = expressionBuilder<OrgTables, never>();
 const nothing = sql<null>`null`;

@@ -2,7 +2,6 @@ import {
   type AnalyticsQuery,
   downMinutes,
   type DownSpan,
-  idField,
   MINUTE_MS,
   ONGOING,
   type Page,
@@ -10,18 +9,15 @@ import {
   type Stop,
 } from '@mmt/domain';
 import {type SelectQueryBuilder, sql, type SqlBool} from 'kysely';
-import * as z from 'zod';
-import {pageOf} from '@/db/paging';
+import {pageOf} from '@/db/pageOf';
 import type {OrgTables} from '@/db/tables';
 import {intervalOf, onMachines, type ReportContext, upToNow} from './scope';
 
 const ORDERS_SHOWN = 20;
 
-export const stopPlace = z.tuple([z.int(), idField]);
-
 interface StopQuery extends AnalyticsQuery {
   limit: number;
-  after?: z.infer<typeof stopPlace>;
+  after?: [end: number, assetId: string];
 }
 
 /** The stops that have begun by now, and lie at least partly in a range. */

@@ -1,7 +1,8 @@
 import {type Actor, type Asset, type Fix, forbidden, maySeeFixes, type Page} from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
-import {pageOf, type PageRequest, readCursor} from '@/db/paging';
+import {pageOf} from '@/db/pageOf';
+import {type PageRequest, readCursor} from '@/db/paging';
 import {usersById} from '@/db/users';
 import {loadAsset} from './assetRows';
 

@@ -17,7 +17,8 @@ import {
 import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
-import {pageOf, type PageRequest, readCursor} from '@/db/paging';
+import {pageOf} from '@/db/pageOf';
+import {type PageRequest, readCursor} from '@/db/paging';
 import {findUser} from '@/db/users';
 import {onServerClock} from '@/features/orders/amending';
 import {forMembers} from '@/http/routeOptions';

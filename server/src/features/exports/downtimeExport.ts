@@ -1,7 +1,8 @@
 import {dayField, RANGE_BACKWARDS, runsForward, stopQuery} from '@mmt/domain';
 import * as z from 'zod';
 import {readCursor} from '@/db/paging';
-import {listStops, stopPlace} from '@/features/analytics/stopList';
+import {stopPlace} from '@/features/analytics/cursors';
+import {listStops} from '@/features/analytics/stopList';
 import {exporter, MACHINE_COLUMNS} from './exporter';
 
 const ALL_TIME = {from: dayField.default('1970-01-01'), to: dayField.default('2199-12-31')};

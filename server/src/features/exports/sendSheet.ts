@@ -15,7 +15,7 @@ import type {FastifyReply} from 'fastify';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
 import {type SheetPool, withJobFiles} from '@/features/imports/sheetPool';
-import {giveWay} from '@/giveWay';
+import {startLongJob} from '@/longJob';
 import type {SheetColumn} from './workbook';
 
 export type SheetRow = (Cell | null | undefined)[];
@@ -59,6 +59,7 @@ export async function sendSheet(
 ): Promise<FastifyReply> {
   // What goes wrong with the first page can still be answered as an error.
   const first = await reply.request.read(org => page(org));
+  const {giveWay} = startLongJob();
   async function* chunks(
     head: string,
     write: (rows: SheetRow[]) => string,

@@ -3,7 +3,7 @@ import {Cron} from 'croner';
 import type {FastifyBaseLogger} from 'fastify';
 import {type Backend, type OrgWrite, writeOrg} from '@/db/orgContext';
 import {refreshStatistics} from '@/db/statistics';
-import {giveWay} from '@/giveWay';
+import {startLongJob} from '@/longJob';
 import {applyStep, type Refusals, RowRefused} from './apply';
 import {updateImport} from './importRows';
 
@@ -82,6 +82,7 @@ export function importRunner(backend: Backend, log: FastifyBaseLogger): ImportRu
   }
 
   async function repeat(step: () => Promise<boolean>): Promise<void> {
+    const {giveWay} = startLongJob();
     for (let more = true; more && !stopped;) {
       await giveWay();
       more = await step().catch(error => error instanceof RowRefused || Promise.reject(error));

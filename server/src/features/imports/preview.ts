@@ -11,7 +11,7 @@ import {
 } from '@mmt/domain';
 import {type Backend, type OrgFacts, writeOrg} from '@/db/orgContext';
 import type {Row} from '@/db/tables';
-import {giveWay} from '@/giveWay';
+import {startLongJob} from '@/longJob';
 import {type JudgedRow, judgeRows} from './importers';
 import {addProblems, type WaitingRow} from './importRows';
 import type {ReadResult} from './sheetWorker';
@@ -58,6 +58,7 @@ export async function stageImport(
   const counts: ImportRecord['counts'] = {create: 0, update: 0, same: 0, problem: 0};
   let first: JudgedRow[] = [];
   let position = 0;
+  const {giveWay} = startLongJob();
   for await (const rows of batchesIn(path, batchBytes)) {
     await writeOrg(backend, orgId, async org => {
       const {judged} = await judgeRows(org, kind, rows, context);

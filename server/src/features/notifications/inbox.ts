@@ -1,6 +1,7 @@
 import type {Actor, UserNotification, NotificationPage} from '@mmt/domain';
 import * as z from 'zod';
-import {pageOf, type PageRequest, readCursor} from '@/db/paging';
+import {pageOf} from '@/db/pageOf';
+import {type PageRequest, readCursor} from '@/db/paging';
 import type {OrgContext} from '@/db/orgContext';
 import {visibleTo} from '@/features/orderLists/participants';
 import {ordersOf, toNotification} from './notificationRows';

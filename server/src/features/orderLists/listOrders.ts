@@ -18,7 +18,8 @@ import {
 } from '@mmt/domain';
 import * as z from 'zod';
 import type {OrgContext} from '@/db/orgContext';
-import {machineNames, pageOf, readCursor} from '@/db/paging';
+import {pageOf} from '@/db/pageOf';
+import {machineNames, readCursor} from '@/db/paging';
 import {toOrder, type WholeOrder} from '@/features/orders/orderEntries';
 import {toOrderRow} from '@/features/orders/orderRows';
 import {rareFacet} from './facets';
