@@ -9,5 +9,5 @@ export const reportThread = (script: URL, databaseFile: string): Tinypool =>
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: 10 * MINUTE_MS,
-    resourceLimits: {maxYoungGenerationSizeMb: 3},
+    resourceLimits: {maxYoungGenerationSizeMb: 6},
   });
