@@ -9,6 +9,7 @@ import {ChevronLeft, X} from './icons';
 import {Backdrop} from './Gradients';
 import {AppText, Caption} from './AppText';
 import {hearsTouches} from './tapGuard';
+import {useSteadyScroll} from './toastBand';
 
 export interface PageFrameProps {
   title: string;
@@ -51,6 +52,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
   } = props;
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const steady = useSteadyScroll();
   const lane = [styles.lane, (form || props.narrow) && styles.formLane];
   // On a wide screen a short form's button follows its last field.
   const snug = wide && form;
@@ -94,6 +96,7 @@ export function PageFrame(props: PageFrameProps): ReactElement {
         </Column>
         {scroll ? (
           <ScrollView
+            {...steady}
             style={snug && styles.snug}
             keyboardShouldPersistTaps="handled"
             refreshControl={

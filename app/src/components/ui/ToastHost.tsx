@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useSyncExternalStore} from 'react';
+import {type ReactElement, useEffect, useLayoutEffect, useRef, useSyncExternalStore} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AnimatedView} from '@/device/AnimatedView';
@@ -7,6 +7,7 @@ import {Button, IconButton} from './Buttons';
 import {Column, useWide} from './Flex';
 import {IconTile} from './AppIcon';
 import {Bell, CircleAlert, CircleCheck, CloudOff, X} from './icons';
+import {noteBandHeight} from './toastBand';
 import {hideToast, type ShownToast, shownToasts, watchToasts} from './toasts';
 import {AppText, Caption} from './AppText';
 
@@ -64,8 +65,15 @@ export function ToastHost(): ReactElement {
   const {top} = useSafeAreaInsets();
   // The page below keeps its own room for the status bar, which this band takes over.
   const band = toasts.length > 0 && [styles.band, {paddingTop: top + space.sm, marginBottom: -top}];
+  const wide = useWide();
+  const host = useRef<View>(null);
+  useLayoutEffect(
+    () =>
+      noteBandHeight(wide || toasts.length === 0 ? 0 : (host.current?.offsetHeight ?? top) - top),
+    [toasts, wide, top],
+  );
   return (
-    <View role="status" style={[styles.host, useWide() ? styles.corner : band]}>
+    <View ref={host} role="status" style={[styles.host, wide ? styles.corner : band]}>
       {toasts.map(toast => (
         <ToastPanel key={toast.key} toast={toast} />
       ))}
