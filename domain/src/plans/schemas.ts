@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {idField, instantField, numberField, textField} from '../fields';
 import {LIMITS} from '../limits';
+import {raiseInput} from '../orders/inputs';
 import {PRIORITIES} from '../vocabulary';
 
 const id = z.string();
@@ -32,8 +33,8 @@ export const planSchema = z.object({
 export type Plan = z.infer<typeof planSchema>;
 
 export const planInput = z.object({
-  assetId: z.string('Choose the machine.').min(1, 'Choose the machine.').pipe(idField),
-  title: textField('Title', LIMITS.titleMin, LIMITS.titleMax),
+  assetId: raiseInput.shape.assetId,
+  title: raiseInput.shape.title,
   checklist: z
     .array(textField('A checklist item', 1, 200))
     .max(LIMITS.checklistItems, `A checklist can have at most ${LIMITS.checklistItems} items.`),

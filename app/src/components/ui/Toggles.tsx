@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, space} from '@/theme/tokens';
-import type {Choice} from './ChoiceSheet';
 import {FieldFrame, fieldLook, FieldNote, type FieldProps} from './FieldFrame';
 import {Column, Row} from './Flex';
 import {AppIcon} from './AppIcon';
 import {Check} from './icons';
 import {Touchable} from './Touchable';
 import {AppText} from './AppText';
+import type {PickerFieldProps} from './PickerField';
 
 export interface ToggleProps extends Pick<FieldProps, 'label' | 'hint'> {
   value: boolean;
@@ -55,19 +55,13 @@ export function Toggle({
   );
 }
 
-interface SegmentsProps<T extends string> extends FieldProps {
-  value: T;
-  choices: readonly Choice<T>[];
-  onChange(value: T): void;
-}
-
 /** Two or three answers side by side. */
 export function Segments<T extends string>({
   value,
   choices,
   onChange,
   ...field
-}: SegmentsProps<T>): ReactElement {
+}: PickerFieldProps<T>): ReactElement {
   return (
     <FieldFrame {...field}>
       <Row wrap role="radiogroup" aria-label={field.label}>

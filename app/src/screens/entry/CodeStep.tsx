@@ -1,5 +1,6 @@
 import {codeInput, type SignedIn} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useState} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {useForm} from '@/components/plant/useForm';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
@@ -9,7 +10,6 @@ import {ShieldCheck} from '@/components/ui/icons';
 import {Hint} from '@/components/ui/AppText';
 import {failureOf} from '@/data/failures';
 import {askForCode, redeemCode} from '@/data/signInCalls';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {useDeviceNow} from '@/data/useNow';
 import {EntryFrame} from './EntryFrame';
 import {EntryPanel} from './EntryPanel';
@@ -35,7 +35,6 @@ export function CodeStep({
 }: CodeStepProps): ReactElement {
   const [sentAt, setSentAt] = useState(Date.now);
   const waited = Math.max(0, Math.floor((Date.parse(useDeviceNow(1000)) - sentAt) / 1000));
-  const resending = useAsyncAction();
   const [refusal, setRefusal] = useState<string>();
   const form = useForm({
     initial: {email, code: ''},
@@ -62,13 +61,12 @@ export function CodeStep({
     }
   }, [code]);
 
-  const resend = (): Promise<void> =>
-    resending.run('No new code was sent', async () => {
-      await askForCode(address, email);
-      form.reset();
-      setRefusal(undefined);
-      setSentAt(Date.now());
-    });
+  async function resend(): Promise<void> {
+    await askForCode(address, email);
+    form.reset();
+    setRefusal(undefined);
+    setSentAt(Date.now());
+  }
 
   return (
     <EntryFrame
@@ -93,7 +91,12 @@ export function CodeStep({
       {waited < RESEND_AFTER_S ? (
         <Hint centred>You can ask for a new code in {RESEND_AFTER_S - waited} s</Hint>
       ) : (
-        <Button look="link" label="Send a new code" busy={resending.busy} onPress={resend} />
+        <AsyncButton
+          look="link"
+          label="Send a new code"
+          failedTitle="No new code was sent"
+          onPress={resend}
+        />
       )}
       <Button look="link" label="Use another address" onPress={onBack} />
     </EntryFrame>

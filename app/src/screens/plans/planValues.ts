@@ -5,6 +5,7 @@ import {
   planInput,
   type Priority,
 } from '@mmt/domain';
+import type {Form} from '@/components/plant/useForm';
 import {fieldText, typedValue} from '@/format/numbers';
 
 /** A plan as its form holds it. Every kind of interval is kept, so switching loses nothing. */
@@ -23,6 +24,12 @@ export interface PlanValues {
   nextDueHours: string;
   technicianId: string;
   priority: Priority;
+}
+
+export interface PlanFieldsProps {
+  form: Form<PlanValues>;
+  /** The plan is a new one. */
+  fresh: boolean;
 }
 
 const USUAL = {intervalDays: 30, intervalMonths: 1, hourOfDay: 8};

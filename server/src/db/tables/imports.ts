@@ -2,7 +2,7 @@ import type {ImportProblem, ImportRecord} from '@mmt/domain';
 import type {Json, Owned} from './columns';
 
 interface ImportsTable extends Pick<ImportRecord, 'id' | 'kind' | 'failure' | 'createdAt'> {
-  /** While it is `reading`, its rows are still being stored and no one sees it. */
+  /** While it is `hidden`, its rows are being stored or removed, and no one sees it. */
   state: ImportRecord['state'] | 'hidden';
   layout: Json;
   firstRows: Json;

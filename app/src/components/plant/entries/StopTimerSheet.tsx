@@ -7,7 +7,7 @@ import {newId} from '@/device/ids';
 import {whenText} from '@/format/dates';
 import {showToast} from '@/components/ui/toasts';
 import {TwoStepButton} from '@/components/ui/TwoStepButton';
-import {AppText} from '@/components/ui/AppText';
+import {Caption} from '@/components/ui/AppText';
 import {LogSheet} from './LogSheet';
 
 interface StopTimerSheetProps {
@@ -51,9 +51,9 @@ export function StopTimerSheet({
       onClose={onClose}
       dismiss={onKeepRunning && {label: 'Keep running', onPress: onKeepRunning}}
     >
-      <AppText kind="meta" quiet>
+      <Caption>
         {timer.subject}, timed since {whenText(since, now)}.
-      </AppText>
+      </Caption>
       <TwoStepButton
         label="Discard this timer"
         sureLabel="Yes, discard the time"

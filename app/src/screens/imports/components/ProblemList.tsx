@@ -1,12 +1,12 @@
 import type {ImportRecord} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
+import {AsyncButton} from '@/components/plant/AsyncButton';
 import {AppText, Hint} from '@/components/ui/AppText';
 import {Button} from '@/components/ui/Buttons';
 import {Column} from '@/components/ui/Flex';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Section} from '@/components/ui/Section';
 import {Download} from '@/components/ui/icons';
-import {useAsyncAction} from '@/data/useAsyncAction';
 import {useDownload} from '@/data/useDownload';
 import {spreadsheetFiles} from '@/device/spreadsheets';
 import {colors} from '@/theme/tokens';
@@ -19,28 +19,24 @@ export function ProblemList({
   record: ImportRecord;
 }): ReactElement | null {
   const download = useDownload();
-  const {busy, run} = useAsyncAction();
   const [unfolded, setUnfolded] = useState(false);
   if (problems.length === 0) {
     return null;
   }
   const shown = unfolded ? problems : problems.slice(0, AT_FIRST);
   const more = counts.problem - shown.length;
-  const save = (): Promise<void> =>
-    run('Couldn’t download the problems', async () =>
-      spreadsheetFiles?.save(
-        await download(`/imports/${id}/problems`, {format: sheet === null ? 'csv' : 'xlsx'}),
-      ),
-    );
+  const format = sheet === null ? 'csv' : 'xlsx';
+  const save = async (): Promise<void> =>
+    spreadsheetFiles?.save(await download(`/imports/${id}/problems`, {format}));
   return (
     <Section
       title="Problems"
       action={
-        <Button
+        <AsyncButton
           look="link"
           icon={Download}
           label="Download these rows"
-          busy={busy}
+          failedTitle="Couldn’t download the problems"
           onPress={save}
         />
       }

@@ -49,7 +49,6 @@ export function FilterSheet({name, filter, onChange, onClose}: FilterSheetProps)
     case 'Assignee':
       return (
         <UserChooser
-          title={name}
           chosenId={filter.assigneeId}
           onChoose={assigneeId => onChange({assigneeId})}
           onClose={onClose}

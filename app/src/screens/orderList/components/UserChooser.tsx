@@ -6,6 +6,12 @@ import {useCopy} from '@/data/copyHooks';
 import {byName} from '@/data/directoryHooks';
 import {useSearch} from '@/data/useSearch';
 
+interface UserChooserProps {
+  chosenId?: string;
+  onChoose(id: string): void;
+  onClose(): void;
+}
+
 const SEARCH_FROM = 9;
 
 const userSearch = recordSearch((user: UserSummary) => user.name);
@@ -19,17 +25,7 @@ function whyNoWork(user: UserSummary | UserRecord): string | undefined {
 }
 
 /** Those who take work come first. The rest follow, since any of them may have had jobs before. */
-export function UserChooser({
-  title,
-  chosenId,
-  onChoose,
-  onClose,
-}: {
-  title: string;
-  chosenId?: string;
-  onChoose(id: string): void;
-  onClose(): void;
-}): ReactElement {
+export function UserChooser({chosenId, onChoose, onClose}: UserChooserProps): ReactElement {
   const [search, setSearch] = useState('');
   const {items} = useCopy('users');
   const users = useMemo(
@@ -39,7 +35,7 @@ export function UserChooser({
   const found = useSearch(userSearch, users, search);
   return (
     <SearchSheet
-      title={title}
+      title="Assignee"
       search={
         users.length < SEARCH_FROM
           ? undefined

@@ -1,21 +1,14 @@
 import {type ReactElement, useState} from 'react';
 import {AssetChooser} from '@/components/plant/AssetChooser';
-import type {Form} from '@/components/plant/useForm';
 import {Button} from '@/components/ui/Buttons';
 import {SelectField} from '@/components/ui/SelectField';
 import {useAsset} from '@/data/assetHooks';
 import {counted} from '@/format/words';
-import type {PlanValues} from '@/screens/plans/planValues';
+import type {PlanFieldsProps} from '../planValues';
 import {MachinesSheet} from './MachinesSheet';
 
 /** A plan's machine. A new plan can be given to several at once. */
-export function MachinesField({
-  form,
-  fresh,
-}: {
-  form: Form<PlanValues>;
-  fresh: boolean;
-}): ReactElement {
+export function MachinesField({form, fresh}: PlanFieldsProps): ReactElement {
   const [choosing, setChoosing] = useState<'one' | 'many'>();
   const {assetIds} = form.values;
   const many = assetIds.length > 1;

@@ -1,14 +1,14 @@
 import {firstDueHours, LIMITS, PLAN_LIMITS} from '@mmt/domain';
 import {type ReactElement, useEffect, useEffectEvent, useRef} from 'react';
 import {FormNumber} from '@/components/plant/FormFields';
-import type {Form} from '@/components/plant/useForm';
 import {DateInputField} from '@/components/ui/DateInputField';
 import {GlassPanel} from '@/components/ui/Glass';
 import {Segments} from '@/components/ui/Toggles';
 import {Hint} from '@/components/ui/AppText';
 import {useAsset} from '@/data/assetHooks';
 import {fieldText, meterText, typedValue} from '@/format/numbers';
-import {nextDueOf, type PlanValues} from '@/screens/plans/planValues';
+import {nextDueOf} from '@/screens/plans/planValues';
+import type {PlanFieldsProps} from '../planValues';
 
 const BASES = [
   {value: 'days', label: 'Days'},
@@ -16,14 +16,8 @@ const BASES = [
   {value: 'hours', label: 'Meter hours'},
 ] as const;
 
-export function ScheduleFields({
-  form,
-  fresh,
-}: {
-  form: Form<PlanValues>;
-  /** A new plan, whose first reading follows its machine and interval until it is set by hand. */
-  fresh: boolean;
-}): ReactElement {
+/** A new plan's first reading follows its machine and interval until it is set by hand. */
+export function ScheduleFields({form, fresh}: PlanFieldsProps): ReactElement {
   const {assetIds, basis, intervalHours, nextDueHours} = form.values;
   const {asset} = useAsset(assetIds[0]);
   const reading = asset?.meterHours ?? null;
