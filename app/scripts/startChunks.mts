@@ -9,6 +9,7 @@ const inWeb = (name: string): string =>
 const AT_START = {
   react: /node_modules\/(react|react-dom|scheduler)\//,
   redux: /node_modules\/(@reduxjs|immer|reselect|(react-)?redux[\w-]*)\//,
+  axios: /node_modules\/axios\//,
   libraries: /node_modules/,
   app: /./,
 };
@@ -34,8 +35,6 @@ export const startChunks: Plugin = {
         input: {index: inWeb('index.html'), start: inWeb('start.tsx')},
         preserveEntrySignatures: 'allow-extension',
         output: {
-          // Modules then run in the order of their imports, whichever file they are in.
-          strictExecutionOrder: true,
           codeSplitting: {
             groups: [
               {

@@ -10,7 +10,9 @@
     <title>Machine Maintenance</title>
     <link rel="icon" href="/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
-    <link rel="stylesheet" href="./page.css" />
+    <style>
+      @import './page.css';
+    </style>
     <script type="module" src="./main.ts"></script>
   </head>
   <body>

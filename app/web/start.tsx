@@ -1,4 +1,3 @@
-import './nextDownloads';
 import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';

@@ -1,5 +1,5 @@
 import {DEVICE_TIME_HEADER, type Page, type Problem, SERVER_HEADER} from '@mmt/domain';
-import axios, {type AxiosInstance, type AxiosRequestConfig, type AxiosResponse} from 'axios';
+import type {AxiosError, AxiosInstance, AxiosRequestConfig, AxiosResponse} from 'axios';
 
 const TIMEOUT_MS = 15_000;
 
@@ -65,22 +65,13 @@ interface CallObserver {
 
 /** The one way to the server. */
 export class ApiClient {
-  private readonly axios: AxiosInstance;
+  private axios?: AxiosInstance;
 
   constructor(
     readonly address: string,
     readonly token?: string,
     private readonly observer?: CallObserver,
-  ) {
-    this.axios = axios.create({
-      baseURL: address,
-      timeout: TIMEOUT_MS,
-      headers: token ? {Authorization: `Bearer ${token}`} : {},
-      validateStatus: null,
-      transitional: {silentJSONParsing: false},
-      responseType: 'json',
-    });
-  }
+  ) {}
 
   /** Answers with the reply's body, or throws an ApiCallError. */
   async call<T>(call: AxiosRequestConfig): Promise<T> {
@@ -110,6 +101,19 @@ export class ApiClient {
     return items;
   }
 
+  /** The library first runs here, since a screen that is drawn from the disk need not wait for it. */
+  private async createAxios(): Promise<AxiosInstance> {
+    const {default: axios} = await import('axios');
+    return axios.create({
+      baseURL: this.address,
+      timeout: TIMEOUT_MS,
+      headers: this.token ? {Authorization: `Bearer ${this.token}`} : {},
+      validateStatus: null,
+      transitional: {silentJSONParsing: false},
+      responseType: 'json',
+    });
+  }
+
   private async send(call: AxiosRequestConfig): Promise<AxiosResponse> {
     const headers = {
       ...(call.method && {[DEVICE_TIME_HEADER]: new Date().toISOString()}),
@@ -117,6 +121,7 @@ export class ApiClient {
     };
     let failure = NO_ANSWER;
     try {
+      this.axios ??= await this.createAxios();
       const start = performance.now();
       const reply = await this.axios.request({...call, headers});
       if (isOurs(reply)) {
@@ -131,7 +136,7 @@ export class ApiClient {
         failure = {...NO_ANSWER, ...problem, status};
       }
     } catch (error) {
-      failure = axios.isAxiosError(error) && error.code === 'ECONNABORTED' ? TIMED_OUT : NO_ANSWER;
+      failure = (error as AxiosError).code === 'ECONNABORTED' ? TIMED_OUT : NO_ANSWER;
     }
     this.observer?.failed(failure, call);
     throw new ApiCallError(failure);

@@ -1,6 +1,5 @@
 import {useState, type ReactElement, type SyntheticEvent} from 'react';
 import {StyleSheet} from 'react-native';
-// @ts-expect-error react-native-web has no types. This makes a DOM element that takes its styles.
 import {unstable_createElement as createElement} from 'react-native-web';
 import type {DateInputProps} from './twinProps';
 

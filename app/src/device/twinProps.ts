@@ -1,6 +1,17 @@
-import type {ReactNode} from 'react';
-import type {StyleProp, TextStyle, ViewStyle} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import type {AccessibilityProps, StyleProp, TextStyle, View, ViewStyle} from 'react-native';
 import type {Ramp} from '@/theme/tokens';
+
+export interface PressTargetProps extends AccessibilityProps {
+  onPress(): void;
+  /** A finger or the mouse, and not a key, has let go of it. */
+  onTapEnd?(): void;
+  disabled?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
 
 export interface RampProps {
   ramp: Ramp;

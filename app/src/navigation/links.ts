@@ -24,6 +24,10 @@ const PHONE: Partial<LinkingOptions<PushedParams>> = {
 /** A link to an order's form also opens the order beneath it, for Back and Save to return to. */
 const stateOfLink: typeof getStateFromPath = (link, options) => {
   const [path = '', ...query] = link.split(/[?&]/);
+  if (path === '/app/') {
+    // Most starts are at Home, and need not wait for a pattern to be made of every screen's path.
+    return {routes: [{name: 'Sections', state: {routes: [{name: 'Home', path}]}}]};
+  }
   // A name that stands twice would reach the screen as a list, in place of text.
   const pairs = [...new Map(query.map(pair => [pair.split('=')[0], pair])).values()];
   const state = getStateFromPath(pairs.length > 0 ? `${path}?${pairs.join('&')}` : path, options);

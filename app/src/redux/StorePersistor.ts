@@ -1,5 +1,5 @@
 import {createAction, type Reducer, type Store} from '@reduxjs/toolkit';
-import {FLUSH, type Persistor, persistReducer, persistStore} from 'redux-persist';
+import {FLUSH, type Persistor, persistReducer, persistStore, REHYDRATE} from 'redux-persist';
 import type {KeyValueStorage, StoredTexts} from '@/device/keyValueStorage';
 import {type Entries, KeyedStorage} from './KeyedStorage';
 
@@ -61,6 +61,9 @@ export class StorePersistor {
         : reducer(state, action);
     const persisted = persistReducer(config, shared) as unknown as Reducer<S>;
     return (state, action) => {
+      if (state && action.type === REHYDRATE && action.key !== name) {
+        return state;
+      }
       const next = persisted(state, action);
       // A flush changes nothing, but makes a copy of the slice for which every screen would be drawn.
       return state && action.type === FLUSH ? state : next;

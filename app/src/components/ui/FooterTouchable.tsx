@@ -32,12 +32,5 @@ export function FooterTouchable({
 }: TouchableProps & {label?: string}): ReactElement {
   const id = useId() + label;
   const off = useSyncExternalStore(watchTaps, () => justTapped !== undefined && justTapped !== id);
-  return (
-    <Touchable
-      {...tap}
-      disabled={disabled || off}
-      // A press by key has no place on the page, and on the web no native event.
-      onPressOut={({nativeEvent}) => nativeEvent?.pageX && noteTap(id)}
-    />
-  );
+  return <Touchable {...tap} disabled={disabled || off} onTapEnd={() => noteTap(id)} />;
 }

@@ -1,55 +1,16 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {PressTarget} from '@/device/PressTarget';
+import type {PressTargetProps as TouchableProps} from '@/device/twinProps';
 import {sizes} from '@/theme/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  onPress(): void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-  ref?: Ref<View>;
-}
-
-interface KeyPress {
-  key: string;
-  preventDefault(): void;
-}
+export type {TouchableProps};
 
 /** Anything that can be pressed: large enough for a glove, and it shows the press. */
-export function Touchable({
-  style,
-  role = 'button',
-  onPress,
-  ...rest
-}: TouchableProps): ReactElement {
-  // The web gives the space bar to buttons alone, and people expect it on ticks and switches too.
-  const spaceBar = 'aria-checked' in rest &&
-    !rest.disabled && {
-      onKeyDown: (event: KeyPress) => {
-        if (event.key === ' ') {
-          event.preventDefault();
-          onPress();
-        }
-      },
-    };
-  return (
-    <Pressable
-      {...(spaceBar as object)}
-      {...rest}
-      role={role}
-      onPress={() => onPress()}
-      style={state => [styles.target, style, state.pressed && styles.pressed]}
-    />
-  );
+export function Touchable({style, role = 'button', ...rest}: TouchableProps): ReactElement {
+  return <PressTarget {...rest} role={role} style={[styles.target, style]} />;
 }
 
 const styles = StyleSheet.create({
   target: {minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center'},
-  pressed: {opacity: 0.65},
 });

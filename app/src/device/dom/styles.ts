@@ -1,0 +1,51 @@
+import type {CSSProperties} from 'react';
+import {StyleSheet, type StyleProp, unstable_createElement} from 'react-native-web';
+
+/** Like `StyleSheet.create`, but each style is turned into CSS when it is first used. */
+export function createStyles<Styles extends Record<string, object>>(styles: Styles): Styles {
+  const sheet = {} as Styles;
+  for (const [name, style] of Object.entries(styles)) {
+    let created: object | undefined;
+    Object.defineProperty(sheet, name, {
+      enumerable: true,
+      get: () => (created ??= StyleSheet.create({style}).style),
+    });
+    keys.set(style, `${styleCount++},`);
+  }
+  return sheet;
+}
+
+const keys = new WeakMap<object, string>();
+let styleCount = 0;
+
+function keyOf(style: unknown): string {
+  if (Array.isArray(style)) {
+    return style.map(keyOf).join('');
+  }
+  return style ? (keys.get(style) ?? JSON.stringify(style)) : '';
+}
+
+interface StyleAttributes {
+  className: string;
+  style?: CSSProperties;
+}
+
+/** Only styles that move, such as the width of a progress bar, ever make this many. */
+const MOST_REMEMBERED = 2000;
+
+const remembered = new Map<string, StyleAttributes>();
+
+/** What react-native-web makes of a style, on top of a class of `page.css`. */
+export function styleAttributes(base: string, style: StyleProp<object>): StyleAttributes {
+  const key = base + keyOf(style);
+  let attributes = remembered.get(key);
+  if (!attributes) {
+    const {props} = unstable_createElement('div', {style});
+    attributes = {className: `${base} ${props.className ?? ''}`, style: props.style};
+    if (remembered.size === MOST_REMEMBERED) {
+      remembered.clear();
+    }
+    remembered.set(key, attributes);
+  }
+  return attributes;
+}
