@@ -4,6 +4,7 @@ import {useEffect, useEffectEvent, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {mutation} from '@/api/mutation';
 import {plantApi, type Tag} from '@/api/plantApi';
+import {usePainted} from '@/device/usePainted';
 import type {NotificationHandler} from '@/sync/pushGateways';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useStoreSelector, useUserSession} from './sessionHooks';
@@ -77,7 +78,9 @@ export function useInbox(): Fetching & {items: UserNotification[]; loadMore?(): 
 export function useUnreadOfOrder(orderId: string): UserNotification[] {
   const newest = useNewest();
   const partial = newest && newest.unread > newest.items.filter(({read}) => !read).length;
-  const {currentData} = endpoints.unreadOfOrder.useQuery(partial ? orderId : skipToken);
+  const {currentData} = endpoints.unreadOfOrder.useQuery(
+    usePainted() && partial ? orderId : skipToken,
+  );
   const items = (currentData ?? newest)?.items;
   return useMemo(
     () => items?.filter(({read, workOrderId}) => !read && workOrderId === orderId) ?? [],

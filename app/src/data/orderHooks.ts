@@ -91,7 +91,8 @@ export function useHeldOrder(id: string | undefined): ShownOrder | undefined {
 /** One order: at once from the device, and again from the server. `missing` is final. */
 export function useOrder(id: string): Fetching & {order?: ShownOrder; missing: boolean} {
   const order = useHeldOrder(id);
-  const skip = order?.number === UNNUMBERED;
+  const painted = usePainted();
+  const skip = order?.number === UNNUMBERED || Boolean(order?.whole && !painted);
   const query = orderApi.useWholeOrderQuery(id, {skip});
   const {refetch, isFetching, isSuccess} = query;
   const failed = query.isError && !isFetching;

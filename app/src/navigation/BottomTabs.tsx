@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Column} from '@/components/ui/Flex';
@@ -40,7 +40,7 @@ function Tab({
   );
 }
 
-export function BottomTabs({current}: {current: string}): ReactElement {
+export const BottomTabs = memo(({current}: {current: string}): ReactElement => {
   const {bottom} = useSafeAreaInsets();
   const [moreOpen, setMoreOpen] = useState(false);
   const menu = useMenu();
@@ -78,7 +78,7 @@ export function BottomTabs({current}: {current: string}): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   behind: {backgroundColor: colors.pageFoot},

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/ui/Buttons';
@@ -14,7 +14,7 @@ import {capitalized} from '@/format/words';
 import {colors, radii, sizes, space} from '@/theme/tokens';
 import {useMenu} from './menuEntries';
 
-export function Sidebar({current}: {current: string}): ReactElement {
+export const Sidebar = memo(({current}: {current: string}): ReactElement => {
   const navigation = useNavigation();
   const me = useMe();
   const organization = useOrganization();
@@ -69,7 +69,7 @@ export function Sidebar({current}: {current: string}): ReactElement {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sidebar: {

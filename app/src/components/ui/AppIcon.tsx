@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, sizes, type Tone, tones} from '@/theme/tokens';
 
@@ -11,13 +11,13 @@ interface AppIconProps {
   color?: string;
 }
 
-export function AppIcon({shape: Shape, size = 20, color = colors.ink}: AppIconProps): ReactElement {
-  return (
+export const AppIcon = memo(
+  ({shape: Shape, size = 20, color = colors.ink}: AppIconProps): ReactElement => (
     <View aria-hidden>
       <Shape size={size} color={color} strokeWidth={sizes.iconStroke} />
     </View>
-  );
-}
+  ),
+);
 
 interface TileProps {
   shape: IconShape;

@@ -1,7 +1,7 @@
 import {type Change, missingFor} from '@mmt/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useHasDraft} from '@/data/draftHooks';
+import {useCommentDraft} from '@/data/draftHooks';
 import type {ShownOrder} from '@/data/orderHooks';
 import {useSubmit} from '@/data/queueHooks';
 import {useMe} from '@/data/sessionHooks';
@@ -11,7 +11,7 @@ import {useAsyncAction} from '@/data/useAsyncAction';
 import {type Offer, offerLabel, type Offers, offersFor} from './offers';
 
 /** An offer that is one change, and no screen of its own. */
-type Deed = Exclude<Offer, 'assign' | 'reassign' | 'resolve'>;
+type DirectAction = Exclude<Offer, 'assign' | 'reassign' | 'resolve'>;
 
 interface Asking {
   action: Offer;
@@ -33,13 +33,13 @@ export interface OrderActions extends Offers {
   /** Goes on with an action once its timer or comment is dealt with. */
   proceed(action: Offer): void;
   /** Queues the change. It rejects with the rule's refusal. */
-  perform(action: Deed, note?: string): Promise<void>;
+  perform(action: DirectAction, note?: string): Promise<void>;
   /** The same, and then closes the sheet. A refusal is shown as a toast. */
-  attempt(action: Deed): void;
+  attempt(action: DirectAction): void;
   dismiss(): void;
 }
 
-function changeFor(order: ShownOrder, action: Deed, note?: string): Change {
+function changeFor(order: ShownOrder, action: DirectAction, note?: string): Change {
   switch (action) {
     case 'take':
     case 'answer':
@@ -56,16 +56,16 @@ export function useOrderActions(order: ShownOrder): OrderActions {
   const submit = useSubmit();
   const me = useMe();
   const {timer} = useTimer();
-  const comment = useHasDraft('comment', order.id);
+  const commentDraft = useCommentDraft(order.id);
   const {run} = useAsyncAction();
   const [asking, setAsking] = useState<Asking>();
   const dismiss = (): void => setAsking(undefined);
   const scanNeeded = missingFor('start', order, {}, me.settings).verification;
 
-  const perform = (action: Deed, note?: string): Promise<void> =>
+  const perform = (action: DirectAction, note?: string): Promise<void> =>
     submit(order.id, changeFor(asking?.seen ?? order, action, note));
 
-  const attempt = (action: Deed): void =>
+  const attempt = (action: DirectAction): void =>
     void run(`“${offerLabel(action)}” did not go through`, () => perform(action).finally(dismiss));
 
   function proceed(action: Offer): void {
@@ -85,8 +85,8 @@ export function useOrderActions(order: ShownOrder): OrderActions {
   function begin(action: Offer): void {
     if (['hold', 'handover', 'resolve'].includes(action) && timer?.orderId === order.id) {
       setAsking({action, seen: order, timer});
-    } else if (['close', 'cancel'].includes(action) && comment) {
-      setAsking({action, seen: order, comment});
+    } else if (['close', 'cancel'].includes(action) && commentDraft.read()) {
+      setAsking({action, seen: order, comment: true});
     } else {
       proceed(action);
     }

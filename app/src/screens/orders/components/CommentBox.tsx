@@ -1,5 +1,5 @@
 import {commentInput} from '@mmt/domain';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {FormProblem, FormText} from '@/components/plant/FormFields';
 import {missingName, ReporterField} from '@/components/plant/ReporterField';
@@ -51,7 +51,7 @@ function CommentFields({form}: {form: CommentForm}): ReactElement {
   );
 }
 
-export function CommentBox({orderId}: {orderId: string}): ReactElement {
+export const CommentBox = memo(({orderId}: {orderId: string}): ReactElement => {
   const form = useCommentForm(orderId);
   const kept = useHasDraft('comment', orderId);
   // Its draft can be sent or discarded from here, from a sheet or from another tab.
@@ -64,7 +64,7 @@ export function CommentBox({orderId}: {orderId: string}): ReactElement {
       )}
     </Column>
   );
-}
+});
 
 interface UnsentCommentSheetProps {
   orderId: string;

@@ -1,5 +1,5 @@
 import {ACTIVE_STATUSES, mayMarkDuplicate, UNNUMBERED} from '@mmt/domain';
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {OrderStatusBadge} from '@/components/plant/Badges';
 import {DuplicateSheet} from '@/components/plant/triage/DuplicateSheet';
 import {Button} from '@/components/ui/Buttons';
@@ -15,24 +15,33 @@ import {useOpenOther} from './OrderLink';
 
 const PAGE = 10;
 
-/** The other active orders on this order's machine that this person may see. */
-export function OtherOrdersSection({order}: {order: ShownOrder}): ReactElement | null {
-  const me = useMe();
-  const [joining, setJoining] = useState<{duplicate: ShownOrder; original: ShownOrder}>();
-  const open = useOpenOther();
-  const {orders, loadMore} = useOrderList(
-    {assetId: order.assetId, status: [...ACTIVE_STATUSES]},
-    PAGE,
-  );
-  const others = orders.filter(({id}) => id !== order.id);
+interface Joining {
+  duplicate: ShownOrder;
+  original: ShownOrder;
+}
 
-  /** This order gives way to the other. If its work has begun, the other gives way to it. */
-  function joinButton(other: ShownOrder): ReactElement | false {
-    const yields = mayMarkDuplicate(order, me);
-    const [duplicate, original] = yields ? [order, other] : [other, order];
-    return (
-      mayMarkDuplicate(duplicate, me) &&
-      original.number !== UNNUMBERED && (
+interface OtherOrderProps {
+  order: ShownOrder;
+  other: ShownOrder;
+  onJoin(joining: Joining): void;
+}
+
+const OtherOrder = memo(({order, other, onJoin}: OtherOrderProps): ReactElement => {
+  const me = useMe();
+  const open = useOpenOther();
+  // This order gives way to the other. If its work has begun, the other gives way to it.
+  const yields = mayMarkDuplicate(order, me);
+  const [duplicate, original] = yields ? [order, other] : [other, order];
+  return (
+    <Column gap="xs">
+      <OptionRow
+        flush
+        label={subjectOf(other)}
+        detail={`Raised ${whenText(other.createdAt)}${other.machineDown ? ' · Machine down' : ''}`}
+        trailing={<OrderStatusBadge status={other.status} />}
+        onPress={() => open(other.id)}
+      />
+      {mayMarkDuplicate(duplicate, me) && original.number !== UNNUMBERED && (
         <Row>
           <Button
             look="white"
@@ -42,26 +51,27 @@ export function OtherOrdersSection({order}: {order: ShownOrder}): ReactElement |
                 ? `Mark as duplicate of ${orderName(other)}`
                 : `Mark ${orderName(other)} as duplicate`
             }
-            onPress={() => setJoining({duplicate, original})}
+            onPress={() => onJoin({duplicate, original})}
           />
         </Row>
-      )
-    );
-  }
+      )}
+    </Column>
+  );
+});
+
+/** The other active orders on this order's machine that this person may see. */
+export function OtherOrdersSection({order}: {order: ShownOrder}): ReactElement | null {
+  const [joining, setJoining] = useState<Joining>();
+  const {orders, loadMore} = useOrderList(
+    {assetId: order.assetId, status: [...ACTIVE_STATUSES]},
+    PAGE,
+  );
+  const others = orders.filter(({id}) => id !== order.id);
 
   return others.length === 0 ? null : (
     <Section ruled title="Also on this machine">
       {others.map(other => (
-        <Column key={other.id} gap="xs">
-          <OptionRow
-            flush
-            label={subjectOf(other)}
-            detail={`Raised ${whenText(other.createdAt)}${other.machineDown ? ' · Machine down' : ''}`}
-            trailing={<OrderStatusBadge status={other.status} />}
-            onPress={() => open(other.id)}
-          />
-          {joinButton(other)}
-        </Column>
+        <OtherOrder key={other.id} order={order} other={other} onJoin={setJoining} />
       ))}
       {loadMore && <Button look="link" label="Show more" onPress={loadMore} />}
       {joining && (
