@@ -1,7 +1,9 @@
 import {type DecimalMark, readNumber, writeNumber} from '@mmt/domain';
 
+let mark: DecimalMark | undefined;
+
 /** Not a constant, since the first use of the locale's data is too slow for start-up. */
-const localMark = (): DecimalMark => ((1.5).toLocaleString().includes(',') ? ',' : '.');
+const localMark = (): DecimalMark => (mark ??= (1.5).toLocaleString().includes(',') ? ',' : '.');
 
 /** What was typed, for a schema to judge: undefined when empty, NaN when it is no number. */
 export const typedValue = (text: string): number | undefined =>

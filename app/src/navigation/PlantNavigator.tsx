@@ -62,7 +62,6 @@ function Shell({state, children}: {state: NavigationState; children: ReactNode})
   const section = sectionOver(state.routes[state.index]?.name) ?? beneath;
   return (
     <CallAlerts>
-      {!guest && <OwnJobsOnDevice />}
       <View style={styles.shell}>
         {useWide() && !guest && <Sidebar current={section} />}
         <View style={styles.stack}>{children}</View>
@@ -90,6 +89,7 @@ export function PlantNavigator(): ReactElement {
           <Stack.Screen key={route.name} {...screenOf(route)} />
         ))}
       </Stack.Navigator>
+      {audience !== 'guest' && <OwnJobsOnDevice />}
       <ScreenPreloader audience={audience} />
     </NavigationContainer>
   );

@@ -1,22 +1,24 @@
 import type {CSSProperties} from 'react';
 import {StyleSheet, type StyleProp, unstable_createElement} from 'react-native-web';
 
-/** Like `StyleSheet.create`, but each style is turned into CSS when it is first used. */
+/** By then the first screen is drawn, and no tap has to wait for a style. */
+const allCreatedAt = performance.now() + 2500;
+
+const keys = new WeakMap<object, string>();
+let styleCount = 0;
+
+/** Like `StyleSheet.create`, but a start turns into CSS only the styles that it uses. */
 export function createStyles<Styles extends Record<string, object>>(styles: Styles): Styles {
   const sheet = {} as Styles;
   for (const [name, style] of Object.entries(styles)) {
     let created: object | undefined;
-    Object.defineProperty(sheet, name, {
-      enumerable: true,
-      get: () => (created ??= StyleSheet.create({style}).style),
-    });
+    const get = (): object => (created ??= StyleSheet.create({style}).style);
+    Object.defineProperty(sheet, name, {enumerable: true, get});
     keys.set(style, `${styleCount++},`);
   }
+  setTimeout(() => Object.values(sheet), allCreatedAt - performance.now());
   return sheet;
 }
-
-const keys = new WeakMap<object, string>();
-let styleCount = 0;
 
 function keyOf(style: unknown): string {
   if (Array.isArray(style)) {
