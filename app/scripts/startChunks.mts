@@ -5,11 +5,15 @@ import {normalizePath, type Plugin, type Rolldown} from 'vite';
 const inWeb = (name: string): string =>
   normalizePath(fileURLToPath(new URL(`../web/${name}`, import.meta.url)));
 
-/** What every start needs, in a few files, which are compiled side by side. The first match wins. */
+/**
+ * What every start needs, in a few files, which are compiled side by side. The first match wins.
+ * None may import one that imports it, or their modules would run out of order.
+ */
 const AT_START = {
   react: /node_modules\/(react|react-dom|scheduler)\//,
   redux: /node_modules\/(@reduxjs|immer|reselect|(react-)?redux[\w-]*)\//,
   axios: /node_modules\/axios\//,
+  navigation: /node_modules\/@react-navigation\//,
   libraries: /node_modules/,
   app: /./,
 };

@@ -1,4 +1,5 @@
 import './jitless';
+import {loadAxios} from '@/api/loadAxios';
 import {withStoragePreloaded} from '@/device/userStorage.web';
 import {readSecret} from '@/device/secureStore';
 import type {SignInKeys} from '@/sync/UserSession';
@@ -11,9 +12,14 @@ import {beginNextDownloads} from './nextDownloads';
 /** An app that has not started by then is waiting for the network. */
 const IDLE_AFTER_MS = 500;
 
+/** What is slow the first time is done while there is nothing else to do. */
+function warmUp(): void {
+  new Date().toLocaleString();
+  loadAxios().catch(() => undefined);
+}
+
 async function loadApp(): Promise<() => void> {
-  // The first use of the locale's data is slow, so it is made while there is nothing else to do.
-  const idle = setTimeout(() => new Date().toLocaleString(), IDLE_AFTER_MS);
+  const idle = setTimeout(warmUp, IDLE_AFTER_MS);
   await import('react-dom/client');
   clearTimeout(idle);
   // The rest has nearly come by now, and the network would stand idle for as long as that runs.

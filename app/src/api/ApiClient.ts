@@ -1,5 +1,6 @@
 import {DEVICE_TIME_HEADER, type Page, type Problem, SERVER_HEADER} from '@mmt/domain';
 import type {AxiosError, AxiosInstance, AxiosRequestConfig, AxiosResponse} from 'axios';
+import {loadAxios} from './loadAxios';
 
 const TIMEOUT_MS = 15_000;
 
@@ -101,10 +102,8 @@ export class ApiClient {
     return items;
   }
 
-  /** The library first runs here, since a screen that is drawn from the disk need not wait for it. */
   private async createAxios(): Promise<AxiosInstance> {
-    const {default: axios} = await import('axios');
-    return axios.create({
+    return (await loadAxios()).create({
       baseURL: this.address,
       timeout: TIMEOUT_MS,
       headers: this.token ? {Authorization: `Bearer ${this.token}`} : {},

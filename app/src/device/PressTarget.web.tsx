@@ -7,6 +7,7 @@ export function PressTarget({
   style,
   disabled,
   testID,
+  keepsKeyboard,
   onPress,
   onTapEnd,
   ...rest
@@ -22,6 +23,7 @@ export function PressTarget({
       tabIndex={disabled ? -1 : 0}
       {...(rest as ComponentProps<'button'>)}
       {...styleAttributes('view press', style)}
+      onMouseDown={keepsKeyboard ? event => event.preventDefault() : undefined}
       onClick={event => {
         event.stopPropagation();
         if (!disabled) {

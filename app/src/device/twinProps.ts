@@ -6,6 +6,8 @@ export interface PressTargetProps extends AccessibilityProps {
   onPress(): void;
   /** A finger or the mouse, and not a key, has let go of it. */
   onTapEnd?(): void;
+  /** The cursor stays in its field and the keyboard open, as they always do in the phone app. */
+  keepsKeyboard?: boolean;
   disabled?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;

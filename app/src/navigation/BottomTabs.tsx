@@ -1,15 +1,15 @@
 import {memo, type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Column} from '@/components/ui/Flex';
-import {AppIcon, IconTile} from '@/components/ui/AppIcon';
+import {AppIcon} from '@/components/ui/AppIcon';
 import {Ellipsis} from '@/components/ui/icons';
-import {OptionRow} from '@/components/ui/OptionRow';
-import {Sheet} from '@/components/ui/Sheet';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {Touchable} from '@/components/ui/Touchable';
 import {AppText} from '@/components/ui/AppText';
 import {colors, radii, shadows, space} from '@/theme/tokens';
 import {type MenuEntry, useMenu} from './menuEntries';
+
+const MoreSheet = lazyComponent(async () => (await import('./MoreSheet')).MoreSheet, Nothing);
 
 function Tab({
   label,
@@ -59,23 +59,7 @@ export const BottomTabs = memo(({current}: {current: string}): ReactElement => {
           current={rest.some(entry => entry.name === current)}
         />
       </View>
-      {moreOpen && (
-        <Sheet title="More" onClose={() => setMoreOpen(false)}>
-          <Column gap="xs">
-            {rest.map(({name, label, icon, open}) => (
-              <OptionRow
-                key={name}
-                label={label}
-                leading={<IconTile shape={icon} />}
-                onPress={() => {
-                  setMoreOpen(false);
-                  open();
-                }}
-              />
-            ))}
-          </Column>
-        </Sheet>
-      )}
+      {moreOpen && <MoreSheet entries={rest} onClose={() => setMoreOpen(false)} />}
     </View>
   );
 });

@@ -61,9 +61,9 @@ export function orderMatcher(
   const within = (time: string | null, from?: string, to?: string): boolean =>
     (!from || (time !== null && like(time, from) >= from)) &&
     (!to || (time !== null && like(time, to) <= to));
-  const location = locationKey(filter.location ?? '');
+  const location = filter.location && locationKey(filter.location);
   const number = searchedNumber(filter.q);
-  const hasWords = searcher(filter.q ?? '', setting.namesMachine);
+  const hasWords = filter.q && searcher(filter.q, setting.namesMachine);
   return order =>
     (!filter.status || filter.status.includes(order.status)) &&
     (!filter.priority || filter.priority.includes(order.priority)) &&
@@ -82,7 +82,7 @@ export function orderMatcher(
     within(order.createdAt, filter.from, filter.to) &&
     within(order.dueAt, filter.dueFrom, filter.dueTo) &&
     (number ?? order.number) === order.number &&
-    (!filter.q || hasWords(orderSearch.keyOf(order)));
+    (!hasWords || hasWords(orderSearch.keyOf(order)));
 }
 
 type Comparison = (a: OrderRow, b: OrderRow) => number;

@@ -60,7 +60,13 @@ export const CommentBox = memo(({orderId}: {orderId: string}): ReactElement => {
     <Column gap="sm">
       <CommentFields form={form} />
       {form.values.text !== '' && (
-        <Button look="tinted" label="Send comment" icon={Send} onPress={form.submit} />
+        <Button
+          keepsKeyboard
+          look="tinted"
+          label="Send comment"
+          icon={Send}
+          onPress={form.submit}
+        />
       )}
     </Column>
   );

@@ -1,14 +1,19 @@
 import type {Profile} from '@mmt/domain';
 import {type ReactElement, useState} from 'react';
-import {ConfirmAction} from '@/components/plant/ConfirmAction';
 import {Banner} from '@/components/ui/Banner';
 import {Button} from '@/components/ui/Buttons';
 import {Row} from '@/components/ui/Flex';
 import {Mail} from '@/components/ui/icons';
+import {lazyComponent, Nothing} from '@/components/ui/lazyComponent';
 import {useAnswerInvite} from '@/data/accountHooks';
 import {useQueued} from '@/data/queueHooks';
 import {useOrganization, useProfile} from '@/data/sessionHooks';
 import {useAsyncAction} from '@/data/useAsyncAction';
+
+const ConfirmAction = lazyComponent(
+  async () => (await import('@/components/plant/ConfirmAction')).ConfirmAction,
+  Nothing,
+);
 
 function InviteBanner({id, orgName, role}: Profile['invites'][number]): ReactElement {
   const {name} = useOrganization();
