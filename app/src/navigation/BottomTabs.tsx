@@ -9,7 +9,10 @@ import {AppText} from '@/components/ui/AppText';
 import {colors, radii, shadows, space} from '@/theme/tokens';
 import {type MenuEntry, useMenu} from './menuEntries';
 
-const MoreSheet = lazyComponent(async () => (await import('./MoreSheet')).MoreSheet, Nothing);
+const OverflowMenu = lazyComponent(
+  async () => (await import('./OverflowMenu')).OverflowMenu,
+  Nothing,
+);
 
 function Tab({
   label,
@@ -59,7 +62,7 @@ export const BottomTabs = memo(({current}: {current: string}): ReactElement => {
           current={rest.some(entry => entry.name === current)}
         />
       </View>
-      {moreOpen && <MoreSheet entries={rest} onClose={() => setMoreOpen(false)} />}
+      {moreOpen && <OverflowMenu entries={rest} onClose={() => setMoreOpen(false)} />}
     </View>
   );
 });

@@ -5,7 +5,7 @@ import {OptionRow} from '@/components/ui/OptionRow';
 import {Sheet} from '@/components/ui/Sheet';
 import type {MenuEntry} from './menuEntries';
 
-export function MoreSheet({
+export function OverflowMenu({
   entries,
   onClose,
 }: {
