@@ -1,4 +1,7 @@
+import {once} from 'node:events';
+import {type AddressInfo, createServer} from 'node:net';
 import {screen, waitFor} from '@testing-library/react-native';
+import {createPlant, startServer} from '../../testing/harness';
 import {listenLive} from '../../testing/liveListener';
 import {fill, followLink, openApp, press, serverForTests, setOnline} from './support/openApp';
 
@@ -40,6 +43,42 @@ test('“I’ll do it myself” on a stopped machine is never a call', async () 
   await waitFor(async () =>
     expect(await plant.manager.all('/workorders')).toMatchObject([{status: 'in_progress'}]),
   );
+});
+
+test('a manager whose invite’s mail does not leave is not told “Invited”', async () => {
+  const mail = createServer(socket =>
+    socket
+      .on('error', () => {})
+      .resume()
+      .end('554 No service\r\n'),
+  );
+  await once(mail.listen(0, '127.0.0.1'), 'listening');
+  const env: Record<string, string> = {};
+  const server = await startServer({env});
+  try {
+    const {manager} = await createPlant(server);
+    env.SMTP_URL = `smtp://127.0.0.1:${(mail.address() as AddressInfo).port}`;
+    env.MAIL_FROM = 'plant@example.com';
+    await server.restart();
+    await openApp(manager, 'users');
+    await press('Invite');
+    await fill('E-mail', 'newcomer@example.com');
+    await fill('Hourly rate', '40');
+    await press('Send invite');
+    await screen.findByText(/^The invite’s mail (was refused|has not left yet)/);
+  } finally {
+    await server.stop();
+    mail.close();
+  }
+});
+
+test('an iPhone is given its ultra-wide lens too, which focuses on a near sticker', async () => {
+  const choose = jest.spyOn(require('react-native-vision-camera'), 'useCameraDevice');
+  await openApp(plant.requester, 'scan');
+  await screen.findByRole('switch', {name: 'Torch'});
+  expect(choose).toHaveBeenCalledWith('back', {
+    physicalDevices: ['ultra-wide-angle-camera', 'wide-angle-camera'],
+  });
 });
 
 describe('a device whose clock is set while its timer runs', () => {
