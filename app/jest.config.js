@@ -1,5 +1,11 @@
 const fake = name => `<rootDir>/test/support/fakes/${name}`;
 
+const WITHOUT_FLOW = [
+  'react-native-(reanimated|worklets|gesture-handler|screens|svg)',
+  '@react-navigation|standard-navigation|@shopify|lucide-react-native',
+  '@reduxjs|react-redux|immer|uuid',
+].join('|');
+
 // The phone's screens, against a real server. Tests without a screen end in .ts and run in Vitest.
 module.exports = {
   preset: '@react-native/jest-preset',
@@ -7,9 +13,15 @@ module.exports = {
   testMatch: ['**/*.test.tsx'],
   testTimeout: 120_000,
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: {'\\.m?[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}]},
+  transform: {
+    [`node_modules/(${WITHOUT_FLOW})/.*\\.m?[jt]sx?$`]:
+      '<rootDir>/test/support/quickTransformer.js',
+    '\\.m?[jt]sx?$': ['babel-jest', {configFile: require.resolve('./babel.config.js')}],
+  },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@shopify|lucide-react-native|@reduxjs|react-redux|immer|uuid|standard-navigation)',
+    `node_modules/(?!@?react-native|${WITHOUT_FLOW})`,
+    // React Native's renderer is large, and already compiled.
+    'Renderer/implementations/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/aroundTests.ts'],

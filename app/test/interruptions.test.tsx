@@ -42,6 +42,7 @@ test('Home counts no machines until it has them', async () => {
   [...rows.keys()].filter(key => key.startsWith('assets/')).forEach(key => rows.delete(key));
   await launchApp();
   await screen.findByRole('button', {name: /^\D*Machines down/});
+  expect(screen.queryByRole('button', {name: '0 Machines down'})).toBeNull();
 });
 
 test('an asset’s form keeps its text when someone deletes the asset', async () => {

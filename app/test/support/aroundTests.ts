@@ -1,4 +1,5 @@
 import {configure} from '@testing-library/react-native';
+import {clearOfMidnight} from '../../../testing/midnight';
 import {resetPhone} from './hardware';
 import './wire';
 
@@ -8,6 +9,13 @@ jest.mock(
 );
 
 configure({asyncUtilTimeout: 30_000});
+
+// In development React notes a stack for each element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+// It also times each component, and the preset's mock of this clock would record every call.
+performance.now = Date.now;
+
+beforeEach(clearOfMidnight);
 
 beforeEach(() => {
   resetPhone();

@@ -21,15 +21,14 @@ const linkListeners = jest.mocked(Linking.addEventListener).mock.calls.map(call 
 
 afterEach(hideAllToasts);
 
-/** Call it once at the top of a file: one real server, and a new plant on it for each test. */
-export function serverForTests() {
-  let server: RunningServer;
-  beforeAll(async () => {
-    server = await startServer();
-  });
-  afterAll(() => server.stop());
-  return {server: () => server, newPlant: () => createPlant(server)};
-}
+let server: RunningServer;
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.stop());
+
+/** One real server, and a new plant on it for each test. */
+export const serverForTests = () => ({server: () => server, newPlant: () => createPlant(server)});
 
 /** As when a link is tapped. `path` is the web app's, such as `orders/ID`. */
 export const followLink = (path: string) =>
