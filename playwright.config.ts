@@ -1,10 +1,10 @@
 import {defineConfig} from '@playwright/test';
-import {testBrowser} from './testing/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 3,
+  // The app pauses against double taps and between retries, so two cores keep four tests going.
+  workers: 4,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 20_000},
@@ -17,6 +17,5 @@ export default defineConfig({
     contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: testBrowser(),
   },
 });

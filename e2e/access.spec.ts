@@ -1,31 +1,20 @@
 import type {Page} from '@playwright/test';
-import axe from 'axe-core';
+import {ROLES} from '@mmt/domain';
 import {freshEmail} from '../testing/harness';
-import {DESKTOP, expect, test, WITH_CAMERA_DENIED} from './support/fixtures';
+import {expectNoViolation} from './support/accessibility';
+import {DESKTOP, expect, OUTSIDE_THE_APP, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
-import {expectTotals, goOffline, goOnline, heading} from './support/steps';
+import {expectTotals, goOffline, goOnline, heading, painted} from './support/steps';
 import {settled, tourOf, walk} from './support/tour';
 
-// The scan screen has the most to read when it explains a denied camera.
-test.use(WITH_CAMERA_DENIED);
-
-const pagesOf = async (plant, visit, options = {}) => ({
-  manager: await visit(plant.manager, '', options),
-  technician: await visit(plant.technician, '', options),
-  requester: await visit(plant.requester, '', options),
-});
-
-async function expectNoViolation(page: Page, place: string) {
-  if (await page.evaluate(() => !('axe' in globalThis))) {
-    await page.evaluate(axe.source);
-  }
-  const {violations} = await page.evaluate(() =>
-    (globalThis as unknown as {axe: typeof axe}).axe.run({resultTypes: ['violations']}),
-  );
-  const found = violations.flatMap(({id, nodes}) =>
-    nodes.map(node => `${id}: ${node.html.slice(0, 80)} ${node.failureSummary}`),
-  );
-  expect.soft(found, place).toEqual([]);
+/** The scan screen has the most to read when it explains a denied camera. */
+async function withoutCamera(visit, who) {
+  const page = await visit(who, OUTSIDE_THE_APP);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  return page;
 }
 
 /** Text that sticks out of the window, outside the strips that scroll sideways. */
@@ -41,25 +30,36 @@ const textOutsideWindow = () =>
     })
     .map(element => element.textContent);
 
-test('on a phone, axe finds no violation on any screen, and at 200% text nothing leaves it', async ({
-  plant,
-  visit,
-}) => {
-  test.slow();
-  await walk(await tourOf(plant), await pagesOf(plant, visit), async (page, place) => {
-    await expectNoViolation(page, place);
-    const textSize = (size: string) =>
-      page.evaluate(chosen => (document.documentElement.style.fontSize = chosen), size);
-    await textSize('200%');
-    expect.soft(await page.evaluate(textOutsideWindow), place).toEqual([]);
-    await textSize('');
-  });
-});
+async function lookAtEachSize(page: Page, place: string) {
+  const [phone, sheets] = [page.viewportSize(), await sheet(page).count()];
+  async function resize(size) {
+    await page.setViewportSize(size);
+    await painted(page);
+    await settled(page);
+    await expect(sheet(page), place).toHaveCount(sheets);
+  }
+  const textSize = (size: string) =>
+    page.evaluate(chosen => (document.documentElement.style.fontSize = chosen), size);
 
-test('on a desktop, axe finds no violation on any screen', async ({plant, visit}) => {
-  test.slow();
-  await walk(await tourOf(plant), await pagesOf(plant, visit, DESKTOP), expectNoViolation);
-});
+  await expectNoViolation(page, `${place} on a phone`);
+  await textSize('200%');
+  expect.soft(await page.evaluate(textOutsideWindow), place).toEqual([]);
+  await textSize('');
+  await resize(DESKTOP.viewport);
+  await expectNoViolation(page, `${place} on a desktop`);
+  await resize(phone);
+}
+
+for (const role of ROLES) {
+  test(`axe finds no violation on a ${role}’s screens at either size, and at 200% text nothing leaves a phone`, async ({
+    plant,
+    visit,
+  }) => {
+    test.slow();
+    const stops = (await tourOf(plant)).filter(([who]) => who === role);
+    await walk(stops, {[role]: await withoutCamera(visit, plant[role])}, lookAtEachSize);
+  });
+}
 
 test('axe finds no violation on the way in', async ({server, visit}) => {
   const page = await visit(null);
@@ -133,7 +133,8 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
 });
 
 test('axe finds no violation on a refused request or a verdict', async ({plant, visit}) => {
-  const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
+  const page = await withoutCamera(visit, plant.requester);
+  await page.goto(`request?assetId=${plant.press.id}`);
   const check = async (words: string) => {
     await expect(text(page, words)).toBeVisible();
     await settled(page);

@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@mmt/domain';
 import type {Page} from '@playwright/test';
 import {expectNoViolation} from './support/accessibility';
-import {DESKTOP, expect, test} from './support/fixtures';
+import {DESKTOP, expect, OUTSIDE_THE_APP, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 
 async function chooseRange(page: Page, from: string, to: string) {
@@ -116,7 +116,7 @@ test('an asset named <b>Press</b> shows as just that everywhere, the chart inclu
     nextDueAt: new Date().toISOString(),
     priority: 'low',
   });
-  const page = await visit(plant.manager, '', DESKTOP);
+  const page = await visit(plant.manager, OUTSIDE_THE_APP, DESKTOP);
   await page.addInitScript(`
     const fillText = CanvasRenderingContext2D.prototype.fillText;
     window.drawn = [];

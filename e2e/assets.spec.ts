@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
+import {goOffline, goOnline} from './support/steps';
 import {settled} from './support/tour';
 
 const heading = (page: Page) => part(page, 'asset-heading');
@@ -169,12 +170,12 @@ test('after a scan, one tap verifies and starts the job, offline too', async ({p
   await button(page, 'Back').click();
   await page.getByRole('tab', {name: 'Scan'}).or(button(page, 'Scan')).first().click();
   await expect(button(page, 'Find')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await typeTag(page, 'p3-001');
   await button(page, 'Verify and start').click();
   await expect(part(page, 'order-heading')).toContainText(/Pending sync.*In progress/);
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect
     .poll(() => plant.manager.get(`/workorders/${id}`))
     .toMatchObject({status: 'in_progress', assetVerifiedMethod: 'typed'});

@@ -11,7 +11,7 @@ test('a request is moved, joined to another and followed there, and a decline gi
   const original = await plant.raise({title: 'Capper jams'});
   const tablet = await visit(await plant.addTablet(), `request?assetId=${plant.otherPress.id}`);
   await field(tablet, 'Title').fill('Caps everywhere');
-  await addFromGallery(tablet, await pictureFile('red', 64, 48));
+  await addFromGallery(tablet, await pictureFile('red'));
   await expect(text(tablet, 'Photos (1 of 5)')).toBeVisible();
   await button(tablet, 'Submit request').click();
   await expect(field(tablet, 'Who is reporting?')).toBeFocused();
@@ -70,7 +70,7 @@ test('a requester cannot call a machine running during the work, mends photos, a
   await plant.advance(order, 'resolved');
   await expect(text(page, 'Is it fixed?')).toBeVisible();
   await button(page, 'Add photo').click();
-  await addFromGallery(page, [await pictureFile('red', 64, 48), await pictureFile('blue', 80, 60)]);
+  await addFromGallery(page, [await pictureFile('red'), await pictureFile('blue', 80, 60)]);
   await expect(button(page, 'View photo 2')).toBeVisible();
   await synced(page);
   await button(page, 'View photo 1').click();

@@ -27,7 +27,7 @@ test('another machine, chosen or scanned, gets a draft of its own', async ({plan
   const down = page.getByRole('switch', {name: 'Machine is down'});
   await field(page, 'Title').fill('The ram is cracked');
   await down.click();
-  await addFromGallery(page, await pictureFile('red', 64, 48));
+  await addFromGallery(page, await pictureFile('red'));
   await expect(text(page, 'Photos (1 of 5)')).toBeVisible();
   const scan = async () => {
     await button(page, 'Scan').click();
@@ -107,10 +107,7 @@ test('an order that is opened while the server is away gets its photos when it r
 }) => {
   const requester = await visit(plant.requester, `orders/${(await plant.raise()).id}`);
   await button(requester, 'Add photo').click();
-  await addFromGallery(requester, [
-    await pictureFile('red', 64, 48),
-    await pictureFile('blue', 64, 48),
-  ]);
+  await addFromGallery(requester, [await pictureFile('red'), await pictureFile('blue')]);
   await expect(button(requester, 'View photo 2')).toBeVisible();
   await synced(requester);
   const page = await visit(plant.manager, 'orders');
@@ -281,7 +278,7 @@ test('a photo that one tab takes out of a draft still goes with the other tab’
 }) => {
   const first = await visit(plant.requester, `request?assetId=${plant.press.id}`);
   await field(first, 'Title').fill('With a photo');
-  await addFromGallery(first, await pictureFile('red', 64, 48));
+  await addFromGallery(first, await pictureFile('red'));
   await expect(text(first, 'Photos (1 of 5)')).toBeVisible();
   const second = await first.context().newPage();
   await second.goto('request');

@@ -1,4 +1,4 @@
-import {DESKTOP, expect, test} from './support/fixtures';
+import {DESKTOP, expect, OUTSIDE_THE_APP, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 import {goOffline, heading} from './support/steps';
 
@@ -112,9 +112,9 @@ test("a manager's Home puts calls and long waits first, and its overdue count fo
   await plant.orderIn('assigned', {title: 'Stopped', machineDown: true});
   const soon = await plant.orderIn('in_progress', {title: 'Nearly due'});
   await plant.manager.patch(`/workorders/${soon.id}`, {dueAt: inHours(0.05)});
-  const page = await visit(plant.manager);
+  const page = await visit(plant.manager, OUTSIDE_THE_APP);
   await page.clock.install();
-  await page.reload();
+  await page.goto('');
   await expect(part(page, 'order-card')).toHaveText([
     /Stopped.*Not answered/,
     /Forgotten/,

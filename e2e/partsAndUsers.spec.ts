@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 import {freshEmail, signInAs} from '../testing/harness';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
+import {goOffline, goOnline} from './support/steps';
 
 const rowOf = (page: Page, words: string) => part(page, 'person-row').filter({hasText: words});
 
@@ -43,14 +44,14 @@ test('offline, the catalogue says that it needs a connection and keeps what is t
 }) => {
   const page = await visit(plant.manager, 'parts');
   await expect(text(page, 'No parts yet')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(text(page, /Changes here need a connection/)).toBeVisible();
   await button(page, 'Add part').click();
   await field(page, 'Name').fill('Fuse');
   await field(page, 'Unit cost').fill('1');
   await button(page, 'Save part').click();
   await expect(text(sheet(page), /can’t be reached/)).toBeVisible();
-  await page.context().setOffline(false);
+  await goOnline(page);
   await button(page, 'Save part').click();
   await expect(part(page, 'part-row')).toHaveText([/Fuse/]);
 });

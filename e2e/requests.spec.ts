@@ -13,7 +13,10 @@ test('Acceptance check 3: machine down with 2 photos makes an Open, High order a
   await chooseMachine(page, 'Press 3');
   await field(page, 'Title').fill('Ram is stuck');
   await page.getByRole('switch', {name: 'Machine is down'}).click();
-  await addFromGallery(page, [await pictureFile('red'), await pictureFile('blue', 900, 1200)]);
+  await addFromGallery(page, [
+    await pictureFile('red', 2000, 1500),
+    await pictureFile('blue', 900, 1200),
+  ]);
   await expect(text(page, 'Photos (2 of 5)')).toBeVisible();
   await button(page, 'Submit request').click();
 

@@ -1,18 +1,9 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {addManyAssets} from '../testing/manyAssets';
-import {
-  afterFrames,
-  holdBesideViewfinder,
-  holdToCamera,
-  labelOf,
-  WITH_FILM_CAMERA,
-} from './support/cameraFilm';
-import {expect, test} from './support/fixtures';
+import {afterFrames, holdBesideViewfinder, holdToCamera, labelOf} from './support/cameraFilm';
+import {expect, OUTSIDE_THE_APP, test} from './support/fixtures';
 import {button, field, sheet, text} from './support/screen';
-
-test.use(WITH_FILM_CAMERA);
-test.beforeEach(() => holdToCamera());
 
 async function expectAssetOpen(page: Page, asset: {id: string; name: string}) {
   await expect(page).toHaveURL(new RegExp(`/assets/${asset.id}`));
@@ -71,7 +62,7 @@ test('Acceptance check 2: an unknown tag offers a search, and raises nothing', a
 }) => {
   const tag = 'https://example.com/menu?a=<b>';
   const gone = await plant.manager.post('/assets', {name: 'Gone', tag, location: 'Yard'});
-  await holdToCamera(await labelOf(await visit(plant.manager), gone));
+  await holdToCamera(await labelOf(await visit(plant.manager, OUTSIDE_THE_APP), gone));
   await plant.manager.delete(`/assets/${gone.id}`);
 
   const page = await visit(plant.requester, 'scan');
@@ -91,7 +82,7 @@ test('Acceptance check 7: P3-002 on a job for P3-001 is one mismatch, and record
   visit,
 }) => {
   const order = await plant.orderIn('assigned');
-  await holdToCamera(await labelOf(await visit(plant.manager), plant.otherPress));
+  await holdToCamera(await labelOf(await visit(plant.manager, OUTSIDE_THE_APP), plant.otherPress));
   const page = await visit(plant.technician, `orders/${order.id}`);
   await button(page, 'Verify asset').click();
 
@@ -115,7 +106,7 @@ test('with both tags in view, Start verifies once and releases the camera', asyn
   visit,
 }) => {
   const {id} = await plant.orderIn('assigned');
-  const office = await visit(plant.manager);
+  const office = await visit(plant.manager, OUTSIDE_THE_APP);
   await holdToCamera(await labelOf(office, plant.otherPress), await labelOf(office, plant.press));
   const page = await visit(plant.technician, `orders/${id}`);
   const streams = await page.evaluateHandle(() => {
@@ -141,7 +132,9 @@ test('a label in the part of the frame that the viewfinder crops away is not rea
   plant,
   visit,
 }) => {
-  await holdBesideViewfinder(await labelOf(await visit(plant.manager), plant.press));
+  await holdBesideViewfinder(
+    await labelOf(await visit(plant.manager, OUTSIDE_THE_APP), plant.press),
+  );
   const page = await visit(plant.requester, 'scan');
   await afterFrames(page, 60);
   await expect(page).toHaveURL(/\/scan$/);
@@ -151,7 +144,7 @@ test('a label in the part of the frame that the viewfinder crops away is not rea
 });
 
 test('printed and then scanned, awkward tags each find their own asset', async ({plant, visit}) => {
-  const page = await visit(plant.manager, '');
+  const page = await visit(plant.manager, OUTSIDE_THE_APP);
   for (const tag of ['A/B #7', '50%+x', 'Öl-1', '機'.repeat(20)]) {
     const asset = await plant.manager.post('/assets', {name: `On ${tag}`, tag, location: 'Hall B'});
     await holdToCamera(await labelOf(page, asset));
@@ -199,7 +192,7 @@ test("a handheld counts as a scan, by its keys' positions unless what it types i
 });
 
 test('a photo of the label is read, and a bad one says why not', async ({plant, visit}) => {
-  const label = await labelOf(await visit(plant.manager), plant.press);
+  const label = await labelOf(await visit(plant.manager, OUTSIDE_THE_APP), plant.press);
   const photo = await sharp(label).rotate(25, {background: '#444'}).blur(1).jpeg().toBuffer();
   const page = await visit(plant.requester, 'scan');
 
@@ -222,7 +215,7 @@ const CAMERA_FAULTS = {
 
 for (const [explanation, camera] of Object.entries(CAMERA_FAULTS)) {
   test(`“${explanation}” leaves a working tag field`, async ({plant, visit}) => {
-    const page = await visit(plant.requester);
+    const page = await visit(plant.requester, OUTSIDE_THE_APP);
     await page.addInitScript(`navigator.mediaDevices.getUserMedia = async () => ${camera}`);
     await page.goto('scan');
     await expect(text(page, explanation)).toBeVisible();
@@ -232,7 +225,7 @@ for (const [explanation, camera] of Object.entries(CAMERA_FAULTS)) {
 }
 
 test('on plain HTTP it explains why there is no live camera', async ({plant, visit}) => {
-  const page = await visit(plant.requester);
+  const page = await visit(plant.requester, OUTSIDE_THE_APP);
   await page.addInitScript("Object.defineProperty(window, 'isSecureContext', {value: false})");
   await page.goto('scan');
   await expect(text(page, 'The live camera needs HTTPS')).toBeVisible();
@@ -240,8 +233,8 @@ test('on plain HTTP it explains why there is no live camera', async ({plant, vis
 });
 
 test('a decoder that could not be fetched says so, and recovers', async ({plant, visit}) => {
-  await holdToCamera(await labelOf(await visit(plant.manager), plant.press));
-  const page = await visit(plant.requester);
+  await holdToCamera(await labelOf(await visit(plant.manager, OUTSIDE_THE_APP), plant.press));
+  const page = await visit(plant.requester, OUTSIDE_THE_APP);
   await page.context().route(/decoderWorker/, route => route.abort());
   await page.goto('scan');
   await expect(text(page, 'The code reader could not be loaded')).toBeVisible();
@@ -256,7 +249,7 @@ test('offline, a scan finds one of 20,000 assets, and a miss is “Couldn’t ch
 }) => {
   addManyAssets(server, plant.organization.id, 20_000);
   const [last] = await plant.manager.all('/assets?tag=M-20000');
-  const label = await labelOf(await visit(plant.manager), last);
+  const label = await labelOf(await visit(plant.manager, OUTSIDE_THE_APP), last);
 
   // The service worker is what keeps the decoder at hand without a connection.
   const page = await visit(plant.requester, `assets/${last.id}`, {serviceWorkers: 'allow'});

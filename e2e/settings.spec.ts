@@ -1,6 +1,7 @@
 import {ApiCaller, startServer} from '../testing/harness';
 import {expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
+import {goOffline} from './support/steps';
 
 test('a person changes their name, and the server obeys their toggles', async ({plant, visit}) => {
   const page = await visit(plant.technician, 'settings');
@@ -23,7 +24,7 @@ test('a toggle that could not be saved moves back and says so', async ({plant, v
   const page = await visit(plant.requester, 'settings');
   const toggle = page.getByRole('switch', {name: 'My request is resolved'});
   await expect(toggle).toBeChecked();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await toggle.click();
   await expect(text(page, 'Not saved')).toBeVisible();
   await expect(toggle).toBeChecked();
@@ -51,7 +52,7 @@ test('signing out with unsent changes asks first', async ({plant, visit}) => {
   await expect(text(sheet(page), '2 changes not sent yet')).toBeVisible();
   await button(page, 'Stay signed in').click();
   await button(page, 'Sign out').click();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(sheet(page)).toContainText('No one can sign in on this device until the network');
   await button(page, 'Sign out anyway').click();
   await expect(page).not.toHaveURL(/settings/);

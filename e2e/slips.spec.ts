@@ -2,24 +2,19 @@
 import {DESKTOP, expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, field, sheet, text} from './support/screen';
-import {addFromGallery, heading, synced} from './support/steps';
+import {addFromGallery, heading, pauseClock, synced} from './support/steps';
 
-/** Presses one spot several times, whatever comes to lie there. */
-async function hammer(page, target, times, afterEach = async () => {}) {
+/** Presses one spot every 450 ms of the page's time, whatever comes to lie there. */
+async function tapQuickly(page, target, times) {
+  await target.click({trial: true});
+  await pauseClock(page);
   const {x, y, width, height} = await target.boundingBox();
   for (let tap = 0; tap < times; tap++) {
     await page.mouse.click(x + width * 0.8, y + height / 2);
+    // The disk and the network are not on that clock. Too short a wait only makes the test easier.
     await page.waitForTimeout(300);
-    await afterEach();
+    await page.clock.runFor(450);
   }
-}
-
-/** On the page's own clock the taps are 450 ms apart, however slow this machine is. */
-async function tapQuickly(page, target, times) {
-  await target.click({trial: true});
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 10_000);
-  await hammer(page, target, times, () => page.clock.runFor(450));
   await page.clock.resume();
 }
 
@@ -38,7 +33,7 @@ test('Submit tapped three times, slowly, leaves one open order', async ({plant, 
   const page = await visit(plant.requester, `request?assetId=${plant.press.id}`);
   await expect(button(page, /^Machine: Press 3/)).toBeVisible();
   await field(page, 'Title').fill('The ram is stuck');
-  await hammer(page, button(page, 'Submit request'), 3);
+  await tapQuickly(page, button(page, 'Submit request'), 3);
   await expect(text(page, 'Sent. No one has seen it yet')).toBeVisible();
   await expect(sheet(page)).toHaveCount(0);
   expect((await plant.manager.get('/workorders')).items).toMatchObject([{status: 'open'}]);
@@ -118,9 +113,15 @@ test('Back closes the machine list first, and waits for photos on their way into
   await expect(sheet(page)).toHaveCount(0);
   await expect(page).toHaveURL(/request$/);
 
-  await addFromGallery(page, Array(3).fill(await pictureFile('red', 6000, 4000)));
+  const letDecode = await page.evaluateHandle(() => {
+    const [decode, {promise, resolve}] = [createImageBitmap, Promise.withResolvers<void>()];
+    window.createImageBitmap = file => promise.then(() => decode(file));
+    return resolve;
+  });
+  await addFromGallery(page, Array(3).fill(await pictureFile('red')));
   await page.getByLabel('Preparing the photo').waitFor();
   await button(page, 'Back').click();
+  await letDecode.evaluate(go => go());
   await button(page, /^Finish your request/).click();
   await expect(text(page, 'Photos (3 of 5)')).toBeVisible();
 });

@@ -1,9 +1,9 @@
 import {SERVER_HEADER} from '@mmt/domain';
 import {expectNoViolation} from './support/accessibility';
-import {expect, test} from './support/fixtures';
+import {expect, OUTSIDE_THE_APP, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, part, text} from './support/screen';
-import {goOffline, goOnline, logTime, raiseRequest} from './support/steps';
+import {goOffline, goOnline, logTime, pauseClock, raiseRequest} from './support/steps';
 
 test('work on an order that was taken away offers only what can work, and a double tap sends one card', async ({
   plant,
@@ -23,10 +23,12 @@ test('work on an order that was taken away offers only what can work, and a doub
   await expect(text(page, 'Install the app to keep unsent work')).toBeVisible();
   await expectNoViolation(page, 'Sync');
 
+  await pauseClock(page);
   const {x, y} = await button(page, 'Send to a manager').first().boundingBox();
   await page.mouse.click(x + 20, y + 20);
-  await cards.filter({hasText: '45 m'}).waitFor({state: 'detached'});
+  await expect.poll(() => page.clock.runFor(100).then(() => cards.count())).toBe(1);
   await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
   await expect(button(page, 'Send to a manager')).toBeEnabled();
   await expect(cards).toHaveText([/20 m/]);
   expect((await plant.manager.all('/notifications')).filter(each => each.lateEntryId)).toHaveLength(
@@ -39,9 +41,9 @@ test('a full disk on the server is named, and a clock that is years fast makes n
   visit,
 }) => {
   await plant.orderIn('assigned');
-  const page = await visit(plant.requester);
+  const page = await visit(plant.requester, OUTSIDE_THE_APP);
   await page.clock.setSystemTime(Date.now() + 4 * 365 * 24 * 3_600_000);
-  await page.reload();
+  await page.goto('');
   await expect(part(page, 'order-card')).toContainText('Oil leak');
   await expect(part(page, 'order-card')).not.toContainText(/Overdue|\d{3} d/);
 

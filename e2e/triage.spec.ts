@@ -1,23 +1,12 @@
 import type {Page} from '@playwright/test';
-import axe from 'axe-core';
 import {morningRequests} from '../testing/morningRequests';
+import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 import {goOffline, goOnline} from './support/steps';
 
 const tick = (page: Page, number: number) =>
   page.getByRole('checkbox', {name: `Select #${number}`, exact: true}).click();
-
-async function expectAccessible(page: Page) {
-  await page.waitForFunction(() =>
-    document.getAnimations().every(each => each.playState !== 'running'),
-  );
-  await page.evaluate(axe.source);
-  const {violations} = await page.evaluate(() =>
-    (globalThis as unknown as {axe: typeof axe}).axe.run(),
-  );
-  expect(violations.flatMap(({id, nodes}) => nodes.map(({html}) => `${id} ${html}`))).toEqual([]);
-}
 
 for (const offline of [false, true]) {
   test(`${offline ? 'offline, ' : ''}a manager triages 15 requests in at most 40 clicks without leaving the list`, async ({
@@ -87,7 +76,7 @@ test('a decision on many says which were refused and why, here or at the server'
   for (const number of [1, 2, 3]) {
     await tick(page, number);
   }
-  await expectAccessible(page);
+  await expectNoViolation(page, 'ticked orders');
   await button(page, 'Assign').click();
   await button(sheet(page), /^Sample Manager/).click();
   await expect(page.getByRole('alert')).toContainText(
@@ -97,11 +86,12 @@ test('a decision on many says which were refused and why, here or at the server'
   await expect(page.getByRole('alert').filter({hasText: '2 of 3'})).toContainText(
     /#2 Oil leak: .*Already cancelled by Sample Requester 1/,
   );
-  await expectAccessible(page);
+  await expectNoViolation(page, 'refused decisions');
   await button(page, 'Got it').click();
 
   await button(page, 'Decide on #1').click();
-  await expectAccessible(page);
+  await expect(sheet(page)).toBeVisible();
+  await expectNoViolation(page, 'the decisions on one order');
   await sheet(page).getByRole('checkbox', {name: 'Low'}).click();
   await button(page, 'Decide on #4').click();
   await button(sheet(page), 'Close').click();

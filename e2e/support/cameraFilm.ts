@@ -3,18 +3,12 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
-import {testBrowser} from '../../testing/chromium';
 
 const [WIDTH, HEIGHT, LABEL] = [960, 560, 260];
 
-/** Chromium opens this file anew each time that a page starts the camera. */
-const FILM = join(tmpdir(), `mmt-camera-${process.pid}.y4m`);
+/** What the browser's camera shows. Chromium opens it anew each time that a page starts the camera. */
+export const FILM = join(tmpdir(), `mmt-camera-${process.pid}.y4m`);
 process.once('exit', () => rmSync(FILM, {force: true}));
-
-/** For `test.use`: a browser whose camera shows what `holdToCamera` was last given. */
-export const WITH_FILM_CAMERA = {
-  launchOptions: testBrowser(`--use-file-for-fake-video-capture=${FILM}`),
-};
 
 /** Puts pictures side by side on a grey machine, in the middle of the frame. */
 export const holdToCamera = (...pictures: Buffer[]) =>
@@ -22,6 +16,9 @@ export const holdToCamera = (...pictures: Buffer[]) =>
 
 /** Puts a picture in the part of the frame that a square viewfinder crops away. */
 export const holdBesideViewfinder = (picture: Buffer) => film([picture], (WIDTH - HEIGHT) / 2, 0);
+
+/** Leaves only the grey machine in front of the camera. */
+export const emptyTheFrame = () => writeFrame(Buffer.alloc(WIDTH * HEIGHT, 0x55));
 
 async function film(pictures: Buffer[], size: number, left: number) {
   const labels = pictures.map(async (picture, index) => ({
@@ -35,7 +32,10 @@ async function film(pictures: Buffer[], size: number, left: number) {
     .composite(await Promise.all(labels))
     .png()
     .toBuffer();
-  const brightness = await sharp(scene).removeAlpha().greyscale().raw().toBuffer();
+  writeFrame(await sharp(scene).removeAlpha().greyscale().raw().toBuffer());
+}
+
+function writeFrame(brightness: Buffer) {
   const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F30:1 Ip A1:1 C420jpeg\nFRAME\n`;
   const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
   writeFileSync(FILM, Buffer.concat([Buffer.from(header), brightness, noColour]));

@@ -52,12 +52,16 @@ export async function expectTotals(page: Page, totals: Record<string, string>) {
   }
 }
 
+/** Waits until the next frame has been drawn. */
+export const painted = (page: Page) =>
+  page.evaluate(() => new Promise(done => requestAnimationFrame(() => setTimeout(done))));
+
 /**
  * Waits until what was just done has reached the server. From the frame after a tap, its button is
  * busy until the badge has appeared.
  */
 export async function synced(page: Page) {
-  await page.evaluate(() => new Promise(done => requestAnimationFrame(() => setTimeout(done))));
+  await painted(page);
   const underWay = page.getByText('Pending sync').or(page.locator('[aria-busy=true]'));
   await expect(underWay.filter({visible: true})).toHaveCount(0);
 }
@@ -69,3 +73,9 @@ export async function goOffline(page: Page) {
 }
 
 export const goOnline = (page: Page) => page.context().setOffline(false);
+
+/** From now on the page's time passes only with `page.clock.runFor`, however slow this machine is. */
+export async function pauseClock(page: Page) {
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+}

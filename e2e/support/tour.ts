@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {pictureFile} from './pictures';
 import {button} from './screen';
@@ -94,10 +94,10 @@ export async function tourOf(plant): Promise<Stop[]> {
   ];
 }
 
-/** Waits until nothing on the page is loading or moving. */
+/** Waits until nothing on the page is loading. */
 export async function settled(page: Page) {
   await page.getByRole('heading', {level: 1}).first().waitFor();
-  await page.waitForFunction(() => document.getAnimations().length === 0);
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
 }
 
 /** Goes to each stop, and calls `look` on its screen and again after each button. */
