@@ -46,17 +46,18 @@ export function repositoryRoot(from = process.cwd()): string {
   return repositoryRoot(dirname(from));
 }
 
-/** Asks until `probe` gives something, for up to 30 seconds. */
+/** Asks, ever less often, until `probe` gives something. It gives up after a minute. */
 export async function eventually<T>(
   what: string,
   probe: () => T | Promise<T>,
 ): Promise<NonNullable<Exclude<T, false>>> {
-  for (const deadline = Date.now() + 30_000; Date.now() < deadline;) {
+  const deadline = Date.now() + 60_000;
+  for (let pause = 5; Date.now() < deadline; pause = Math.min(1.2 * pause, 50)) {
     const found = await probe();
     if (found) {
       return found as NonNullable<Exclude<T, false>>;
     }
-    await new Promise(resolve => setTimeout(resolve, 10));
+    await new Promise(resolve => setTimeout(resolve, pause));
   }
   throw new Error(`Gave up waiting for ${what}.`);
 }

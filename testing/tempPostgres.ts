@@ -57,7 +57,7 @@ function unprivileged(): {uid: number; gid: number} | undefined {
 }
 
 /** A PostgreSQL of its own, in a temporary folder, on a free port of loopback. */
-export async function startPostgres(): Promise<TempPostgres> {
+export async function startPostgres({durable = true} = {}): Promise<TempPostgres> {
   const folder = mkdtempSync(join(tmpdir(), 'mmt-postgres-'));
   const data = join(folder, 'data');
   const owner = unprivileged();
@@ -75,7 +75,9 @@ export async function startPostgres(): Promise<TempPostgres> {
     }
   };
   const port = await freePort();
-  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200`;
+  // Without fsync its data still survives its own crash, though not the machine's.
+  const durability = durable ? '' : '-c fsync=off -c full_page_writes=off';
+  const settings = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=200 ${durability}`;
   const control = (...args: string[]): void =>
     run('pg_ctl', '-w', '-l', join(folder, 'log'), '-o', settings, ...args);
 

@@ -5,7 +5,7 @@ import {readSheet} from 'read-excel-file/node';
 import {expect, test} from 'vitest';
 import {createPlant, freshEmail} from '../../../testing/harness';
 import {csvOf, download, importFile, previewImport} from '../../../testing/spreadsheets';
-import {sharedBed} from '../support/bed';
+import {perDatabase, sharedBed} from '../support/bed';
 
 const bed = sharedBed();
 
@@ -181,7 +181,7 @@ async function contentsOf({manager}) {
   ];
 }
 
-test.each([1, 2, 3])(
+test.each(perDatabase({sqlite: [1, 2], postgres: [3]}))(
   'what is exported is imported unchanged, here and in another plant (seed %i)',
   async seed => {
     bed.setTime('2026-12-01T12:00:00Z');

@@ -61,10 +61,14 @@ async function readyOrder(status: (typeof STATUSES)[number]) {
 }
 
 describe.each(STATUSES)('from %s', from => {
+  let untouched;
+  beforeAll(async () => {
+    untouched = await readyOrder(from);
+  });
+
   test.each(STATUSES)('to %s, by each kind of person', async to => {
     const [action, ...who] = ALLOWED[`${from} ${to}`] ?? [];
     const body = {to, note: 'A note that is long enough.'};
-    const untouched = await readyOrder(from);
     const path = `/workorders/${untouched.id}`;
 
     for (const kind of [...INVOLVED, ...OUTSIDERS]) {

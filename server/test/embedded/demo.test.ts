@@ -2,6 +2,7 @@ import {readdirSync} from 'node:fs';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {ApiCaller, type RunningServer, startServer} from '../../../testing/harness';
 import {listenLive} from '../../../testing/liveListener';
+import {serveForTest} from '../support/command';
 
 let server: RunningServer;
 let stranger: ApiCaller;
@@ -50,4 +51,13 @@ test('the fault switch fails, delays and drops everything but itself', async () 
   expect(await stranger.get('/demo/faults')).toEqual({latencyMs: 0, offline: true, status: null});
   await stranger.put('/demo/faults', {offline: false});
   expect((await manager.send('GET', '/assets')).status).toBe(200);
+});
+
+test('a real server has none of the demo', async () => {
+  const server = await serveForTest();
+  const stranger = new ApiCaller(server.url);
+  expect(await stranger.get('/health')).toEqual({status: 'ok'});
+  expect((await stranger.send('POST', '/demo/signin', {role: 'manager'})).status).toBe(404);
+  expect((await stranger.send('PUT', '/demo/faults', {offline: true})).status).toBe(404);
+  expect(Object.keys((await stranger.get('/openapi.json')).paths).join()).not.toContain('demo');
 });

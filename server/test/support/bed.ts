@@ -17,6 +17,10 @@ export async function databaseEnv(): Promise<{DATABASE_URL?: string}> {
   return url ? {DATABASE_URL: await createDatabase(url)} : {};
 }
 
+/** For seeded tests, which learn more from another seed on each database than from the same twice. */
+export const perDatabase = <T>({sqlite, postgres}: {sqlite: T; postgres: T}) =>
+  inject('postgresUrl') ? postgres : sqlite;
+
 /** The real app on loopback, in this process, so that a test can set its clock. */
 export async function openBed(options: Partial<AppOptions> = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'mmt-test-'));

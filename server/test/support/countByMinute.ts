@@ -15,13 +15,16 @@ const mean = (numbers: number[]) =>
 const stateAt = <T>(changes: [number, T][], time: number) =>
   changes.findLast(([at]) => at <= time)?.[1];
 
-const days = new Map<string, string>();
+const days: Record<string, Map<number, string>> = {};
 
 /** No zone in use here changes its day but on a quarter of an hour. */
 function dayOf(time: number | string, timeZone: string) {
-  const key = `${timeZone} ${Math.floor(new Date(time).getTime() / (15 * MINUTE))}`;
-  days.set(key, days.get(key) ?? new Date(time).toLocaleDateString('sv', {timeZone}));
-  return days.get(key) as string;
+  const known = (days[timeZone] ??= new Map());
+  const quarter = Math.floor((typeof time === 'string' ? Date.parse(time) : time) / (15 * MINUTE));
+  if (!known.has(quarter)) {
+    known.set(quarter, new Date(time).toLocaleDateString('sv', {timeZone}));
+  }
+  return known.get(quarter) as string;
 }
 
 /** Asks of every minute up to now what state one machine was in. */

@@ -9,7 +9,7 @@ declare module 'vitest' {
 }
 
 export async function setup(project: TestProject) {
-  const postgres = await startPostgres();
+  const postgres = await startPostgres({durable: false});
   project.provide('postgresUrl', postgres.url);
   return postgres.stop;
 }

@@ -27,9 +27,11 @@ export interface Operation {
 
 const DAYS: Record<string, string> = {from: '2020-01-01', to: '2100-12-31'};
 
+let description: Promise<any> | undefined;
+
 /** Every route that the server describes. */
 export async function operationsOf(caller: ApiCaller): Promise<Operation[]> {
-  const {paths} = await caller.get('/openapi.json');
+  const {paths} = await (description ??= caller.get('/openapi.json'));
   return Object.entries<Record<string, any>>(paths).flatMap(([template, methods]) =>
     Object.entries(methods).map(([method, operation]) => {
       const [type = '', content] =
