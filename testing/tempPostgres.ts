@@ -94,11 +94,19 @@ export async function startPostgres({durable = true} = {}): Promise<TempPostgres
   };
 }
 
+async function ask(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
 /** Makes an empty database beside the one at `url`, and gives its address. */
 export async function createDatabase(url: string): Promise<string> {
   const name = `test_${randomBytes(6).toString('hex')}`;
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await ask(url, `create database ${name}`);
   return url.replace(/\w+$/, name);
 }
+
+/** Undoes `createDatabase`. That is quick while its files have not yet reached the disk. */
+export const dropDatabase = (url: string): Promise<void> =>
+  ask(url.replace(/\w+$/, 'postgres'), `drop database ${url.split('/').at(-1)} with (force)`);

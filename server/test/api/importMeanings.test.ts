@@ -1,6 +1,12 @@
 import {expect, test} from 'vitest';
 import {createPlant, freshEmail} from '../../../testing/harness';
-import {csvOf, download, importFile, previewImport} from '../../../testing/spreadsheets';
+import {
+  csvOf,
+  download,
+  importFile,
+  previewImport,
+  workbookOf,
+} from '../../../testing/spreadsheets';
 import {sharedBed} from '../support/bed';
 
 const bed = sharedBed();
@@ -114,4 +120,39 @@ test('a price by the hundred becomes the cost of one', async () => {
     columns: {name: 'Name', unitCost: 'Price/unit', priceUnit: 'Price/unit'},
   });
   expect(await manager.all('/parts')).toMatchObject([{unitCost: 0.125}, {unitCost: 4.5}]);
+});
+
+test("dates follow their column and the plant's zone, and those that could be either are asked about", async () => {
+  bed.setTime('2027-01-05T12:00:00Z');
+  const {manager} = await createPlant(bed, {timeZone: 'America/New_York'});
+  const rowsOn = dates => [
+    ['Asset', 'Title', 'Date'],
+    ...dates.map(date => ['P3-001', 'Oil leak', date]),
+  ];
+  await importFile(manager, 'orders', csvOf(rowsOn(['6/7/2026', '23/07/2026'])));
+  await importFile(manager, 'orders', csvOf(rowsOn(['1/23/23', '2/3/23 4:05 PM'])));
+  await importFile(
+    manager,
+    'orders',
+    await workbookOf({Jobs: rowsOn([new Date('2024-02-29T07:10:00Z'), 45_658])}),
+  );
+  const either = csvOf(rowsOn(['3/4/2025']));
+  expect(await importFile(manager, 'orders', either)).toMatchObject({
+    counts: {create: 0, problem: 1},
+    readings: [{undecided: true}],
+  });
+  await importFile(manager, 'orders', either, {conventions: {createdAt: 'dayFirst'}});
+  expect(
+    (await manager.all('/workorders?sort=oldest'))
+      .map(order => order.createdAt.slice(0, 16))
+      .sort(),
+  ).toEqual([
+    '2023-01-23T05:00',
+    '2023-02-03T21:05',
+    '2024-02-29T12:10',
+    '2025-01-01T05:00',
+    '2025-04-03T04:00',
+    '2026-07-06T04:00',
+    '2026-07-23T04:00',
+  ]);
 });

@@ -57,6 +57,12 @@ test('SIGTERM closes sockets and ends cleanly, and the logs hold no secret', asy
   const plant = await createPlant(server);
   await plant.technician.patch('/me', {pushToken: 'push-secret'});
   await plant.orderIn('assigned');
+  const {manager, posterOf} = plant;
+  const {id} = await manager.post('/users', {name: 'Sample Operator', role: 'requester'});
+  const keys = [(await manager.post(`/users/${id}/signin-link`)).key, (await posterOf()).key];
+  for (const path of ['/auth/link', '/auth/guest']) {
+    await Promise.all(keys.map(key => manager.send('POST', path, {key, name: 'Sample Guest'})));
+  }
   const listener = await listenLive(plant.manager);
   expect(await server.stop()).toBe(0);
   await listener.closed;
@@ -72,7 +78,8 @@ test('SIGTERM closes sockets and ends cleanly, and the logs hold no secret', asy
       .split('\n')
       .map(line => JSON.parse(line)),
   ).toContainEqual(expect.objectContaining({req: {method: 'POST', url: '/auth/verify'}}));
-  const secrets = [...codes, 'push-secret', plant.manager.token, plant.technician.token];
+  expect(stderr).toContain('/auth/guest');
+  const secrets = [...codes, ...keys, 'push-secret', plant.manager.token, plant.technician.token];
   expect(secrets.filter(secret => (stdout + stderr).includes(secret))).toEqual([]);
 });
 

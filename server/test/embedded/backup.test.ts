@@ -2,7 +2,7 @@ import {readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:f
 import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {expect, test} from 'vitest';
-import {ApiCaller, createPlant, signInAs} from '../../../testing/harness';
+import {ApiCaller, createPlant, repositoryRoot, signInAs} from '../../../testing/harness';
 import {refusal, runCommand, scratchFolder, serveForTest} from '../support/command';
 import {smallJpeg} from '../support/pictures';
 import {expectNothingLost, steadyLoad} from '../support/steadyLoad';
@@ -67,8 +67,8 @@ test('neither command overwrites anything, and each mistake gets one clear line'
 });
 
 test('a damaged backup restores nothing, and the folder still takes a good one', async () => {
-  const {file} = await backedUpPlant();
-  const good = readFileSync(file);
+  const file = join(repositoryRoot(), 'server/test/releases/2.0.0.tar.gz');
+  const [good, bad] = [readFileSync(file), join(scratchFolder(), 'bad.tar.gz')];
   const flipped = (place: number) => good.map((byte, at) => (at === place ? 255 - byte : byte));
   const env = {DATA_DIR: scratchFolder()};
   for (const bytes of [
@@ -79,8 +79,8 @@ test('a damaged backup restores nothing, and the folder still takes a good one',
     gzipSync('Some other file'),
     Buffer.alloc(0),
   ]) {
-    writeFileSync(`${file}.bad`, bytes);
-    expect(await runCommand(env, 'restore', `${file}.bad`)).toMatchObject(refusal('damaged'));
+    writeFileSync(bad, bytes);
+    expect(await runCommand(env, 'restore', bad)).toMatchObject(refusal('damaged'));
     expect(readdirSync(env.DATA_DIR, {recursive: true})).toEqual(['photos']);
   }
   expect(await runCommand(env, 'restore', file)).toMatchObject({code: 0});

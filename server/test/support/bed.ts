@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {afterAll, beforeAll, beforeEach, inject} from 'vitest';
 import {ApiCaller, repositoryRoot} from '../../../testing/harness';
-import {createDatabase} from '../../../testing/tempPostgres';
+import {createDatabase, dropDatabase} from '../../../testing/tempPostgres';
 import {type AppOptions, buildApp} from '@/buildApp';
 import {openDatabase, photoDirIn, prepareDataDir} from '@/dataFolder';
 import {sendReminders} from '@/features/calls/reminders';
@@ -25,7 +25,8 @@ export const perDatabase = <T>({sqlite, postgres}: {sqlite: T; postgres: T}) =>
 export async function openBed(options: Partial<AppOptions> = {}) {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'mmt-test-'));
   prepareDataDir(DATA_DIR);
-  const engine = await openDatabase({DATA_DIR, ...(await databaseEnv())});
+  const {DATABASE_URL} = await databaseEnv();
+  const engine = await openDatabase({DATA_DIR, DATABASE_URL});
   const codes = new Map<string, string>();
   let frozen: number | null = null;
   const clock = () => new Date(frozen ?? Date.now());
@@ -72,6 +73,9 @@ export async function openBed(options: Partial<AppOptions> = {}) {
     async close() {
       await app.close();
       await engine.close();
+      if (DATABASE_URL) {
+        await dropDatabase(DATABASE_URL);
+      }
       rmSync(DATA_DIR, {recursive: true, force: true});
     },
   };
