@@ -3,7 +3,7 @@ import {ROLES} from '@mmt/domain';
 import {freshEmail} from '../testing/harness';
 import {expectNoViolation} from './support/accessibility';
 import {DESKTOP, expect, OUTSIDE_THE_APP, test} from './support/fixtures';
-import {button, field, sheet, text} from './support/screen';
+import {button, field, part, sheet, text} from './support/screen';
 import {expectTotals, goOffline, goOnline, heading, painted} from './support/steps';
 import {settled, tourOf, walk} from './support/tour';
 
@@ -132,7 +132,10 @@ test('a job goes from raised to closed by keyboard alone', async ({plant, visit}
   await expectTotals(page, {Total: '€60.00'});
 });
 
-test('axe finds no violation on a refused request or a verdict', async ({plant, visit}) => {
+test('a refused request says that no one has been told, and axe finds no violation on it or a verdict', async ({
+  plant,
+  visit,
+}) => {
   const page = await withoutCamera(visit, plant.requester);
   await page.goto(`request?assetId=${plant.press.id}`);
   const check = async (words: string) => {
@@ -146,7 +149,9 @@ test('axe finds no violation on a refused request or a verdict', async ({plant, 
   await check('Pending sync');
   await plant.manager.patch(`/assets/${plant.press.id}`, {archived: true});
   await goOnline(page);
+  await expect(text(page, /^Maintenance has not been told$/)).toBeVisible();
   await button(page, 'Review it').click();
+  await expect(part(page, 'queued-change')).toContainText('Oil leak');
   await check('Discard');
   await button(page, 'Edit').click();
   await check('This request was not sent');

@@ -70,9 +70,11 @@ test('a requester cannot call a machine running during the work, mends photos, a
   await plant.advance(order, 'resolved');
   await expect(text(page, 'Is it fixed?')).toBeVisible();
   await button(page, 'Add photo').click();
-  await addFromGallery(page, [await pictureFile('red'), await pictureFile('blue', 80, 60)]);
+  await addFromGallery(page, [await pictureFile('red'), await pictureFile('blue')]);
   await expect(button(page, 'View photo 2')).toBeVisible();
   await synced(page);
+  // The two were sent side by side, so either may have come first.
+  const [, second] = (await plant.manager.get(`/workorders/${order.id}`)).attachments;
   await button(page, 'View photo 1').click();
   await button(page, 'Remove photo').click();
   await button(page, 'Yes, remove it').click();
@@ -85,7 +87,7 @@ test('a requester cannot call a machine running during the work, mends photos, a
   await button(page, 'Close order').click();
   await expect
     .poll(() => plant.manager.get(`/workorders/${order.id}`))
-    .toMatchObject({status: 'closed', attachments: [{width: 80}]});
+    .toMatchObject({status: 'closed', attachments: [{id: second.id}]});
   await expect(part(technician, 'timeline')).toContainText('Thank you, it is dry.');
   await button(technician, 'Review').click();
   await expect(part(technician, 'queued-change')).toContainText(

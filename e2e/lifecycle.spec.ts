@@ -1,7 +1,7 @@
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 import {setClocks} from './support/setClocks';
-import {addPart, expectTotals, heading, logTime, synced} from './support/steps';
+import {addPart, expectTotals, heading, logTime, stored, synced} from './support/steps';
 
 const HOUR = 3_600_000;
 
@@ -283,6 +283,7 @@ test('a timer survives a restart: 95 minutes later Home shows 1:35 and logs 95',
   await setClocks(page, start);
   await button(page, 'Start timer').click();
   await expect(page.getByRole('timer')).toHaveText(/^0:00:\d\d$/);
+  await stored(page, '"stamp"');
 
   await setClocks(page, start + 95 * 60_000);
   await page.goto('');

@@ -23,6 +23,9 @@ const test = base.extend({
   ],
 });
 
+// One worker, and so one such server, for both tests.
+test.describe.configure({mode: 'default'});
+
 /** Spares the test ten minutes of waiting. */
 function ageCalls({dataDir}: RunningServer) {
   const db = new Sqlite(join(dataDir, 'maintenance.sqlite'));

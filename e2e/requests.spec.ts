@@ -2,7 +2,14 @@ import sharp from 'sharp';
 import {expect, test} from './support/fixtures';
 import {pictureFile} from './support/pictures';
 import {button, field, part, sheet, text} from './support/screen';
-import {addFromGallery, chooseMachine, heading, raiseRequest, synced} from './support/steps';
+import {
+  addFromGallery,
+  chooseMachine,
+  heading,
+  raiseRequest,
+  stored,
+  synced,
+} from './support/steps';
 
 test('Acceptance check 3: machine down with 2 photos makes an Open, High order and a down asset', async ({
   plant,
@@ -118,6 +125,7 @@ test('Submit points at what is missing, and a draft survives Back and a restart'
   await field(page, 'Description').fill('Under the <b>guard</b>');
   await button(page, 'Back').click();
   await expect(text(page, 'My requests')).toBeVisible();
+  await stored(page, 'Under the <b>guard');
   await page.reload();
 
   await button(page, 'New request').click();

@@ -66,6 +66,25 @@ export async function synced(page: Page) {
   await expect(underWay.filter({visible: true})).toHaveCount(0);
 }
 
+/** Waits until the app has stored some words, which it does a moment after it shows them. */
+export async function stored(page: Page, words: string) {
+  const everything = () =>
+    page.evaluate(async () => {
+      const resultOf = <T>(request: IDBRequest<T>) =>
+        new Promise<T>(done => (request.onsuccess = () => done(request.result)));
+      const found: unknown[] = [];
+      for (const {name} of await indexedDB.databases()) {
+        const disk = await resultOf(indexedDB.open(name));
+        for (const table of disk.objectStoreNames) {
+          found.push(await resultOf(disk.transaction(table).objectStore(table).getAll()));
+        }
+        disk.close();
+      }
+      return found.join();
+    });
+  await expect.poll(everything).toContain(words);
+}
+
 /** Cuts the network, once the app has said that it is ready for that. */
 export async function goOffline(page: Page) {
   await page.getByText('Ready to work without a network').waitFor({state: 'attached'});
