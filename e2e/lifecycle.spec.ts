@@ -4,6 +4,8 @@ import {setClocks} from './support/setClocks';
 import {addPart, expectTotals, heading, logTime, stored, synced} from './support/steps';
 
 const HOUR = 3_600_000;
+/** A timer also counts the page's uptime, so a slow test moves its start by some seconds. */
+const MID_MINUTE = 30_000;
 
 test('Acceptance check 4: assigning as Critical is due in 4 h and tells the technician', async ({
   plant,
@@ -285,7 +287,7 @@ test('a timer survives a restart: 95 minutes later Home shows 1:35 and logs 95',
   await expect(page.getByRole('timer')).toHaveText(/^0:00:\d\d$/);
   await stored(page, '"stamp"');
 
-  await setClocks(page, start + 95 * 60_000);
+  await setClocks(page, start + 95 * 60_000 + MID_MINUTE);
   await page.goto('');
   await expect(page.getByRole('timer')).toHaveText(/^1:35:\d\d$/);
   await button(page, 'Stop timer').click();
@@ -307,7 +309,7 @@ test('Hold first offers to save the timer, and one over 720 minutes must be spli
   await setClocks(page, start);
   await button(page, 'Start timer').click();
   await expect(page.getByRole('timer')).toBeVisible();
-  await setClocks(page, start + 13 * HOUR);
+  await setClocks(page, start + 13 * HOUR + MID_MINUTE);
 
   await button(page, 'Hold').click();
   await button(page, 'Save time').click();

@@ -7,7 +7,7 @@ import {beforeEach, expect, test} from 'vitest';
 import {deleteRemovedPhotos} from '@/features/photos/photoStore';
 import {createPlant, multipartBody, type TestPlant} from '../../../testing/harness';
 import {sharedBed} from '../support/bed';
-import {colourAt, plainImage, smallJpeg} from '../support/pictures';
+import {colourAt, smallJpeg} from '../support/pictures';
 
 const bed = sharedBed();
 let plant: TestPlant;

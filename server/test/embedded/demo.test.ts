@@ -54,10 +54,9 @@ test('the fault switch fails, delays and drops everything but itself', async () 
 });
 
 test('a real server has none of the demo', async () => {
-  const server = await serveForTest();
-  const stranger = new ApiCaller(server.url);
-  expect(await stranger.get('/health')).toEqual({status: 'ok'});
-  expect((await stranger.send('POST', '/demo/signin', {role: 'manager'})).status).toBe(404);
-  expect((await stranger.send('PUT', '/demo/faults', {offline: true})).status).toBe(404);
-  expect(Object.keys((await stranger.get('/openapi.json')).paths).join()).not.toContain('demo');
+  const real = new ApiCaller((await serveForTest()).url);
+  expect(await real.get('/health')).toEqual({status: 'ok'});
+  expect((await real.send('POST', '/demo/signin', {role: 'manager'})).status).toBe(404);
+  expect((await real.send('PUT', '/demo/faults', {offline: true})).status).toBe(404);
+  expect(Object.keys((await real.get('/openapi.json')).paths).join()).not.toContain('demo');
 });
