@@ -28,12 +28,14 @@ function chunkOf(id: string, graph: Rolldown.ChunkingContext): string | undefine
 const chunksOf = (bundle: Rolldown.OutputBundle = {}): Rolldown.OutputChunk[] =>
   Object.values(bundle).filter(output => output.type === 'chunk');
 
-/** The file that holds `start.tsx` takes its name. */
+/** In the order in which they run. The file that holds `start.tsx` takes its name. */
+const PRELOADED = ['react', 'libraries', 'redux', 'navigation', 'start', 'axios'];
+
 const atStart = (bundle?: Rolldown.OutputBundle): Rolldown.OutputChunk[] =>
-  chunksOf(bundle).filter(({name}) => name in AT_START || name === 'start');
+  PRELOADED.flatMap(name => chunksOf(bundle).filter(chunk => chunk.name === name));
 
 /** Most of their code, and of what they import, runs in every visit. */
-const EVERYDAY = ['start', 'axios', 'OrderListScreen', 'OrderScreen'];
+const EVERYDAY = ['start', 'OrderListScreen', 'OrderScreen'];
 
 export const startChunks: Plugin = {
   name: 'start-chunks',
