@@ -51,7 +51,7 @@ function CommentFields({form}: {form: CommentForm}): ReactElement {
   );
 }
 
-export const CommentBox = memo(({orderId}: {orderId: string}): ReactElement => {
+function CommentEditor({orderId}: {orderId: string}): ReactElement {
   const form = useCommentForm(orderId);
   const kept = useHasDraft('comment', orderId);
   // Its draft can be sent or discarded from here, from a sheet or from another tab.
@@ -70,7 +70,12 @@ export const CommentBox = memo(({orderId}: {orderId: string}): ReactElement => {
       )}
     </Column>
   );
-});
+}
+
+// React 19.2 never renews a `useEffectEvent` in the very component that `memo` is given.
+export const CommentBox = memo((props: {orderId: string}): ReactElement => (
+  <CommentEditor {...props} />
+));
 
 interface UnsentCommentSheetProps {
   orderId: string;
