@@ -41,8 +41,11 @@ test('on a phone nothing covers a title or a status, and no control or word is c
   const inbox = await visit(plant.manager, 'inbox');
   const title = inbox.getByRole('heading', {level: 1});
   await expect(button(inbox, /Oil leak/).first()).toBeVisible();
-  await inbox.evaluate(() => (document.documentElement.style.fontSize = '200%'));
   const lines = await title.evaluate(element => {
+    // As a browser's text zoom does it: the letters grow, and the widths stay.
+    for (const each of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
+      each.style.fontSize = `${1.5 * parseFloat(getComputedStyle(each).fontSize)}px`;
+    }
     const range = document.createRange();
     range.selectNodeContents(element);
     return new Set([...range.getClientRects()].map(line => line.top)).size;
