@@ -1,3 +1,4 @@
+import {notificationHeadline} from '@mmt/domain';
 import {expect, test} from 'vitest';
 import {oneDevice} from './support/oneDevice';
 
@@ -30,4 +31,13 @@ test('a toast about a stopped machine is red, and names it and its place', async
   await soon(() => scene.device.toasts).toMatchObject([
     {tone: 'error', message: '#1 Oil leak\nPress 3 (P3-001), Hall A'},
   ]);
+});
+
+test('a notification stops asking “is it fixed?” once the order is closed', async () => {
+  const {requester, orderIn, advance} = scene.plant;
+  const headlines = async () => (await requester.all('/notifications')).map(notificationHeadline);
+  const order = await orderIn('resolved');
+  expect(await headlines()).toEqual(['Resolved: is it fixed?']);
+  await advance(order, 'closed');
+  expect(await headlines()).toEqual(['Resolved']);
 });
