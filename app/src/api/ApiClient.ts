@@ -108,6 +108,8 @@ export class ApiClient {
       timeout: TIMEOUT_MS,
       headers: this.token ? {Authorization: `Bearer ${this.token}`} : {},
       validateStatus: null,
+      // We have no cookies, and each call would otherwise wait for the browser to look for one.
+      withXSRFToken: false,
       transitional: {silentJSONParsing: false},
       responseType: 'json',
     });
