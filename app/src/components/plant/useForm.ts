@@ -1,5 +1,5 @@
 import {type FormikErrors, useFormik} from 'formik';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {startTransition, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {failureOf, failureText} from '@/data/failures';
 import {showToast} from '@/components/ui/toasts';
 import {useOnChange} from '@/components/ui/useOnChange';
@@ -122,10 +122,13 @@ export function useForm<Values extends object, Input, Result = unknown>(
   function submit(): void {
     if (!submitting.current) {
       submitting.current = true;
-      setTried(true);
-      formik.setStatus(undefined);
       pointAt(messagesOf(setup, formik.values));
-      void formik.submitForm().finally(() => (submitting.current = false));
+      // The form is drawn again as soon as it is validated, so nothing waits for this render.
+      startTransition(() => {
+        setTried(true);
+        formik.setStatus(undefined);
+        void formik.submitForm().finally(() => (submitting.current = false));
+      });
     }
   }
 
