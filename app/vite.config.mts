@@ -14,18 +14,6 @@ const reactNativeWeb = dirname(
 );
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-/** Our own code gets the lighter View and Text. Libraries get react-native-web as it is. */
-const lightViews: Plugin = {
-  name: 'light-views',
-  enforce: 'pre',
-  resolveId: {
-    filter: {id: /node_modules.react-native-web$/},
-    handler(_id, importer) {
-      return importer?.includes('node_modules') ? null : this.resolve('@/device/dom/reactNative');
-    },
-  },
-};
-
 /** The server sends these copies as they are, so no request pays for compression. */
 const precompress: Plugin = {
   name: 'precompress',
@@ -106,7 +94,6 @@ export default defineConfig(({mode}) => ({
         })),
       },
     }),
-    lightViews,
     startChunks,
     licences,
     precompress,

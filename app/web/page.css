@@ -43,60 +43,29 @@ body {
   display: flex;
 }
 
-/* React Native's defaults, for the elements of `src/device/dom/`. Any style goes before them. */
-:where(.view, .text) {
+/* `PressTarget`, laid out as a View is. */
+button {
   position: relative;
-  box-sizing: border-box;
-  margin: 0;
-  padding: 0;
-  border: 0 solid black;
-  background: none;
-}
-
-:where(.view) {
   z-index: 0;
   display: flex;
   flex-direction: column;
   flex-shrink: 0;
   align-content: flex-start;
   align-items: stretch;
-  min-width: 0;
-  min-height: 0;
-}
-
-:where(.text) {
-  display: inline;
-  color: black;
-  font: 14px sans-serif;
-  text-align: start;
-  white-space: pre-wrap;
-  overflow-wrap: break-word;
-}
-
-:where(.one-line) {
-  max-width: 100%;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
-:where(.clamped) {
-  display: -webkit-box;
-  max-width: 100%;
-  overflow: clip;
-  -webkit-box-orient: vertical;
-}
-
-.press {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid black;
+  background: none;
   cursor: pointer;
   touch-action: manipulation;
 }
 
-.press:active {
+button:active {
   opacity: 0.65;
 }
 
-.press[aria-disabled] {
+button[aria-disabled] {
   pointer-events: none;
 }
 
@@ -112,7 +81,7 @@ select {
 
 /* On a touch screen, whatever was tapped last would stay hovered. */
 @media (hover: hover) {
-  .press:hover {
+  button:hover {
     filter: brightness(0.97);
   }
 }

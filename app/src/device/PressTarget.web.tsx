@@ -1,5 +1,5 @@
 import type {ComponentProps, ReactElement} from 'react';
-import {styleAttributes} from './dom/styles';
+import {unstable_createElement as createElement} from 'react-native-web';
 import type {PressTargetProps} from './twinProps';
 
 /** The browser's own button knows the keys, and shows hover, focus and press without a render. */
@@ -15,14 +15,13 @@ export function PressTarget({
   return (
     <button
       type="button"
-      data-testid={testID}
       // A tick or switch that is off while it saves keeps the keyboard's focus.
       disabled={disabled && rest.role === 'button'}
       aria-disabled={disabled || undefined}
       // Without it, Safari gives a button the focus neither on a click nor on Tab.
       tabIndex={disabled ? -1 : 0}
       {...(rest as ComponentProps<'button'>)}
-      {...styleAttributes('view press', style)}
+      {...createElement('button', {style, testID}).props}
       onMouseDown={keepsKeyboard ? event => event.preventDefault() : undefined}
       onClick={event => {
         event.stopPropagation();

@@ -1,8 +1,7 @@
 declare module 'react-native-web' {
   import type {HTMLAttributes, ReactElement} from 'react';
 
-  export * from 'react-native';
-
+  /** Makes a DOM element that takes React Native's styles. */
   export function unstable_createElement(
     tag: string,
     props: object,
