@@ -164,5 +164,5 @@ export function preparedWrite<Tables, Args extends unknown[]>(
   build: Build<Tables, Args, unknown>,
 ): (db: Kysely<Tables>, ...args: Args) => Promise<unknown> {
   const statementFor = statementsOf(build, true);
-  return (db, ...args) => run(db, statementFor(db, args));
+  return async (db, ...args) => run(db, statementFor(db, args));
 }
