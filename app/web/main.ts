@@ -20,10 +20,11 @@ function warmUp(): void {
 
 async function loadApp(): Promise<() => void> {
   const idle = setTimeout(warmUp, IDLE_AFTER_MS);
-  await import('react-dom/client');
+  await import('react');
   clearTimeout(idle);
   // The rest has nearly come by now, and the network would stand idle for as long as that runs.
   beginNextDownloads();
+  await import('react-dom/client');
   return (await import('./start')).start;
 }
 
