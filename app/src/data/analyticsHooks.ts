@@ -12,6 +12,7 @@ import {useMemo, useState} from 'react';
 import {orderApi} from '@/api/orderApi';
 import {BY_CURSOR, plantApi} from '@/api/plantApi';
 import {type Fetching, fetchingOf} from './fetchingOf';
+import {type PagedQuery, useLoadMore} from './useLoadMore';
 
 type FigureQuery = AnalyticsQuery & {figure: OrderFigure};
 
@@ -56,24 +57,18 @@ export interface PagedRows<Item> extends Fetching {
   loadMore?(): void;
 }
 
-interface PagedQuery<Item> {
-  currentData?: {pages: Page<Item>[]};
-  hasNextPage: boolean;
-  fetchNextPage(): unknown;
-}
-
 function useRows<Item, Shown>(
-  query: PagedQuery<Item> & Parameters<typeof fetchingOf>[0],
+  query: PagedQuery<Page<Item>> & Parameters<typeof fetchingOf>[0],
   withId: (item: Item) => Shown,
 ): PagedRows<Shown> {
-  const {currentData, hasNextPage, isFetching, fetchNextPage} = query;
+  const {currentData} = query;
   return {
     ...fetchingOf(query),
     items: useMemo(
       () => currentData?.pages.flatMap(page => page.items.map(withId)) ?? [],
       [currentData, withId],
     ),
-    loadMore: hasNextPage ? () => void (isFetching || fetchNextPage()) : undefined,
+    loadMore: useLoadMore(query),
   };
 }
 

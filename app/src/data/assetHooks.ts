@@ -28,6 +28,7 @@ import {byName} from './directoryHooks';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useQueued, useSubmit} from './queueHooks';
 import {useMe, useOnline, useStoreSelector, useUserSession} from './sessionHooks';
+import {useLoadMore} from './useLoadMore';
 import {keptReply, useOfflineQuery} from './useOfflineQuery';
 import {useQueuedStops} from './useQueuedStops';
 import {useSearch} from './useSearch';
@@ -183,7 +184,7 @@ export function useAllFixes(assetId: string): Fetching & {fixes: Fix[]; loadMore
   return {
     ...fetchingOf(query),
     fixes: query.currentData?.pages.flatMap(page => page.items) ?? [],
-    loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
+    loadMore: useLoadMore(query),
   };
 }
 

@@ -8,6 +8,7 @@ import {usePainted} from '@/device/usePainted';
 import type {NotificationHandler} from '@/sync/pushGateways';
 import {type Fetching, fetchingOf} from './fetchingOf';
 import {useStoreSelector, useUserSession} from './sessionHooks';
+import {useLoadMore} from './useLoadMore';
 import {useOfflineQuery} from './useOfflineQuery';
 import {useWrite, type Write} from './useWrite';
 
@@ -70,7 +71,7 @@ export function useInbox(): Fetching & {items: UserNotification[]; loadMore?(): 
   return {
     ...(pages && !query.hasNextPage ? {loading: false, refresh: fetching.refresh} : fetching),
     items: pages?.flatMap(page => page.items) ?? [],
-    loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
+    loadMore: useLoadMore(query),
   };
 }
 

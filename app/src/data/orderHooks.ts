@@ -8,6 +8,7 @@ import {listSelector} from '@/sync/listSelector';
 import {cursorOf} from '@/sync/lookups';
 import type {ShownOrder} from '@/sync/replay';
 import {type Fetching, fetchingOf} from './fetchingOf';
+import {useLoadMore} from './useLoadMore';
 import {useNow} from './useNow';
 import {useOnline, useOrganization, useStoreSelector, useUserSession} from './sessionHooks';
 
@@ -42,7 +43,7 @@ export function useOrderList(
   const hasCopy = useStoreSelector(state => cursorOf(state, 'orders') !== undefined);
   const asks = usePainted() || !hasCopy;
   const query = orderApi.useOrderPagesInfiniteQuery({filter, pageSize}, {skip: skip || !asks});
-  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  const {isFetching, isError, fetchNextPage} = query;
   const pages = query.currentData?.pages;
   const filterKey = JSON.stringify(filter);
 
@@ -56,7 +57,8 @@ export function useOrderList(
   // A change to an order that is not on the list draws nothing.
   const orders = useStoreSelector(selectOrders, shallowEqual);
 
-  const more = online && hasNextPage && pages !== undefined;
+  const loadMore = useLoadMore(query);
+  const more = online && loadMore !== undefined;
   const low = more && orders.length < RUNNING_LOW && !isFetching && !isError;
   useEffect(() => {
     if (low) {
@@ -70,7 +72,7 @@ export function useOrderList(
     error: online && isError && !isFetching ? failureText(query.error) : undefined,
     local: !online || (isError && !pages),
     refresh: fetchingOf(query).refresh,
-    loadMore: more ? () => void (isFetching || fetchNextPage()) : undefined,
+    loadMore: more ? loadMore : undefined,
   };
 }
 
