@@ -29,13 +29,13 @@ const chunksOf = (bundle: Rolldown.OutputBundle = {}): Rolldown.OutputChunk[] =>
   Object.values(bundle).filter(output => output.type === 'chunk');
 
 /** In the order in which they run. The file that holds `start.tsx` takes its name. */
-const PRELOADED = ['react', 'libraries', 'redux', 'navigation', 'start', 'axios'];
+const PRELOADED = ['react', 'libraries', 'redux', 'navigation', 'start'];
 
 const atStart = (bundle?: Rolldown.OutputBundle): Rolldown.OutputChunk[] =>
   PRELOADED.flatMap(name => chunksOf(bundle).filter(chunk => chunk.name === name));
 
 /** Most of their code, and of what they import, runs in every visit. */
-const EVERYDAY = ['start', 'OrderListScreen', 'OrderScreen'];
+const EVERYDAY = ['start', 'requestForm', 'OrderListScreen', 'OrderScreen'];
 
 export const startChunks: Plugin = {
   name: 'start-chunks',

@@ -4,18 +4,21 @@ import {withStoragePreloaded} from '@/device/userStorage.web';
 import {readSecret} from '@/device/secureStore';
 import type {SignInKeys} from '@/sync/UserSession';
 import {headStartForPoster} from './headStart';
-import {beginNextDownloads} from './nextDownloads';
+import {beginNextDownloads, opensRequestForm} from './nextDownloads';
 
 // This file is small, so it runs while the browser is still fetching and compiling the app.
 // With the disk read by then, the app starts and draws its first screen without a pause.
 
 /** An app that has not started by then is waiting for the network. */
-const IDLE_AFTER_MS = 500;
+const IDLE_AFTER_MS = 300;
 
 /** What is slow the first time is done while there is nothing else to do. */
 function warmUp(): void {
   new Date().toLocaleString();
-  loadAxios().catch(() => undefined);
+  // The request form asks the server nothing before it shows.
+  if (!opensRequestForm()) {
+    loadAxios().catch(() => undefined);
+  }
 }
 
 async function loadApp(): Promise<() => void> {

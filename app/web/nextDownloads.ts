@@ -4,10 +4,13 @@ function loadFonts(): void {
   }
 }
 
-/** Fetches what the first screen is about to ask for. */
+/** A poster leads there too. */
+export const opensRequestForm = (): boolean =>
+  /^(request$|report\/)/.test(location.pathname.slice(import.meta.env.BASE_URL.length));
+
+/** Fetches what the first screen is about to ask for. The request form goes before the fonts. */
 export function beginNextDownloads(): void {
-  // A poster leads to the request form, which goes before the fonts.
-  if (/^(request$|report\/)/.test(location.pathname.slice(import.meta.env.BASE_URL.length))) {
+  if (opensRequestForm()) {
     import('@/screens/orders/NewRequestScreen').then(loadFonts, loadFonts);
   } else {
     loadFonts();
