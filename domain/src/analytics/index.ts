@@ -1,5 +1,4 @@
 export * from './costs';
-export * from './outcomes';
 export * from './ranges';
 export * from './reporting';
 export * from './schemas';

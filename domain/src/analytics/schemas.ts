@@ -3,7 +3,6 @@ import {dayField, idField, pageQuery, RANGE_BACKWARDS, runsForward} from '../fie
 import {locationParam} from '../lists/schemas';
 import {assetFacts, orderRowSchema} from '../orders/schemas';
 import {PRIORITIES, STATUSES} from '../vocabulary';
-import {OUTCOMES} from './outcomes';
 
 const id = z.string();
 const time = z.iso.datetime();
@@ -20,6 +19,10 @@ const downMinutesSchema = z.object({
   holdMinutes: z.int(),
 });
 export type DownMinutes = z.infer<typeof downMinutesSchema>;
+
+/** What became of a preventive order. One that is unfinished after its due date is late. */
+export const OUTCOMES = ['onTime', 'late', 'cancelled', 'notDueYet'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
 
 export const analyticsSchema = z.object({
   orderCount: z.int(),

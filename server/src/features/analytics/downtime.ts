@@ -14,9 +14,11 @@ import {
   wallClock,
 } from '@mmt/domain';
 import {sql, type SqlBool} from 'kysely';
+import {prepared} from '@/db/prepared';
+import type {OrgDb} from '@/db/tables';
 import {calendarTime} from './calendarTime';
 import type {MachineSums} from './machineSums';
-import {intervalOf, onMachines, type ReportContext, upToNow} from './scope';
+import {type Chosen, chosenOf, intervalOf, onChosen, type ReportContext, upToNow} from './scope';
 import type {StopRow} from './stopRows';
 
 const WORST_MACHINES = 10;
@@ -58,18 +60,15 @@ const monthIntervals = ({start, end}: Interval, timeZone: string): (Interval & {
   }));
 
 /** The few stops that reach into a range, and do not lie inside one month of its past. */
-function edgeStops(org: ReportContext, query: AnalyticsQuery): Promise<StopRow[]> {
-  const days = intervalOf(query, org.timeZone);
-  const {start, end} = upToNow(days, org.now);
-  return org.db
+const edgeStops = prepared((db: OrgDb, days: Interval, pastEnd: number, chosen: Chosen) =>
+  db
     .selectFrom('stops')
     .selectAll()
-    .where(onMachines(query))
-    .where('end', '>', start)
+    .where(onChosen(chosen))
+    .where('end', '>', days.start)
     .where('start', '<', days.end)
-    .where(sql<SqlBool>`(month is null or start < ${start} or "end" > ${end})`)
-    .execute();
-}
+    .where(sql<SqlBool>`(month is null or start < ${days.start} or "end" > ${pastEnd})`),
+);
 
 /** Puts what lies in the range of each edge stop in the place of what was tallied of it. */
 function cutEdges(sums: StopSums, edges: StopRow[], days: Interval, org: ReportContext): void {
@@ -122,11 +121,12 @@ export async function downtimeOf(
   machines: MachineSums[],
   months: ReadonlyMap<string, PhaseTimes>,
 ): Promise<Downtime> {
-  const edges = await edgeStops(org, query);
+  const days = intervalOf(query, org.timeZone);
+  const edges = await edgeStops(org.db, days, upToNow(days, org.now).end, chosenOf(query));
   const byMonth = new Map(months);
   const byAsset = new Map<string, Loss>(machines.map(each => [each.id, each.sums]));
   const sums = {byMonth, byAsset, ended: allOf(byAsset.values())};
-  cutEdges(sums, edges, intervalOf(query, org.timeZone), org);
+  cutEdges(sums, edges, days, org);
   const {ended} = sums;
   const times = [...byMonth.values()].reduce(plus, NO_TIME);
   const {stops} = allOf(byAsset.values());

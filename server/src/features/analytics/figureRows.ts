@@ -47,7 +47,7 @@ function rowsOf({timeZone, now}: ReportContext, query: FigureQuery): AliasableEx
   }
   return orders
     .select([sql<string>`"dueAt"`.as('at'), nothing.as('value'), outcomeAt(now).as('outcome')])
-    .where(dueIn(query, timeZone))
+    .where(dueIn(spanOfDays(query.from, query.to, timeZone)))
     .where(onMachines(query))
     .where(figure === 'preventive' ? eb.and([]) : eb(outcomeAt(now), '=', figure));
 }

@@ -5,16 +5,27 @@ import {
   backlogAges,
   dayIn,
   type Outcome,
-  OUTCOMES,
+  type Span,
   spanOfDays,
 } from '@mmt/domain';
 import {type Expression, type RawBuilder, sql, type SqlBool} from 'kysely';
-import type {Row} from '@/db/tables';
-import {monthsAndDays, sumsOver} from './periods';
-import {isWholePlant, type Machines, numbersRaised, onMachines, type ReportContext} from './scope';
+import {prepared} from '@/db/prepared';
+import type {OrgDb, Row} from '@/db/tables';
+import {monthsAndDays, tallyReader} from './periods';
+import {
+  type Chosen,
+  chosenOf,
+  isWholePlant,
+  type Machines,
+  numbersRaised,
+  onChosen,
+  type ReportContext,
+} from './scope';
 import {ORDER_AMOUNTS} from './tallies';
 
 export type OrderSums = Omit<Row<'periodTallies'>, 'orgId' | 'period'>;
+
+const plantSums = tallyReader('periodTallies', ['status', 'priority'], ORDER_AMOUNTS);
 
 /** The plant's figures come from its kept sums, and those of some machines from their orders. */
 export async function orderSums(org: ReportContext, query: AnalyticsQuery): Promise<OrderSums[]> {
@@ -35,51 +46,65 @@ export async function orderSums(org: ReportContext, query: AnalyticsQuery): Prom
         .execute()
     );
   }
-  const columns = {keys: ['status', 'priority'], amounts: ORDER_AMOUNTS} as const;
-  return sumsOver(db, monthsAndDays(query, org), 'periodTallies', columns);
+  return plantSums(db, monthsAndDays(query, org), {});
 }
 
-export function dueIn({from, to}: AnalyticsQuery, timeZone: string): Expression<SqlBool> {
-  const {start, end} = spanOfDays(from, to, timeZone);
-  return sql`"planId" is not null and "dueAt" >= ${start} and "dueAt" < ${end}`;
+export const dueIn = ({start, end}: Span): Expression<SqlBool> =>
+  sql`"planId" is not null and "dueAt" >= ${start} and "dueAt" < ${end}`;
+
+/** At most one of these is true of a preventive order. If none is, it is late. */
+const outcomeTests = (now: string): [Exclude<Outcome, 'late'>, Expression<SqlBool>][] => [
+  ['onTime', sql`"resolvedAt" <= "dueAt"`],
+  ['cancelled', sql`"resolvedAt" is null and orders.status = 'cancelled'`],
+  ['notDueYet', sql`"resolvedAt" is null and orders.status <> 'cancelled' and "dueAt" >= ${now}`],
+];
+
+export function outcomeAt(now: string): RawBuilder<Outcome> {
+  const cases = outcomeTests(now).map(([name, test]) => sql`when ${test} then ${sql.lit(name)}`);
+  return sql`case ${sql.join(cases, sql` `)} else 'late' end`;
 }
 
-export const outcomeAt = (now: string): RawBuilder<Outcome> =>
-  sql`case when "resolvedAt" <= "dueAt" then 'onTime'
-    when orders.status = 'cancelled' then 'cancelled'
-    when "resolvedAt" is null and "dueAt" >= ${now} then 'notDueYet'
-    else 'late' end`;
+const outcomeCounts = prepared((db: OrgDb, span: Span, chosen: Chosen, now: string) =>
+  db
+    .selectFrom('orders')
+    .select(db.fn.countAll<number>().as('due'))
+    .select(
+      outcomeTests(now).map(([name, test]) => db.fn.countAll<number>().filterWhere(test).as(name)),
+    )
+    .where(dueIn(span))
+    .where(onChosen(chosen)),
+);
 
-export function preventiveOutcomes(
+export async function preventiveOutcomes(
   {db, timeZone, now}: ReportContext,
   query: AnalyticsQuery,
 ): Promise<Record<Outcome, number>> {
+  const span = spanOfDays(query.from, query.to, timeZone);
+  const [counts] = await outcomeCounts(db, span, chosenOf(query), now);
+  const {due = 0, onTime = 0, cancelled = 0, notDueYet = 0} = counts ?? {};
+  return {onTime, cancelled, notDueYet, late: due - onTime - cancelled - notDueYet};
+}
+
+const activeSince = prepared((db: OrgDb, times: (string | null)[], chosen: Chosen) => {
+  const all = db.fn.countAll<number>();
   return db
     .selectFrom('orders')
     .select(
-      OUTCOMES.map(each =>
-        db.fn.countAll<number>().filterWhere(outcomeAt(now), '=', each).as(each),
+      times.map((time, place) =>
+        (time ? all.filterWhere(sql.ref('createdAt'), '>=', time) : all).as(`age${place}`),
       ),
     )
-    .where(dueIn(query, timeZone))
-    .where(onMachines(query))
-    .executeTakeFirstOrThrow();
-}
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where(onChosen(chosen));
+});
 
 export async function backlogOf(
   {db, timeZone, now}: ReportContext,
   machines: Machines,
 ): Promise<Analytics['backlog']> {
   const ages = backlogAges(dayIn(now, timeZone));
-  const all = db.fn.countAll<number>();
-  const since = (day: string | null): typeof all =>
-    day ? all.filterWhere(sql.ref('createdAt'), '>=', spanOfDays(day, day, timeZone).start) : all;
-  const noOlder = await db
-    .selectFrom('orders')
-    .select(ages.map(({from}, place) => since(from).as(`age${place}`)))
-    .where('status', 'in', ACTIVE_STATUSES)
-    .where(onMachines(machines))
-    .executeTakeFirstOrThrow();
+  const starts = ages.map(({from}) => from && spanOfDays(from, from, timeZone).start);
+  const [noOlder = {}] = await activeSince(db, starts, chosenOf(machines));
   return ages.map((age, place) => ({
     ...age,
     count: (noOlder[`age${place}`] ?? 0) - (noOlder[`age${place - 1}`] ?? 0),

@@ -1,7 +1,8 @@
 import {type DayRange, monthEnd, monthsOf, wallClock} from '@mmt/domain';
 import {type Expression, expressionBuilder, sql, type SqlBool} from 'kysely';
+import {prepared} from '@/db/prepared';
 import type {OrgDb, OrgTables, Row} from '@/db/tables';
-import type {ReportContext} from './scope';
+import {type Chosen, onChosen, type ReportContext} from './scope';
 
 /** A period is written as the start of its days' dates: 2027-03-01, 2027-03 or 2027. */
 export const monthOf = (period: string): string => period.slice(0, 7);
@@ -58,34 +59,31 @@ export function withYears({added, taken}: Periods, org: ReportContext): Periods 
 
 const eb = expressionBuilder<OrgTables, never>();
 
-/** A table's amounts over a range, summed for each value of its `keys`. */
-export function sumsOver<
+/** Reads a table's amounts over a range, summed for each value of its `keys`. */
+export function tallyReader<
   Table extends 'assetTallies' | 'periodTallies',
   Column extends keyof Row<Table> & string,
 >(
-  db: OrgDb,
-  {added, taken}: Periods,
   table: Table,
-  {keys, amounts}: Record<'keys' | 'amounts', readonly Column[]>,
-  condition: Expression<SqlBool> = eb.and([]),
-): Promise<Pick<Row<Table>, Column>[]> {
-  const names = sql.join(keys.map(key => sql.ref(key)));
-  const rowsOf = (periods: string[], sign: string): Expression<unknown> =>
-    eb
-      .selectFrom(table as 'assetTallies')
-      .select(keys as readonly string[] as 'period'[])
-      .select(amounts.map(name => sql`${sql.raw(sign)}${sql.ref(name)}`.as(name)))
-      .where('period', 'in', ['', ...periods])
-      .where(condition);
-  return db
-    .selectFrom(
-      sql`(select * from ${rowsOf(added, '')} as added union all select * from ${rowsOf(taken, '-')} as taken)`.as(
-        'signed',
-      ),
-    )
-    .select(keys.map(key => sql.ref(key).as(key)))
-    .select(amounts.map(name => db.fn.sum(sql.ref(name)).as(name)))
-    .groupBy(names)
-    .$castTo<Pick<Row<Table>, Column>>()
-    .execute();
+  keys: readonly Column[],
+  amounts: readonly Column[],
+  condition: (chosen: Chosen) => Expression<SqlBool> = onChosen,
+): (db: OrgDb, periods: Periods, chosen: Chosen) => Promise<Pick<Row<Table>, Column>[]> {
+  return prepared((db: OrgDb, {added, taken}: Periods, chosen: Chosen) => {
+    const rowsOf = (periods: string[], sign: string): Expression<unknown> =>
+      eb
+        .selectFrom(table as 'assetTallies')
+        .select(keys as readonly string[] as 'period'[])
+        .select(amounts.map(name => sql`${sql.raw(sign)}${sql.ref(name)}`.as(name)))
+        .where('period', 'in', ['', ...periods])
+        .where(condition(chosen));
+    const signed = sql`(select * from ${rowsOf(added, '')} as added
+      union all select * from ${rowsOf(taken, '-')} as taken)`;
+    return db
+      .selectFrom(signed.as('signed'))
+      .select(keys.map(key => sql.ref(key).as(key)))
+      .select(amounts.map(name => db.fn.sum(sql.ref(name)).as(name)))
+      .groupBy(keys.map(key => sql.ref(key)))
+      .$castTo<Pick<Row<Table>, Column>>();
+  });
 }

@@ -26,22 +26,28 @@ const eb = expressionBuilder<OrgTables, 'assets'>();
 
 export const isWholePlant = ({assetId, location}: Machines): boolean => !assetId && !location;
 
-/** Whether a row of `assets` is among the machines that were asked for. */
-export const isChosen = ({assetId, location}: Machines): Expression<SqlBool> =>
-  eb.and({
-    'assets.id': assetId,
-    'assets.locationKey': location ? locationKey(location) : undefined,
-  });
+/** The machines that were asked for, as values that a prepared query can place. */
+export type Chosen = Partial<Record<'assets.id' | 'assets.locationKey', string>>;
+
+export const chosenOf = ({assetId, location}: Machines): Chosen => ({
+  ...(assetId && {'assets.id': assetId}),
+  ...(location && {'assets.locationKey': locationKey(location)}),
+});
+
+/** Whether a row of `assets` is among them. */
+export const isChosen = (chosen: Chosen): Expression<SqlBool> => eb.and(chosen);
 
 /** Whether a row's `assetId` is one of theirs. */
-export const onMachines = (machines: Machines): Expression<SqlBool> =>
-  isWholePlant(machines)
+export const onChosen = (chosen: Chosen): Expression<SqlBool> =>
+  Object.keys(chosen).length === 0
     ? eb.and([])
     : eb(
         sql.ref('assetId'),
         'in',
-        eb.selectFrom('assets').select('assets.id').where(isChosen(machines)),
+        eb.selectFrom('assets').select('assets.id').where(isChosen(chosen)),
       );
+
+export const onMachines = (machines: Machines): Expression<SqlBool> => onChosen(chosenOf(machines));
 
 /** The numbers of the orders raised in a range, found machine by machine in a covering index. */
 export function numbersRaised(
@@ -53,7 +59,7 @@ export function numbersRaised(
     .selectFrom('assets')
     .crossJoin('orders')
     .whereRef('orders.assetId', '=', 'assets.id')
-    .where(isChosen(query))
+    .where(isChosen(chosenOf(query)))
     .where('orders.createdAt', '>=', start)
     .where('orders.createdAt', '<', end)
     .select('orders.number');
