@@ -7,7 +7,6 @@ import {
   MINUTE_MS,
   monthsOf,
   overlap,
-  PHASES,
   type PhaseTimes,
   phaseTimes,
   totalTime,
