@@ -2,9 +2,7 @@ import {type AnalyticsQuery, type Interval, overlap} from '@mmt/domain';
 import {sql} from 'kysely';
 import {prepared} from '@/db/prepared';
 import type {OrgDb} from '@/db/tables';
-import type {MachineSums} from './machineSums';
 import {type Chosen, chosenOf, intervalOf, isChosen, type ReportContext, upToNow} from './scope';
-import type {StopRow} from './stopRows';
 
 /** Of the machines that were added `since` or archived: their stops' first start and last end. */
 const outermostStops = prepared((db: OrgDb, range: Interval, since: string, chosen: Chosen) => {
@@ -16,7 +14,7 @@ const outermostStops = prepared((db: OrgDb, range: Interval, since: string, chos
     .limit(sql.lit(1));
   return db
     .selectFrom('assets')
-    .select('id as assetId')
+    .select(['createdAt', 'archivedAt'])
     .select(stop.select('start').orderBy('end').as('start'))
     .select(stop.select('end').orderBy('end', 'desc').as('end'))
     .where(isChosen(chosen))
@@ -31,22 +29,22 @@ const outermostStops = prepared((db: OrgDb, range: Interval, since: string, chos
 export async function calendarTime(
   org: ReportContext,
   query: AnalyticsQuery,
-  machines: MachineSums[],
-  edges: StopRow[],
+  machineCount: number,
+  edges: {start: number; createdAt: string}[],
 ): Promise<number> {
   const range = upToNow(intervalOf(query, org.timeZone), org.now);
   const since = new Date(range.start).toISOString();
   const addedOrArchived = await outermostStops(org.db, range, since, chosenOf(query));
-  const added = new Map(machines.map(({id, createdAt}) => [id, Date.parse(createdAt)]));
-  const lastStopEnd = new Map(addedOrArchived.map(({assetId, end}) => [assetId, end]));
   const predated = [...addedOrArchived, ...edges].some(
-    ({assetId, start}) => (start ?? Infinity) < (added.get(assetId) ?? -Infinity),
+    ({start, createdAt}) => (start ?? Infinity) < Date.parse(createdAt),
   );
-  return machines.reduce((total, {id, archivedAt}) => {
-    const {start, end} = overlap(range, {
-      start: (predated ? undefined : added.get(id)) ?? -Infinity,
-      end: archivedAt ? Math.max(Date.parse(archivedAt), lastStopEnd.get(id) ?? 0) : Infinity,
-    });
-    return total + Math.max(0, end - start);
-  }, 0);
+  const lengthOf = ({start, end}: Interval): number => Math.max(0, end - start);
+  const throughout = (machineCount - addedOrArchived.length) * lengthOf(range);
+  return addedOrArchived.reduce((total, {createdAt, archivedAt, end}) => {
+    const there = {
+      start: predated ? -Infinity : Date.parse(createdAt),
+      end: archivedAt ? Math.max(Date.parse(archivedAt), end ?? 0) : Infinity,
+    };
+    return total + lengthOf(overlap(range, there));
+  }, throughout);
 }

@@ -63,6 +63,15 @@ const edgeStops = prepared((db: OrgDb, days: Interval, pastEnd: number, chosen: 
   db
     .selectFrom('stops')
     .selectAll()
+    .select(eb =>
+      eb
+        .selectFrom('assets')
+        .select('createdAt')
+        .whereRef('assets.id', '=', 'stops.assetId')
+        .$asScalar()
+        .$notNull()
+        .as('createdAt'),
+    )
     .where(onChosen(chosen))
     .where('end', '>', days.start)
     .where('start', '<', days.end)
@@ -129,7 +138,7 @@ export async function downtimeOf(
   const {ended} = sums;
   const times = [...byMonth.values()].reduce(plus, NO_TIME);
   const {stops} = allOf(byAsset.values());
-  const running = (await calendarTime(org, query, machines, edges)) - totalTime(times);
+  const running = (await calendarTime(org, query, machines.length, edges)) - totalTime(times);
 
   const stopped = machines.flatMap(machine => {
     const loss = byAsset.get(machine.id);

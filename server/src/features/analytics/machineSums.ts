@@ -6,15 +6,7 @@ import {monthOf, monthsAndDays, tallyReader, withYears} from './periods';
 import {type Chosen, chosenOf, isChosen, isWholePlant, type ReportContext} from './scope';
 import {ASSET_AMOUNTS, type AssetAmounts, NO_AMOUNTS, WHOLE_PLANT} from './tallies';
 
-const COLUMNS = [
-  'id',
-  'name',
-  'tag',
-  'location',
-  'locationKey',
-  'createdAt',
-  'archivedAt',
-] as const;
+const COLUMNS = ['id', 'name', 'tag', 'location', 'locationKey'] as const;
 
 const MACHINE_AMOUNTS = ['count', 'cents', 'stops', 'time'] as const;
 

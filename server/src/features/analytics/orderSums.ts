@@ -98,13 +98,37 @@ const activeSince = prepared((db: OrgDb, times: (string | null)[], chosen: Chose
     .where(onChosen(chosen));
 });
 
+/** The same for the whole plant, from its kept sums. `days` are newest first, and end with null. */
+const plantActiveSince = prepared((db: OrgDb, days: (string | null)[]) => {
+  const sum = db.fn.sum<number>(sql.ref('count'));
+  const all = db
+    .selectFrom('homeCounts')
+    .select(sum.as('count'))
+    .where('kind', '=', 'status')
+    .where('key', 'in', ACTIVE_STATUSES);
+  return db
+    .selectFrom('periodTallies')
+    .select(
+      days.map((day, place) =>
+        sql<number | null>`${day ? sum.filterWhere(sql.ref('period'), '>=', day) : all}`.as(
+          `age${place}`,
+        ),
+      ),
+    )
+    .where(sql<SqlBool>`period >= ${days.at(-2)} and period like '____-__-__'`)
+    .where('status', 'in', ACTIVE_STATUSES);
+});
+
 export async function backlogOf(
   {db, timeZone, now}: ReportContext,
   machines: Machines,
 ): Promise<Analytics['backlog']> {
   const ages = backlogAges(dayIn(now, timeZone));
-  const starts = ages.map(({from}) => from && spanOfDays(from, from, timeZone).start);
-  const [noOlder = {}] = await activeSince(db, starts, chosenOf(machines));
+  const days = ages.map(({from}) => from);
+  const starts = days.map(day => day && spanOfDays(day, day, timeZone).start);
+  const [noOlder = {}] = await (isWholePlant(machines)
+    ? plantActiveSince(db, days)
+    : activeSince(db, starts, chosenOf(machines)));
   return ages.map((age, place) => ({
     ...age,
     count: (noOlder[`age${place}`] ?? 0) - (noOlder[`age${place - 1}`] ?? 0),
