@@ -1,7 +1,7 @@
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 import {setClocks} from './support/setClocks';
-import {addPart, expectTotals, heading, logTime, stored, synced} from './support/steps';
+import {addPart, expectTotals, goOffline, heading, logTime, stored, synced} from './support/steps';
 
 const HOUR = 3_600_000;
 /** A timer also counts the page's uptime, so a slow test moves its start by some seconds. */
@@ -305,8 +305,11 @@ test('Hold first offers to save the timer, and one over 720 minutes must be spli
 }) => {
   const {id} = await plant.orderIn('in_progress');
   const page = await visit(plant.technician, `orders/${id}`);
+  await expect(button(page, 'Start timer')).toBeVisible();
+  // Online, a reply that was under way while the hours passed would say that none had.
+  await goOffline(page);
   const start = Date.now();
-  await setClocks(page, start);
+  await page.clock.setFixedTime(start);
   await button(page, 'Start timer').click();
   await expect(page.getByRole('timer')).toBeVisible();
   await setClocks(page, start + 13 * HOUR + MID_MINUTE);
@@ -317,9 +320,11 @@ test('Hold first offers to save the timer, and one over 720 minutes must be spli
   await button(page, 'Split into 2 logs').click();
   await button(page, 'Shift handover').click();
   await expect(heading(page)).toContainText('On hold');
-  await synced(page);
-  expect(await plant.manager.get(`/workorders/${id}`)).toMatchObject({
-    status: 'on_hold',
-    logs: [{minutes: 720}, {minutes: 60}],
-  });
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => plant.manager.get(`/workorders/${id}`))
+    .toMatchObject({
+      status: 'on_hold',
+      logs: [{minutes: 720}, {minutes: 60}],
+    });
 });
