@@ -1,7 +1,16 @@
 import {DESKTOP, expect, test} from './support/fixtures';
 import {button, field, part, sheet, text} from './support/screen';
 import {setClocks} from './support/setClocks';
-import {addPart, expectTotals, goOffline, heading, logTime, stored, synced} from './support/steps';
+import {
+  addPart,
+  expectTotals,
+  goOffline,
+  goOnline,
+  heading,
+  logTime,
+  stored,
+  synced,
+} from './support/steps';
 
 const HOUR = 3_600_000;
 /** A timer also counts the page's uptime, so a slow test moves its start by some seconds. */
@@ -320,7 +329,7 @@ test('Hold first offers to save the timer, and one over 720 minutes must be spli
   await button(page, 'Split into 2 logs').click();
   await button(page, 'Shift handover').click();
   await expect(heading(page)).toContainText('On hold');
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect
     .poll(() => plant.manager.get(`/workorders/${id}`))
     .toMatchObject({
